@@ -1,0 +1,61 @@
+import { z } from "zod";
+import {
+  ENTITY_SCHEMAS,
+  type CreatePayload,
+  type EntityName,
+  type Patch,
+} from "./entities/registry";
+import { idSchema, versionSchema } from "./fields";
+
+export interface CreateEdit<E extends EntityName> {
+  op: "create";
+  entity: E;
+  id: string;
+  payload: CreatePayload<E>;
+}
+
+export interface UpdateEdit<E extends EntityName> {
+  op: "update";
+  entity: E;
+  id: string;
+  payload: Patch<E>;
+  /** The row version that the author saw. Without it no conflict is reported. */
+  version?: number;
+}
+
+interface TombstoneEdit<E extends EntityName> {
+  op: "delete" | "restore";
+  entity: E;
+  id: string;
+}
+
+export type EntityEdit<E extends EntityName> = CreateEdit<E> | UpdateEdit<E> | TombstoneEdit<E>;
+
+export type Edit<E extends EntityName = EntityName> = { [K in E]: EntityEdit<K> }[E];
+
+function createEditSchema<E extends EntityName>(entity: E) {
+  const { create, patch } = ENTITY_SCHEMAS[entity];
+  const identity = { entity: z.literal(entity), id: idSchema };
+  return z.discriminatedUnion("op", [
+    z.object({ ...identity, op: z.literal("create"), payload: create }),
+    z.object({
+      ...identity,
+      op: z.literal("update"),
+      payload: patch,
+      version: versionSchema.optional(),
+    }),
+    z.object({ ...identity, op: z.enum(["delete", "restore"]) }),
+  ]);
+}
+
+export const editSchema: z.ZodType<Edit, Edit> = z.discriminatedUnion("entity", [
+  createEditSchema("folder"),
+  createEditSchema("project"),
+  createEditSchema("section"),
+  createEditSchema("screen"),
+  createEditSchema("hotspot"),
+  createEditSchema("test"),
+  createEditSchema("endpoint"),
+  createEditSchema("pin"),
+  createEditSchema("environment"),
+]);

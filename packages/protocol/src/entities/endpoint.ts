@@ -1,0 +1,42 @@
+import { z } from "zod";
+import { createRequiredTextSchema, createTextSchema, idSchema } from "../fields";
+import { LIMITS } from "../limits";
+import { projectRowSchema } from "./row";
+
+export const HTTP_METHODS = ["GET", "POST", "PUT", "PATCH", "DELETE"] as const;
+
+export const ENDPOINT_LIMITS = {
+  summaryLength: 1000,
+  keyLength: 256,
+  valueLength: 8192,
+  entryCount: 200,
+  exampleLength: 200_000,
+} as const;
+
+const headerSchema = z.object({
+  key: createRequiredTextSchema(ENDPOINT_LIMITS.keyLength, "Enter a name"),
+  value: createTextSchema(ENDPOINT_LIMITS.valueLength),
+});
+
+const paramSchema = headerSchema.extend({ in: z.enum(["path", "query"]) });
+
+const editableFields = {
+  method: z.enum(HTTP_METHODS, "Choose GET, POST, PUT, PATCH or DELETE"),
+  path: createRequiredTextSchema(LIMITS.urlLength, "Enter a path"),
+  summary: createTextSchema(ENDPOINT_LIMITS.summaryLength),
+  tag: createTextSchema(LIMITS.nameLength),
+  headers: z.array(headerSchema).max(ENDPOINT_LIMITS.entryCount),
+  params: z.array(paramSchema).max(ENDPOINT_LIMITS.entryCount),
+  bodyExample: createTextSchema(ENDPOINT_LIMITS.exampleLength),
+  responseExample: createTextSchema(ENDPOINT_LIMITS.exampleLength),
+};
+
+export const endpointSchema = projectRowSchema.extend(editableFields);
+export const endpointPatchSchema = z.object(editableFields).partial();
+export const endpointCreateSchema = endpointPatchSchema.extend({
+  projectId: idSchema,
+  method: editableFields.method,
+  path: editableFields.path,
+});
+
+export type Endpoint = z.infer<typeof endpointSchema>;

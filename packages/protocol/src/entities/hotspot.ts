@@ -1,0 +1,54 @@
+import { z } from "zod";
+import { createRequiredTextSchema, idSchema } from "../fields";
+import { LIMITS } from "../limits";
+import { normalizeLinkUrl } from "../link-url";
+import { TRANSITIONS } from "../transitions";
+import { projectRowSchema } from "./row";
+
+const RECT_MESSAGE = "Keep the hotspot inside the screen";
+const URL_MESSAGE = "Enter a web address, or a mailto: or tel: link";
+const DURATION_MESSAGE = "Use a duration from 100 to 1000 ms";
+
+const offsetSchema = z.number(RECT_MESSAGE).min(0, RECT_MESSAGE).max(1, RECT_MESSAGE);
+const extentSchema = offsetSchema.positive("A hotspot needs a width and a height");
+
+export const rectSchema = z.object({
+  x: offsetSchema,
+  y: offsetSchema,
+  w: extentSchema,
+  h: extentSchema,
+});
+
+export const linkUrlSchema = createRequiredTextSchema(LIMITS.urlLength, URL_MESSAGE)
+  .refine((text) => normalizeLinkUrl(text) !== null, URL_MESSAGE)
+  .overwrite((text) => normalizeLinkUrl(text) ?? text);
+
+export const durationMsSchema = z
+  .int(DURATION_MESSAGE)
+  .min(LIMITS.transitionMs.min, DURATION_MESSAGE)
+  .max(LIMITS.transitionMs.max, DURATION_MESSAGE);
+
+const editableFields = {
+  ...rectSchema.shape,
+  targetType: z.enum(["screen", "back", "url"], "Choose a screen, Back or a URL"),
+  targetId: idSchema.nullable(),
+  url: linkUrlSchema.nullable(),
+  transition: z.enum(TRANSITIONS, "Choose one of the six transitions"),
+  durationMs: durationMsSchema,
+  keepScroll: z.boolean(),
+  isOverlay: z.boolean(),
+  /** A shared hotspot is one row per screen, all with this id. An update reaches every row. */
+  sharedId: idSchema.nullable(),
+  /** The image edge from which the rows of a shared hotspot keep their distance. */
+  anchor: z.enum(["top", "bottom"]),
+};
+
+export const hotspotSchema = projectRowSchema.extend({ ...editableFields, screenId: idSchema });
+export const hotspotPatchSchema = z.object(editableFields).partial();
+export const hotspotCreateSchema = hotspotPatchSchema.extend({
+  ...rectSchema.shape,
+  screenId: idSchema,
+});
+
+export type Hotspot = z.infer<typeof hotspotSchema>;
+export type Rect = z.infer<typeof rectSchema>;

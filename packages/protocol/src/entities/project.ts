@@ -1,0 +1,26 @@
+import { z } from "zod";
+import { idSchema, nameSchema, timestampSchema } from "../fields";
+import { VIEWPORT_KINDS } from "../viewports";
+import { rowSchema } from "./row";
+import { screenImageSchema } from "./screen";
+
+const editableFields = {
+  name: nameSchema,
+  folderId: idSchema.nullable(),
+  startScreenId: idSchema.nullable(),
+  /** Null infers the viewport from the first screens. */
+  viewport: z.enum(VIEWPORT_KINDS, "Choose phone, tablet or desktop").nullable(),
+};
+
+export const projectSchema = rowSchema.extend({
+  ...editableFields,
+  orgId: idSchema,
+  updatedAt: timestampSchema,
+  screenCount: z.int(),
+  /** Up to three images for the project card, the start screen's first. */
+  coverImages: z.array(screenImageSchema),
+});
+export const projectPatchSchema = z.object(editableFields).partial();
+export const projectCreateSchema = projectPatchSchema.extend({ orgId: idSchema, name: nameSchema });
+
+export type Project = z.infer<typeof projectSchema>;

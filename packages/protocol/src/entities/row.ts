@@ -1,0 +1,15 @@
+import { z } from "zod";
+import { idSchema, timestampSchema, versionSchema } from "../fields";
+
+export const rowSchema = z.object({
+  id: idSchema,
+  /** The document version that last wrote this row; 0 until the server confirms the row. */
+  version: versionSchema,
+  /** Non-null on a tombstone. */
+  deletedAt: timestampSchema.nullable(),
+});
+
+export const projectRowSchema = rowSchema.extend({ projectId: idSchema });
+
+/** Moves a row after the sibling `afterId`, or to the front when it is null. */
+export const moveFields = { afterId: idSchema.nullable() };

@@ -1,0 +1,57 @@
+import { z } from "zod";
+import { createTextSchema, idSchema, nameSchema } from "../fields";
+import { LIMITS } from "../limits";
+import { moveFields, projectRowSchema } from "./row";
+
+const TIMER_MESSAGE = "Use a time from 0.5 to 30 seconds";
+const BAR_MESSAGE = "Use a whole number of pixels, 0 or more";
+
+const dimensionSchema = z.int("Use a whole number of pixels").min(1).max(LIMITS.imagePixels);
+
+export const mediaKeySchema = z.string().regex(/^[\w-]{16,64}$/, "This isn't a valid media key");
+
+export const barHeightSchema = z.int32(BAR_MESSAGE).min(0, BAR_MESSAGE);
+
+export const timerMsSchema = z
+  .int(TIMER_MESSAGE)
+  .min(LIMITS.timerMs.min, TIMER_MESSAGE)
+  .max(LIMITS.timerMs.max, TIMER_MESSAGE);
+
+const imageFields = { imageKey: mediaKeySchema, width: dimensionSchema, height: dimensionSchema };
+
+export const screenImageSchema = z.object({
+  ...imageFields,
+  /** A small data URL set by the server; null while the image is still uploading. */
+  placeholder: z.string().nullable(),
+});
+
+const editableFields = {
+  ...imageFields,
+  name: nameSchema,
+  /** The imported file's name, which matches a later export to this screen. */
+  sourceName: createTextSchema(LIMITS.fileNameLength).nullable(),
+  sectionId: idSchema.nullable(),
+  headerPx: barHeightSchema,
+  footerPx: barHeightSchema,
+  timerMs: timerMsSchema.nullable(),
+  timerTargetId: idSchema.nullable(),
+  isLoading: z.boolean(),
+  /** Set when a replacement image has another aspect ratio; cleared once the user has checked it. */
+  isResized: z.boolean(),
+};
+
+export const screenSchema = projectRowSchema.extend({
+  ...editableFields,
+  ...screenImageSchema.shape,
+  order: z.int(),
+  /** Hex SHA-256 of the uploaded file, set by the server together with `placeholder`. */
+  imageHash: z.string().nullable(),
+});
+export const screenPatchSchema = z.object({ ...editableFields, ...moveFields }).partial();
+export const screenCreateSchema = screenPatchSchema.extend({
+  projectId: idSchema,
+  imageKey: mediaKeySchema,
+});
+
+export type Screen = z.infer<typeof screenSchema>;
+export type ScreenImage = z.infer<typeof screenImageSchema>;

@@ -1,0 +1,28 @@
+import { z } from "zod";
+import { createRequiredTextSchema, idSchema, timestampSchema } from "../fields";
+import { LIMITS } from "../limits";
+import { projectRowSchema } from "./row";
+
+export const testFormSchema = z.object({
+  title: createRequiredTextSchema(LIMITS.nameLength, "Enter a title"),
+  task: createRequiredTextSchema(LIMITS.taskLength, "Describe the task"),
+  startScreenId: idSchema.nullable(),
+  goalScreenId: idSchema.nullable(),
+  voiceEnabled: z.boolean(),
+  showHints: z.boolean(),
+});
+
+export const testSchema = projectRowSchema.extend({
+  ...testFormSchema.shape,
+  status: z.enum(["draft", "live", "closed"]),
+  linkToken: z.string().nullable(),
+  createdAt: timestampSchema,
+});
+export const testPatchSchema = testFormSchema.partial();
+export const testCreateSchema = testPatchSchema.extend({
+  projectId: idSchema,
+  title: testFormSchema.shape.title,
+  task: testFormSchema.shape.task,
+});
+
+export type Test = z.infer<typeof testSchema>;

@@ -1,0 +1,29 @@
+const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+  orgNameLength: 60,
+  nameLength: 120,
+  fileNameLength: 255,
+  urlLength: 2048,
+  taskLength: 1000,
+  imageBytes: 20 * MEGABYTE,
+  imagePixels: 64_000_000,
+  transitionMs: { min: 100, max: 1000, default: 300 },
+  timerMs: { min: 500, max: 30_000, loadingDefault: 1500 },
+  folderDepth: 20,
+  restoreDays: 30,
+  editsPerBatch: 50_000,
+  jsonBodyBytes: 2 * MEGABYTE,
+  batchBodyBytes: 32 * MEGABYTE,
+  /** Live rows per org (folders) or per project (all others). */
+  rowCount: {
+    folder: 1000,
+    section: 200,
+    screen: 2000,
+    hotspot: 30_000,
+    test: 500,
+    endpoint: 10_000,
+    pin: 20_000,
+    environment: 100,
+  },
+} as const;

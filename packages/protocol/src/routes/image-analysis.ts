@@ -1,0 +1,22 @@
+import { z } from "zod";
+import { hotspotSchema, rectSchema } from "../entities/hotspot";
+import { mediaKeySchema } from "../entities/screen";
+import { idSchema } from "../fields";
+import { createPageSchema, defineRoute, idParamsSchema } from "../route";
+
+export const listElementsRoute = defineRoute({
+  method: "GET",
+  path: "/media/:key/elements",
+  summary: "List the boxes of an image's elements. The first box that holds a tap fits it best.",
+  params: z.object({ key: mediaKeySchema }),
+  response: createPageSchema(rectSchema),
+});
+
+export const findMatchingScreensRoute = defineRoute({
+  method: "POST",
+  path: "/projects/:id/region-matches",
+  summary: "Find the other screens whose picture matches a region of one screen",
+  params: idParamsSchema,
+  body: z.object({ screenId: idSchema, region: rectSchema, anchor: hotspotSchema.shape.anchor }),
+  response: z.object({ screenIds: z.array(idSchema) }),
+});

@@ -1,0 +1,20 @@
+import { z } from "zod";
+import { orgNameSchema, orgSchema } from "../accounts";
+import { idSchema } from "../fields";
+import { createPageSchema, defineRoute } from "../route";
+
+export const listOrgsRoute = defineRoute({
+  method: "GET",
+  path: "/orgs",
+  summary: "List the user's orgs",
+  response: createPageSchema(orgSchema),
+});
+
+export const createOrgRoute = defineRoute({
+  method: "POST",
+  path: "/orgs",
+  summary: "Create an org, with the user as its admin",
+  body: z.object({ id: idSchema, name: orgNameSchema }),
+  response: orgSchema,
+  status: 201,
+});

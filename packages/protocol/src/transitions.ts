@@ -1,0 +1,10 @@
+export const TRANSITIONS = [
+  "push",
+  "slide-left",
+  "slide-right",
+  "slide-up",
+  "fade",
+  "none",
+] as const;
+
+export type Transition = (typeof TRANSITIONS)[number];
