@@ -1,0 +1,7 @@
+/** Marks drawn on a designer's image. They ignore the theme and carry a halo. */
+export const MARK_COLORS = {
+  hotspot: "#2f7bff",
+  shared: "#7c3aed",
+  unlinked: "#dc2626",
+  halo: "#ffffff",
+} as const;

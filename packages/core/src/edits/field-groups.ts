@@ -1,0 +1,37 @@
+import type { EntityName } from "@taptrail/protocol/entities/registry";
+
+/** Fields that merge, conflict and undo as one value. Any other field is a group of its own. */
+const FIELD_GROUPS: Partial<Record<EntityName, Record<string, readonly string[]>>> = {
+  hotspot: { rect: ["x", "y", "w", "h"], target: ["targetType", "targetId", "url"] },
+  screen: { timer: ["timerMs", "timerTargetId"], image: ["imageKey", "width", "height"] },
+};
+
+export interface FieldGroup {
+  name: string;
+  fields: readonly string[];
+}
+
+/** The distinct groups that `fields` belong to. */
+export function listFieldGroups(entity: EntityName, fields: Iterable<string>): FieldGroup[] {
+  const namedGroups = Object.entries(FIELD_GROUPS[entity] ?? {});
+  const groups = new Map<string, FieldGroup>();
+  for (const field of fields) {
+    const [name, groupFields] = namedGroups.find(([, members]) => members.includes(field)) ?? [
+      field,
+      [field],
+    ];
+    groups.set(name, { name, fields: groupFields });
+  }
+  return [...groups.values()];
+}
+
+export function pickFields<Source extends object>(
+  source: Source,
+  fields: readonly string[],
+): Partial<Source> {
+  const picked: Partial<Source> = {};
+  for (const field in source) {
+    if (fields.includes(field) && source[field] !== undefined) picked[field] = source[field];
+  }
+  return picked;
+}

@@ -1,0 +1,128 @@
+import { editSchema, type Edit } from "@taptrail/protocol/edits";
+import type { Row } from "@taptrail/protocol/entities/registry";
+import { dequal } from "dequal";
+import { findLiveRow, listLiveRows, sortByOrder, type Tables } from "../documents/document";
+import type { EditResult } from "./apply-edits";
+import type { RowWrite } from "./draft";
+import { listFieldGroups, pickFields } from "./field-groups";
+import type { OrderedEntity } from "./ordering";
+
+/** Fields that the rules or the server maintain. A difference in one is not a teammate's edit. */
+const DERIVED_FIELDS = new Set([
+  "version",
+  "order",
+  "placeholder",
+  "imageHash",
+  "width",
+  "height",
+  "updatedAt",
+  "createdAt",
+  "coverImages",
+]);
+
+interface Reordering {
+  entity: OrderedEntity;
+  movedIds: ReadonlySet<string>;
+  idsBefore: string[];
+  idsAfter: string[];
+}
+
+/** What one gesture wrote: enough to invert it against any later state of the document. */
+export interface UndoStep {
+  writes: RowWrite[];
+  reorderings: Reordering[];
+}
+
+function listOrderedIds(tables: Tables, entity: OrderedEntity): string[] {
+  return sortByOrder<Row<OrderedEntity>>(tables[entity].values()).map((row) => row.id);
+}
+
+function mapPredecessors(ids: string[]): Map<string, string | null> {
+  return new Map(ids.map((id, index) => [id, ids[index - 1] ?? null]));
+}
+
+export function createUndoStep(before: Tables, { tables, writes }: EditResult): UndoStep {
+  const reorderings = (["section", "screen"] as const).flatMap((entity): Reordering[] => {
+    const moves = writes.filter(
+      (write) => write.entity === entity && write.before && write.fields.has("afterId"),
+    );
+    if (moves.length === 0) return [];
+    const movedIds = new Set(moves.map((write) => write.after.id));
+    const idsAfter = listOrderedIds(tables, entity).filter((id) => before[entity].has(id));
+    return [{ entity, movedIds, idsBefore: listOrderedIds(before, entity), idsAfter }];
+  });
+  return { writes, reorderings };
+}
+
+function invertReordering(
+  { entity, movedIds, idsBefore, idsAfter }: Reordering,
+  tables: Tables,
+): Edit[] {
+  const expected = mapPredecessors(idsAfter);
+  const actual = mapPredecessors(listOrderedIds(tables, entity).filter((id) => expected.has(id)));
+  const isRevertible = (id: string): boolean =>
+    movedIds.has(id) &&
+    actual.get(id) === expected.get(id) &&
+    findLiveRow<Row>(tables[entity], id) !== undefined;
+  return [...mapPredecessors(idsBefore)]
+    .filter(([id]) => isRevertible(id))
+    .map(([id, afterId]) => ({ op: "update", entity, id, payload: { afterId } }));
+}
+
+function hasSameValues(first: Row, second: Row, fields: readonly string[]): boolean {
+  const editableFields = fields.filter((field) => !DERIVED_FIELDS.has(field));
+  return dequal(pickFields(first, editableFields), pickFields(second, editableFields));
+}
+
+function invertFields({ entity, after, fields }: RowWrite, before: Row, current: Row): Edit[] {
+  const groups = listFieldGroups(entity, fields).filter((group) =>
+    hasSameValues(current, after, group.fields),
+  );
+  const payload = pickFields(
+    before,
+    groups.flatMap((group) => group.fields),
+  );
+  if (Object.keys(payload).length === 0) return [];
+  return [editSchema.parse({ op: "update", entity, id: after.id, payload })];
+}
+
+/** Ids of rows that hold live children which `step` did not write. */
+function findOccupiedIds({ writes }: UndoStep, tables: Tables): Set<string | null> {
+  const writtenIds = new Set(writes.map((write) => write.after.id));
+  const isForeign = (row: Row): boolean => !writtenIds.has(row.id);
+  return new Set([
+    ...listLiveRows(tables.screen)
+      .filter(isForeign)
+      .map((screen) => screen.sectionId),
+    ...listLiveRows(tables.hotspot)
+      .filter(isForeign)
+      .map((hotspot) => hotspot.screenId),
+    ...listLiveRows(tables.pin)
+      .filter(isForeign)
+      .flatMap((pin) => [pin.endpointId, pin.screenId, pin.hotspotId]),
+  ]);
+}
+
+/** The edits that revert `step`, leaving alone whatever has been changed or built on since. */
+export function invertStep(step: UndoStep, tables: Tables): Edit[] {
+  const occupiedIds = findOccupiedIds(step, tables);
+  const restores: Edit[] = [];
+  const updates = step.reorderings.flatMap((reordering) => invertReordering(reordering, tables));
+  const deletes: Edit[] = [];
+  for (const write of step.writes) {
+    const { entity, before, after } = write;
+    const current = tables[entity].get(after.id);
+    if (!current) continue;
+    const isLive = current.deletedAt === null;
+    if (before?.deletedAt === null) {
+      const wasDeletedByStep = after.deletedAt !== null;
+      if (wasDeletedByStep && !isLive) restores.push({ op: "restore", entity, id: after.id });
+      if (wasDeletedByStep || isLive) updates.push(...invertFields(write, before, current));
+    } else if (isLive && hasSameValues(current, after, Object.keys(after))) {
+      const isBuiltOn = before === null && occupiedIds.has(after.id);
+      if (!isBuiltOn) deletes.push({ op: "delete", entity, id: after.id });
+    }
+  }
+  // Reversed, so that a parent is restored before its children and deleted after them.
+  return [...restores.reverse(), ...updates, ...deletes.reverse()];
+}

@@ -1,0 +1,49 @@
+import { ApiError } from "@taptrail/protocol/errors";
+import { findLiveRow, listLiveRows, sortByOrder } from "../../documents/document";
+import type { Draft } from "../draft";
+import type { EntityRules } from "./entity-rules";
+
+const COVER_IMAGE_COUNT = 3;
+
+export const projectRules: EntityRules<"project"> = {
+  createRow(draft, identity, payload) {
+    if (draft.scope.kind !== "project" || draft.scope.id !== identity.id) {
+      throw new ApiError("invalid", "A project can't be created inside another document");
+    }
+    draft.insertRow("project", {
+      ...identity,
+      folderId: null,
+      startScreenId: null,
+      viewport: null,
+      updatedAt: draft.timestamp,
+      screenCount: 0,
+      coverImages: [],
+      ...payload,
+    });
+  },
+  updateRow(draft, project, patch) {
+    draft.updateRow("project", project, patch);
+  },
+  listReferences: (project) => [
+    { field: "folderId", entity: "folder", id: project.folderId },
+    { field: "startScreenId", entity: "screen", id: project.startScreenId },
+  ],
+};
+
+/** Recomputes the project's derived fields, and replaces a start screen that no longer exists. */
+export function refreshProject(draft: Draft): void {
+  const project = draft.tables.project.get(draft.scope.id);
+  if (!project) return;
+  const screens = sortByOrder(listLiveRows(draft.tables.screen));
+  const startScreen = findLiveRow(draft.tables.screen, project.startScreenId) ?? screens[0];
+  const startScreenId = startScreen?.id ?? null;
+  const coverScreens = startScreen
+    ? [...new Set([startScreen, ...screens.slice(0, COVER_IMAGE_COUNT)])]
+    : [];
+  const coverImages = coverScreens
+    .slice(0, COVER_IMAGE_COUNT)
+    .map(({ imageKey, width, height, placeholder }) => ({ imageKey, width, height, placeholder }));
+  const derivedValues = { updatedAt: draft.timestamp, screenCount: screens.length, coverImages };
+  const writtenFields = startScreenId === project.startScreenId ? [] : ["startScreenId"];
+  draft.putRow("project", { ...project, ...derivedValues, startScreenId }, writtenFields);
+}

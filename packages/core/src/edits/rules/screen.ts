@@ -1,0 +1,60 @@
+import { ApiError } from "@taptrail/protocol/errors";
+import { LIMITS } from "@taptrail/protocol/limits";
+import { getNextOrder, moveRow } from "../ordering";
+import type { EntityRules } from "./entity-rules";
+import { reanchorScreen } from "./reanchor";
+
+export const screenRules: EntityRules<"screen"> = {
+  createRow(draft, identity, { afterId, width, height, ...fields }) {
+    draft.requireRow("project", fields.projectId);
+    if (width === undefined || height === undefined) {
+      throw new ApiError("invalid", "Give the width and height, or upload the image first", {
+        field: "width",
+      });
+    }
+    draft.insertRow("screen", {
+      ...identity,
+      name: "Untitled",
+      sourceName: null,
+      sectionId: null,
+      width,
+      height,
+      placeholder: null,
+      imageHash: null,
+      order: getNextOrder(draft, "screen"),
+      headerPx: 0,
+      footerPx: 0,
+      timerMs: null,
+      timerTargetId: null,
+      isLoading: false,
+      isResized: false,
+      ...fields,
+    });
+    if (afterId !== undefined) moveRow(draft, "screen", identity.id, afterId);
+  },
+  updateRow(draft, screen, { afterId, ...fields }) {
+    const isNewImage = fields.imageKey !== undefined && fields.imageKey !== screen.imageKey;
+    const baseScreen = isNewImage ? { ...screen, placeholder: null, imageHash: null } : screen;
+    const updatedScreen = draft.updateRow("screen", baseScreen, fields);
+    if (updatedScreen.width !== screen.width || updatedScreen.height !== screen.height) {
+      if (updatedScreen.placeholder !== null) {
+        throw new ApiError("invalid", "A screen takes its size from its image", { field: "width" });
+      }
+      reanchorScreen(draft, screen, updatedScreen);
+    }
+    if (afterId !== undefined) moveRow(draft, "screen", screen.id, afterId);
+  },
+  validateRow(_draft, screen) {
+    if (screen.width * screen.height > LIMITS.imagePixels) {
+      throw new ApiError("invalid", "A screen can have 64 megapixels at most", { field: "height" });
+    }
+    if (screen.headerPx + screen.footerPx >= screen.height) {
+      const field = screen.headerPx > screen.footerPx ? "headerPx" : "footerPx";
+      throw new ApiError("invalid", "Leave some room between the header and the footer", { field });
+    }
+  },
+  listReferences: (screen) => [
+    { field: "sectionId", entity: "section", id: screen.sectionId },
+    { field: "timerTargetId", entity: "screen", id: screen.timerTargetId },
+  ],
+};

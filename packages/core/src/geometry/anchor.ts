@@ -1,0 +1,30 @@
+import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
+import { clampRect, type Size } from "./rect";
+
+interface RectTransfer {
+  source: Size;
+  target: Size;
+  anchor: Hotspot["anchor"];
+}
+
+/** Maps `rect` onto `target` at the same distance from the `anchor` edge, scaled by width. */
+export function transferRect(rect: Rect, { source, target, anchor }: RectTransfer): Rect {
+  const scale = (source.height * target.width) / (source.width * target.height);
+  const y = anchor === "top" || scale === 1 ? rect.y * scale : 1 - (1 - rect.y) * scale;
+  return clampRect({ x: rect.x, y, w: rect.w, h: rect.h * scale });
+}
+
+export type ScreenRegion = "header" | "body" | "footer";
+
+interface ScreenBars {
+  height: number;
+  headerPx: number;
+  footerPx: number;
+}
+
+/** The region that holds the centre of `rect`. */
+export function getRectRegion(rect: Rect, screen: ScreenBars): ScreenRegion {
+  const centerPx = (rect.y + rect.h / 2) * screen.height;
+  if (centerPx < screen.headerPx) return "header";
+  return centerPx > screen.height - screen.footerPx ? "footer" : "body";
+}

@@ -1,0 +1,36 @@
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+/** "1 screen", "3 screens". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString("en")} ${count === 1 ? singular : plural}`;
+}
+
+/** "1.5 s". */
+export function formatSeconds(durationMs: number): string {
+  return `${durationMs / 1000} s`;
+}
+
+/** Whole calendar days from `time` to `now`, in the device's time zone. */
+export function countCalendarDays(time: number, now: number): number {
+  const getMidnight = (value: number): number => new Date(value).setHours(0, 0, 0, 0);
+  return Math.round((getMidnight(now) - getMidnight(time)) / DAY_MS);
+}
+
+/** "just now", "2 min ago", "3 h ago", "yesterday", "4 days ago", and then a date. */
+export function formatRelativeTime(timestamp: string, now: number): string {
+  const time = Date.parse(timestamp);
+  const elapsedMs = now - time;
+  const dayCount = countCalendarDays(time, now);
+  if (elapsedMs < MINUTE_MS) return "just now";
+  if (elapsedMs < HOUR_MS) return `${Math.floor(elapsedMs / MINUTE_MS)} min ago`;
+  if (dayCount === 0) return `${Math.floor(elapsedMs / HOUR_MS)} h ago`;
+  if (dayCount === 1) return "yesterday";
+  if (dayCount < 7) return `${dayCount} days ago`;
+  return new Date(time).toLocaleDateString("en-GB", {
+    day: "numeric",
+    month: "short",
+    year: "numeric",
+  });
+}
