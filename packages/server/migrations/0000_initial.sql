@@ -1,0 +1,250 @@
+CREATE TABLE "activity_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"verb" text NOT NULL,
+	"object_type" text NOT NULL,
+	"object_id" uuid NOT NULL,
+	"object_name" text NOT NULL,
+	"project_id" uuid,
+	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "auth_tokens" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"device_name" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "auth_tokens_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "changes" (
+	"org_id" uuid NOT NULL,
+	"scope_kind" text NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"rows" json NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "changes_org_id_scope_kind_scope_id_version_pk" PRIMARY KEY("org_id","scope_kind","scope_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "endpoints" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"project_id" uuid NOT NULL,
+	"method" text NOT NULL,
+	"path" text NOT NULL,
+	"summary" text NOT NULL,
+	"tag" text NOT NULL,
+	"headers" jsonb NOT NULL,
+	"params" jsonb NOT NULL,
+	"body_example" text NOT NULL,
+	"response_example" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "environments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"project_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"variables" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "field_stamps" (
+	"org_id" uuid NOT NULL,
+	"row_id" uuid NOT NULL,
+	"field" text NOT NULL,
+	"version" integer NOT NULL,
+	"client_id" text NOT NULL,
+	CONSTRAINT "field_stamps_org_id_row_id_field_pk" PRIMARY KEY("org_id","row_id","field")
+);
+--> statement-breakpoint
+CREATE TABLE "folders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"parent_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "hotspots" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"project_id" uuid NOT NULL,
+	"screen_id" uuid NOT NULL,
+	"x" double precision NOT NULL,
+	"y" double precision NOT NULL,
+	"w" double precision NOT NULL,
+	"h" double precision NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid,
+	"url" text,
+	"transition" text NOT NULL,
+	"duration_ms" integer NOT NULL,
+	"keep_scroll" boolean NOT NULL,
+	"is_overlay" boolean NOT NULL,
+	"shared_id" uuid,
+	"anchor" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pins" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"project_id" uuid NOT NULL,
+	"endpoint_id" uuid NOT NULL,
+	"screen_id" uuid NOT NULL,
+	"hotspot_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "projects" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"org_id" uuid NOT NULL,
+	"folder_id" uuid,
+	"name" text NOT NULL,
+	"start_screen_id" uuid,
+	"viewport" text,
+	"updated_at" timestamp with time zone NOT NULL,
+	"screen_count" integer NOT NULL,
+	"cover_images" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"user_id" uuid NOT NULL,
+	"idempotency_key" text NOT NULL,
+	"outcome" jsonb NOT NULL,
+	CONSTRAINT "receipts_user_id_idempotency_key_pk" PRIMARY KEY("user_id","idempotency_key")
+);
+--> statement-breakpoint
+CREATE TABLE "screens" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"project_id" uuid NOT NULL,
+	"section_id" uuid,
+	"name" text NOT NULL,
+	"source_name" text,
+	"image_key" text NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"placeholder" text,
+	"image_hash" text,
+	"order" integer NOT NULL,
+	"header_px" integer NOT NULL,
+	"footer_px" integer NOT NULL,
+	"timer_ms" integer,
+	"timer_target_id" uuid,
+	"is_loading" boolean NOT NULL,
+	"is_resized" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sections" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"project_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"order" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"project_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"task" text NOT NULL,
+	"start_screen_id" uuid,
+	"goal_screen_id" uuid,
+	"voice_enabled" boolean NOT NULL,
+	"show_hints" boolean NOT NULL,
+	"status" text NOT NULL,
+	"link_token" text,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "tests_link_token_unique" UNIQUE("link_token")
+);
+--> statement-breakpoint
+CREATE TABLE "images" (
+	"key" text PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"placeholder" text NOT NULL,
+	"image_hash" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid,
+	"role" text NOT NULL,
+	"status" text NOT NULL,
+	"invited_email" text,
+	"version" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orgs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"document_version" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "changes" ADD CONSTRAINT "changes_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "endpoints" ADD CONSTRAINT "endpoints_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "environments" ADD CONSTRAINT "environments_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "field_stamps" ADD CONSTRAINT "field_stamps_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "folders" ADD CONSTRAINT "folders_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hotspots" ADD CONSTRAINT "hotspots_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hotspots" ADD CONSTRAINT "hotspots_screen_id_screens_id_fk" FOREIGN KEY ("screen_id") REFERENCES "public"."screens"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pins" ADD CONSTRAINT "pins_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pins" ADD CONSTRAINT "pins_endpoint_id_endpoints_id_fk" FOREIGN KEY ("endpoint_id") REFERENCES "public"."endpoints"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pins" ADD CONSTRAINT "pins_screen_id_screens_id_fk" FOREIGN KEY ("screen_id") REFERENCES "public"."screens"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "projects" ADD CONSTRAINT "projects_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "screens" ADD CONSTRAINT "screens_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sections" ADD CONSTRAINT "sections_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tests" ADD CONSTRAINT "tests_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "images" ADD CONSTRAINT "images_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "activity_events_org_id_at_index" ON "activity_events" USING btree ("org_id","at");--> statement-breakpoint
+CREATE INDEX "activity_events_actor_id_index" ON "activity_events" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "auth_tokens_user_id_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "endpoints_project_id_index" ON "endpoints" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "environments_project_id_index" ON "environments" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "folders_org_id_index" ON "folders" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "hotspots_project_id_index" ON "hotspots" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "hotspots_screen_id_index" ON "hotspots" USING btree ("screen_id");--> statement-breakpoint
+CREATE INDEX "pins_project_id_index" ON "pins" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "pins_endpoint_id_index" ON "pins" USING btree ("endpoint_id");--> statement-breakpoint
+CREATE INDEX "pins_screen_id_index" ON "pins" USING btree ("screen_id");--> statement-breakpoint
+CREATE INDEX "projects_org_id_index" ON "projects" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "screens_project_id_index" ON "screens" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "screens_image_key_index" ON "screens" USING btree ("image_key");--> statement-breakpoint
+CREATE INDEX "sections_project_id_index" ON "sections" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "tests_project_id_index" ON "tests" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "images_org_id_index" ON "images" USING btree ("org_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_org_id_user_id_index" ON "memberships" USING btree ("org_id","user_id");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");

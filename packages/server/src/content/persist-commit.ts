@@ -1,0 +1,75 @@
+import type { ContentDocument, Table } from "@taptrail/core/documents/document";
+import type { EditOptions } from "@taptrail/core/edits/apply-edits";
+import { commitEdits, type Commit } from "@taptrail/core/edits/commit";
+import { getEditImageKey } from "@taptrail/core/edits/images";
+import type { Edit } from "@taptrail/protocol/edits";
+import { eq } from "drizzle-orm";
+import { describeCommit } from "../activity/describe-commit";
+import { recordActivity, type ActivityEntry } from "../activity/record-activity";
+import type { Transaction } from "../database/connection";
+import { orgs } from "../orgs/tables";
+import type { Author } from "./author";
+import { appendChange } from "./change-log";
+import { stampFields } from "./field-stamps";
+import { readRows, writeRows } from "./row-store";
+import { readStoredImages } from "./stored-images";
+
+export interface WritePlan extends Pick<EditOptions, "writeRows"> {
+  edits: readonly Edit[];
+  /** Images to attach to waiting screens, besides those that `edits` name. */
+  imageKeys?: string[];
+  /** Replaces the activity that would be derived from `edits`. */
+  activity?: ActivityEntry[];
+}
+
+interface CommitInput {
+  orgId: string;
+  author: Author | null;
+  document: ContentDocument;
+  plan: WritePlan;
+  timestamp: string;
+}
+
+async function readReferableFolders(
+  transaction: Transaction,
+  orgId: string,
+  edits: readonly Edit[],
+): Promise<Table<"folder">> {
+  if (!edits.some((edit) => edit.entity === "project")) return new Map();
+  const rows = await readRows(transaction, { kind: "org", id: orgId });
+  return new Map(rows.folder?.map((folder) => [folder.id, folder]));
+}
+
+/** Applies `plan` to the locked `document`, and stores its rows, stamps, log entry and activity. */
+export async function persistCommit(transaction: Transaction, input: CommitInput): Promise<Commit> {
+  const { orgId, author, document, plan, timestamp } = input;
+  const { edits } = plan;
+  const imageKeys = [
+    ...edits.flatMap((edit) => getEditImageKey(edit) ?? []),
+    ...(plan.imageKeys ?? []),
+  ];
+  const commit = commitEdits(document, edits, {
+    timestamp,
+    writeRows: plan.writeRows,
+    images: await readStoredImages(transaction, orgId, imageKeys),
+    folders: await readReferableFolders(transaction, orgId, edits),
+  });
+
+  const { version } = commit.change;
+  await writeRows(transaction, commit.writes, version);
+  if (document.scope.kind === "org")
+    await transaction.update(orgs).set({ documentVersion: version }).where(eq(orgs.id, orgId));
+  await appendChange(transaction, orgId, commit.change, timestamp);
+  if (author) {
+    const conflicts = await stampFields(transaction, {
+      orgId,
+      clientId: author.clientId,
+      edits,
+      document,
+      commit,
+    });
+    const entries = plan.activity ?? describeCommit(commit, edits, conflicts);
+    await recordActivity(transaction, { orgId, actorId: author.userId, at: timestamp }, entries);
+  }
+  return commit;
+}

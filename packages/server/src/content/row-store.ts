@@ -1,0 +1,83 @@
+import { isWriteOf, type RowWrite } from "@taptrail/core/edits/draft";
+import type { Rows, Scope } from "@taptrail/protocol/changes";
+import { ENTITY_NAMES, type Row } from "@taptrail/protocol/entities/registry";
+import { eq, getTableColumns, sql } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+import type { PgTable } from "drizzle-orm/pg-core";
+import type { Transaction } from "../database/connection";
+import {
+  endpoints,
+  environments,
+  folders,
+  hotspots,
+  pins,
+  projects,
+  screens,
+  sections,
+  tests,
+} from "./tables";
+
+export const ENTITY_TABLES = {
+  folder: folders,
+  project: projects,
+  section: sections,
+  screen: screens,
+  hotspot: hotspots,
+  test: tests,
+  endpoint: endpoints,
+  pin: pins,
+  environment: environments,
+};
+
+export async function readRows(transaction: Transaction, { kind, id }: Scope): Promise<Rows> {
+  if (kind === "org")
+    return { folder: await transaction.select().from(folders).where(eq(folders.orgId, id)) };
+  return {
+    project: await transaction.select().from(projects).where(eq(projects.id, id)),
+    section: await transaction.select().from(sections).where(eq(sections.projectId, id)),
+    screen: await transaction.select().from(screens).where(eq(screens.projectId, id)),
+    hotspot: await transaction.select().from(hotspots).where(eq(hotspots.projectId, id)),
+    test: await transaction.select().from(tests).where(eq(tests.projectId, id)),
+    endpoint: await transaction.select().from(endpoints).where(eq(endpoints.projectId, id)),
+    pin: await transaction.select().from(pins).where(eq(pins.projectId, id)),
+    environment: await transaction
+      .select()
+      .from(environments)
+      .where(eq(environments.projectId, id)),
+  };
+}
+
+/** Passes `rows` as one JSON parameter, since a statement takes at most 65,535 parameters. */
+async function insertRows(
+  transaction: Transaction,
+  table: PgTable,
+  rows: Row[],
+  onConflict: "fail" | "update",
+): Promise<void> {
+  if (rows.length === 0) return;
+  const columns = Object.entries(getTableColumns(table));
+  const columnNames = columns.map(([field]) => `"${toSnakeCase(field)}"`);
+  const recordType = columns.map(([field, column]) => `"${field}" ${column.getSQLType()}`);
+  const assignments = columnNames.map((name) => `${name} = excluded.${name}`);
+  await transaction.execute(sql`
+    insert into ${table} (${sql.raw(columnNames.join())})
+    select * from json_to_recordset(${JSON.stringify(rows)}) as record(${sql.raw(recordType.join())})
+    ${sql.raw(onConflict === "update" ? `on conflict (id) do update set ${assignments.join()}` : "")}`);
+}
+
+/** A created row must fail on a duplicate id, which may belong to another org. */
+export async function writeRows(
+  transaction: Transaction,
+  writes: RowWrite[],
+  version: number,
+): Promise<void> {
+  for (const entity of ENTITY_NAMES) {
+    const createdRows: Row[] = [];
+    const updatedRows: Row[] = [];
+    for (const { before, after } of writes.filter((write) => isWriteOf(write, entity))) {
+      (before ? updatedRows : createdRows).push({ ...after, version });
+    }
+    await insertRows(transaction, ENTITY_TABLES[entity], createdRows, "fail");
+    await insertRows(transaction, ENTITY_TABLES[entity], updatedRows, "update");
+  }
+}

@@ -1,0 +1,221 @@
+import type { Rows } from "@taptrail/protocol/changes";
+import { HTTP_METHODS, type Endpoint } from "@taptrail/protocol/entities/endpoint";
+import type { ScreenImage } from "@taptrail/protocol/entities/screen";
+import type { ErrorBody } from "@taptrail/protocol/errors";
+import { TRANSITIONS } from "@taptrail/protocol/transitions";
+import { VIEWPORT_KINDS } from "@taptrail/protocol/viewports";
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  json,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { users } from "../auth/tables";
+import { isoTimestamp } from "../database/columns";
+import { orgs } from "../orgs/tables";
+
+const CASCADE = { onDelete: "cascade" } as const;
+
+const orgId = uuid()
+  .notNull()
+  .references(() => orgs.id, CASCADE);
+
+const rowColumns = {
+  id: uuid().primaryKey(),
+  version: integer().notNull(),
+  deletedAt: isoTimestamp(),
+};
+
+export const folders = pgTable(
+  "folders",
+  { ...rowColumns, orgId, name: text().notNull(), parentId: uuid() },
+  (table) => [index().on(table.orgId)],
+);
+
+export const projects = pgTable(
+  "projects",
+  {
+    ...rowColumns,
+    orgId,
+    folderId: uuid(),
+    name: text().notNull(),
+    startScreenId: uuid(),
+    viewport: text({ enum: VIEWPORT_KINDS }),
+    updatedAt: isoTimestamp().notNull(),
+    screenCount: integer().notNull(),
+    coverImages: jsonb().$type<ScreenImage[]>().notNull(),
+  },
+  (table) => [index().on(table.orgId)],
+);
+
+const projectRowColumns = {
+  ...rowColumns,
+  projectId: uuid()
+    .notNull()
+    .references(() => projects.id, CASCADE),
+};
+
+export const sections = pgTable(
+  "sections",
+  { ...projectRowColumns, name: text().notNull(), order: integer().notNull() },
+  (table) => [index().on(table.projectId)],
+);
+
+export const screens = pgTable(
+  "screens",
+  {
+    ...projectRowColumns,
+    sectionId: uuid(),
+    name: text().notNull(),
+    sourceName: text(),
+    imageKey: text().notNull(),
+    width: integer().notNull(),
+    height: integer().notNull(),
+    placeholder: text(),
+    imageHash: text(),
+    order: integer().notNull(),
+    headerPx: integer().notNull(),
+    footerPx: integer().notNull(),
+    timerMs: integer(),
+    timerTargetId: uuid(),
+    isLoading: boolean().notNull(),
+    isResized: boolean().notNull(),
+  },
+  (table) => [index().on(table.projectId), index().on(table.imageKey)],
+);
+
+const screenId = uuid()
+  .notNull()
+  .references(() => screens.id, CASCADE);
+
+export const hotspots = pgTable(
+  "hotspots",
+  {
+    ...projectRowColumns,
+    screenId,
+    x: doublePrecision().notNull(),
+    y: doublePrecision().notNull(),
+    w: doublePrecision().notNull(),
+    h: doublePrecision().notNull(),
+    targetType: text({ enum: ["screen", "back", "url"] }).notNull(),
+    targetId: uuid(),
+    url: text(),
+    transition: text({ enum: TRANSITIONS }).notNull(),
+    durationMs: integer().notNull(),
+    keepScroll: boolean().notNull(),
+    isOverlay: boolean().notNull(),
+    sharedId: uuid(),
+    anchor: text({ enum: ["top", "bottom"] }).notNull(),
+  },
+  (table) => [index().on(table.projectId), index().on(table.screenId)],
+);
+
+export const tests = pgTable(
+  "tests",
+  {
+    ...projectRowColumns,
+    title: text().notNull(),
+    task: text().notNull(),
+    startScreenId: uuid(),
+    goalScreenId: uuid(),
+    voiceEnabled: boolean().notNull(),
+    showHints: boolean().notNull(),
+    status: text({ enum: ["draft", "live", "closed"] }).notNull(),
+    linkToken: text().unique("tests_link_token_unique"),
+    createdAt: isoTimestamp().notNull(),
+  },
+  (table) => [index().on(table.projectId)],
+);
+
+export const endpoints = pgTable(
+  "endpoints",
+  {
+    ...projectRowColumns,
+    method: text({ enum: HTTP_METHODS }).notNull(),
+    path: text().notNull(),
+    summary: text().notNull(),
+    tag: text().notNull(),
+    headers: jsonb().$type<Endpoint["headers"]>().notNull(),
+    params: jsonb().$type<Endpoint["params"]>().notNull(),
+    bodyExample: text().notNull(),
+    responseExample: text().notNull(),
+  },
+  (table) => [index().on(table.projectId)],
+);
+
+export const pins = pgTable(
+  "pins",
+  {
+    ...projectRowColumns,
+    endpointId: uuid()
+      .notNull()
+      .references(() => endpoints.id, CASCADE),
+    screenId,
+    hotspotId: uuid(),
+  },
+  (table) => [
+    index().on(table.projectId),
+    index().on(table.endpointId),
+    index().on(table.screenId),
+  ],
+);
+
+export const environments = pgTable(
+  "environments",
+  // json keeps the variables in the order typed; jsonb would sort them.
+  {
+    ...projectRowColumns,
+    name: text().notNull(),
+    variables: json().$type<Record<string, string>>().notNull(),
+  },
+  (table) => [index().on(table.projectId)],
+);
+
+/** The change log: the rows written by each version of each document. */
+export const changes = pgTable(
+  "changes",
+  {
+    orgId,
+    scopeKind: text({ enum: ["org", "project"] }).notNull(),
+    scopeId: uuid().notNull(),
+    version: integer().notNull(),
+    rows: json().$type<Rows>().notNull(),
+    createdAt: isoTimestamp().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.orgId, table.scopeKind, table.scopeId, table.version] }),
+  ],
+);
+
+/** The outcome of each Idempotency-Key: the version that it produced, or its refusal. */
+export const receipts = pgTable(
+  "receipts",
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, CASCADE),
+    idempotencyKey: text().notNull(),
+    outcome: jsonb()
+      .$type<{ scopeId: string; version: number } | { refusal: ErrorBody }>()
+      .notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.idempotencyKey] })],
+);
+
+export const fieldStamps = pgTable(
+  "field_stamps",
+  {
+    orgId,
+    rowId: uuid().notNull(),
+    field: text().notNull(),
+    version: integer().notNull(),
+    clientId: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.orgId, table.rowId, table.field] })],
+);

@@ -1,0 +1,46 @@
+import type { RequestHandler } from "express";
+import type { Logger } from "pino";
+import type { IdentityProvider } from "./auth/identity-providers";
+import type { DocumentCache } from "./content/document-cache";
+import type { Database } from "./database/connection";
+import type { RouteHandler } from "./http/route-handler";
+import type { JobHandler, JobQueue } from "./jobs/queue";
+import type { Mailer } from "./mail/mailer";
+import type { MediaStore } from "./media/store";
+import type { EventBus } from "./realtime/event-bus";
+
+export interface Clock {
+  /** Milliseconds since the Unix epoch. */
+  now(): number;
+}
+
+/** Everything that the server is handed. Production, dev and tests each build their own. */
+export interface ServerDependencies {
+  database: Database;
+  mediaStore: MediaStore;
+  mailer: Mailer;
+  identityProviders: IdentityProvider[];
+  serveWebApp: RequestHandler;
+  clock: Clock;
+  logger: Logger;
+  /** An origin, with no trailing slash. */
+  publicUrl: string;
+  secretKey: string;
+  trustProxy: string | number | false;
+}
+
+export interface ServerContext extends ServerDependencies {
+  eventBus: EventBus;
+  jobQueue: JobQueue;
+  documentCache: DocumentCache;
+}
+
+export interface Feature {
+  routes: RouteHandler[];
+  jobs?: JobHandler[];
+  close?(): Promise<void>;
+}
+
+export function getTimestamp(clock: Clock): string {
+  return new Date(clock.now()).toISOString();
+}

@@ -1,0 +1,31 @@
+import { createActivityFeature } from "./activity/feature";
+import { createApiDocsFeature } from "./api-docs/feature";
+import { createAuthFeature } from "./auth/feature";
+import { createContentFeature } from "./content/feature";
+import { createExportFeature } from "./export/feature";
+import { createHealthFeature } from "./health/feature";
+import { createImageAnalysisFeature } from "./image-analysis/feature";
+import { createMediaFeature } from "./media/feature";
+import { createOrgsFeature } from "./orgs/feature";
+import { createRetentionFeature } from "./retention/feature";
+import { createSharingFeature } from "./sharing/feature";
+import { createUsabilityFeature } from "./usability/feature";
+import type { Feature, ServerContext } from "./context";
+
+type FeatureFactory = (context: ServerContext) => Feature | Promise<Feature>;
+
+/** Routes are matched in this order. */
+export const FEATURE_FACTORIES: FeatureFactory[] = [
+  createActivityFeature,
+  createApiDocsFeature,
+  createAuthFeature,
+  createContentFeature,
+  createExportFeature,
+  createHealthFeature,
+  createImageAnalysisFeature,
+  createMediaFeature,
+  createOrgsFeature,
+  createRetentionFeature,
+  createSharingFeature,
+  createUsabilityFeature,
+];

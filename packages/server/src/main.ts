@@ -1,0 +1,48 @@
+import { once } from "node:events";
+import { existsSync } from "node:fs";
+import { createServer } from "node:http";
+import { readIdentityProviders } from "./auth/identity-providers";
+import { connectDatabase } from "./database/connection";
+import { createWebAppHandler } from "./http/web-app";
+import { createLogger } from "./logger";
+import { createSmtpMailer } from "./mail/mailer";
+import { createMediaStore } from "./media/create-store";
+import { WEB_APP_DIRECTORY } from "./paths";
+import { startServer } from "./server";
+import { parseSettings, serverSettingsSchema, SettingsError } from "./settings";
+
+const logger = createLogger("info");
+
+async function runServer(): Promise<void> {
+  if (existsSync(".env")) process.loadEnvFile();
+  const settings = parseSettings(serverSettingsSchema, process.env);
+  const httpServer = createServer();
+  const server = await startServer(httpServer, {
+    mediaStore: await createMediaStore(process.env),
+    identityProviders: readIdentityProviders(process.env),
+    database: connectDatabase(settings.DATABASE_URL, logger),
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    serveWebApp: createWebAppHandler(WEB_APP_DIRECTORY),
+    clock: Date,
+    logger,
+    publicUrl: settings.PUBLIC_URL,
+    secretKey: settings.SECRET_KEY,
+    trustProxy: settings.TRUST_PROXY,
+  });
+  const shutdownSignal = Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
+  await once(httpServer.listen(settings.PORT, settings.HOST), "listening");
+  logger.info({ address: httpServer.address(), publicUrl: settings.PUBLIC_URL }, "listening");
+
+  await shutdownSignal;
+  logger.info("shutting down");
+  await server.close();
+}
+
+try {
+  await runServer();
+  process.exit(0);
+} catch (error) {
+  if (error instanceof SettingsError) console.error(error.message);
+  else logger.fatal({ err: error }, "server failed");
+  process.exit(1);
+}

@@ -1,0 +1,30 @@
+import { randomUUID } from "node:crypto";
+import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
+import { dirname, join } from "node:path";
+import type { MediaStore } from "./store";
+
+function ignoreMissingFile(error: NodeJS.ErrnoException): null {
+  if (error.code === "ENOENT") return null;
+  throw error;
+}
+
+export function createDirectoryStore(rootDirectory: string): MediaStore {
+  return {
+    async writeObject(path, content) {
+      const filePath = join(rootDirectory, path);
+      const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+      await mkdir(dirname(filePath), { recursive: true });
+      try {
+        await writeFile(temporaryPath, content);
+        await rename(temporaryPath, filePath);
+      } finally {
+        await rm(temporaryPath, { force: true });
+      }
+    },
+    async readObject(path, range) {
+      const file = await open(join(rootDirectory, path)).catch(ignoreMissingFile);
+      return file && { size: (await file.stat()).size, stream: file.createReadStream(range) };
+    },
+    deletePrefix: (prefix) => rm(join(rootDirectory, prefix), { recursive: true, force: true }),
+  };
+}

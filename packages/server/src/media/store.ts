@@ -1,0 +1,22 @@
+import type { Readable } from "node:stream";
+
+/** Inclusive byte offsets. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+export interface StoredObject {
+  stream: Readable;
+  /** The size of the whole object, also when a range was read. */
+  size: number;
+}
+
+/** Every path is slash-separated and starts with the owning org's id. */
+export interface MediaStore {
+  /** Atomic: a failed write leaves no partial object. */
+  writeObject(path: string, content: Buffer | Readable): Promise<void>;
+  readObject(path: string, range?: ByteRange): Promise<StoredObject | null>;
+  /** Deletes every object below the directory `prefix`. Idempotent. */
+  deletePrefix(prefix: string): Promise<void>;
+}

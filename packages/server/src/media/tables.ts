@@ -1,0 +1,19 @@
+import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { isoTimestamp } from "../database/columns";
+import { orgs } from "../orgs/tables";
+
+export const images = pgTable(
+  "images",
+  {
+    key: text().primaryKey(),
+    orgId: uuid()
+      .notNull()
+      .references(() => orgs.id, { onDelete: "cascade" }),
+    width: integer().notNull(),
+    height: integer().notNull(),
+    placeholder: text().notNull(),
+    imageHash: text().notNull(),
+    createdAt: isoTimestamp().notNull(),
+  },
+  (table) => [index().on(table.orgId)],
+);

@@ -1,0 +1,39 @@
+import { ApiError } from "@taptrail/protocol/errors";
+import { hasPermission, type Permission, type Role } from "@taptrail/protocol/roles";
+import { and, eq } from "drizzle-orm";
+import type { Executor } from "../database/connection";
+import { memberships } from "./tables";
+
+export async function findRole(
+  executor: Executor,
+  orgId: string,
+  userId: string,
+): Promise<Role | null> {
+  const [membership] = await executor
+    .select({ role: memberships.role })
+    .from(memberships)
+    .where(and(eq(memberships.orgId, orgId), eq(memberships.userId, userId)));
+  return membership?.role ?? null;
+}
+
+export function checkPermission(role: Role | null, permission: Permission): asserts role is Role {
+  if (role === null) throw new ApiError("forbidden", "You aren't a member of this organisation");
+  if (hasPermission(role, permission)) return;
+  const permittedRoles = hasPermission("editor", permission) ? "editors and admins" : "admins";
+  throw new ApiError("forbidden", `Only ${permittedRoles} can do this`);
+}
+
+interface OrgAccessRequest {
+  orgId: string;
+  userId: string;
+  permission: Permission;
+}
+
+export async function authorizeOrg(
+  executor: Executor,
+  { orgId, userId, permission }: OrgAccessRequest,
+): Promise<Role> {
+  const role = await findRole(executor, orgId, userId);
+  checkPermission(role, permission);
+  return role;
+}
