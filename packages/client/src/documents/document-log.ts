@@ -1,0 +1,96 @@
+import {
+  applyChange,
+  createDocument,
+  createSnapshot,
+  mergeRows,
+  type ContentDocument,
+} from "@taptrail/core/documents/document";
+import { changeSchema, scopeSchema, type Change, type Scope } from "@taptrail/protocol/changes";
+import { projectSchema, type Project } from "@taptrail/protocol/entities/project";
+import type { KeyValueStore, StorageWrite } from "../storage/key-value-store";
+import { parseJson } from "../storage/parse-json";
+
+const COMPACTION_THRESHOLD = 200;
+
+/** Stores a document as a snapshot plus later changes, so one edit writes only its own rows. */
+export interface DocumentLog {
+  readDocument(scope: Scope): Promise<ContentDocument | null>;
+  writeSnapshot(document: ContentDocument): void;
+  appendChange(change: Change): void;
+  /** Updates the copy of `project` in its org's document. */
+  writeListedProject(project: Project): void;
+  /** Returns the scopes of the deleted documents. */
+  deleteOrgDocuments(orgId: string): Promise<Scope[]>;
+  /** Resolves when every write made so far has ended. */
+  flush(): Promise<void>;
+}
+
+function getPrefix({ kind, id }: Scope): string {
+  return `document/${kind}/${id}/`;
+}
+
+function getIndexPrefix(orgId: string): string {
+  return `document-index/${orgId}/`;
+}
+
+export function createDocumentLog(storage: KeyValueStore): DocumentLog {
+  let lastWrite = Promise.resolve();
+
+  // The server holds the same data, so a full disk must not block the edit queue.
+  function write(...writes: StorageWrite[]): void {
+    lastWrite = storage.write(writes).catch(() => {});
+  }
+
+  function writeSnapshot(document: ContentDocument): void {
+    const { scope, tables } = document;
+    const prefix = getPrefix(scope);
+    const orgId = tables.project.get(scope.id)?.orgId ?? scope.id;
+    write(
+      { type: "delete-prefix", prefix },
+      { type: "put", key: getIndexPrefix(orgId) + scope.id, value: JSON.stringify(scope) },
+      { type: "put", key: `${prefix}snapshot`, value: JSON.stringify(createSnapshot(document)) },
+    );
+  }
+
+  async function readDocument(scope: Scope): Promise<ContentDocument | null> {
+    const prefix = getPrefix(scope);
+    const [snapshotText, changeEntries, projectEntries] = await Promise.all([
+      storage.read(`${prefix}snapshot`),
+      storage.list(`${prefix}change/`),
+      storage.list(`${prefix}project/`),
+    ]);
+    const snapshot = parseJson(changeSchema, snapshotText ?? "");
+    if (!snapshot) return null;
+
+    let document = createDocument(snapshot);
+    for (const { value } of changeEntries) {
+      const change = parseJson(changeSchema, value);
+      if (change?.version === document.version + 1) document = applyChange(document, change);
+    }
+    const project = projectEntries.flatMap(({ value }) => parseJson(projectSchema, value) ?? []);
+    document = { ...document, tables: mergeRows(document.tables, { project }) };
+    if (changeEntries.length > COMPACTION_THRESHOLD) writeSnapshot(document);
+    return document;
+  }
+
+  return {
+    readDocument,
+    writeSnapshot,
+    appendChange(change) {
+      const key = `${getPrefix(change.scope)}change/${String(change.version).padStart(10, "0")}`;
+      write({ type: "put", key, value: JSON.stringify(change) });
+    },
+    writeListedProject(project) {
+      const key = `${getPrefix({ kind: "org", id: project.orgId })}project/${project.id}`;
+      write({ type: "put", key, value: JSON.stringify(project) });
+    },
+    async deleteOrgDocuments(orgId) {
+      const entries = await storage.list(getIndexPrefix(orgId));
+      const scopes = entries.flatMap(({ value }) => parseJson(scopeSchema, value) ?? []);
+      const prefixes = [getIndexPrefix(orgId), ...scopes.map(getPrefix)];
+      await storage.write(prefixes.map((prefix) => ({ type: "delete-prefix", prefix })));
+      return scopes;
+    },
+    flush: () => lastWrite,
+  };
+}

@@ -1,0 +1,63 @@
+import type { Tables } from "@taptrail/core/documents/document";
+import { applyEdits } from "@taptrail/core/edits/apply-edits";
+import { listFieldGroups, pickFields } from "@taptrail/core/edits/field-groups";
+import { createUndoStep, type UndoStep } from "@taptrail/core/edits/invert";
+import type { Scope } from "@taptrail/protocol/changes";
+import { editSchema, type Edit } from "@taptrail/protocol/edits";
+import { parseInput } from "@taptrail/protocol/parse-input";
+import type { EditQueue } from "./edit-queue";
+import type { OpStore } from "./op-store";
+import type { OptimisticViews } from "./optimistic-view";
+
+interface DispatchDependencies {
+  views: OptimisticViews;
+  opStore: OpStore;
+  queue: EditQueue;
+  generateId(): string;
+}
+
+/** Validates and queues one gesture. Throws an `invalid` ApiError, and then queues nothing. */
+export type Dispatch = (scope: Scope, edits: readonly Edit[]) => UndoStep;
+
+/** The JSON round trip drops undefined values, as storage and the wire would. */
+function normalizeEdit(edit: Edit): Edit {
+  return parseInput(editSchema, JSON.parse(JSON.stringify(edit)));
+}
+
+/** Adds the version that the author saw, and the rest of each field group that the edit touches. */
+function completeEdit(edit: Edit, tables: Tables): Edit {
+  const row = tables[edit.entity].get(edit.id);
+  if (edit.op !== "update" || !row) return edit;
+  const fields = listFieldGroups(edit.entity, Object.keys(edit.payload)).flatMap(
+    (group) => group.fields,
+  );
+  return editSchema.parse({
+    ...edit,
+    version: row.version,
+    payload: { ...pickFields(row, fields), ...edit.payload },
+  });
+}
+
+export function createDispatch({
+  views,
+  opStore,
+  queue,
+  generateId,
+}: DispatchDependencies): Dispatch {
+  return (scope, rawEdits) => {
+    const createdAt = new Date().toISOString();
+    const edits = rawEdits.map(normalizeEdit);
+    const view = views.getEditableView(scope);
+    const result = applyEdits(view, edits, { timestamp: createdAt });
+    const lastSequence = opStore.state.getState().pendingOps.at(-1)?.sequence ?? 0;
+    queue.enqueue({
+      format: 1,
+      id: generateId(),
+      sequence: Math.max(Date.now(), lastSequence + 1),
+      scope,
+      edits: edits.map((edit) => completeEdit(edit, result.tables)),
+      createdAt,
+    });
+    return createUndoStep(view.tables, result);
+  };
+}

@@ -1,0 +1,7 @@
+const INITIAL_DELAY_MS = 1000;
+const MAX_DELAY_MS = 16_000;
+
+/** 1, 2, 4, 8 and then 16 seconds, for a `failureCount` from 1. */
+export function getBackoffDelay(failureCount: number): number {
+  return Math.min(INITIAL_DELAY_MS * 2 ** (failureCount - 1), MAX_DELAY_MS);
+}

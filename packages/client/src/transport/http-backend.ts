@@ -1,0 +1,67 @@
+import { ApiError, ERROR_STATUS } from "@taptrail/protocol/errors";
+import {
+  errorBodySchema,
+  isAbsentSchema,
+  type Route,
+  type RouteResponse,
+} from "@taptrail/protocol/route";
+import axios, { type AxiosResponse } from "axios";
+import { z } from "zod";
+import { UnreachableError, type Backend, type CallOptions, type ServerAccess } from "./backend";
+import { buildRoutePath } from "./route-path";
+
+const DEFAULT_TIMEOUT_MS = 30_000;
+
+interface CallInput {
+  params?: unknown;
+  query?: unknown;
+  body?: unknown;
+}
+
+function parseResponse<R extends Route>(
+  route: R,
+  { status, data }: AxiosResponse<unknown>,
+): RouteResponse<R> {
+  const isSuccess = isAbsentSchema(route.response)
+    ? status === (route.status ?? 204)
+    : status < 300;
+  if (isSuccess) {
+    const result = z.safeParse<R["response"]>(route.response, data);
+    if (result.success) return result.data;
+    throw new UnreachableError({ cause: result.error });
+  }
+  const body = errorBodySchema.safeParse(data).data;
+  if (body && ERROR_STATUS[body.code] === status) throw new ApiError(body.code, body.message, body);
+  throw new UnreachableError();
+}
+
+export function createHttpBackend({ serverUrl, token }: ServerAccess): Backend {
+  const client = axios.create({
+    baseURL: serverUrl,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    validateStatus: null,
+  });
+  return {
+    async call<R extends Route>(route: R, input: CallInput, options: CallOptions = {}) {
+      const { onUploadProgress } = options;
+      const response = await client
+        .request<unknown>({
+          method: route.method,
+          url: buildRoutePath<Route>(route, input.params),
+          params: input.query,
+          data: options.rawBody ?? input.body,
+          headers: {
+            ...(route.requestType && { "Content-Type": route.requestType }),
+            ...options.headers,
+          },
+          signal: options.signal,
+          timeout: options.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+          onUploadProgress: onUploadProgress && (({ progress = 0 }) => onUploadProgress(progress)),
+        })
+        .catch((cause: unknown) => {
+          throw axios.isCancel(cause) ? cause : new UnreachableError({ cause });
+        });
+      return parseResponse(route, response);
+    },
+  };
+}
