@@ -1,0 +1,42 @@
+import type { ExpoConfig } from "expo/config";
+import manifest from "./package.json";
+
+const APPLICATION_ID = "app.taptrail";
+
+const MICROPHONE_PERMISSION =
+  "Taptrail records your voice during a usability test, and only after you allow it.";
+
+const config: ExpoConfig = {
+  name: "Taptrail",
+  slug: "taptrail",
+  scheme: "taptrail",
+  version: manifest.version,
+  userInterfaceStyle: "automatic",
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  android: {
+    package: APPLICATION_ID,
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+  },
+  web: { output: "single" },
+  plugins: [
+    ["expo-router", { asyncRoutes: { web: true }, sitemap: false }],
+    "expo-font",
+    "expo-sqlite",
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-audio",
+      { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: false },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Taptrail adds the pictures that you choose as screens.",
+        cameraPermission: false,
+        // `false` here would also remove the permission that expo-audio needs.
+        microphonePermission: MICROPHONE_PERMISSION,
+      },
+    ],
+  ],
+};
+
+export default config;

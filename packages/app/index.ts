@@ -1,0 +1,3 @@
+import "./src/platform/configure-runtime";
+import "./src/ui/theme/configure";
+import "expo-router/entry";

@@ -1,0 +1,34 @@
+import { parseJson } from "@taptrail/client/storage/parse-json";
+import { credentialsSchema } from "@taptrail/protocol/accounts";
+import { createContext } from "react";
+import { z } from "zod";
+import { createStore, type StoreApi } from "zustand";
+import { useRequiredContext } from "./required-context";
+import type { Services } from "./services";
+
+const AUTH_KEY = "taptrail.auth";
+
+const authStateSchema = z.object({
+  serverUrl: z.string().nullable(),
+  credentials: credentialsSchema.nullable(),
+});
+
+export type AuthState = z.infer<typeof authStateSchema>;
+
+/** Setting `credentials` signs in; clearing them leads to Sign in and keeps queued work on disk. */
+export type AuthStore = StoreApi<AuthState>;
+
+export function createAuthStore({ secureStore, defaultServerUrl }: Services): AuthStore {
+  const storedState = parseJson(authStateSchema, secureStore.getItem(AUTH_KEY) ?? "");
+  const store = createStore<AuthState>(
+    () => storedState ?? { serverUrl: defaultServerUrl, credentials: null },
+  );
+  store.subscribe((state) => secureStore.setItem(AUTH_KEY, JSON.stringify(state)));
+  return store;
+}
+
+export const AuthStoreContext = createContext<AuthStore | null>(null);
+
+export function useAuthStore(): AuthStore {
+  return useRequiredContext(AuthStoreContext, "AppRoot");
+}

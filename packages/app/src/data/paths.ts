@@ -1,0 +1,23 @@
+/** The app's page URLs. They use singular nouns, so they never collide with the REST resources. */
+export const paths = {
+  signIn: "/sign-in",
+  orgPicker: "/org",
+  settings: "/settings",
+  projects: (orgId: string): string => `/org/${orgId}`,
+  folder: (orgId: string, folderId: string): string => `/org/${orgId}/folder/${folderId}`,
+  activity: (orgId: string): string => `/org/${orgId}/activity`,
+  members: (orgId: string): string => `/org/${orgId}/members`,
+  project: (projectId: string): string => `/project/${projectId}`,
+  editor: (projectId: string, screenId: string, hotspotId?: string): string =>
+    `/project/${projectId}/screen/${screenId}${hotspotId ? `?hotspot=${hotspotId}` : ""}`,
+  play: (projectId: string, screenId?: string): string =>
+    `/project/${projectId}/play${screenId ? `?from=${screenId}` : ""}`,
+  flowMap: (projectId: string): string => `/project/${projectId}/flow`,
+  tests: (projectId: string): string => `/project/${projectId}/tests`,
+  test: (projectId: string, testId: string): string => `/project/${projectId}/tests/${testId}`,
+  replay: (projectId: string, testId: string, sessionId: string): string =>
+    `/project/${projectId}/tests/${testId}/replay/${sessionId}`,
+  apiDocs: (projectId: string): string => `/project/${projectId}/api`,
+  endpoint: (projectId: string, endpointId: string): string =>
+    `/project/${projectId}/api/${endpointId}`,
+};

@@ -1,0 +1,45 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400Regular";
+import { PortalProvider } from "@gorhom/portal";
+import { useFonts } from "expo-font";
+import { useState, type ReactNode } from "react";
+import { Platform } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { AccountProvider } from "@/data/account-provider";
+import { AuthStoreContext, createAuthStore } from "@/data/auth-store";
+import { ServicesContext, type Services } from "@/data/services";
+import { KeyboardProvider } from "@/platform/keyboard";
+import { DialogHost } from "@/ui/overlays/dialog-host";
+import { ToastHost } from "@/ui/overlays/toast-host";
+import { PageStack } from "./page-stack";
+
+export function AppRoot({ services }: { services: Services }): ReactNode {
+  const [authStore] = useState(() => createAuthStore(services));
+  const [areFontsLoaded, fontError] = useFonts({
+    Inter_400Regular,
+    Inter_500Medium,
+    Inter_600SemiBold,
+    JetBrainsMono_400Regular,
+  });
+  // A browser redraws text when its font arrives; a phone does not.
+  if (Platform.OS !== "web" && !areFontsLoaded && !fontError) return null;
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <KeyboardProvider>
+        <ServicesContext value={services}>
+          <AuthStoreContext value={authStore}>
+            <AccountProvider>
+              <PortalProvider>
+                <PageStack />
+                <DialogHost />
+              </PortalProvider>
+              <ToastHost />
+            </AccountProvider>
+          </AuthStoreContext>
+        </ServicesContext>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,4 @@
+import { z } from "zod";
+
+// zod compiles parsers with `new Function`, which the web CSP forbids and Hermes runs slowly.
+z.config({ jitless: true });

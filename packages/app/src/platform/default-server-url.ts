@@ -1,0 +1,2 @@
+/** Set when the phone app is built. Without it, Sign in asks for the team's server. */
+export const DEFAULT_SERVER_URL: string | null = process.env.EXPO_PUBLIC_SERVER_URL ?? null;

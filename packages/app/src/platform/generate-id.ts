@@ -1,0 +1,1 @@
+export { randomUUID as generateId } from "expo-crypto";

@@ -1,0 +1,1 @@
+export const HAS_COARSE_POINTER: boolean = true;

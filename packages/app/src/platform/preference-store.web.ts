@@ -1,0 +1,3 @@
+import type { SettingsStore } from "@/data/services";
+
+export const preferenceStore: SettingsStore = localStorage;

@@ -1,0 +1,98 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from "@gorhom/bottom-sheet";
+import { useRef, type ReactNode } from "react";
+import { Platform, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+import { PlainView } from "../plain-view";
+import { MOTION_MS, RADIUS } from "../theme/tokens";
+
+const HANDLE_HEIGHT = 20;
+const TOP_MARGIN = 24;
+const ANIMATION_CONFIG = { duration: MOTION_MS.regular };
+
+// The library's own handle and background are announced as sliders.
+function Handle(): ReactNode {
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grip} />
+    </View>
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return (
+    <PlainView style={[style, { pointerEvents: "none" }]}>
+      <View style={styles.background} />
+    </PlainView>
+  );
+}
+
+interface BottomPanelProps {
+  /** Called when the user swipes the panel down. It rises again if it stays mounted. */
+  onClose(): void;
+  onHeightChange?(height: number): void;
+  children: ReactNode;
+}
+
+/** A bottom sheet sized to its content. It is not modal: the view behind it stays usable. */
+export function BottomPanel({ onClose, onHeightChange, children }: BottomPanelProps): ReactNode {
+  const sheetRef = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - insets.top - TOP_MARGIN;
+
+  function handleClose(): void {
+    onClose();
+    requestAnimationFrame(() => sheetRef.current?.expand());
+  }
+
+  return (
+    <View pointerEvents="box-none" style={styles.container}>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        handleComponent={Handle}
+        backgroundComponent={Background}
+        animationConfigs={ANIMATION_CONFIG}
+        // A browser scrolls the library's `overflow: hidden` container to a field that is focused
+        // while the sheet rises. `detached` removes that overflow, and `container` clips instead.
+        detached={Platform.OS === "web"}
+        enableOverDrag={false}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        keyboardBlurBehavior="restore"
+        topInset={insets.top}
+        maxDynamicContentSize={maxHeight}
+        onClose={handleClose}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <PlainView
+            style={{ paddingBottom: Math.max(insets.bottom, 16) }}
+            onLayout={({ nativeEvent }) =>
+              onHeightChange?.(Math.min(nativeEvent.layout.height + HANDLE_HEIGHT, maxHeight))
+            }
+          >
+            {children}
+          </PlainView>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  container: { position: "absolute", inset: 0, _web: { overflow: "clip" } },
+  background: {
+    flex: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: theme.colors.card,
+    boxShadow: "0 -4px 24px rgba(0, 0, 0, 0.16)",
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "center" },
+  grip: { width: 36, height: 4, borderRadius: 2, backgroundColor: theme.colors.outline },
+}));

@@ -1,0 +1,145 @@
+import Check from "lucide-react-native/icons/check";
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import { useRef, useState, type ReactNode, type Ref } from "react";
+import type { LayoutRectangle, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { compactCommands, type Command, type CommandList } from "../command";
+import { IconButton, type IconButtonProps } from "../controls/button";
+import { Touchable } from "../controls/touchable";
+import { useDensity, useIsCompact } from "../density";
+import { Icon } from "../icon";
+import { PlainView } from "../plain-view";
+import { Column } from "../stack";
+import { Text } from "../text";
+import { RADIUS } from "../theme/tokens";
+import { MENU_KEY_PROPS } from "./menu-keys";
+import { Popover } from "./popover";
+import { Sheet } from "./sheet";
+
+function MenuItem({ command, onPress }: { command: Command; onPress(): void }): ReactNode {
+  const { isTouch } = useDensity();
+  const tone = command.isDestructive ? "danger" : "text";
+  return (
+    <Touchable
+      role="menuitem"
+      label={command.label}
+      disabled={command.isDisabled}
+      onPress={onPress}
+      style={styles.item(isTouch)}
+    >
+      {command.icon && (
+        <Icon icon={command.icon} tone={command.isDestructive ? "danger" : "muted"} />
+      )}
+      <Column gap={0} style={styles.itemText}>
+        <Text tone={tone} numberOfLines={1}>
+          {command.label}
+        </Text>
+        {command.description ? (
+          <Text size="small" tone="muted">
+            {command.description}
+          </Text>
+        ) : null}
+      </Column>
+      {command.isChecked && <Icon icon={Check} tone="accent" />}
+    </Touchable>
+  );
+}
+
+interface MenuTrigger {
+  ref: Ref<View>;
+  onPress(): void;
+  "aria-expanded": boolean;
+}
+
+interface MenuProps {
+  title: string;
+  commands: CommandList;
+  /** Renders the control that opens the menu. Spread `trigger` onto it. */
+  children(trigger: MenuTrigger): ReactNode;
+}
+
+/** A popover when wide and a sheet on a phone. Renders nothing without commands. */
+export function Menu({ title, commands, children }: MenuProps): ReactNode {
+  const isCompact = useIsCompact();
+  const triggerRef = useRef<View>(null);
+  const [placement, setPlacement] = useState<"closed" | "sheet" | LayoutRectangle>("closed");
+  const availableCommands = compactCommands(commands);
+  if (availableCommands.length === 0) return null;
+
+  const closeMenu = (): void => setPlacement("closed");
+
+  function openMenu(): void {
+    if (isCompact) setPlacement("sheet");
+    else
+      triggerRef.current?.measureInWindow((x, y, width, height) =>
+        setPlacement({ x, y, width, height }),
+      );
+  }
+
+  function runCommand(command: Command): void {
+    closeMenu();
+    command.run();
+  }
+
+  const items = placement !== "closed" && (
+    <PlainView
+      role="menu"
+      aria-label={title}
+      {...MENU_KEY_PROPS}
+      style={placement === "sheet" ? { marginHorizontal: -8 } : { padding: 4 }}
+    >
+      {availableCommands.map((command) => (
+        <MenuItem key={command.id} command={command} onPress={() => runCommand(command)} />
+      ))}
+    </PlainView>
+  );
+  return (
+    <>
+      {children({ ref: triggerRef, onPress: openMenu, "aria-expanded": placement !== "closed" })}
+      {placement === "sheet" && (
+        <Sheet title={title} onClose={closeMenu}>
+          {items}
+        </Sheet>
+      )}
+      {typeof placement === "object" && (
+        <Popover anchor={placement} label={title} onClose={closeMenu}>
+          {items}
+        </Popover>
+      )}
+    </>
+  );
+}
+
+/** The three-dot menu of the object named `title`. */
+export function MenuButton({
+  title,
+  commands,
+  ...props
+}: Omit<MenuProps, "children"> & Partial<IconButtonProps>): ReactNode {
+  return (
+    <Menu title={title} commands={commands}>
+      {(trigger) => (
+        <IconButton
+          icon={EllipsisVertical}
+          label={`Actions for ${title}`}
+          {...props}
+          {...trigger}
+        />
+      )}
+    </Menu>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: (isTouch: boolean) => ({
+    minHeight: isTouch ? 48 : 32,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: isTouch ? 12 : 8,
+    paddingHorizontal: 8,
+    paddingVertical: 6,
+    borderRadius: RADIUS.control,
+    _web: { outlineOffset: -2 },
+  }),
+  itemText: { flexGrow: 1, flexShrink: 1 },
+});

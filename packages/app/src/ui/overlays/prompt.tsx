@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import type { z } from "zod";
+import { parseInput } from "@taptrail/protocol/parse-input";
+import { FormField } from "../controls/form-field";
+import { getErrorMessage } from "../error-message";
+import { openDialog } from "./dialog-host";
+import { Sheet, SheetActions } from "./sheet";
+
+interface TextPrompt {
+  title: string;
+  label: string;
+  submitLabel: string;
+  initialValue?: string;
+  placeholder?: string;
+  schema: z.ZodType<string, string>;
+  /** An error that this throws is shown beside the field, and the sheet stays open. */
+  onSubmit(value: string): unknown;
+}
+
+function PromptForm({ prompt, onClose }: { prompt: TextPrompt; onClose(): void }): ReactNode {
+  const { control, formState, handleSubmit, setError } = useForm({
+    defaultValues: { text: prompt.initialValue ?? "" },
+  });
+  const submitForm = handleSubmit(async ({ text }) => {
+    try {
+      await prompt.onSubmit(parseInput(prompt.schema, text));
+      onClose();
+    } catch (error) {
+      setError("text", { message: getErrorMessage(error) });
+    }
+  });
+  return (
+    <>
+      <FormField
+        control={control}
+        name="text"
+        label={prompt.label}
+        placeholder={prompt.placeholder}
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      <SheetActions
+        buttons={[
+          { label: "Cancel", onPress: onClose },
+          {
+            label: prompt.submitLabel,
+            variant: "primary",
+            isPending: formState.isSubmitting,
+            onPress: submitForm,
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+/** Asks for one line of text, such as a name. */
+export function promptText(prompt: TextPrompt): void {
+  void openDialog<void>((close) => (
+    <Sheet title={prompt.title} onClose={close}>
+      <PromptForm prompt={prompt} onClose={close} />
+    </Sheet>
+  ));
+}

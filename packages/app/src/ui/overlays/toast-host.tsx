@@ -1,0 +1,88 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import X from "lucide-react-native/icons/x";
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+import { useStore } from "zustand";
+import { Button, IconButton } from "../controls/button";
+import { useIsCompact } from "../density";
+import { Icon } from "../icon";
+import { Text } from "../text";
+import { RADIUS } from "../theme/tokens";
+import { dismissToast, toastStore, type Toast } from "./toast";
+import { TopLayer } from "./top-layer";
+
+const SHORT_DURATION_MS = 4000;
+const LONG_DURATION_MS = 8000;
+/** Clears the docked actions of the phone layout. */
+const COMPACT_BOTTOM_OFFSET = 84;
+
+function ToastView({ toast }: { toast: Toast }): ReactNode {
+  const { id, kind, message, action } = toast;
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(
+      () => dismissToast(id),
+      action || kind === "error" ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [id, kind, message, action]);
+
+  function runAction(): void {
+    dismissToast(id);
+    action?.run();
+  }
+
+  return (
+    <View role={kind === "error" ? "alert" : "status"} style={styles.toast}>
+      {kind === "error" && <Icon icon={CircleAlert} tone="danger" size={16} />}
+      <Text size="label" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button variant="ghost" tone="accent" label={action.label} onPress={runAction} />}
+      <IconButton icon={X} label="Dismiss" tone="muted" onPress={() => dismissToast(id)} />
+    </View>
+  );
+}
+
+export function ToastHost(): ReactNode {
+  const { toasts } = useStore(toastStore);
+  const bottom = useSafeAreaInsets().bottom + (useIsCompact() ? COMPACT_BOTTOM_OFFSET : 24);
+  if (toasts.length === 0) return null;
+  return (
+    <TopLayer>
+      <View pointerEvents="box-none" style={styles.stack(bottom)}>
+        {toasts.map((toast) => (
+          <ToastView key={toast.id} toast={toast} />
+        ))}
+      </View>
+    </TopLayer>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  stack: (bottom: number) => ({
+    position: "absolute",
+    zIndex: 10_000,
+    left: 16,
+    right: 16,
+    bottom,
+    alignItems: "center",
+    gap: 8,
+  }),
+  toast: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: 12,
+    paddingRight: 4,
+    paddingVertical: 4,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    borderColor: theme.colors.outline,
+    backgroundColor: theme.colors.card,
+    boxShadow: theme.overlayShadow,
+  },
+  message: { maxWidth: 480, paddingHorizontal: 6, paddingVertical: 4 },
+}));

@@ -1,0 +1,43 @@
+import { createStore } from "zustand";
+import { getErrorMessage } from "../error-message";
+
+const MAX_TOAST_COUNT = 3;
+
+interface ToastAction {
+  label: string;
+  run(): void;
+}
+
+export interface Toast {
+  id: number;
+  kind: "status" | "error";
+  message: string;
+  action?: ToastAction;
+}
+
+export const toastStore = createStore<{ toasts: Toast[] }>(() => ({ toasts: [] }));
+
+let lastToastId = 0;
+
+function addToast(toast: Omit<Toast, "id">): void {
+  lastToastId += 1;
+  const otherToasts = toastStore
+    .getState()
+    .toasts.filter(({ message }) => message !== toast.message);
+  toastStore.setState({
+    toasts: [...otherToasts, { ...toast, id: lastToastId }].slice(-MAX_TOAST_COUNT),
+  });
+}
+
+export function showToast(message: string, action?: ToastAction): void {
+  addToast({ kind: "status", message, action });
+}
+
+/** Takes an error or a user-facing message. */
+export function showErrorToast(error: unknown): void {
+  addToast({ kind: "error", message: getErrorMessage(error) });
+}
+
+export function dismissToast(id: number): void {
+  toastStore.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
+}

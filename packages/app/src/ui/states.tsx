@@ -1,0 +1,155 @@
+import { UnreachableError } from "@taptrail/client/transport/backend";
+import type { LucideIcon } from "lucide-react-native";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import type { ReactNode } from "react";
+import { View, type DimensionValue } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Button } from "./controls/button";
+import { getErrorMessage } from "./error-message";
+import { Icon, Spinner } from "./icon";
+import type { PillTone } from "./pill";
+import { PlainView } from "./plain-view";
+import { Column, Row } from "./stack";
+import { Text } from "./text";
+import { RADIUS } from "./theme/tokens";
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  description: string;
+  /** Buttons for what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, description, children }: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.centered}>
+      <View style={styles.iconWell}>
+        <Icon icon={icon} tone="muted" size={24} />
+      </View>
+      <Column gap={4} style={styles.message}>
+        <Text role="heading" aria-level={2} size="title" font="medium" isCentered>
+          {title}
+        </Text>
+        <Text tone="muted" isCentered>
+          {description}
+        </Text>
+      </Column>
+      {children ? <Row style={styles.actions}>{children}</Row> : null}
+    </View>
+  );
+}
+
+/** Also the offline state, when `error` is an UnreachableError. */
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
+  const isOffline = error instanceof UnreachableError;
+  return (
+    <EmptyState
+      icon={isOffline ? CloudOff : CircleAlert}
+      title={isOffline ? "You're offline" : "Couldn't load this"}
+      description={getErrorMessage(error)}
+    >
+      <Button label="Retry" onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+export function LoadingState(): ReactNode {
+  return (
+    <View style={styles.centered}>
+      <Spinner />
+    </View>
+  );
+}
+
+/** A placeholder block with the size of the content that is loading. */
+export function Skeleton({
+  width = "100%",
+  height,
+}: {
+  width?: DimensionValue;
+  height: number;
+}): ReactNode {
+  return <View aria-hidden style={styles.skeleton(width, height)} />;
+}
+
+export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactNode {
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.progressTrack}
+    >
+      <PlainView style={{ width: `${percent}%` }}>
+        <View style={styles.progressFill} />
+      </PlainView>
+    </View>
+  );
+}
+
+interface NoticeProps {
+  message: string;
+  tone?: PillTone;
+  icon?: LucideIcon;
+  action?: ReactNode;
+}
+
+/** An inline message beside its cause. */
+export function Notice({
+  message,
+  tone = "muted",
+  icon = CircleAlert,
+  action,
+}: NoticeProps): ReactNode {
+  return (
+    <Row role={tone === "danger" ? "alert" : "status"} style={styles.notice(tone)}>
+      <Icon icon={icon} tone={tone} size={16} />
+      <Column fill>
+        <Text size="label" tone={tone}>
+          {message}
+        </Text>
+      </Column>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  centered: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 16,
+    paddingHorizontal: 24,
+    paddingVertical: 48,
+  },
+  iconWell: {
+    width: 56,
+    height: 56,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.sheet,
+    backgroundColor: theme.colors.field,
+  },
+  message: { maxWidth: 360 },
+  actions: { flexWrap: "wrap", justifyContent: "center" },
+  skeleton: (width: DimensionValue, height: number) => ({
+    width,
+    height,
+    borderRadius: RADIUS.card,
+    backgroundColor: theme.colors.field,
+  }),
+  progressTrack: { overflow: "hidden", borderRadius: 2, backgroundColor: theme.colors.divider },
+  progressFill: { height: 4, borderRadius: 2, backgroundColor: theme.colors.accent },
+  notice: (tone: PillTone) => ({
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    borderRadius: RADIUS.card,
+    backgroundColor: theme.colors[`${tone}Tint`],
+  }),
+}));

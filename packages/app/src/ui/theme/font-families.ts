@@ -1,0 +1,1 @@
+export { FONTS as FONT_FAMILIES } from "./tokens";
