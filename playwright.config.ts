@@ -1,0 +1,24 @@
+import { defineConfig } from "@playwright/test";
+import { LAUNCH_OPTIONS, MOUSE_DEVICE, TOUCH_DEVICE } from "./test/browser/support/devices";
+
+// A test runs with both input devices unless its title has the tag @touch or @mouse.
+export default defineConfig({
+  testMatch: "**/*.spec.ts",
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: "100%",
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: "line",
+  use: {
+    launchOptions: LAUNCH_OPTIONS,
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+    serviceWorkers: "block",
+  },
+  projects: [
+    { name: "touch", testDir: "test/browser", use: TOUCH_DEVICE, grepInvert: /@mouse/ },
+    { name: "mouse", testDir: "test/browser", use: MOUSE_DEVICE, grepInvert: /@touch/ },
+    { name: "extended", testDir: "test/extended", use: MOUSE_DEVICE, timeout: 300_000 },
+  ],
+});

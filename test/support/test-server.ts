@@ -1,0 +1,70 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { createServer } from "node:http";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import type { ServerDependencies } from "@taptrail/server/context";
+import { connectDatabase } from "@taptrail/server/database/connection";
+import { createWebAppHandler } from "@taptrail/server/http/web-app";
+import { createLogger } from "@taptrail/server/logger";
+import { createSmtpMailer } from "@taptrail/server/mail/mailer";
+import { createDirectoryStore } from "@taptrail/server/media/directory-store";
+import { WEB_APP_DIRECTORY } from "@taptrail/server/paths";
+import { startServer } from "@taptrail/server/server";
+import { listenOnLoopback } from "../../dev/listen";
+import { startMailCatcher } from "../../dev/mail-catcher";
+import { createThrowawayDatabase } from "./throwaway-database";
+
+export const TEST_SECRET_KEY = "test-secret-key-of-at-least-32-characters";
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+function createAdjustableClock() {
+  let offsetMs = 0;
+  return {
+    now: () => Date.now() + offsetMs,
+    advance(durationMs: number) {
+      offsetMs += durationMs;
+    },
+  };
+}
+
+/** The real server, in this process, with its own database, media directory and SMTP catcher. */
+export async function startTestServer(overrides: Partial<ServerDependencies> = {}) {
+  const database = await createThrowawayDatabase();
+  const mediaDirectory = await mkdtemp(join(tmpdir(), "taptrail-media-"));
+  const mailCatcher = await startMailCatcher();
+  const httpServer = createServer();
+  const url = `http://127.0.0.1:${await listenOnLoopback(httpServer)}`;
+  const clock = createAdjustableClock();
+  const logger = overrides.logger ?? createLogger("error");
+  const server = await startServer(httpServer, {
+    database: connectDatabase(database.url, logger),
+    mediaStore: createDirectoryStore(mediaDirectory),
+    mailer: createSmtpMailer(mailCatcher.url, "Taptrail <hello@taptrail.test>"),
+    identityProviders: [],
+    serveWebApp: createWebAppHandler(WEB_APP_DIRECTORY),
+    clock,
+    logger,
+    publicUrl: url,
+    secretKey: TEST_SECRET_KEY,
+    // Lets a test choose its client address with X-Forwarded-For.
+    trustProxy: 1,
+    ...overrides,
+  });
+  return {
+    ...server,
+    url,
+    clock,
+    databaseUrl: database.url,
+    mediaDirectory,
+    mailCatcher,
+    async close() {
+      await server.close();
+      await Promise.all([
+        mailCatcher.close(),
+        database.drop(),
+        rm(mediaDirectory, { recursive: true, force: true }),
+      ]);
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import { defineConfig } from "vitest/config";
+
+function defineProject(name: string, include: string[], timeoutMs: number) {
+  return {
+    test: {
+      name,
+      include,
+      testTimeout: timeoutMs,
+      hookTimeout: timeoutMs,
+      expect: { poll: { timeout: 15_000 } },
+    },
+  };
+}
+
+export default defineConfig({
+  test: {
+    projects: [
+      defineProject("unit", ["packages/*/src/**/*.test.ts", "test/client/**/*.test.ts"], 60_000),
+      defineProject("server", ["test/server/**/*.test.ts"], 60_000),
+      defineProject("extended", ["test/extended/**/*.test.ts"], 600_000),
+    ],
+  },
+});
