@@ -1,0 +1,75 @@
+import type { Edit } from "@taptrail/protocol/edits";
+import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import type { ProjectView } from "../documents/project-view";
+import { buildCopyEdit, createCopyName, generateCopyIds } from "./copy-rows";
+
+/** Screens and their hotspots, as they were when they were copied. */
+export interface CopiedScreens {
+  projectId: string;
+  orgId: string;
+  screens: Screen[];
+  hotspots: Hotspot[];
+}
+
+export interface PasteTarget {
+  sectionId: string | null;
+  /** Without it, the copies are appended to the section. */
+  afterId?: string;
+}
+
+export function copyScreens(view: ProjectView, screens: Screen[]): CopiedScreens {
+  const hotspots = screens.flatMap((screen) => view.hotspotsByScreenId.get(screen.id) ?? []);
+  return { projectId: view.project.id, orgId: view.project.orgId, screens, hotspots };
+}
+
+/**
+ * Creates `copied` in the project `view`. Links among the copied screens point at the copies;
+ * links to other screens are kept if `view` has those screens, and are unlinked otherwise.
+ */
+export function buildPasteEdits(
+  view: ProjectView,
+  copied: CopiedScreens,
+  target: PasteTarget,
+  generateId: () => string,
+): Edit[] {
+  const isSameProject = copied.projectId === view.project.id;
+  const sharedIds = isSameProject ? [] : copied.hotspots.map((hotspot) => hotspot.sharedId);
+  const rowIds = [...copied.screens, ...copied.hotspots].map((row) => row.id);
+  const copyIds = generateCopyIds([...rowIds, ...sharedIds], generateId);
+  const keepTarget = (id: string | null): string | null =>
+    id !== null && view.tables.screen.has(id) ? id : null;
+  const mapTarget = (id: string | null): string | null => copyIds.get(id) ?? keepTarget(id);
+
+  const usedNames = new Set(view.screens.map((screen) => screen.name));
+  const usedSourceNames = new Set(view.screens.map((screen) => screen.sourceName));
+  const screenEdits: Edit[] = [];
+  for (const screen of copied.screens) {
+    const copy = {
+      ...screen,
+      projectId: view.project.id,
+      sectionId: target.sectionId,
+      name: createCopyName(screen.name, usedNames),
+      // A later export of the file must match one screen only.
+      sourceName: usedSourceNames.has(screen.sourceName) ? null : screen.sourceName,
+      timerTargetId: mapTarget(screen.timerTargetId),
+      ...(target.afterId && { afterId: screenEdits.at(-1)?.id ?? target.afterId }),
+    };
+    usedNames.add(copy.name);
+    screenEdits.push(buildCopyEdit("screen", copy, copyIds));
+  }
+
+  const hotspotEdits = copied.hotspots.map((hotspot) => {
+    // A copy that joins an existing shared hotspot must keep the target of its other rows.
+    const link =
+      isSameProject && hotspot.sharedId !== null
+        ? { targetId: keepTarget(hotspot.targetId) }
+        : {
+            targetId: mapTarget(hotspot.targetId),
+            sharedId: copyIds.get(hotspot.sharedId) ?? null,
+          };
+    const copy = { ...hotspot, ...link, screenId: copyIds.get(hotspot.screenId) };
+    return buildCopyEdit("hotspot", copy, copyIds);
+  });
+  return [...screenEdits, ...hotspotEdits];
+}
