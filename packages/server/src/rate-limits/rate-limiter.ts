@@ -1,0 +1,64 @@
+import { ApiError } from "@taptrail/protocol/errors";
+import { getTableName } from "drizzle-orm";
+import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
+import { computeKeyedHash } from "../auth/keyed-hash";
+import type { ServerContext } from "../context";
+import { rateLimits } from "./tables";
+
+interface RateLimit {
+  /** Unique among the server's limiters. */
+  name: string;
+  /** The number of attempts allowed per key and window. */
+  maxCount: number;
+  /** The window starts at a key's first attempt. */
+  windowSeconds: number;
+  /** User-facing text of the 429 response. */
+  message: string;
+}
+
+export interface RateLimiter {
+  /** Counts one attempt atomically and returns how many remain. Past the limit it throws a 429. */
+  consumeAttempt(key: string): Promise<number>;
+  refundAttempt(key: string): Promise<void>;
+  /** Refuses `key` for `durationSeconds` from now, after which its count restarts. */
+  blockKey(key: string, durationSeconds: number): Promise<void>;
+  resetKey(key: string): Promise<void>;
+}
+
+/** A fixed-window counter that all processes share. Keys are stored hashed; time is `Date.now()`. */
+export function createRateLimiter(
+  { database, secretKey }: Pick<ServerContext, "database" | "secretKey">,
+  { name, maxCount, windowSeconds, message }: RateLimit,
+): RateLimiter {
+  const limiter = new RateLimiterPostgres({
+    storeClient: database.$client,
+    storeType: "pool",
+    tableName: getTableName(rateLimits),
+    tableCreated: true,
+    keyPrefix: name,
+    points: maxCount,
+    duration: windowSeconds,
+  });
+  const hashKey = (key: string): string => computeKeyedHash(secretKey, "rate-limit", key);
+
+  return {
+    async consumeAttempt(key) {
+      try {
+        return (await limiter.consume(hashKey(key))).remainingPoints;
+      } catch (rejection) {
+        if (!(rejection instanceof RateLimiterRes)) throw rejection;
+        const retryAfter = Math.max(Math.ceil(rejection.msBeforeNext / 1000), 1);
+        throw new ApiError("rate_limited", message, { retryAfter });
+      }
+    },
+    async refundAttempt(key) {
+      await limiter.reward(hashKey(key));
+    },
+    async blockKey(key, durationSeconds) {
+      await limiter.block(hashKey(key), durationSeconds);
+    },
+    async resetKey(key) {
+      await limiter.delete(hashKey(key));
+    },
+  };
+}
