@@ -1,13 +1,18 @@
 CREATE TABLE "activity_events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigserial NOT NULL,
 	"org_id" uuid NOT NULL,
 	"actor_id" uuid,
 	"verb" text NOT NULL,
 	"object_type" text NOT NULL,
 	"object_id" uuid NOT NULL,
 	"object_name" text NOT NULL,
+	"object_count" integer DEFAULT 1 NOT NULL,
+	"member_user_id" uuid,
 	"project_id" uuid,
+	"fields" text[] DEFAULT '{}' NOT NULL,
 	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"burst_key" text,
 	"at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -208,8 +213,15 @@ CREATE TABLE "orgs" (
 	"document_version" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
 ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_member_user_id_users_id_fk" FOREIGN KEY ("member_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "changes" ADD CONSTRAINT "changes_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "endpoints" ADD CONSTRAINT "endpoints_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -229,8 +241,9 @@ ALTER TABLE "tests" ADD CONSTRAINT "tests_project_id_projects_id_fk" FOREIGN KEY
 ALTER TABLE "images" ADD CONSTRAINT "images_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "activity_events_org_id_at_index" ON "activity_events" USING btree ("org_id","at");--> statement-breakpoint
-CREATE INDEX "activity_events_actor_id_index" ON "activity_events" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "activity_events_org_id_at_sequence_index" ON "activity_events" USING btree ("org_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "activity_events_actor_id_burst_key_at_index" ON "activity_events" USING btree ("actor_id","burst_key","at");--> statement-breakpoint
+CREATE INDEX "activity_events_member_user_id_index" ON "activity_events" USING btree ("member_user_id");--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_id_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "endpoints_project_id_index" ON "endpoints" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "environments_project_id_index" ON "environments" USING btree ("project_id");--> statement-breakpoint
