@@ -19,5 +19,5 @@ export const paths = {
     `/project/${projectId}/tests/${testId}/replay/${sessionId}`,
   apiDocs: (projectId: string): string => `/project/${projectId}/api`,
   endpoint: (projectId: string, endpointId: string): string =>
-    `/project/${projectId}/api/${endpointId}`,
+    `/project/${projectId}/api?endpoint=${endpointId}`,
 };

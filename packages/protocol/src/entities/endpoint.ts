@@ -31,8 +31,9 @@ const editableFields = {
   responseExample: createTextSchema(ENDPOINT_LIMITS.exampleLength),
 };
 
+export const endpointFieldsSchema = z.object(editableFields);
 export const endpointSchema = projectRowSchema.extend(editableFields);
-export const endpointPatchSchema = z.object(editableFields).partial();
+export const endpointPatchSchema = endpointFieldsSchema.partial();
 export const endpointCreateSchema = endpointPatchSchema.extend({
   projectId: idSchema,
   method: editableFields.method,
@@ -40,3 +41,7 @@ export const endpointCreateSchema = endpointPatchSchema.extend({
 });
 
 export type Endpoint = z.infer<typeof endpointSchema>;
+export type EndpointFields = z.infer<typeof endpointFieldsSchema>;
+export type HttpMethod = Endpoint["method"];
+export type KeyValue = z.infer<typeof headerSchema>;
+export type Param = z.infer<typeof paramSchema>;

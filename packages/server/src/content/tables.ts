@@ -158,6 +158,7 @@ export const pins = pgTable(
       .references(() => endpoints.id, CASCADE),
     screenId,
     hotspotId: uuid(),
+    sequence: integer().notNull(),
   },
   (table) => [
     index().on(table.projectId),

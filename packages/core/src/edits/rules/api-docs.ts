@@ -24,7 +24,8 @@ export const pinRules: EntityRules<"pin"> = {
   createRow(draft, identity, payload) {
     const { projectId } = draft.requireRow("endpoint", payload.endpointId);
     draft.requireRow("screen", payload.screenId);
-    draft.insertRow("pin", { ...identity, projectId, hotspotId: null, ...payload });
+    const sequence = draft.tables.pin.size;
+    draft.insertRow("pin", { ...identity, projectId, hotspotId: null, sequence, ...payload });
   },
   updateRow(draft, pin, patch) {
     draft.updateRow("pin", pin, patch);
