@@ -113,7 +113,8 @@ CREATE TABLE "pins" (
 	"project_id" uuid NOT NULL,
 	"endpoint_id" uuid NOT NULL,
 	"screen_id" uuid NOT NULL,
-	"hotspot_id" uuid
+	"hotspot_id" uuid,
+	"sequence" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "projects" (

@@ -1,0 +1,144 @@
+import { buildCallLog } from "@taptrail/core/api-docs/call-log";
+import {
+  collectPinnedEndpointIds,
+  listCalls,
+  listScreenTargets,
+} from "@taptrail/core/api-docs/pins";
+import Braces from "lucide-react-native/icons/braces";
+import { useMemo, useRef, useState, type ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { usePermission, useProject } from "@/data/page-scope";
+import { Divider, LabeledGroup } from "@/ui/card";
+import { Touchable } from "@/ui/controls/touchable";
+import { useIsCompact } from "@/ui/density";
+import { Icon } from "@/ui/icon";
+import { Sheet } from "@/ui/overlays/sheet";
+import { Text } from "@/ui/text";
+import { LAYOUT, RADIUS } from "@/ui/theme/tokens";
+import { CallList } from "./pins/call-list";
+import { CallLog } from "./pins/call-log";
+
+const TITLE = "API calls";
+
+function ScreenCalls({ screenId }: { screenId: string }): ReactNode {
+  const view = useProject();
+  const calls = listScreenTargets(view, screenId).flatMap((target) => listCalls(view, target));
+  const callsByEndpointId = new Map(calls.map((call) => [call.endpoint.id, call]));
+  return (
+    <LabeledGroup title="On this screen">
+      {calls.length > 0 ? (
+        <CallList calls={[...callsByEndpointId.values()]} />
+      ) : (
+        <Text size="label" tone="muted">
+          No endpoints are pinned to this screen.
+        </Text>
+      )}
+    </LabeledGroup>
+  );
+}
+
+interface PanelSections {
+  screenCalls: ReactNode;
+  callLog: ReactNode;
+}
+
+function SidePanel({ screenCalls, callLog }: PanelSections): ReactNode {
+  const logRef = useRef<ScrollView>(null);
+  return (
+    <View role="complementary" aria-label={TITLE} style={styles.sidePanel}>
+      <ScrollView style={styles.screenSection}>
+        <View style={styles.sectionContent}>{screenCalls}</View>
+      </ScrollView>
+      <Divider />
+      <ScrollView
+        ref={logRef}
+        style={styles.logSection}
+        onContentSizeChange={() => logRef.current?.scrollToEnd()}
+      >
+        <View style={styles.sectionContent}>{callLog}</View>
+      </ScrollView>
+    </View>
+  );
+}
+
+function EdgeTab({
+  screenCalls,
+  callLog,
+  callCount,
+}: PanelSections & { callCount: number }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        label={TITLE}
+        feedback="fade"
+        onPress={() => setIsOpen(true)}
+        style={styles.tabTarget}
+      >
+        <View style={styles.tab}>
+          <Icon icon={Braces} size={14} />
+          {callCount > 0 && (
+            <Text size="caption" tone="accent" font="medium" isTabular>
+              {callCount}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      {isOpen && (
+        <Sheet title={TITLE} onClose={() => setIsOpen(false)}>
+          {screenCalls}
+          {callLog}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+interface PlayApiPanelProps {
+  screenId: string;
+  /** Every hotspot tapped since Play started, oldest first. */
+  tappedHotspotIds: readonly string[];
+}
+
+/** A full-height column when wide. On a phone, a tab on the right edge of its parent. */
+export function PlayApiPanel({ screenId, tappedHotspotIds }: PlayApiPanelProps): ReactNode {
+  const view = useProject();
+  const isCompact = useIsCompact();
+  const canRead = usePermission("api-panel.read");
+  const hasPins = useMemo(() => collectPinnedEndpointIds(view).size > 0, [view]);
+  if (!canRead || !hasPins) return null;
+
+  const entries = buildCallLog(view, tappedHotspotIds);
+  const sections = {
+    screenCalls: <ScreenCalls screenId={screenId} />,
+    callLog: <CallLog entries={entries} />,
+  };
+  if (!isCompact) return <SidePanel {...sections} />;
+  return <EdgeTab {...sections} callCount={entries.flatMap((entry) => entry.calls).length} />;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  sidePanel: {
+    width: LAYOUT.inspectorWidth,
+    alignSelf: "stretch",
+    borderLeftWidth: 1,
+    borderColor: theme.colors.divider,
+    backgroundColor: theme.colors.page,
+  },
+  screenSection: { flex: 2 },
+  logSection: { flex: 3 },
+  sectionContent: { padding: 16 },
+  tabTarget: { position: "absolute", top: "38%", right: 0, width: 44, alignItems: "flex-end" },
+  tab: {
+    minWidth: 24,
+    minHeight: 48,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    borderTopLeftRadius: RADIUS.card,
+    borderBottomLeftRadius: RADIUS.card,
+    backgroundColor: theme.colors.card,
+    boxShadow: "0 1px 6px rgba(0, 0, 0, 0.3)",
+  },
+}));
