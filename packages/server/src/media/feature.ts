@@ -1,5 +1,64 @@
+import { randomUUID } from "node:crypto";
+import { describeImageProblem } from "@taptrail/core/images/image-problem";
+import { ApiError } from "@taptrail/protocol/errors";
+import { LIMITS } from "@taptrail/protocol/limits";
+import { parseInput } from "@taptrail/protocol/parse-input";
+import {
+  getRenditionRoute,
+  imageUploadFieldsSchema,
+  ORG_ID_HEADER,
+  uploadMediaRoute,
+  type UploadedImage,
+} from "@taptrail/protocol/routes/media";
+import type { Request, Response } from "express";
+import { authenticateToken, readBearerToken } from "../auth/tokens";
 import type { Feature, ServerContext } from "../context";
+import { handlePublicRoute, handleUserRoute } from "../http/route-handler";
+import { authorizeOrg } from "../orgs/access";
+import { createDeletionHandlers } from "./deletion-jobs";
+import { findImage } from "./image-rows";
+import { receiveFile } from "./receive-file";
+import { readRendition, streamRendition } from "./send-rendition";
+import { storeImage } from "./store-image";
 
-export function createMediaFeature(_context: ServerContext): Feature {
-  return { routes: [] };
+const IMAGE_SIZE_LIMIT = {
+  maxBytes: LIMITS.imageBytes,
+  describeOversize: (fileName: string): string => describeImageProblem(fileName, "too-many-bytes"),
+};
+
+function receiveImage(
+  context: ServerContext,
+  userId: string,
+  request: Request,
+  response: Response,
+): Promise<UploadedImage> {
+  return receiveFile({ request, response, ...IMAGE_SIZE_LIMIT }, async (file) => {
+    const { orgId, key = randomUUID() } = parseInput(imageUploadFieldsSchema, file.fields);
+    await authorizeOrg(context.database, { orgId, userId, permission: "content.write" });
+    return storeImage(context, { orgId, imageKey: key }, file);
+  });
+}
+
+export function createMediaFeature(context: ServerContext): Feature {
+  return {
+    routes: [
+      handlePublicRoute(uploadMediaRoute, async ({ request, response }) => {
+        const { user } = await authenticateToken(context, readBearerToken(request));
+        return receiveImage(context, user.id, request, response);
+      }),
+      handleUserRoute(getRenditionRoute, async ({ params: { key, name }, user, response }) => {
+        const image = await findImage(context.database, key);
+        if (!image) throw new ApiError("not_found", "This image isn't available");
+        const { orgId } = image;
+        await authorizeOrg(context.database, {
+          orgId,
+          userId: user.id,
+          permission: "content.read",
+        });
+        const rendition = await readRendition(context, { orgId, imageKey: key, name });
+        await streamRendition(response.set(ORG_ID_HEADER, orgId), rendition);
+      }),
+    ],
+    jobs: createDeletionHandlers(context),
+  };
 }

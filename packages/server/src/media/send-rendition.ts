@@ -1,0 +1,52 @@
+import { pipeline } from "node:stream/promises";
+import { isRenditionName } from "@taptrail/core/images/renditions";
+import { ApiError } from "@taptrail/protocol/errors";
+import type { Response } from "express";
+import type { ServerContext } from "../context";
+import { getRenditionPath, type ImageReference, type RenditionFormat } from "./image-paths";
+import type { StoredObject } from "./store";
+
+interface RenditionReference extends ImageReference {
+  /** Any string. One that is not a RenditionName finds nothing. */
+  name: string;
+}
+
+interface StoredRendition extends StoredObject {
+  format: RenditionFormat;
+}
+
+export async function readRendition(
+  { mediaStore }: ServerContext,
+  { name, ...image }: RenditionReference,
+  format: RenditionFormat = "webp",
+): Promise<StoredRendition | null> {
+  if (!isRenditionName(name)) return null;
+  const object = await mediaStore.readObject(getRenditionPath(image, name, format));
+  return object && { ...object, format };
+}
+
+export async function streamRendition(
+  response: Response,
+  rendition: StoredRendition | null,
+): Promise<void> {
+  if (!rendition) throw new ApiError("not_found", "This image isn't available");
+  response.type(`image/${rendition.format}`).set("Content-Length", String(rendition.size));
+  await pipeline(rendition.stream, response);
+}
+
+/**
+ * Answers a visitor whom the caller has authorized for `reference`. The browser revalidates on
+ * every use, so revoking a link also ends access to its cached images.
+ */
+export async function sendRendition(
+  context: ServerContext,
+  reference: RenditionReference,
+  response: Response,
+): Promise<void> {
+  response.set({
+    "Cache-Control": "private, no-cache",
+    ETag: `W/"${reference.imageKey}"`,
+  });
+  if (response.req.fresh) response.status(304).end();
+  else await streamRendition(response, await readRendition(context, reference));
+}

@@ -1,0 +1,18 @@
+import { buildUploadForm, renderImage } from "../../support/images";
+import { EDITORS, MEMBERS, type AccessRow } from "./access-row";
+
+export const rows: AccessRow[] = [
+  {
+    route: "POST /media",
+    allowed: EDITORS,
+    buildRequest: async ({ owner }) => ({
+      path: "/media",
+      body: buildUploadForm({ orgId: owner.orgId }, await renderImage({ width: 8, height: 8 })),
+    }),
+  },
+  {
+    route: "GET /media/:key/renditions/:name",
+    allowed: MEMBERS,
+    buildRequest: ({ imageKey }) => ({ path: `/media/${imageKey}/renditions/thumbnail` }),
+  },
+];
