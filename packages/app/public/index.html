@@ -8,7 +8,14 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Taptrail</title>
+    <script src="/theme.js"></script>
     <style>
+      :root.light {
+        color-scheme: light;
+      }
+      :root.dark {
+        color-scheme: dark;
+      }
       html,
       body,
       #root {

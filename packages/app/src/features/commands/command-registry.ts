@@ -9,8 +9,12 @@ export interface CommandGroup {
 
 const groupsByOwnerId = new Map<string, CommandGroup>();
 
+/** The focused page's commands by title. The last to register comes first, and wins a shared key. */
 export function listCommandGroups(): CommandGroup[] {
-  return [...groupsByOwnerId.values()];
+  const commandsByTitle = new Map<string, Command[]>();
+  for (const { title, commands } of [...groupsByOwnerId.values()].reverse())
+    commandsByTitle.set(title, [...(commandsByTitle.get(title) ?? []), ...commands]);
+  return [...commandsByTitle].map(([title, commands]) => ({ title, commands }));
 }
 
 /** Offers `commands` to the keyboard, the palette and the shortcut sheet while the page is focused. */
@@ -19,6 +23,7 @@ export function useCommands(title: string, commands: CommandList): void {
   const isFocused = useIsFocused();
   useEffect(() => {
     if (isFocused) groupsByOwnerId.set(ownerId, { title, commands: compactCommands(commands) });
-    return () => void groupsByOwnerId.delete(ownerId);
+    else groupsByOwnerId.delete(ownerId);
   });
+  useEffect(() => () => void groupsByOwnerId.delete(ownerId), [ownerId]);
 }

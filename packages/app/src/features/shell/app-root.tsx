@@ -4,13 +4,15 @@ import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400Regular";
 import { PortalProvider } from "@gorhom/portal";
 import { useFonts } from "expo-font";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { AccountProvider } from "@/data/account-provider";
 import { AuthStoreContext, createAuthStore } from "@/data/auth-store";
 import { ServicesContext, type Services } from "@/data/services";
+import { dispatchShortcut } from "@/features/commands/dispatch-shortcut";
 import { KeyboardProvider } from "@/platform/keyboard";
+import { watchKeyPresses } from "@/platform/shortcut-keys";
 import { DialogHost } from "@/ui/overlays/dialog-host";
 import { ToastHost } from "@/ui/overlays/toast-host";
 import { PageStack } from "./page-stack";
@@ -23,6 +25,7 @@ export function AppRoot({ services }: { services: Services }): ReactNode {
     Inter_600SemiBold,
     JetBrainsMono_400Regular,
   });
+  useEffect(() => watchKeyPresses(dispatchShortcut), []);
   // A browser redraws text when its font arrives; a phone does not.
   if (Platform.OS !== "web" && !areFontsLoaded && !fontError) return null;
   return (

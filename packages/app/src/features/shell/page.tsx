@@ -4,10 +4,16 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { IconButton } from "@/ui/controls/button";
-import { useIsCompact } from "@/ui/density";
+import { useDensity, useIsCompact } from "@/ui/density";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
+import { LAYOUT } from "@/ui/theme/tokens";
 import { goBack } from "./go-back";
+import { PageCommands } from "./page-commands";
+import { DrawerButton } from "./sidebar/drawer";
+import { Sidebar } from "./sidebar/sidebar";
+import { useCurrentOrg } from "./use-current-org";
+import { useDocumentTitle } from "./use-document-title";
 
 interface PageProps {
   title: string;
@@ -37,52 +43,70 @@ export function Page({
   children,
 }: PageProps): ReactNode {
   const isCompact = useIsCompact();
+  const { isTouch } = useDensity();
   const insets = useSafeAreaInsets();
+  const org = useCurrentOrg();
+  const hasSidebar = !isCompact && !leftPanel;
+  useDocumentTitle(title, subtitle);
+
+  const navigationButton = backHref ? (
+    <IconButton icon={ArrowLeft} label="Back" onPress={() => goBack(backHref)} />
+  ) : (
+    <DrawerButton org={org} />
+  );
   return (
-    <View style={styles.frame(insets.top)}>
-      {!isCompact && leftPanel}
-      <Column role="main" gap={0} fill>
-        <Row gap={isCompact ? 0 : 8} style={styles.header(isCompact)}>
-          {isCompact && backHref ? (
-            <IconButton icon={ArrowLeft} label="Back" onPress={() => goBack(backHref)} />
+    <View style={styles.frame}>
+      <PageCommands org={org} />
+      {hasSidebar && <Sidebar org={org} width={LAYOUT.sidebarWidth} />}
+      <View style={styles.safeArea(insets.top, hasSidebar ? 0 : insets.left, insets.right)}>
+        {!isCompact && leftPanel}
+        <Column role="main" gap={0} fill>
+          <Row gap={isCompact ? 0 : 8} style={styles.header(isCompact, isTouch)}>
+            {isCompact && navigationButton}
+            <Row fill style={styles.titles}>
+              {title ? (
+                <Text role="heading" size="title" numberOfLines={1}>
+                  {title}
+                </Text>
+              ) : null}
+              {!isCompact && (
+                <Column fill>
+                  <Text size="title" tone="muted" numberOfLines={1}>
+                    {subtitle}
+                  </Text>
+                </Column>
+              )}
+            </Row>
+            {actions}
+          </Row>
+          <Column gap={0} fill>
+            {children}
+          </Column>
+          {dock ? (
+            <Row gap={12} style={styles.dock(insets.bottom)}>
+              {dock}
+            </Row>
           ) : null}
-          <Row fill style={styles.titles}>
-            <Text role="heading" size="title" numberOfLines={1}>
-              {title}
-            </Text>
-            {!isCompact && (
-              <Text size="title" tone="muted" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            )}
-          </Row>
-          {actions}
-        </Row>
-        <Column gap={0} fill>
-          {children}
         </Column>
-        {dock ? (
-          <Row gap={12} style={styles.dock(insets.bottom)}>
-            {dock}
-          </Row>
-        ) : null}
-      </Column>
-      {!isCompact && rightPanel}
+        {!isCompact && rightPanel}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  frame: (paddingTop: number) => ({
+  frame: { flex: 1, flexDirection: "row", backgroundColor: theme.colors.page },
+  safeArea: (paddingTop: number, paddingLeft: number, paddingRight: number) => ({
     flex: 1,
     flexDirection: "row",
     paddingTop,
-    backgroundColor: theme.colors.page,
+    paddingLeft,
+    paddingRight,
   }),
-  header: (isCompact: boolean) => ({
-    minHeight: isCompact ? 56 : 48,
-    paddingLeft: 8,
-    paddingRight: isCompact ? 8 : 16,
+  header: (isCompact: boolean, isTouch: boolean) => ({
+    minHeight: isTouch ? 56 : 48,
+    paddingLeft: isCompact ? 6 : 8,
+    paddingRight: isCompact ? 6 : 16,
     borderBottomWidth: isCompact ? 0 : 1,
     borderColor: theme.colors.divider,
   }),

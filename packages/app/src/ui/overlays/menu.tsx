@@ -9,6 +9,7 @@ import { Touchable } from "../controls/touchable";
 import { useDensity, useIsCompact } from "../density";
 import { Icon } from "../icon";
 import { PlainView } from "../plain-view";
+import { ShortcutHint } from "../shortcut-hint";
 import { Column } from "../stack";
 import { Text } from "../text";
 import { RADIUS } from "../theme/tokens";
@@ -40,6 +41,7 @@ function MenuItem({ command, onPress }: { command: Command; onPress(): void }): 
           </Text>
         ) : null}
       </Column>
+      <ShortcutHint shortcuts={command.shortcuts} />
       {command.isChecked && <Icon icon={Check} tone="accent" />}
     </Touchable>
   );

@@ -1,4 +1,5 @@
-import { StyleSheet } from "react-native-unistyles";
+import { StyleSheet, UnistylesRuntime } from "react-native-unistyles";
+import { themeStore } from "./preference";
 import { THEMES } from "./tokens";
 
 type Themes = typeof THEMES;
@@ -7,4 +8,9 @@ declare module "react-native-unistyles" {
   export interface UnistylesThemes extends Themes {}
 }
 
-StyleSheet.configure({ themes: THEMES, settings: { adaptiveThemes: true } });
+// `adaptiveThemes` stays off: on web, turning it back on leaves a stale theme class on the root.
+StyleSheet.configure({
+  themes: THEMES,
+  settings: { initialTheme: themeStore.getState().themeName },
+});
+themeStore.subscribe(({ themeName }) => UnistylesRuntime.setTheme(themeName));
