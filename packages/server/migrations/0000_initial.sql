@@ -220,6 +220,12 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "test_images" (
+	"test_id" uuid NOT NULL,
+	"image_key" text NOT NULL,
+	CONSTRAINT "test_images_test_id_image_key_pk" PRIMARY KEY("test_id","image_key")
+);
+--> statement-breakpoint
 ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_member_user_id_users_id_fk" FOREIGN KEY ("member_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -242,6 +248,7 @@ ALTER TABLE "tests" ADD CONSTRAINT "tests_project_id_projects_id_fk" FOREIGN KEY
 ALTER TABLE "images" ADD CONSTRAINT "images_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "test_images" ADD CONSTRAINT "test_images_test_id_tests_id_fk" FOREIGN KEY ("test_id") REFERENCES "public"."tests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_events_org_id_at_sequence_index" ON "activity_events" USING btree ("org_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "activity_events_actor_id_burst_key_at_index" ON "activity_events" USING btree ("actor_id","burst_key","at");--> statement-breakpoint
 CREATE INDEX "activity_events_member_user_id_index" ON "activity_events" USING btree ("member_user_id");--> statement-breakpoint
@@ -261,4 +268,5 @@ CREATE INDEX "sections_project_id_index" ON "sections" USING btree ("project_id"
 CREATE INDEX "tests_project_id_index" ON "tests" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "images_org_id_index" ON "images" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_org_id_user_id_index" ON "memberships" USING btree ("org_id","user_id");--> statement-breakpoint
-CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "test_images_image_key_index" ON "test_images" USING btree ("image_key");
