@@ -19,11 +19,21 @@ export type AuthState = z.infer<typeof authStateSchema>;
 export type AuthStore = StoreApi<AuthState>;
 
 export function createAuthStore({ secureStore, defaultServerUrl }: Services): AuthStore {
-  const storedState = parseJson(authStateSchema, secureStore.getItem(AUTH_KEY) ?? "");
-  const store = createStore<AuthState>(
-    () => storedState ?? { serverUrl: defaultServerUrl, credentials: null },
-  );
-  store.subscribe((state) => secureStore.setItem(AUTH_KEY, JSON.stringify(state)));
+  const readState = (): AuthState =>
+    parseJson(authStateSchema, secureStore.getItem(AUTH_KEY) ?? "") ?? {
+      serverUrl: defaultServerUrl,
+      credentials: null,
+    };
+  const store = createStore<AuthState>(readState);
+  let lastReadState = store.getState();
+  store.subscribe((state) => {
+    // Writing back what another tab stored could overwrite that tab's next change.
+    if (state !== lastReadState) secureStore.setItem(AUTH_KEY, JSON.stringify(state));
+  });
+  secureStore.watchItem?.(AUTH_KEY, () => {
+    lastReadState = readState();
+    store.setState(lastReadState, true);
+  });
   return store;
 }
 

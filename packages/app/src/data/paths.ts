@@ -5,6 +5,7 @@ export const paths = {
   settings: "/settings",
   projects: (orgId: string): string => `/org/${orgId}`,
   folder: (orgId: string, folderId: string): string => `/org/${orgId}/folder/${folderId}`,
+  deletedProjects: (orgId: string): string => `/org/${orgId}/deleted`,
   activity: (orgId: string): string => `/org/${orgId}/activity`,
   members: (orgId: string): string => `/org/${orgId}/members`,
   project: (projectId: string): string => `/project/${projectId}`,

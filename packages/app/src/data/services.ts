@@ -9,6 +9,8 @@ export interface SettingsStore {
   getItem(key: string): string | null;
   setItem(key: string, value: string): void;
   removeItem(key: string): void;
+  /** Calls `onChange` when another browser tab changes `key`. */
+  watchItem?(key: string, onChange: () => void): void;
 }
 
 /** What the app's root is handed: the device's own services, or a test's. */
