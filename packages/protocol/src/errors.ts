@@ -16,6 +16,8 @@ export interface ErrorBody {
   code: ErrorCode;
   /** User-facing text. */
   message: string;
+  /** User-facing text that gives the cause, to show beneath `message`. */
+  detail?: string;
   /** The request field that caused an `invalid` error. */
   field?: string;
   /** Seconds until a `rate_limited` request may be repeated. */
@@ -29,7 +31,7 @@ export class ApiError extends Error {
   readonly status: number;
   readonly body: ErrorBody;
 
-  constructor(code: ErrorCode, message: string, details?: Pick<ErrorBody, "field" | "retryAfter">) {
+  constructor(code: ErrorCode, message: string, details?: Omit<ErrorBody, "code" | "message">) {
     super(message);
     this.code = code;
     this.status = ERROR_STATUS[code];

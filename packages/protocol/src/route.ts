@@ -87,6 +87,7 @@ function isErrorCode(code: string): code is ErrorCode {
 export const errorBodySchema: z.ZodType<ErrorBody> = z.object({
   code: z.enum(Object.keys(ERROR_STATUS).filter(isErrorCode)),
   message: z.string(),
+  detail: z.string().optional(),
   field: z.string().optional(),
   retryAfter: z.number().optional(),
 });

@@ -13,18 +13,27 @@ export const ENDPOINT_LIMITS = {
   exampleLength: 200_000,
 } as const;
 
-const headerSchema = z.object({
+/** An RFC 9110 token, which may contain `{{variables}}`. */
+const HEADER_NAME_PATTERN = /^(?:[\w!#$%&'*+.^`|~-]|\{\{[^{}]+\}\})*$/;
+
+export const keyValueSchema = z.object({
   key: createRequiredTextSchema(ENDPOINT_LIMITS.keyLength, "Enter a name"),
   value: createTextSchema(ENDPOINT_LIMITS.valueLength),
 });
 
-const paramSchema = headerSchema.extend({ in: z.enum(["path", "query"]) });
+export const headerSchema = keyValueSchema.extend({
+  key: keyValueSchema.shape.key.regex(HEADER_NAME_PATTERN, "Use letters, digits and hyphens"),
+});
+
+export const paramSchema = keyValueSchema.extend({ in: z.enum(["path", "query"]) });
 
 const editableFields = {
   method: z.enum(HTTP_METHODS, "Choose GET, POST, PUT, PATCH or DELETE"),
   path: createRequiredTextSchema(LIMITS.urlLength, "Enter a path"),
+  /** Replaces `{{base}}` as the prefix of `path`, unless it is empty. */
+  server: createTextSchema(LIMITS.urlLength).trim(),
   summary: createTextSchema(ENDPOINT_LIMITS.summaryLength),
-  tag: createTextSchema(LIMITS.nameLength),
+  tag: createTextSchema(LIMITS.nameLength).trim(),
   headers: z.array(headerSchema).max(ENDPOINT_LIMITS.entryCount),
   params: z.array(paramSchema).max(ENDPOINT_LIMITS.entryCount),
   bodyExample: createTextSchema(ENDPOINT_LIMITS.exampleLength),
@@ -43,5 +52,17 @@ export const endpointCreateSchema = endpointPatchSchema.extend({
 export type Endpoint = z.infer<typeof endpointSchema>;
 export type EndpointFields = z.infer<typeof endpointFieldsSchema>;
 export type HttpMethod = Endpoint["method"];
-export type KeyValue = z.infer<typeof headerSchema>;
+export type KeyValue = z.infer<typeof keyValueSchema>;
 export type Param = z.infer<typeof paramSchema>;
+
+export const DEFAULT_ENDPOINT_FIELDS: EndpointFields = {
+  method: "GET",
+  path: "",
+  server: "",
+  summary: "",
+  tag: "",
+  headers: [],
+  params: [],
+  bodyExample: "",
+  responseExample: "",
+};

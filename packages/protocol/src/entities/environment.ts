@@ -1,14 +1,25 @@
 import { z } from "zod";
-import { createRequiredTextSchema, createTextSchema, idSchema, nameSchema } from "../fields";
-import { ENDPOINT_LIMITS } from "./endpoint";
+import { idSchema, nameSchema } from "../fields";
+import { keyValueSchema } from "./endpoint";
 import { projectRowSchema } from "./row";
+
+export const MAX_VARIABLE_COUNT = 500;
+
+export const variableSchema = keyValueSchema.extend({
+  key: keyValueSchema.shape.key
+    .regex(/^[^{}"\n]*$/, "Leave out braces and quotes")
+    // z.record drops this key without an error.
+    .refine((name) => name !== "__proto__", "Choose another name"),
+});
 
 const editableFields = {
   name: nameSchema,
-  variables: z.record(
-    createRequiredTextSchema(ENDPOINT_LIMITS.keyLength, "Enter a name"),
-    createTextSchema(ENDPOINT_LIMITS.valueLength),
-  ),
+  variables: z
+    .record(variableSchema.shape.key, variableSchema.shape.value, "Check the variables' names")
+    .refine(
+      (variables) => Object.keys(variables).length <= MAX_VARIABLE_COUNT,
+      `Use ${MAX_VARIABLE_COUNT} variables or fewer`,
+    ),
 };
 
 export const environmentSchema = projectRowSchema.extend(editableFields);
@@ -19,3 +30,5 @@ export const environmentCreateSchema = environmentPatchSchema.extend({
 });
 
 export type Environment = z.infer<typeof environmentSchema>;
+export type EnvironmentFields = Pick<Environment, keyof typeof editableFields>;
+export type Variables = Environment["variables"];

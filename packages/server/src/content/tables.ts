@@ -139,6 +139,7 @@ export const endpoints = pgTable(
     ...projectRowColumns,
     method: text({ enum: HTTP_METHODS }).notNull(),
     path: text().notNull(),
+    server: text().notNull(),
     summary: text().notNull(),
     tag: text().notNull(),
     headers: jsonb().$type<Endpoint["headers"]>().notNull(),

@@ -1,19 +1,11 @@
+import { DEFAULT_ENDPOINT_FIELDS } from "@taptrail/protocol/entities/endpoint";
 import { ApiError } from "@taptrail/protocol/errors";
 import type { EntityRules } from "./entity-rules";
 
 export const endpointRules: EntityRules<"endpoint"> = {
   createRow(draft, identity, payload) {
     draft.requireRow("project", payload.projectId);
-    draft.insertRow("endpoint", {
-      ...identity,
-      summary: "",
-      tag: "",
-      headers: [],
-      params: [],
-      bodyExample: "",
-      responseExample: "",
-      ...payload,
-    });
+    draft.insertRow("endpoint", { ...identity, ...DEFAULT_ENDPOINT_FIELDS, ...payload });
   },
   updateRow(draft, endpoint, patch) {
     draft.updateRow("endpoint", endpoint, patch);
