@@ -50,6 +50,7 @@ CREATE TABLE "endpoints" (
 	"project_id" uuid NOT NULL,
 	"method" text NOT NULL,
 	"path" text NOT NULL,
+	"server" text NOT NULL,
 	"summary" text NOT NULL,
 	"tag" text NOT NULL,
 	"headers" jsonb NOT NULL,
