@@ -1,0 +1,55 @@
+import type { Rect } from "@taptrail/protocol/entities/hotspot";
+import type { CanvasPoint } from "../canvas-space";
+import { findElementAt } from "../elements";
+import type { ResizeHandle } from "../press-target";
+import type { Modifiers, Scene } from "../scene";
+import { createPress } from "./advance-gesture";
+import { startDrag } from "./drag";
+import type { Gesture } from "./gesture";
+import { resolveTap } from "./tap";
+
+interface Hover {
+  /** A CSS cursor. */
+  cursor: string;
+  /** The element that a click would fit. */
+  suggestedRect: Rect | null;
+}
+
+function getResizeCursor({ x, y }: ResizeHandle): string {
+  if (x === 0) return "ns-resize";
+  if (y === 0) return "ew-resize";
+  return x === y ? "nwse-resize" : "nesw-resize";
+}
+
+function getCursor(gesture: Gesture, scene: Scene): string {
+  switch (gesture.name) {
+    case "pressing":
+      return getCursor(startDrag(gesture, scene), scene);
+    case "drawing":
+      return "crosshair";
+    case "moving":
+      return gesture.isCopy ? "copy" : "move";
+    case "resizing":
+      return getResizeCursor(gesture.handle);
+    case "sizing-bar":
+      return "row-resize";
+    case "panning":
+      return "grab";
+    default:
+      return "default";
+  }
+}
+
+/** The feedback for a mouse at `pointer`: what `gesture` is doing, or what a press would do. */
+export function describeHover(
+  gesture: Gesture,
+  pointer: CanvasPoint,
+  modifiers: Modifiers,
+  scene: Scene,
+): Hover {
+  if (gesture.name !== "idle") return { cursor: getCursor(gesture, scene), suggestedRect: null };
+  const press = createPress(pointer, modifiers, scene);
+  const outcome = resolveTap(press, scene);
+  const element = outcome?.type === "fit-element" && findElementAt(scene.elements, outcome.point);
+  return { cursor: getCursor(press, scene), suggestedRect: element || null };
+}

@@ -1,0 +1,64 @@
+import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import { getRectRegion } from "../geometry/anchor";
+import { containsPoint } from "../geometry/rect";
+import { getBarHeightAt, type Bar } from "./bars";
+import { getBounds, isInSameRow } from "./rect-math";
+import { includesId } from "./scene";
+
+/** A bar reaches at most this far from its edge, as a fraction of the image's shorter side. */
+const MAX_BAR_FRACTION = 0.4;
+const MIN_BAR_WIDTH = 0.95;
+
+type Anchor = Hotspot["anchor"];
+
+export interface BarSuggestion {
+  bar: Bar;
+  heightPx: number;
+}
+
+/** The hotspots that are level with a selected one, and are not selected themselves. */
+export function listRowNeighbors(
+  hotspots: readonly Hotspot[],
+  selection: readonly Hotspot[],
+): Hotspot[] {
+  return hotspots.filter(
+    (hotspot) =>
+      !includesId(selection, hotspot.id) &&
+      selection.some((selectedHotspot) => isInSameRow(selectedHotspot, hotspot)),
+  );
+}
+
+/** The height of a bar that ends at the inner edge of `rect`, or null if that is too deep for a bar. */
+function measureBar(screen: Screen, bar: Bar, rect: Rect): number | null {
+  const heightPx = getBarHeightAt(screen, bar, bar === "headerPx" ? rect.y + rect.h : rect.y);
+  return heightPx <= Math.min(screen.width, screen.height) * MAX_BAR_FRACTION ? heightPx : null;
+}
+
+/** The edge from which `hotspots` should keep their distance on a screen of another height. */
+export function suggestAnchor(screen: Screen, hotspots: readonly Hotspot[]): Anchor {
+  const sharedHotspot = hotspots.find((hotspot) => hotspot.sharedId !== null);
+  if (sharedHotspot) return sharedHotspot.anchor;
+  const bounds = getBounds(hotspots);
+  const isAtBottom =
+    getRectRegion(bounds, screen) === "footer" || measureBar(screen, "footerPx", bounds) !== null;
+  return isAtBottom ? "bottom" : "top";
+}
+
+/** The bar that holds `bounds`: the screen's own, a detected one, or one just deep enough. */
+export function suggestBar(
+  screen: Screen,
+  bounds: Rect,
+  anchor: Anchor,
+  elements: readonly Rect[],
+): BarSuggestion | null {
+  const bar = anchor === "top" ? "headerPx" : "footerPx";
+  if (getRectRegion(bounds, screen) === (anchor === "top" ? "header" : "footer"))
+    return { bar, heightPx: screen[bar] };
+
+  const center = { x: 0.5, y: bounds.y + bounds.h / 2 };
+  const barElement = elements.find((box) => box.w >= MIN_BAR_WIDTH && containsPoint(box, center));
+  const heightPx =
+    (barElement && measureBar(screen, bar, barElement)) ?? measureBar(screen, bar, bounds);
+  return heightPx ? { bar, heightPx } : null;
+}
