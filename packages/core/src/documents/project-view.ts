@@ -67,3 +67,9 @@ export function isUnlinked(hotspot: Hotspot, screensById: ProjectView["screensBy
   if (hotspot.targetType === "url") return hotspot.url === null;
   return hotspot.targetId === null || !screensById.has(hotspot.targetId);
 }
+
+/** The target screen's name, "Back", the URL or "Unlinked". */
+export function getHotspotTargetName({ screensById }: ProjectView, hotspot: Hotspot): string {
+  if (hotspot.targetType === "back") return "Back";
+  return hotspot.url ?? screensById.get(hotspot.targetId ?? "")?.name ?? "Unlinked";
+}
