@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Text } from "../text";
-import { TextField, type TextFieldProps } from "./text-field";
+import { DraftField } from "./draft-field";
+import type { TextFieldProps } from "./text-field";
 
 // A decimal comma is accepted, but "1,000" could be one or a thousand.
 const NUMBER_PATTERN = /^-?(\d+|\d*(\.\d+|,\d{1,2}))$/;
@@ -12,31 +13,21 @@ interface NumberFieldProps extends Omit<TextFieldProps, "value"> {
   onCommit(value: number): string | undefined;
 }
 
-/** While the user types, a change to `value` does not replace the text. */
 export function NumberField({ value, unit, onCommit, ...props }: NumberFieldProps): ReactNode {
-  const [draftText, setDraftText] = useState<string | null>(null);
-  const [error, setError] = useState<string | undefined>();
-
-  function commitDraft(): void {
-    if (draftText === null) return;
+  function commitText(draftText: string): string | undefined {
     const text = draftText.normalize("NFKC").replace(unit, "").trim();
-    const message = NUMBER_PATTERN.test(text)
+    return NUMBER_PATTERN.test(text)
       ? onCommit(Number(text.replace(",", ".")))
       : "Enter a plain number";
-    setError(message);
-    if (!message) setDraftText(null);
   }
 
   return (
-    <TextField
+    <DraftField
       inputMode="decimal"
-      enterKeyHint="done"
       selectTextOnFocus
       {...props}
-      value={draftText ?? String(value)}
-      error={error}
-      onChangeText={setDraftText}
-      onBlur={commitDraft}
+      value={String(value)}
+      onCommit={commitText}
       trailing={
         <Text tone="muted" numberOfLines={1} style={{ flexShrink: 0 }}>
           {unit}
