@@ -1,0 +1,27 @@
+import { TRANSITIONS } from "@taptrail/protocol/transitions";
+import { expect, test } from "vitest";
+import { loadSampleProject, seedSampleProject } from "../../dev/seed/sample-project";
+import { createAdmin } from "../support/accounts";
+import { fetchProject } from "../support/content";
+import { useTestServer } from "../support/use-test-server";
+
+const server = await useTestServer();
+const admin = await createAdmin(server);
+const context = { server: server.context, backend: admin.backend, orgId: admin.orgId };
+const projectId = await seedSampleProject(context);
+
+test("the sample project uses every transition", async () => {
+  const { hotspots } = await fetchProject(admin, projectId);
+  const screenLinks = hotspots.filter((hotspot) => hotspot.targetType === "screen");
+
+  expect(new Set(screenLinks.map((hotspot) => hotspot.transition))).toEqual(new Set(TRANSITIONS));
+});
+
+test("a sample hotspot is found by name", async () => {
+  const sample = await loadSampleProject(context, projectId);
+
+  expect(sample.getHotspot("Monstera", "Add to basket")).toMatchObject({
+    targetId: sample.getScreen("Added to basket").id,
+    isOverlay: true,
+  });
+});
