@@ -9,6 +9,24 @@ import {
 import { LIMITS } from "./limits";
 import { ROLES } from "./roles";
 
+export const ACCOUNT_LIMITS = {
+  codeLength: 8,
+  codeLifetimeMinutes: 10,
+  codeAttemptCount: 5,
+  invitationLifetimeDays: 7,
+  orgsPerUser: 100,
+  /** Invitations included. */
+  membershipsPerOrg: 1000,
+} as const;
+
+const CODE_MESSAGE = `Enter the ${ACCOUNT_LIMITS.codeLength}-digit code from the email`;
+
+/** Accepts a code as it is pasted or typed: with spaces, dashes or full-width digits. */
+export const signInCodeSchema = z
+  .string(CODE_MESSAGE)
+  .overwrite((text) => text.normalize("NFKC").replace(/[\s\p{Pd}\p{Cf}]/gu, ""))
+  .regex(new RegExp(`^\\d{${ACCOUNT_LIMITS.codeLength}}$`), CODE_MESSAGE);
+
 export const userSchema = z.object({
   id: idSchema,
   email: emailSchema,
@@ -31,6 +49,42 @@ export const orgSchema = z.object({
   role: roleSchema,
 });
 
+export const membershipSchema = z.object({
+  id: idSchema,
+  orgId: idSchema,
+  /** Null, like `user`, until the invitation is accepted. */
+  userId: idSchema.nullable(),
+  user: userSchema.pick({ email: true, displayName: true }).nullable(),
+  role: roleSchema,
+  status: z.enum(["invited", "active"]),
+  /** Null, like `expiresAt`, once the invitation is accepted. */
+  invitedEmail: emailSchema.nullable(),
+  expiresAt: timestampSchema.nullable(),
+  /** True while the mail server refuses the invitation's mail. */
+  hasDeliveryFailed: z.boolean(),
+  version: z.int(),
+});
+
+/** An open invitation as its recipient sees it. `id` is the membership's. */
+export const invitationSchema = z.object({
+  id: idSchema,
+  orgId: idSchema,
+  orgName: z.string(),
+  role: roleSchema,
+  inviterName: z.string().nullable(),
+});
+
+export const deviceSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  createdAt: timestampSchema,
+  lastUsedAt: timestampSchema,
+  isCurrent: z.boolean(),
+});
+
 export type User = z.infer<typeof userSchema>;
 export type Credentials = z.infer<typeof credentialsSchema>;
 export type Org = z.infer<typeof orgSchema>;
+export type Membership = z.infer<typeof membershipSchema>;
+export type Invitation = z.infer<typeof invitationSchema>;
+export type Device = z.infer<typeof deviceSchema>;

@@ -1,10 +1,13 @@
 import { createHash, randomBytes } from "node:crypto";
 import type { User } from "@taptrail/protocol/accounts";
 import { ApiError } from "@taptrail/protocol/errors";
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { Request } from "express";
 import { getTimestamp, type ServerContext } from "../context";
 import { authTokens, users } from "./tables";
+
+/** `lastUsedAt` is written at most this often, so that most requests only read. */
+const LAST_USED_RESOLUTION_MS = 5 * 60_000;
 
 export interface Authentication {
   user: User;
@@ -32,7 +35,7 @@ export async function issueToken(
   const createdAt = getTimestamp(context.clock);
   await context.database
     .insert(authTokens)
-    .values({ userId, tokenHash: hashToken(token), deviceName, createdAt });
+    .values({ userId, tokenHash: hashToken(token), deviceName, createdAt, lastUsedAt: createdAt });
   return token;
 }
 
@@ -40,11 +43,32 @@ export async function authenticateToken(
   context: ServerContext,
   token: string,
 ): Promise<Authentication> {
-  const [authentication] = await context.database
-    .select({ user: users, tokenId: authTokens.id })
+  const [row] = await context.database
+    .select({ user: users, tokenId: authTokens.id, lastUsedAt: authTokens.lastUsedAt })
     .from(authTokens)
     .innerJoin(users, eq(users.id, authTokens.userId))
     .where(eq(authTokens.tokenHash, hashToken(token)));
-  if (!authentication) throw new ApiError("unauthorized", "Sign in to continue");
+  if (!row) throw new ApiError("unauthorized", "Sign in to continue");
+
+  const { lastUsedAt, ...authentication } = row;
+  if (context.clock.now() - Date.parse(lastUsedAt) > LAST_USED_RESOLUTION_MS) {
+    await context.database
+      .update(authTokens)
+      .set({ lastUsedAt: getTimestamp(context.clock) })
+      .where(eq(authTokens.id, authentication.tokenId));
+  }
   return authentication;
+}
+
+/** Also closes the token's sockets. Returns false when `userId` has no token with this id. */
+export async function revokeToken(
+  context: ServerContext,
+  userId: string,
+  tokenId: string,
+): Promise<boolean> {
+  const { rowCount } = await context.database
+    .delete(authTokens)
+    .where(and(eq(authTokens.id, tokenId), eq(authTokens.userId, userId)));
+  context.eventBus.publish({ type: "access.changed", userId });
+  return Boolean(rowCount);
 }

@@ -6,7 +6,7 @@ import type { ServerContext } from "../context";
 import { rateLimits } from "./tables";
 
 interface RateLimit {
-  /** Unique among the server's limiters. */
+  /** Limiters with the same name share their counts. */
   name: string;
   /** The number of attempts allowed per key and window. */
   maxCount: number;

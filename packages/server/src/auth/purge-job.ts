@@ -1,0 +1,19 @@
+import { lt } from "drizzle-orm";
+import { z } from "zod";
+import { getTimestamp, type ServerContext } from "../context";
+import { handleJob, type JobHandler } from "../jobs/queue";
+import { signInCodes, socialAttempts, unconfirmedIdentities } from "./tables";
+
+const purgeSignInsJob = {
+  name: "purge-expired-sign-ins",
+  dataSchema: z.object({}),
+  schedule: "7 * * * *",
+};
+
+export function createPurgeHandler({ database, clock }: ServerContext): JobHandler {
+  return handleJob(purgeSignInsJob, async () => {
+    for (const table of [signInCodes, socialAttempts, unconfirmedIdentities]) {
+      await database.delete(table).where(lt(table.expiresAt, getTimestamp(clock)));
+    }
+  });
+}
