@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { orgNameSchema, orgSchema } from "../accounts";
 import { idSchema } from "../fields";
-import { createPageSchema, defineRoute } from "../route";
+import { createPageSchema, defineRoute, idParamsSchema } from "../route";
 
 export const listOrgsRoute = defineRoute({
   method: "GET",
@@ -17,4 +17,13 @@ export const createOrgRoute = defineRoute({
   body: z.object({ id: idSchema, name: orgNameSchema }),
   response: orgSchema,
   status: 201,
+});
+
+export const renameOrgRoute = defineRoute({
+  method: "PATCH",
+  path: "/orgs/:id",
+  summary: "Rename an org",
+  params: idParamsSchema,
+  body: z.object({ name: orgNameSchema }),
+  response: orgSchema,
 });

@@ -37,3 +37,11 @@ export async function authorizeOrg(
   checkPermission(role, permission);
   return role;
 }
+
+export async function authorizeAdmin(
+  executor: Executor,
+  orgId: string,
+  userId: string,
+): Promise<void> {
+  await authorizeOrg(executor, { orgId, userId, permission: "org.manage" });
+}

@@ -1,40 +1,89 @@
-import { createOrgRoute, listOrgsRoute } from "@taptrail/protocol/routes/orgs";
-import { eq } from "drizzle-orm";
-import { getTimestamp, type Feature, type ServerContext } from "../context";
-import { runTransaction } from "../database/connection";
+import {
+  acceptInvitationRoute,
+  changeRoleRoute,
+  deleteMembershipRoute,
+  inviteMemberRoute,
+  listInvitationsRoute,
+  listMembershipsRoute,
+  resendInvitationRoute,
+} from "@taptrail/protocol/routes/memberships";
+import { createOrgRoute, listOrgsRoute, renameOrgRoute } from "@taptrail/protocol/routes/orgs";
+import type { Feature, ServerContext } from "../context";
 import { handleUserRoute } from "../http/route-handler";
-import { memberships, orgs } from "./tables";
+import { createRateLimiter } from "../rate-limits/rate-limiter";
+import { authorizeOrg } from "./access";
+import { createInvitationMailHandler } from "./invitation-job";
+import { acceptInvitation, inviteMember, resendInvitation } from "./invitations";
+import { changeRole, deleteMembership } from "./members";
+import { listInvitations, listMemberships } from "./membership-rows";
+import { createOrg, renameOrg } from "./org-changes";
+import { listUserOrgs } from "./org-rows";
 
-export function createOrgsFeature({ database, clock, eventBus }: ServerContext): Feature {
+export function createOrgsFeature(context: ServerContext): Feature {
+  const { database } = context;
+  const senderLimiter = createRateLimiter(context, {
+    name: "invitations-by-user",
+    maxCount: 300,
+    windowSeconds: 3600,
+    message: "You've sent too many invitations in the past hour. Try again later.",
+  });
+  const resendLimiter = createRateLimiter(context, {
+    name: "resends-by-invitation",
+    maxCount: 5,
+    windowSeconds: 3600,
+    message: "This invitation was resent several times in the past hour. Try again later.",
+  });
+
   return {
+    jobs: [createInvitationMailHandler(context)],
     routes: [
-      handleUserRoute(listOrgsRoute, async ({ user }) => {
-        const items = await database
-          .select({
-            id: orgs.id,
-            name: orgs.name,
-            createdAt: orgs.createdAt,
-            version: orgs.version,
-            role: memberships.role,
-          })
-          .from(memberships)
-          .innerJoin(orgs, eq(orgs.id, memberships.orgId))
-          .where(eq(memberships.userId, user.id))
-          .orderBy(orgs.createdAt);
-        return { items, nextCursor: null };
+      handleUserRoute(listOrgsRoute, async ({ user }) => ({
+        items: await listUserOrgs(database, user.id),
+        nextCursor: null,
+      })),
+
+      handleUserRoute(createOrgRoute, ({ user, body }) => createOrg(context, user.id, body)),
+
+      handleUserRoute(renameOrgRoute, ({ user, params, body }) =>
+        renameOrg(context, user.id, { id: params.id, name: body.name }),
+      ),
+
+      handleUserRoute(listMembershipsRoute, async ({ user, params }) => {
+        await authorizeOrg(database, {
+          orgId: params.id,
+          userId: user.id,
+          permission: "content.read",
+        });
+        return { items: await listMemberships(database, params.id), nextCursor: null };
       }),
 
-      handleUserRoute(createOrgRoute, async ({ user, body }) => {
-        const org = { ...body, createdAt: getTimestamp(clock), version: 1 };
-        await runTransaction(database, async (transaction) => {
-          await transaction.insert(orgs).values(org);
-          await transaction
-            .insert(memberships)
-            .values({ orgId: org.id, userId: user.id, role: "admin", status: "active" });
-        });
-        eventBus.publish({ type: "access.changed", userId: user.id });
-        return { ...org, role: "admin" as const };
+      handleUserRoute(listInvitationsRoute, async ({ user }) => ({
+        items: await listInvitations(context, user.email),
+        nextCursor: null,
+      })),
+
+      handleUserRoute(inviteMemberRoute, async ({ user, body }) => {
+        await senderLimiter.consumeAttempt(user.id);
+        return inviteMember(context, user.id, body);
       }),
+
+      handleUserRoute(resendInvitationRoute, async ({ user, params }) => {
+        await senderLimiter.consumeAttempt(user.id);
+        await resendLimiter.consumeAttempt(`${user.id}/${params.id}`);
+        return resendInvitation(context, { membershipId: params.id, actor: user });
+      }),
+
+      handleUserRoute(acceptInvitationRoute, ({ user, params }) =>
+        acceptInvitation(context, { membershipId: params.id, actor: user }),
+      ),
+
+      handleUserRoute(changeRoleRoute, ({ user, params, body }) =>
+        changeRole(context, { membershipId: params.id, actor: user }, body.role),
+      ),
+
+      handleUserRoute(deleteMembershipRoute, ({ user, params }) =>
+        deleteMembership(context, { membershipId: params.id, actor: user }),
+      ),
     ],
   };
 }

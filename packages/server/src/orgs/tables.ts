@@ -1,5 +1,6 @@
 import { ROLES } from "@taptrail/protocol/roles";
-import { index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { users } from "../auth/tables";
 import { isoTimestamp } from "../database/columns";
 
@@ -12,6 +13,9 @@ export const orgs = pgTable("orgs", {
   documentVersion: integer().notNull().default(0),
 });
 
+/** Org ids are client-made. Reusing one would expose the files and caches that outlive its org. */
+export const deletedOrgs = pgTable("deleted_orgs", { id: uuid().primaryKey() });
+
 export const memberships = pgTable(
   "memberships",
   {
@@ -23,8 +27,19 @@ export const memberships = pgTable(
     userId: uuid().references(() => users.id, { onDelete: "cascade" }),
     role: text({ enum: ROLES }).notNull(),
     status: text({ enum: ["invited", "active"] }).notNull(),
+    /** Null once the invitation is accepted. */
     invitedEmail: text(),
+    inviterId: uuid().references(() => users.id, { onDelete: "set null" }),
+    /** When the invitation was last sent. */
+    invitedAt: isoTimestamp()
+      .notNull()
+      .default(sql`now()`),
+    hasDeliveryFailed: boolean().notNull().default(false),
     version: integer().notNull().default(1),
   },
-  (table) => [uniqueIndex().on(table.orgId, table.userId), index().on(table.userId)],
+  (table) => [
+    uniqueIndex().on(table.orgId, table.userId),
+    uniqueIndex().on(table.invitedEmail, table.orgId),
+    index().on(table.userId),
+  ],
 );
