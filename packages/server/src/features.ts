@@ -1,3 +1,4 @@
+import { createAccountFeature } from "./account/feature";
 import { createActivityFeature } from "./activity/feature";
 import { createApiDocsFeature } from "./api-docs/feature";
 import { createAuthFeature } from "./auth/feature";
@@ -16,6 +17,7 @@ type FeatureFactory = (context: ServerContext) => Feature | Promise<Feature>;
 
 /** Routes are matched in this order. */
 export const FEATURE_FACTORIES: FeatureFactory[] = [
+  createAccountFeature,
   createActivityFeature,
   createApiDocsFeature,
   createAuthFeature,

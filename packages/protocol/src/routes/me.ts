@@ -1,0 +1,65 @@
+import { z } from "zod";
+import { deviceSchema, membershipSchema, signInCodeSchema, userSchema } from "../accounts";
+import { emailSchema, idSchema, nameSchema } from "../fields";
+import { createPageSchema, defineRoute, idParamsSchema } from "../route";
+import { codeSentSchema } from "./auth";
+
+export const getMeRoute = defineRoute({
+  method: "GET",
+  path: "/me",
+  summary: "Get the signed-in user",
+  response: userSchema,
+});
+
+export const updateMeRoute = defineRoute({
+  method: "PATCH",
+  path: "/me",
+  summary: "Change the user's name",
+  body: z.object({ displayName: nameSchema }),
+  response: userSchema,
+});
+
+export const changeEmailRoute = defineRoute({
+  method: "POST",
+  path: "/me/email",
+  summary: "Mail a code to a new address or, given the code, move the account to it",
+  body: z.object({ email: emailSchema, code: signInCodeSchema.optional() }),
+  response: z.union([userSchema, codeSentSchema]),
+});
+
+export const listDevicesRoute = defineRoute({
+  method: "GET",
+  path: "/me/devices",
+  summary: "List the signed-in devices, the current one first",
+  response: createPageSchema(deviceSchema),
+});
+
+export const signOutDeviceRoute = defineRoute({
+  method: "DELETE",
+  path: "/me/devices/:id",
+  summary: "Sign a device out",
+  params: idParamsSchema,
+});
+
+const soleAdminOrgSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  projectNames: z.array(z.string()),
+  otherMembers: z.array(membershipSchema),
+});
+
+export type SoleAdminOrg = z.infer<typeof soleAdminOrgSchema>;
+
+export const previewDeletionRoute = defineRoute({
+  method: "GET",
+  path: "/me/deletion-preview",
+  summary: "List the orgs that would be deleted with the user",
+  response: createPageSchema(soleAdminOrgSchema),
+});
+
+export const deleteMeRoute = defineRoute({
+  method: "DELETE",
+  path: "/me",
+  summary: "Delete the user's data. `confirmation` is the account's email address",
+  body: z.object({ confirmation: z.string("Type your email address").trim().toLowerCase() }),
+});
