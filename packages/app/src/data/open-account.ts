@@ -1,6 +1,9 @@
+import { ImageCache } from "@taptrail/client/images/image-cache";
 import { openSyncClient, type SyncClient } from "@taptrail/client/sync-client";
+import { openUploads, type Uploads } from "@taptrail/client/uploads/open-uploads";
 import { AppState } from "react-native";
 import { generateId } from "@/platform/generate-id";
+import { showErrorToast } from "@/ui/overlays/toast";
 import type { Services } from "./services";
 
 export interface AccountIdentity {
@@ -14,6 +17,8 @@ export interface Account extends AccountIdentity {
   /** Names this user's storage for this server. Safe as a file name. */
   storageName: string;
   client: SyncClient;
+  imageCache: ImageCache;
+  uploads: Uploads;
   /** Stops syncing and keeps everything that is stored. */
   close(): void;
   /** Stops syncing and deletes everything that is stored, unsent work included. */
@@ -26,7 +31,10 @@ export async function openAccount(
   onUnauthorized: () => void,
 ): Promise<Account> {
   const storageName = `taptrail-${identity.serverUrl.replace(/\W+/g, "_")}-${identity.userId}`;
-  const storage = await services.openStorage(storageName);
+  const [storage, files] = await Promise.all([
+    services.openStorage(storageName),
+    services.openFileStore(storageName),
+  ]);
   const client = await openSyncClient({
     backend: services.createBackend(identity),
     socket: services.createSocket(identity),
@@ -35,6 +43,8 @@ export async function openAccount(
     generateId,
     onUnauthorized,
   });
+  const imageCache = new ImageCache(client, files, services.createDownloader(identity));
+  const uploads = await openUploads({ client, files, imageCache, onRefused: showErrorToast });
 
   const stopNetworkWatch = services.watchNetwork(identity.serverUrl, (isDeviceOnline) => {
     const wasOffline = !client.connectivity.getState().isDeviceOnline;
@@ -48,6 +58,8 @@ export async function openAccount(
   function close(): void {
     stopNetworkWatch();
     appStateSubscription.remove();
+    uploads.close();
+    imageCache.close();
     client.close();
   }
 
@@ -55,10 +67,13 @@ export async function openAccount(
     ...identity,
     storageName,
     client,
+    imageCache,
+    uploads,
     close,
     async wipe() {
       close();
       await storage.write([{ type: "delete-prefix", prefix: "" }]);
+      await files.deletePath("");
     },
   };
 }

@@ -1,3 +1,5 @@
+import type { DownloadRendition } from "@taptrail/client/images/download-rendition";
+import type { FileStore } from "@taptrail/client/storage/file-store";
 import type { KeyValueStore } from "@taptrail/client/storage/key-value-store";
 import type { TabChannel } from "@taptrail/client/storage/tab-channel";
 import type { Backend, ServerAccess } from "@taptrail/client/transport/backend";
@@ -18,6 +20,8 @@ export interface Services {
   defaultServerUrl: string | null;
   createBackend(access: ServerAccess): Backend;
   createSocket(access: ServerAccess): Socket;
+  createDownloader(access: ServerAccess): DownloadRendition;
+  openFileStore(name: string): Promise<FileStore>;
   openStorage(name: string): Promise<KeyValueStore>;
   openTabChannel(name: string): TabChannel;
   secureStore: SettingsStore;

@@ -1,12 +1,15 @@
 import { z } from "zod";
 import { mediaKeySchema } from "../entities/screen";
-import { idSchema } from "../fields";
+import { createTextSchema, idSchema } from "../fields";
+import { LIMITS } from "../limits";
 import { defineRoute } from "../route";
 
 /** The text fields of an image upload. They precede the `file` part. */
 export const imageUploadFieldsSchema = z.object({
   orgId: idSchema,
   key: mediaKeySchema.optional(),
+  /** Replaces the part's file name, which React Native percent-encodes, in error messages. */
+  fileName: createTextSchema(LIMITS.fileNameLength).optional(),
 });
 
 const uploadedImageSchema = z.object({ imageKey: mediaKeySchema, width: z.int(), height: z.int() });

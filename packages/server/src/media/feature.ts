@@ -33,9 +33,10 @@ function receiveImage(
   response: Response,
 ): Promise<UploadedImage> {
   return receiveFile({ request, response, ...IMAGE_SIZE_LIMIT }, async (file) => {
-    const { orgId, key = randomUUID() } = parseInput(imageUploadFieldsSchema, file.fields);
+    const fields = parseInput(imageUploadFieldsSchema, file.fields);
+    const { orgId, key = randomUUID(), fileName = file.name } = fields;
     await authorizeOrg(context.database, { orgId, userId, permission: "content.write" });
-    return storeImage(context, { orgId, imageKey: key }, file);
+    return storeImage(context, { orgId, imageKey: key }, { ...file, name: fileName });
   });
 }
 

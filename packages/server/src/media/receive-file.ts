@@ -4,7 +4,7 @@ import type { Request, Response } from "express";
 import multer from "multer";
 import { withTemporaryDirectory } from "./temporary-directory";
 
-const FIELD_LIMITS = { files: 1, fields: 8, fieldSize: 1024, fieldNestingDepth: 0 };
+const FIELD_LIMITS = { files: 1, fields: 8, fieldSize: 256 * 1024, fieldNestingDepth: 0 };
 
 export interface ReceivedFile {
   /** A temporary file, deleted when the consumer settles. */

@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { createStore, useStore } from "zustand";
+import { Column } from "@/ui/stack";
+import { ProgressBar } from "@/ui/states";
+import { Text } from "@/ui/text";
+import { RADIUS } from "@/ui/theme/tokens";
+
+/** Shorter work shows no progress, which would only flicker. */
+const PROGRESS_DELAY_MS = 150;
+
+const progressStore = createStore<{ label: string; fraction: number } | null>(() => null);
+
+/** Processes `items` in order, while ImportProgress shows "`verb` 3 of 40". */
+export async function runWithProgress<Item>(
+  verb: string,
+  items: Item[],
+  processItem: (item: Item) => Promise<void>,
+): Promise<void> {
+  const startTime = Date.now();
+  try {
+    for (const [index, item] of items.entries()) {
+      if (Date.now() - startTime > PROGRESS_DELAY_MS) {
+        const label = `${verb} ${index + 1} of ${items.length}`;
+        progressStore.setState({ label, fraction: index / items.length }, true);
+      }
+      await processItem(item);
+    }
+  } finally {
+    progressStore.setState(null, true);
+  }
+}
+
+export function ImportProgress(): ReactNode {
+  const progress = useStore(progressStore);
+  if (!progress) return null;
+  return (
+    <View pointerEvents="none" style={styles.anchor}>
+      <Column style={styles.card}>
+        <Text size="label" isTabular>
+          {progress.label}
+        </Text>
+        <ProgressBar label="Adding screens" fraction={progress.fraction} />
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  anchor: { position: "absolute", left: 0, right: 0, bottom: 24, alignItems: "center" },
+  card: {
+    width: 240,
+    padding: 12,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    borderColor: theme.colors.divider,
+    backgroundColor: theme.colors.card,
+    boxShadow: theme.overlayShadow,
+  },
+}));

@@ -1,0 +1,54 @@
+import { bytesToHex } from "@noble/hashes/utils.js";
+import { compareFileNames, getSourceName } from "@taptrail/core/images/file-names";
+import { describeImageProblem, type ImageProblem } from "@taptrail/core/images/image-problem";
+import type { ImportedImage } from "@taptrail/core/images/import-plan";
+import { inspectImage, type ImageHeader } from "@taptrail/core/images/inspect-image";
+import { LIMITS } from "@taptrail/protocol/limits";
+import { generateId } from "@/platform/generate-id";
+import { hashBytes } from "./hash-bytes";
+import { runWithProgress } from "./import-progress";
+import type { PickedFile } from "./picked-file";
+
+export type PickedImage = ImportedImage & ImageHeader & Pick<PickedFile, "readBytes">;
+
+interface InspectedFiles {
+  images: PickedImage[];
+  /** One user-facing message per refused file. */
+  refusals: string[];
+}
+
+type Inspection = (ImageHeader & { imageHash: string }) | { problem: ImageProblem };
+
+async function inspectFile(file: PickedFile): Promise<Inspection> {
+  if (file.size > LIMITS.imageBytes) return { problem: "too-many-bytes" };
+  const bytes = await file.readBytes().catch(() => null);
+  if (!bytes) return { problem: "unreadable" };
+  const header = inspectImage(bytes);
+  if ("problem" in header) return header;
+  return { ...header, imageHash: bytesToHex(await hashBytes(bytes)) };
+}
+
+/**
+ * Reads `files` one at a time, in natural order. A file with no name is called "Screen N",
+ * continuing from `screenCount`.
+ */
+export async function inspectFiles(
+  files: PickedFile[],
+  screenCount: number,
+): Promise<InspectedFiles> {
+  const images: PickedImage[] = [];
+  const refusals: string[] = [];
+  const sortedFiles = [...files].sort((first, second) => compareFileNames(first.name, second.name));
+  await runWithProgress("Reading", sortedFiles, async (file) => {
+    const hasOriginalName = file.name !== "";
+    const fileName = getSourceName(file.name) || `Screen ${screenCount + images.length + 1}`;
+    const inspection = await inspectFile(file);
+    if ("problem" in inspection) {
+      refusals.push(describeImageProblem(fileName, inspection.problem));
+      return;
+    }
+    const { readBytes } = file;
+    images.push({ ...inspection, fileName, hasOriginalName, readBytes, imageKey: generateId() });
+  });
+  return { images, refusals };
+}

@@ -1,0 +1,45 @@
+import { createPickedFile, type PickedFile } from "./picked-file";
+
+/** Browsers give every pasted bitmap this name, which says nothing about its screen. */
+const CLIPBOARD_BITMAP_NAME = "image.png";
+
+function isDirectoryEntry(entry: FileSystemEntry | null): entry is FileSystemDirectoryEntry {
+  return entry?.isDirectory === true;
+}
+
+function isFileEntry(entry: FileSystemEntry): entry is FileSystemFileEntry {
+  return entry.isFile;
+}
+
+/** Skips hidden files, such as `.DS_Store`. */
+async function listDirectoryFiles(directory: FileSystemDirectoryEntry): Promise<File[]> {
+  const reader = directory.createReader();
+  const readBatch = (): Promise<FileSystemEntry[]> =>
+    new Promise((resolve, reject) => reader.readEntries(resolve, reject));
+  const files: File[] = [];
+  for (let batch = await readBatch(); batch.length > 0; batch = await readBatch()) {
+    for (const entry of batch.filter(({ name }) => !name.startsWith("."))) {
+      if (isDirectoryEntry(entry)) files.push(...(await listDirectoryFiles(entry)));
+      else if (isFileEntry(entry))
+        files.push(await new Promise<File>((resolve, reject) => entry.file(resolve, reject)));
+    }
+  }
+  return files;
+}
+
+/** Call it during the drop event, after which the browser empties `transfer`. */
+export async function readDroppedFiles(transfer: DataTransfer): Promise<PickedFile[]> {
+  const fileLists = await Promise.all(
+    [...transfer.items].map(async (item) => {
+      const entry = item.webkitGetAsEntry();
+      return isDirectoryEntry(entry) ? listDirectoryFiles(entry) : (item.getAsFile() ?? []);
+    }),
+  );
+  return fileLists.flat().map((file) => createPickedFile(file.name, file));
+}
+
+export function readPastedFiles(transfer: DataTransfer): PickedFile[] {
+  return [...transfer.files].map((file) =>
+    createPickedFile(file.name === CLIPBOARD_BITMAP_NAME ? "" : file.name, file),
+  );
+}

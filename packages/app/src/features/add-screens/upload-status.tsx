@@ -1,0 +1,74 @@
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useStore } from "zustand";
+import { useAccount } from "@/data/account";
+import { usePermission } from "@/data/page-scope";
+import { Button } from "@/ui/controls/button";
+import { Menu } from "@/ui/overlays/menu";
+import { ProgressBar } from "@/ui/states";
+import { Text } from "@/ui/text";
+import { RADIUS } from "@/ui/theme/tokens";
+import { useAddScreens } from "./use-add-screens";
+
+function RefusedImage({ screen }: { screen: Screen }): ReactNode {
+  const { listReplaceCommands } = useAddScreens();
+  const canEdit = usePermission("content.write");
+  return (
+    <View style={styles.panel}>
+      <Text size="caption" tone="danger" isCentered>
+        Needs another image
+      </Text>
+      <Menu title="Choose another image" commands={canEdit ? listReplaceCommands(screen) : []}>
+        {(trigger) => <Button {...trigger} label="Choose" style={styles.button} />}
+      </Menu>
+    </View>
+  );
+}
+
+function UploadProgress({ screen }: { screen: Screen }): ReactNode {
+  const { uploads } = useAccount();
+  const attempt = useStore(uploads.attempts, (attempts) => attempts.get(screen.imageKey));
+  if (attempt && attempt.phase !== "sending") {
+    return (
+      <View style={styles.panel}>
+        <Text size="caption" tone="warning" isCentered>
+          Not uploaded
+        </Text>
+        <Button label="Retry" onPress={uploads.retryNow} style={styles.button} />
+      </View>
+    );
+  }
+  return (
+    <View pointerEvents="none" style={styles.panel}>
+      <Text size="caption" tone="muted">
+        {attempt ? "Uploading" : "Waiting"}
+      </Text>
+      <ProgressBar label={`Uploading ${screen.name}`} fraction={attempt?.fraction ?? 0} />
+    </View>
+  );
+}
+
+/** Overlays the foot of a screen's thumbnail while this device has yet to deliver its image. */
+export function UploadStatus({ screen }: { screen: Screen }): ReactNode {
+  const upload = useStore(useAccount().uploads.state, (uploads) => uploads.get(screen.imageKey));
+  if (!upload) return null;
+  return upload.refusal ? <RefusedImage screen={screen} /> : <UploadProgress screen={screen} />;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  panel: {
+    position: "absolute",
+    left: 4,
+    right: 4,
+    bottom: 4,
+    gap: 4,
+    padding: 6,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    borderColor: theme.colors.divider,
+    backgroundColor: theme.colors.card,
+  },
+  button: { paddingHorizontal: 0 },
+}));

@@ -1,0 +1,56 @@
+import { useQuery } from "@tanstack/react-query";
+import type { ProjectView } from "@taptrail/core/documents/project-view";
+import { useEffect, useEffectEvent, useMemo } from "react";
+import { useAccount, useIsOnline } from "@/data/account";
+
+/** Lets the page's own pictures load first, and joins the arrivals of one import. */
+const PREFETCH_DELAY_MS = 500;
+const PREFETCH_RETRY_DELAY_MS = 30_000;
+
+interface ImageCacheUsage {
+  /** Undefined while it is being measured. */
+  byteCount: number | undefined;
+  clear(): Promise<void>;
+}
+
+export function useImageCacheUsage(): ImageCacheUsage {
+  const { imageCache } = useAccount();
+  const { data: byteCount, refetch } = useQuery({
+    queryKey: ["image-cache-usage"],
+    queryFn: () => imageCache.measureBytes(),
+    staleTime: 0,
+  });
+  return {
+    byteCount,
+    async clear() {
+      await imageCache.clear();
+      await refetch();
+    },
+  };
+}
+
+/** Downloads every image of an open project, so that it plays offline. */
+export function useCacheProjectImages({ screens }: ProjectView): void {
+  const { imageCache } = useAccount();
+  const isOnline = useIsOnline();
+  const images = useMemo(() => screens.filter(({ placeholder }) => placeholder), [screens]);
+  const joinedKeys = useMemo(() => images.map(({ imageKey }) => imageKey).join(), [images]);
+  const prefetchImages = useEffectEvent((signal: AbortSignal) =>
+    imageCache.prefetchImages(images, signal),
+  );
+
+  useEffect(() => {
+    if (!isOnline || joinedKeys === "") return;
+    const controller = new AbortController();
+    let timer = setTimeout(startPrefetch, PREFETCH_DELAY_MS);
+    function startPrefetch(): void {
+      prefetchImages(controller.signal).catch(() => {
+        if (!controller.signal.aborted) timer = setTimeout(startPrefetch, PREFETCH_RETRY_DELAY_MS);
+      });
+    }
+    return () => {
+      controller.abort();
+      clearTimeout(timer);
+    };
+  }, [isOnline, joinedKeys]);
+}

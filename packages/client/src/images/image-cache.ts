@@ -1,0 +1,133 @@
+import type { Size } from "@taptrail/core/geometry/rect";
+import { listTiles, type RenditionName } from "@taptrail/core/images/renditions";
+import pLimit from "p-limit";
+import type { FileContent, FileStore } from "../storage/file-store";
+import type { KeyValueStore } from "../storage/key-value-store";
+import type { SyncClient } from "../sync-client";
+import type { DownloadedRendition, DownloadRendition } from "./download-rendition";
+
+const CACHE_DIRECTORY = "cache";
+const OWNER_KEY_PREFIX = "cached-image/";
+const MAX_DOWNLOAD_COUNT = 4;
+/** Less than MAX_DOWNLOAD_COUNT, so that a visible image never queues behind a whole project. */
+const MAX_PREFETCH_COUNT = 2;
+
+export type CacheableImage = Size & { imageKey: string };
+
+function getRenditionPath(imageKey: string, name: RenditionName): string {
+  return `${CACHE_DIRECTORY}/${imageKey}/${name}.webp`;
+}
+
+function createDataUri({ bytes, mediaType }: FileContent): string {
+  const binaryText = Array.from(bytes, (byte) => String.fromCharCode(byte)).join("");
+  return `data:${mediaType};base64,${btoa(binaryText)}`;
+}
+
+/** Renditions on disk. A key is written once, so an entry never goes stale. */
+export class ImageCache {
+  private readonly storage: KeyValueStore;
+  private readonly files: FileStore;
+  private readonly downloadRendition: DownloadRendition;
+  private readonly limitDownloads = pLimit(MAX_DOWNLOAD_COUNT);
+  private readonly downloadsByPath = new Map<string, Promise<FileContent>>();
+  private readonly urisByPath = new Map<string, string>();
+  private readonly closeController = new AbortController();
+
+  constructor(
+    client: Pick<SyncClient, "storage" | "orgRemoved">,
+    files: FileStore,
+    downloadRendition: DownloadRendition,
+  ) {
+    this.storage = client.storage;
+    this.files = files;
+    this.downloadRendition = downloadRendition;
+    client.orgRemoved.subscribe((orgId) => void this.evictOrg(orgId));
+  }
+
+  /** The URI of a rendition that was loaded earlier in this session. */
+  getLoadedUri(imageKey: string, name: RenditionName): string | null {
+    return this.urisByPath.get(getRenditionPath(imageKey, name)) ?? null;
+  }
+
+  /** Looks on disk only. */
+  async findUri(imageKey: string, name: RenditionName): Promise<string | null> {
+    const path = getRenditionPath(imageKey, name);
+    const uri = this.urisByPath.get(path) ?? (await this.files.findUri(path));
+    if (uri) this.urisByPath.set(path, uri);
+    return uri;
+  }
+
+  async loadUri(imageKey: string, name: RenditionName): Promise<string> {
+    const cachedUri = await this.findUri(imageKey, name);
+    if (cachedUri) return cachedUri;
+    const content = await this.fetchRendition(imageKey, name);
+    // On a full disk nothing was cached, and the picture is shown from memory.
+    return (await this.findUri(imageKey, name)) ?? createDataUri(content);
+  }
+
+  /** Downloads the missing renditions of `images`, in order. Stops at the first failure. */
+  async prefetchImages(images: readonly CacheableImage[], signal?: AbortSignal): Promise<void> {
+    const limitPrefetches = pLimit(MAX_PREFETCH_COUNT);
+    const prefetchImage = async (image: CacheableImage): Promise<void> => {
+      for (const name of ["thumbnail" as const, ...listTiles(image).map((tile) => tile.name)]) {
+        if (signal?.aborted) return;
+        const isCached = await this.files.hasFile(getRenditionPath(image.imageKey, name));
+        if (!isCached) await this.fetchRendition(image.imageKey, name);
+      }
+    };
+    try {
+      await Promise.all(images.map((image) => limitPrefetches(prefetchImage, image)));
+    } finally {
+      limitPrefetches.clearQueue();
+    }
+  }
+
+  async measureBytes(): Promise<number> {
+    const entries = await this.files.listFiles(CACHE_DIRECTORY);
+    return entries.reduce((byteCount, entry) => byteCount + entry.size, 0);
+  }
+
+  /** Unsent uploads are in another directory, so they are untouched. */
+  async clear(): Promise<void> {
+    await this.storage.write([{ type: "delete-prefix", prefix: OWNER_KEY_PREFIX }]);
+    await this.files.deletePath(CACHE_DIRECTORY);
+    this.urisByPath.clear();
+  }
+
+  close(): void {
+    this.closeController.abort();
+  }
+
+  private async evictOrg(orgId: string): Promise<void> {
+    await Promise.allSettled(this.downloadsByPath.values());
+    const prefix = `${OWNER_KEY_PREFIX}${orgId}/`;
+    for (const { value: imageKey } of await this.storage.list(prefix))
+      await this.files.deletePath(`${CACHE_DIRECTORY}/${imageKey}`);
+    await this.storage.write([{ type: "delete-prefix", prefix }]);
+    this.urisByPath.clear();
+  }
+
+  private fetchRendition(imageKey: string, name: RenditionName): Promise<FileContent> {
+    const path = getRenditionPath(imageKey, name);
+    const { signal } = this.closeController;
+    const download =
+      this.downloadsByPath.get(path) ??
+      this.limitDownloads(async () => {
+        const rendition = await this.downloadRendition(imageKey, name, signal);
+        if (!signal.aborted) await this.storeRendition(imageKey, path, rendition).catch(() => {});
+        return rendition;
+      }).finally(() => this.downloadsByPath.delete(path));
+    this.downloadsByPath.set(path, download);
+    return download;
+  }
+
+  private async storeRendition(
+    imageKey: string,
+    path: string,
+    rendition: DownloadedRendition,
+  ): Promise<void> {
+    const key = `${OWNER_KEY_PREFIX}${rendition.orgId}/${imageKey}`;
+    await this.storage.write([{ type: "put", key, value: imageKey }]);
+    await this.files.writeFile(path, rendition);
+  }
+}

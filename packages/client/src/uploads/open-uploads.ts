@@ -1,0 +1,69 @@
+import { deliverUpload, type UploadDependencies } from "./deliver-upload";
+import { getUploadPath, type PendingUpload } from "./pending-upload";
+import { createUploadQueue, type UploadQueue } from "./upload-queue";
+import { createUploadStore, UPLOAD_QUEUE_NAME, type UploadStore } from "./upload-store";
+
+export type NewUpload = Omit<PendingUpload, "format" | "sequence" | "refusal">;
+
+/** One user's stored image uploads. They have their own queue, so no edit waits behind an image. */
+export interface Uploads extends Pick<UploadQueue, "attempts" | "retryNow"> {
+  state: UploadStore["state"];
+  /** Copies picked bytes into app storage. Call it for each upload before `enqueue`. */
+  storeFile(upload: NewUpload, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  enqueue(uploads: NewUpload[]): Promise<void>;
+  findLocalUri(imageKey: string): Promise<string | null>;
+  dismissRefusal(imageKey: string): Promise<void>;
+  close(): void;
+}
+
+export async function openUploads(dependencies: UploadDependencies): Promise<Uploads> {
+  const { client, files } = dependencies;
+  const store = createUploadStore(client, files);
+  const queue = createUploadQueue({
+    store,
+    tabs: client.tabs,
+    deliverUpload: (upload, options) => deliverUpload({ ...dependencies, store }, upload, options),
+  });
+  const listUploads = (): PendingUpload[] => [...store.state.getState().values()];
+
+  const subscriptions = [
+    client.connected.subscribe(queue.retryNow),
+    client.connectivity.subscribe((state, previousState) => {
+      if (state.isDeviceOnline && !previousState.isDeviceOnline) queue.retryNow();
+    }),
+    client.tabs.subscribe((message) => {
+      if (message.type === "queue-changed" && message.queue === UPLOAD_QUEUE_NAME)
+        void store.reload().then(queue.startSending);
+    }),
+  ];
+  await Promise.all([store.reload(), store.deleteOrphanedFiles()]);
+  queue.startSending();
+
+  return {
+    state: store.state,
+    attempts: queue.attempts,
+    retryNow: queue.retryNow,
+    storeFile: (upload, bytes) =>
+      files.writeFile(getUploadPath(upload), { bytes, mediaType: `image/${upload.imageFormat}` }),
+    async enqueue(uploads) {
+      const firstSequence = (listUploads().at(-1)?.sequence ?? 0) + 1;
+      await store.saveUploads(
+        uploads.map((upload, index) => ({ ...upload, format: 1, sequence: firstSequence + index })),
+      );
+      queue.startSending();
+    },
+    async findLocalUri(imageKey) {
+      const upload = store.state.getState().get(imageKey);
+      return upload ? files.findUri(getUploadPath(upload)) : null;
+    },
+    async dismissRefusal(imageKey) {
+      const upload = store.state.getState().get(imageKey);
+      if (upload?.refusal)
+        await store.saveUploads([{ ...upload, refusal: { ...upload.refusal, isDismissed: true } }]);
+    },
+    close() {
+      queue.stop();
+      for (const unsubscribe of subscriptions) unsubscribe();
+    },
+  };
+}
