@@ -1,0 +1,66 @@
+import type { Size } from "@taptrail/core/geometry/rect";
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { CheckMark } from "@/ui/controls/check-mark";
+import { Touchable } from "@/ui/controls/touchable";
+import { PlainView } from "@/ui/plain-view";
+import { Text } from "@/ui/text";
+import { RADIUS } from "@/ui/theme/tokens";
+import { FramedThumbnail, RING_OUTSET } from "./framed-thumbnail";
+
+interface PickerTileProps {
+  screen: Screen;
+  thumbnailSize: Size;
+  caption: string | undefined;
+  isSelected: boolean;
+  isMultiple: boolean;
+  onPress(): void;
+}
+
+export function PickerTile({
+  screen,
+  thumbnailSize,
+  caption,
+  isSelected,
+  isMultiple,
+  onPress,
+}: PickerTileProps): ReactNode {
+  return (
+    <PlainView style={{ width: thumbnailSize.width + 2 * RING_OUTSET }}>
+      <Touchable
+        role={isMultiple ? "checkbox" : "radio"}
+        label={screen.name}
+        accessibilityHint={caption}
+        aria-checked={isSelected}
+        feedback="fade"
+        onPress={onPress}
+        style={styles.tile}
+      >
+        <FramedThumbnail image={screen} {...thumbnailSize} isSelected={isSelected}>
+          {isMultiple && (
+            <View style={styles.checkMark}>
+              <CheckMark isChecked={isSelected} />
+            </View>
+          )}
+        </FramedThumbnail>
+        <View>
+          <Text size="caption" tone={isSelected ? "text" : "muted"} isCentered numberOfLines={1}>
+            {screen.name}
+          </Text>
+          {caption ? (
+            <Text size="caption" tone="accent" isCentered numberOfLines={1}>
+              {caption}
+            </Text>
+          ) : null}
+        </View>
+      </Touchable>
+    </PlainView>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { gap: 6, padding: RING_OUTSET, borderRadius: RADIUS.dialog, _web: { outlineOffset: -2 } },
+  checkMark: { position: "absolute", top: 6, left: 6 },
+});

@@ -1,0 +1,37 @@
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import type { ReactNode } from "react";
+import { Sheet } from "@/ui/overlays/sheet";
+import { ScreenPicker } from "./screen-picker";
+
+interface ScreenPickerSheetProps {
+  title: string;
+  selectedId?: string | null;
+  screens?: readonly Screen[];
+  onPick(screenId: string): void;
+  /** Also called after `onPick`. */
+  onClose(): void;
+}
+
+export function ScreenPickerSheet({
+  title,
+  selectedId,
+  screens,
+  onPick,
+  onClose,
+}: ScreenPickerSheetProps): ReactNode {
+  function pickScreen(screenId: string): void {
+    onPick(screenId);
+    onClose();
+  }
+
+  return (
+    <Sheet title={title} width={540} onClose={onClose}>
+      <ScreenPicker
+        label={title}
+        screens={screens}
+        selectedIds={selectedId ? [selectedId] : []}
+        onPick={pickScreen}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,118 @@
+import { FlashList } from "@shopify/flash-list";
+import { createTextMatcher } from "@taptrail/core/text/search";
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import { useState, type ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
+import { useProject } from "@/data/page-scope";
+import { SearchField } from "@/ui/controls/search-field";
+import { PlainView } from "@/ui/plain-view";
+import { Column } from "@/ui/stack";
+import { Text } from "@/ui/text";
+import { RING_OUTSET } from "./framed-thumbnail";
+import { measurePicker, type PickerLayout } from "./measure-picker";
+import { PickerTile } from "./picker-tile";
+import { useThumbnailRatio } from "./use-thumbnail-ratio";
+
+const MIN_SEARCHABLE_COUNT = 9;
+
+interface ScreenPickerProps {
+  /** The accessible name of the group. */
+  label: string;
+  selectedIds: readonly string[];
+  /** Called for a selected screen too, so that a multiple choice can remove it. */
+  onPick(screenId: string): void;
+  layout?: PickerLayout;
+  isMultiple?: boolean;
+  /** The choices in display order; by default all of the project's screens. */
+  screens?: readonly Screen[];
+  maxHeight?: number;
+  /** Returns a short caption to show below the screen's name. */
+  describeScreen?(screen: Screen): string | undefined;
+}
+
+/** A virtualized, searchable choice of screens by thumbnail. */
+export function ScreenPicker({
+  label,
+  selectedIds,
+  onPick,
+  layout = "grid",
+  isMultiple = false,
+  screens,
+  maxHeight = 440,
+  describeScreen,
+}: ScreenPickerProps): ReactNode {
+  const view = useProject();
+  const { fontScale } = useWindowDimensions();
+  const [query, setQuery] = useState("");
+  const [width, setWidth] = useState<number | null>(null);
+
+  const choices = screens ?? view.screens;
+  const isMatch = createTextMatcher(query);
+  const matches = choices.filter((screen) => isMatch(screen.name));
+  const { columnCount, thumbnailSize, height, visibleCount } = measurePicker({
+    layout,
+    width,
+    maxHeight,
+    fontScale,
+    thumbnailRatio: useThumbnailRatio(),
+    screenCount: choices.length,
+    textLineCount: describeScreen ? 2 : 1,
+  });
+  const selectedIndex = isMultiple ? -1 : matches.findIndex(({ id }) => id === selectedIds[0]);
+
+  function pickOnlyMatch(): void {
+    if (matches[0] && matches.length === 1) onPick(matches[0].id);
+  }
+
+  return (
+    <Column>
+      {choices.length >= MIN_SEARCHABLE_COUNT && (
+        <SearchField
+          label="Search screens"
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={pickOnlyMatch}
+        />
+      )}
+      <PlainView
+        role={isMultiple ? "group" : "radiogroup"}
+        aria-label={label}
+        style={{ height, marginHorizontal: -RING_OUTSET, justifyContent: "center" }}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || null)}
+      >
+        {matches.length === 0 && (
+          <Text tone="muted" isCentered>
+            {choices.length === 0 ? "No screens to choose from" : "No screens match"}
+          </Text>
+        )}
+        {matches.length > 0 && (
+          <FlashList
+            // A new key scrolls to `initialScrollIndex` again.
+            key={`${columnCount} ${query}`}
+            data={matches}
+            keyExtractor={(screen) => screen.id}
+            horizontal={layout === "strip"}
+            numColumns={layout === "strip" ? 1 : columnCount}
+            initialScrollIndex={selectedIndex >= visibleCount ? selectedIndex : undefined}
+            maintainVisibleContentPosition={{ disabled: true }}
+            // Recycled cells would be out of order for the Tab key and for screen readers.
+            maxItemsInRecyclePool={0}
+            nestedScrollEnabled
+            keyboardShouldPersistTaps="handled"
+            showsHorizontalScrollIndicator={false}
+            renderItem={({ item: screen }) => (
+              <PickerTile
+                screen={screen}
+                thumbnailSize={thumbnailSize}
+                caption={describeScreen?.(screen)}
+                isSelected={selectedIds.includes(screen.id)}
+                isMultiple={isMultiple}
+                onPress={() => onPick(screen.id)}
+              />
+            )}
+          />
+        )}
+      </PlainView>
+    </Column>
+  );
+}
