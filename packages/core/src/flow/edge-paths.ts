@@ -1,0 +1,84 @@
+import { clamp, type Point } from "../geometry/rect";
+import type { EdgeRoute } from "./edge-routing";
+
+const ARROW_LENGTH = 8;
+const DOT_RADIUS = 4;
+const CORNER_RADIUS = 10;
+/** Arrowheads and dots follow the zoom only within this range, so that they stay legible. */
+const MARKER_SCALE = { min: 0.5, max: 1.25 };
+
+/** SVG path data, in pixels. */
+export interface EdgePaths {
+  line: string;
+  arrowhead: string;
+  dot: string;
+}
+
+function formatPoint({ x, y }: Point): string {
+  return `${x.toFixed(1)} ${y.toFixed(1)}`;
+}
+
+/** Moves `point` by `distance` toward `target`, but no more than halfway. */
+function moveToward(point: Point, target: Point, distance: number): Point {
+  const fraction = Math.min(distance / Math.hypot(target.x - point.x, target.y - point.y), 0.5);
+  return {
+    x: point.x + (target.x - point.x) * fraction,
+    y: point.y + (target.y - point.y) * fraction,
+  };
+}
+
+function formatRoundedPolyline(points: Point[], radius: number): string {
+  const commands = points.map((point, index) => {
+    const previous = points[index - 1];
+    const next = points[index + 1];
+    if (!previous) return `M${formatPoint(point)}`;
+    if (!next) return `L${formatPoint(point)}`;
+    const cornerStart = formatPoint(moveToward(point, previous, radius));
+    return `L${cornerStart}Q${formatPoint(point)} ${formatPoint(moveToward(point, next, radius))}`;
+  });
+  return commands.join("");
+}
+
+function formatCurve(start: Point, gapX: number, end: Point): string {
+  const middleX = (gapX + end.x) / 2;
+  const curvePoints = [{ x: middleX, y: start.y }, { x: middleX, y: end.y }, end];
+  return `M${formatPoint(start)}H${gapX.toFixed(1)}C${curvePoints.map(formatPoint).join(" ")}`;
+}
+
+function formatArrowhead(base: Point, tip: Point): string {
+  const normal = { x: (base.y - tip.y) / 2, y: (tip.x - base.x) / 2 };
+  const corners = [1, -1].map((sign) => ({
+    x: base.x + sign * normal.x,
+    y: base.y + sign * normal.y,
+  }));
+  return `M${[tip, ...corners].map(formatPoint).join("L")}Z`;
+}
+
+function formatCircle({ x, y }: Point, radius: number): string {
+  const arc = `a${radius} ${radius} 0 1 0`;
+  return `M${formatPoint({ x: x - radius, y })}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
+}
+
+export function formatEdgePaths(route: EdgeRoute, scale: number): EdgePaths {
+  const markerScale = clamp(scale, MARKER_SCALE.min, MARKER_SCALE.max);
+  const arrowLength = ARROW_LENGTH * markerScale;
+  const start = { x: route.start.x * scale, y: route.start.y * scale };
+  const tip = { x: route.end.x * scale, y: route.end.y * scale };
+  const gapX = route.gapX * scale;
+  const dot = formatCircle(start, DOT_RADIUS * markerScale);
+  if (route.shape === "curve") {
+    const base = { x: tip.x - arrowLength, y: tip.y };
+    return { line: formatCurve(start, gapX, base), arrowhead: formatArrowhead(base, tip), dot };
+  }
+  const gapY = route.gapY * scale;
+  const base = { x: tip.x, y: tip.y + arrowLength };
+  const points = [
+    start,
+    { x: gapX, y: start.y },
+    { x: gapX, y: gapY },
+    { x: tip.x, y: gapY },
+    base,
+  ];
+  const line = formatRoundedPolyline(points, CORNER_RADIUS * scale);
+  return { line, arrowhead: formatArrowhead(base, tip), dot };
+}

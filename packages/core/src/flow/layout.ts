@@ -1,0 +1,75 @@
+import type { Rect } from "@taptrail/protocol/entities/hotspot";
+import type { ProjectView } from "../documents/project-view";
+import type { Size } from "../geometry/rect";
+import { createEdgeRouter, isBelowThumbnail, type EdgeRoute } from "./edge-routing";
+import { listOutgoingLinks, type FlowLink } from "./links";
+import { layOutNodes, type FlowNode } from "./node-layout";
+
+const NODE_LONGER_SIDE = 200;
+
+export interface FlowEdge {
+  sourceId: string;
+  targetId: string;
+  kind: "hotspot" | "shared" | "timer";
+  /** True for every edge of a shared hotspot but the one nearest to the start screen. */
+  isRepeat: boolean;
+  startsBelowThumbnail: boolean;
+  route: EdgeRoute;
+  bounds: Rect;
+}
+
+export interface FlowLayout extends Size {
+  nodes: FlowNode[];
+  nodesById: ReadonlyMap<string, FlowNode>;
+  edges: FlowEdge[];
+}
+
+function getEdgeKind({ hotspot }: FlowLink): FlowEdge["kind"] {
+  if (!hotspot) return "timer";
+  return hotspot.sharedId === null ? "hotspot" : "shared";
+}
+
+function getRouteBounds(route: EdgeRoute): Rect {
+  const { start, gapX, end } = route;
+  const gapY = route.shape === "polyline" ? route.gapY : end.y;
+  const x = Math.min(start.x, gapX, end.x);
+  const y = Math.min(start.y, end.y);
+  return { x, y, w: Math.max(start.x, gapX, end.x) - x, h: Math.max(start.y, gapY) - y };
+}
+
+/** `thumbnailRatio` is each node's height over its width. */
+export function layOutFlow(view: ProjectView, thumbnailRatio: number): FlowLayout {
+  const nodeWidth = Math.round(NODE_LONGER_SIDE / Math.max(thumbnailRatio, 1));
+  const nodes = layOutNodes(view, {
+    width: nodeWidth,
+    height: Math.floor(nodeWidth * thumbnailRatio),
+  });
+  const nodesById = new Map(nodes.map((node) => [node.screen.id, node]));
+
+  const routeEdge = createEdgeRouter();
+  const seenSharedIds = new Set<string>();
+  const edges: FlowEdge[] = [];
+  for (const source of nodes) {
+    for (const link of listOutgoingLinks(view, source.screen.id)) {
+      const { sourceId, targetId, hotspot } = link;
+      const target = nodesById.get(targetId);
+      if (!target) continue;
+      const sharedId = hotspot?.sharedId ?? null;
+      const route = routeEdge(source, target, hotspot);
+      edges.push({
+        sourceId,
+        targetId,
+        kind: getEdgeKind(link),
+        isRepeat: sharedId !== null && seenSharedIds.has(sharedId),
+        startsBelowThumbnail: isBelowThumbnail(source, hotspot),
+        route,
+        bounds: getRouteBounds(route),
+      });
+      if (sharedId !== null) seenSharedIds.add(sharedId);
+    }
+  }
+
+  const width = Math.max(0, ...nodes.map((node) => node.x + node.w));
+  const height = Math.max(0, ...nodes.map((node) => node.y + node.h));
+  return { nodes, nodesById, edges, width, height };
+}

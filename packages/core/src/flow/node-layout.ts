@@ -1,0 +1,69 @@
+import type { Rect } from "@taptrail/protocol/entities/hotspot";
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import { stratify, tree } from "d3-hierarchy";
+import type { ProjectView } from "../documents/project-view";
+import type { Size } from "../geometry/rect";
+import { findReachableScreens } from "./reachability";
+
+export const COLUMN_GAP = 76;
+export const ROW_GAP = 76;
+
+/** Orphans wrap onto further rows only beyond this many columns. */
+const MIN_ORPHAN_COLUMN_COUNT = 12;
+
+interface Cell {
+  column: number;
+  row: number;
+}
+
+/** A screen and its rectangle in map coordinates. */
+export interface FlowNode extends Cell, Rect {
+  screen: Screen;
+  isOrphan: boolean;
+}
+
+/** The cells of the breadth-first tree by screen id, nearest to the start screen first. */
+function layOutTree(view: ProjectView): Map<string, Cell> {
+  const incomingLinks = findReachableScreens(view, view.project.startScreenId);
+  if (incomingLinks.size === 0) return new Map();
+  const root = stratify<string>()
+    .id((id) => id)
+    .parentId((id) => incomingLinks.get(id)?.sourceId)([...incomingLinks.keys()]);
+  const treeNodes = tree<string>()
+    .nodeSize([1, 1])
+    .separation(() => 1)(root)
+    .descendants();
+  const minBreadth = Math.min(...treeNodes.map((node) => node.x));
+  // Neighbours are at least 1 apart. The epsilon keeps rounding error from merging their rows.
+  const getRow = (breadth: number): number => Math.floor(breadth - minBreadth + 1e-6);
+  return new Map(treeNodes.map((node) => [node.data, { column: node.depth, row: getRow(node.x) }]));
+}
+
+/**
+ * Positions the screens left to right from the start screen, with the orphans below. All nodes
+ * lie on one grid, so every gap between two rows or two columns is free for edges.
+ */
+export function layOutNodes(view: ProjectView, { width, height }: Size): FlowNode[] {
+  const columnWidth = width + COLUMN_GAP;
+  const rowHeight = height + ROW_GAP;
+  const createNode = (screen: Screen, { column, row }: Cell, isOrphan: boolean): FlowNode => {
+    const rect = { x: column * columnWidth, y: row * rowHeight, w: width, h: height };
+    return { screen, column, row, isOrphan, ...rect };
+  };
+
+  const cells = layOutTree(view);
+  const reachableNodes = [...cells].flatMap(([id, cell]) => {
+    const screen = view.screensById.get(id);
+    return screen ? [createNode(screen, cell, false)] : [];
+  });
+
+  const orphans = view.screens.filter((screen) => !cells.has(screen.id));
+  const firstRow = Math.max(-1, ...reachableNodes.map((node) => node.row)) + 1;
+  const squareColumnCount = Math.ceil(Math.sqrt((orphans.length * rowHeight) / columnWidth));
+  const columnCount = Math.max(MIN_ORPHAN_COLUMN_COUNT, squareColumnCount);
+  const orphanNodes = orphans.map((screen, index) => {
+    const cell = { column: index % columnCount, row: firstRow + Math.floor(index / columnCount) };
+    return createNode(screen, cell, true);
+  });
+  return [...reachableNodes, ...orphanNodes];
+}
