@@ -1,0 +1,51 @@
+const { readdirSync } = require("node:fs");
+const path = require("node:path");
+
+const rootDir = path.resolve(__dirname, "../..");
+const doublesDirectory = path.join(__dirname, "doubles");
+
+// doubles/<name>.ts replaces the native module <name>.
+const moduleDoubles = readdirSync(doublesDirectory).map((fileName) => [
+  `^${path.parse(fileName).name}(/.*)?$`,
+  path.join(doublesDirectory, fileName),
+]);
+
+const UNTRANSPILED_PACKAGES =
+  "react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|lucide|yaml|d3-|uqr|p-limit|yocto-queue";
+
+function defineProject(platform) {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const babelOptions = {
+    cwd: path.join(rootDir, "packages/app"),
+    root: path.join(rootDir, "packages/app"),
+    configFile: path.join(rootDir, "packages/app/babel.config.js"),
+    caller: { name: "metro", bundler: "jest", platform },
+  };
+  return {
+    ...preset,
+    rootDir,
+    roots: ["<rootDir>/test/native"],
+    testMatch: ["<rootDir>/test/native/**/*.test.{ts,tsx}"],
+    transform: {
+      ...preset.transform,
+      "\\.[jt]sx?$": ["babel-jest", babelOptions],
+      "\\.mjs$": ["babel-jest", babelOptions],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES}))`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    moduleNameMapper: {
+      ...Object.fromEntries(moduleDoubles),
+      "^@/(.*)$": "<rootDir>/packages/app/src/$1",
+      // Metro also resolves the source. In the CommonJS build, worklets capture whole modules.
+      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+      // expo-router's testing library installs this mock, which is incomplete.
+      "^react-native-reanimated/mock$": "<rootDir>/test/native/support/actual-reanimated.cjs",
+      ...preset.moduleNameMapper,
+    },
+    setupFilesAfterEnv: ["<rootDir>/test/native/support/setup.ts"],
+  };
+}
+
+module.exports = { rootDir, testTimeout: 120_000, projects: ["ios", "android"].map(defineProject) };
