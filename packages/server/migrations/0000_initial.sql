@@ -262,6 +262,25 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "password_attempts" (
+	"link_id" uuid NOT NULL,
+	"address_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"last_attempt_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "password_attempts_link_id_address_hash_pk" PRIMARY KEY("link_id","address_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "share_links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"project_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"password_hash" text,
+	"revoked" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "share_links_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "test_images" (
 	"test_id" uuid NOT NULL,
 	"image_key" text NOT NULL,
@@ -292,6 +311,8 @@ ALTER TABLE "images" ADD CONSTRAINT "images_org_id_orgs_id_fk" FOREIGN KEY ("org
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_attempts" ADD CONSTRAINT "password_attempts_link_id_share_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."share_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_links" ADD CONSTRAINT "share_links_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "test_images" ADD CONSTRAINT "test_images_test_id_tests_id_fk" FOREIGN KEY ("test_id") REFERENCES "public"."tests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_events_org_id_at_sequence_index" ON "activity_events" USING btree ("org_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "activity_events_actor_id_burst_key_at_index" ON "activity_events" USING btree ("actor_id","burst_key","at");--> statement-breakpoint
@@ -316,4 +337,5 @@ CREATE INDEX "images_org_id_index" ON "images" USING btree ("org_id");--> statem
 CREATE UNIQUE INDEX "memberships_org_id_user_id_index" ON "memberships" USING btree ("org_id","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_invited_email_org_id_index" ON "memberships" USING btree ("invited_email","org_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "share_links_project_id_index" ON "share_links" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "test_images_image_key_index" ON "test_images" USING btree ("image_key");

@@ -31,6 +31,7 @@ export interface PlayOptions {
 
 export interface PlayEngine extends Omit<PlayNavigator, "navigate" | "storeScroll"> {
   readonly isPassive: boolean;
+  readonly showHints: boolean;
   subscribe(listener: PlayListener): () => void;
   /** Clears the history and shows the first screen. */
   restart(): void;
@@ -48,6 +49,8 @@ export interface PlayEngine extends Omit<PlayNavigator, "navigate" | "storeScrol
   /** Activation by keyboard or screen reader. */
   handleHotspotPress(hotspot: PrototypeHotspot): void;
   handleScroll(layerKey: string, scrollY: number): void;
+  /** A mouse drags the body as a finger would. `distance` is in points, downwards. */
+  handleDrag(distance: number): void;
 }
 
 interface ActiveScreen {
@@ -124,7 +127,8 @@ export function createPlayEngine(prototype: Prototype, options: PlayOptions = {}
     const { layer, layout, scrollOffset } = active;
     const { hotspot, imagePoint, isInsideFrame } = hitTest(layout, scrollOffset, point);
     if (hotspot) return activateHotspot(active, hotspot, imagePoint);
-    const isOutside = !isInsideFrame || (pixels ? isTransparentAt(pixels, imagePoint) : false);
+    const isOutside =
+      !isInsideFrame || (pixels ? isTransparentAt(pixels, layer.screen, imagePoint) : false);
     const isMiss = layer.alignment === "fill" || !isOutside;
     emit({ type: "tap", screenId: layer.screen.id, ...imagePoint, hotspotId: null, isMiss });
     if (!isMiss) goBack();
@@ -134,6 +138,14 @@ export function createPlayEngine(prototype: Prototype, options: PlayOptions = {}
     }
   }
 
+  function handleScroll(layerKey: string, scrollY: number): void {
+    const visit = getHistory().at(-1);
+    const y = clamp(scrollY, 0, 1);
+    if (!visit || layerKey !== getScene().activeLayerKey || y === visit.scrollY) return;
+    storeScroll(y);
+    emit({ type: "scroll", screenId: visit.screenId, y });
+  }
+
   function showHistory(history: PlayHistory, motion = NO_MOTION): void {
     navigate({ history: migrateHistory(history, getPrototype(), getPrototype()), motion }, "jump");
   }
@@ -141,6 +153,7 @@ export function createPlayEngine(prototype: Prototype, options: PlayOptions = {}
   return {
     ...navigator,
     isPassive,
+    showHints,
     scrollTo,
     showHistory,
     handleTap,
@@ -171,12 +184,15 @@ export function createPlayEngine(prototype: Prototype, options: PlayOptions = {}
       const center = { x: hotspot.x + hotspot.w / 2, y: hotspot.y + hotspot.h / 2 };
       if (active) activateHotspot(active, hotspot, center);
     },
-    handleScroll(layerKey, scrollY) {
-      const visit = getHistory().at(-1);
-      const y = clamp(scrollY, 0, 1);
-      if (!visit || layerKey !== getScene().activeLayerKey || y === visit.scrollY) return;
-      storeScroll(y);
-      emit({ type: "scroll", screenId: visit.screenId, y });
+    handleScroll,
+    handleDrag(distance) {
+      const active = getInteractiveScreen();
+      if (!active) return;
+      const { layer, layout, scrollOffset } = active;
+      const scrollY =
+        clamp(scrollOffset - distance, 0, layout.maxScrollOffset) / layout.imageHeight;
+      handleScroll(layer.key, scrollY);
+      scrollTo(scrollY);
     },
   };
 }

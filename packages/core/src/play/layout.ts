@@ -1,6 +1,7 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getRectRegion, type ScreenRegion } from "../geometry/anchor";
 import { clamp, type Size } from "../geometry/rect";
+import type { VerticalRange } from "../images/renditions";
 import type { PrototypeHotspot, PrototypeScreen } from "./prototype";
 
 /** Bars that would cover more of the viewport than this scroll with the body. */
@@ -72,4 +73,16 @@ export function layOutScreen(
 /** Converts `scrollY`, a fraction of the image's height, to a reachable offset in points. */
 export function getScrollOffset(layout: ScreenLayout, scrollY: number): number {
   return clamp(scrollY * layout.imageHeight, 0, layout.maxScrollOffset);
+}
+
+/** The part of the image that each region shows at `scrollOffset`. */
+export function getVisibleRanges(
+  { imageHeight, frameHeight, headerHeight, footerHeight }: ScreenLayout,
+  scrollOffset: number,
+): Record<ScreenRegion, VerticalRange> {
+  return {
+    header: { y: 0, h: headerHeight / imageHeight },
+    body: { y: scrollOffset / imageHeight, h: frameHeight / imageHeight },
+    footer: { y: 1 - footerHeight / imageHeight, h: footerHeight / imageHeight },
+  };
 }

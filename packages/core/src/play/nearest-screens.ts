@@ -1,4 +1,7 @@
+import type { PlayHistory } from "./history";
 import { findScreen, type Prototype, type PrototypeScreen } from "./prototype";
+
+const PRELOAD_SCREEN_COUNT = 10;
 
 function listTargetIds({ timer, hotspots }: PrototypeScreen): string[] {
   const targetIds = hotspots.flatMap(({ target }) =>
@@ -21,4 +24,18 @@ export function listNearestScreens(
       screens.add(findScreen(prototype, targetId) ?? origin);
   }
   return [...screens].slice(1, maxCount + 1);
+}
+
+/** The current screen, the one that Back shows and the nearest ones ahead. The count is bounded. */
+export function listScreensToPreload(
+  prototype: Prototype,
+  history: PlayHistory,
+): PrototypeScreen[] {
+  const current = findScreen(prototype, history.at(-1)?.screenId);
+  if (!current) return [];
+  const previous = findScreen(prototype, history.at(-2)?.screenId) ?? current;
+  const nearest = listNearestScreens(prototype, current, PRELOAD_SCREEN_COUNT);
+  return [...new Set([current, previous, ...nearest])].filter(
+    ({ placeholder }) => placeholder !== null,
+  );
 }

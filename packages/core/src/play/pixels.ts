@@ -1,26 +1,38 @@
 import { clamp, type Point, type Size } from "../geometry/rect";
+import { getThumbnailCoverage } from "../images/renditions";
 import type { PrototypeScreen } from "./prototype";
 
+const CHANNEL_COUNT = 4;
 /** A scrim that a designer draws around a dialog is more transparent than this. */
 const MIN_SOLID_ALPHA = 200;
+const DEFAULT_FILL_COLOR = "#ffffff";
 
 /** A screen's decoded placeholder, as unpremultiplied RGBA bytes. */
 export interface Pixels extends Size {
-  data: ArrayLike<number>;
+  data: Uint8Array | Uint8ClampedArray;
 }
 
-function readChannel({ width, height, data }: Pixels, point: Point, channel: number): number {
-  const column = clamp(Math.floor(point.x * width), 0, width - 1);
-  const row = clamp(Math.floor(point.y * height), 0, height - 1);
-  return data[(row * width + column) * 4 + channel] ?? 0;
+/** A point below the placeholder's coverage reads its last row. */
+function readPixel({ width, height, data }: Pixels, screen: Size, imagePoint: Point): number[] {
+  const column = clamp(Math.floor(imagePoint.x * width), 0, width - 1);
+  const row = clamp(
+    Math.floor((imagePoint.y / getThumbnailCoverage(screen)) * height),
+    0,
+    height - 1,
+  );
+  const offset = (row * width + column) * CHANNEL_COUNT;
+  return [...data.subarray(offset, offset + CHANNEL_COUNT)];
 }
 
-export function isTransparentAt(pixels: Pixels, imagePoint: Point): boolean {
-  return readChannel(pixels, imagePoint, 3) < MIN_SOLID_ALPHA;
+export function isTransparentAt(pixels: Pixels, screen: Size, imagePoint: Point): boolean {
+  const alpha = readPixel(pixels, screen, imagePoint).at(-1) ?? 0;
+  return alpha < MIN_SOLID_ALPHA;
 }
 
 /** The colour in which the body ends. It fills the viewport below a screen that is too short. */
-export function getFillColor(pixels: Pixels, screen: PrototypeScreen): string {
-  const point = { x: 0, y: 1 - screen.footerPx / screen.height - 1 / pixels.height };
-  return `rgb(${[0, 1, 2].map((channel) => readChannel(pixels, point, channel)).join(", ")})`;
+export function getFillColor(pixels: Pixels | null, screen: PrototypeScreen): string {
+  if (!pixels) return DEFAULT_FILL_COLOR;
+  const point = { x: 0, y: 1 - screen.footerPx / screen.height - 2 / pixels.height };
+  if (isTransparentAt(pixels, screen, point)) return DEFAULT_FILL_COLOR;
+  return `rgb(${readPixel(pixels, screen, point).slice(0, 3).join(", ")})`;
 }

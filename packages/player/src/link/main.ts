@@ -1,0 +1,50 @@
+import { getLinkImageUrl, type LinkPageData } from "@taptrail/core/play/link-page";
+import type { Prototype } from "@taptrail/core/play/prototype";
+import { Link2Off, SearchX } from "lucide";
+import { readPageData, showMessagePage } from "../ui/page";
+import { showViewer } from "../viewer/viewer";
+import { showPasswordPage } from "./password-page";
+import { watchPrototype } from "./watch-prototype";
+import "../ui/fonts.css";
+
+const linkPath = location.pathname.replace(/\/$/, "");
+
+function playPrototype(prototype: Prototype): void {
+  const viewer = showViewer(prototype, (imageKey, name) =>
+    getLinkImageUrl(linkPath, imageKey, name),
+  );
+  // The first screen has the connection to itself until the page has loaded.
+  window.addEventListener("load", () =>
+    watchPrototype(linkPath, {
+      onAccessEnded: () => location.reload(),
+      onChange(nextPrototype) {
+        const hasScreens = nextPrototype.screens.length > 0;
+        if (hasScreens === (viewer !== null)) viewer?.updatePrototype(nextPrototype);
+        else location.reload();
+      },
+    }),
+  );
+}
+
+const page = readPageData<LinkPageData>();
+switch (page.status) {
+  case "open":
+    playPrototype(page.prototype);
+    break;
+  case "locked":
+    showPasswordPage(linkPath, page.retryAfter);
+    break;
+  case "revoked":
+    showMessagePage({
+      icon: Link2Off,
+      title: "This link is no longer active",
+      description: "Ask the person who shared it for a new one.",
+    });
+    break;
+  case "unknown":
+    showMessagePage({
+      icon: SearchX,
+      title: "This link doesn't exist",
+      description: "Check that you copied the whole address, or ask for the link again.",
+    });
+}

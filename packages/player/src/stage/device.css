@@ -1,0 +1,35 @@
+.device-area {
+  display: grid;
+  flex: 1;
+  container-type: size;
+  background: #131418;
+}
+
+.device {
+  position: relative;
+  overflow: hidden;
+}
+
+@media (min-width: 720px) {
+  .device-area {
+    place-items: center;
+    padding: 24px;
+  }
+
+  .device {
+    --fitted-width: min(var(--width), 100cqw, 100cqh * var(--ratio));
+    width: var(--fitted-width);
+    aspect-ratio: var(--ratio);
+    border-radius: var(--radius);
+    background: #000;
+    box-shadow:
+      0 0 0 10px #000,
+      0 0 0 11.5px #494952;
+  }
+
+  @supports (width: round(1px, 1px)) {
+    .device {
+      width: round(down, var(--fitted-width), 2px);
+    }
+  }
+}

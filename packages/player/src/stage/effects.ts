@@ -1,0 +1,47 @@
+import type { Point } from "@taptrail/core/geometry/rect";
+import type { ScreenLayout } from "@taptrail/core/play/layout";
+import { layOutGlow, REVEAL, type Edge } from "@taptrail/core/play/reveal";
+import { createElement } from "../ui/dom";
+
+const FLASH_KEYFRAMES = { opacity: [0, 1, 1, 0], offset: [0, REVEAL.holdStart, REVEAL.holdEnd, 1] };
+const MARK_STYLE = { background: REVEAL.fillColor, boxShadow: REVEAL.outline };
+
+function playEffect(
+  parent: HTMLElement,
+  name: string,
+  style: Partial<CSSStyleDeclaration>,
+  keyframes: PropertyIndexedKeyframes,
+): void {
+  parent.querySelector(`:scope > [data-testid="${name}"]`)?.remove();
+  const element = parent.appendChild(
+    createElement("div", { class: "effect", "data-testid": name }),
+  );
+  Object.assign(element.style, style);
+  element.animate(keyframes, REVEAL.durationMs).addEventListener("finish", () => element.remove());
+}
+
+export function flashHotspot(button: HTMLElement): void {
+  const style = { ...MARK_STYLE, inset: "0", borderRadius: `${REVEAL.markRadius}px` };
+  playEffect(button, "hotspot-flash", style, FLASH_KEYFRAMES);
+}
+
+export function flashEdge(frame: HTMLElement, layout: ScreenLayout, edge: Edge): void {
+  const { top, gradient } = layOutGlow(layout, edge);
+  const style = {
+    inset: `${top}px 0 auto`,
+    height: `${REVEAL.glowHeight}px`,
+    background: gradient,
+  };
+  playEffect(frame, `${edge}-glow`, style, FLASH_KEYFRAMES);
+}
+
+export function showRipple(stage: HTMLElement, { x, y }: Point): void {
+  const size = `${REVEAL.rippleSize}px`;
+  const position = { left: `${x}px`, top: `${y}px`, translate: "-50% -50%" };
+  const style = { ...MARK_STYLE, ...position, width: size, height: size, borderRadius: "50%" };
+  playEffect(stage, "tap-ripple", style, {
+    scale: [REVEAL.rippleStartScale, 1],
+    opacity: [1, 0],
+    easing: "ease-out",
+  });
+}

@@ -1,0 +1,44 @@
+import type { Size } from "@taptrail/core/geometry/rect";
+import { listTilesInRange } from "@taptrail/core/images/renditions";
+import type { PlayEngine } from "@taptrail/core/play/engine";
+import { getVisibleRanges, layOutScreen } from "@taptrail/core/play/layout";
+import { listScreensToPreload } from "@taptrail/core/play/nearest-screens";
+import type { PrototypeScreen } from "@taptrail/core/play/prototype";
+import { createElement } from "../ui/dom";
+import type { GetImageUrl } from "./picture";
+
+/**
+ * Returns a function that loads the screens nearest to the current one, one image at a time so that
+ * a tap's own request is never far back in the queue. Holding an element keeps its image in memory.
+ */
+export function createPreloader(
+  engine: PlayEngine,
+  getImageUrl: GetImageUrl,
+): (viewport: Size) => Promise<void> {
+  const imagesByUrl = new Map<string, HTMLImageElement>();
+  let neededUrls: string[] = [];
+  let isRunning = false;
+
+  function listFirstUrls(screen: PrototypeScreen, viewport: Size): string[] {
+    return Object.values(getVisibleRanges(layOutScreen(screen, viewport), 0))
+      .filter((range) => range.h > 0)
+      .flatMap((range) => listTilesInRange(screen, range))
+      .map((tile) => getImageUrl(screen.imageKey, tile.name));
+  }
+
+  const findMissingUrl = (): string | undefined => neededUrls.find((url) => !imagesByUrl.has(url));
+
+  return async (viewport) => {
+    const screens = listScreensToPreload(engine.getPrototype(), engine.getHistory());
+    neededUrls = screens.flatMap((screen) => listFirstUrls(screen, viewport));
+    for (const url of imagesByUrl.keys()) if (!neededUrls.includes(url)) imagesByUrl.delete(url);
+    if (isRunning) return;
+    isRunning = true;
+    for (let url = findMissingUrl(); url !== undefined; url = findMissingUrl()) {
+      const image = createElement("img", { fetchpriority: "low", src: url });
+      imagesByUrl.set(url, image);
+      await Promise.allSettled([image.decode()]);
+    }
+    isRunning = false;
+  };
+}

@@ -1,0 +1,147 @@
+.stage,
+.layer,
+.screen,
+.screen-body {
+  position: absolute;
+  inset: 0;
+}
+
+.stage {
+  overflow: clip;
+  isolation: isolate;
+  touch-action: manipulation;
+  -webkit-touch-callout: none;
+  -webkit-user-select: none;
+  user-select: none;
+}
+
+.screen {
+  overflow: clip;
+}
+
+.screen.base {
+  background: #fff;
+}
+
+.screen-body {
+  z-index: 0;
+  overflow: hidden auto;
+  overscroll-behavior-y: none;
+  scrollbar-width: none;
+  outline: none;
+}
+
+.screen-body::-webkit-scrollbar {
+  display: none;
+}
+
+.screen-content {
+  position: relative;
+  overflow: clip;
+}
+
+.screen-header,
+.screen-footer {
+  position: absolute;
+  width: 100%;
+  overflow: clip;
+  background: inherit;
+}
+
+.picture,
+.picture img {
+  position: absolute;
+  z-index: 0;
+  width: 100%;
+  pointer-events: none;
+}
+
+.screen-footer,
+.screen-footer .picture {
+  bottom: 0;
+}
+
+.hotspot {
+  position: absolute;
+  z-index: 1;
+  border-radius: 6px;
+  cursor: inherit;
+}
+
+.with-hints .hotspot {
+  cursor: pointer;
+}
+
+.hotspot:focus-visible {
+  outline: 2px solid #2f7bff;
+  outline-offset: -2px;
+  box-shadow: 0 0 0 2px #fff;
+}
+
+.effect {
+  position: absolute;
+  z-index: 1000;
+  opacity: 0;
+  pointer-events: none;
+}
+
+.picture .failed {
+  visibility: hidden;
+}
+
+.screen-notice {
+  display: none;
+  position: absolute;
+  inset: 0;
+  place-content: center;
+  padding: 24px;
+  background: var(--field);
+  color: var(--muted);
+  text-align: center;
+  pointer-events: none;
+}
+
+.screen.uploading .uploading-notice,
+.screen:has(.failed) .failure-notice {
+  display: grid;
+}
+
+.activity-indicator {
+  position: absolute;
+  z-index: 1000;
+  bottom: 18%;
+  left: calc(50% - 20px);
+  width: 40px;
+  height: 40px;
+  padding: 10px;
+  border-radius: 50%;
+  background: #141418b8;
+  pointer-events: none;
+}
+
+.activity-indicator::before {
+  content: "";
+  display: block;
+  height: 16px;
+  border: 2px solid #ffffff4d;
+  border-top-color: #fff;
+  border-radius: 50%;
+  animation: spin 0.8s linear infinite;
+}
+
+/* A screen that loads quickly shows no indicator. */
+.activity-indicator.delayed {
+  animation: appear 0.2s 0.6s backwards;
+}
+
+@keyframes spin {
+  to {
+    rotate: 1turn;
+  }
+}
+
+@keyframes appear {
+  from {
+    opacity: 0;
+  }
+}

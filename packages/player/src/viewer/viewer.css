@@ -1,0 +1,131 @@
+/* The stage is dark in both themes. */
+.viewer {
+  --field: #32343b;
+  --muted: #b6b6bf;
+  --divider: #33333a;
+  --accent: #5aa0ee;
+  --hovered: #5aa0ee29;
+  position: fixed;
+  inset: 0;
+  display: flex;
+  background: #131418;
+  color: #ededee;
+  color-scheme: dark;
+  font-size: 14px;
+}
+
+/* The server draws the first screen, which shows while the script loads. */
+.poster {
+  position: absolute;
+  width: 100%;
+  background-size: 100% auto;
+  background-repeat: no-repeat;
+}
+
+.ellipsis {
+  display: block;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.toolbar,
+.screen-list {
+  display: none;
+}
+
+@media (min-width: 720px) {
+  .viewer {
+    padding-top: 48px;
+  }
+
+  .toolbar {
+    display: flex;
+  }
+
+  .screen-list {
+    display: grid;
+  }
+}
+
+@media (pointer: fine) {
+  .toolbar {
+    --control-height: 32px;
+  }
+}
+
+.toolbar {
+  position: absolute;
+  inset: 0 0 auto;
+  align-items: center;
+  gap: 4px;
+  height: 48px;
+  padding: 0 max(12px, env(safe-area-inset-right)) 0 max(16px, env(safe-area-inset-left));
+}
+
+.toolbar h1 {
+  flex: 1;
+  margin-left: 8px;
+  padding-left: 12px;
+  border-left: 1px solid var(--divider);
+  color: var(--muted);
+  font: inherit;
+}
+
+.toolbar [aria-expanded="true"] {
+  background-color: var(--hovered);
+}
+
+.screen-list {
+  grid-template-columns: repeat(2, minmax(0, 1fr));
+  grid-auto-rows: max-content;
+  gap: 12px;
+  width: 264px;
+  padding: 16px;
+  overflow-y: auto;
+  scroll-padding: 16px;
+  border: solid var(--divider);
+  border-width: 1px 0 0 1px;
+  border-top-left-radius: 12px;
+  background: #1e1e23;
+  font-size: 12px;
+}
+
+.screen-list h2 {
+  grid-column: 1 / -1;
+  color: var(--muted);
+  font-size: inherit;
+}
+
+.screen-list button {
+  border-radius: 8px;
+  outline-offset: 4px;
+  text-align: left;
+  cursor: pointer;
+}
+
+.thumbnail {
+  display: block;
+  aspect-ratio: var(--ratio);
+  margin-bottom: 6px;
+  overflow: hidden;
+  border-radius: 8px;
+  background: var(--field);
+}
+
+.thumbnail img {
+  width: 100%;
+}
+
+.screen-list button:hover .thumbnail {
+  opacity: 0.88;
+}
+
+.screen-list [aria-current="true"] {
+  color: var(--accent);
+}
+
+.screen-list [aria-current="true"] .thumbnail {
+  outline: 2px solid var(--accent);
+  outline-offset: 2px;
+}

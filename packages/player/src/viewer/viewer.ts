@@ -1,0 +1,68 @@
+import { bindBrowserHistory } from "@taptrail/core/play/browser-history";
+import { createPlayEngine } from "@taptrail/core/play/engine";
+import type { Prototype } from "@taptrail/core/play/prototype";
+import { Images, LayoutGrid, RotateCcw } from "lucide";
+import { showMessagePage } from "../ui/page";
+import { createDevice } from "../stage/device";
+import type { GetImageUrl } from "../stage/picture";
+import { mountStage } from "../stage/stage";
+import { createBrand, createButton, createElement } from "../ui/dom";
+import { createScreenList } from "./screen-list";
+import "./viewer.css";
+
+export interface Viewer {
+  updatePrototype(prototype: Prototype): void;
+}
+
+/** The page of a share link or an offline ZIP. Returns null for a prototype with no screens. */
+export function showViewer(prototype: Prototype, getImageUrl: GetImageUrl): Viewer | null {
+  if (prototype.screens.length === 0) {
+    showMessagePage({
+      icon: Images,
+      title: "No screens yet",
+      description: "There is nothing to play until the designer adds a screen.",
+    });
+    return null;
+  }
+
+  const engine = createPlayEngine(prototype);
+  const device = createDevice(prototype.viewport);
+  const screenList = createScreenList(engine, getImageUrl);
+  const title = createElement("h1", { class: "ellipsis" }, prototype.name);
+  const listButton = createButton({
+    label: "Screens",
+    variant: "ghost",
+    icon: LayoutGrid,
+    onPress: () => listButton.setAttribute("aria-expanded", String(screenList.toggle())),
+  });
+  listButton.setAttribute("aria-expanded", "false");
+  const restartButton = createButton({
+    label: "Restart",
+    variant: "ghost",
+    icon: RotateCcw,
+    onPress: engine.restart,
+  });
+  const toolbar = createElement(
+    "header",
+    { class: "toolbar" },
+    createBrand(),
+    title,
+    restartButton,
+    listButton,
+  );
+
+  document.body.replaceChildren(
+    createElement("div", { class: "viewer" }, toolbar, device.element, screenList.element),
+  );
+  mountStage(device.screen, engine, getImageUrl);
+  bindBrowserHistory(engine, window);
+
+  return {
+    updatePrototype(nextPrototype) {
+      document.title = nextPrototype.name;
+      title.textContent = nextPrototype.name;
+      device.setViewport(nextPrototype.viewport);
+      engine.updatePrototype(nextPrototype);
+    },
+  };
+}

@@ -1,0 +1,126 @@
+import { z } from "zod";
+import { idSchema, timestampSchema, versionSchema } from "../fields";
+import { createPageSchema, defineRoute, idParamsSchema } from "../route";
+
+export const SHARE_LIMITS = {
+  passwordLength: { min: 4, max: 64 },
+  attemptCount: 5,
+  lockoutSeconds: 60,
+  activeLinksPerProject: 50,
+} as const;
+
+const UNLOCK_BODY_BYTES = 4096;
+
+function hasPasswordLength(password: string): boolean {
+  const { min, max } = SHARE_LIMITS.passwordLength;
+  const { length } = [...password];
+  return length >= min && length <= max;
+}
+
+/** Keyboards differ in how they encode an accented letter, so passwords are compared in NFC. */
+const passwordTextSchema = z.string("Enter a password").normalize("NFC");
+
+export const linkPasswordSchema = passwordTextSchema.refine(
+  hasPasswordLength,
+  "Use 4 to 64 characters",
+);
+
+const shareLinkSchema = z.object({
+  id: idSchema,
+  version: versionSchema,
+  projectId: idSchema,
+  token: z.string(),
+  url: z.string(),
+  hasPassword: z.boolean(),
+  revoked: z.boolean(),
+  createdAt: timestampSchema,
+});
+
+export type ShareLink = z.infer<typeof shareLinkSchema>;
+
+export function getShareLinksQueryKey(projectId: string): string[] {
+  return ["share-links", projectId];
+}
+
+export const listShareLinksRoute = defineRoute({
+  method: "GET",
+  path: "/projects/:id/share-links",
+  summary: "List a project's active share links",
+  params: idParamsSchema,
+  response: createPageSchema(shareLinkSchema),
+});
+
+export const createShareLinkRoute = defineRoute({
+  method: "POST",
+  path: "/share-links",
+  summary: "Create a share link, optionally with a password",
+  body: z.object({
+    id: idSchema.optional(),
+    projectId: idSchema,
+    password: linkPasswordSchema.nullish(),
+  }),
+  response: shareLinkSchema,
+  status: 201,
+});
+
+export const updateShareLinkRoute = defineRoute({
+  method: "PATCH",
+  path: "/share-links/:id",
+  summary: "Set a link's password, or remove it with null. Visitors must enter a new one again.",
+  params: idParamsSchema,
+  body: z.object({ password: linkPasswordSchema.nullable() }),
+  response: shareLinkSchema,
+});
+
+export const revokeShareLinkRoute = defineRoute({
+  method: "DELETE",
+  path: "/share-links/:id",
+  summary: "Revoke a share link",
+  params: idParamsSchema,
+  response: shareLinkSchema,
+});
+
+const tokenParamsSchema = z.object({ token: z.string() });
+
+export const getLinkPageRoute = defineRoute({
+  method: "GET",
+  path: "/s/:token",
+  summary: "Open the browser player",
+  params: tokenParamsSchema,
+  responseType: "text/html",
+});
+
+export const unlockLinkRoute = defineRoute({
+  method: "POST",
+  path: "/s/:token/unlock",
+  summary: "Check a link's password, and set the cookie that opens the link",
+  params: tokenParamsSchema,
+  body: z.object({ password: passwordTextSchema }),
+  response: z.object({ unlocked: z.literal(true) }),
+  maxBodyBytes: UNLOCK_BODY_BYTES,
+});
+
+export const getLinkPrototypeRoute = defineRoute({
+  method: "GET",
+  path: "/s/:token/prototype",
+  summary: "Read a link's prototype. Answers 204 when it is still at knownVersion.",
+  params: tokenParamsSchema,
+  query: z.object({ knownVersion: z.coerce.number().optional() }),
+  response: z.object({ version: versionSchema, prototype: z.unknown() }).optional(),
+});
+
+export const getLinkImageRoute = defineRoute({
+  method: "GET",
+  path: "/s/:token/media/:key/:name",
+  summary: "Read a rendition of one of a link's screens",
+  params: tokenParamsSchema.extend({ key: z.string(), name: z.string() }),
+  responseType: "image/webp",
+});
+
+export const getPlayerAssetRoute = defineRoute({
+  method: "GET",
+  path: "/player/:name",
+  summary: "Read a script or font of the public pages",
+  params: z.object({ name: z.string() }),
+  responseType: "application/octet-stream",
+});

@@ -1,0 +1,157 @@
+import { randomUUID } from "node:crypto";
+import { hash } from "@node-rs/argon2";
+import type { ActivityVerb } from "@taptrail/protocol/activity";
+import { ApiError } from "@taptrail/protocol/errors";
+import {
+  getShareLinksQueryKey,
+  SHARE_LIMITS,
+  type ShareLink,
+} from "@taptrail/protocol/routes/sharing";
+import { and, eq, isNull, sql, type SQL } from "drizzle-orm";
+import { recordActivity } from "../activity/record-activity";
+import { generateToken } from "../auth/tokens";
+import { readProject } from "../content/read-document";
+import { projects } from "../content/tables";
+import { getTimestamp, type ServerContext } from "../context";
+import { acquireLock, runTransaction, type Transaction } from "../database/connection";
+import { authorizeOrg } from "../orgs/access";
+import { getLinkPath } from "./link-access";
+import { shareLinks, type ShareLinkRow } from "./tables";
+
+/** A user who may manage the links of one project. */
+interface LinkEditor {
+  userId: string;
+  orgId: string;
+  projectId: string;
+}
+
+interface NewLink {
+  id?: string;
+  projectId: string;
+  password?: string | null;
+}
+
+function serializeLink({ publicUrl }: ServerContext, row: ShareLinkRow): ShareLink {
+  const { passwordHash, ...fields } = row;
+  return { ...fields, url: publicUrl + getLinkPath(row), hasPassword: passwordHash !== null };
+}
+
+function matchActiveLinks(projectId: string): SQL | undefined {
+  return and(eq(shareLinks.projectId, projectId), eq(shareLinks.revoked, false));
+}
+
+async function authorizeEditor(
+  { database }: ServerContext,
+  userId: string,
+  projectId: string,
+): Promise<LinkEditor> {
+  const [project] = await database
+    .select({ orgId: projects.orgId })
+    .from(projects)
+    .where(and(eq(projects.id, projectId), isNull(projects.deletedAt)));
+  if (!project) throw new ApiError("invalid", "This project no longer exists");
+  await authorizeOrg(database, { ...project, userId, permission: "share-links.manage" });
+  return { ...project, userId, projectId };
+}
+
+async function readLink(context: ServerContext, id: string): Promise<ShareLink> {
+  const [row] = await context.database.select().from(shareLinks).where(eq(shareLinks.id, id));
+  if (!row) throw new ApiError("invalid", "This link no longer exists");
+  return serializeLink(context, row);
+}
+
+/** Records and announces the link that `write` returns. A repeated request writes and returns none. */
+async function commitLinkChange(
+  { database, clock, eventBus }: ServerContext,
+  { userId, orgId, projectId }: LinkEditor,
+  verb: ActivityVerb,
+  write: (transaction: Transaction) => Promise<ShareLinkRow[]>,
+): Promise<void> {
+  await runTransaction(database, async (transaction) => {
+    const [row] = await write(transaction);
+    if (!row) return;
+    await recordActivity(transaction, { orgId, actorId: userId, at: getTimestamp(clock) }, [
+      { verb, objectType: "share-link", objectId: row.id, objectName: "", projectId },
+    ]);
+  });
+  const queryKey = getShareLinksQueryKey(projectId);
+  eventBus.publish({ type: "activity", orgId }, { type: "invalidated", orgId, queryKey });
+}
+
+export async function listLinks(
+  context: ServerContext,
+  userId: string,
+  projectId: string,
+): Promise<ShareLink[]> {
+  await readProject(context, projectId, { userId, permission: "share-links.manage" });
+  const rows = await context.database
+    .select()
+    .from(shareLinks)
+    .where(matchActiveLinks(projectId))
+    .orderBy(shareLinks.createdAt);
+  return rows.map((row) => serializeLink(context, row));
+}
+
+export async function createLink(
+  context: ServerContext,
+  userId: string,
+  { id = randomUUID(), projectId, password }: NewLink,
+): Promise<ShareLink> {
+  const editor = await authorizeEditor(context, userId, projectId);
+  const passwordHash = password ? await hash(password) : null;
+  await commitLinkChange(context, editor, "created", async (transaction) => {
+    await acquireLock(transaction, `share-links/${projectId}`);
+    const matchRepeat = and(eq(shareLinks.id, id), eq(shareLinks.projectId, projectId));
+    if ((await transaction.$count(shareLinks, matchRepeat)) > 0) return [];
+    const activeCount = await transaction.$count(shareLinks, matchActiveLinks(projectId));
+    if (activeCount >= SHARE_LIMITS.activeLinksPerProject)
+      throw new ApiError("invalid", `This project has ${activeCount} links. Revoke one first.`);
+    const createdAt = getTimestamp(context.clock);
+    return transaction
+      .insert(shareLinks)
+      .values({ id, projectId, token: generateToken(), passwordHash, createdAt })
+      .returning();
+  });
+  return readLink(context, id);
+}
+
+function updateActiveLink(
+  transaction: Transaction,
+  { id, projectId }: ShareLink,
+  values: Partial<ShareLinkRow>,
+): Promise<ShareLinkRow[]> {
+  return transaction
+    .update(shareLinks)
+    .set({ ...values, version: sql`${shareLinks.version} + 1` })
+    .where(and(eq(shareLinks.id, id), matchActiveLinks(projectId)))
+    .returning();
+}
+
+export async function setLinkPassword(
+  context: ServerContext,
+  userId: string,
+  { id, password }: { id: string; password: string | null },
+): Promise<ShareLink> {
+  const link = await readLink(context, id);
+  const editor = await authorizeEditor(context, userId, link.projectId);
+  if (link.revoked) throw new ApiError("invalid", "This link has been revoked");
+  const passwordHash = password === null ? null : await hash(password);
+  const verb = password === null ? "password-removed" : "password-set";
+  await commitLinkChange(context, editor, verb, (transaction) =>
+    updateActiveLink(transaction, link, { passwordHash }),
+  );
+  return readLink(context, id);
+}
+
+export async function revokeLink(
+  context: ServerContext,
+  userId: string,
+  id: string,
+): Promise<ShareLink> {
+  const link = await readLink(context, id);
+  const editor = await authorizeEditor(context, userId, link.projectId);
+  await commitLinkChange(context, editor, "revoked", (transaction) =>
+    updateActiveLink(transaction, link, { revoked: true }),
+  );
+  return readLink(context, id);
+}

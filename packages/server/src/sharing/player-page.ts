@@ -1,0 +1,60 @@
+import { LOGO_COLOR, renderLogoSvg } from "@taptrail/core/brand/logo";
+import { escapeHtml } from "@taptrail/core/text/escape-html";
+import type { Response } from "express";
+import { readPlayerBundle } from "./player-assets";
+
+const ICON_URL = `data:image/svg+xml,${encodeURIComponent(renderLogoSvg(LOGO_COLOR))}`;
+
+interface PlayerPage {
+  /** The directory in player/src whose main.ts runs the page. */
+  entry: string;
+  title: string;
+  /** What the script gets from `readPageData`. */
+  data: unknown;
+  /** Trusted markup that shows until the script runs. */
+  bodyHtml?: string;
+  /** Replaces the server's URL of the script, for a page that is opened from disk. */
+  scriptUrl?: string;
+}
+
+/** The style sheet is inline, so that nothing but the page itself precedes the first paint. */
+export async function renderPlayerPage({
+  entry,
+  title,
+  data,
+  bodyHtml = "",
+  scriptUrl,
+}: PlayerPage): Promise<string> {
+  const bundle = await readPlayerBundle(entry);
+  // With no "<" in it, the JSON cannot close its element.
+  const json = JSON.stringify(data).replaceAll("<", "\\u003c");
+  return `<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover">
+<meta name="color-scheme" content="light dark">
+<meta name="robots" content="noindex, nofollow">
+<meta name="referrer" content="no-referrer">
+<title>${escapeHtml(title)}</title>
+<link rel="icon" href="${ICON_URL}">
+<style>${bundle.css}</style>
+</head>
+<body>
+${bodyHtml}
+<noscript>Turn on JavaScript to use this page.</noscript>
+<script defer src="${escapeHtml(scriptUrl ?? bundle.scriptUrl)}"></script>
+<script id="page-data" type="application/json">${json}</script>
+</body>
+</html>
+`;
+}
+
+export async function sendPlayerPage(
+  response: Response,
+  page: PlayerPage,
+  status = 200,
+): Promise<void> {
+  const html = await renderPlayerPage(page);
+  response.status(status).set("X-Robots-Tag", "noindex, nofollow").type("html").send(html);
+}
