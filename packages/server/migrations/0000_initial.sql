@@ -228,7 +228,9 @@ CREATE TABLE "images" (
 	"height" integer NOT NULL,
 	"placeholder" text NOT NULL,
 	"image_hash" text NOT NULL,
-	"created_at" timestamp with time zone NOT NULL
+	"created_at" timestamp with time zone NOT NULL,
+	"is_avif_requested" boolean DEFAULT false NOT NULL,
+	"unreferenced_since" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "deleted_orgs" (

@@ -15,8 +15,10 @@ import { authenticateToken, readBearerToken } from "../auth/tokens";
 import type { Feature, ServerContext } from "../context";
 import { handlePublicRoute, handleUserRoute } from "../http/route-handler";
 import { authorizeOrg } from "../orgs/access";
+import { createAvifHandler } from "./avif-tiles";
 import { createDeletionHandlers } from "./deletion-jobs";
 import { findImage } from "./image-rows";
+import { createPurgeHandler } from "./purge-images";
 import { receiveFile } from "./receive-file";
 import { readRendition, streamRendition } from "./send-rendition";
 import { storeImage } from "./store-image";
@@ -60,6 +62,10 @@ export function createMediaFeature(context: ServerContext): Feature {
         await streamRendition(response.set(ORG_ID_HEADER, orgId), rendition);
       }),
     ],
-    jobs: createDeletionHandlers(context),
+    jobs: [
+      ...createDeletionHandlers(context),
+      createAvifHandler(context),
+      createPurgeHandler(context),
+    ],
   };
 }

@@ -3,6 +3,7 @@ import { isRenditionName } from "@taptrail/core/images/renditions";
 import { ApiError } from "@taptrail/protocol/errors";
 import type { Response } from "express";
 import type { ServerContext } from "../context";
+import { requestAvifTiles } from "./avif-tiles";
 import { getRenditionPath, type ImageReference, type RenditionFormat } from "./image-paths";
 import type { StoredObject } from "./store";
 
@@ -16,12 +17,20 @@ interface StoredRendition extends StoredObject {
 }
 
 export async function readRendition(
-  { mediaStore }: ServerContext,
+  { mediaStore, logger }: ServerContext,
   { name, ...image }: RenditionReference,
   format: RenditionFormat = "webp",
 ): Promise<StoredRendition | null> {
   if (!isRenditionName(name)) return null;
-  const object = await mediaStore.readObject(getRenditionPath(image, name, format));
+  const object = await mediaStore
+    .readObject(getRenditionPath(image, name, format))
+    .catch((error: unknown) => {
+      logger.warn({ err: error }, "media store read failed");
+      throw new ApiError(
+        "unavailable",
+        "The server can't read its images right now. Try again soon.",
+      );
+    });
   return object && { ...object, format };
 }
 
@@ -34,6 +43,16 @@ export async function streamRendition(
   await pipeline(rendition.stream, response);
 }
 
+async function readSmallestRendition(
+  context: ServerContext,
+  reference: RenditionReference,
+): Promise<StoredRendition | null> {
+  const avifRendition = await readRendition(context, reference, "avif");
+  if (avifRendition) return avifRendition;
+  await requestAvifTiles(context, [reference.imageKey]);
+  return readRendition(context, reference);
+}
+
 /**
  * Answers a visitor whom the caller has authorized for `reference`. The browser revalidates on
  * every use, so revoking a link also ends access to its cached images.
@@ -43,10 +62,18 @@ export async function sendRendition(
   reference: RenditionReference,
   response: Response,
 ): Promise<void> {
-  response.set({
+  // The ETag is weak, so that a cached WebP stays valid once its AVIF exists.
+  response.vary("Accept").set({
     "Cache-Control": "private, no-cache",
     ETag: `W/"${reference.imageKey}"`,
   });
-  if (response.req.fresh) response.status(304).end();
-  else await streamRendition(response, await readRendition(context, reference));
+  if (response.req.fresh) {
+    response.status(304).end();
+    return;
+  }
+  // A wildcard does not count: browsers that cannot decode AVIF send one too.
+  const acceptsAvif = response.req.accepts().includes("image/avif");
+  const read =
+    acceptsAvif && reference.name !== "thumbnail" ? readSmallestRendition : readRendition;
+  await streamRendition(response, await read(context, reference));
 }

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { isoTimestamp } from "../database/columns";
 import { orgs } from "../orgs/tables";
 
@@ -14,6 +14,9 @@ export const images = pgTable(
     placeholder: text().notNull(),
     imageHash: text().notNull(),
     createdAt: isoTimestamp().notNull(),
+    isAvifRequested: boolean().notNull().default(false),
+    /** When the daily purge first found nothing referring to the image. */
+    unreferencedSince: isoTimestamp(),
   },
   (table) => [index().on(table.orgId)],
 );
