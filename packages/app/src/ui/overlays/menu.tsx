@@ -47,6 +47,46 @@ function MenuItem({ command, onPress }: { command: Command; onPress(): void }): 
   );
 }
 
+interface MenuOverlayProps {
+  title: string;
+  commands: CommandList;
+  /** In window coordinates. Without it the menu is a sheet. */
+  anchor: LayoutRectangle | null;
+  onClose(): void;
+}
+
+/** An open menu. Mount it directly for a context menu, which has no trigger. */
+export function MenuOverlay({ title, commands, anchor, onClose }: MenuOverlayProps): ReactNode {
+  const isSheet = useIsCompact() || !anchor;
+
+  function runCommand(command: Command): void {
+    onClose();
+    command.run();
+  }
+
+  const items = (
+    <PlainView
+      role="menu"
+      aria-label={title}
+      {...MENU_KEY_PROPS}
+      style={isSheet ? { marginHorizontal: -8 } : { padding: 4 }}
+    >
+      {compactCommands(commands).map((command) => (
+        <MenuItem key={command.id} command={command} onPress={() => runCommand(command)} />
+      ))}
+    </PlainView>
+  );
+  return isSheet ? (
+    <Sheet title={title} onClose={onClose}>
+      {items}
+    </Sheet>
+  ) : (
+    <Popover anchor={anchor} label={title} onClose={onClose}>
+      {items}
+    </Popover>
+  );
+}
+
 interface MenuTrigger {
   ref: Ref<View>;
   onPress(): void;
@@ -64,49 +104,27 @@ interface MenuProps {
 export function Menu({ title, commands, children }: MenuProps): ReactNode {
   const isCompact = useIsCompact();
   const triggerRef = useRef<View>(null);
-  const [placement, setPlacement] = useState<"closed" | "sheet" | LayoutRectangle>("closed");
-  const availableCommands = compactCommands(commands);
-  if (availableCommands.length === 0) return null;
-
-  const closeMenu = (): void => setPlacement("closed");
+  const [overlay, setOverlay] = useState<Pick<MenuOverlayProps, "anchor"> | null>(null);
+  if (compactCommands(commands).length === 0) return null;
 
   function openMenu(): void {
-    if (isCompact) setPlacement("sheet");
+    if (isCompact) setOverlay({ anchor: null });
     else
       triggerRef.current?.measureInWindow((x, y, width, height) =>
-        setPlacement({ x, y, width, height }),
+        setOverlay({ anchor: { x, y, width, height } }),
       );
   }
 
-  function runCommand(command: Command): void {
-    closeMenu();
-    command.run();
-  }
-
-  const items = placement !== "closed" && (
-    <PlainView
-      role="menu"
-      aria-label={title}
-      {...MENU_KEY_PROPS}
-      style={placement === "sheet" ? { marginHorizontal: -8 } : { padding: 4 }}
-    >
-      {availableCommands.map((command) => (
-        <MenuItem key={command.id} command={command} onPress={() => runCommand(command)} />
-      ))}
-    </PlainView>
-  );
   return (
     <>
-      {children({ ref: triggerRef, onPress: openMenu, "aria-expanded": placement !== "closed" })}
-      {placement === "sheet" && (
-        <Sheet title={title} onClose={closeMenu}>
-          {items}
-        </Sheet>
-      )}
-      {typeof placement === "object" && (
-        <Popover anchor={placement} label={title} onClose={closeMenu}>
-          {items}
-        </Popover>
+      {children({ ref: triggerRef, onPress: openMenu, "aria-expanded": overlay !== null })}
+      {overlay && (
+        <MenuOverlay
+          {...overlay}
+          title={title}
+          commands={commands}
+          onClose={() => setOverlay(null)}
+        />
       )}
     </>
   );
