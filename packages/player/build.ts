@@ -7,7 +7,7 @@ const OUTPUT_DIRECTORY = "dist";
 
 // Classic scripts, because the offline ZIP opens from file://, where modules do not load.
 const { metafile, outputFiles } = await build({
-  entryPoints: ["src/*/main.ts", "src/**/*.worklet.ts"],
+  entryPoints: ["src/**/main.ts", "src/**/*.worklet.ts"],
   entryNames: "[name]-[hash]",
   outdir: OUTPUT_DIRECTORY,
   publicPath: "/player",

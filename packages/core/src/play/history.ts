@@ -1,3 +1,4 @@
+import { LIMITS } from "@taptrail/protocol/limits";
 import type { Transition } from "@taptrail/protocol/transitions";
 import type { Size } from "../geometry/rect";
 import { findScreen, type Prototype } from "./prototype";
@@ -26,6 +27,13 @@ export interface Navigation {
 export interface Link extends Omit<Visit, "scrollY"> {
   keepScroll: boolean;
 }
+
+export const TIMER_LINK: Omit<Link, "screenId"> = {
+  transition: "fade",
+  durationMs: LIMITS.transitionMs.default,
+  isOverlay: false,
+  keepScroll: false,
+};
 
 export function createVisit(screenId: string): Visit {
   return { screenId, isOverlay: false, scrollY: 0, transition: "none", durationMs: 0 };

@@ -1,4 +1,3 @@
-import { LIMITS } from "@taptrail/protocol/limits";
 import { createCountdown } from "./countdown";
 import type { NavigationCause, PlayListener } from "./events";
 import {
@@ -6,20 +5,13 @@ import {
   listVisibleVisits,
   migrateHistory,
   popHistory,
-  type Link,
+  TIMER_LINK,
   type Navigation,
   type PlayHistory,
 } from "./history";
 import { findScreen, type Prototype, type PrototypeScreen } from "./prototype";
 import { getLayerKey, listLayers, listTransitionLayers, type Scene } from "./scene";
 import { NO_MOTION, reduceMotion } from "./transitions";
-
-const TIMER_LINK: Omit<Link, "screenId"> = {
-  transition: "fade",
-  durationMs: LIMITS.transitionMs.default,
-  isOverlay: false,
-  keepScroll: false,
-};
 
 type State =
   | { phase: "idle" }

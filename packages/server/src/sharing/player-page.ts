@@ -1,5 +1,5 @@
 import { LOGO_COLOR, renderLogoSvg } from "@taptrail/core/brand/logo";
-import { escapeHtml } from "@taptrail/core/text/escape-html";
+import escapeHtml from "escape-html";
 import type { Response } from "express";
 import { readPlayerBundle } from "./player-assets";
 
