@@ -11,16 +11,32 @@ const config: ExpoConfig = {
   slug: "taptrail",
   scheme: "taptrail",
   version: manifest.version,
+  icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
   ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: "#0d5ce8",
+    },
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
-  web: { output: "single" },
+  web: { output: "single", favicon: "./assets/favicon.png" },
   plugins: [
     ["expo-router", { asyncRoutes: { web: true }, sitemap: false }],
     "expo-font",
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-light.png",
+        imageWidth: 112,
+        backgroundColor: "#fffefc",
+        dark: { image: "./assets/splash-dark.png", backgroundColor: "#1e1e23" },
+      },
+    ],
+    ["react-native-edge-to-edge", { android: { enforceNavigationBarContrast: false } }],
     "expo-sqlite",
     ["expo-secure-store", { faceIDPermission: false }],
     [

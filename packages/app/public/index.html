@@ -8,6 +8,9 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Taptrail</title>
+    <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/app-icon.png" />
+    <link rel="manifest" href="/app.webmanifest" />
     <script src="/theme.js"></script>
     <style>
       :root.light {

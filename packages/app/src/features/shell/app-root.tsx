@@ -16,6 +16,7 @@ import { watchKeyPresses } from "@/platform/shortcut-keys";
 import { DialogHost } from "@/ui/overlays/dialog-host";
 import { ToastHost } from "@/ui/overlays/toast-host";
 import { PageStack } from "./page-stack";
+import { SystemChrome } from "./system-chrome";
 
 export function AppRoot({ services }: { services: Services }): ReactNode {
   const [authStore] = useState(() => createAuthStore(services));
@@ -30,6 +31,7 @@ export function AppRoot({ services }: { services: Services }): ReactNode {
   if (Platform.OS !== "web" && !areFontsLoaded && !fontError) return null;
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
+      <SystemChrome />
       <KeyboardProvider>
         <ServicesContext value={services}>
           <AuthStoreContext value={authStore}>

@@ -1,16 +1,55 @@
-import { Stack } from "expo-router";
-import type { ReactNode } from "react";
-import { ThemeColors } from "@/ui/theme-colors";
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { createContext, use, type ReactNode } from "react";
+import { useStore } from "zustand";
+import { useIsCompact } from "@/ui/density";
+import { themeStore } from "@/ui/theme/preference";
+import { THEMES } from "@/ui/theme/tokens";
+import { PageErrorBoundary } from "./fallback-pages";
 
-/** Pages draw their own header. The navigator needs its own background, or dark mode flashes white. */
+/** The focused page, and the two that Back leads to. */
+const MOUNTED_PAGE_COUNT = 3;
+
+/** Pages that the drawer or a tab opens, which are not details of the page below them. */
+const PEER_ROUTE_PATTERN = /(^settings|\[orgId]|\/(activity|members|flow|tests|api))(\/index)?$/;
+
+/** The navigator needs its own background, or dark mode flashes white. */
+const NAVIGATION_THEMES = {
+  light: {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: THEMES.light.colors.page },
+  },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: THEMES.dark.colors.page } },
+};
+
+const StackRoutesContext = createContext<readonly { key: string }[]>([]);
+
+/** Keeps a page's history entry, but unmounts the page while it is deep in the stack. */
+function StackPage({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
+  const deepRoutes = use(StackRoutesContext).slice(0, -MOUNTED_PAGE_COUNT);
+  return deepRoutes.some(({ key }) => key === routeKey) ? null : children;
+}
+
+/** Pages draw their own header, and in the wide layout their own sidebar, which must not slide. */
 export function PageStack(): ReactNode {
+  const isCompact = useIsCompact();
+  const themeName = useStore(themeStore, (state) => state.themeName);
   return (
-    <ThemeColors>
-      {(colors) => (
-        <Stack
-          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
-        />
-      )}
-    </ThemeColors>
+    <ThemeProvider value={NAVIGATION_THEMES[themeName]}>
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: isCompact && !PEER_ROUTE_PATTERN.test(route.name) ? "default" : "none",
+          // A replaced page leaves with its own animation, so that a change of tab has none.
+          animationTypeForReplace: "pop",
+        })}
+        layout={({ state, children }) => (
+          <StackRoutesContext value={state.routes}>{children}</StackRoutesContext>
+        )}
+        screenLayout={({ route, children }) => (
+          <StackPage routeKey={route.key}>{children}</StackPage>
+        )}
+        unstable_screenErrorBoundary={PageErrorBoundary}
+      />
+    </ThemeProvider>
   );
 }
