@@ -11,7 +11,10 @@ export interface Command {
   isDestructive?: boolean;
   isDisabled?: boolean;
   isChecked?: boolean;
-  run(): void;
+  /** Leaves the command out of the palette. */
+  isKeyboardOnly?: boolean;
+  /** `shortcut` is the one of `shortcuts` that was pressed, if the keyboard ran the command. */
+  run(shortcut?: string): void;
 }
 
 /** Allows `canEdit && command` in a list. */

@@ -63,3 +63,14 @@ export function listKeyLabels(shortcut: string, isApple: boolean): string[] {
     (part) => labels[part] ?? part.charAt(0).toUpperCase() + part.slice(1),
   );
 }
+
+/** The key labels of each alternative. Arrow keys with the same modifiers join into one. */
+export function listAlternativeKeyLabels(shortcuts: string[], isApple: boolean): string[][] {
+  const labelsByPattern = new Map<string, string[]>();
+  for (const shortcut of shortcuts) {
+    const pattern = shortcut.replace(/arrow\w+$/, "arrow");
+    const labels = [...(labelsByPattern.get(pattern) ?? []), ...listKeyLabels(shortcut, isApple)];
+    labelsByPattern.set(pattern, [...new Set(labels)]);
+  }
+  return [...labelsByPattern.values()];
+}

@@ -12,6 +12,6 @@ export function dispatchShortcut(press: KeyPress, isTyping: boolean): boolean {
   const command = listCommandGroups()
     .flatMap((group) => group.commands)
     .find(({ isDisabled, shortcuts }) => !isDisabled && shortcuts?.some(isPressed));
-  command?.run();
+  command?.run(command.shortcuts?.find(isPressed));
   return command !== undefined;
 }

@@ -1,95 +1,152 @@
-import { listLiveRows } from "@taptrail/core/documents/document";
-import { formatCount } from "@taptrail/core/text/format";
-import type { Project } from "@taptrail/protocol/entities/project";
-import { nameSchema } from "@taptrail/protocol/fields";
-import { router } from "expo-router";
-import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import {
+  countProjectsByFolder,
+  listDeletedItems,
+  listFolderContents,
+  listFolderPath,
+  searchOrgContents,
+  type OrgTables,
+} from "@taptrail/core/projects/project-list";
+import type { Folder } from "@taptrail/protocol/entities/folder";
+import { Redirect, router, useLocalSearchParams } from "expo-router";
+import Search from "lucide-react-native/icons/search";
 import Trash from "lucide-react-native/icons/trash-2";
-import type { ReactNode } from "react";
-import { useOrg } from "@/data/page-scope";
+import X from "lucide-react-native/icons/x";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useOrg, usePermission } from "@/data/page-scope";
 import { paths } from "@/data/paths";
-import { useApplyScopedEdits } from "@/data/use-apply-edits";
 import { useDocument } from "@/data/use-document";
+import { useCommands } from "@/features/commands/command-registry";
 import { Page } from "@/features/shell/page";
-import { generateId } from "@/platform/generate-id";
-import { Avatar } from "@/ui/avatar";
-import { Card, CardRow } from "@/ui/card";
-import { Button } from "@/ui/controls/button";
-import { MenuButton } from "@/ui/overlays/menu";
-import { promptText } from "@/ui/overlays/prompt";
+import { UnavailablePage } from "@/features/shell/scopes";
+import type { Command } from "@/ui/command";
+import { Button, IconButton } from "@/ui/controls/button";
+import { SearchField } from "@/ui/controls/search-field";
+import { useIsCompact } from "@/ui/density";
 import { ScrollColumn } from "@/ui/scroll-column";
-import { EmptyState, ErrorState, LoadingState } from "@/ui/states";
+import { ErrorState } from "@/ui/states";
+import { useNow } from "@/ui/use-now";
+import { EmptyProjects } from "./empty-projects";
+import { FolderPath } from "./folder-path";
+import { ProjectGrid, ProjectGridSkeleton } from "./project-grid";
+import { CreateButtons, FolderMenu } from "./projects-actions";
+import { useCreateCommands } from "./use-create-commands";
 
-function ProjectRow({ project: { id, name, screenCount } }: { project: Project }): ReactNode {
-  const applyEdits = useApplyScopedEdits();
-  const deleteProject = (): boolean =>
-    applyEdits({ kind: "project", id }, [{ op: "delete", entity: "project", id }], {
-      undoMessage: `Deleted ${name}`,
-    });
-  return (
-    <CardRow
-      title={name}
-      description={formatCount(screenCount, "screen")}
-      leading={<Avatar id={id} name={name} size={32} />}
-      onPress={() => router.push(paths.project(id))}
-      actions={
-        <MenuButton
-          title={name}
-          commands={[
-            { id: "delete", label: "Delete", icon: Trash, isDestructive: true, run: deleteProject },
-          ]}
-        />
-      }
-    />
-  );
+function getFolderHref(orgId: string, folder: Folder | undefined): string {
+  return folder ? paths.folder(orgId, folder.id) : paths.projects(orgId);
 }
 
-export function ProjectsPage(): ReactNode {
+function FolderPage({ tables, path }: { tables: OrgTables; path: Folder[] }): ReactNode {
   const org = useOrg();
-  const applyEdits = useApplyScopedEdits();
-  const { document, error, refetch } = useDocument({ kind: "org", id: org.id });
-  if (!document)
-    return (
-      <Page title="Projects">
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
-      </Page>
+  const canEdit = usePermission("content.write");
+  const isCompact = useIsCompact();
+  const now = useNow();
+  /** Null while the phone's search field is closed. */
+  const [query, setQuery] = useState<string | null>(null);
+  const folder = path.at(-1);
+  const createCommands = useCreateCommands(org.id, folder?.id ?? null);
+  const openDeleted: Command = {
+    id: "recently-deleted",
+    label: "Recently deleted",
+    icon: Trash,
+    run: () => router.push(paths.deletedProjects(org.id)),
+  };
+  useCommands(
+    "Projects",
+    canEdit ? [createCommands.newProject, createCommands.newFolder, openDeleted] : [],
+  );
+
+  const searchText = query?.trim() ?? "";
+  const contents = searchText
+    ? searchOrgContents(tables, searchText)
+    : listFolderContents(tables, folder?.id ?? null);
+  const isEmpty = contents.folders.length + contents.projects.length === 0;
+  const hasDeletedLink =
+    canEdit && !folder && !searchText && listDeletedItems(tables, now).length > 0;
+  const deletedLink = hasDeletedLink ? (
+    <Button
+      variant="ghost"
+      tone="muted"
+      icon={Trash}
+      label={openDeleted.label}
+      style={styles.deletedLink}
+      onPress={openDeleted.run}
+    />
+  ) : null;
+  const searchField = (
+    <View style={isCompact ? styles.compactSearch : styles.wideSearch}>
+      <SearchField
+        label="Search projects"
+        value={query ?? ""}
+        autoFocus={isCompact}
+        onChangeText={setQuery}
+      />
+    </View>
+  );
+  const searchToggle =
+    query === null ? (
+      <IconButton icon={Search} label="Search" onPress={() => setQuery("")} />
+    ) : (
+      <IconButton icon={X} label="Close search" onPress={() => setQuery(null)} />
     );
 
-  function createProject(name: string): void {
-    const id = generateId();
-    applyEdits({ kind: "project", id }, [
-      { op: "create", entity: "project", id, payload: { orgId: org.id, name } },
-    ]);
-  }
-
-  const projects = listLiveRows(document.tables.project);
-  const promptForProject = (): void =>
-    promptText({
-      title: "New project",
-      label: "Name",
-      submitLabel: "Create",
-      schema: nameSchema,
-      onSubmit: createProject,
-    });
   return (
-    <Page title="Projects" subtitle={org.name}>
-      {projects.length === 0 ? (
-        <EmptyState
-          icon={LayoutGrid}
-          title="No projects yet"
-          description="A project holds the screens of one prototype."
-        >
-          <Button variant="primary" label="Create" onPress={promptForProject} />
-        </EmptyState>
-      ) : (
+    <Page
+      title={folder?.name ?? "Projects"}
+      subtitle={org.name}
+      backHref={folder && getFolderHref(org.id, path.at(-2))}
+      actions={
+        <>
+          {isCompact ? searchToggle : searchField}
+          {canEdit && <CreateButtons {...createCommands} isPrimary={!isEmpty} />}
+          {folder && <FolderMenu folder={folder} />}
+        </>
+      }
+    >
+      {isCompact && query !== null && searchField}
+      {!isCompact && folder && !searchText && <FolderPath orgId={org.id} path={path} />}
+      {isEmpty ? (
         <ScrollColumn>
-          <Card>
-            {projects.map((project) => (
-              <ProjectRow key={project.id} project={project} />
-            ))}
-          </Card>
+          <EmptyProjects
+            isSearching={searchText !== ""}
+            isInFolder={folder !== undefined}
+            onCreate={createCommands.newProject.run}
+          />
+          {deletedLink}
         </ScrollColumn>
+      ) : (
+        <ProjectGrid
+          contents={contents}
+          projectCounts={countProjectsByFolder(tables)}
+          footer={deletedLink}
+        />
       )}
     </Page>
   );
 }
+
+/** The top level, or the folder in the route's `folderId`. */
+export function ProjectsPage(): ReactNode {
+  const org = useOrg();
+  const { folderId } = useLocalSearchParams<{ folderId?: string }>();
+  const { document, error, refetch } = useDocument({ kind: "org", id: org.id });
+  if (!document) {
+    return (
+      <Page title="Projects" subtitle={org.name}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <ProjectGridSkeleton />}
+      </Page>
+    );
+  }
+  if (folderId && !document.tables.folder.has(folderId)) return <UnavailablePage noun="folder" />;
+  const path = listFolderPath(document.tables, folderId ?? null);
+  // The contents of a deleted folder have moved to its parent.
+  if (path.at(-1)?.id !== folderId) return <Redirect href={getFolderHref(org.id, path.at(-1))} />;
+  return <FolderPage tables={document.tables} path={path} />;
+}
+
+const styles = StyleSheet.create({
+  compactSearch: { paddingHorizontal: 16, paddingTop: 2, paddingBottom: 8 },
+  wideSearch: { width: 220, maxWidth: "32%" },
+  deletedLink: { alignSelf: "center" },
+});

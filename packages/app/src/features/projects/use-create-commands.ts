@@ -8,7 +8,7 @@ import { generateId } from "@/platform/generate-id";
 import type { Command } from "@/ui/command";
 import { promptText } from "@/ui/overlays/prompt";
 
-interface CreateCommands {
+export interface CreateCommands {
   newProject: Command;
   newFolder: Command;
 }

@@ -3,6 +3,7 @@ import { use, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { AccountContext } from "@/data/account";
 import { useAuthStore } from "@/data/auth-store";
+import { SyncAlerts } from "@/features/sync-status/sync-alerts";
 import { PageStack } from "./page-stack";
 import { getSignInHref } from "./return-href";
 
@@ -16,5 +17,11 @@ export function AccountLayout(): ReactNode {
   const hasCredentials = useStore(useAuthStore(), (state) => state.credentials !== null);
   const account = use(AccountContext);
   if (!hasCredentials) return <SignInRedirect />;
-  return account && <PageStack />;
+  if (!account) return null;
+  return (
+    <>
+      <SyncAlerts />
+      <PageStack />
+    </>
+  );
 }

@@ -1,20 +1,34 @@
 import type { Org } from "@taptrail/protocol/accounts";
 import { router } from "expo-router";
+import Keyboard from "lucide-react-native/icons/keyboard";
 import Settings from "lucide-react-native/icons/settings";
 import { memo, use, type ReactNode } from "react";
 import { ProjectContext, usePermission } from "@/data/page-scope";
 import { paths } from "@/data/paths";
-import { useCommands } from "@/features/commands/command-registry";
+import { listCommandGroups, useCommands } from "@/features/commands/command-registry";
+import { ShortcutSheet } from "@/features/commands/shortcut-sheet";
 import { useHistoryCommands } from "@/features/commands/use-history-commands";
+import { usePaletteCommand } from "@/features/commands/use-palette-command";
+import { HAS_SHORTCUT_KEYS } from "@/platform/shortcut-keys";
 import type { Command } from "@/ui/command";
+import { openDialog } from "@/ui/overlays/dialog-host";
 import { ORG_PAGES } from "./org-pages";
 import { PROJECT_TABS } from "./project-tabs";
+
+const SHORTCUT_SHEET_COMMAND: Command = {
+  id: "show-shortcuts",
+  label: "Keyboard shortcuts",
+  icon: Keyboard,
+  shortcuts: ["?"],
+  run: () =>
+    openDialog<void>((close) => <ShortcutSheet groups={listCommandGroups()} onClose={close} />),
+};
 
 function createPageCommand(
   { label, icon }: Pick<Command, "label" | "icon">,
   href: string,
 ): Command {
-  return { id: href, label, icon, run: () => router.navigate(href) };
+  return { id: href, label: `Go to ${label}`, icon, run: () => router.navigate(href) };
 }
 
 function HistoryCommands(): ReactNode {
@@ -30,6 +44,7 @@ export const PageCommands = memo(function PageCommands({
   org: Org | undefined;
 }): ReactNode {
   const projectId = use(ProjectContext)?.project.id;
+  useCommands("General", [usePaletteCommand(org?.id), HAS_SHORTCUT_KEYS && SHORTCUT_SHEET_COMMAND]);
   useCommands("Go to", [
     ...(projectId
       ? Object.values(PROJECT_TABS).map((tab) => createPageCommand(tab, tab.getHref(projectId)))

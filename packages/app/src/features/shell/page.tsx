@@ -3,13 +3,14 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
+import { OfflineBadge } from "@/features/sync-status/save-indicators";
 import { IconButton } from "@/ui/controls/button";
 import { useDensity, useIsCompact } from "@/ui/density";
 import { Column, Row } from "@/ui/stack";
-import { Text } from "@/ui/text";
 import { LAYOUT } from "@/ui/theme/tokens";
 import { goBack } from "./go-back";
 import { PageCommands } from "./page-commands";
+import { PageTitle } from "./page-title";
 import { DrawerButton } from "./sidebar/drawer";
 import { Sidebar } from "./sidebar/sidebar";
 import { useCurrentOrg } from "./use-current-org";
@@ -63,20 +64,12 @@ export function Page({
         <Column role="main" gap={0} fill>
           <Row gap={isCompact ? 0 : 8} style={styles.header(isCompact, isTouch)}>
             {isCompact && navigationButton}
-            <Row fill style={styles.titles}>
-              {title ? (
-                <Text role="heading" size="title" numberOfLines={1}>
-                  {title}
-                </Text>
-              ) : null}
-              {!isCompact && (
-                <Column fill>
-                  <Text size="title" tone="muted" numberOfLines={1}>
-                    {subtitle}
-                  </Text>
-                </Column>
-              )}
-            </Row>
+            <PageTitle
+              title={title}
+              subtitle={isCompact ? undefined : subtitle}
+              hasSaveState={!hasSidebar}
+            />
+            {hasSidebar && <OfflineBadge />}
             {actions}
           </Row>
           <Column gap={0} fill>
@@ -110,7 +103,6 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomWidth: isCompact ? 0 : 1,
     borderColor: theme.colors.divider,
   }),
-  titles: { paddingLeft: 8 },
   dock: (bottomInset: number) => ({
     paddingHorizontal: 16,
     paddingTop: 12,

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useProject } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { useCommands } from "@/features/commands/command-registry";
+import { useProjectCommands } from "@/features/projects/use-project-commands";
 import type { Command, CommandList } from "@/ui/command";
 import { Button } from "@/ui/controls/button";
 import { SegmentedControl } from "@/ui/controls/segmented-control";
@@ -50,7 +51,12 @@ export function ProjectPage({
     isDisabled: screens.length === 0,
     run: () => router.push(paths.play(project.id)),
   };
-  useCommands("Project", [play, ...commands]);
+  const projectsHref = paths.projects(project.orgId);
+  const menuCommands = [
+    ...commands,
+    ...useProjectCommands(project, () => router.dismissTo(projectsHref)),
+  ];
+  useCommands("Project", [play, ...menuCommands]);
 
   const tabLabel = PROJECT_TABS[tab].label;
   const playButton = (
@@ -73,13 +79,13 @@ export function ProjectPage({
     <Page
       title={isCompact ? project.name : tabLabel}
       subtitle={isCompact ? tabLabel : project.name}
-      backHref={paths.projects(project.orgId)}
+      backHref={projectsHref}
       rightPanel={rightPanel}
       dock={dockOverride || compactDock}
       actions={
         <>
           {actions}
-          <MenuButton title={project.name} label="Project actions" commands={commands} />
+          <MenuButton title={project.name} label="Project actions" commands={menuCommands} />
           {!isCompact && playButton}
         </>
       }

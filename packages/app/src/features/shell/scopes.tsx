@@ -1,16 +1,17 @@
-import { selectProjectView } from "@taptrail/core/documents/project-view";
+import { selectProjectView, type ProjectView } from "@taptrail/core/documents/project-view";
 import { ApiError } from "@taptrail/protocol/errors";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { OrgContext, ProjectContext } from "@/data/page-scope";
 import { useDocument } from "@/data/use-document";
 import { useOrgs } from "@/data/use-orgs";
-import { Button } from "@/ui/controls/button";
+import { useCacheProjectImages } from "@/features/images/use-image-cache";
 import { EmptyState, ErrorState, LoadingState } from "@/ui/states";
+import { HomeButton } from "./fallback-pages";
 import { Page } from "./page";
 
-function UnavailablePage({ noun }: { noun: string }): ReactNode {
+export function UnavailablePage({ noun }: { noun: string }): ReactNode {
   return (
     <Page title="Not available" backHref="/">
       <EmptyState
@@ -18,7 +19,7 @@ function UnavailablePage({ noun }: { noun: string }): ReactNode {
         title={`This ${noun} isn't available`}
         description="It may have been deleted, or you may not have access to it."
       >
-        <Button label="Go to your projects" onPress={() => router.replace("/")} />
+        <HomeButton />
       </EmptyState>
     </Page>
   );
@@ -43,6 +44,17 @@ function OrgProvider({ orgId, children }: { orgId: string; children: ReactNode }
   );
 }
 
+function ProjectProvider({
+  view,
+  children,
+}: {
+  view: ProjectView;
+  children: ReactNode;
+}): ReactNode {
+  useCacheProjectImages(view);
+  return <ProjectContext value={view}>{children}</ProjectContext>;
+}
+
 /** Renders `children` once the org in the route's `orgId` has loaded. */
 export function OrgScope({ children }: { children: ReactNode }): ReactNode {
   const { orgId } = useLocalSearchParams<{ orgId: string }>();
@@ -63,7 +75,7 @@ export function ProjectScope({ children }: { children: ReactNode }): ReactNode {
     );
   return (
     <OrgProvider orgId={view.project.orgId}>
-      <ProjectContext value={view}>{children}</ProjectContext>
+      <ProjectProvider view={view}>{children}</ProjectProvider>
     </OrgProvider>
   );
 }

@@ -6,13 +6,31 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { paths } from "@/data/paths";
+import { usePaletteCommand } from "@/features/commands/use-palette-command";
+import { SaveStateRow } from "@/features/sync-status/save-indicators";
+import { openSyncSheet } from "@/features/sync-status/sync-sheet";
 import { Divider } from "@/ui/card";
 import { IconButton } from "@/ui/controls/button";
+import { ShortcutHint } from "@/ui/shortcut-hint";
 import { Column, Row } from "@/ui/stack";
 import { ORG_PAGES } from "../org-pages";
 import { OrgSwitcher } from "./org-switcher";
 import { RecentProjects } from "./recent-projects";
 import { SidebarItem, useSidebarAction } from "./sidebar-item";
+
+function SearchItem({ orgId }: { orgId: string }): ReactNode {
+  const command = usePaletteCommand(orgId);
+  return (
+    command && (
+      <SidebarItem
+        label={command.label}
+        icon={command.icon}
+        trailing={<ShortcutHint shortcuts={command.shortcuts} />}
+        onPress={command.run}
+      />
+    )
+  );
+}
 
 interface SidebarProps {
   org: Org | undefined;
@@ -30,6 +48,7 @@ export const Sidebar = memo(function Sidebar({ org, width }: SidebarProps): Reac
         {org && (
           <>
             <Column gap={2} style={styles.pages}>
+              <SearchItem orgId={org.id} />
               {ORG_PAGES.map(({ label, icon, getHref, pattern }) => (
                 <SidebarItem
                   key={label}
@@ -49,7 +68,7 @@ export const Sidebar = memo(function Sidebar({ org, width }: SidebarProps): Reac
       </ScrollView>
       <Divider />
       <Row gap={4} style={styles.footer}>
-        <Column fill />
+        <SaveStateRow onPress={() => runAction(openSyncSheet)} />
         <IconButton
           icon={Settings}
           label="Settings"

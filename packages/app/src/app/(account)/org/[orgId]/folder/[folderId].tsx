@@ -1,0 +1,11 @@
+import type { ReactNode } from "react";
+import { ProjectsPage } from "@/features/projects/projects-page";
+import { OrgScope } from "@/features/shell/scopes";
+
+export default function FolderRoute(): ReactNode {
+  return (
+    <OrgScope>
+      <ProjectsPage />
+    </OrgScope>
+  );
+}

@@ -1,0 +1,63 @@
+import { nameSchema } from "@taptrail/protocol/fields";
+import FolderInput from "lucide-react-native/icons/folder-input";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash-2";
+import type { Command } from "@/ui/command";
+import { promptText } from "@/ui/overlays/prompt";
+import { openMoveSheet } from "./move-sheet";
+
+interface ItemActions {
+  noun: "project" | "folder";
+  row: { id: string; orgId: string; name: string };
+  parentId: string | null;
+  renameItem(name: string): void;
+  /** Returns false when the move was refused. */
+  moveItem(folderId: string | null, undoMessage: string): boolean;
+  deleteItem(): void;
+}
+
+/** The commands that projects and folders have in common. */
+export function createItemCommands({
+  noun,
+  row,
+  parentId,
+  renameItem,
+  moveItem,
+  deleteItem,
+}: ItemActions): Record<"rename" | "move" | "remove", Command> {
+  return {
+    rename: {
+      id: `rename-${noun}`,
+      label: `Rename ${noun}`,
+      icon: Pencil,
+      run: () =>
+        promptText({
+          title: `Rename ${noun}`,
+          label: "Name",
+          submitLabel: "Rename",
+          initialValue: row.name,
+          schema: nameSchema,
+          onSubmit: (name) => name !== row.name && renameItem(name),
+        }),
+    },
+    move: {
+      id: `move-${noun}`,
+      label: `Move ${noun}`,
+      icon: FolderInput,
+      run: () =>
+        openMoveSheet({
+          row,
+          parentId,
+          onMove: (folderId, folderName) =>
+            moveItem(folderId, `Moved ${row.name} to ${folderName}`),
+        }),
+    },
+    remove: {
+      id: `delete-${noun}`,
+      label: `Delete ${noun}`,
+      icon: Trash,
+      isDestructive: true,
+      run: deleteItem,
+    },
+  };
+}

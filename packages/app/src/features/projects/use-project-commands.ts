@@ -1,0 +1,68 @@
+import type { Scope } from "@taptrail/protocol/changes";
+import type { Project } from "@taptrail/protocol/entities/project";
+import type { Patch } from "@taptrail/protocol/entities/registry";
+import { LIMITS } from "@taptrail/protocol/limits";
+import { router } from "expo-router";
+import CopyPlus from "lucide-react-native/icons/copy-plus";
+import { useClient } from "@/data/account";
+import { usePermission } from "@/data/page-scope";
+import { paths } from "@/data/paths";
+import { useApplyScopedEdits } from "@/data/use-apply-edits";
+import type { Command } from "@/ui/command";
+import { confirmAction } from "@/ui/overlays/confirm";
+import { showErrorToast, showToast } from "@/ui/overlays/toast";
+import { duplicateProject } from "./duplicate-project";
+import { createItemCommands } from "./item-commands";
+import { restoreItem } from "./restore-item";
+
+/** Rename, move, duplicate and delete; none for a viewer. */
+export function useProjectCommands(project: Project, onDeleted?: () => void): Command[] {
+  const client = useClient();
+  const applyEdits = useApplyScopedEdits();
+  if (!usePermission("content.write")) return [];
+
+  const { id, name } = project;
+  const scope: Scope = { kind: "project", id };
+  const updateProject = (payload: Patch<"project">, undoMessage?: string): boolean =>
+    applyEdits(scope, [{ op: "update", entity: "project", id, payload }], { undoMessage });
+
+  async function deleteProject(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: `Delete ${name}?`,
+      message: `Its share links and test links stop working. You can restore it from Recently deleted for ${LIMITS.restoreDays} days.`,
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    client.dispatch(scope, [{ op: "delete", entity: "project", id }]);
+    showToast(`Deleted ${name}`, {
+      label: "Undo",
+      run: () => restoreItem(client, { entity: "project", row: project }),
+    });
+    onDeleted?.();
+  }
+
+  async function createCopy(): Promise<void> {
+    const copy = await duplicateProject(client, project);
+    showToast(`Created ${copy.name}`, {
+      label: "Open",
+      run: () => router.push(paths.project(copy.id)),
+    });
+  }
+
+  const { rename, move, remove } = createItemCommands({
+    noun: "project",
+    row: project,
+    parentId: project.folderId,
+    renameItem: (newName) => updateProject({ name: newName }),
+    moveItem: (folderId, undoMessage) => updateProject({ folderId }, undoMessage),
+    deleteItem: () => deleteProject().catch(showErrorToast),
+  });
+  const duplicate: Command = {
+    id: "duplicate-project",
+    label: "Duplicate project",
+    icon: CopyPlus,
+    run: () => createCopy().catch(showErrorToast),
+  };
+  return [rename, move, duplicate, remove];
+}

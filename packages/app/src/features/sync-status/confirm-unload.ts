@@ -1,0 +1,4 @@
+/** A phone gives an app no say in being closed. */
+export function confirmUnload(): () => void {
+  return () => {};
+}

@@ -1,0 +1,80 @@
+import CloudAlert from "lucide-react-native/icons/cloud-alert";
+import CloudCheck from "lucide-react-native/icons/cloud-check";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native-unistyles";
+import { useIsOnline } from "@/data/account";
+import { Touchable } from "@/ui/controls/touchable";
+import { useDensity, useIsCompact } from "@/ui/density";
+import { Icon } from "@/ui/icon";
+import { Pill } from "@/ui/pill";
+import { Row } from "@/ui/stack";
+import { Text } from "@/ui/text";
+import { RADIUS } from "@/ui/theme/tokens";
+import { getSaveState } from "./save-state";
+import { openSyncSheet } from "./sync-sheet";
+import { useQueueSummary } from "./use-queue-summary";
+
+const APPEARANCES = {
+  saved: { icon: CloudCheck, tone: "muted" },
+  saving: { icon: CloudUpload, tone: "muted" },
+  waiting: { icon: CloudOff, tone: "warning" },
+  failed: { icon: CloudAlert, tone: "danger" },
+} as const;
+
+export function OfflineBadge(): ReactNode {
+  const isCompact = useIsCompact();
+  if (useIsOnline()) return null;
+  return (
+    <Row role="status">
+      <Pill label="Offline" tone="warning" icon={isCompact ? undefined : CloudOff} />
+    </Row>
+  );
+}
+
+/** The save state at the sidebar's foot. */
+export function SaveStateRow({ onPress }: { onPress(): void }): ReactNode {
+  const { controlHeight } = useDensity();
+  const { kind, label } = getSaveState(useQueueSummary());
+  const { icon, tone } = APPEARANCES[kind];
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.row(controlHeight)}>
+      <Icon icon={icon} tone={tone} />
+      <Text size="small" tone={tone} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The save state under the title of a page with no sidebar. Its touch target fills its parent. */
+export function SaveStateCaption(): ReactNode {
+  const { kind, label } = getSaveState(useQueueSummary());
+  return (
+    <>
+      <Row gap={6} style={styles.caption}>
+        <OfflineBadge />
+        <Text aria-hidden size="caption" tone={APPEARANCES[kind].tone} numberOfLines={1}>
+          {label}
+        </Text>
+      </Row>
+      <Touchable label={label} onPress={openSyncSheet} style={styles.captionTarget} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: (minHeight: number) => ({
+    flex: 1,
+    minHeight,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingHorizontal: 10,
+    borderRadius: RADIUS.control,
+  }),
+  // As high as the badge, so that going offline moves nothing.
+  caption: { minHeight: 20, marginTop: -2 },
+  captionTarget: { position: "absolute", inset: 0, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,32 @@
+import { useEffect, useState } from "react";
+import { useStore } from "zustand";
+import { useClient, useIsOnline } from "@/data/account";
+import { useUploadSummary } from "@/features/images/use-uploads";
+import type { QueueSummary } from "./save-state";
+
+const STALL_TIMEOUT_MS = 5000;
+
+/** True once `opId` has headed the queue for STALL_TIMEOUT_MS, as after a 429 or a server error. */
+function useIsOpOverdue(opId: string | undefined): boolean {
+  const [overdueOpId, setOverdueOpId] = useState<string | null>(null);
+  useEffect(() => {
+    if (!opId) return;
+    const timer = setTimeout(() => setOverdueOpId(opId), STALL_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [opId]);
+  return opId === overdueOpId;
+}
+
+export function useQueueSummary(): QueueSummary {
+  const { pendingOps, refusedOps, hasStorageFailure } = useStore(useClient().opStore.state);
+  const uploads = useUploadSummary();
+  const isOnline = useIsOnline();
+  const isOverdue = useIsOpOverdue(pendingOps[0]?.id);
+  return {
+    editCount: pendingOps.length,
+    uploadCount: uploads.pendingCount,
+    refusedCount: refusedOps.length + uploads.refusals.length,
+    isStalled: !isOnline || isOverdue || uploads.stalledCount > 0,
+    hasStorageFailure,
+  };
+}
