@@ -19,7 +19,7 @@ function composeInvitationMail(
   email: string,
   invitation: Invitation,
 ): MailContent {
-  const { id, orgName, inviterName } = invitation;
+  const { orgId, orgName, inviterName } = invitation;
   const role = ROLE_TEXT[invitation.role];
   const opening = inviterName ? `${inviterName} invited you` : "You're invited";
   return {
@@ -27,7 +27,7 @@ function composeInvitationMail(
     subject: `${opening} to ${orgName} on Taptrail`,
     heading: `Join ${orgName}`,
     body: `${opening} to join as ${role.phrase} on Taptrail, where design screens become clickable prototypes. ${role.description}`,
-    button: { label: "View invitation", url: `${publicUrl}/org?invitation=${id}` },
+    button: { label: "View invitation", url: `${publicUrl}/org?join=${orgId}` },
     footnote: `Sign in as ${email} to accept. The invitation expires in ${ACCOUNT_LIMITS.invitationLifetimeDays} days. If you weren't expecting it, you can ignore this email.`,
   };
 }

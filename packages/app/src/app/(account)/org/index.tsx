@@ -1,0 +1,1 @@
+export { OrgPickerPage as default } from "@/features/orgs/org-picker-page";

@@ -1,0 +1,1 @@
+export { EmailLinkPage as default } from "@/features/sign-in/email-link-page";

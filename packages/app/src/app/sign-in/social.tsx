@@ -1,0 +1,1 @@
+export { SocialReturnPage as default } from "@/features/sign-in/social-return-page";

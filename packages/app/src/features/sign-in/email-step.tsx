@@ -1,0 +1,79 @@
+import { useMutation } from "@tanstack/react-query";
+import { ApiError } from "@taptrail/protocol/errors";
+import { emailSchema } from "@taptrail/protocol/fields";
+import Server from "lucide-react-native/icons/server";
+import type { ReactNode } from "react";
+import { Platform } from "react-native";
+import { OpenTestLinkButton } from "@/features/tester/open-test-link";
+import { Button } from "@/ui/controls/button";
+import { useDensity } from "@/ui/density";
+import { Column } from "@/ui/stack";
+import { EntryFrame } from "./entry-frame";
+import { ProviderButtons } from "./provider-buttons";
+import { EMAIL_INPUT_PROPS, SingleFieldForm } from "./single-field-form";
+import { useSignIn } from "./use-sign-in";
+
+interface EmailStepProps {
+  serverUrl: string;
+  initialEmail: string;
+  onCodeSent(email: string): void;
+  onChangeServer(): void;
+}
+
+export function EmailStep({
+  serverUrl,
+  initialEmail,
+  onCodeSent,
+  onChangeServer,
+}: EmailStepProps): ReactNode {
+  const { isTouch } = useDensity();
+  const { requestCode } = useSignIn();
+  const request = useMutation({
+    mutationFn: requestCode,
+    onSuccess: (_result, email) => onCodeSent(email),
+  });
+  const isRateLimited = request.error instanceof ApiError && request.error.code === "rate_limited";
+  const serverHost = new URL(serverUrl).host;
+  return (
+    <EntryFrame
+      title="Sign in"
+      description="We'll email you a code. If you're new, it creates your account."
+      hasBanner
+      footer={
+        <>
+          {Platform.OS !== "web" && (
+            <Button
+              variant="ghost"
+              tone="muted"
+              icon={Server}
+              label={serverHost}
+              aria-label={`${serverHost}, change server`}
+              onPress={onChangeServer}
+            />
+          )}
+          <OpenTestLinkButton />
+        </>
+      }
+    >
+      <Column gap={12}>
+        <SingleFieldForm
+          {...EMAIL_INPUT_PROPS}
+          label="Email"
+          defaultValue={initialEmail}
+          autoComplete="email"
+          autoFocus={!isTouch}
+          schema={emailSchema}
+          submitLabel="Continue"
+          onSubmit={request.mutateAsync}
+        />
+        {request.isError && isRateLimited && (
+          <Button
+            label="Enter a code that I already have"
+            onPress={() => onCodeSent(request.variables)}
+          />
+        )}
+        <ProviderButtons serverUrl={serverUrl} />
+      </Column>
+    </EntryFrame>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Backend } from "@taptrail/client/transport/backend";
+import type { Credentials } from "@taptrail/protocol/accounts";
+import { emailSignInRoute } from "@taptrail/protocol/routes/auth";
+import { useMemo } from "react";
+import { useStore } from "zustand";
+import { useAuthStore } from "@/data/auth-store";
+import { useServices } from "@/data/services";
+import { DEVICE_NAME } from "./device-name";
+
+interface SignIn {
+  /** Calls the chosen server without a token. */
+  backend: Backend;
+  storeCredentials(credentials: Credentials): void;
+  requestCode(email: string): Promise<void>;
+  submitCode(email: string, code: string): Promise<void>;
+}
+
+export function useSignIn(): SignIn {
+  const { createBackend } = useServices();
+  const authStore = useAuthStore();
+  const serverUrl = useStore(authStore, (state) => state.serverUrl);
+  return useMemo(() => {
+    const backend = createBackend({ serverUrl: serverUrl ?? "" });
+
+    function storeCredentials(credentials: Credentials): void {
+      authStore.setState({ credentials });
+    }
+
+    return {
+      backend,
+      storeCredentials,
+      async requestCode(email) {
+        await backend.call(emailSignInRoute, { body: { email } });
+      },
+      async submitCode(email, code) {
+        const body = { email, code, deviceName: DEVICE_NAME };
+        const response = await backend.call(emailSignInRoute, { body });
+        if ("token" in response) storeCredentials(response);
+      },
+    };
+  }, [createBackend, authStore, serverUrl]);
+}
