@@ -39,10 +39,17 @@ function groupScreens(sections: Section[], screens: Screen[]): ScreenGroup[] {
   return [...groups.values(), defaultGroup];
 }
 
-function createProjectView(project: Project, tables: Tables): ProjectView {
+/** The live sections and screens in project order. */
+export function arrangeScreens(
+  tables: Tables,
+): Pick<ProjectView, "sections" | "screenGroups" | "screens"> {
   const sections = sortByOrder(listLiveRows(tables.section));
   const screenGroups = groupScreens(sections, sortByOrder(listLiveRows(tables.screen)));
-  const screens = screenGroups.flatMap((group) => group.screens);
+  return { sections, screenGroups, screens: screenGroups.flatMap((group) => group.screens) };
+}
+
+function createProjectView(project: Project, tables: Tables): ProjectView {
+  const { sections, screenGroups, screens } = arrangeScreens(tables);
   const screensById = new Map(screens.map((screen) => [screen.id, screen]));
   const hotspotsByScreenId = new Map<string, Hotspot[]>(screens.map((screen) => [screen.id, []]));
   for (const hotspot of listLiveRows(tables.hotspot))

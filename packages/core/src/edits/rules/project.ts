@@ -1,5 +1,6 @@
 import { ApiError } from "@taptrail/protocol/errors";
-import { findLiveRow, listLiveRows, sortByOrder } from "../../documents/document";
+import { findLiveRow } from "../../documents/document";
+import { arrangeScreens } from "../../documents/project-view";
 import type { Draft } from "../draft";
 import type { EntityRules } from "./entity-rules";
 
@@ -34,7 +35,7 @@ export const projectRules: EntityRules<"project"> = {
 export function refreshProject(draft: Draft): void {
   const project = draft.tables.project.get(draft.scope.id);
   if (!project) return;
-  const screens = sortByOrder(listLiveRows(draft.tables.screen));
+  const { screens } = arrangeScreens(draft.tables);
   const startScreen = findLiveRow(draft.tables.screen, project.startScreenId) ?? screens[0];
   const startScreenId = startScreen?.id ?? null;
   const coverScreens = startScreen
