@@ -11,7 +11,7 @@ const moduleDoubles = readdirSync(doublesDirectory).map((fileName) => [
 ]);
 
 const UNTRANSPILED_PACKAGES =
-  "react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|lucide|yaml|d3-|uqr|p-limit|yocto-queue";
+  "react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|lucide|yaml|d3-|uqr|p-limit|yocto-queue|@noble|image-meta";
 
 function defineProject(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);

@@ -3,6 +3,7 @@ import { renderRouter } from "expo-router/testing-library";
 import { AppRoot } from "@/features/shell/app-root";
 import { deviceServices } from "@/platform/device-services";
 import type { InMemoryServer } from "../../in-memory/in-memory-server";
+import { createInMemoryDownloader } from "../../in-memory/media-routes";
 import { sqliteReady } from "../doubles/expo-sqlite";
 
 const ROUTES_DIRECTORY = join(__dirname, "../../../packages/app/src/app");
@@ -21,6 +22,7 @@ export async function renderApp(
     defaultServerUrl: server.url,
     createBackend: server.createBackend,
     createSocket: server.createSocket,
+    createDownloader: () => createInMemoryDownloader(server),
     ...services,
   };
   const credentials = member && { token: member.token, user: member.user };

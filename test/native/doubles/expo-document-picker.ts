@@ -1,0 +1,1 @@
+export { takePickerResult as getDocumentAsync } from "../support/picked-files";

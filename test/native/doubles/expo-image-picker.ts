@@ -1,0 +1,3 @@
+export { takePickerResult as launchImageLibraryAsync } from "../support/picked-files";
+
+export const UIImagePickerPreferredAssetRepresentationMode = { Compatible: "compatible" };
