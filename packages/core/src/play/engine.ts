@@ -44,8 +44,10 @@ export interface PlayEngine extends Omit<PlayNavigator, "navigate" | "storeScrol
   scrollTo(scrollY: number, isAnimated?: boolean): void;
 
   setViewport(viewport: Size): void;
-  /** `point` is in viewport points. `pixels` tell where the active overlay is transparent. */
-  handleTap(point: Point, pixels?: Pixels | null): void;
+  /** Tells where an overlay is transparent. A tap there is outside it. */
+  setOverlayPixels(layerKey: string, pixels: Pixels | null): void;
+  /** `point` is in viewport points. */
+  handleTap(point: Point): void;
   /** Activation by keyboard or screen reader. */
   handleHotspotPress(hotspot: PrototypeHotspot): void;
   handleScroll(layerKey: string, scrollY: number): void;
@@ -73,6 +75,7 @@ export function createPlayEngine(prototype: Prototype, options: PlayOptions = {}
     emit,
   });
   const { getPrototype, getHistory, getScene, goBack } = navigator;
+  const pixelsByLayerKey = new Map<string, Pixels | null>();
   let viewport: Size = prototype.viewport;
 
   function getActiveScreen(): ActiveScreen | null {
@@ -86,7 +89,7 @@ export function createPlayEngine(prototype: Prototype, options: PlayOptions = {}
 
   /** Input is ignored during a transition, or a double tap would act on two screens. */
   function getInteractiveScreen(): ActiveScreen | null {
-    return getScene().phase === "animating" ? null : getActiveScreen();
+    return isPassive || getScene().phase === "animating" ? null : getActiveScreen();
   }
 
   function revealHotspots({ layer, layout, scrollOffset }: ActiveScreen): void {
@@ -121,12 +124,13 @@ export function createPlayEngine(prototype: Prototype, options: PlayOptions = {}
     }
   }
 
-  function handleTap(point: Point, pixels?: Pixels | null): void {
+  function handleTap(point: Point): void {
     const active = getInteractiveScreen();
     if (!active) return;
     const { layer, layout, scrollOffset } = active;
     const { hotspot, imagePoint, isInsideFrame } = hitTest(layout, scrollOffset, point);
     if (hotspot) return activateHotspot(active, hotspot, imagePoint);
+    const pixels = pixelsByLayerKey.get(layer.key);
     const isOutside =
       !isInsideFrame || (pixels ? isTransparentAt(pixels, layer.screen, imagePoint) : false);
     const isMiss = layer.alignment === "fill" || !isOutside;
@@ -179,6 +183,7 @@ export function createPlayEngine(prototype: Prototype, options: PlayOptions = {}
     setViewport(size) {
       viewport = size;
     },
+    setOverlayPixels: (layerKey, pixels) => void pixelsByLayerKey.set(layerKey, pixels),
     handleHotspotPress(hotspot) {
       const active = getInteractiveScreen();
       const center = { x: hotspot.x + hotspot.w / 2, y: hotspot.y + hotspot.h / 2 };

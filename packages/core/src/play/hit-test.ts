@@ -60,6 +60,3 @@ export function projectImagePoint(
     y: layout.frameTop + imageY - getRegionOffset(layout, region, scrollOffset),
   };
 }
-
-/** A pointer that moves further than this, in points, is scrolling and not tapping. */
-export const TAP_SLOP = 10;

@@ -86,3 +86,11 @@ export function getVisibleRanges(
     footer: { y: 1 - footerHeight / imageHeight, h: footerHeight / imageHeight },
   };
 }
+
+/** The body, and each bar that has a height. */
+export function listRegions({ headerHeight, footerHeight }: ScreenLayout): ScreenRegion[] {
+  const regions: ScreenRegion[] = ["body"];
+  if (headerHeight > 0) regions.push("header");
+  if (footerHeight > 0) regions.push("footer");
+  return regions;
+}

@@ -1,5 +1,6 @@
 import { clamp, type Point, type Size } from "../geometry/rect";
 import { getThumbnailCoverage } from "../images/renditions";
+import type { Alignment, ScreenLayout } from "./layout";
 import type { PrototypeScreen } from "./prototype";
 
 const CHANNEL_COUNT = 4;
@@ -10,6 +11,11 @@ const DEFAULT_FILL_COLOR = "#ffffff";
 /** A screen's decoded placeholder, as unpremultiplied RGBA bytes. */
 export interface Pixels extends Size {
   data: Uint8Array | Uint8ClampedArray;
+}
+
+/** True for an overlay, which may be transparent, and for a screen that leaves a gap to fill. */
+export function needsPixels(layout: ScreenLayout, alignment: Alignment): boolean {
+  return alignment !== "fill" || layout.imageHeight < layout.frameHeight - 1;
 }
 
 /** A point below the placeholder's coverage reads its last row. */

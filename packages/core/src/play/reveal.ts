@@ -18,8 +18,6 @@ export const REVEAL = {
   outline: `inset 0 0 0 2px ${MARK_COLOR}, inset 0 0 0 3px ${HALO_COLOR}99, 0 0 0 1.5px ${HALO_COLOR}`,
   rippleSize: 64,
   rippleStartScale: 0.25,
-  glowHeight: 48,
-  glowStops: `${HALO_COLOR} 0%, ${HALO_COLOR} 3%, ${MARK_COLOR} 3%, ${MARK_COLOR} 9%, ${MARK_COLOR}80 9%, ${MARK_COLOR}00 100%`,
 } as const;
 
 export type Edge = "top" | "bottom";
@@ -37,11 +35,8 @@ export function listGlowingEdges(layout: ScreenLayout, scrollOffset: number): Ed
   return edges;
 }
 
-/** The glow's position in the frame and its CSS gradient. */
-export function layOutGlow(layout: ScreenLayout, edge: Edge): { top: number; gradient: string } {
-  const isTop = edge === "top";
-  return {
-    top: isTop ? layout.headerHeight : layout.frameHeight - layout.footerHeight - REVEAL.glowHeight,
-    gradient: `linear-gradient(to ${isTop ? "bottom" : "top"}, ${REVEAL.glowStops})`,
-  };
+/** A box shadow for an element that covers the body, between the bars. */
+export function getGlowShadow(edge: Edge): string {
+  const sign = edge === "top" ? "" : "-";
+  return `inset 0 ${sign}1.5px 0 ${HALO_COLOR}, inset 0 ${sign}5px 0 ${MARK_COLOR}, inset 0 ${sign}6px 0 ${HALO_COLOR}99, inset 0 ${sign}52px 32px -32px ${MARK_COLOR}99`;
 }

@@ -1,6 +1,6 @@
 import type { Point } from "@taptrail/core/geometry/rect";
 import type { ScreenLayout } from "@taptrail/core/play/layout";
-import { layOutGlow, REVEAL, type Edge } from "@taptrail/core/play/reveal";
+import { getGlowShadow, REVEAL, type Edge } from "@taptrail/core/play/reveal";
 import { createElement } from "../ui/dom";
 
 const FLASH_KEYFRAMES = { opacity: [0, 1, 1, 0], offset: [0, REVEAL.holdStart, REVEAL.holdEnd, 1] };
@@ -26,12 +26,8 @@ export function flashHotspot(button: HTMLElement): void {
 }
 
 export function flashEdge(frame: HTMLElement, layout: ScreenLayout, edge: Edge): void {
-  const { top, gradient } = layOutGlow(layout, edge);
-  const style = {
-    inset: `${top}px 0 auto`,
-    height: `${REVEAL.glowHeight}px`,
-    background: gradient,
-  };
+  const inset = `${layout.headerHeight}px 0 ${layout.footerHeight}px`;
+  const style = { inset, boxShadow: getGlowShadow(edge) };
   playEffect(frame, `${edge}-glow`, style, FLASH_KEYFRAMES);
 }
 

@@ -1,3 +1,4 @@
+import { isKeyboardClick } from "@taptrail/core/play/browser/pointer";
 import type { PlayEngine } from "@taptrail/core/play/engine";
 import { getHotspotLabel } from "@taptrail/core/play/labels";
 import type { HotspotBox } from "@taptrail/core/play/layout";
@@ -7,11 +8,6 @@ import { flashHotspot } from "./effects";
 interface HotspotButtons {
   update(boxes: HotspotBox[]): void;
   flash(): void;
-}
-
-/** A keyboard's click has no position and no click count. */
-export function isKeyboardClick(event: MouseEvent): boolean {
-  return event.detail === 0;
 }
 
 /** Buttons for keyboards and screen readers. A pointer's click goes on to the stage's hit test. */

@@ -1,18 +1,21 @@
 import type { ScreenRegion } from "@taptrail/core/geometry/anchor";
 import type { Size } from "@taptrail/core/geometry/rect";
+import { decodePixels } from "@taptrail/core/play/browser/decode-pixels";
 import type { PlayEngine } from "@taptrail/core/play/engine";
 import { getScreenLabel } from "@taptrail/core/play/labels";
-import { getScrollOffset, getVisibleRanges, layOutScreen } from "@taptrail/core/play/layout";
-import { getFillColor, type Pixels } from "@taptrail/core/play/pixels";
+import {
+  getScrollOffset,
+  getVisibleRanges,
+  layOutScreen,
+  listRegions,
+} from "@taptrail/core/play/layout";
+import { getFillColor, needsPixels } from "@taptrail/core/play/pixels";
 import type { Edge } from "@taptrail/core/play/reveal";
 import type { ScreenLayer } from "@taptrail/core/play/scene";
 import { createElement } from "../ui/dom";
-import { decodePixels } from "./decode-pixels";
 import { flashEdge } from "./effects";
 import { createHotspotButtons } from "./hotspot-buttons";
 import { createPicture, type GetImageUrl, type Picture } from "./picture";
-
-const REGIONS: ScreenRegion[] = ["body", "header", "footer"];
 
 /** One screen: a scrolling body between its fixed bars. */
 export interface ScreenView {
@@ -23,7 +26,6 @@ export interface ScreenView {
   scrollTo(scrollY: number, isAnimated: boolean): void;
   reveal(glowingEdges: Edge[]): void;
   focus(): void;
-  getPixels(): Pixels | null;
 }
 
 interface ScreenViewOptions {
@@ -60,7 +62,6 @@ export function mountScreenView(parent: HTMLElement, options: ScreenViewOptions)
   let { layer } = options;
   let layout = layOutScreen(layer.screen, options.viewport, layer.alignment);
   let scrollOffset = 0;
-  let pixels: Pixels | null = null;
 
   function mountPicture(region: ScreenRegion): Picture {
     const picture = createPicture(layer.screen, getImageUrl);
@@ -71,7 +72,7 @@ export function mountScreenView(parent: HTMLElement, options: ScreenViewOptions)
 
   function loadTiles(): Promise<void>[] {
     const ranges = getVisibleRanges(layout, scrollOffset);
-    return REGIONS.filter((region) => ranges[region].h > 0).flatMap((region) =>
+    return listRegions(layout).flatMap((region) =>
       (pictures.get(region) ?? mountPicture(region)).showRange(ranges[region]),
     );
   }
@@ -85,10 +86,11 @@ export function mountScreenView(parent: HTMLElement, options: ScreenViewOptions)
   }
 
   async function updatePixels(): Promise<void> {
-    const { screen, alignment } = layer;
-    const needsPixels = alignment !== "fill" || layout.imageHeight < layout.frameHeight;
-    pixels = needsPixels && screen.placeholder ? await decodePixels(screen.placeholder) : null;
+    const { key, screen, alignment } = layer;
+    if (screen.placeholder === null || !needsPixels(layout, alignment)) return;
+    const pixels = await decodePixels(screen.placeholder);
     if (alignment === "fill") frame.style.background = getFillColor(pixels, screen);
+    else engine.setOverlayPixels(key, pixels);
   }
 
   function setScrollOffset(offset: number): void {
@@ -142,6 +144,5 @@ export function mountScreenView(parent: HTMLElement, options: ScreenViewOptions)
       for (const edge of glowingEdges) flashEdge(frame, layout, edge);
     },
     focus: () => scroller.focus({ preventScroll: true }),
-    getPixels: () => pixels,
   };
 }

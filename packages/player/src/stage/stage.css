@@ -9,10 +9,6 @@
 .stage {
   overflow: clip;
   isolation: isolate;
-  touch-action: manipulation;
-  -webkit-touch-callout: none;
-  -webkit-user-select: none;
-  user-select: none;
 }
 
 .screen {

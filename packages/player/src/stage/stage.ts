@@ -1,11 +1,12 @@
 import type { Size } from "@taptrail/core/geometry/rect";
+import { bindFocus } from "@taptrail/core/play/browser/focus";
+import { bindPointer } from "@taptrail/core/play/browser/pointer";
 import type { PlayEngine } from "@taptrail/core/play/engine";
 import type { PlayEvent } from "@taptrail/core/play/events";
 import { createElement } from "../ui/dom";
 import { showRipple } from "./effects";
 import { createLayerStack } from "./layers";
 import type { GetImageUrl } from "./picture";
-import { listenToPointer } from "./pointer-input";
 import { createPreloader } from "./preloader";
 import "./stage.css";
 
@@ -34,7 +35,6 @@ export function mountStage(
   const layers = createLayerStack(element, engine, getImageUrl);
   const preloadScreens = createPreloader(engine, getImageUrl);
   let viewport: Size = engine.getPrototype().viewport;
-  let isUsingKeyboard = false;
 
   function renderScene(): void {
     const { phase } = engine.getScene();
@@ -50,9 +50,6 @@ export function mountStage(
     switch (event.type) {
       case "scene":
         return renderScene();
-      case "navigate":
-        if (isUsingKeyboard) layers.findScreenView(engine.getScene().activeLayerKey)?.focus();
-        return;
       case "ripple":
         return showRipple(element, event.point);
       case "reveal":
@@ -70,24 +67,10 @@ export function mountStage(
     engine.setViewport(viewport);
     renderScene();
   });
-  const listeners = new AbortController();
-  const { signal } = listeners;
   const pauseWhileHidden = (): void => engine.setPaused(document.hidden);
-  const trackFocus = (): void => {
-    isUsingKeyboard = element.querySelector(":focus-visible") !== null;
-  };
-  document.addEventListener("visibilitychange", pauseWhileHidden, { signal });
-  document.addEventListener("focusin", trackFocus, { signal });
-  if (!engine.isPassive) {
-    listenToPointer(element, {
-      onDrag: engine.handleDrag,
-      onTap: (point) =>
-        engine.handleTap(
-          point,
-          layers.findScreenView(engine.getScene().activeLayerKey)?.getPixels(),
-        ),
-    });
-  }
+  document.addEventListener("visibilitychange", pauseWhileHidden);
+  const unbindPointer = bindPointer(element, engine);
+  const unbindFocus = bindFocus(element, engine);
   const unsubscribe = engine.subscribe(handleEvent);
   pauseWhileHidden();
   engine.setReducedMotion(matchMedia("(prefers-reduced-motion: reduce)").matches);
@@ -98,7 +81,9 @@ export function mountStage(
   return {
     destroy() {
       unsubscribe();
-      listeners.abort();
+      unbindPointer();
+      unbindFocus();
+      document.removeEventListener("visibilitychange", pauseWhileHidden);
       resizeObserver.disconnect();
       engine.setPaused(true);
       element.remove();

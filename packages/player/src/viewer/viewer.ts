@@ -1,4 +1,4 @@
-import { bindBrowserHistory } from "@taptrail/core/play/browser-history";
+import { bindHistory } from "@taptrail/core/play/browser/history";
 import { createPlayEngine } from "@taptrail/core/play/engine";
 import type { Prototype } from "@taptrail/core/play/prototype";
 import { Images, LayoutGrid, RotateCcw } from "lucide";
@@ -55,7 +55,7 @@ export function showViewer(prototype: Prototype, getImageUrl: GetImageUrl): View
     createElement("div", { class: "viewer" }, toolbar, device.element, screenList.element),
   );
   mountStage(device.screen, engine, getImageUrl);
-  bindBrowserHistory(engine, window);
+  bindHistory(engine);
 
   return {
     updatePrototype(nextPrototype) {

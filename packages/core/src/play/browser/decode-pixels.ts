@@ -1,8 +1,8 @@
-import type { Pixels } from "@taptrail/core/play/pixels";
-import { createElement } from "../ui/dom";
+import type { Pixels } from "../pixels";
 
 export async function decodePixels(dataUrl: string): Promise<Pixels | null> {
-  const image = createElement("img", { src: dataUrl });
+  const image = new Image();
+  image.src = dataUrl;
   await image.decode();
   const context = new OffscreenCanvas(image.width, image.height).getContext("2d");
   context?.drawImage(image, 0, 0);

@@ -1,16 +1,7 @@
-import type { PlayEngine } from "./engine";
+import type { PlayEngine } from "../engine";
 
-/** The part of a browser's `window` that Back needs. */
-interface HistoryHost {
-  history: {
-    readonly state: { playDepth?: number } | null;
-    pushState(state: object, title: string): void;
-    replaceState(state: object, title: string): void;
-    go(delta: number): void;
-  };
-  addEventListener(type: "popstate", listener: () => void): void;
-  removeEventListener(type: "popstate", listener: () => void): void;
-}
+/** Browsers keep 50 entries, and the one that opened the player must stay among them. */
+const MAX_DEPTH = 30;
 
 export interface HistoryBinding {
   /** The number of browser entries between the current one and the one that opened the player. */
@@ -18,6 +9,8 @@ export interface HistoryBinding {
   /** Writes the depth into the current entry, after a router has replaced that entry's state. */
   stampEntry(): void;
   unbind(): void;
+  /** Unbinds, and returns to the entry that opened the player. */
+  rewind(onRewound: () => void): void;
 }
 
 /**
@@ -25,16 +18,19 @@ export interface HistoryBinding {
  * Each visit gets an entry while its tap is fresh, since browsers skip entries that a page adds
  * after a Back. A Back hotspot leaves a spare entry behind, which the next visit reuses.
  */
-export function bindBrowserHistory(engine: PlayEngine, host: HistoryHost): HistoryBinding {
-  const { history } = host;
-  let depth = history.state?.playDepth ?? 0;
+export function bindHistory(
+  engine: PlayEngine,
+  initialDepth: number = history.state?.playDepth ?? 0,
+): HistoryBinding {
+  const listeners = new AbortController();
+  let depth = initialDepth;
 
   function stampEntry(): void {
     history.replaceState({ ...history.state, playDepth: depth }, "");
   }
 
   function pushMissingEntries(): void {
-    while (depth < engine.getHistory().length - 1) {
+    while (depth < Math.min(engine.getHistory().length - 1, MAX_DEPTH)) {
       if (history.state?.playDepth !== depth) stampEntry();
       depth += 1;
       history.pushState({ ...history.state, playDepth: depth }, "");
@@ -52,13 +48,24 @@ export function bindBrowserHistory(engine: PlayEngine, host: HistoryHost): Histo
   const unsubscribe = engine.subscribe((event) => {
     if (event.type === "navigate") pushMissingEntries();
   });
-  host.addEventListener("popstate", handlePopState);
+  window.addEventListener("popstate", handlePopState, { signal: listeners.signal });
+
+  function unbind(): void {
+    unsubscribe();
+    listeners.abort();
+  }
+
   return {
     getDepth: () => depth,
     stampEntry,
-    unbind() {
-      unsubscribe();
-      host.removeEventListener("popstate", handlePopState);
+    unbind,
+    rewind(onRewound) {
+      if (listeners.signal.aborted) return;
+      unbind();
+      if (depth === 0) return onRewound();
+      // The timeout lets the page's other popstate listeners finish first.
+      window.addEventListener("popstate", () => setTimeout(onRewound), { once: true });
+      history.go(-depth);
     },
   };
 }

@@ -1,0 +1,64 @@
+import type { Size } from "@taptrail/core/geometry/rect";
+import { SCREEN_RADII } from "@taptrail/core/play/device-frame";
+import { fitViewport } from "@taptrail/core/play/viewport";
+import { useKeepAwake } from "expo-keep-awake";
+import { useState, useSyncExternalStore, type ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useIsCompact } from "@/ui/density";
+import { THEMES } from "@/ui/theme/tokens";
+import { PlaySurface, type PlaySurfaceProps } from "./play-surface";
+import { useIsForeground } from "./use-is-foreground";
+
+const FRAME_MARGIN = 24;
+
+/** The stage is dark in both themes. */
+export const STAGE_COLORS = THEMES.dark.colors;
+
+/** A browser drops its wake lock when the tab is hidden, so this is mounted anew on each return. */
+function WakeLock(): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+/** Fills its parent with the prototype: edge to edge on a phone, and in a device frame when wide. */
+export function PlayStage({ engine, onExit }: Omit<PlaySurfaceProps, "size">): ReactNode {
+  const { viewport } = useSyncExternalStore(engine.subscribe, engine.getPrototype);
+  const isFramed = !useIsCompact();
+  const isForeground = useIsForeground();
+  const [area, setArea] = useState<Size | null>(null);
+  const fitFrame = ({ width, height }: Size): Size =>
+    fitViewport(viewport, { width: width - 2 * FRAME_MARGIN, height: height - 2 * FRAME_MARGIN });
+
+  return (
+    <View
+      testID="play-stage"
+      style={styles.stage}
+      // A browser measures a page that another one covers as empty.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setArea(layout)}
+    >
+      {area && (
+        <View style={isFramed && styles.frame(SCREEN_RADII[viewport.kind])}>
+          <PlaySurface engine={engine} size={isFramed ? fitFrame(area) : area} onExit={onExit} />
+        </View>
+      )}
+      {isForeground && <WakeLock />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    backgroundColor: STAGE_COLORS.sidebar,
+  },
+  frame: (borderRadius: number) => ({
+    overflow: "hidden",
+    borderRadius,
+    backgroundColor: "#000000",
+    boxShadow: `0 0 0 10px #000000, 0 0 0 11.5px ${STAGE_COLORS.outline}`,
+  }),
+});

@@ -1,0 +1,67 @@
+import type { Size } from "@taptrail/core/geometry/rect";
+import type { PlayEngine } from "@taptrail/core/play/engine";
+import { listScreensToPreload } from "@taptrail/core/play/nearest-screens";
+import { useEffect, useLayoutEffect, useSyncExternalStore, type ReactNode } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { usePreloadImages } from "@/features/images/image-source";
+import { openUrl } from "@/platform/open-url";
+import { showErrorToast } from "@/ui/overlays/toast";
+import { PlainView } from "@/ui/plain-view";
+import { ActivityBadge } from "./surface/activity-badge";
+import { TapRipple } from "./surface/effects";
+import { LayerView } from "./surface/layer-view";
+import { ScreenView } from "./surface/screen-view";
+import { useGestures } from "./surface/use-gestures";
+import { useIsForeground } from "./use-is-foreground";
+import { usePlayEvent } from "./use-play-event";
+
+export interface PlaySurfaceProps {
+  engine: PlayEngine;
+  size: Size;
+  /** Turns on the long press and the two-finger tap. Must keep its identity between renders. */
+  onExit?(): void;
+}
+
+/** Draws `engine` at `size`. Its timers run only while this is mounted and in the foreground. */
+export function PlaySurface({ engine, size, onExit }: PlaySurfaceProps): ReactNode {
+  const { phase, layers, activeLayerKey } = useSyncExternalStore(engine.subscribe, engine.getScene);
+  const gestureProps = useGestures(engine, onExit);
+  const isForeground = useIsForeground();
+  const isMotionReduced = useReducedMotion();
+  const isLoadingScreen = engine.getCurrentScreen()?.isLoading === true;
+  const { width, height } = size;
+
+  useLayoutEffect(() => engine.setViewport({ width, height }), [engine, width, height]);
+  useEffect(() => engine.setReducedMotion(isMotionReduced), [engine, isMotionReduced]);
+  useEffect(() => {
+    engine.setPaused(!isForeground);
+    return () => engine.setPaused(true);
+  }, [engine, isForeground]);
+  usePreloadImages(listScreensToPreload(engine.getPrototype(), engine.getHistory()));
+  usePlayEvent(engine, (event) => {
+    if (event.type !== "open-url") return;
+    openUrl(event.url).catch(() => showErrorToast("No app on this device can open that link"));
+  });
+
+  return (
+    <PlainView
+      {...gestureProps}
+      testID="play-surface"
+      aria-busy={phase !== "idle"}
+      style={{ width, height, overflow: "hidden" }}
+    >
+      {layers.map((layer) => {
+        const layerProps = { viewport: size, isActive: layer.key === activeLayerKey };
+        return (
+          <LayerView key={layer.key} layer={layer} {...layerProps}>
+            {layer.type === "screen" && (
+              <ScreenView engine={engine} layer={layer} {...layerProps} />
+            )}
+          </LayerView>
+        );
+      })}
+      {(isLoadingScreen || phase === "loading") && <ActivityBadge isDelayed={!isLoadingScreen} />}
+      <TapRipple engine={engine} />
+    </PlainView>
+  );
+}

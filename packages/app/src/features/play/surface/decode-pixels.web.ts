@@ -1,0 +1,1 @@
+export { decodePixels } from "@taptrail/core/play/browser/decode-pixels";

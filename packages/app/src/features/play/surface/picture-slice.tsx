@@ -1,0 +1,45 @@
+import type { VerticalRange } from "@taptrail/core/images/renditions";
+import type { ScreenImage } from "@taptrail/protocol/entities/screen";
+import { useState, type ReactNode } from "react";
+import type { ViewStyle } from "react-native";
+import { ScreenPicture } from "@/features/images/screen-picture";
+import { PlainView } from "@/ui/plain-view";
+
+interface PictureSliceProps {
+  image: ScreenImage;
+  width: number;
+  /** The edge of the image that lines up with the same edge of the slice. */
+  edge: "top" | "bottom";
+  visibleRange: VerticalRange;
+  style: ViewStyle;
+  onReady(): void;
+  children?: ReactNode;
+}
+
+/** A window onto a screen's image. A replaced image stays beneath the new one until that is ready. */
+export function PictureSlice(props: PictureSliceProps): ReactNode {
+  const { image, width, edge, visibleRange, style, onReady, children } = props;
+  const [shownImage, setShownImage] = useState(image);
+  const images = shownImage.imageKey === image.imageKey ? [image] : [shownImage, image];
+
+  function handleReady(): void {
+    setShownImage(image);
+    onReady();
+  }
+
+  return (
+    <PlainView style={{ width, overflow: "hidden", ...style }}>
+      {images.map((layerImage) => (
+        <PlainView key={layerImage.imageKey} style={{ position: "absolute", [edge]: 0 }}>
+          <ScreenPicture
+            image={layerImage}
+            width={width}
+            visibleRange={visibleRange}
+            onReady={layerImage === image ? handleReady : undefined}
+          />
+        </PlainView>
+      ))}
+      {children}
+    </PlainView>
+  );
+}

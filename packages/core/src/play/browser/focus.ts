@@ -1,0 +1,26 @@
+import type { PlayEngine } from "../engine";
+
+const ACTIVE_SCREEN_SELECTOR = ':scope > :not([inert], [aria-hidden="true"]) [role="group"]';
+
+/** Moves a keyboard user's focus onto each new screen. Returns a function that stops. */
+export function bindFocus(surface: HTMLElement, engine: PlayEngine): () => void {
+  let hasKeyboardFocus = false;
+
+  function trackFocus(): void {
+    hasKeyboardFocus = surface.querySelector(":focus-visible") !== null;
+  }
+
+  function focusActiveScreen(): void {
+    surface.querySelector<HTMLElement>(ACTIVE_SCREEN_SELECTOR)?.focus({ preventScroll: true });
+  }
+
+  document.addEventListener("focusin", trackFocus);
+  const unsubscribe = engine.subscribe(({ type }) => {
+    // By the next frame the surface has drawn the screen.
+    if (type === "navigate" && hasKeyboardFocus) requestAnimationFrame(focusActiveScreen);
+  });
+  return () => {
+    document.removeEventListener("focusin", trackFocus);
+    unsubscribe();
+  };
+}
