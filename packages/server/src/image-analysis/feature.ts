@@ -1,5 +1,38 @@
+import { ApiError } from "@taptrail/protocol/errors";
+import {
+  findMatchingScreensRoute,
+  listElementsRoute,
+} from "@taptrail/protocol/routes/image-analysis";
+import { readProject } from "../content/read-document";
 import type { Feature, ServerContext } from "../context";
+import { handleUserRoute } from "../http/route-handler";
+import { findImage } from "../media/image-rows";
+import { authorizeOrg } from "../orgs/access";
+import { createElementFinder } from "./element-finder";
+import { findMatchingScreenIds } from "./matching-screens";
 
-export function createImageAnalysisFeature(_context: ServerContext): Feature {
-  return { routes: [] };
+export function createImageAnalysisFeature(context: ServerContext): Feature {
+  const elementFinder = createElementFinder(context);
+  return {
+    close: elementFinder.close,
+    routes: [
+      handleUserRoute(listElementsRoute, async ({ user, params }) => {
+        const image = await findImage(context.database, params.key);
+        if (!image) throw new ApiError("not_found", "This image isn't available");
+        await authorizeOrg(context.database, {
+          orgId: image.orgId,
+          userId: user.id,
+          permission: "content.read",
+        });
+        return { items: await elementFinder.listElements(image), nextCursor: null };
+      }),
+      handleUserRoute(findMatchingScreensRoute, async ({ user, params, body }) => {
+        const view = await readProject(context, params.id, {
+          userId: user.id,
+          permission: "content.write",
+        });
+        return { screenIds: await findMatchingScreenIds(context, view, body) };
+      }),
+    ],
+  };
 }

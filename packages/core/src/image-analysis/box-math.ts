@@ -1,0 +1,73 @@
+import type { Rect } from "@taptrail/protocol/entities/hotspot";
+import { getArea, getBounds, getOverlap } from "../editor/rect-math";
+import type { Point } from "../geometry/rect";
+
+export function getIntersectionOverUnion(first: Rect, second: Rect): number {
+  const intersection = getArea(getOverlap(first, second));
+  return intersection / (getArea(first) + getArea(second) - intersection);
+}
+
+export function getCenter({ x, y, w, h }: Rect): Point {
+  return { x: x + w / 2, y: y + h / 2 };
+}
+
+/** True when nine tenths of `inner` lie in the larger `outer`. */
+export function isInside(inner: Rect, outer: Rect): boolean {
+  return (
+    getArea(inner) < getArea(outer) && getArea(getOverlap(inner, outer)) >= 0.9 * getArea(inner)
+  );
+}
+
+/** Negative where the rectangles overlap on that axis. */
+export function getGap(first: Rect, second: Rect): Point {
+  return {
+    x: Math.max(first.x - second.x - second.w, second.x - first.x - first.w),
+    y: Math.max(first.y - second.y - second.h, second.y - first.y - first.h),
+  };
+}
+
+export function inflateRect({ x, y, w, h }: Rect, marginX: number, marginY = marginX): Rect {
+  return { x: x - marginX, y: y - marginY, w: w + 2 * marginX, h: h + 2 * marginY };
+}
+
+export function scaleRect({ x, y, w, h }: Rect, scaleX: number, scaleY = scaleX): Rect {
+  return { x: x * scaleX, y: y * scaleY, w: w * scaleX, h: h * scaleY };
+}
+
+export function growToSize(rect: Rect, minWidth: number, minHeight = minWidth): Rect {
+  return inflateRect(rect, Math.max(minWidth - rect.w, 0) / 2, Math.max(minHeight - rect.h, 0) / 2);
+}
+
+/** Keeps the first of each set of nearly equal rectangles. */
+export function removeDuplicateRects(rects: Rect[]): Rect[] {
+  const keptRects: Rect[] = [];
+  for (const rect of rects) {
+    if (keptRects.every((keptRect) => getIntersectionOverUnion(rect, keptRect) < 0.82))
+      keptRects.push(rect);
+  }
+  return keptRects;
+}
+
+export interface Cluster extends Rect {
+  members: Rect[];
+}
+
+/** The transitive closure of `areNeighbors`. */
+export function clusterRects(
+  rects: Rect[],
+  areNeighbors: (first: Rect, second: Rect) => boolean,
+): Cluster[] {
+  const unassignedRects = new Set(rects);
+  const clusters: Cluster[] = [];
+  for (const seed of unassignedRects) {
+    unassignedRects.delete(seed);
+    const members = [seed];
+    for (const member of members) {
+      for (const rect of unassignedRects) {
+        if (areNeighbors(member, rect) && unassignedRects.delete(rect)) members.push(rect);
+      }
+    }
+    clusters.push({ ...getBounds(members), members });
+  }
+  return clusters;
+}

@@ -1,0 +1,48 @@
+import type { Rect } from "@taptrail/protocol/entities/hotspot";
+import { clusterRects, getCenter, getGap, growToSize, inflateRect, isInside } from "./box-math";
+
+const MIN_TAB_HEIGHT = 48;
+const MAX_TAB_CONTENT_HEIGHT = 60;
+const MAX_TAB_COUNT = 7;
+const MIN_TAB_GAP = 10;
+/** The largest gap between a tab's icon and its caption. */
+const CAPTION_GAP = 16;
+const CENTER_TOLERANCE = 3;
+
+/** Equal cells around `items` when they are evenly spread across `container`. */
+function divideIntoCells(items: Rect[], band: Rect, container: Rect): Rect[] {
+  const centers = items.map((item) => getCenter(item).x).sort((first, second) => first - second);
+  const [firstCenter = 0] = centers;
+  const cellWidth = ((centers.at(-1) ?? 0) - firstCenter) / (centers.length - 1);
+  const totalWidth = cellWidth * centers.length;
+  const left = firstCenter - cellWidth / 2;
+  const isEven = centers.every(
+    (center, index) => Math.abs(center - firstCenter - index * cellWidth) <= CENTER_TOLERANCE,
+  );
+  const isCentered = Math.abs(left + totalWidth / 2 - getCenter(container).x) <= CENTER_TOLERANCE;
+  const spansContainer =
+    totalWidth >= 0.8 * container.w &&
+    totalWidth <= (centers.length > 2 ? 1.15 : 1.03) * container.w;
+  if (!isEven || !isCentered || !spansContainer) return [];
+  const isTrack = container.h <= MAX_TAB_CONTENT_HEIGHT + 8;
+  const { y, h } = isTrack ? container : growToSize(inflateRect(band, 0, 6), 0, MIN_TAB_HEIGHT);
+  return centers.map((_, index) => ({ x: left + index * cellWidth, y, w: cellWidth, h }));
+}
+
+/** The cells of tab bars and segmented controls among the `labels` of `container`. */
+export function findTabs(labels: Rect[], container: Rect): Rect[] {
+  const containedLabels = labels.filter((label) => isInside(label, container));
+  const bands = clusterRects(containedLabels, (first, second) => {
+    const isStacked = Math.abs(getCenter(first).x - getCenter(second).x) <= CENTER_TOLERANCE;
+    return getGap(first, second).y < (isStacked ? CAPTION_GAP : 0);
+  });
+  return bands.flatMap((band) => {
+    const items = clusterRects(
+      band.members,
+      (first, second) => getGap(first, second).x < MIN_TAB_GAP,
+    );
+    const isCandidate =
+      band.h <= MAX_TAB_CONTENT_HEIGHT && items.length >= 2 && items.length <= MAX_TAB_COUNT;
+    return isCandidate ? divideIntoCells(items, band, container) : [];
+  });
+}

@@ -1,0 +1,76 @@
+import { buffer, json } from "node:stream/consumers";
+import { getAnalysisSize } from "@taptrail/core/image-analysis/find-elements";
+import { rectSchema, type Rect } from "@taptrail/protocol/entities/hotspot";
+import { ApiError } from "@taptrail/protocol/errors";
+import pLimit from "p-limit";
+import { Piscina } from "piscina";
+import type { ServerContext } from "../context";
+import { openOriginal } from "../media/decode-image";
+import { getImagePrefix, getOriginalPath } from "../media/image-paths";
+import type { ImageRow } from "../media/image-rows";
+import { decodeRgb } from "./decode-rgb";
+import type { ElementTask } from "./find-elements.worker";
+import { getWorkerPath } from "../paths";
+
+const CONCURRENCY = 2;
+const WORKER_IDLE_TIMEOUT_MS = 60_000;
+
+export interface ElementFinder {
+  /** Analyses an image once, and afterwards reads the stored result. */
+  listElements(image: ImageRow): Promise<Rect[]>;
+  close(): Promise<void>;
+}
+
+// Raise the number when the analysis changes, so that stored results are computed again.
+function getResultPath({ orgId, key }: ImageRow): string {
+  return `${getImagePrefix({ orgId, imageKey: key })}/elements-1.json`;
+}
+
+export function createElementFinder({ mediaStore, logger }: ServerContext): ElementFinder {
+  const limitAnalysis = pLimit(CONCURRENCY);
+  const activeRequests = new Map<string, Promise<Rect[]>>();
+  const pool = new Piscina<ElementTask, Rect[]>({
+    filename: getWorkerPath("find-elements"),
+    minThreads: 0,
+    maxThreads: CONCURRENCY,
+    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
+    execArgv: [],
+  });
+
+  async function analyzeImage(row: ImageRow): Promise<Rect[]> {
+    const original = await mediaStore.readObject(
+      getOriginalPath({ orgId: row.orgId, imageKey: row.key }),
+    );
+    if (!original) throw new ApiError("not_found", "This image isn't available");
+    const image = await decodeRgb(
+      await openOriginal(await buffer(original.stream)),
+      getAnalysisSize(row),
+    );
+    const elements = await pool.run({
+      image,
+      sourceSize: { width: row.width, height: row.height },
+    });
+    await mediaStore
+      .writeObject(getResultPath(row), Buffer.from(JSON.stringify(elements)))
+      .catch((error: unknown) => logger.warn({ err: error }, "storing elements failed"));
+    return elements;
+  }
+
+  async function loadElements(row: ImageRow): Promise<Rect[]> {
+    const storedResult = await mediaStore.readObject(getResultPath(row));
+    return storedResult
+      ? rectSchema.array().parse(await json(storedResult.stream))
+      : limitAnalysis(() => analyzeImage(row));
+  }
+
+  return {
+    listElements(row) {
+      const request =
+        activeRequests.get(row.key) ??
+        loadElements(row).finally(() => activeRequests.delete(row.key));
+      activeRequests.set(row.key, request);
+      return request;
+    },
+    close: () => pool.destroy(),
+  };
+}
