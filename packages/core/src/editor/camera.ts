@@ -1,6 +1,7 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { clamp, type Size } from "../geometry/rect";
-import { toCanvasRect, type CanvasPoint, type CanvasRect } from "./canvas-space";
+import { toCanvasRect, toImagePoint, type CanvasPoint, type CanvasRect } from "./canvas-space";
+import { createRectFromCorners, getOverlap } from "./rect-math";
 
 const PADDING = { horizontal: 36, vertical: 24 };
 const ZOOM_RANGE = { min: 0.1, max: 8 };
@@ -120,4 +121,28 @@ export function interpolateFrame(from: CanvasRect, to: CanvasRect, progress: num
     width: interpolate("width"),
     height: interpolate("height"),
   };
+}
+
+/** How far `pointer` is outside the content area, on each axis along which the image can scroll. */
+export function getScrollOvershoot(
+  pointer: CanvasPoint,
+  frame: CanvasRect,
+  layout: CanvasLayout,
+): CanvasPoint {
+  const area = getContentArea(layout);
+  const nearest = clampToContentArea({ ...pointer, width: 0, height: 0 }, layout);
+  return {
+    left: frame.width > area.width ? pointer.left - nearest.left : 0,
+    top: frame.height > area.height ? pointer.top - nearest.top : 0,
+  };
+}
+
+/** The part of the image that is in view. */
+export function getVisibleRect(frame: CanvasRect, layout: CanvasLayout): Rect {
+  const { width, height } = layout.canvas;
+  const canvasRect = createRectFromCorners(
+    toImagePoint({ left: 0, top: 0 }, frame),
+    toImagePoint({ left: width, top: height - layout.obscuredHeight }, frame),
+  );
+  return getOverlap(canvasRect, { x: 0, y: 0, w: 1, h: 1 });
 }

@@ -50,13 +50,17 @@ export function isInSameRow(first: Rect, second: Rect): boolean {
   return getOverlap(first, second).h >= Math.max(first.h, second.h) / 2;
 }
 
-/** Top to bottom, and left to right within a row. */
-export function sortInReadingOrder<R extends Rect>(rects: readonly R[]): R[] {
+/** The rows from top to bottom, each from left to right. */
+export function groupIntoRows<R extends Rect>(rects: readonly R[]): [R, ...R[]][] {
   const rows: [R, ...R[]][] = [];
   for (const rect of [...rects].sort((first, second) => first.y - second.y)) {
     const row = rows.at(-1);
     if (row && isInSameRow(row[0], rect)) row.push(rect);
     else rows.push([rect]);
   }
-  return rows.flatMap((row) => row.sort((first, second) => first.x - second.x));
+  return rows.map((row) => row.sort((first, second) => first.x - second.x));
+}
+
+export function sortInReadingOrder<R extends Rect>(rects: readonly R[]): R[] {
+  return groupIntoRows(rects).flatMap((row) => row);
 }

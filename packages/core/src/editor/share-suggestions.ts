@@ -1,10 +1,13 @@
 import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
+import { dequal } from "dequal";
+import type { ProjectView } from "../documents/project-view";
 import { getRectRegion } from "../geometry/anchor";
 import { containsPoint } from "../geometry/rect";
 import { getBarHeightAt, type Bar } from "./bars";
 import { getBounds, isInSameRow } from "./rect-math";
 import { includesId } from "./scene";
+import { isShared, listSharedScreenIds } from "./sharing";
 
 /** A bar reaches at most this far from its edge, as a fraction of the image's shorter side. */
 const MAX_BAR_FRACTION = 0.4;
@@ -12,20 +15,25 @@ const MIN_BAR_WIDTH = 0.95;
 
 type Anchor = Hotspot["anchor"];
 
-export interface BarSuggestion {
+interface BarSuggestion {
   bar: Bar;
   heightPx: number;
 }
 
-/** The hotspots that are level with a selected one, and are not selected themselves. */
-export function listRowNeighbors(
-  hotspots: readonly Hotspot[],
-  selection: readonly Hotspot[],
-): Hotspot[] {
+/**
+ * The other hotspots in the row of `selection`. One that is shared on other screens than the
+ * selection is left out, because sharing them together would change where it appears.
+ */
+export function listRowNeighbors(view: ProjectView, selection: readonly Hotspot[]): Hotspot[] {
+  const hotspots = view.hotspotsByScreenId.get(selection[0]?.screenId ?? "") ?? [];
+  const screenIds = new Set(listSharedScreenIds(view, selection));
+  const canJoin = (hotspot: Hotspot): boolean =>
+    !isShared(view, hotspot) || dequal(new Set(listSharedScreenIds(view, [hotspot])), screenIds);
   return hotspots.filter(
     (hotspot) =>
       !includesId(selection, hotspot.id) &&
-      selection.some((selectedHotspot) => isInSameRow(selectedHotspot, hotspot)),
+      selection.some((selectedHotspot) => isInSameRow(selectedHotspot, hotspot)) &&
+      canJoin(hotspot),
   );
 }
 

@@ -1,5 +1,5 @@
 import { panFrame, zoomFrame } from "../camera";
-import { getDistance, toImagePoint, type CanvasPoint } from "../canvas-space";
+import { getDistance, type CanvasPoint } from "../canvas-space";
 import { findPressTarget } from "../press-target";
 import type { Modifiers, Scene } from "../scene";
 import { finishDrag, startDrag, updateDrag } from "./drag";
@@ -77,7 +77,7 @@ function handleMove(
     case "pinching":
       return second ? updatePinch(gesture, [first, second], scene) : { gesture };
     default:
-      return { gesture: updateDrag(gesture, toImagePoint(first, scene.frame), modifiers, scene) };
+      return { gesture: updateDrag({ ...gesture, pointer: first, modifiers }, scene) };
   }
 }
 

@@ -4,7 +4,7 @@ import type { Point } from "../../geometry/rect";
 import { getBarEdge, getBarHeightAt } from "../bars";
 import { toCanvasRect, toImagePoint } from "../canvas-space";
 import { createRectFromCorners, getArea, getBounds, getOverlap, pickRect } from "../rect-math";
-import { includesId, listIds, type Modifiers, type Scene } from "../scene";
+import { includesId, listIds, type Scene } from "../scene";
 import { createSnapper } from "../snapping";
 import { drawRect, moveRects, resizeRect, snapOffset } from "../transform";
 import type { Drag, GestureOutcome, Panning, Pressing } from "./gesture";
@@ -24,11 +24,17 @@ function isPanPress({ target, modifiers }: Pressing, scene: Scene): boolean {
 export function startDrag(press: Pressing, scene: Scene): Drag | Panning {
   const { pointer, target, modifiers } = press;
   if (target.type === "scroll-thumb")
-    return { name: "panning", pointer, ratio: { x: 0, y: -target.scrollRatio } };
-  if (isPanPress(press, scene)) return { name: "panning", pointer, ratio: { x: 1, y: 1 } };
+    return {
+      name: "panning",
+      pointer,
+      ratio: { x: 0, y: -target.scrollRatio },
+      hasMomentum: false,
+    };
+  if (isPanPress(press, scene))
+    return { name: "panning", pointer, ratio: { x: 1, y: 1 }, hasMomentum: scene.isTouch };
 
   const origin = toImagePoint(pointer, scene.frame);
-  const base = { origin, guides: [] };
+  const base = { origin, pointer, modifiers, guides: [] };
   switch (target.type) {
     case "resize-handle": {
       const { hotspot, handle } = target;
@@ -60,7 +66,10 @@ function lockToAxis(offset: Point, { frame }: Scene): Point {
   return isHorizontal ? { x: offset.x, y: 0 } : { x: 0, y: offset.y };
 }
 
-export function updateDrag(drag: Drag, point: Point, modifiers: Modifiers, scene: Scene): Drag {
+/** Recomputes the preview of `drag` from its pointer. */
+export function updateDrag(drag: Drag, scene: Scene): Drag {
+  const { pointer, modifiers } = drag;
+  const point = toImagePoint(pointer, scene.frame);
   const offset = { x: point.x - drag.origin.x, y: point.y - drag.origin.y };
   switch (drag.name) {
     case "drawing":

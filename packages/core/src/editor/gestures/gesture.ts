@@ -16,6 +16,8 @@ export interface Pressing {
 interface DragBase {
   /** In image fractions, so that the camera can move during the drag. */
   origin: Point;
+  pointer: CanvasPoint;
+  modifiers: Modifiers;
   guides: Guide[];
 }
 
@@ -34,6 +36,7 @@ export interface Panning {
   pointer: CanvasPoint;
   /** The distance that the image moves on each axis for each point that the pointer moves. */
   ratio: Point;
+  hasMomentum: boolean;
 }
 
 export interface Pinching {

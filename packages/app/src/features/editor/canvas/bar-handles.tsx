@@ -1,0 +1,101 @@
+import { BAR_LABELS, BARS, getMaxBarHeight, type Bar } from "@taptrail/core/editor/bars";
+import { getBarHandle } from "@taptrail/core/editor/canvas-controls";
+import type { Scene } from "@taptrail/core/editor/scene";
+import { clamp } from "@taptrail/core/geometry/rect";
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import GripHorizontal from "lucide-react-native/icons/grip-horizontal";
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { createKeyProps } from "@/ui/controls/key-handler";
+import { Icon } from "@/ui/icon";
+import { PlainView } from "@/ui/plain-view";
+import { Text } from "@/ui/text";
+import { RADIUS } from "@/ui/theme/tokens";
+import { useEditorEdits } from "../state/use-editor-edits";
+
+function BarLabel({ screen, bar }: { screen: Screen; bar: Bar }): ReactNode {
+  return (
+    <Text size="caption" isTabular numberOfLines={1} allowFontScaling={false}>
+      {screen[bar] > 0 ? `${BAR_LABELS[bar]} ${screen[bar]}` : BAR_LABELS[bar]}
+    </Text>
+  );
+}
+
+interface GripProps {
+  screen: Screen;
+  bar: Bar;
+  hasLabel: boolean;
+}
+
+/** Pointer input reaches the handle through the gesture surface; this view takes the keyboard. */
+const Grip = memo(function Grip({ screen, bar, hasLabel }: GripProps): ReactNode {
+  const { updateScreen } = useEditorEdits();
+  const maxHeightPx = getMaxBarHeight(screen, bar);
+  const growBar = (deltaPx: number): void =>
+    updateScreen({ [bar]: clamp(screen[bar] + deltaPx, 0, maxHeightPx) });
+  const downwardDeltaPx = bar === "headerPx" ? 1 : -1;
+  return (
+    <View
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={`${BAR_LABELS[bar]} handle`}
+      aria-valuemin={0}
+      aria-valuemax={maxHeightPx}
+      aria-valuenow={screen[bar]}
+      aria-valuetext={`${screen[bar]} pixels`}
+      accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        growBar(nativeEvent.actionName === "increment" ? 1 : -1)
+      }
+      {...createKeyProps({
+        ArrowDown: () => growBar(downwardDeltaPx),
+        ArrowUp: () => growBar(-downwardDeltaPx),
+      })}
+      style={styles.chip(hasLabel)}
+    >
+      <Icon icon={GripHorizontal} tone="muted" size={14} />
+      {hasLabel && <BarLabel screen={screen} bar={bar} />}
+    </View>
+  );
+});
+
+interface BarHandlesProps {
+  scene: Scene;
+  draggedBar: Bar | null;
+}
+
+export function BarHandles({ scene, draggedBar }: BarHandlesProps): ReactNode {
+  return BARS.map((bar) => {
+    const { hasLabel, ...rect } = getBarHandle(scene, bar);
+    return (
+      <PlainView key={bar} style={{ position: "absolute", alignItems: "flex-end", ...rect }}>
+        <Grip screen={scene.screen} bar={bar} hasLabel={hasLabel} />
+        {bar === draggedBar && !hasLabel && (
+          <View style={styles.readout}>
+            <View style={styles.chip(true)}>
+              <BarLabel screen={scene.screen} bar={bar} />
+            </View>
+          </View>
+        )}
+      </PlainView>
+    );
+  });
+}
+
+const styles = StyleSheet.create((theme) => ({
+  chip: (hasLabel: boolean) => ({
+    height: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingHorizontal: hasLabel ? 8 : 5,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    borderColor: theme.colors.outline,
+    backgroundColor: theme.colors.card,
+  }),
+  // Far enough from the grip that the dragging finger does not cover it.
+  readout: { position: "absolute", left: 96, width: 120, height: "100%", alignItems: "flex-start" },
+}));

@@ -1,0 +1,82 @@
+import { getVisibleRect } from "@taptrail/core/editor/camera";
+import { toCanvasRect } from "@taptrail/core/editor/canvas-space";
+import { previewGesture } from "@taptrail/core/editor/gestures/preview";
+import { listOverlayShapes } from "@taptrail/core/editor/overlay/shapes";
+import type { ReactNode } from "react";
+import { useStore } from "zustand";
+import { useProject } from "@/data/page-scope";
+import { ScreenPicture } from "@/features/images/screen-picture";
+import { Spinner } from "@/ui/icon";
+import { PlainView } from "@/ui/plain-view";
+import { RADIUS } from "@/ui/theme/tokens";
+import type { CameraView } from "../state/camera";
+import { useEditor } from "../state/editor-context";
+import { BarHandles } from "./bar-handles";
+import { HotspotMarkers } from "./hotspot-markers";
+import { MarginNotes } from "./margin-notes";
+import { OverlayPainter } from "./overlay-painter";
+import { useSceneContent } from "./use-scene-content";
+
+function Picture({ frame, layout }: CameraView): ReactNode {
+  const { screen } = useEditor();
+  return (
+    <PlainView
+      accessible
+      role="img"
+      aria-label={`Picture of ${screen.name}`}
+      style={{ position: "absolute", overflow: "hidden", borderRadius: RADIUS.card, ...frame }}
+    >
+      <ScreenPicture
+        key={screen.id}
+        image={screen}
+        width={frame.width}
+        visibleRange={getVisibleRect(frame, layout)}
+      />
+    </PlainView>
+  );
+}
+
+function Marks(cameraView: CameraView): ReactNode {
+  const view = useProject();
+  const { gesture, suggestedRect, pendingTap } = useStore(useEditor().store);
+  const scene = previewGesture({ ...useSceneContent(), ...cameraView }, gesture);
+  return (
+    <>
+      <PlainView aria-hidden>
+        <OverlayPainter
+          shapes={listOverlayShapes(view, scene, gesture, suggestedRect)}
+          size={scene.layout.canvas}
+        />
+      </PlainView>
+      <HotspotMarkers scene={scene} />
+      <MarginNotes scene={scene} />
+      {!scene.isReadOnly && (
+        <BarHandles scene={scene} draggedBar={gesture.name === "sizing-bar" ? gesture.bar : null} />
+      )}
+      {pendingTap && scene.elements.length === 0 && (
+        <PlainView
+          style={{
+            position: "absolute",
+            alignItems: "center",
+            justifyContent: "center",
+            ...toCanvasRect({ ...pendingTap, w: 0, h: 0 }, scene.frame),
+          }}
+        >
+          <Spinner tone="accent" />
+        </PlainView>
+      )}
+    </>
+  );
+}
+
+/** Everything that moves with the camera. It takes no pointer input. */
+export function CanvasLayers(): ReactNode {
+  const { view } = useStore(useEditor().camera.store);
+  if (!view) return null;
+  return (
+    <PlainView style={{ position: "absolute", inset: 0, pointerEvents: "none" }}>
+      <Picture {...view} />
+      <Marks {...view} />
+    </PlainView>
+  );
+}

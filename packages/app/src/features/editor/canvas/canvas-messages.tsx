@@ -1,0 +1,74 @@
+import { formatCount } from "@taptrail/core/text/format";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import Scaling from "lucide-react-native/icons/scaling";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useStore } from "zustand";
+import { HAS_COARSE_POINTER } from "@/platform/pointer";
+import { Button } from "@/ui/controls/button";
+import { Notice } from "@/ui/states";
+import { Text } from "@/ui/text";
+import { RADIUS } from "@/ui/theme/tokens";
+import { useEditor } from "../state/editor-context";
+import { useEditorEdits } from "../state/use-editor-edits";
+
+const TOOL_HINTS = {
+  draw: `Drag to draw a hotspot, or ${HAS_COARSE_POINTER ? "tap" : "click"} a button to fit one`,
+  pan: "Drag to scroll, or tap a button to fit a hotspot",
+  select: "Tap hotspots, or drag across them",
+};
+
+/** A line at the foot of the canvas that says what the pointer does. */
+export function ToolHint(): ReactNode {
+  const tool = useStore(useEditor().store, (state) => state.tool);
+  return (
+    <View pointerEvents="none" style={styles.hintContainer}>
+      <View style={styles.hint}>
+        <Text size="caption" tone="muted" numberOfLines={1}>
+          {TOOL_HINTS[tool]}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** A notice above the canvas, for a mode or a state that waits for the user. */
+export function CanvasBanner(): ReactNode {
+  const { screen, selection, store } = useEditor();
+  const { updateScreen } = useEditorEdits();
+  const isSelecting = useStore(store, (state) => state.tool === "select");
+  if (!isSelecting && !screen.isResized) return null;
+  return (
+    <View style={styles.banner}>
+      {isSelecting ? (
+        <Notice
+          tone="accent"
+          icon={ListChecks}
+          message={`${formatCount(selection.length, "hotspot")} selected`}
+          action={<Button label="Continue" onPress={() => store.setState({ tool: "draw" })} />}
+        />
+      ) : (
+        <Notice
+          tone="warning"
+          icon={Scaling}
+          message="The new image has another size. Check that each hotspot is still in place."
+          action={
+            <Button label="Mark as checked" onPress={() => updateScreen({ isResized: false })} />
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  hintContainer: { position: "absolute", left: 0, right: 0, bottom: 3, alignItems: "center" },
+  hint: {
+    paddingHorizontal: 8,
+    paddingVertical: 1,
+    borderRadius: RADIUS.full,
+    backgroundColor: theme.colors.canvas,
+  },
+  banner: { padding: 8, paddingBottom: 0, backgroundColor: theme.colors.canvas },
+}));

@@ -1,0 +1,120 @@
+import { MARK_COLORS } from "@taptrail/core/brand/mark-colors";
+import { getHotspotTargetName } from "@taptrail/core/documents/project-view";
+import { describeHotspot } from "@taptrail/core/editor/descriptions";
+import { getMarkKind, type MarkKind } from "@taptrail/core/editor/overlay/shapes";
+import { includesId, type Scene } from "@taptrail/core/editor/scene";
+import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useProject } from "@/data/page-scope";
+import { Touchable } from "@/ui/controls/touchable";
+import { PlainView } from "@/ui/plain-view";
+import { Text } from "@/ui/text";
+import { THEMES } from "@/ui/theme/tokens";
+import { useEditor } from "../state/editor-context";
+
+/** A smaller hotspot has its label above it, and only while it is selected or unlinked. */
+const MIN_LABELLED_SIZE = { width: 84, height: 26 };
+
+// White text on the hotspot blue has a contrast below 4.5.
+const LABEL_COLORS = { ...MARK_COLORS, hotspot: THEMES.light.colors.accent };
+
+interface LabelProps {
+  text: string;
+  kind: MarkKind;
+  isInside: boolean;
+}
+
+const Label = memo(function Label({ text, kind, isInside }: LabelProps): ReactNode {
+  return (
+    <View aria-hidden style={isInside ? styles.inside : styles.above}>
+      <View style={styles.label(LABEL_COLORS[kind])}>
+        <Text font="medium" numberOfLines={1} allowFontScaling={false} style={styles.labelText}>
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+});
+
+interface MarkerProps {
+  hotspot: Hotspot;
+  isSelected: boolean;
+  hasRoomForLabel: boolean;
+}
+
+const Marker = memo(function Marker({
+  hotspot,
+  isSelected,
+  hasRoomForLabel,
+}: MarkerProps): ReactNode {
+  const view = useProject();
+  const { store, camera } = useEditor();
+  const kind = getMarkKind(view, hotspot);
+  const selectHotspot = (): void => store.selectHotspots([hotspot.id]);
+  return (
+    <PlainView
+      style={{
+        position: "absolute",
+        left: `${hotspot.x * 100}%`,
+        top: `${hotspot.y * 100}%`,
+        width: `${hotspot.w * 100}%`,
+        height: `${hotspot.h * 100}%`,
+      }}
+    >
+      <Touchable
+        label={describeHotspot(view, hotspot)}
+        aria-pressed={isSelected}
+        accessibilityState={{ selected: isSelected }}
+        onPress={selectHotspot}
+        onAccessibilityTap={selectHotspot}
+        onFocus={() => camera.revealRect(hotspot)}
+        style={styles.focusTarget}
+      />
+      {(hasRoomForLabel || isSelected || kind === "unlinked") && (
+        <Label text={getHotspotTargetName(view, hotspot)} kind={kind} isInside={hasRoomForLabel} />
+      )}
+    </PlainView>
+  );
+});
+
+/** Each hotspot's label, and a control that makes it reachable by keyboard and screen reader. */
+export function HotspotMarkers({ scene }: { scene: Scene }): ReactNode {
+  const { frame, hotspots, selection } = scene;
+  return (
+    <PlainView style={{ position: "absolute", ...frame }}>
+      {hotspots.map((hotspot) => (
+        <Marker
+          key={hotspot.id}
+          hotspot={hotspot}
+          isSelected={includesId(selection, hotspot.id)}
+          hasRoomForLabel={
+            hotspot.w * frame.width >= MIN_LABELLED_SIZE.width &&
+            hotspot.h * frame.height >= MIN_LABELLED_SIZE.height
+          }
+        />
+      ))}
+    </PlainView>
+  );
+}
+
+const styles = StyleSheet.create({
+  focusTarget: { flex: 1, borderRadius: 5, _web: { outlineOffset: 4 } },
+  inside: { position: "absolute", top: 4, left: 4, right: 4, alignItems: "flex-end" },
+  above: {
+    position: "absolute",
+    bottom: "100%",
+    left: -36,
+    right: -36,
+    alignItems: "center",
+    paddingBottom: 7,
+  },
+  label: (backgroundColor: string) => ({
+    maxWidth: "100%",
+    paddingHorizontal: 5,
+    borderRadius: 4,
+    backgroundColor,
+  }),
+  labelText: { maxWidth: 160, fontSize: 11, lineHeight: 18, color: MARK_COLORS.halo },
+});

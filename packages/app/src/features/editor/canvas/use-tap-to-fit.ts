@@ -1,0 +1,28 @@
+import { findElementAt } from "@taptrail/core/editor/elements";
+import type { Point } from "@taptrail/core/geometry/rect";
+import { showToast } from "@/ui/overlays/toast";
+import { getErrorMessage } from "@/ui/error-message";
+import { useEditor } from "../state/editor-context";
+import { useEditorEdits } from "../state/use-editor-edits";
+
+const DRAW_ADVICE = "You can still drag to draw a hotspot.";
+
+/** Returns a function that fits a hotspot to the element at a point, once the elements have loaded. */
+export function useTapToFit(): (point: Point) => Promise<void> {
+  const { screen, store, loadElements } = useEditor();
+  const { createHotspot } = useEditorEdits();
+
+  return async (point) => {
+    if (screen.placeholder === null)
+      return showToast(`Tap to fit works once the image has uploaded. ${DRAW_ADVICE}`);
+    store.setState({ pendingTap: point });
+    try {
+      const element = findElementAt(await loadElements(), point);
+      if (element && store.getState().pendingTap === point) createHotspot(element);
+    } catch (error) {
+      showToast(`${getErrorMessage(error)} ${DRAW_ADVICE}`);
+    } finally {
+      if (store.getState().pendingTap === point) store.setState({ pendingTap: null });
+    }
+  };
+}

@@ -1,0 +1,32 @@
+import { HAS_COARSE_POINTER } from "@/platform/pointer";
+import type { CommandList } from "@/ui/command";
+import { useEditor } from "../state/editor-context";
+import { useClipboardCommands } from "./use-clipboard-commands";
+import { useHotspotCommands } from "./use-hotspot-commands";
+import { useNavigationCommands } from "./use-navigation-commands";
+import { useScreenCommands } from "./use-screen-commands";
+import { useSelectionCommands } from "./use-selection-commands";
+
+/** The selection's actions that have no button of their own. */
+export function useSelectionMenu(): CommandList {
+  const { copy, cut, duplicate } = useClipboardCommands();
+  const { detach, removeHere } = useHotspotCommands();
+  const { openTarget } = useNavigationCommands();
+  const { selectMore } = useSelectionCommands();
+  const commands = [openTarget, copy, cut, duplicate, detach, removeHere];
+  return (HAS_COARSE_POINTER ? [selectMore, ...commands] : commands).filter(
+    (command) => !command.isDisabled,
+  );
+}
+
+export function useScreenMenu(): CommandList {
+  const { canEdit } = useEditor();
+  const { paste } = useClipboardCommands();
+  const { add } = useHotspotCommands();
+  const { rename, setAsStart, replaceCommands } = useScreenCommands();
+  const { selectAll } = useSelectionCommands();
+  if (!canEdit) return [];
+  return [add, paste, selectAll, rename, setAsStart, ...replaceCommands].filter(
+    (command) => !command.isDisabled,
+  );
+}

@@ -1,0 +1,73 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, useEffect, useState, type ReactNode } from "react";
+import { BackHandler, Keyboard, Platform, useWindowDimensions } from "react-native";
+import { ScrollView } from "react-native-gesture-handler";
+import { BottomPanel } from "@/ui/overlays/bottom-panel";
+import { Column } from "@/ui/stack";
+import { useEditor } from "../state/editor-context";
+
+/** The scrolling part's share of the window, which leaves room above the sheet for its hotspot. */
+const BODY_HEIGHT_FRACTION = 0.36;
+
+/** Always 0 in a browser, where the keyboard shrinks the window instead. */
+function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener("keyboardDidShow", (event) => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener("keyboardDidHide", () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return height;
+}
+
+interface EditorPanelProps {
+  label: string;
+  header: ReactNode;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A sheet that leaves the canvas usable, and reports how much of it is covered. */
+export function EditorPanel({ label, header, footer, children }: EditorPanelProps): ReactNode {
+  const { store } = useEditor();
+  const keyboardHeight = useKeyboardHeight();
+  const maxHeight = (useWindowDimensions().height - keyboardHeight) * BODY_HEIGHT_FRACTION;
+  const [panelHeight, setPanelHeight] = useState(0);
+
+  useEffect(() => {
+    store.setState({ sheetHeight: panelHeight + keyboardHeight });
+    return () => store.setState({ sheetHeight: 0 });
+  }, [store, panelHeight, keyboardHeight]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== "android") return undefined;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        store.selectHotspots([]);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [store]),
+  );
+
+  return (
+    <BottomPanel onClose={() => store.selectHotspots([])} onHeightChange={setPanelHeight}>
+      <Column role="region" aria-label={label} gap={4}>
+        {header}
+        {children ? (
+          <ScrollView
+            nestedScrollEnabled
+            keyboardShouldPersistTaps="handled"
+            style={{ maxHeight }}
+            contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 4 }}
+          >
+            {children}
+          </ScrollView>
+        ) : null}
+        {footer}
+      </Column>
+    </BottomPanel>
+  );
+}

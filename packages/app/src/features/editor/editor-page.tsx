@@ -1,0 +1,76 @@
+import { router, Stack, useLocalSearchParams } from "expo-router";
+import ImageOff from "lucide-react-native/icons/image-off";
+import type { ReactNode } from "react";
+import { usePermission, useProject } from "@/data/page-scope";
+import { paths } from "@/data/paths";
+import { ScreenDropZone } from "@/features/add-screens/screen-drop-zone";
+import { UploadStatus } from "@/features/add-screens/upload-status";
+import { Page } from "@/features/shell/page";
+import { Button } from "@/ui/controls/button";
+import { useIsCompact } from "@/ui/density";
+import { EmptyState } from "@/ui/states";
+import { CanvasBanner, ToolHint } from "./canvas/canvas-messages";
+import { ContextMenu } from "./canvas/context-menu";
+import { EditorCanvas } from "./canvas/editor-canvas";
+import { EditorCommands } from "./commands/editor-commands";
+import { CompactSheets } from "./compact/compact-sheets";
+import { EditorDock } from "./compact/editor-dock";
+import { EditorDialogs } from "./editor-dialogs";
+import { HeaderActions } from "./header-actions";
+import { Inspector } from "./inspector/inspector";
+import { Filmstrip } from "./navigation/filmstrip";
+import { EditorProvider } from "./state/editor-context";
+
+// iOS would take a drawing that starts towards the right for its swipe-back gesture.
+const ROUTE_OPTIONS = { gestureEnabled: false };
+
+function MissingScreenPage({ projectHref }: { projectHref: string }): ReactNode {
+  return (
+    <Page title="Not available" backHref={projectHref}>
+      <EmptyState
+        icon={ImageOff}
+        title="This screen isn't available"
+        description="It may have been deleted. A deleted screen can be restored for 30 days."
+      >
+        <Button label="Show all screens" onPress={() => router.dismissTo(projectHref)} />
+      </EmptyState>
+    </Page>
+  );
+}
+
+export function EditorPage(): ReactNode {
+  const { screenId, hotspot } = useLocalSearchParams<{ screenId: string; hotspot?: string }>();
+  const { project, screensById } = useProject();
+  const canEdit = usePermission("content.write");
+  const isCompact = useIsCompact();
+  const screen = screensById.get(screenId);
+  const projectHref = paths.project(project.id);
+  if (!screen) return <MissingScreenPage projectHref={projectHref} />;
+
+  return (
+    <EditorProvider screen={screen} initialHotspotId={hotspot}>
+      <Stack.Screen options={ROUTE_OPTIONS} />
+      <EditorCommands />
+      <Page
+        title={screen.name}
+        subtitle={project.name}
+        backHref={projectHref}
+        actions={<HeaderActions />}
+        leftPanel={<Filmstrip />}
+        rightPanel={<Inspector />}
+        dock={isCompact && <EditorDock />}
+      >
+        {canEdit && <CanvasBanner />}
+        <ScreenDropZone>
+          <EditorCanvas>
+            {canEdit && <ToolHint />}
+            <UploadStatus screen={screen} />
+          </EditorCanvas>
+        </ScreenDropZone>
+      </Page>
+      {isCompact && <CompactSheets />}
+      <EditorDialogs />
+      {canEdit && <ContextMenu />}
+    </EditorProvider>
+  );
+}

@@ -1,0 +1,79 @@
+import type { Patch } from "@taptrail/protocol/entities/registry";
+import { LIMITS } from "@taptrail/protocol/limits";
+import { useState, type ReactNode } from "react";
+import { useProject } from "@/data/page-scope";
+import { ScreenField } from "@/features/screen-picker/screen-field";
+import { ScreenPickerSheet } from "@/features/screen-picker/screen-picker-sheet";
+import { NumberField } from "@/ui/controls/number-field";
+import { Switch } from "@/ui/controls/switch";
+import { Column } from "@/ui/stack";
+import { useEditor } from "../state/editor-context";
+import { useEditorEdits } from "../state/use-editor-edits";
+
+const DEFAULT_TIMER_MS = 2000;
+
+export function TimerFields(): ReactNode {
+  const { screens, screensById } = useProject();
+  const { screen } = useEditor();
+  const { updateScreen, commitScreen } = useEditorEdits();
+  const [isAskingForTarget, setIsAskingForTarget] = useState(false);
+  const otherScreens = screens.filter(({ id }) => id !== screen.id);
+  const target = screensById.get(screen.timerTargetId ?? "");
+
+  function startTimer(patch: Patch<"screen">): void {
+    updateScreen(patch);
+    setIsAskingForTarget(!target && otherScreens.length > 0);
+  }
+
+  const setTarget = (timerTargetId: string): void => updateScreen({ timerTargetId });
+
+  return (
+    <Column gap={12}>
+      <Switch
+        label="Loading screen"
+        hint="Shows an activity indicator in Play"
+        value={screen.isLoading}
+        onChange={(isLoading) =>
+          isLoading
+            ? startTimer({ isLoading, timerMs: screen.timerMs ?? LIMITS.timerMs.loadingDefault })
+            : updateScreen({ isLoading })
+        }
+      />
+      <Switch
+        label="Timer"
+        hint="Moves on to another screen by itself"
+        value={screen.timerMs !== null}
+        onChange={(hasTimer) =>
+          hasTimer
+            ? startTimer({ timerMs: DEFAULT_TIMER_MS })
+            : updateScreen({ timerMs: null, timerTargetId: null })
+        }
+      />
+      {screen.timerMs !== null && (
+        <>
+          <NumberField
+            label="Moves on after"
+            unit="s"
+            value={screen.timerMs / 1000}
+            onCommit={(seconds) => commitScreen({ timerMs: Math.round(seconds * 1000) })}
+          />
+          <ScreenField
+            label="Moves on to"
+            screens={otherScreens}
+            value={target?.id ?? null}
+            error={target ? undefined : "Choose a screen, or the timer does nothing"}
+            onChange={setTarget}
+          />
+        </>
+      )}
+      {isAskingForTarget && (
+        <ScreenPickerSheet
+          title="Which screen comes next?"
+          screens={otherScreens}
+          onPick={setTarget}
+          onClose={() => setIsAskingForTarget(false)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,126 @@
+import { BAR_LABELS } from "@taptrail/core/editor/bars";
+import { getBounds } from "@taptrail/core/editor/rect-math";
+import {
+  listRowNeighbors,
+  suggestAnchor,
+  suggestBar,
+} from "@taptrail/core/editor/share-suggestions";
+import { buildShareEdits, listSharedScreenIds } from "@taptrail/core/editor/sharing";
+import { clampRect } from "@taptrail/core/geometry/rect";
+import { formatCount } from "@taptrail/core/text/format";
+import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import { useState, type ReactNode } from "react";
+import { useProject } from "@/data/page-scope";
+import { useApplyEdits } from "@/data/use-apply-edits";
+import { generateId } from "@/platform/generate-id";
+import { SegmentedControl, type Option } from "@/ui/controls/segmented-control";
+import { Switch } from "@/ui/controls/switch";
+import { SheetActions } from "@/ui/overlays/sheet";
+import { Column, Row } from "@/ui/stack";
+import { Text } from "@/ui/text";
+import { ScreenChoicePicker } from "./screen-choice-picker";
+import { useScreenChoice } from "./use-screen-choice";
+
+/** A row of this many hotspots at an edge is taken for a tab bar, which should not scroll away. */
+const MIN_TAB_COUNT = 3;
+
+const ANCHOR_OPTIONS: Option<Hotspot["anchor"]>[] = [
+  { value: "top", label: "Top" },
+  { value: "bottom", label: "Bottom" },
+];
+
+interface ShareHotspotsFormProps {
+  screen: Screen;
+  selection: Hotspot[];
+  elements: Rect[];
+  onCancel(): void;
+  onShared(): void;
+}
+
+export function ShareHotspotsForm({
+  screen,
+  selection,
+  elements,
+  onCancel,
+  onShared,
+}: ShareHotspotsFormProps): ReactNode {
+  const view = useProject();
+  const applyEdits = useApplyEdits();
+  const neighbors = listRowNeighbors(view, selection);
+  const [includesRow, setIncludesRow] = useState(true);
+  const [anchor, setAnchor] = useState(() => suggestAnchor(screen, selection));
+  const [barChoice, setBarChoice] = useState<boolean | null>(null);
+
+  const hotspots = includesRow ? [...selection, ...neighbors] : selection;
+  const region = clampRect(getBounds(hotspots));
+  const currentIds = listSharedScreenIds(view, hotspots);
+  const isAlreadyShared = currentIds.length > 1;
+  const choice = useScreenChoice(
+    screen,
+    [{ region, anchor }],
+    isAlreadyShared ? currentIds : undefined,
+  );
+  const targets = choice.chosenScreens;
+  const screenCountText = formatCount(targets.length + 1, "screen");
+
+  const suggestion = suggestBar(screen, region, anchor, elements);
+  const includesBar =
+    suggestion !== null &&
+    (barChoice ??
+      (screen[suggestion.bar] === suggestion.heightPx || hotspots.length >= MIN_TAB_COUNT));
+
+  function shareHotspots(): void {
+    const barHeights = includesBar ? { [suggestion.bar]: suggestion.heightPx } : {};
+    const request = { source: screen, hotspots, targets, anchor, barHeights };
+    const undoMessage =
+      targets.length > 0 ? `Shared on ${screenCountText}` : "Removed from the other screens";
+    if (applyEdits(buildShareEdits(view, request, generateId), { undoMessage })) onShared();
+  }
+
+  return (
+    <>
+      <ScreenChoicePicker choice={choice} />
+      <Column gap={4}>
+        {neighbors.length > 0 && (
+          <Switch
+            label="Include the rest of the row"
+            hint={formatCount(neighbors.length, "more hotspot")}
+            value={includesRow}
+            onChange={setIncludesRow}
+          />
+        )}
+        {suggestion && (
+          <Switch
+            label={`Keep the ${BAR_LABELS[suggestion.bar].toLowerCase()} fixed`}
+            hint={`Sets it to ${suggestion.heightPx} px on these screens`}
+            value={includesBar}
+            onChange={setBarChoice}
+          />
+        )}
+        <Row>
+          <Column fill>
+            <Text>Keep the distance from</Text>
+          </Column>
+          <SegmentedControl
+            label="Keep the distance from"
+            options={ANCHOR_OPTIONS}
+            value={anchor}
+            onChange={(edge) => setAnchor(edge)}
+          />
+        </Row>
+      </Column>
+      <SheetActions
+        buttons={[
+          { label: "Cancel", onPress: onCancel },
+          {
+            label: `Use on ${screenCountText}`,
+            variant: "primary",
+            disabled: targets.length === 0 && !isAlreadyShared,
+            onPress: shareHotspots,
+          },
+        ]}
+      />
+    </>
+  );
+}

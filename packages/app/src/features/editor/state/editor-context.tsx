@@ -1,0 +1,68 @@
+import { sortInReadingOrder } from "@taptrail/core/editor/rect-math";
+import { listIds } from "@taptrail/core/editor/scene";
+import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import { createContext, useLayoutEffect, useState, type ReactNode } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { useStore } from "zustand";
+import { usePermission, useProject } from "@/data/page-scope";
+import { useRequiredContext } from "@/data/required-context";
+import { createCamera, type Camera } from "./camera";
+import { createEditorStore, type EditorStore } from "./editor-store";
+import { useElements, type ScreenElements } from "./use-elements";
+
+interface Editor extends ScreenElements {
+  screen: Screen;
+  /** The screen's hotspots, in reading order. */
+  hotspots: Hotspot[];
+  selection: Hotspot[];
+  /** Identifies the set of selected hotspots. */
+  selectionKey: string;
+  canEdit: boolean;
+  store: EditorStore;
+  camera: Camera;
+}
+
+const EditorContext = createContext<Editor | null>(null);
+
+/** Not available inside a modal `Sheet` on a phone, whose children render through a portal. */
+export function useEditor(): Editor {
+  return useRequiredContext(EditorContext, "EditorProvider");
+}
+
+interface EditorProviderProps {
+  screen: Screen;
+  initialHotspotId: string | undefined;
+  children: ReactNode;
+}
+
+/** The gesture and the camera stay in their stores, so a drag renders only the canvas. */
+export function EditorProvider({
+  screen,
+  initialHotspotId,
+  children,
+}: EditorProviderProps): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  const [store] = useState(createEditorStore);
+  const [camera] = useState(() => createCamera(isMotionReduced));
+  const selectedIds = useStore(store, (state) => state.selectedIds);
+  const hotspots = sortInReadingOrder(useProject().hotspotsByScreenId.get(screen.id) ?? []);
+  const selection = hotspots.filter((hotspot) => selectedIds.includes(hotspot.id));
+
+  useLayoutEffect(() => {
+    store.cancelGesture();
+    store.selectHotspots(initialHotspotId ? [initialHotspotId] : []);
+  }, [store, screen.id, initialHotspotId]);
+
+  const editor: Editor = {
+    ...useElements(screen),
+    screen,
+    hotspots,
+    selection,
+    selectionKey: listIds(selection).sort().join(),
+    canEdit: usePermission("content.write"),
+    store,
+    camera,
+  };
+  return <EditorContext value={editor}>{children}</EditorContext>;
+}

@@ -1,0 +1,33 @@
+import { queryOptions, useQuery } from "@tanstack/react-query";
+import type { Rect } from "@taptrail/protocol/entities/hotspot";
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import { listElementsRoute } from "@taptrail/protocol/routes/image-analysis";
+import { useClient } from "@/data/account";
+import { usePermission } from "@/data/page-scope";
+
+const NO_ELEMENTS: Rect[] = [];
+
+export interface ScreenElements {
+  /** The boxes detected in the screen's image. Empty until they have loaded. */
+  elements: Rect[];
+  /** Resolves from the cache when it can. */
+  loadElements(): Promise<Rect[]>;
+}
+
+export function useElements({ imageKey, placeholder }: Screen): ScreenElements {
+  const { backend, queryClient } = useClient();
+  const canEdit = usePermission("content.write");
+  const options = queryOptions({
+    queryKey: ["elements", imageKey],
+    queryFn: async () =>
+      (await backend.call(listElementsRoute, { params: { key: imageKey } }, { timeoutMs: 60_000 }))
+        .items,
+    staleTime: Infinity,
+    meta: { persist: true },
+  });
+  const { data } = useQuery({ ...options, enabled: canEdit && placeholder !== null });
+  return {
+    elements: data ?? NO_ELEMENTS,
+    loadElements: () => queryClient.ensureQueryData(options),
+  };
+}
