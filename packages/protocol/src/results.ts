@@ -12,7 +12,7 @@ const screenResultSchema = z.object({
   missCount: z.int(),
   /** This and the next three count participants. */
   visitorCount: z.int(),
-  missingVisitorCount: z.int(),
+  missedTapVisitorCount: z.int(),
   backtrackCount: z.int(),
   dropOffCount: z.int(),
   medianDurationMs: z.int(),
@@ -51,3 +51,8 @@ export type PathResult = z.infer<typeof pathResultSchema>;
 export type TestResults = z.infer<typeof testResultsSchema>;
 export type TapFilter = z.infer<typeof tapFilterSchema>;
 export type Heatmap = z.infer<typeof heatmapSchema>;
+
+/** The prefix of every live results query of a project, as `invalidated` events name it. */
+export function getResultsQueryKey(projectId: string): string[] {
+  return ["results", projectId];
+}

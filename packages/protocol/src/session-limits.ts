@@ -9,6 +9,7 @@ export const SESSION_LIMITS = {
   eventsPerBatch: 200,
   audioBytes: 120 * 1024 * 1024,
   audioClipCount: 5000,
+  recordingBytes: 20 * 1024 * 1024,
   pcmClipMs: 30_000,
   /** Per link and client address. */
   startsPerHour: 600,

@@ -26,22 +26,31 @@ export const sessionTimeSchema = z
 
 const fractionSchema = z.number().min(0).max(1);
 
-export const sessionEventSchema = z
-  .object({
-    /** The event's index in its session. It makes a repeated batch idempotent. */
-    seq: z.int().min(0).lt(SESSION_LIMITS.eventCount, "A session can hold 20,000 events at most"),
-    t: sessionTimeSchema,
-    type: z.enum(SESSION_EVENT_TYPES),
-    /** For `navigate`, the destination. */
-    screenId: idSchema,
-    /** Fractions of the whole image. For `scroll`, `y` is the scroll offset. */
-    x: fractionSchema.nullable().default(null),
-    y: fractionSchema.nullable().default(null),
-    /** Null on a missed tap. */
-    hotspotId: idSchema.nullable().default(null),
-    cause: z.enum(NAVIGATION_CAUSES).nullable().default(null),
-  })
-  .refine(({ type, x, y }) => type !== "tap" || (x !== null && y !== null), "A tap needs x and y");
+export const sessionEventSchema = z.object({
+  /** The event's index in its session. It makes a repeated batch idempotent. */
+  seq: z.int().min(0).lt(SESSION_LIMITS.eventCount, "A session can hold 20,000 events at most"),
+  t: sessionTimeSchema,
+  type: z.enum(SESSION_EVENT_TYPES),
+  /** For `navigate`, the destination. */
+  screenId: idSchema,
+  /** Fractions of the whole image. For `scroll`, `y` is the scroll offset. */
+  x: fractionSchema.nullable().default(null),
+  y: fractionSchema.nullable().default(null),
+  /** The hotspot that a tap hit, or that a navigation followed. */
+  hotspotId: idSchema.nullable().default(null),
+  /** True for a tap that did nothing. A tap that dismisses an overlay is no miss. */
+  isMiss: z.boolean(),
+  cause: z.enum(NAVIGATION_CAUSES).nullable().default(null),
+});
+
+/** An event as a tester sends it: `isMiss` defaults to true for a tap with no hotspot. */
+export const sentEventSchema = sessionEventSchema
+  .extend({ isMiss: z.boolean().default(true) })
+  .refine(({ type, x, y }) => type !== "tap" || (x !== null && y !== null), "A tap needs x and y")
+  .overwrite((event) => ({
+    ...event,
+    isMiss: event.isMiss && event.type === "tap" && event.hotspotId === null,
+  }));
 
 export const viewportSizeSchema = z.object({
   width: z.int().min(1).max(16_384),

@@ -283,6 +283,64 @@ CREATE TABLE "share_links" (
 	CONSTRAINT "share_links_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
+CREATE TABLE "audio_clips" (
+	"session_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"format" text NOT NULL,
+	"t" integer NOT NULL,
+	"duration_ms" integer NOT NULL,
+	"byte_count" integer NOT NULL,
+	"levels" json NOT NULL,
+	CONSTRAINT "audio_clips_session_id_key_pk" PRIMARY KEY("session_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "publications" (
+	"test_id" uuid NOT NULL,
+	"prototype" json NOT NULL,
+	"started_session_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "publications_test_id_pk" PRIMARY KEY("test_id")
+);
+--> statement-breakpoint
+CREATE TABLE "session_events" (
+	"session_id" uuid NOT NULL,
+	"test_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"t" integer NOT NULL,
+	"type" text NOT NULL,
+	"screen_id" uuid NOT NULL,
+	"x" double precision,
+	"y" double precision,
+	"hotspot_id" uuid,
+	"cause" text,
+	"is_miss" boolean NOT NULL,
+	"is_first_tap" boolean NOT NULL,
+	CONSTRAINT "session_events_session_id_seq_pk" PRIMARY KEY("session_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"test_id" uuid NOT NULL,
+	"participant_number" integer NOT NULL,
+	"tester_label" text NOT NULL,
+	"token_hash" text NOT NULL,
+	"consent_voice" boolean NOT NULL,
+	"viewport" json,
+	"started_at" timestamp with time zone NOT NULL,
+	"present_until" timestamp with time zone NOT NULL,
+	"ended_at" timestamp with time zone,
+	"end_reason" text,
+	"elapsed_ms" integer DEFAULT 0 NOT NULL,
+	"event_count" integer DEFAULT 0 NOT NULL,
+	"visits" json NOT NULL,
+	"goal_route" text,
+	"audio_key" text,
+	"audio_byte_count" integer DEFAULT 0 NOT NULL,
+	"audio_clip_count" integer DEFAULT 0 NOT NULL,
+	"is_audio_deleted" boolean DEFAULT false NOT NULL,
+	"is_excluded" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "test_images" (
 	"test_id" uuid NOT NULL,
 	"image_key" text NOT NULL,
@@ -315,6 +373,10 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_attempts" ADD CONSTRAINT "password_attempts_link_id_share_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."share_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_links" ADD CONSTRAINT "share_links_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audio_clips" ADD CONSTRAINT "audio_clips_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "publications" ADD CONSTRAINT "publications_test_id_tests_id_fk" FOREIGN KEY ("test_id") REFERENCES "public"."tests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_events" ADD CONSTRAINT "session_events_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_test_id_tests_id_fk" FOREIGN KEY ("test_id") REFERENCES "public"."tests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "test_images" ADD CONSTRAINT "test_images_test_id_tests_id_fk" FOREIGN KEY ("test_id") REFERENCES "public"."tests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_events_org_id_at_sequence_index" ON "activity_events" USING btree ("org_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "activity_events_actor_id_burst_key_at_index" ON "activity_events" USING btree ("actor_id","burst_key","at");--> statement-breakpoint
@@ -340,4 +402,6 @@ CREATE UNIQUE INDEX "memberships_org_id_user_id_index" ON "memberships" USING bt
 CREATE UNIQUE INDEX "memberships_invited_email_org_id_index" ON "memberships" USING btree ("invited_email","org_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "share_links_project_id_index" ON "share_links" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "session_events_test_id_screen_id_index" ON "session_events" USING btree ("test_id","screen_id") WHERE type = 'tap';--> statement-breakpoint
+CREATE INDEX "sessions_test_id_participant_number_index" ON "sessions" USING btree ("test_id","participant_number");--> statement-breakpoint
 CREATE INDEX "test_images_image_key_index" ON "test_images" USING btree ("image_key");

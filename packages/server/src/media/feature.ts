@@ -16,6 +16,8 @@ import type { Feature, ServerContext } from "../context";
 import { handlePublicRoute, handleUserRoute } from "../http/route-handler";
 import { authorizeOrg } from "../orgs/access";
 import { createAvifHandler } from "./avif-tiles";
+import { receiveRecording } from "../usability/receive-audio";
+import { findTesterSession } from "../usability/tester-access";
 import { createDeletionHandlers } from "./deletion-jobs";
 import { findImage } from "./image-rows";
 import { createPurgeHandler } from "./purge-images";
@@ -46,6 +48,8 @@ export function createMediaFeature(context: ServerContext): Feature {
   return {
     routes: [
       handlePublicRoute(uploadMediaRoute, async ({ request, response }) => {
+        const session = await findTesterSession(context, readBearerToken(request));
+        if (session) return receiveRecording(context, session, { request, response });
         const { user } = await authenticateToken(context, readBearerToken(request));
         return receiveImage(context, user.id, request, response);
       }),

@@ -1,5 +1,18 @@
 import type { Feature, ServerContext } from "../context";
+import { createLinkRoutes } from "./link-routes";
+import { createPublishingRoutes } from "./publishing-routes";
+import { createResultsRoutes } from "./results-routes";
+import { createSessionRoutes } from "./session-routes";
+import { createTesterRoutes } from "./tester-routes";
 
-export function createUsabilityFeature(_context: ServerContext): Feature {
-  return { routes: [] };
+export function createUsabilityFeature(context: ServerContext): Feature {
+  return {
+    routes: [
+      ...createPublishingRoutes(context),
+      ...createLinkRoutes(context),
+      ...createTesterRoutes(context),
+      ...createResultsRoutes(context),
+      ...createSessionRoutes(context),
+    ],
+  };
 }

@@ -1,14 +1,121 @@
-import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import type { Size } from "@taptrail/core/geometry/rect";
+import type { Prototype } from "@taptrail/core/play/prototype";
+import type { ScreenVisit } from "@taptrail/core/results/visits";
+import {
+  END_REASONS,
+  GOAL_ROUTES,
+  NAVIGATION_CAUSES,
+  SESSION_EVENT_TYPES,
+} from "@taptrail/protocol/sessions";
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { tests } from "../content/tables";
+import { isoTimestamp } from "../database/columns";
+
+const testId = uuid()
+  .notNull()
+  .references(() => tests.id, { onDelete: "cascade" });
+
+export const publications = pgTable(
+  "publications",
+  {
+    testId,
+    prototype: json().$type<Prototype>().notNull(),
+    /** Numbers the participants. Deleting a session does not lower it. */
+    startedSessionCount: integer().notNull().default(0),
+  },
+  (table) => [primaryKey({ columns: [table.testId] })],
+);
 
 /** The images that a published test has frozen. The media purge spares them. */
 export const testImages = pgTable(
   "test_images",
-  {
-    testId: uuid()
-      .notNull()
-      .references(() => tests.id, { onDelete: "cascade" }),
-    imageKey: text().notNull(),
-  },
+  { testId, imageKey: text().notNull() },
   (table) => [primaryKey({ columns: [table.testId, table.imageKey] }), index().on(table.imageKey)],
 );
+
+export const sessions = pgTable(
+  "sessions",
+  {
+    id: uuid().primaryKey(),
+    testId,
+    participantNumber: integer().notNull(),
+    testerLabel: text().notNull(),
+    tokenHash: text().notNull().unique("sessions_token_hash_unique"),
+    consentVoice: boolean().notNull(),
+    viewport: json().$type<Size>(),
+    startedAt: isoTimestamp().notNull(),
+    /** Until this time the tester counts as still taking the test. */
+    presentUntil: isoTimestamp().notNull(),
+    endedAt: isoTimestamp(),
+    endReason: text({ enum: END_REASONS }),
+    elapsedMs: integer().notNull().default(0),
+    eventCount: integer().notNull().default(0),
+    /** This and `goalRoute` are derived as events arrive, so that results read no events. */
+    visits: json().$type<ScreenVisit[]>().notNull(),
+    goalRoute: text({ enum: GOAL_ROUTES }),
+    audioKey: text(),
+    audioByteCount: integer().notNull().default(0),
+    audioClipCount: integer().notNull().default(0),
+    isAudioDeleted: boolean().notNull().default(false),
+    isExcluded: boolean().notNull().default(false),
+  },
+  (table) => [index().on(table.testId, table.participantNumber)],
+);
+
+const sessionId = uuid()
+  .notNull()
+  .references(() => sessions.id, { onDelete: "cascade" });
+
+export const sessionEvents = pgTable(
+  "session_events",
+  {
+    sessionId,
+    /** A copy of the session's, for the heatmap index. */
+    testId: uuid().notNull(),
+    seq: integer().notNull(),
+    t: integer().notNull(),
+    type: text({ enum: SESSION_EVENT_TYPES }).notNull(),
+    screenId: uuid().notNull(),
+    x: doublePrecision(),
+    y: doublePrecision(),
+    hotspotId: uuid(),
+    cause: text({ enum: NAVIGATION_CAUSES }),
+    isMiss: boolean().notNull(),
+    isFirstTap: boolean().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.sessionId, table.seq] }),
+    index()
+      .on(table.testId, table.screenId)
+      .where(sql`type = 'tap'`),
+  ],
+);
+
+/** An M4A clip is a track of its own. All PCM clips of a session form one WAV track. */
+export const audioClips = pgTable(
+  "audio_clips",
+  {
+    sessionId,
+    key: text().notNull(),
+    format: text({ enum: ["pcm", "m4a"] }).notNull(),
+    t: integer().notNull(),
+    durationMs: integer().notNull(),
+    byteCount: integer().notNull(),
+    levels: json().$type<number[]>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.sessionId, table.key] })],
+);
+
+export type SessionRow = typeof sessions.$inferSelect;
+export type AudioClipRow = typeof audioClips.$inferSelect;

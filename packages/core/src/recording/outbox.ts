@@ -1,0 +1,133 @@
+import { ApiError } from "@taptrail/protocol/errors";
+import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
+import type { SessionTransport, TextStorage } from "./ports";
+import { listStoredSessions, writeStoredSession, type StoredSession } from "./stored-sessions";
+
+const RETRY_DELAY_MS = 2000;
+
+/** `refused` is final: the session or its test was deleted. */
+export type OutboxStatus = "saved" | "sending" | "offline" | "refused";
+
+export interface OutboxPorts {
+  storage: TextStorage;
+  transport: SessionTransport;
+}
+
+interface OutboxListener {
+  isHidden(): boolean;
+  onStatus(status: OutboxStatus): void;
+  onClipRefused(): void;
+}
+
+export interface Outbox {
+  getSession(): StoredSession;
+  /** Changes the session and stores it. */
+  updateSession(changes: Partial<StoredSession>): void;
+  /** Sends whatever is unsent, and retries until it is saved or refused. */
+  flush(): void;
+  /** Sends a batch now, even an empty one or while another is in flight. */
+  reportPresence(): void;
+}
+
+function isPermanent(error: unknown): boolean {
+  return error instanceof ApiError && error.status < 500 && error.code !== "rate_limited";
+}
+
+function isEmpty({ unsentEvents, unsentClips, unsentEnding }: StoredSession): boolean {
+  return unsentEvents.length === 0 && unsentClips.length === 0 && unsentEnding === null;
+}
+
+/** Events and audio leave in separate queues, so that no tap waits behind a recording. */
+export function createOutbox(
+  initialSession: StoredSession,
+  { storage, transport }: OutboxPorts,
+  listener?: OutboxListener,
+): Outbox {
+  const runningQueues = new Set<() => Promise<void>>();
+  let session = initialSession;
+  let isRefused = false;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function updateSession(changes: Partial<StoredSession>): void {
+    session = { ...session, ...changes };
+    const isOver = session.hasEnded || Date.now() - session.startTime > SESSION_LIMITS.durationMs;
+    const isObsolete = isRefused || (isOver && isEmpty(session));
+    writeStoredSession(storage, session.id, isObsolete ? null : session);
+  }
+
+  async function sendBatch(): Promise<void> {
+    const events = session.unsentEvents.slice(0, SESSION_LIMITS.eventsPerBatch);
+    const isHidden = listener?.isHidden() ?? true;
+    const { elapsedMs: t, viewport } = session;
+    await transport.sendEvents(session, { events, t, isHidden, viewport });
+    updateSession({
+      unsentEvents: session.unsentEvents.filter((event) => !events.includes(event)),
+    });
+  }
+
+  async function sendEvents(): Promise<void> {
+    while (session.unsentEvents.length > 0) await sendBatch();
+    if (!session.unsentEnding) return;
+    await transport.sendEnding(session, session.unsentEnding);
+    updateSession({ unsentEnding: null });
+  }
+
+  async function sendClips(): Promise<void> {
+    for (let [clip] = session.unsentClips; clip; [clip] = session.unsentClips) {
+      await transport.sendClip(session, clip).catch((error: unknown) => {
+        if (!isPermanent(error)) throw error;
+        listener?.onClipRefused();
+      });
+      updateSession({ unsentClips: session.unsentClips.slice(1) });
+      transport.discardClip(clip);
+    }
+  }
+
+  function handleSuccess(): void {
+    if (!isRefused) listener?.onStatus(isEmpty(session) ? "saved" : "sending");
+  }
+
+  function handleFailure(error: unknown): void {
+    clearTimeout(retryTimer);
+    isRefused ||= isPermanent(error);
+    if (isRefused) {
+      session.unsentClips.forEach((clip) => transport.discardClip(clip));
+      updateSession({ unsentEvents: [], unsentClips: [], unsentEnding: null });
+    } else retryTimer = setTimeout(flush, RETRY_DELAY_MS);
+    listener?.onStatus(isRefused ? "refused" : "offline");
+  }
+
+  async function runQueue(send: () => Promise<void>): Promise<void> {
+    if (runningQueues.has(send)) return;
+    runningQueues.add(send);
+    try {
+      await send();
+    } catch (error) {
+      return handleFailure(error);
+    } finally {
+      runningQueues.delete(send);
+    }
+    handleSuccess();
+    flush();
+  }
+
+  function flush(): void {
+    if (session.unsentEvents.length > 0 || session.unsentEnding) void runQueue(sendEvents);
+    if (session.unsentClips.length > 0) void runQueue(sendClips);
+  }
+
+  updateSession({});
+  return {
+    getSession: () => session,
+    updateSession,
+    flush,
+    reportPresence: () => void sendBatch().then(handleSuccess, handleFailure),
+  };
+}
+
+/** Delivers what earlier sessions on this device left unsent. */
+export function flushStoredSessions(ports: OutboxPorts, exceptId: string | null = null): void {
+  for (const session of listStoredSessions(ports.storage)) {
+    if (session.id !== exceptId) createOutbox(session, ports).flush();
+  }
+}

@@ -1,0 +1,38 @@
+import type { OutcomeCounts, ScreenResult } from "@taptrail/protocol/results";
+import { formatCount } from "../text/format";
+import { countCompleted, countParticipants } from "./outcomes";
+
+/** "0:48", "12:05". */
+export function formatClock(durationMs: number): string {
+  const seconds = Math.floor(durationMs / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+}
+
+/** Rounds to "0%" or "100%" only when `fraction` is exactly that. */
+export function formatPercent(fraction: number): string {
+  if (fraction > 0 && fraction < 0.005) return "<1%";
+  return fraction < 1 && fraction >= 0.995 ? ">99%" : `${Math.round(fraction * 100)}%`;
+}
+
+export function formatPeople(count: number): string {
+  return formatCount(count, "person", "people");
+}
+
+/** "9 of 12 reached Booked". `goalName` is null for a test with no goal. */
+export function describeCompletion(counts: OutcomeCounts, goalName: string | null): string {
+  const [completed, total] = [countCompleted(counts), countParticipants(counts)];
+  const ratio = `${completed.toLocaleString("en")} of ${total.toLocaleString("en")}`;
+  return goalName === null ? `${ratio} completed the task` : `${ratio} reached ${goalName}`;
+}
+
+/** A screen's problems, the one that affected most people first. */
+export function listTroubles(screen: ScreenResult): string[] {
+  return [
+    { count: screen.dropOffCount, action: "stopped without completing the task" },
+    { count: screen.missedTapVisitorCount, action: "tapped something that is not linked" },
+    { count: screen.backtrackCount, action: "turned back" },
+  ]
+    .filter(({ count }) => count > 0)
+    .sort((first, second) => second.count - first.count)
+    .map(({ count, action }) => `${formatPeople(count)} ${action}`);
+}

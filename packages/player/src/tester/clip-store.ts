@@ -1,0 +1,34 @@
+import { openDB, type IDBPDatabase } from "idb";
+
+const STORE_NAME = "clips";
+
+const recentClips = new Map<string, ArrayBuffer>();
+let database: Promise<IDBPDatabase> | undefined;
+
+/** IndexedDB only carries unsent clips across a reload, so a failure leaves the session running. */
+async function queryDatabase<Result>(
+  run: (openDatabase: IDBPDatabase) => Promise<Result>,
+): Promise<Result | undefined> {
+  try {
+    database ??= openDB("taptrail-tester", 1, {
+      upgrade: (newDatabase) => void newDatabase.createObjectStore(STORE_NAME),
+    });
+    return await run(await database);
+  } catch {
+    return undefined;
+  }
+}
+
+export function writeClip(key: string, bytes: ArrayBuffer): void {
+  recentClips.set(key, bytes);
+  void queryDatabase((openDatabase) => openDatabase.put(STORE_NAME, bytes, key));
+}
+
+export async function readClip(key: string): Promise<ArrayBuffer | undefined> {
+  return recentClips.get(key) ?? queryDatabase((openDatabase) => openDatabase.get(STORE_NAME, key));
+}
+
+export function deleteClip(key: string): void {
+  recentClips.delete(key);
+  void queryDatabase((openDatabase) => openDatabase.delete(STORE_NAME, key));
+}

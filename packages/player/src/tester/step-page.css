@@ -1,0 +1,65 @@
+.step {
+  max-width: 400px;
+}
+
+.step h1 {
+  outline: none;
+}
+
+.step ul {
+  display: grid;
+  gap: 6px;
+  margin-top: 12px;
+  padding-left: 20px;
+  color: var(--muted);
+  font-size: 14px;
+  text-align: start;
+}
+
+.task-card {
+  margin-top: 16px;
+  padding: 16px;
+  border: 1px solid var(--divider);
+  border-radius: 8px;
+  background: var(--card);
+  text-align: start;
+  white-space: pre-wrap;
+}
+
+.task-card h2 {
+  margin-bottom: 4px;
+  color: var(--muted);
+  font-size: 14px;
+}
+
+.step-actions {
+  display: grid;
+  gap: 8px;
+  margin-top: 16px;
+}
+
+.app-link {
+  color: var(--muted);
+  font-size: 14px;
+  text-decoration: none;
+}
+
+@media (pointer: fine) {
+  .app-link {
+    display: none;
+  }
+}
+
+.icon-well.check {
+  color: var(--success);
+}
+
+.icon-well.spinner svg {
+  animation: step-spinner 1s linear infinite;
+}
+
+@keyframes step-spinner {
+  to {
+    rotate: 1turn;
+  }
+}

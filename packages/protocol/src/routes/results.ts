@@ -1,0 +1,136 @@
+import { z } from "zod";
+import { changeSchema } from "../changes";
+import { mediaKeySchema } from "../entities/screen";
+import { testSchema } from "../entities/test";
+import { idSchema } from "../fields";
+import { prototypeSchema } from "../prototype";
+import { heatmapSchema, outcomeCountsSchema, tapFilterSchema, testResultsSchema } from "../results";
+import { createPageSchema, cursorQuerySchema, defineRoute, idParamsSchema } from "../route";
+import {
+  audioTrackSchema,
+  levelsSchema,
+  sessionEventSchema,
+  sessionSchema,
+  viewportSizeSchema,
+} from "../sessions";
+
+const testWriteSchema = testSchema.extend({ change: changeSchema });
+
+export const publishTestRoute = defineRoute({
+  method: "POST",
+  path: "/tests/:id/publish",
+  summary: "Freeze a draft's prototype and give the test a link",
+  params: idParamsSchema,
+  response: testWriteSchema,
+});
+
+export const closeTestRoute = defineRoute({
+  method: "POST",
+  path: "/tests/:id/close",
+  summary: "Stop new sessions. Running ones may finish.",
+  params: idParamsSchema,
+  response: testWriteSchema,
+});
+
+export const listTestOutcomesRoute = defineRoute({
+  method: "GET",
+  path: "/projects/:id/test-outcomes",
+  summary: "Count the outcomes of each test that has sessions",
+  params: idParamsSchema,
+  response: createPageSchema(z.object({ testId: idSchema, outcomeCounts: outcomeCountsSchema })),
+});
+
+export const getTestPrototypeRoute = defineRoute({
+  method: "GET",
+  path: "/tests/:id/prototype",
+  summary: "Get the prototype as it was when the test was published",
+  params: idParamsSchema,
+  response: prototypeSchema,
+});
+
+export const getResultsRoute = defineRoute({
+  method: "GET",
+  path: "/tests/:id/results",
+  summary: "Get a test's outcomes, times, troubled screens and commonest paths",
+  params: idParamsSchema,
+  response: testResultsSchema,
+});
+
+export const getResultsCsvRoute = defineRoute({
+  method: "GET",
+  path: "/tests/:id/results.csv",
+  summary: "Export one row per participant",
+  params: idParamsSchema,
+  responseType: "text/csv",
+});
+
+export const getHeatmapRoute = defineRoute({
+  method: "GET",
+  path: "/tests/:id/heatmaps/:screenId",
+  summary: "Count one screen's taps on a 40 by 40 grid",
+  params: idParamsSchema.extend({ screenId: idSchema }),
+  query: z.object({ filter: tapFilterSchema.default("all") }),
+  response: heatmapSchema,
+});
+
+export const listSessionsRoute = defineRoute({
+  method: "GET",
+  path: "/tests/:id/sessions",
+  summary: "List a test's sessions, oldest first",
+  params: idParamsSchema,
+  query: cursorQuerySchema,
+  response: createPageSchema(sessionSchema),
+});
+
+export const getSessionRoute = defineRoute({
+  method: "GET",
+  path: "/sessions/:id",
+  summary: "Get a session with what its replay needs. A viewer gets no audio tracks or levels.",
+  params: idParamsSchema,
+  response: sessionSchema.extend({
+    elapsedMs: z.int(),
+    viewport: viewportSizeSchema.nullable(),
+    audioTracks: z.array(audioTrackSchema),
+    levels: levelsSchema,
+  }),
+});
+
+export const listEventsRoute = defineRoute({
+  method: "GET",
+  path: "/sessions/:id/events",
+  summary: "List all events of a session, in order",
+  params: idParamsSchema,
+  response: createPageSchema(sessionEventSchema),
+});
+
+export const getAudioRoute = defineRoute({
+  method: "GET",
+  path: "/sessions/:id/audio",
+  summary: "Read an audio track as WAV or M4A, with Range. Defaults to the first track.",
+  params: idParamsSchema,
+  query: z.object({ key: mediaKeySchema.optional() }),
+  responseType: "audio/*",
+});
+
+export const updateSessionRoute = defineRoute({
+  method: "PATCH",
+  path: "/sessions/:id",
+  summary: "Exclude a session from the results, or include it again",
+  params: idParamsSchema,
+  body: sessionSchema.pick({ isExcluded: true }),
+  response: sessionSchema,
+});
+
+export const deleteSessionRoute = defineRoute({
+  method: "DELETE",
+  path: "/sessions/:id",
+  summary: "Delete a session with its events and audio",
+  params: idParamsSchema,
+});
+
+export const deleteAudioRoute = defineRoute({
+  method: "DELETE",
+  path: "/sessions/:id/audio",
+  summary: "Delete a session's audio, and refuse any more",
+  params: idParamsSchema,
+});

@@ -1,0 +1,106 @@
+import { z } from "zod";
+import { mediaKeySchema } from "../entities/screen";
+import { testFormSchema } from "../entities/test";
+import { idSchema } from "../fields";
+import { prototypeSchema } from "../prototype";
+import { defineRoute, idParamsSchema } from "../route";
+import { SESSION_LIMITS } from "../session-limits";
+import {
+  END_REASONS,
+  levelsSchema,
+  sentEventSchema,
+  sessionSchema,
+  sessionTimeSchema,
+  viewportSizeSchema,
+} from "../sessions";
+
+const linkTokenSchema = z.string().max(200);
+
+const linkParamsSchema = z.object({ token: linkTokenSchema });
+
+const sessionTimeTextSchema = z.coerce.number<number | string>().pipe(sessionTimeSchema);
+
+export const getTesterPageRoute = defineRoute({
+  method: "GET",
+  path: "/t/:token",
+  summary: "Get the tester page",
+  params: linkParamsSchema,
+  responseType: "text/html",
+});
+
+export const getTesterTestRoute = defineRoute({
+  method: "GET",
+  path: "/t/:token/test",
+  summary: "Get a test's task and its frozen prototype, without screen names",
+  params: linkParamsSchema,
+  response: testFormSchema
+    .omit({ startScreenId: true })
+    .extend({ orgName: z.string(), isOpen: z.boolean(), prototype: prototypeSchema }),
+});
+
+export const getTesterImageRoute = defineRoute({
+  method: "GET",
+  path: "/t/:token/media/:key/:name",
+  summary: "Read a rendition of one of a test's frozen images",
+  params: linkParamsSchema.extend({ key: mediaKeySchema, name: z.string() }),
+  responseType: "image/webp",
+});
+
+export const startSessionRoute = defineRoute({
+  method: "POST",
+  path: "/sessions",
+  summary: "Start a session, and get the append-only token for its other calls",
+  body: z.object({ id: idSchema, linkToken: linkTokenSchema, consentVoice: z.boolean() }),
+  response: sessionSchema.extend({ token: z.string() }),
+  status: 201,
+});
+
+export const appendEventsRoute = defineRoute({
+  method: "POST",
+  path: "/sessions/:id/events",
+  summary: "Append numbered events. An empty batch only reports that the tester is still there.",
+  params: idParamsSchema,
+  body: z.object({
+    events: z.array(sentEventSchema).max(SESSION_LIMITS.eventsPerBatch),
+    t: sessionTimeSchema.default(0),
+    isHidden: z.boolean().default(false),
+    viewport: viewportSizeSchema.nullable().default(null),
+  }),
+  response: z.object({ eventCount: z.int() }),
+  maxBodyBytes: 128 * 1024,
+});
+
+export const appendAudioRoute = defineRoute({
+  method: "POST",
+  path: "/sessions/:id/audio",
+  summary: "Append 16 kHz mono 16-bit PCM that was captured at the session time t",
+  params: idParamsSchema,
+  query: z.object({ t: sessionTimeTextSchema }),
+  requestType: "application/octet-stream",
+  response: z.object({ audioKey: mediaKeySchema }),
+});
+
+export const finishSessionRoute = defineRoute({
+  method: "POST",
+  path: "/sessions/:id/finish",
+  summary: "End a session. The server derives its outcome from its events.",
+  params: idParamsSchema,
+  body: z.object({
+    reason: z.enum(END_REASONS).default("finished"),
+    t: sessionTimeSchema.default(0),
+  }),
+  response: sessionSchema,
+});
+
+/** The text fields of a tester's `POST /media`, whose `file` is an M4A recording. */
+export const recordingFieldsSchema = z.object({
+  key: mediaKeySchema.optional(),
+  t: sessionTimeTextSchema.default(0),
+  durationMs: sessionTimeTextSchema.optional(),
+  /** Comma-separated waveform levels. */
+  levels: z
+    .string()
+    .transform((text) => (text === "" ? [] : text.split(",").map(Number)))
+    .pipe(levelsSchema)
+    .default([]),
+});

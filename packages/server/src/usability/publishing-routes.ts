@@ -1,0 +1,76 @@
+import { findLiveRow } from "@taptrail/core/documents/document";
+import { selectProjectView, type ProjectView } from "@taptrail/core/documents/project-view";
+import { createWriteResponse } from "@taptrail/core/documents/responses";
+import { createTestPrototype, findPublishProblem } from "@taptrail/core/recording/publishing";
+import type { Test } from "@taptrail/protocol/entities/test";
+import { ApiError } from "@taptrail/protocol/errors";
+import type { RouteResponse } from "@taptrail/protocol/route";
+import { closeTestRoute, publishTestRoute } from "@taptrail/protocol/routes/results";
+import { generateToken } from "../auth/tokens";
+import { getAuthor } from "../content/author";
+import { writeDocument } from "../content/write-document";
+import type { ServerContext } from "../context";
+import type { Transaction } from "../database/connection";
+import { handleUserRoute, type RouteHandler, type UserRouteCall } from "../http/route-handler";
+import { authorizeTest } from "./member-access";
+import { publications, testImages } from "./tables";
+
+type StatusChange = (
+  test: Test,
+  view: ProjectView,
+  transaction: Transaction,
+) => Promise<Pick<Test, "status" | "linkToken">>;
+
+const publishTest: StatusChange = async (test, view, transaction) => {
+  if (test.status === "live") return test;
+  if (test.status === "closed")
+    throw new ApiError("invalid", "This test is closed. Use Run again to publish a new one.");
+  const problem = findPublishProblem(view, test);
+  if (problem) throw new ApiError("invalid", problem.message, { field: problem.field });
+  const prototype = createTestPrototype(view, test.startScreenId);
+  const imageKeys = new Set(prototype.screens.map((screen) => screen.imageKey));
+  await transaction.insert(publications).values({ testId: test.id, prototype });
+  await transaction
+    .insert(testImages)
+    .values([...imageKeys].map((imageKey) => ({ testId: test.id, imageKey })));
+  return { status: "live", linkToken: generateToken() };
+};
+
+const closeTest: StatusChange = async ({ status, linkToken }) => {
+  if (status === "draft") throw new ApiError("invalid", "This test isn't published yet");
+  return { status: "closed", linkToken };
+};
+
+/** Repeating a status change succeeds, and leaves no second activity event. */
+async function writeStatus(
+  context: ServerContext,
+  call: UserRouteCall<typeof publishTestRoute>,
+  changeStatus: StatusChange,
+): Promise<RouteResponse<typeof publishTestRoute>> {
+  const { id, projectId } = (await authorizeTest(context, call, "content.write")).test;
+  const change = await writeDocument(context, {
+    scope: { kind: "project", id: projectId },
+    author: getAuthor(call),
+    async plan(document, transaction) {
+      const view = selectProjectView(document);
+      const test = findLiveRow(document.tables.test, id);
+      if (!view || !test) throw new ApiError("invalid", "This test no longer exists");
+      const { status, linkToken } = await changeStatus(test, view, transaction);
+      const verb = status === "live" ? "published" : "closed";
+      const object = { objectType: "test", objectId: id, objectName: test.title } as const;
+      return {
+        edits: [],
+        writeRows: (draft) => draft.putRow("test", { ...test, status, linkToken }, []),
+        activity: status === test.status ? [] : [{ verb, projectId, ...object }],
+      };
+    },
+  });
+  return createWriteResponse(change, "test", id);
+}
+
+export function createPublishingRoutes(context: ServerContext): RouteHandler[] {
+  return [
+    handleUserRoute(publishTestRoute, (call) => writeStatus(context, call, publishTest)),
+    handleUserRoute(closeTestRoute, (call) => writeStatus(context, call, closeTest)),
+  ];
+}

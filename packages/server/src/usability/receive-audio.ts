@@ -1,0 +1,68 @@
+import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
+import { promisify } from "node:util";
+import { listLevels, SAMPLES_PER_MS } from "@taptrail/core/recording/pcm";
+import { ApiError } from "@taptrail/protocol/errors";
+import { parseInput } from "@taptrail/protocol/parse-input";
+import { recordingFieldsSchema } from "@taptrail/protocol/routes/tester";
+import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
+import { raw, type Request, type Response } from "express";
+import type { ServerContext } from "../context";
+import { receiveFile } from "../media/receive-file";
+import { checkAudioAllowed, storeClip } from "./audio-clips";
+import type { OwnedSession } from "./test-rows";
+import { BYTES_PER_SAMPLE } from "./wav";
+
+interface AudioRequest {
+  request: Request;
+  response: Response;
+}
+
+const parseRawBody = promisify(
+  raw({ type: () => true, limit: SESSION_LIMITS.pcmClipMs * SAMPLES_PER_MS * BYTES_PER_SAMPLE }),
+);
+
+const RECORDING_SIZE_LIMIT = {
+  maxBytes: SESSION_LIMITS.recordingBytes,
+  describeOversize: (): string => "A recording can be 20 MB at most",
+};
+
+/** Stores the request body, which is PCM that was captured at the session time `t`. */
+export async function receivePcm(
+  context: ServerContext,
+  owned: OwnedSession,
+  { request, response, t }: AudioRequest & { t: number },
+): Promise<{ audioKey: string }> {
+  checkAudioAllowed(owned.session);
+  await parseRawBody(request, response);
+  const content: unknown = request.body;
+  if (!Buffer.isBuffer(content) || content.length === 0 || content.length % BYTES_PER_SAMPLE !== 0)
+    throw new ApiError("invalid", "Send audio as 16 kHz mono 16-bit PCM");
+  // The copy gives the samples the two-byte alignment that a pooled Buffer lacks.
+  const samples = new Int16Array(new Uint8Array(content).buffer);
+  const durationMs = Math.ceil(samples.length / SAMPLES_PER_MS);
+  const fields = { key: String(t), t, durationMs, levels: listLevels(samples) };
+  return storeClip(context, owned, { ...fields, format: "pcm" }, content);
+}
+
+/** Stores the M4A recording of a tester's multipart `POST /media`. */
+export function receiveRecording(
+  context: ServerContext,
+  owned: OwnedSession,
+  { request, response }: AudioRequest,
+): Promise<{ audioKey: string }> {
+  checkAudioAllowed(owned.session);
+  return receiveFile({ request, response, ...RECORDING_SIZE_LIMIT }, async (file) => {
+    const {
+      key = randomUUID(),
+      t,
+      levels,
+      ...fields
+    } = parseInput(recordingFieldsSchema, file.fields);
+    const durationMs = fields.durationMs ?? Math.max(owned.session.elapsedMs - t, 0);
+    const content = await readFile(file.path);
+    if (content.toString("latin1", 4, 8) !== "ftyp")
+      throw new ApiError("invalid", "Send a recording as an M4A file", { field: "file" });
+    return storeClip(context, owned, { key, format: "m4a", t, durationMs, levels }, content);
+  });
+}

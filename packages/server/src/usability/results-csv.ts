@@ -1,0 +1,66 @@
+import { isCompleted, OUTCOME_LABELS } from "@taptrail/core/results/outcomes";
+import type { Test } from "@taptrail/protocol/entities/test";
+import { stringify } from "csv-stringify/sync";
+import { eq } from "drizzle-orm";
+import { getTimestamp, type ServerContext } from "../context";
+import { readFrozenPrototype, readTestScreens } from "./frozen-prototypes";
+import { createParticipant } from "./session-rows";
+import { sessions } from "./tables";
+
+/** Excel splits a longer cell over several rows. */
+const MAX_CELL_LENGTH = 32_000;
+
+const COLUMN_NAMES = [
+  "Participant",
+  "Started (UTC)",
+  "Outcome",
+  "Completed",
+  "Duration (s)",
+  "Taps",
+  "Missed taps",
+  "Screens visited",
+  "Path",
+  "Voice",
+  "Viewport",
+  "Excluded",
+];
+
+export async function createResultsCsv(
+  { database, clock }: ServerContext,
+  test: Test,
+): Promise<string> {
+  const prototype = await readFrozenPrototype(database, test);
+  const screens = await readTestScreens(database, test);
+  const now = getTimestamp(clock);
+  const rows = await database
+    .select()
+    .from(sessions)
+    .where(eq(sessions.testId, test.id))
+    .orderBy(sessions.participantNumber);
+  const records = rows.map((row) => {
+    const participant = createParticipant({ ...row, isPresent: row.presentUntil > now }, screens);
+    const path = participant.visits.map(([screenIndex]) => prototype.screens[screenIndex]?.name);
+    return [
+      row.testerLabel,
+      row.startedAt.slice(0, 19).replace("T", " "),
+      OUTCOME_LABELS[participant.outcome],
+      isCompleted(participant.outcome),
+      participant.durationMs / 1000,
+      participant.tapCount,
+      participant.missCount,
+      path.length,
+      path.join(" > ").slice(0, MAX_CELL_LENGTH),
+      row.audioKey !== null,
+      row.viewport && `${row.viewport.width}x${row.viewport.height}`,
+      row.isExcluded,
+    ];
+  });
+  // Quoting all text keeps a formula after ";" inert where ";" is the list separator.
+  return stringify([COLUMN_NAMES, ...records], {
+    bom: true,
+    escape_formulas: true,
+    quoted_string: true,
+    record_delimiter: "windows",
+    cast: { boolean: (value) => (value ? "Yes" : "No") },
+  });
+}

@@ -1,0 +1,57 @@
+import { ApiError } from "@taptrail/protocol/errors";
+import { eq, sql } from "drizzle-orm";
+import { hashToken } from "../auth/tokens";
+import { getTimestamp, type ServerContext } from "../context";
+import { runTransaction } from "../database/connection";
+import { getPresenceDeadline } from "./append-events";
+import { readFrozenPrototype } from "./frozen-prototypes";
+import { announceResults } from "./live-results";
+import { publications, sessions, type SessionRow } from "./tables";
+import type { OwnedTest } from "./test-rows";
+import { createTestEndedError } from "./tester-access";
+
+interface NewSession {
+  id: string;
+  token: string;
+  consentVoice: boolean;
+}
+
+/** A repeat with the same `id` and `token` returns the existing session. */
+export async function startSession(
+  context: ServerContext,
+  owned: OwnedTest,
+  { id, token, consentVoice }: NewSession,
+): Promise<SessionRow> {
+  const { test } = owned;
+  const tokenHash = hashToken(token);
+  const { screens, startScreenId } = await readFrozenPrototype(context.database, test);
+  const session = await runTransaction(context.database, async (transaction) => {
+    const [existingSession] = await transaction.select().from(sessions).where(eq(sessions.id, id));
+    if (existingSession?.tokenHash === tokenHash) return existingSession;
+    const [publication] = await transaction
+      .update(publications)
+      .set({ startedSessionCount: sql`${publications.startedSessionCount} + 1` })
+      .where(eq(publications.testId, test.id))
+      .returning({ participantNumber: publications.startedSessionCount });
+    if (!publication || test.status !== "live") throw createTestEndedError();
+    const [insertedSession] = await transaction
+      .insert(sessions)
+      .values({
+        id,
+        tokenHash,
+        consentVoice,
+        testId: test.id,
+        participantNumber: publication.participantNumber,
+        testerLabel: `Participant ${publication.participantNumber}`,
+        startedAt: getTimestamp(context.clock),
+        presentUntil: getPresenceDeadline(context.clock),
+        visits: [[screens.findIndex((screen) => screen.id === startScreenId), 0, 0, 0]],
+      })
+      .onConflictDoNothing()
+      .returning();
+    if (insertedSession) return insertedSession;
+    throw new ApiError("invalid", "This session already exists", { field: "id" });
+  });
+  announceResults(context, owned);
+  return session;
+}

@@ -1,0 +1,65 @@
+import type { SessionEnding } from "@taptrail/core/recording/ports";
+import {
+  appendAudioRoute,
+  appendEventsRoute,
+  finishSessionRoute,
+  startSessionRoute,
+} from "@taptrail/protocol/routes/tester";
+import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
+import { computeKeyedHash } from "../auth/keyed-hash";
+import { generateToken } from "../auth/tokens";
+import type { ServerContext } from "../context";
+import { handlePublicRoute, type RouteHandler } from "../http/route-handler";
+import { getClientAddress } from "../rate-limits/client-address";
+import { createRateLimiter } from "../rate-limits/rate-limiter";
+import { appendEvents } from "./append-events";
+import { receivePcm } from "./receive-audio";
+import { changeSession, createSessionResponse } from "./session-rows";
+import { startSession } from "./start-session";
+import type { SessionRow } from "./tables";
+import { authorizeTester, requireLinkedTest, setSessionCookie } from "./tester-access";
+
+/** The end time is read from the session clock, since an ending may arrive days after it. */
+function planEnding(session: SessionRow, { reason, t }: SessionEnding): Partial<SessionRow> {
+  if (session.endedAt !== null) return {};
+  const elapsedMs = Math.max(session.elapsedMs, t);
+  const endedAt = new Date(Date.parse(session.startedAt) + elapsedMs).toISOString();
+  return { elapsedMs, endedAt, endReason: reason };
+}
+
+/** The calls with which a tester, who has no account, records a session. */
+export function createTesterRoutes(context: ServerContext): RouteHandler[] {
+  const startLimiter = createRateLimiter(context, {
+    name: "session-start",
+    maxCount: SESSION_LIMITS.startsPerHour,
+    windowSeconds: 3600,
+    message: "Too many people have started this test from your network. Try again later.",
+  });
+  return [
+    handlePublicRoute(startSessionRoute, async ({ body, request, response }) => {
+      const { id, linkToken } = body;
+      const owned = await requireLinkedTest(context, linkToken);
+      await startLimiter.consumeAttempt(`${linkToken}/${getClientAddress(request)}`);
+      // Members can read session ids, so only the secret key may yield a session's token again.
+      const idempotencyKey = request.get("Idempotency-Key") || generateToken();
+      const token = computeKeyedHash(context.secretKey, "session", linkToken, id, idempotencyKey);
+      const consentVoice = body.consentVoice && owned.test.voiceEnabled;
+      const session = await startSession(context, owned, { id, token, consentVoice });
+      setSessionCookie(context, response, { linkToken, token });
+      return { ...(await createSessionResponse(context, { ...owned, session })), token };
+    }),
+    handlePublicRoute(appendEventsRoute, async ({ params, body, request }) => {
+      const owned = await authorizeTester(context, request, params.id);
+      return { eventCount: await appendEvents(context, owned, body) };
+    }),
+    handlePublicRoute(appendAudioRoute, async ({ params, query, request, response }) => {
+      const owned = await authorizeTester(context, request, params.id);
+      return receivePcm(context, owned, { request, response, t: query.t });
+    }),
+    handlePublicRoute(finishSessionRoute, async ({ params, body, request }) => {
+      const owned = await authorizeTester(context, request, params.id);
+      const ended = await changeSession(context, owned, (session) => planEnding(session, body));
+      return createSessionResponse(context, ended);
+    }),
+  ];
+}
