@@ -1,4 +1,4 @@
-import { bindBrowserHistory } from "@taptrail/core/play/browser-history";
+import { bindHistory } from "@taptrail/core/play/browser/history";
 import type { TesterFlow } from "@taptrail/core/recording/tester-flow";
 import type { TesterTest } from "@taptrail/core/recording/tester-test";
 import { describeTaskStatus } from "@taptrail/core/recording/tester-text";
@@ -94,7 +94,7 @@ export function showTaskPage(
     createElement("div", { class: "task-page" }, panel.element, device.element, controls.element),
   );
   const stage = mountStage(device.screen, flow.engine, getImageUrl);
-  const historyBinding = bindBrowserHistory(flow.engine, window);
+  const historyBinding = bindHistory(flow.engine);
   const unsubscribe = flow.subscribe(render);
   const observer = new ResizeObserver(() =>
     flow.setViewport(device.screen.getBoundingClientRect()),
