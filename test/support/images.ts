@@ -51,3 +51,24 @@ export async function addScreen(
   await sendEdits(member, projectId, [edit]);
   return { id: edit.id, ...uploadedImage };
 }
+
+/** POST /media as a raw call that resolves for every status. */
+export function postImage(member: TestMember, bytes, { fileName = "screen.png", ...fields } = {}) {
+  const form = buildUploadForm({ orgId: member.orgId, ...fields }, bytes, fileName);
+  return member.request("POST", "/media", form);
+}
+
+export async function fetchRendition(member: TestMember, imageKey: string, name = "tile-0") {
+  return (await member.request("GET", `/media/${imageKey}/renditions/${name}`)).bytes;
+}
+
+/** The RGBA value of one pixel of an encoded image. */
+export async function readPixel(bytes: Buffer, left: number, top: number) {
+  const pixel = sharp(bytes).extract({ left, top, width: 1, height: 1 });
+  return [...(await pixel.ensureAlpha().raw().toBuffer())];
+}
+
+/** The largest difference in any channel of `expected`. */
+export function getColorDistance(actual: number[], expected: number[]) {
+  return Math.max(...expected.map((value, channel) => Math.abs(value - actual[channel])));
+}

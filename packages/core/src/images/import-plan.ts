@@ -18,8 +18,7 @@ export type ImportMatch<Image extends ImportedImage = ImportedImage> =
 function groupScreensByMatchKey(screens: readonly Screen[]): Map<string, Screen[]> {
   const groups = new Map<string, Screen[]>();
   for (const screen of screens) {
-    if (screen.sourceName === null) continue;
-    const matchKey = getMatchKey(screen.sourceName);
+    const matchKey = getMatchKey(screen.sourceName ?? screen.name);
     groups.set(matchKey, [...(groups.get(matchKey) ?? []), screen]);
   }
   return groups;
@@ -58,6 +57,24 @@ export function matchImages<Image extends ImportedImage>(
       screen,
     };
   });
+}
+
+export const MATCH_STATUSES = ["changed", "unchanged", "new"] as const;
+
+export function countMatches(
+  matches: readonly ImportMatch[],
+): Record<ImportMatch["status"], number> {
+  const counts = { changed: 0, unchanged: 0, new: 0 };
+  for (const { status } of matches) counts[status] += 1;
+  return counts;
+}
+
+/** "31 changed, 7 unchanged, 2 new". */
+export function summarizeMatches(matches: readonly ImportMatch[]): string {
+  const counts = countMatches(matches);
+  return MATCH_STATUSES.filter((status) => counts[status] > 0)
+    .map((status) => `${counts[status]} ${status}`)
+    .join(", ");
 }
 
 export interface ImportDestination {

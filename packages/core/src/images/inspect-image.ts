@@ -1,8 +1,7 @@
-import { LIMITS } from "@taptrail/protocol/limits";
 import { imageMeta } from "image-meta";
 import type { Size } from "../geometry/rect";
 import { detectImageFormat, type ImageFormat } from "./image-format";
-import type { ImageProblem } from "./image-problem";
+import { findSizeProblem, type ImageProblem } from "./image-problem";
 
 /** EXIF orientations from 5 to 8 turn the image by a quarter. */
 const FIRST_TRANSPOSED_ORIENTATION = 5;
@@ -52,6 +51,6 @@ export function inspectImage(bytes: Uint8Array): ImageHeader | { problem: ImageP
   if (!imageFormat) return { problem: "unsupported-format" };
   const size = readOrientedSize(bytes);
   if (!size || !hasEndMarker(bytes, imageFormat)) return { problem: "damaged" };
-  if (size.width * size.height > LIMITS.imagePixels) return { problem: "too-many-pixels" };
-  return { imageFormat, ...size };
+  const problem = findSizeProblem(size);
+  return problem ? { problem } : { imageFormat, ...size };
 }

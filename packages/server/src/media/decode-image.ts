@@ -32,6 +32,23 @@ export async function openOriginal(input: string | Buffer): Promise<Sharp> {
   return space === "rgb16" ? pipeline.pipelineColourspace("srgb") : pipeline;
 }
 
+async function decodeToFile(input: string | Buffer, size: Size, outputPath: string): Promise<void> {
+  const original = await openOriginal(input);
+  const resizeOptions = { ...size, fit: "fill", fastShrinkOnLoad: false } as const;
+  try {
+    await original.clone().resize(resizeOptions).toFile(outputPath);
+  } catch (error) {
+    // A decode that writes nothing tells a damaged input from a full disk, which is worth a retry.
+    await original
+      .resize(1, 1, { fit: "fill" })
+      .toBuffer()
+      .catch((cause: unknown) => {
+        throw new ImageDecodeError("Decoding the input failed", { cause });
+      });
+    throw error;
+  }
+}
+
 /**
  * Decodes `input` once, into an uncompressed file from which `encode` reads one range at a time.
  * In memory, a bitmap could take 256 MB. Two calls run at a time.
@@ -45,13 +62,7 @@ export function withBitmap<Result>(
   return limitEncoding(() =>
     withTemporaryDirectory(async (directory) => {
       const bitmapPath = join(directory, "bitmap.v");
-      const original = await openOriginal(input);
-      await original
-        .resize(width, height, { fit: "fill", fastShrinkOnLoad: false })
-        .toFile(bitmapPath)
-        .catch((cause: unknown) => {
-          throw new ImageDecodeError("Decoding the input failed", { cause });
-        });
+      await decodeToFile(input, { width, height }, bitmapPath);
       return encode({
         width,
         height,

@@ -2,9 +2,12 @@ import { createReadStream } from "node:fs";
 import { buffer } from "node:stream/consumers";
 import type { Size } from "@taptrail/core/geometry/rect";
 import { detectImageFormat, MAX_SIGNATURE_BYTES } from "@taptrail/core/images/image-format";
-import { describeImageProblem, type ImageProblem } from "@taptrail/core/images/image-problem";
+import {
+  describeImageProblem,
+  findSizeProblem,
+  type ImageProblem,
+} from "@taptrail/core/images/image-problem";
 import { ApiError } from "@taptrail/protocol/errors";
-import { LIMITS } from "@taptrail/protocol/limits";
 import sharp from "sharp";
 import { ImageDecodeError, withBitmap } from "./decode-image";
 import { encodeImage, type EncodedImage } from "./encode-renditions";
@@ -23,8 +26,8 @@ async function measureImage(file: ReceivedFile): Promise<Size> {
   const { autoOrient: size } = await sharp(file.path, { failOn: "error", limitInputPixels: false })
     .metadata()
     .catch(() => refuseFile(file, "damaged"));
-  if (size.width * size.height > LIMITS.imagePixels) refuseFile(file, "too-many-pixels");
-  return size;
+  const problem = findSizeProblem(size);
+  return problem ? refuseFile(file, problem) : size;
 }
 
 /** Validates `file` and encodes its renditions. Throws an `invalid` ApiError that names the file. */

@@ -30,22 +30,29 @@ async function hashFile(path: string): Promise<string> {
   return hash.digest("hex");
 }
 
+function translateStorageError(
+  { logger }: ServerContext,
+  { file }: Upload,
+  error: unknown,
+): ApiError {
+  if (error instanceof ApiError) return error;
+  logger.error({ err: error }, "storing an image failed");
+  return new ApiError("unavailable", `The server couldn't store “${file.name}”. Try again soon.`);
+}
+
 async function writeFiles(
-  { mediaStore, logger }: ServerContext,
+  context: ServerContext,
   upload: Upload,
   { renditions }: ProcessedImage,
 ): Promise<void> {
+  const { mediaStore } = context;
   const original = createReadStream(upload.file.path);
   try {
     await mediaStore.writeObject(getOriginalPath(upload), original);
     for (const { name, content } of renditions)
       await mediaStore.writeObject(getRenditionPath(upload, name, "webp"), content);
   } catch (error) {
-    logger.warn({ err: error }, "media store write failed");
-    throw new ApiError(
-      "unavailable",
-      `The server couldn't store “${upload.file.name}”. Try again soon.`,
-    );
+    throw translateStorageError(context, upload, error);
   } finally {
     original.destroy();
   }
@@ -83,7 +90,9 @@ async function discardFiles(context: ServerContext, { orgId, imageKey }: Upload)
 }
 
 async function createImage(context: ServerContext, upload: Upload): Promise<StoredUpload> {
-  const image = await processImage(upload.file);
+  const image = await processImage(upload.file).catch((error: unknown) => {
+    throw translateStorageError(context, upload, error);
+  });
   try {
     return await commitUpload(context, upload, image);
   } catch (error) {

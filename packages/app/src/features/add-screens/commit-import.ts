@@ -2,6 +2,7 @@ import type { NewUpload } from "@taptrail/client/uploads/open-uploads";
 import { selectProjectView, type ProjectView } from "@taptrail/core/documents/project-view";
 import { describeImageProblem, type ImageProblem } from "@taptrail/core/images/image-problem";
 import {
+  countMatches,
   planImportEdits,
   type ImportDestination,
   type ImportMatch,
@@ -45,13 +46,9 @@ function refreshMatch(view: ProjectView, match: PickedMatch): PickedMatch {
   return screen ? { ...match, screen } : { status: "new", image: match.image };
 }
 
-function countNewScreens(matches: PickedMatch[]): number {
-  return matches.filter(({ status }) => status === "new").length;
-}
-
 function checkScreenLimit(view: ProjectView, matches: PickedMatch[]): void {
   const remainingCount = LIMITS.rowCount.screen - view.screens.length;
-  if (countNewScreens(matches) <= remainingCount) return;
+  if (countMatches(matches).new <= remainingCount) return;
   throw new ApiError(
     "invalid",
     `A project holds ${formatCount(LIMITS.rowCount.screen, "screen")}, so this one has room for ${remainingCount} more.`,
@@ -59,8 +56,7 @@ function checkScreenLimit(view: ProjectView, matches: PickedMatch[]): void {
 }
 
 function describeImport(matches: PickedMatch[]): string {
-  const addedCount = countNewScreens(matches);
-  const replacedCount = matches.length - addedCount;
+  const { new: addedCount, changed: replacedCount } = countMatches(matches);
   if (replacedCount === 0) return `Added ${formatCount(addedCount, "screen")}`;
   const description = `Updated ${formatCount(replacedCount, "screen")}`;
   return addedCount === 0 ? description : `${description} and added ${addedCount}`;
@@ -71,7 +67,7 @@ async function storeFile(
   upload: NewUpload,
   image: PickedImage,
 ): Promise<ImageProblem | null> {
-  const bytes = await image.readBytes().catch(() => null);
+  const bytes = await image.file.readBytes().catch(() => null);
   if (!bytes) return "unreadable";
   return uploads.storeFile(upload, bytes).then(
     () => null,

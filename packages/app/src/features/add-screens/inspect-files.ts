@@ -9,7 +9,7 @@ import { hashBytes } from "./hash-bytes";
 import { runWithProgress } from "./import-progress";
 import type { PickedFile } from "./picked-file";
 
-export type PickedImage = ImportedImage & ImageHeader & Pick<PickedFile, "readBytes">;
+export type PickedImage = ImportedImage & ImageHeader & { file: PickedFile };
 
 interface InspectedFiles {
   images: PickedImage[];
@@ -47,8 +47,7 @@ export async function inspectFiles(
       refusals.push(describeImageProblem(fileName, inspection.problem));
       return;
     }
-    const { readBytes } = file;
-    images.push({ ...inspection, fileName, hasOriginalName, readBytes, imageKey: generateId() });
+    images.push({ ...inspection, fileName, hasOriginalName, file, imageKey: generateId() });
   });
   return { images, refusals };
 }

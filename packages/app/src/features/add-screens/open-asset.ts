@@ -1,6 +1,7 @@
 import { File } from "expo-file-system";
-import type { PickerAsset } from "./picked-file";
+import type { PickedFile, PickerAsset } from "./picked-file";
 
-export function openAsset({ uri }: PickerAsset): Blob {
-  return new File(uri);
+export function openAsset({ uri }: PickerAsset, name: string): PickedFile {
+  const file = new File(uri);
+  return { name, size: file.size, readBytes: () => file.bytes(), openUri: async () => uri };
 }

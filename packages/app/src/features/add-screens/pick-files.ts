@@ -4,7 +4,7 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from "expo-image-picker";
 import { openAsset } from "./open-asset";
-import { createPickedFile, type PickedFile } from "./picked-file";
+import type { PickedFile } from "./picked-file";
 
 interface PickOptions {
   multiple: boolean;
@@ -16,7 +16,7 @@ export async function pickDocuments({
   multiple,
 }: PickOptions & { types: string[] }): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ type: types, multiple, base64: false });
-  return (assets ?? []).map((asset) => createPickedFile(asset.name, openAsset(asset)));
+  return (assets ?? []).map((asset) => openAsset(asset, asset.name));
 }
 
 /** Resolves with no files when the user cancels. The system's picker needs no permission. */
@@ -28,5 +28,5 @@ export async function pickGalleryImages({ multiple }: PickOptions): Promise<Pick
     // Otherwise iOS hands over HEIC.
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
-  return (assets ?? []).map((asset) => createPickedFile(asset.fileName ?? "", openAsset(asset)));
+  return (assets ?? []).map((asset) => openAsset(asset, asset.fileName ?? ""));
 }

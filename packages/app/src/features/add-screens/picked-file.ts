@@ -4,14 +4,12 @@ export interface PickedFile {
   name: string;
   size: number;
   readBytes(): Promise<Uint8Array<ArrayBuffer>>;
+  /** A URI that an image view can show until `signal` aborts. */
+  openUri(signal: AbortSignal): Promise<string>;
 }
 
 /** What Expo's pickers return for one file. Browsers add the `file` itself. */
 export interface PickerAsset {
   uri: string;
   file?: Blob;
-}
-
-export function createPickedFile(name: string, blob: Blob): PickedFile {
-  return { name, size: blob.size, readBytes: async () => new Uint8Array(await blob.arrayBuffer()) };
 }

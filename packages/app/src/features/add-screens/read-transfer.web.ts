@@ -1,4 +1,5 @@
-import { createPickedFile, type PickedFile } from "./picked-file";
+import { openBlob } from "./open-asset.web";
+import type { PickedFile } from "./picked-file";
 
 /** Browsers give every pasted bitmap this name, which says nothing about its screen. */
 const CLIPBOARD_BITMAP_NAME = "image.png";
@@ -35,11 +36,11 @@ export async function readDroppedFiles(transfer: DataTransfer): Promise<PickedFi
       return isDirectoryEntry(entry) ? listDirectoryFiles(entry) : (item.getAsFile() ?? []);
     }),
   );
-  return fileLists.flat().map((file) => createPickedFile(file.name, file));
+  return fileLists.flat().map((file) => openBlob(file, file.name));
 }
 
 export function readPastedFiles(transfer: DataTransfer): PickedFile[] {
   return [...transfer.files].map((file) =>
-    createPickedFile(file.name === CLIPBOARD_BITMAP_NAME ? "" : file.name, file),
+    openBlob(file, file.name === CLIPBOARD_BITMAP_NAME ? "" : file.name),
   );
 }

@@ -1,89 +1,119 @@
-import { getScreenName } from "@taptrail/core/images/file-names";
-import { formatCount } from "@taptrail/core/text/format";
-import ImagePlus from "lucide-react-native/icons/image-plus";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { FlashList } from "@shopify/flash-list";
+import { countMatches, MATCH_STATUSES, summarizeMatches } from "@taptrail/core/images/import-plan";
+import { useMemo, useState, type ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Card, CardRow } from "@/ui/card";
-import { Button } from "@/ui/controls/button";
-import { Icon } from "@/ui/icon";
-import { openDialog } from "@/ui/overlays/dialog-host";
+import { openAccountDialog } from "@/features/shell/open-account-dialog";
 import { Sheet, SheetActions } from "@/ui/overlays/sheet";
+import { PlainView } from "@/ui/plain-view";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
-import { ScreenThumbnail } from "../images/screen-thumbnail";
 import type { PickedMatch } from "./commit-import";
+import { REVIEW_ROW_HEIGHT, ReviewRow } from "./review-row";
 
-const STATUSES = ["changed", "unchanged", "new"] as const;
+/** Leaves room for the summary and the buttons, so that confirming needs no scrolling. */
+const MAX_LIST_FRACTION = 0.45;
 
-function ReviewForm({
-  matches,
-  onClose,
-}: {
+interface ReviewFormProps {
   matches: PickedMatch[];
-  onClose(matches: PickedMatch[]): void;
-}): ReactNode {
-  const [detachedKeys, setDetachedKeys] = useState<string[]>([]);
-  const reviewedMatches = matches.map((match): PickedMatch =>
-    detachedKeys.includes(match.image.imageKey) ? { status: "new", image: match.image } : match,
+  onClose(reviewedMatches: PickedMatch[]): void;
+}
+
+/** Null when there is nothing to do. */
+function getConfirmLabel(matches: PickedMatch[]): string | null {
+  const counts = countMatches(matches);
+  if (counts.changed === 0) return counts.new === 0 ? null : "Add";
+  return counts.new === 0 ? "Update" : "Update and add";
+}
+
+function Divider(): ReactNode {
+  return <View style={styles.divider} />;
+}
+
+function ReviewForm({ matches, onClose }: ReviewFormProps): ReactNode {
+  const maxListHeight = Math.round(useWindowDimensions().height * MAX_LIST_FRACTION);
+  const [addedAsNew, setAddedAsNew] = useState<PickedMatch[]>([]);
+  const rows = useMemo(
+    () => MATCH_STATUSES.flatMap((status) => matches.filter((match) => match.status === status)),
+    [matches],
   );
-  const countMatches = (status: PickedMatch["status"]): number =>
-    reviewedMatches.filter((match) => match.status === status).length;
+  const reviewedMatches = matches.map((match): PickedMatch =>
+    addedAsNew.includes(match) ? { status: "new", image: match.image } : match,
+  );
+  const confirmLabel = getConfirmLabel(reviewedMatches);
+
+  function toggleMatch(match: PickedMatch): void {
+    const otherMatches = addedAsNew.filter((otherMatch) => otherMatch !== match);
+    setAddedAsNew(addedAsNew.includes(match) ? otherMatches : [...otherMatches, match]);
+  }
+
   return (
     <>
-      <Column gap={4}>
-        <Text font="medium">
-          {STATUSES.filter(countMatches)
-            .map((status) => `${countMatches(status)} ${status}`)
-            .join(", ")}
+      <Column gap={2}>
+        <Text role="status" font="medium" isTabular>
+          {summarizeMatches(reviewedMatches)}
+        </Text>
+        <Text size="label" tone="muted">
+          {confirmLabel
+            ? "Files are matched to screens by name. Updated screens keep their hotspots and links."
+            : "These screens are already up to date."}
         </Text>
       </Column>
+      <View>
+        <Divider />
+        <PlainView
+          style={{ height: Math.min(rows.length * (REVIEW_ROW_HEIGHT + 1), maxListHeight) }}
+        >
+          <FlashList
+            data={rows}
+            extraData={addedAsNew}
+            keyExtractor={({ image }) => image.imageKey}
+            ItemSeparatorComponent={Divider}
+            // Recycled rows would be out of order for the Tab key.
+            maxItemsInRecyclePool={0}
+            nestedScrollEnabled
+            renderItem={({ item }) => (
+              <ReviewRow
+                match={item}
+                isAddedAsNew={addedAsNew.includes(item)}
+                onToggle={() => toggleMatch(item)}
+              />
+            )}
+          />
+        </PlainView>
+        <Divider />
+      </View>
       <SheetActions
         buttons={[
-          { label: "Cancel", onPress: () => onClose([]) },
+          confirmLabel !== null && { label: "Cancel", onPress: () => onClose([]) },
           {
-            label: `Update ${formatCount(countMatches("changed"), "screen")}`,
+            label: confirmLabel ?? "Done",
             variant: "primary",
             onPress: () => onClose(reviewedMatches),
           },
         ]}
       />
-      <Card>
-        {matches.map((match) => (
-          <CardRow
-            key={match.image.imageKey}
-            title={getScreenName(match.image.fileName)}
-            leading={
-              <View style={styles.frame}>
-                {match.status === "new" ? (
-                  <Icon icon={ImagePlus} />
-                ) : (
-                  <ScreenThumbnail image={match.screen} width={32} height={48} />
-                )}
-              </View>
-            }
-            actions={
-              match.status !== "new" && (
-                <Button
-                  label="Add as new"
-                  onPress={() => setDetachedKeys([...detachedKeys, match.image.imageKey])}
-                />
-              )
-            }
-          />
-        ))}
-      </Card>
     </>
   );
 }
 
 /** Resolves with the matches as the user confirmed them, or with none after Cancel. */
 export function reviewMatches(matches: PickedMatch[]): Promise<PickedMatch[]> {
-  return openDialog<PickedMatch[]>((close) => (
-    <Sheet title="Update screens" width={520} onClose={() => close([])}>
-      <ReviewForm matches={matches} onClose={close} />
-    </Sheet>
-  ));
+  return new Promise((resolve) =>
+    openAccountDialog((closeDialog) => {
+      function finishReview(reviewedMatches: PickedMatch[]): void {
+        closeDialog();
+        resolve(reviewedMatches);
+      }
+      return (
+        <Sheet title="Update screens" width={520} onClose={() => finishReview([])}>
+          <ReviewForm matches={matches} onClose={finishReview} />
+        </Sheet>
+      );
+    }),
+  );
 }
 
-const styles = StyleSheet.create({ frame: { width: 32 } });
+const styles = StyleSheet.create((theme) => ({
+  divider: { height: 1, backgroundColor: theme.colors.divider },
+}));
