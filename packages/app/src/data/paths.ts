@@ -3,6 +3,7 @@ export const paths = {
   signIn: "/sign-in",
   orgPicker: "/org",
   settings: "/settings",
+  deleteData: "/settings/delete-data",
   projects: (orgId: string): string => `/org/${orgId}`,
   folder: (orgId: string, folderId: string): string => `/org/${orgId}/folder/${folderId}`,
   deletedProjects: (orgId: string): string => `/org/${orgId}/deleted`,
