@@ -1,0 +1,11 @@
+import type { ReactNode } from "react";
+import { ActivityPage } from "@/features/activity/activity-page";
+import { OrgScope } from "@/features/shell/scopes";
+
+export default function ActivityRoute(): ReactNode {
+  return (
+    <OrgScope>
+      <ActivityPage />
+    </OrgScope>
+  );
+}
