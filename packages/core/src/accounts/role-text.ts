@@ -1,4 +1,4 @@
-import type { Role } from "@taptrail/protocol/roles";
+import { ROLES, type Role } from "@taptrail/protocol/roles";
 
 interface RoleText {
   label: string;
@@ -24,3 +24,5 @@ export const ROLE_TEXT: Record<Role, RoleText> = {
     description: "Viewers play prototypes and read API docs.",
   },
 };
+
+export const ROLE_OPTIONS = ROLES.map((role) => ({ ...ROLE_TEXT[role], value: role }));

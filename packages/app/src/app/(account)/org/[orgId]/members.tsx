@@ -1,0 +1,11 @@
+import type { ReactNode } from "react";
+import { MembersPage } from "@/features/members/members-page";
+import { OrgScope } from "@/features/shell/scopes";
+
+export default function MembersRoute(): ReactNode {
+  return (
+    <OrgScope>
+      <MembersPage />
+    </OrgScope>
+  );
+}

@@ -1,0 +1,119 @@
+import { ROLE_OPTIONS, ROLE_TEXT } from "@taptrail/core/accounts/role-text";
+import { countCalendarDays, formatCount } from "@taptrail/core/text/format";
+import type { Membership } from "@taptrail/protocol/accounts";
+import { ROLES } from "@taptrail/protocol/roles";
+import LogOut from "lucide-react-native/icons/log-out";
+import Send from "lucide-react-native/icons/send";
+import UserCog from "lucide-react-native/icons/user-cog";
+import UserMinus from "lucide-react-native/icons/user-minus";
+import type { ReactNode } from "react";
+import { useAccount } from "@/data/account";
+import { usePermission } from "@/data/page-scope";
+import { Avatar } from "@/ui/avatar";
+import { CardRow } from "@/ui/card";
+import type { Command } from "@/ui/command";
+import { Select } from "@/ui/controls/select";
+import { useIsCompact } from "@/ui/density";
+import { Spinner } from "@/ui/icon";
+import { MenuButton } from "@/ui/overlays/menu";
+import { Text } from "@/ui/text";
+import { getMemberName, useMemberActions } from "./use-member-actions";
+
+interface MemberRowProps {
+  membership: Membership;
+  isLastAdmin: boolean;
+  now: number;
+}
+
+function describeInvitation({ expiresAt, hasDeliveryFailed }: Membership, now: number): string {
+  const expiryTime = Date.parse(expiresAt ?? "");
+  if (expiryTime <= now) return "Expired";
+  if (hasDeliveryFailed) return "The email hasn't gone out yet";
+  const dayCount = countCalendarDays(now, expiryTime);
+  return dayCount === 0 ? "Expires today" : `Expires in ${formatCount(dayCount, "day")}`;
+}
+
+export function MemberRow({ membership, isLastAdmin, now }: MemberRowProps): ReactNode {
+  const { user } = useAccount();
+  const isCompact = useIsCompact();
+  const canManage = usePermission("org.manage") && !isLastAdmin;
+  const actions = useMemberActions(membership);
+  const name = getMemberName(membership);
+  const isSelf = membership.userId === user.id;
+  const isInvited = membership.status === "invited";
+  const hasRoleSelect = canManage && !isCompact;
+
+  const roleCommands = ROLES.filter((role) => role !== membership.role).map((role): Command => ({
+    id: role,
+    label: `Make ${role}`,
+    description: ROLE_TEXT[role].description,
+    icon: UserCog,
+    run: () => actions.changeRole(role),
+  }));
+  const commands = [
+    ...(isCompact ? roleCommands : []),
+    isInvited && {
+      id: "resend",
+      label: "Resend invitation",
+      icon: Send,
+      run: actions.resendInvitation,
+    },
+    isInvited && {
+      id: "withdraw",
+      label: "Withdraw invitation",
+      icon: UserMinus,
+      isDestructive: true,
+      run: actions.withdrawInvitation,
+    },
+    !isInvited &&
+      !isSelf && {
+        id: "remove",
+        label: "Remove",
+        icon: UserMinus,
+        isDestructive: true,
+        run: actions.removeMember,
+      },
+    isSelf && {
+      id: "leave",
+      label: "Leave",
+      icon: LogOut,
+      isDestructive: true,
+      run: actions.leaveOrg,
+    },
+  ];
+
+  return (
+    <CardRow
+      title={isSelf ? `${name} (you)` : name}
+      description={membership.user?.email ?? describeInvitation(membership, now)}
+      leading={
+        <Avatar id={membership.userId ?? membership.id} name={name} size={32} shape="circle" />
+      }
+      detail={
+        <>
+          {actions.isPending && <Spinner />}
+          {!hasRoleSelect && (
+            <Text size="label" tone="muted">
+              {ROLE_TEXT[membership.role].label}
+            </Text>
+          )}
+        </>
+      }
+      actions={
+        canManage && (
+          <>
+            {hasRoleSelect && (
+              <Select
+                label={`Role of ${name}`}
+                options={ROLE_OPTIONS}
+                value={membership.role}
+                onChange={actions.changeRole}
+              />
+            )}
+            <MenuButton title={name} commands={commands} />
+          </>
+        )
+      }
+    />
+  );
+}
