@@ -61,5 +61,9 @@ export const deleteMeRoute = defineRoute({
   method: "DELETE",
   path: "/me",
   summary: "Delete the user's data. `confirmation` is the account's email address",
-  body: z.object({ confirmation: z.string("Type your email address").trim().toLowerCase() }),
+  body: z.object({
+    confirmation: z.string("Type your email address").trim().toLowerCase(),
+    /** When given, the request is refused if it would delete any other org. */
+    confirmedOrgIds: z.array(idSchema).optional(),
+  }),
 });

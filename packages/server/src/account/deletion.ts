@@ -1,4 +1,5 @@
 import type { Org, User } from "@taptrail/protocol/accounts";
+import { ApiError } from "@taptrail/protocol/errors";
 import type { SoleAdminOrg } from "@taptrail/protocol/routes/me";
 import { and, desc, eq, isNull } from "drizzle-orm";
 import { recordActivity } from "../activity/record-activity";
@@ -91,7 +92,11 @@ async function deleteUserRows(
 }
 
 /** One transaction, which also enqueues the file deletions, so a crash leaves all or nothing. */
-export async function deleteAccount(context: ServerContext, user: User): Promise<void> {
+export async function deleteAccount(
+  context: ServerContext,
+  user: User,
+  confirmedOrgIds?: string[],
+): Promise<void> {
   const affectedUserIds = [user.id];
   const affectedOrgIds: string[] = [];
   await runTransaction(context.database, async (transaction) => {
@@ -103,6 +108,11 @@ export async function deleteAccount(context: ServerContext, user: User): Promise
     // Listed again, because a role may have changed before its lock was granted.
     for (const org of await listUserOrgs(transaction, user.id)) {
       if (await isSoleAdmin(transaction, org)) {
+        if (confirmedOrgIds && !confirmedOrgIds.includes(org.id))
+          throw new ApiError(
+            "invalid",
+            `You're now the only admin of ${org.name}. Check the list again.`,
+          );
         affectedUserIds.push(...(await deleteOrg(context, transaction, org.id)));
         continue;
       }

@@ -76,7 +76,7 @@ export function createAccountFeature(context: ServerContext): Feature {
             field: "confirmation",
           });
         }
-        await deleteAccount(context, user);
+        await deleteAccount(context, user, body.confirmedOrgIds);
       }),
     ],
   };

@@ -5,6 +5,7 @@ import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useAuthStore } from "@/data/auth-store";
 import { useServices } from "@/data/services";
+import { clearLastOrgId } from "@/features/shell/last-org";
 import { DEVICE_NAME } from "./device-name";
 
 interface SignIn {
@@ -23,6 +24,7 @@ export function useSignIn(): SignIn {
     const backend = createBackend({ serverUrl: serverUrl ?? "" });
 
     function storeCredentials(credentials: Credentials): void {
+      clearLastOrgId();
       authStore.setState({ credentials });
     }
 

@@ -1,0 +1,1 @@
+export { DeleteDataPage as default } from "@/features/settings/delete-data-page";
