@@ -3,7 +3,7 @@ import { clamp, type Size } from "../geometry/rect";
 import { toCanvasRect, toImagePoint, type CanvasPoint, type CanvasRect } from "./canvas-space";
 import { createRectFromCorners, getOverlap } from "./rect-math";
 
-const PADDING = { horizontal: 36, vertical: 24 };
+const PADDING = { horizontal: 36, vertical: 28 };
 const ZOOM_RANGE = { min: 0.1, max: 8 };
 /** An image up to this many viewports high is fitted whole. A taller one scrolls. */
 const MAX_FITTED_VIEWPORTS = 1.2;

@@ -19,6 +19,7 @@ import { EditorDialogs } from "./editor-dialogs";
 import { HeaderActions } from "./header-actions";
 import { Inspector } from "./inspector/inspector";
 import { Filmstrip } from "./navigation/filmstrip";
+import { useFollowHistory } from "./navigation/use-follow-history";
 import { EditorProvider } from "./state/editor-context";
 
 // iOS would take a drawing that starts towards the right for its swipe-back gesture.
@@ -45,6 +46,7 @@ export function EditorPage(): ReactNode {
   const isCompact = useIsCompact();
   const screen = screensById.get(screenId);
   const projectHref = paths.project(project.id);
+  useFollowHistory(screenId);
   if (!screen) return <MissingScreenPage projectHref={projectHref} />;
 
   return (

@@ -5,14 +5,14 @@ import type { ResizeHandle } from "../press-target";
 import type { Modifiers, Scene } from "../scene";
 import { createPress } from "./advance-gesture";
 import { startDrag } from "./drag";
-import type { Gesture } from "./gesture";
+import type { Gesture, Pressing } from "./gesture";
 import { resolveTap } from "./tap";
 
 interface Hover {
   /** A CSS cursor. */
   cursor: string;
-  /** The element that a click would fit. */
-  suggestedRect: Rect | null;
+  /** The hotspot that a click would select, or the element that it would fit. */
+  hoveredRect: Rect | null;
 }
 
 function getResizeCursor({ x, y }: ResizeHandle): string {
@@ -40,6 +40,12 @@ function getCursor(gesture: Gesture, scene: Scene): string {
   }
 }
 
+function findHoveredRect(press: Pressing, scene: Scene): Rect | undefined {
+  if (press.target.type === "hotspot") return press.target.hotspot;
+  const outcome = resolveTap(press, scene);
+  return outcome?.type === "fit-element" ? findElementAt(scene.elements, outcome.point) : undefined;
+}
+
 /** The feedback for a mouse at `pointer`: what `gesture` is doing, or what a press would do. */
 export function describeHover(
   gesture: Gesture,
@@ -47,9 +53,7 @@ export function describeHover(
   modifiers: Modifiers,
   scene: Scene,
 ): Hover {
-  if (gesture.name !== "idle") return { cursor: getCursor(gesture, scene), suggestedRect: null };
+  if (gesture.name !== "idle") return { cursor: getCursor(gesture, scene), hoveredRect: null };
   const press = createPress(pointer, modifiers, scene);
-  const outcome = resolveTap(press, scene);
-  const element = outcome?.type === "fit-element" && findElementAt(scene.elements, outcome.point);
-  return { cursor: getCursor(press, scene), suggestedRect: element || null };
+  return { cursor: getCursor(press, scene), hoveredRect: findHoveredRect(press, scene) ?? null };
 }

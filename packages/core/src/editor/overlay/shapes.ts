@@ -142,20 +142,17 @@ function createGestureShapes(scene: Scene, gesture: Gesture): OverlayShape[] {
   return [guides, ...createBoxes("drag", [rect], MARK_COLORS.hotspot, opacity)];
 }
 
-/**
- * Everything that is painted over the image, back to front. `scene` already previews `gesture`.
- * `suggestedRect` is the element that a click would fit.
- */
+/** Everything that is painted over the image, back to front. `scene` already previews `gesture`. */
 export function listOverlayShapes(
   view: ProjectView,
   scene: Scene,
   gesture: Gesture,
-  suggestedRect: Rect | null,
+  hoveredRect: Rect | null,
 ): OverlayShape[] {
-  const suggestions = suggestedRect ? [toCanvasRect(suggestedRect, scene.frame)] : [];
+  const hoveredRects = hoveredRect ? [toCanvasRect(hoveredRect, scene.frame)] : [];
   return [
     ...createScreenLines(scene),
-    ...createBoxes("suggestion", suggestions, MARK_COLORS.hotspot, FILL_OPACITY.marquee, DASH),
+    ...createBoxes("hover", hoveredRects, MARK_COLORS.hotspot, FILL_OPACITY.marquee, DASH),
     ...createHotspotBoxes(view, scene),
     ...createGestureShapes(scene, gesture),
     ...createResizeHandles(view, scene),

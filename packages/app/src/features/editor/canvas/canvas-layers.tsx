@@ -3,6 +3,8 @@ import { toCanvasRect } from "@taptrail/core/editor/canvas-space";
 import { previewGesture } from "@taptrail/core/editor/gestures/preview";
 import { listOverlayShapes } from "@taptrail/core/editor/overlay/shapes";
 import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 import { useProject } from "@/data/page-scope";
 import { ScreenPicture } from "@/features/images/screen-picture";
@@ -26,8 +28,8 @@ function Picture({ frame, layout }: CameraView): ReactNode {
       aria-label={`Picture of ${screen.name}`}
       style={{ position: "absolute", overflow: "hidden", borderRadius: RADIUS.card, ...frame }}
     >
+      <View style={styles.pictureBackground} />
       <ScreenPicture
-        key={screen.id}
         image={screen}
         width={frame.width}
         visibleRange={getVisibleRect(frame, layout)}
@@ -38,17 +40,17 @@ function Picture({ frame, layout }: CameraView): ReactNode {
 
 function Marks(cameraView: CameraView): ReactNode {
   const view = useProject();
-  const { gesture, suggestedRect, pendingTap } = useStore(useEditor().store);
+  const { gesture, hoveredRect, pendingTap } = useStore(useEditor().store);
   const scene = previewGesture({ ...useSceneContent(), ...cameraView }, gesture);
   return (
     <>
       <PlainView aria-hidden>
         <OverlayPainter
-          shapes={listOverlayShapes(view, scene, gesture, suggestedRect)}
+          shapes={listOverlayShapes(view, scene, gesture, hoveredRect)}
           size={scene.layout.canvas}
         />
       </PlainView>
-      <HotspotMarkers scene={scene} />
+      <HotspotMarkers scene={scene} hoveredRect={hoveredRect} />
       <MarginNotes scene={scene} />
       {!scene.isReadOnly && (
         <BarHandles scene={scene} draggedBar={gesture.name === "sizing-bar" ? gesture.bar : null} />
@@ -80,3 +82,8 @@ export function CanvasLayers(): ReactNode {
     </PlainView>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  // Shows the extent of a transparent image.
+  pictureBackground: { position: "absolute", inset: 0, backgroundColor: theme.colors.field },
+}));

@@ -13,6 +13,8 @@ import { RADIUS } from "@/ui/theme/tokens";
 import { useEditor } from "../state/editor-context";
 import { useEditorEdits } from "../state/use-editor-edits";
 
+const HINT_HEIGHT = 22;
+
 const TOOL_HINTS = {
   draw: `Drag to draw a hotspot, or ${HAS_COARSE_POINTER ? "tap" : "click"} a button to fit one`,
   pan: "Drag to scroll, or tap a button to fit a hotspot",
@@ -21,7 +23,15 @@ const TOOL_HINTS = {
 
 /** A line at the foot of the canvas that says what the pointer does. */
 export function ToolHint(): ReactNode {
-  const tool = useStore(useEditor().store, (state) => state.tool);
+  const { hotspots, selection, store, camera } = useEditor();
+  const tool = useStore(store, (state) => state.tool);
+  const coversPicture = useStore(
+    camera.store,
+    ({ view }) =>
+      view && view.frame.top + view.frame.height > view.layout.canvas.height - HINT_HEIGHT,
+  );
+  const isUnneeded = selection.length > 0 || (coversPicture && hotspots.length > 0);
+  if (tool === "draw" && isUnneeded) return null;
   return (
     <View pointerEvents="none" style={styles.hintContainer}>
       <View style={styles.hint}>
@@ -63,7 +73,14 @@ export function CanvasBanner(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  hintContainer: { position: "absolute", left: 0, right: 0, bottom: 3, alignItems: "center" },
+  hintContainer: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    minHeight: HINT_HEIGHT,
+    alignItems: "center",
+  },
   hint: {
     paddingHorizontal: 8,
     paddingVertical: 1,

@@ -3,7 +3,7 @@ import { getHotspotTargetName } from "@taptrail/core/documents/project-view";
 import { describeHotspot } from "@taptrail/core/editor/descriptions";
 import { getMarkKind, type MarkKind } from "@taptrail/core/editor/overlay/shapes";
 import { includesId, type Scene } from "@taptrail/core/editor/scene";
-import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
+import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -14,7 +14,7 @@ import { Text } from "@/ui/text";
 import { THEMES } from "@/ui/theme/tokens";
 import { useEditor } from "../state/editor-context";
 
-/** A smaller hotspot has its label above it, and only while it is selected or unlinked. */
+/** A smaller hotspot has its label above it, and only while selected, hovered or unlinked. */
 const MIN_LABELLED_SIZE = { width: 84, height: 26 };
 
 // White text on the hotspot blue has a contrast below 4.5.
@@ -41,12 +41,14 @@ const Label = memo(function Label({ text, kind, isInside }: LabelProps): ReactNo
 interface MarkerProps {
   hotspot: Hotspot;
   isSelected: boolean;
+  isHovered: boolean;
   hasRoomForLabel: boolean;
 }
 
 const Marker = memo(function Marker({
   hotspot,
   isSelected,
+  isHovered,
   hasRoomForLabel,
 }: MarkerProps): ReactNode {
   const view = useProject();
@@ -72,15 +74,20 @@ const Marker = memo(function Marker({
         onFocus={() => camera.revealRect(hotspot)}
         style={styles.focusTarget}
       />
-      {(hasRoomForLabel || isSelected || kind === "unlinked") && (
+      {(hasRoomForLabel || isSelected || isHovered || kind === "unlinked") && (
         <Label text={getHotspotTargetName(view, hotspot)} kind={kind} isInside={hasRoomForLabel} />
       )}
     </PlainView>
   );
 });
 
+interface HotspotMarkersProps {
+  scene: Scene;
+  hoveredRect: Rect | null;
+}
+
 /** Each hotspot's label, and a control that makes it reachable by keyboard and screen reader. */
-export function HotspotMarkers({ scene }: { scene: Scene }): ReactNode {
+export function HotspotMarkers({ scene, hoveredRect }: HotspotMarkersProps): ReactNode {
   const { frame, hotspots, selection } = scene;
   return (
     <PlainView style={{ position: "absolute", ...frame }}>
@@ -89,6 +96,7 @@ export function HotspotMarkers({ scene }: { scene: Scene }): ReactNode {
           key={hotspot.id}
           hotspot={hotspot}
           isSelected={includesId(selection, hotspot.id)}
+          isHovered={hotspot === hoveredRect}
           hasRoomForLabel={
             hotspot.w * frame.width >= MIN_LABELLED_SIZE.width &&
             hotspot.h * frame.height >= MIN_LABELLED_SIZE.height

@@ -21,11 +21,11 @@ export function useMouse(surfaceRef: RefObject<View | null>): () => Modifiers {
 
   const showHover = useEffectEvent((surface: HTMLElement, pointer: CanvasPoint | null) => {
     const { view } = camera.store.getState();
-    if (!view || !pointer) return store.setState({ suggestedRect: null });
+    if (!view || !pointer) return store.setState({ hoveredRect: null });
     const scene = { ...content, ...view };
     const hover = describeHover(store.getState().gesture, pointer, modifiersRef.current, scene);
     surface.style.cursor = hover.cursor;
-    store.setState({ suggestedRect: hover.suggestedRect });
+    store.setState({ hoveredRect: hover.hoveredRect });
   });
 
   const openContextMenu = useEffectEvent((event: MouseEvent) => {

@@ -1,13 +1,19 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useState, type ReactNode } from "react";
-import { BackHandler, Keyboard, Platform, useWindowDimensions } from "react-native";
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Platform,
+  useWindowDimensions,
+} from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { BottomPanel } from "@/ui/overlays/bottom-panel";
 import { Column } from "@/ui/stack";
 import { useEditor } from "../state/editor-context";
 
 /** The scrolling part's share of the window, which leaves room above the sheet for its hotspot. */
-const BODY_HEIGHT_FRACTION = 0.36;
+const BODY_HEIGHT_FRACTION = 0.4;
 
 /** Always 0 in a browser, where the keyboard shrinks the window instead. */
 function useKeyboardHeight(): number {
@@ -40,6 +46,9 @@ export function EditorPanel({ label, header, footer, children }: EditorPanelProp
     store.setState({ sheetHeight: panelHeight + keyboardHeight });
     return () => store.setState({ sheetHeight: 0 });
   }, [store, panelHeight, keyboardHeight]);
+
+  // The sheet does not take focus, so a screen reader would otherwise not mention it.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(`${label} sheet opened`), [label]);
 
   useFocusEffect(
     useCallback(() => {

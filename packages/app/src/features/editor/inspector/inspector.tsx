@@ -22,7 +22,11 @@ function SelectionActions(): ReactNode {
   const menuCommands = useSelectionMenu();
   return (
     <Row gap={6} style={styles.actions}>
-      <CommandButton command={share} style={isTouch ? styles.fullWidth : styles.growing} />
+      <CommandButton
+        command={share}
+        icon={undefined}
+        style={isTouch ? styles.fullWidth : styles.growing}
+      />
       <CommandIconButton command={widen} variant="secondary" />
       <CommandIconButton command={remove} variant="secondary" />
       <MenuButton

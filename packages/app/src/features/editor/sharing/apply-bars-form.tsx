@@ -37,7 +37,7 @@ export function ApplyBarsForm({ screen, onClose }: { screen: Screen; onClose(): 
 
   return (
     <>
-      <Column gap={4}>
+      <Column>
         {BARS.map((bar) => (
           <Switch
             key={bar}

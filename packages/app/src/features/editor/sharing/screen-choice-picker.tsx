@@ -2,6 +2,7 @@ import { listIds } from "@taptrail/core/editor/scene";
 import { formatCount } from "@taptrail/core/text/format";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScreenPicker } from "@/features/screen-picker/screen-picker";
 import { Button, type ButtonProps } from "@/ui/controls/button";
 import { Spinner } from "@/ui/icon";
@@ -9,8 +10,9 @@ import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import type { ScreenChoice } from "./use-screen-choice";
 
-/** Leaves room in the sheet for its options and its button. */
-const GRID_HEIGHT_FRACTION = 0.34;
+/** The height of the rest of the sheet, so that its buttons stay in view where they can. */
+const RESERVED_HEIGHT = 500;
+const MIN_GRID_HEIGHT = 200;
 
 function describeMatches({ isMatching, matchError, matchingIds }: ScreenChoice): string {
   if (isMatching) return "Looking for screens that match…";
@@ -33,7 +35,8 @@ function getBulkAction(choice: ScreenChoice): ButtonProps {
 }
 
 export function ScreenChoicePicker({ choice }: { choice: ScreenChoice }): ReactNode {
-  const windowHeight = useWindowDimensions().height;
+  const insets = useSafeAreaInsets();
+  const availableHeight = useWindowDimensions().height - insets.top - insets.bottom;
   const chosenIds = listIds(choice.chosenScreens);
   return (
     <Column gap={4}>
@@ -50,7 +53,7 @@ export function ScreenChoicePicker({ choice }: { choice: ScreenChoice }): ReactN
         isMultiple
         label="Screens"
         screens={choice.screens}
-        maxHeight={windowHeight * GRID_HEIGHT_FRACTION}
+        maxHeight={Math.max(availableHeight - RESERVED_HEIGHT, MIN_GRID_HEIGHT)}
         selectedIds={chosenIds}
         onPick={(screenId) => choice.setChosen([screenId], !chosenIds.includes(screenId))}
       />

@@ -81,7 +81,7 @@ export function ShareHotspotsForm({
   return (
     <>
       <ScreenChoicePicker choice={choice} />
-      <Column gap={4}>
+      <Column>
         {neighbors.length > 0 && (
           <Switch
             label="Include the rest of the row"

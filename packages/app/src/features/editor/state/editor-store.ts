@@ -13,8 +13,8 @@ interface EditorState {
   /** Can hold ids of deleted hotspots, so that an undo brings them back selected. */
   selectedIds: readonly string[];
   gesture: Gesture;
-  /** The element under the mouse that a click would fit. */
-  suggestedRect: Rect | null;
+  /** The hotspot or the element under the mouse. */
+  hoveredRect: Rect | null;
   /** A tap that waits for the image's elements. A later tap or selection supersedes it. */
   pendingTap: Point | null;
   tool: Tool;
@@ -38,7 +38,7 @@ export function createEditorStore(): EditorStore {
   const store = createStore<EditorState>(() => ({
     selectedIds: [],
     gesture: IDLE,
-    suggestedRect: null,
+    hoveredRect: null,
     pendingTap: null,
     tool: "draw",
     tab: "hotspot",
@@ -52,7 +52,7 @@ export function createEditorStore(): EditorStore {
     selectHotspots: (selectedIds) =>
       store.setState(({ tab, tool }) => ({
         selectedIds,
-        suggestedRect: null,
+        hoveredRect: null,
         pendingTap: null,
         isInspectorOpen: false,
         dialog: null,
