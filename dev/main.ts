@@ -1,0 +1,58 @@
+import { createServer } from "node:http";
+import { SOCKET_PATH } from "@taptrail/protocol/socket-events";
+import { connectDatabase } from "@taptrail/server/database/connection";
+import { createLogger } from "@taptrail/server/logger";
+import { createSmtpMailer } from "@taptrail/server/mail/mailer";
+import { createDirectoryStore } from "@taptrail/server/media/directory-store";
+import { startServer } from "@taptrail/server/server";
+import { startBundler } from "./bundler";
+import { createDatabaseIfMissing, exitWithConnectionError, getDatabaseUrl } from "./database";
+import { createDevRoutes } from "./dev-routes";
+import { startIdentityProvider } from "./identity-provider";
+import { listenOnLoopback, LOOPBACK_HOST } from "./listen";
+import { startMailCatcher } from "./mail-catcher";
+import { seedDatabaseOnce } from "./seed/seed-database";
+
+const DEFAULT_PORT = 3000;
+
+// An explicit exit runs the "exit" listener that stops Metro.
+for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => process.exit());
+
+const databaseUrl = getDatabaseUrl();
+await createDatabaseIfMissing(databaseUrl).catch((error: unknown) =>
+  exitWithConnectionError(databaseUrl, error),
+);
+
+const httpServer = createServer();
+const port = await listenOnLoopback(httpServer, Number(process.env.PORT || DEFAULT_PORT)).catch(
+  () => listenOnLoopback(httpServer),
+);
+const publicUrl = `http://${LOOPBACK_HOST}:${port}`;
+
+console.log("Bundling the app. The first run takes about a minute…");
+const bundler = await startBundler();
+const mailCatcher = await startMailCatcher({
+  onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`),
+});
+const identityProvider = await startIdentityProvider(port + 1).catch(() => startIdentityProvider());
+const logger = createLogger("warn");
+const { context } = await startServer(httpServer, {
+  database: connectDatabase(databaseUrl, logger),
+  mediaStore: createDirectoryStore(".data/media"),
+  mailer: createSmtpMailer(mailCatcher.url, "Taptrail <hello@taptrail.test>"),
+  identityProviders: [identityProvider.provider],
+  serveWebApp: createDevRoutes(publicUrl, mailCatcher.mails).use(bundler.serveWebApp),
+  clock: Date,
+  logger,
+  publicUrl,
+  secretKey: "development-only-secret-key-0000000000",
+  trustProxy: false,
+});
+httpServer.on("upgrade", (request, _stream, head) => {
+  if (request.url !== SOCKET_PATH) bundler.handleUpgrade(request, request.socket, head);
+});
+
+await Promise.all([seedDatabaseOnce(context), bundler.ready]);
+console.log(
+  `\nTaptrail is running at ${publicUrl}\nSample accounts and the mailbox: ${publicUrl}/dev\n`,
+);
