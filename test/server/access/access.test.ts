@@ -1,0 +1,49 @@
+import { randomUUID } from "node:crypto";
+import { memberships } from "@taptrail/server/orgs/tables";
+import { expect, test } from "vitest";
+import { createAdmin, createMember, createUser, sendRequest } from "../../support/accounts";
+import { useTestServer } from "../../support/use-test-server";
+import { ACTORS, type Actor } from "./access-row";
+import { ACCESS_TABLE, createAccessOrg } from "./access-table";
+
+const DENIED_STATUSES = [401, 403, 404];
+
+const server = await useTestServer();
+const { orgId, createFixture } = await createAccessOrg(server);
+
+/** A new actor for each request, since some routes sign out or remove their caller. */
+async function createActor(actor: Actor) {
+  if (actor === "anonymous") return { request: (...args) => sendRequest(server.url, ...args) };
+  if (actor === "outsider") return createAdmin(server);
+  if (actor !== "invited") return createMember(server, orgId, actor);
+  const invitee = await createUser(server);
+  await server.context.database.insert(memberships).values({
+    id: randomUUID(),
+    orgId,
+    role: "admin",
+    status: "invited",
+    invitedEmail: invitee.user.email,
+  });
+  return invitee;
+}
+
+test("every route has exactly one row", () => {
+  const routes = server.routeHandlers.map(({ route }) => `${route.method} ${route.path}`);
+  expect(ACCESS_TABLE.map((row) => row.route).sort()).toEqual(routes.sort());
+});
+
+test.each(ACCESS_TABLE)("$route", async ({ route, allowed, allowedStatus, buildRequest }) => {
+  const [method] = route.split(" ");
+  const outcomes = {};
+  for (const actor of ACTORS) {
+    const { path, body } = await buildRequest(await createFixture());
+    const { status } = await (await createActor(actor)).request(method, path, body);
+    if (status < 400 || status === allowedStatus) outcomes[actor] = "allowed";
+    else outcomes[actor] = DENIED_STATUSES.includes(status) ? "denied" : status;
+  }
+  expect(outcomes).toEqual(
+    Object.fromEntries(
+      ACTORS.map((actor) => [actor, allowed.includes(actor) ? "allowed" : "denied"]),
+    ),
+  );
+});
