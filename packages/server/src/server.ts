@@ -8,6 +8,7 @@ import { FEATURE_FACTORIES } from "./features";
 import { createApp } from "./http/create-app";
 import type { RouteHandler } from "./http/route-handler";
 import { createJobQueue } from "./jobs/queue";
+import { withOpenApiRoute } from "./openapi/route";
 import { createEventBus } from "./realtime/event-bus";
 import { createSocketServer } from "./realtime/socket-server";
 
@@ -47,7 +48,10 @@ export async function startServer(
   const features = await Promise.all(
     FEATURE_FACTORIES.map((createFeature) => createFeature(context)),
   );
-  const routeHandlers = features.flatMap((feature) => feature.routes);
+  const routeHandlers = withOpenApiRoute(
+    features.flatMap((feature) => feature.routes),
+    context.publicUrl,
+  );
   const socketServer = createSocketServer(context);
   await context.eventBus.start(socketServer);
   await context.jobQueue.start(features.flatMap((feature) => feature.jobs ?? []));

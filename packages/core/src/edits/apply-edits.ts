@@ -9,7 +9,7 @@ import { refreshProject } from "./rules/project";
 import { ENTITY_RULES } from "./rules/registry";
 import { propagateSharedHotspots } from "./rules/shared-hotspot";
 
-const RESTORE_WINDOW_MS = LIMITS.restoreDays * 24 * 60 * 60 * 1000;
+export const RESTORE_WINDOW_MS = LIMITS.restoreDays * 24 * 60 * 60 * 1000;
 
 export interface EditOptions {
   timestamp: string;

@@ -1,5 +1,14 @@
+import { z } from "zod";
 import type { Feature, ServerContext } from "../context";
+import { handleJob } from "../jobs/queue";
+import { purgeTombstones } from "./purge-tombstones";
 
-export function createRetentionFeature(_context: ServerContext): Feature {
-  return { routes: [] };
+const purgeTombstonesJob = {
+  name: "purge-tombstones",
+  dataSchema: z.object({}),
+  schedule: "0 3 * * *",
+};
+
+export function createRetentionFeature(context: ServerContext): Feature {
+  return { routes: [], jobs: [handleJob(purgeTombstonesJob, () => purgeTombstones(context))] };
 }

@@ -1,0 +1,9 @@
+import { z } from "zod";
+import { defineRoute } from "../route";
+
+export const getOpenApiRoute = defineRoute({
+  method: "GET",
+  path: "/openapi.json",
+  summary: "Get the OpenAPI description of this API",
+  response: z.looseObject({ openapi: z.string() }),
+});
