@@ -9,27 +9,26 @@ import "../ui/fonts.css";
 
 const linkPath = location.pathname.replace(/\/$/, "");
 
-function playPrototype(prototype: Prototype): void {
+async function playPrototype(prototype: Prototype): Promise<void> {
   const viewer = showViewer(prototype, (imageKey, name) =>
     getLinkImageUrl(linkPath, imageKey, name),
   );
-  // The first screen has the connection to itself until the page has loaded.
-  window.addEventListener("load", () =>
-    watchPrototype(linkPath, {
-      onAccessEnded: () => location.reload(),
-      onChange(nextPrototype) {
-        const hasScreens = nextPrototype.screens.length > 0;
-        if (hasScreens === (viewer !== null)) viewer?.updatePrototype(nextPrototype);
-        else location.reload();
-      },
-    }),
-  );
+  // The first screen has the connection to itself.
+  await viewer?.started;
+  watchPrototype(linkPath, {
+    onAccessEnded: () => location.reload(),
+    onChange(nextPrototype) {
+      const hasScreens = nextPrototype.screens.length > 0;
+      if (viewer && hasScreens) viewer.updatePrototype(nextPrototype);
+      else if (viewer || hasScreens) location.reload();
+    },
+  });
 }
 
 const page = readPageData<LinkPageData>();
 switch (page.status) {
   case "open":
-    playPrototype(page.prototype);
+    void playPrototype(page.prototype);
     break;
   case "locked":
     showPasswordPage(linkPath, page.retryAfter);

@@ -10,7 +10,9 @@ import { createBrand, createButton, createElement } from "../ui/dom";
 import { createScreenList } from "./screen-list";
 import "./viewer.css";
 
-export interface Viewer {
+interface Viewer {
+  /** Resolves when the first screen is on show. */
+  started: Promise<void>;
   updatePrototype(prototype: Prototype): void;
 }
 
@@ -58,6 +60,9 @@ export function showViewer(prototype: Prototype, getImageUrl: GetImageUrl): View
   bindHistory(engine);
 
   return {
+    started: new Promise((resolve) =>
+      engine.subscribe(({ type }) => type === "navigate" && resolve()),
+    ),
     updatePrototype(nextPrototype) {
       document.title = nextPrototype.name;
       title.textContent = nextPrototype.name;

@@ -1,0 +1,166 @@
+import { createProject } from "../support/content";
+import { addScreen } from "../support/images";
+import { createPlayProject, createShareLink } from "../support/play-project";
+import { findAccessibilityViolations } from "./support/accessibility";
+import { expect } from "./support/fixtures";
+import { defineLivePlayScenarios } from "./support/live-play-scenarios";
+import { createPlayTest, definePlayScenarios } from "./support/play-scenarios";
+import { buildLinkedScreens, ON_BUTTON } from "./support/play-screens";
+
+const PASSWORD = "open sesame";
+
+async function openLink({ page, admin, projectId }, password?: string) {
+  await page.goto((await createShareLink(admin, projectId, password)).url);
+}
+
+async function openLockedLink(page, admin) {
+  const { projectId } = await createPlayProject(admin, buildLinkedScreens());
+  await openLink({ page, admin, projectId }, PASSWORD);
+}
+
+async function enterPassword(page, password: string) {
+  await page.getByLabel("Password").fill(password);
+  await Promise.all([
+    page.waitForResponse("**/unlock"),
+    page.getByRole("button", { name: "Open prototype" }).click(),
+  ]);
+}
+
+const test = createPlayTest(openLink);
+
+test.describe("a share link", () => {
+  definePlayScenarios(openLink);
+  defineLivePlayScenarios(test);
+});
+
+test("five wrong passwords lock a visitor out for 60 s, and nobody else", async ({
+  page,
+  browser,
+  admin,
+  server,
+  surface,
+}) => {
+  await page.clock.install();
+  await openLockedLink(page, admin);
+  await page.clock.pauseAt(Date.now() + 10_000);
+  for (let attempt = 1; attempt < 5; attempt++) {
+    await enterPassword(page, `wrong ${attempt}`);
+    await expect(page.getByRole("alert")).toHaveText("That password isn't right. Try again.");
+  }
+
+  await enterPassword(page, "wrong 5");
+  await expect(page.getByRole("timer")).toHaveText("Try again in 60 s.");
+  await expect(page.getByLabel("Password")).toBeDisabled();
+
+  const otherPage = await browser.newPage({ extraHTTPHeaders: { "X-Forwarded-For": "192.0.2.7" } });
+  await otherPage.goto(page.url());
+  await enterPassword(otherPage, PASSWORD);
+  await expect(otherPage.getByRole("group", { name: "Red" })).toBeVisible();
+  await otherPage.close();
+
+  await page.clock.runFor(59_000);
+  await expect(page.getByRole("timer")).toHaveText("Try again in 1 s.");
+  server.clock.advance(60_000);
+  await page.clock.resume();
+  await enterPassword(page, PASSWORD);
+  await surface.expectScreen("Red");
+});
+
+test("revoking a link closes a page that is open @touch", async ({ page, admin, play }) => {
+  const { projectId } = await play(buildLinkedScreens());
+  const [link] = (await admin.request("GET", `/projects/${projectId}/share-links`)).body.items;
+
+  await admin.request("DELETE", `/share-links/${link.id}`);
+
+  await expect(page.getByRole("heading")).toHaveText("This link is no longer active");
+});
+
+test("an unknown link says so @touch", async ({ page, server }) => {
+  await page.goto(`${server.url}/s/no-such-token`);
+
+  await expect(page.getByRole("heading")).toHaveText("This link doesn't exist");
+});
+
+test("an empty link starts to play when it gains a screen @touch", async ({
+  page,
+  admin,
+  surface,
+}) => {
+  const projectId = await createProject(admin);
+  await openLink({ page, admin, projectId });
+  await expect(page.getByRole("heading")).toHaveText("No screens yet");
+
+  await addScreen(admin, projectId, { name: "Home" });
+
+  await surface.expectScreen("Home");
+});
+
+test("the screen list opens a screen, and Restart returns to the start @mouse", async ({
+  page,
+  play,
+  surface,
+}) => {
+  await play({ ...buildLinkedScreens(), Orphan: {} });
+
+  await page.getByRole("button", { name: "Screens" }).click();
+  await page.getByRole("navigation").getByRole("button", { name: "Orphan" }).click();
+  await surface.expectScreen("Orphan");
+  await page.getByRole("button", { name: "Restart" }).click();
+
+  await surface.expectScreen("Red");
+});
+
+test("the browser's Back leaves at once after a Back hotspot has emptied the stack @touch", async ({
+  page,
+  play,
+  surface,
+}) => {
+  await play(buildLinkedScreens());
+  for (const name of ["Blue", "Red"]) {
+    await surface.tap(ON_BUTTON);
+    await surface.expectScreen(name);
+  }
+
+  await page.evaluate(() => history.back());
+
+  await expect(page).toHaveURL("about:blank");
+});
+
+test("markup in names stays text @mouse", async ({ page, play }) => {
+  const name = `</script></title><b>"Bold" & 'co'</b>`;
+
+  await play({ [name]: {} }, name);
+
+  await expect(page.getByRole("heading")).toHaveText(name);
+  await expect(page).toHaveTitle(name);
+  await expect(page.locator("b")).toHaveCount(0);
+});
+
+test("a screen that fails to load says so, and loads when it can @touch", async ({
+  page,
+  play,
+  surface,
+}) => {
+  await page.route("**/media/**", (route) => route.abort());
+  await play(buildLinkedScreens());
+  await expect(page.getByText("Couldn't load this screen")).toBeVisible();
+
+  await page.unrouteAll();
+
+  await expect.poll(() => surface.readColors(ON_BUTTON)).toEqual(["red"]);
+});
+
+test("the password page and the player have no serious accessibility violation @mouse", async ({
+  page,
+  admin,
+  surface,
+}) => {
+  await openLockedLink(page, admin);
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+
+  await enterPassword(page, PASSWORD);
+  await surface.expectScreen("Red");
+  await page.getByRole("button", { name: "Screens" }).click();
+
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+});
