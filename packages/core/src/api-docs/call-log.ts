@@ -1,7 +1,6 @@
-import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import { findLiveRow } from "../documents/document";
-import type { ProjectView } from "../documents/project-view";
-import { formatEndpoint } from "./endpoint-list";
+import { getHotspotTargetName, type ProjectView } from "../documents/project-view";
+import { formatEndpoint } from "./endpoint";
 import { listCalls, type Call } from "./pins";
 
 export interface CallLogEntry {
@@ -10,11 +9,6 @@ export interface CallLogEntry {
   /** Such as "Explore → Cabin". */
   title: string;
   calls: Call[];
-}
-
-export function getHotspotTargetName({ screensById }: ProjectView, hotspot: Hotspot): string {
-  if (hotspot.targetType === "back") return "Back";
-  return hotspot.url ?? screensById.get(hotspot.targetId ?? "")?.name ?? "Unlinked";
 }
 
 /** One entry for each tap on a hotspot that has calls, oldest first. */

@@ -1,15 +1,11 @@
 import { HTTP_METHODS, type Endpoint } from "@taptrail/protocol/entities/endpoint";
 import { createTextMatcher } from "../text/search";
+import { formatEndpoint } from "./endpoint";
 
 export interface EndpointGroup {
   /** Empty for the last group, which holds the endpoints that have no tag. */
   tag: string;
   endpoints: Endpoint[];
-}
-
-/** "GET /cabins/{id}". Two endpoints with the same text are duplicates. */
-export function formatEndpoint({ method, path }: { method: string; path: string }): string {
-  return `${method} ${path}`;
 }
 
 function compareEndpoints(first: Endpoint, second: Endpoint): number {

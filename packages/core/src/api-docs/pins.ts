@@ -3,7 +3,8 @@ import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { Pin } from "@taptrail/protocol/entities/pin";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { findLiveRow, listLiveRows, type Tables } from "../documents/document";
-import type { ProjectView } from "../documents/project-view";
+import { getHotspotTargetName, isUnlinked, type ProjectView } from "../documents/project-view";
+import { sortInReadingOrder } from "../editor/rect-math";
 
 /** What an endpoint is pinned to: a hotspot or, when `hotspot` is null, the screen itself. */
 export interface PinTarget {
@@ -25,7 +26,7 @@ export interface ScreenUsage {
 type CallIndex = Map<string, Map<string, Call>>;
 
 /** The rows of a shared hotspot have the same key, so a pin on one shows on all. */
-export function getTargetKey({ screenId, hotspot }: PinTarget): string {
+function getTargetKey({ screenId, hotspot }: PinTarget): string {
   if (!hotspot) return `screen:${screenId}`;
   return hotspot.sharedId ? `shared:${hotspot.sharedId}` : `hotspot:${hotspot.id}`;
 }
@@ -59,9 +60,7 @@ export function listCalls({ tables }: ProjectView, target: PinTarget): Call[] {
 
 /** The screen itself, then its live hotspots in reading order. */
 export function listScreenTargets(view: ProjectView, screenId: string): PinTarget[] {
-  const hotspots = [...(view.hotspotsByScreenId.get(screenId) ?? [])].sort(
-    (first, second) => first.y - second.y || first.x - second.x,
-  );
+  const hotspots = sortInReadingOrder(view.hotspotsByScreenId.get(screenId) ?? []);
   return [null, ...hotspots].map((hotspot) => ({ screenId, hotspot }));
 }
 
@@ -91,4 +90,13 @@ export function collectPinnedEndpointIds(view: ProjectView): Set<string> {
       .flatMap((target) => listCalls(view, target))
       .map((call) => call.endpoint.id),
   );
+}
+
+/** What triggers the calls of `target`, in the user's words. */
+export function describeTarget(view: ProjectView, { hotspot }: PinTarget): string {
+  if (!hotspot) return "When it opens";
+  if (isUnlinked(hotspot, view.screensById)) return "Unlinked hotspot";
+  return hotspot.targetType === "back"
+    ? "Back hotspot"
+    : `Hotspot to ${getHotspotTargetName(view, hotspot)}`;
 }

@@ -1,0 +1,91 @@
+import { isRecord } from "../lenient-schemas";
+import type { ReferenceResolver } from "./references";
+
+const MAX_COMPOSITION_DEPTH = 32;
+
+/** The parts of a JSON Schema that an example needs, with `$ref`, `allOf` and `oneOf` resolved. */
+export interface FlatSchema {
+  type?: string;
+  format?: unknown;
+  /** The schema's own example, constant, default or first enum value. */
+  example?: unknown;
+  minimum?: number;
+  items?: unknown;
+  properties?: Record<string, unknown>;
+  isReadOnly?: boolean;
+  isWriteOnly?: boolean;
+}
+
+export type FlattenSchema = (node: unknown) => FlatSchema;
+
+function listValues(value: unknown): unknown[] {
+  return Array.isArray(value) ? value : [];
+}
+
+function readOwnKeywords(schema: Record<string, unknown>): FlatSchema {
+  const types = [schema.type].flat().filter((type) => typeof type === "string");
+  return {
+    type: types.find((type) => type !== "null") ?? types[0],
+    format: schema.format,
+    example:
+      schema.example ??
+      listValues(schema.examples)[0] ??
+      schema.const ??
+      schema.default ??
+      listValues(schema.enum)[0],
+    minimum: typeof schema.minimum === "object" ? undefined : Number(schema.minimum) || undefined,
+    items: listValues(schema.prefixItems ?? schema.items)[0] ?? schema.items,
+    properties: isRecord(schema.properties) ? schema.properties : undefined,
+    isReadOnly: schema.readOnly === true,
+    isWriteOnly: schema.writeOnly === true,
+  };
+}
+
+/** An example of one part lacks the other part's properties, so it is dropped in that case. */
+function mergeSchemas(base: FlatSchema, extension: FlatSchema): FlatSchema {
+  const extendsProperties = base.properties && extension.properties;
+  return {
+    type: extension.type ?? base.type,
+    format: extension.format ?? base.format,
+    example: extendsProperties ? undefined : (extension.example ?? base.example),
+    minimum: extension.minimum ?? base.minimum,
+    items: extension.items ?? base.items,
+    properties: extendsProperties
+      ? { ...base.properties, ...extension.properties }
+      : (extension.properties ?? base.properties),
+    isReadOnly: extension.isReadOnly || base.isReadOnly,
+    isWriteOnly: extension.isWriteOnly || base.isWriteOnly,
+  };
+}
+
+/** Memoized, so one schema always gives the same object. Of several variants it takes the first. */
+export function createSchemaFlattener(references: ReferenceResolver): FlattenSchema {
+  const flatSchemas = new Map<unknown, FlatSchema>();
+
+  function flattenSchema(node: unknown, depth: number): FlatSchema {
+    const schema = references.resolveRecord(node);
+    const cachedSchema = flatSchemas.get(schema);
+    if (cachedSchema) return cachedSchema;
+
+    const ownKeywords = readOwnKeywords(schema);
+    // Stored first, which ends a composition that includes itself.
+    flatSchemas.set(schema, ownKeywords);
+    const variants = listValues(schema.oneOf ?? schema.anyOf).filter(
+      (variant) => isRecord(variant) && variant.type !== "null",
+    );
+    const partNodes = [...listValues(schema.allOf), ...variants.slice(0, 1)];
+    if (partNodes.length === 0 || depth > MAX_COMPOSITION_DEPTH) return ownKeywords;
+
+    const parts = partNodes.map((part) => flattenSchema(part, depth + 1));
+    const mergedSchema = [...parts, ownKeywords].reduce(mergeSchemas);
+    mergedSchema.example ??= ownKeywords.example;
+    flatSchemas.set(schema, mergedSchema);
+    return mergedSchema;
+  }
+
+  return (node) => {
+    const flatSchema = flattenSchema(node, 0);
+    const hasSiblingKeywords = isRecord(node) && "$ref" in node && Object.keys(node).length > 1;
+    return hasSiblingKeywords ? mergeSchemas(flatSchema, readOwnKeywords(node)) : flatSchema;
+  };
+}

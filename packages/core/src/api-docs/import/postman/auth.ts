@@ -1,0 +1,49 @@
+import { createApiKey, createAuthorization, type Credential } from "../credentials";
+import { isRecord, lenientTextSchema } from "../lenient-schemas";
+import { entryListSchema, type PostmanAuth } from "./schemas";
+import { isReferenceOnly, type SecretFilter } from "./secrets";
+
+/** OAuth 2.0 settings such as `accessTokenUrl` often refer to the collection's base URL. */
+const PUBLIC_SETTING_PATTERN = /ur[il]$|^(?:audience|realm|region|resource|scope|service)$/i;
+
+const SCHEMES_BY_AUTH_TYPE = new Map([
+  ["awsv4", "AWS4-HMAC-SHA256"],
+  ["basic", "Basic"],
+  ["digest", "Digest"],
+  ["hawk", "Hawk"],
+  ["ntlm", "NTLM"],
+  ["oauth1", "OAuth"],
+]);
+
+/** v2.1 lists an auth type's settings as entries, and v2.0 as an object. */
+function readSettings(settings: unknown): Map<string, string> {
+  const entries = isRecord(settings)
+    ? Object.entries(settings).map(([key, value]) => ({ key, value }))
+    : settings;
+  return new Map(entryListSchema.parse(entries).map(({ key, value }) => [key, value]));
+}
+
+/** The credentials of a collection, folder or request. No literal value of `auth` is copied. */
+export function readPostmanAuth(
+  auth: PostmanAuth,
+  inheritedCredentials: Credential[],
+  secrets: SecretFilter,
+): Credential[] {
+  const type = lenientTextSchema.parse(auth.type);
+  if (type === "" || type === "inherit") return inheritedCredentials;
+  if (type === "noauth") return [];
+
+  const settings = readSettings(auth[type]);
+  for (const [key, value] of settings) {
+    if (!PUBLIC_SETTING_PATTERN.test(key)) secrets.markSecret(value);
+  }
+  const scheme = SCHEMES_BY_AUTH_TYPE.get(type);
+  if (scheme) return [createAuthorization(scheme)];
+
+  const secret =
+    settings.get("token") ?? settings.get("accessToken") ?? settings.get("value") ?? "";
+  const reference = isReferenceOnly(secret) ? secret : undefined;
+  return type === "apikey"
+    ? [createApiKey(settings.get("in") ?? "header", settings.get("key") || "X-API-Key", reference)]
+    : [createAuthorization("Bearer", reference)];
+}

@@ -1,0 +1,62 @@
+import { Composer, Lexer, Parser, type CST, type Document } from "yaml";
+import { UnreadableFileError } from "../unreadable-file";
+import { createLineError, createNestingError, MAX_NESTING_DEPTH } from "./syntax-errors";
+
+const MAX_ALIAS_COUNT = 10_000;
+const MAX_EXPANDED_VALUE_COUNT = 5_000_000;
+const RUNAWAY_ALIAS_CAUSE = "Its YAML aliases contain themselves or expand too far.";
+
+/** Vendors publish files with merge keys and duplicate keys. Tags such as `!!binary` stay text. */
+const COMPOSER_OPTIONS = {
+  merge: true,
+  uniqueKeys: false,
+  intAsBigInt: true,
+  resolveKnownTags: false,
+  logLevel: "silent",
+} as const;
+
+/** Refuses runaway nesting at the token where it passes the limit. */
+function* parseTokens(text: string): Generator<CST.Token> {
+  const parser = new Parser();
+  for (const lexeme of new Lexer().lex(text)) {
+    yield* parser.next(lexeme);
+    if (parser.stack.length > MAX_NESTING_DEPTH) throw createNestingError(text, parser.offset);
+  }
+  yield* parser.end();
+}
+
+/** An alias shares its anchor's object, so a short file can describe an endless or enormous tree. */
+function checkExpandedSize(root: unknown): void {
+  let valueCount = 0;
+  function visitValue(value: unknown, depth: number): void {
+    valueCount += 1;
+    if (depth > MAX_NESTING_DEPTH || valueCount > MAX_EXPANDED_VALUE_COUNT)
+      throw new UnreadableFileError(RUNAWAY_ALIAS_CAUSE);
+    if (typeof value !== "object" || value === null) return;
+    for (const child of Object.values(value)) visitValue(child, depth + 1);
+  }
+  visitValue(root, 0);
+}
+
+function resolveAliases(document: Document): unknown {
+  try {
+    return document.toJS({ maxAliasCount: MAX_ALIAS_COUNT });
+  } catch (error) {
+    const isDescriptive =
+      error instanceof Error && /^(?:Unresolved alias|Merge sources)/.test(error.message);
+    throw new UnreadableFileError(
+      isDescriptive ? `${error.message.slice(0, 200)}.` : RUNAWAY_ALIAS_CAUSE,
+    );
+  }
+}
+
+/** Reads the first document in `text`. */
+export function parseYamlText(text: string): unknown {
+  const [document] = new Composer(COMPOSER_OPTIONS).compose(parseTokens(text), true, text.length);
+  if (!document) return null;
+  const [error] = document.errors;
+  if (error) throw createLineError(text, error.pos[0], error.message);
+  const data = resolveAliases(document);
+  checkExpandedSize(data);
+  return data;
+}

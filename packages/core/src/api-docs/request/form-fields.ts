@@ -1,0 +1,46 @@
+import type { KeyValue } from "@taptrail/protocol/entities/endpoint";
+import { parse } from "lossless-json";
+import { formatQueryString, parseQueryString, splitOnce } from "./query-string";
+
+/** Gives every nested value a bracketed key, such as `items[0][id]`. */
+export function flattenDeepValue(value: unknown, key: string): KeyValue[] {
+  if (typeof value !== "object" || value === null) return [{ key, value: String(value ?? "") }];
+  return Object.entries(value).flatMap(([name, child]) =>
+    flattenDeepValue(child, `${key}[${name}]`),
+  );
+}
+
+/** Like `flattenDeepValue`, except that a list of scalars repeats `key`. */
+export function flattenFormValue(value: unknown, key: string): KeyValue[] {
+  const isScalarList = Array.isArray(value) && value.every((item) => typeof item !== "object");
+  return (isScalarList ? value : [value]).flatMap((item) => flattenDeepValue(item, key));
+}
+
+function parseJsonFields(text: string): KeyValue[] | null {
+  if (!text.trimStart().startsWith("{")) return null;
+  try {
+    const entries = Object.entries(parse(text, null, (digits) => digits) ?? {});
+    return entries.flatMap(([key, value]) => flattenFormValue(value, key));
+  } catch {
+    return null;
+  }
+}
+
+/** Reads a JSON object, one URL-encoded line, or several lines of literal `key=value`. */
+export function parseFormFields(text: string): KeyValue[] {
+  const jsonFields = parseJsonFields(text);
+  if (jsonFields) return jsonFields.filter(({ key }) => key !== "");
+  const lines = text.split(/\r?\n/).filter((line) => line.trim() !== "");
+  if (lines.length === 1) return parseQueryString(text.trim());
+  return lines
+    .map((line) => splitOnce(line, "="))
+    .map(([key, value]) => ({ key: key.trim(), value }))
+    .filter(({ key }) => key !== "");
+}
+
+/** The inverse of `parseFormFields`: one field a line, or URL-encoded where lines would be misread. */
+export function formatFormFields(fields: readonly KeyValue[]): string {
+  const lines = fields.map(({ key, value }) => `${key}=${value}`).join("\n");
+  const encodedLine = formatQueryString(fields);
+  return formatQueryString(parseFormFields(lines)) === encodedLine ? lines : encodedLine;
+}

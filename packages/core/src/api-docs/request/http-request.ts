@@ -1,0 +1,81 @@
+import type { EndpointFields, HttpMethod, KeyValue } from "@taptrail/protocol/entities/endpoint";
+import type { Variables } from "@taptrail/protocol/entities/environment";
+import { collectReferences, createSubstitute, findVariable, type Substitute } from "../variables";
+import { getContentType, getMediaTypeFormat, replaceContentType } from "./media-type";
+import { buildRequestBody, type RequestBody } from "./request-body";
+import { buildRequestUrl, getUrlTemplate } from "./request-url";
+
+/** What every snippet sends: an endpoint with an environment's variables substituted. */
+export interface HttpRequest {
+  method: HttpMethod;
+  url: string;
+  /** No two have the same name. */
+  headers: KeyValue[];
+  body: RequestBody | null;
+}
+
+/** Each HTTP client computes these itself, and fetch rejects or ignores a value for most. */
+const TRANSPORT_HEADERS = new Set([
+  "accept-encoding",
+  "connection",
+  "content-length",
+  "expect",
+  "host",
+  "keep-alive",
+  "transfer-encoding",
+  "upgrade",
+]);
+
+/** A header without a value is optional, and is left out. */
+function resolveHeaders(headers: readonly KeyValue[], substitute: Substitute): KeyValue[] {
+  const headersByName = new Map<string, KeyValue>();
+  for (const header of headers) {
+    const key = substitute(header.key);
+    const name = key.toLowerCase();
+    if (name === "" || header.value === "" || TRANSPORT_HEADERS.has(name)) continue;
+    const value = substitute(header.value)
+      .replace(/\p{Cc}+/gu, " ")
+      .trim();
+    const previous = headersByName.get(name);
+    if (previous)
+      previous.value = `${previous.value}${name === "cookie" ? ";" : ","} ${value}`.trim();
+    else headersByName.set(name, { key, value });
+  }
+  return [...headersByName.values()];
+}
+
+function getSentBody({ method, bodyExample }: EndpointFields): string {
+  return method === "GET" ? "" : bodyExample;
+}
+
+export function buildHttpRequest(endpoint: EndpointFields, variables: Variables): HttpRequest {
+  const substitute = createSubstitute(variables);
+  const contentType = getContentType(endpoint);
+  const body = buildRequestBody(
+    getSentBody(endpoint),
+    getMediaTypeFormat(substitute(contentType)),
+    substitute,
+  );
+  // The client writes a multipart Content-Type itself, because that holds the boundary.
+  const sentContentType = body?.type === "multipart" ? "" : contentType;
+  const headers = body ? replaceContentType(endpoint.headers, sentContentType) : endpoint.headers;
+  return {
+    method: endpoint.method,
+    url: buildRequestUrl(endpoint, substitute),
+    headers: resolveHeaders(headers, substitute),
+    body,
+  };
+}
+
+/** The variables that the endpoint's request needs, and that are undefined or empty. */
+export function listUnsetVariables(endpoint: EndpointFields, variables: Variables): string[] {
+  const entries = [...endpoint.params, ...endpoint.headers].flatMap(({ key, value }) => [
+    key,
+    value,
+  ]);
+  const names = collectReferences(
+    [getUrlTemplate(endpoint), ...entries, getSentBody(endpoint)],
+    variables,
+  );
+  return [...names].filter((name) => !findVariable(variables, name));
+}

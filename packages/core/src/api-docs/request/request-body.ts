@@ -1,0 +1,70 @@
+import type { KeyValue } from "@taptrail/protocol/entities/endpoint";
+import type { Substitute } from "../variables";
+import { parseFileMarker } from "./file-marker";
+import { parseFormFields } from "./form-fields";
+import type { BodyFormat } from "./media-type";
+
+export interface MultipartField extends KeyValue {
+  /** When true, `value` is the name of the file to upload. */
+  isFile: boolean;
+}
+
+export type RequestBody =
+  | { type: "text"; text: string }
+  | { type: "file"; fileName: string }
+  | { type: "form"; fields: KeyValue[] }
+  | { type: "multipart"; fields: MultipartField[] };
+
+/** The one capture group makes `split` return string literals at the odd indexes. */
+const JSON_STRING_PATTERN = /("[^"\\]*(?:\\.[^"\\]*)*"?)/;
+
+/** Escapes the values that land inside a JSON string. The rest of the text is kept as typed. */
+export function substituteInBody(
+  template: string,
+  format: BodyFormat,
+  substitute: Substitute,
+): string {
+  if (format !== "json") return substitute(template);
+  const escapeValue = (value: string): string => JSON.stringify(value).slice(1, -1);
+  return template
+    .split(JSON_STRING_PATTERN)
+    .map((text, index) => substitute(text, index % 2 === 1 ? escapeValue : undefined))
+    .join("");
+}
+
+/** FormData turns every line break into CRLF, and curl ends a field's name at "=". */
+function buildMultipartField({ key, value }: KeyValue, substitute: Substitute): MultipartField {
+  const resolveText = (template: string): string =>
+    substitute(template).replace(/\r\n?|\n/g, "\r\n");
+  const fileName = parseFileMarker(value);
+  return {
+    key: resolveText(key).replaceAll("=", "%3D"),
+    value: fileName ?? resolveText(value),
+    isFile: fileName !== null,
+  };
+}
+
+/** Returns null when `example` holds nothing to send. */
+export function buildRequestBody(
+  example: string,
+  format: BodyFormat,
+  substitute: Substitute,
+): RequestBody | null {
+  if (example.trim() === "") return null;
+  const fileName = parseFileMarker(example);
+  if (fileName) return { type: "file", fileName };
+  if (format !== "form" && format !== "multipart")
+    return { type: "text", text: substituteInBody(example, format, substitute) };
+
+  const fields = parseFormFields(example);
+  if (fields.length === 0) return null;
+  return format === "form"
+    ? {
+        type: "form",
+        fields: fields.map(({ key, value }) => ({
+          key: substitute(key),
+          value: substitute(value),
+        })),
+      }
+    : { type: "multipart", fields: fields.map((field) => buildMultipartField(field, substitute)) };
+}

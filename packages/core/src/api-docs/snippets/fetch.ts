@@ -1,0 +1,50 @@
+import type { KeyValue } from "@taptrail/protocol/entities/endpoint";
+import type { HttpRequest } from "../request/http-request";
+import type { MultipartField, RequestBody } from "../request/request-body";
+import { escapeMultiline, isAscii, quoteString } from "./string-literals";
+
+const FILE_IMPORT = ['import { openAsBlob } from "node:fs";', ""];
+
+/** fetch takes a header value as one character per byte. */
+function formatHeader({ key, value }: KeyValue): string {
+  const literal = quoteString(value);
+  const expression = isAscii(value)
+    ? literal
+    : `String.fromCharCode(...new TextEncoder().encode(${literal}))`;
+  return `    ${quoteString(key)}: ${expression},`;
+}
+
+function formatAppend({ key, value, isFile }: KeyValue & Partial<MultipartField>): string {
+  const literal = quoteString(value);
+  return `body.append(${quoteString(key)}, ${isFile ? `await openAsBlob(${literal}), ${literal}` : literal});`;
+}
+
+function listBodyLines(body: RequestBody): string[] {
+  switch (body.type) {
+    case "text":
+      // Text and not an object literal, which would round long integers.
+      return [`const body = \`${escapeMultiline(body.text, /`|\$(?=\{)/g)}\`;`];
+    case "file":
+      return [...FILE_IMPORT, `const body = await openAsBlob(${quoteString(body.fileName)});`];
+    case "form":
+      return ["const body = new URLSearchParams();", ...body.fields.map(formatAppend)];
+    case "multipart":
+      return [
+        ...(body.fields.some((field) => field.isFile) ? FILE_IMPORT : []),
+        "const body = new FormData();",
+        ...body.fields.map(formatAppend),
+      ];
+  }
+}
+
+export function generateFetchSnippet({ method, url, headers, body }: HttpRequest): string {
+  return [
+    ...(body ? [...listBodyLines(body), ""] : []),
+    `const response = await fetch(${quoteString(url)}, {`,
+    `  method: "${method}",`,
+    ...(headers.length > 0 ? ["  headers: {", ...headers.map(formatHeader), "  },"] : []),
+    ...(body ? ["  body,"] : []),
+    "});",
+    "console.log(response.status, await response.text());",
+  ].join("\n");
+}

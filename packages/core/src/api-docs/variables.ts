@@ -1,0 +1,85 @@
+import type { Variables } from "@taptrail/protocol/entities/environment";
+
+export const BASE_VARIABLE = "base";
+
+/** The one capture group makes `split` return references at the odd indexes. */
+const REFERENCE_PATTERN = /(\{\{[^{}"\n]{1,256}\}\})/;
+
+/** Bounds variables that multiply each other. A longer value stays a literal reference. */
+const MAX_RESOLVED_LENGTH = 65_536;
+
+export interface TemplatePart {
+  text: string;
+  /** Non-null when `text` is a `{{reference}}`. */
+  variableName: string | null;
+}
+
+/** Substitutes the defined variables in `template`, passing each value through `encodeValue`. */
+export type Substitute = (template: string, encodeValue?: (value: string) => string) => string;
+
+export function formatReference(variableName: string): string {
+  return `{{${variableName}}}`;
+}
+
+export function splitTemplate(template: string): TemplatePart[] {
+  return template
+    .split(REFERENCE_PATTERN)
+    .map((text, index) => ({
+      text,
+      variableName: (index % 2 === 1 && text.slice(2, -2).trim()) || null,
+    }))
+    .filter((part) => part.text !== "");
+}
+
+export function listReferences(template: string): string[] {
+  return splitTemplate(template).flatMap((part) => part.variableName ?? []);
+}
+
+/** Applies `encodeText` to everything in `template` but its `{{references}}`. */
+export function encodeLiterals(template: string, encodeText: (text: string) => string): string {
+  return splitTemplate(template)
+    .map(({ text, variableName }) => (variableName ? text : encodeText(text)))
+    .join("");
+}
+
+export function findVariable(variables: Variables, name: string): string | undefined {
+  return Object.hasOwn(variables, name) ? variables[name] : undefined;
+}
+
+/** The names that `templates` refer to, directly or through the values of other variables. */
+export function collectReferences(templates: readonly string[], variables: Variables): Set<string> {
+  const names = new Set(templates.flatMap(listReferences));
+  // A Set's iterator also visits the names that this loop adds.
+  for (const name of names) {
+    for (const nestedName of listReferences(findVariable(variables, name) ?? ""))
+      names.add(nestedName);
+  }
+  return names;
+}
+
+/** A value may refer to other variables. An undefined or circular reference stays literal. */
+export function createSubstitute(variables: Variables): Substitute {
+  const resolvedValues = new Map<string, string | undefined>();
+
+  function resolveVariable(name: string): string | undefined {
+    const template = findVariable(variables, name);
+    if (template !== undefined && !resolvedValues.has(name)) {
+      resolvedValues.set(name, undefined);
+      const value = substituteVariables(template);
+      if (value.length <= MAX_RESOLVED_LENGTH) resolvedValues.set(name, value);
+    }
+    return resolvedValues.get(name);
+  }
+
+  function substituteVariables(template: string, encodeValue?: (value: string) => string): string {
+    return splitTemplate(template)
+      .map(({ text, variableName }) => {
+        const value = variableName === null ? undefined : resolveVariable(variableName);
+        if (value === undefined) return text;
+        return encodeValue ? encodeLiterals(value, encodeValue) : value;
+      })
+      .join("");
+  }
+
+  return substituteVariables;
+}

@@ -1,0 +1,44 @@
+import { z } from "zod";
+import { changeSchema } from "../changes";
+import { endpointPatchSchema } from "../entities/endpoint";
+import { idSchema } from "../fields";
+import { defineRoute, idParamsSchema } from "../route";
+
+export const IMPORT_LIMITS = { fileBytes: 20 * 1024 * 1024, timeoutMs: 60_000 } as const;
+
+export const UNREADABLE_FILE_MESSAGE = "Couldn't read this file";
+export const OVERSIZE_FILE_DETAIL = "It is larger than 20 MB.";
+
+const skippedOperationSchema = z.object({
+  /** The method and path or, for a request without a URL, its name. */
+  label: z.string(),
+  reason: z.enum(["exists", "repeated", "method", "no-url", "path-length"]),
+});
+
+const importSummarySchema = z.object({
+  imported: z.int(),
+  /** Operations skipped as `exists` or `repeated`. */
+  duplicates: z.int(),
+  /** Operations skipped for any other reason. */
+  unsupported: z.int(),
+  skipped: z.array(skippedOperationSchema),
+  /** Existing endpoints that the file describes differently. The patches have not been applied. */
+  changed: z.array(z.object({ id: idSchema, patch: endpointPatchSchema })),
+  environments: z.array(
+    z.object({ id: idSchema, name: z.string(), outcome: z.enum(["created", "extended", "kept"]) }),
+  ),
+  /** User-facing text about details that were left out. */
+  warnings: z.array(z.string()),
+});
+
+export const importApiFileRoute = defineRoute({
+  method: "POST",
+  path: "/projects/:id/imports",
+  summary: "Import an OpenAPI, Swagger or Postman file, sent as the multipart field `file`",
+  params: idParamsSchema,
+  requestType: "multipart/form-data",
+  response: importSummarySchema.extend({ change: changeSchema.nullable() }),
+});
+
+export type ImportSummary = z.infer<typeof importSummarySchema>;
+export type SkippedOperation = z.infer<typeof skippedOperationSchema>;
