@@ -18,6 +18,8 @@ export interface TextFieldProps extends Omit<TextInputProps, "style" | "multilin
   /** More than one makes the field multiline. */
   lineCount?: number;
   font?: "regular" | "mono";
+  /** Replaces the plain input, such as with one that highlights code. */
+  renderInput?(props: TextInputProps & { style: TextStyle; "aria-invalid": boolean }): ReactNode;
 }
 
 export function TextField({
@@ -30,6 +32,7 @@ export function TextField({
   trailing,
   lineCount = 1,
   font = "regular",
+  renderInput = (inputProps) => <Input {...inputProps} />,
   ...props
 }: TextFieldProps): ReactNode {
   const { controlHeight, isTouch } = useDensity();
@@ -51,24 +54,24 @@ export function TextField({
       <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {icon && <Icon icon={icon} tone="muted" size={16} />}
         <ThemeColors>
-          {(colors) => (
-            <Input
-              aria-label={label}
-              aria-invalid={Boolean(error)}
-              multiline={isMultiline}
-              placeholderTextColor={colors.fieldOutline}
-              {...props}
-              style={{ ...inputStyle, color: colors.text }}
-              onFocus={(event) => {
+          {(colors) =>
+            renderInput({
+              "aria-label": label,
+              "aria-invalid": Boolean(error),
+              multiline: isMultiline,
+              placeholderTextColor: colors.fieldOutline,
+              ...props,
+              style: { ...inputStyle, color: colors.text },
+              onFocus(event) {
                 setIsFocused(true);
                 props.onFocus?.(event);
-              }}
-              onBlur={(event) => {
+              },
+              onBlur(event) {
                 setIsFocused(false);
                 props.onBlur?.(event);
-              }}
-            />
-          )}
+              },
+            })
+          }
         </ThemeColors>
         {trailing}
       </View>
