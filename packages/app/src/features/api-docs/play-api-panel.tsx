@@ -4,6 +4,7 @@ import {
   listCalls,
   listScreenTargets,
 } from "@taptrail/core/api-docs/pins";
+import type { Endpoint } from "@taptrail/protocol/entities/endpoint";
 import Braces from "lucide-react-native/icons/braces";
 import { useMemo, useRef, useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
@@ -16,19 +17,25 @@ import { Icon } from "@/ui/icon";
 import { Sheet } from "@/ui/overlays/sheet";
 import { Text } from "@/ui/text";
 import { LAYOUT, RADIUS } from "@/ui/theme/tokens";
+import { EndpointSheet } from "./endpoint/endpoint-sheet";
 import { CallList } from "./pins/call-list";
 import { CallLog } from "./pins/call-log";
 
 const TITLE = "API calls";
 
-function ScreenCalls({ screenId }: { screenId: string }): ReactNode {
+interface ScreenCallsProps {
+  screenId: string;
+  onOpen(endpoint: Endpoint): void;
+}
+
+function ScreenCalls({ screenId, onOpen }: ScreenCallsProps): ReactNode {
   const view = useProject();
   const calls = listScreenTargets(view, screenId).flatMap((target) => listCalls(view, target));
   const callsByEndpointId = new Map(calls.map((call) => [call.endpoint.id, call]));
   return (
     <LabeledGroup title="On this screen">
       {calls.length > 0 ? (
-        <CallList calls={[...callsByEndpointId.values()]} />
+        <CallList calls={[...callsByEndpointId.values()]} onOpen={onOpen} />
       ) : (
         <Text size="label" tone="muted">
           No endpoints are pinned to this screen.
@@ -107,15 +114,23 @@ export function PlayApiPanel({ screenId, tappedHotspotIds }: PlayApiPanelProps):
   const isCompact = useIsCompact();
   const canRead = usePermission("api-panel.read");
   const hasPins = useMemo(() => collectPinnedEndpointIds(view).size > 0, [view]);
+  const [openEndpoint, setOpenEndpoint] = useState<Endpoint | null>(null);
   if (!canRead || !hasPins) return null;
 
   const entries = buildCallLog(view, tappedHotspotIds);
   const sections = {
-    screenCalls: <ScreenCalls screenId={screenId} />,
-    callLog: <CallLog entries={entries} />,
+    screenCalls: <ScreenCalls screenId={screenId} onOpen={setOpenEndpoint} />,
+    callLog: <CallLog entries={entries} onOpen={setOpenEndpoint} />,
   };
-  if (!isCompact) return <SidePanel {...sections} />;
-  return <EdgeTab {...sections} callCount={entries.flatMap((entry) => entry.calls).length} />;
+  const callCount = entries.flatMap((entry) => entry.calls).length;
+  return (
+    <>
+      {isCompact ? <EdgeTab {...sections} callCount={callCount} /> : <SidePanel {...sections} />}
+      {openEndpoint && (
+        <EndpointSheet endpoint={openEndpoint} onClose={() => setOpenEndpoint(null)} />
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -1,34 +1,38 @@
-import { getHotspotTargetName } from "@taptrail/core/api-docs/call-log";
-import { listScreenTargets } from "@taptrail/core/api-docs/pins";
+import { describeTarget, listScreenTargets } from "@taptrail/core/api-docs/pins";
 import type { ReactNode } from "react";
 import { usePermission, useProject } from "@/data/page-scope";
-import { Column } from "@/ui/stack";
+import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
+import { MarkedThumbnail } from "./pins/marked-thumbnail";
 import { TargetCalls } from "./pins/target-calls";
 
 /** The endpoints pinned to a screen and to each of its hotspots. The caller pads and scrolls it. */
 export function ScreenApiPanel({ screenId }: { screenId: string }): ReactNode {
   const view = useProject();
-  if (!usePermission("api-panel.read")) return null;
+  const screen = view.screensById.get(screenId);
+  if (!usePermission("api-panel.read") || !screen) return null;
   return (
     <Column gap={16}>
-      {listScreenTargets(view, screenId).map((target) => {
-        const name = target.hotspot
-          ? `Hotspot: ${getHotspotTargetName(view, target.hotspot)}`
-          : "This screen";
-        return (
-          <TargetCalls
-            key={target.hotspot?.id ?? screenId}
-            target={target}
-            pinLabel={`Pin endpoints: ${name}`}
-            heading={
-              <Text size="label" numberOfLines={1}>
-                {name}
+      {listScreenTargets(view, screenId).map((target) => (
+        <TargetCalls
+          key={target.hotspot?.id ?? screenId}
+          target={target}
+          pinLabel={`Pin endpoints: ${describeTarget(view, target)}`}
+          heading={
+            <Row gap={12}>
+              <MarkedThumbnail
+                screen={screen}
+                hotspots={target.hotspot ? [target.hotspot] : []}
+                width={72}
+                height={40}
+              />
+              <Text size="label" numberOfLines={2}>
+                {describeTarget(view, target)}
               </Text>
-            }
-          />
-        );
-      })}
+            </Row>
+          }
+        />
+      ))}
     </Column>
   );
 }

@@ -1,7 +1,15 @@
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { EndpointGroup } from "@taptrail/core/api-docs/endpoint-list";
 import type { Endpoint } from "@taptrail/protocol/entities/endpoint";
-import { useMemo, type ReactElement, type ReactNode } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
@@ -27,17 +35,48 @@ function GroupHeader({ group }: { group: EndpointGroup }): ReactNode {
 
 interface EndpointListProps {
   groups: readonly EndpointGroup[];
+  /** The list returns to its top when this changes. */
+  filterKey: string;
+  /** An endpoint to scroll into view. */
+  revealedId?: string;
   renderEndpoint(endpoint: Endpoint): ReactElement;
 }
 
 /** A virtualized list of endpoints under their tags. It fills its parent's height. */
-export function EndpointList({ groups, renderEndpoint }: EndpointListProps): ReactNode {
+export function EndpointList({
+  groups,
+  filterKey,
+  revealedId,
+  renderEndpoint,
+}: EndpointListProps): ReactNode {
   const items = useMemo(
     () => groups.flatMap((group): ListItem[] => [group, ...group.endpoints]),
     [groups],
   );
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  const revealEndpoint = useEffectEvent((endpointId: string) => {
+    const index = items.findIndex((item) => !isGroup(item) && item.id === endpointId);
+    const range = listRef.current?.computeVisibleIndices();
+    if (index < 0 || !range || (index > range.startIndex && index < range.endIndex)) return;
+    void listRef.current?.scrollToIndex({ index, viewPosition: index <= range.startIndex ? 0 : 1 });
+  });
+  useEffect(() => {
+    if (isLoaded && revealedId) revealEndpoint(revealedId);
+  }, [isLoaded, revealedId]);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [filterKey]);
+
   return (
     <FlashList
+      ref={listRef}
+      role="group"
+      aria-label="Endpoints"
+      onLoad={() => setIsLoaded(true)}
+      // Recycled cells would be out of order for the Tab key and for screen readers.
+      maxItemsInRecyclePool={0}
       data={items}
       keyExtractor={(item) => (isGroup(item) ? `tag:${item.tag}` : item.id)}
       getItemType={(item) => (isGroup(item) ? "group" : "endpoint")}

@@ -1,4 +1,4 @@
-import { formatEndpoint } from "@taptrail/core/api-docs/endpoint-list";
+import { formatEndpoint } from "@taptrail/core/api-docs/endpoint";
 import type { Endpoint } from "@taptrail/protocol/entities/endpoint";
 import type { ReactNode } from "react";
 import { View } from "react-native";

@@ -1,4 +1,5 @@
 import { formatCallLog, type CallLogEntry } from "@taptrail/core/api-docs/call-log";
+import type { Endpoint } from "@taptrail/protocol/entities/endpoint";
 import type { ReactNode } from "react";
 import { LabeledGroup } from "@/ui/card";
 import { CopyButton } from "@/ui/controls/copy-button";
@@ -7,7 +8,12 @@ import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { CallList } from "./call-list";
 
-export function CallLog({ entries }: { entries: readonly CallLogEntry[] }): ReactNode {
+interface CallLogProps {
+  entries: readonly CallLogEntry[];
+  onOpen(endpoint: Endpoint): void;
+}
+
+export function CallLog({ entries, onOpen }: CallLogProps): ReactNode {
   return (
     <LabeledGroup
       title="Call sequence"
@@ -30,7 +36,7 @@ export function CallLog({ entries }: { entries: readonly CallLogEntry[] }): Reac
                 {title}
               </Text>
             </Row>
-            <CallList calls={calls} />
+            <CallList calls={calls} onOpen={onOpen} />
           </Column>
         ))}
       </Column>

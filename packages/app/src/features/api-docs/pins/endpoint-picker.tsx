@@ -65,7 +65,7 @@ function EndpointChecklist({ target, onClose }: EndpointPickerProps): ReactNode 
       <SearchField label="Find an endpoint" value={query} onChangeText={setQuery} />
       <View style={styles.list}>
         {groups.length > 0 ? (
-          <EndpointList groups={groups} renderEndpoint={renderEndpoint} />
+          <EndpointList groups={groups} filterKey={query} renderEndpoint={renderEndpoint} />
         ) : (
           <EmptyState icon={SearchX} title="No endpoints match" description="Try another search." />
         )}

@@ -1,6 +1,7 @@
-import { formatEndpoint } from "@taptrail/core/api-docs/endpoint-list";
+import { formatEndpoint } from "@taptrail/core/api-docs/endpoint";
 import { buildMoveCallEdits, buildUnpinEdits } from "@taptrail/core/api-docs/pin-edits";
 import { listCalls, type Call, type PinTarget } from "@taptrail/core/api-docs/pins";
+import type { Endpoint } from "@taptrail/protocol/entities/endpoint";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Pin from "lucide-react-native/icons/pin";
@@ -11,6 +12,7 @@ import { useApplyEdits } from "@/data/use-apply-edits";
 import type { CommandList } from "@/ui/command";
 import { Button } from "@/ui/controls/button";
 import { Column, Row } from "@/ui/stack";
+import { EndpointSheet } from "../endpoint/endpoint-sheet";
 import { CallList } from "./call-list";
 import { EndpointPicker } from "./endpoint-picker";
 
@@ -26,6 +28,7 @@ export function TargetCalls({ target, heading, pinLabel }: TargetCallsProps): Re
   const calls = listCalls(useProject(), target);
   const applyEdits = useApplyEdits();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [openEndpoint, setOpenEndpoint] = useState<Endpoint | null>(null);
 
   function listCommands(call: Call, index: number): CommandList {
     return [
@@ -66,7 +69,12 @@ export function TargetCalls({ target, heading, pinLabel }: TargetCallsProps): Re
           onPress={() => setIsPickerOpen(true)}
         />
       </Row>
-      {calls.length > 0 && <CallList calls={calls} listCommands={listCommands} />}
+      {calls.length > 0 && (
+        <CallList calls={calls} onOpen={setOpenEndpoint} listCommands={listCommands} />
+      )}
+      {openEndpoint && (
+        <EndpointSheet endpoint={openEndpoint} onClose={() => setOpenEndpoint(null)} />
+      )}
       {isPickerOpen && <EndpointPicker target={target} onClose={() => setIsPickerOpen(false)} />}
     </Column>
   );

@@ -1,0 +1,82 @@
+import { findLiveRow } from "@taptrail/core/documents/document";
+import { DEFAULT_ENDPOINT_FIELDS } from "@taptrail/protocol/entities/endpoint";
+import { router, useLocalSearchParams } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
+import { usePermission, useProject } from "@/data/page-scope";
+import { paths } from "@/data/paths";
+import { goBack } from "@/features/shell/go-back";
+import { generateId } from "@/platform/generate-id";
+import { EndpointActions } from "./endpoint/endpoint-actions";
+import { EndpointDetail } from "./endpoint/endpoint-detail";
+import { EndpointEditor, type EndpointDraft } from "./endpoint/endpoint-editor";
+import { EndpointPage, MissingEndpoint } from "./endpoint/endpoint-page";
+import { ImportSheet } from "./import/import-sheet";
+import { useImport } from "./import/use-import";
+import { EndpointsPage } from "./list/endpoints-page";
+import { useEndpointGroups } from "./list/use-endpoint-groups";
+
+/** Below this the sidebar, the list and an endpoint do not fit side by side. */
+const MIN_SPLIT_WIDTH = 1080;
+
+/** The API tab. The `endpoint` query parameter selects an endpoint: beside the list, or as its own page. */
+export function ApiDocsPage(): ReactNode {
+  const { project, tables } = useProject();
+  const { endpoint: requestedId } = useLocalSearchParams<{ endpoint?: string }>();
+  const canEdit = usePermission("content.write");
+  const isSplit = useWindowDimensions().width >= MIN_SPLIT_WIDTH;
+  const groups = useEndpointGroups();
+  const fileImport = useImport();
+  const [draft, setDraft] = useState<EndpointDraft | null>(null);
+  const endpoint = requestedId
+    ? findLiveRow(tables.endpoint, requestedId)
+    : groups[0]?.endpoints[0];
+
+  function openEndpoint(endpointId: string): void {
+    if (isSplit || requestedId) router.setParams({ endpoint: endpointId });
+    else router.push(paths.endpoint(project.id, endpointId));
+  }
+
+  function closeEndpoint(): void {
+    if (isSplit) router.setParams({ endpoint: undefined });
+    else goBack(paths.apiDocs(project.id));
+  }
+
+  const actions = canEdit && endpoint && (
+    <EndpointActions endpoint={endpoint} onOpenDraft={setDraft} onDeleted={closeEndpoint} />
+  );
+  const detail = endpoint ? (
+    <EndpointDetail endpoint={endpoint} actions={actions} />
+  ) : (
+    <MissingEndpoint />
+  );
+  return (
+    <>
+      {requestedId && !isSplit ? (
+        <EndpointPage endpoint={endpoint} actions={actions} />
+      ) : (
+        <EndpointsPage
+          groups={groups}
+          selectedId={isSplit ? endpoint?.id : undefined}
+          detail={isSplit && detail}
+          fileImport={fileImport}
+          onCreate={() =>
+            setDraft({ id: generateId(), isNew: true, fields: DEFAULT_ENDPOINT_FIELDS })
+          }
+          onSelect={openEndpoint}
+        />
+      )}
+      {draft && (
+        <EndpointEditor
+          draft={draft}
+          onClose={() => setDraft(null)}
+          onSaved={() => {
+            setDraft(null);
+            openEndpoint(draft.id);
+          }}
+        />
+      )}
+      {fileImport.jobs.length > 0 && <ImportSheet fileImport={fileImport} />}
+    </>
+  );
+}

@@ -1,0 +1,172 @@
+import {
+  getContentType,
+  getMediaTypeFormat,
+  inferBodyFormat,
+  type BodyFormat,
+} from "@taptrail/core/api-docs/request/media-type";
+import { listPathParamNames } from "@taptrail/core/api-docs/request/params";
+import { HTTP_METHODS } from "@taptrail/protocol/entities/endpoint";
+import type { ReactNode } from "react";
+import { useController, useWatch, type Control } from "react-hook-form";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Field } from "@/ui/controls/field";
+import { FormField } from "@/ui/controls/form-field";
+import { Select } from "@/ui/controls/select";
+import { TextField } from "@/ui/controls/text-field";
+import { Column, Row } from "@/ui/stack";
+import { Text } from "@/ui/text";
+import { CodeField } from "../code/code-field";
+import { CODE_FIELD_PROPS } from "../forms/code-field-props";
+import { KeyValueField } from "../forms/key-value-field";
+import type { EndpointFormValues } from "./endpoint-form-values";
+
+const METHOD_OPTIONS = HTTP_METHODS.map((method) => ({ value: method, label: method }));
+const OPTIONAL_ENTRY_HINT = "One with no value is documented, but left out of snippets.";
+const BODY_HINTS: Partial<Record<BodyFormat, string>> = {
+  form: "Write one name=value on each line.",
+  multipart: "Write one name=value on each line, and a file as name=<file:photo.png>.",
+};
+
+interface ControlProps {
+  control: Control<EndpointFormValues>;
+}
+
+function MethodField({ control }: ControlProps): ReactNode {
+  const { field } = useController({ control, name: "method" });
+  return (
+    <View style={styles.method}>
+      <Field label="Method">
+        <Select
+          label="Method"
+          options={METHOD_OPTIONS}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      </Field>
+    </View>
+  );
+}
+
+/** One field for each placeholder in the path. */
+function PathParamFields({ control }: ControlProps): ReactNode {
+  const names = listPathParamNames(useWatch({ control, name: "path" }));
+  const { field, formState } = useController({ control, name: "pathParams" });
+  if (names.length === 0) return null;
+  return (
+    <Field label="Path params">
+      {names.map((key) => {
+        const index = field.value.findIndex((entry) => entry.key === key);
+        return (
+          <Row key={key}>
+            <Column style={styles.paramName}>
+              <Text size="label" font="mono">
+                {key}
+              </Text>
+            </Column>
+            <TextField
+              {...CODE_FIELD_PROPS}
+              fill
+              label={`Path param ${key}`}
+              isLabelHidden
+              placeholder="Example value"
+              value={field.value[index]?.value ?? ""}
+              error={formState.errors.pathParams?.[index]?.value?.message}
+              onChangeText={(value) =>
+                field.onChange([
+                  ...field.value.filter((entry) => entry.key !== key),
+                  { key, value },
+                ])
+              }
+            />
+          </Row>
+        );
+      })}
+    </Field>
+  );
+}
+
+function ExampleFields({ control }: ControlProps): ReactNode {
+  const headers = useWatch({ control, name: "headers" });
+  const body = useController({ control, name: "bodyExample" });
+  const response = useController({ control, name: "responseExample" });
+  const bodyFormat = getMediaTypeFormat(getContentType({ headers, bodyExample: body.field.value }));
+  return (
+    <>
+      <CodeField
+        label="Body example"
+        language={bodyFormat}
+        hint={BODY_HINTS[bodyFormat]}
+        error={body.fieldState.error?.message}
+        value={body.field.value}
+        onChangeText={body.field.onChange}
+      />
+      <CodeField
+        label="Response example"
+        language={inferBodyFormat(response.field.value)}
+        error={response.fieldState.error?.message}
+        value={response.field.value}
+        onChangeText={response.field.onChange}
+      />
+    </>
+  );
+}
+
+export function EndpointFormFields({
+  control,
+  isNew,
+}: ControlProps & { isNew: boolean }): ReactNode {
+  return (
+    <>
+      <Row style={styles.fieldRow}>
+        <MethodField control={control} />
+        <FormField
+          {...CODE_FIELD_PROPS}
+          fill
+          control={control}
+          name="path"
+          label="Path"
+          placeholder="/orders/{id}"
+          autoFocus={isNew}
+        />
+      </Row>
+      <FormField
+        control={control}
+        name="summary"
+        label="Summary"
+        placeholder="What this endpoint does"
+      />
+      <Row style={styles.fieldRow}>
+        <FormField fill control={control} name="tag" label="Tag" placeholder="Orders" />
+        <FormField
+          {...CODE_FIELD_PROPS}
+          fill
+          control={control}
+          name="server"
+          label="Server"
+          placeholder="{{base}}"
+        />
+      </Row>
+      <PathParamFields control={control} />
+      <KeyValueField
+        control={control}
+        name="queryParams"
+        noun="Query param"
+        hint={OPTIONAL_ENTRY_HINT}
+      />
+      <KeyValueField
+        control={control}
+        name="headers"
+        noun="Header"
+        hint="Write a variable as {{name}}, here or in any other field."
+      />
+      <ExampleFields control={control} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fieldRow: { alignItems: "flex-start" },
+  method: { minWidth: 104 },
+  paramName: { minWidth: 104, maxWidth: "50%" },
+});

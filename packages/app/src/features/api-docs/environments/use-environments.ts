@@ -1,0 +1,60 @@
+import { createSubstitute, type Substitute } from "@taptrail/core/api-docs/variables";
+import { listLiveRows } from "@taptrail/core/documents/document";
+import type { Environment, Variables } from "@taptrail/protocol/entities/environment";
+import { useMemo } from "react";
+import { createStore, useStore } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+import { useProject } from "@/data/page-scope";
+import { preferenceStore } from "@/platform/preference-store";
+
+const NO_VARIABLES: Variables = {};
+
+/** The selected environment's id by project id. It is a preference of this device. */
+const selectionStore = createStore(
+  persist((): Record<string, string> => ({}), {
+    name: "taptrail.environments",
+    storage: createJSONStorage(() => preferenceStore),
+  }),
+);
+
+interface Environments {
+  environments: Environment[];
+  /** Null only when the project has no environment. */
+  selectedEnvironment: Environment | null;
+  variables: Variables;
+}
+
+export function selectEnvironment(projectId: string, environmentId: string): void {
+  selectionStore.setState({ [projectId]: environmentId });
+}
+
+export function useEnvironments(): Environments {
+  const { project, tables } = useProject();
+  const selectedId = useStore(selectionStore, (selection) => selection[project.id]);
+  const environments = useMemo(
+    () =>
+      listLiveRows(tables.environment).sort((first, second) =>
+        first.name.localeCompare(second.name),
+      ),
+    [tables.environment],
+  );
+  const selectedEnvironment =
+    environments.find(({ id }) => id === selectedId) ?? environments[0] ?? null;
+  return {
+    environments,
+    selectedEnvironment,
+    variables: selectedEnvironment?.variables ?? NO_VARIABLES,
+  };
+}
+
+/** For the docs, where an empty variable says more as `{{token}}` than as nothing. */
+export function useDisplaySubstitute(): Substitute {
+  const { variables } = useEnvironments();
+  return useMemo(
+    () =>
+      createSubstitute(
+        Object.fromEntries(Object.entries(variables).filter(([, value]) => value !== "")),
+      ),
+    [variables],
+  );
+}

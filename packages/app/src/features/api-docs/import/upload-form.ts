@@ -1,0 +1,5 @@
+export interface UploadForm {
+  form: FormData;
+  /** Deletes the temporary file behind `form`. */
+  dispose?(): void;
+}

@@ -1,0 +1,70 @@
+import type { ImportSummary } from "@taptrail/protocol/routes/api-docs";
+import { useRef, useState } from "react";
+import { useClient } from "@/data/account";
+import { useProject } from "@/data/page-scope";
+import { pickDocuments } from "@/features/add-screens/pick-files";
+import type { PickedFile } from "@/features/add-screens/picked-file";
+import { showErrorToast } from "@/ui/overlays/toast";
+import { selectEnvironment } from "../environments/use-environments";
+import { uploadApiFile } from "./upload-api-file";
+
+export type ImportJob = { file: PickedFile } & (
+  | { status: "running"; uploadedFraction: number }
+  | { status: "succeeded"; summary: ImportSummary }
+  | { status: "failed"; error: unknown }
+);
+
+export interface FileImport {
+  /** One for each file of the current batch; empty when there is none. */
+  jobs: ImportJob[];
+  pickFiles(): void;
+  importFiles(files: PickedFile[]): void;
+  /** Cancels what is still running and clears `jobs`. */
+  clearJobs(): void;
+}
+
+export function useImport(): FileImport {
+  const client = useClient();
+  const projectId = useProject().project.id;
+  const [jobs, setJobs] = useState<ImportJob[]>([]);
+  const batchController = useRef<AbortController | null>(null);
+
+  async function runJob(file: PickedFile, signal: AbortSignal): Promise<void> {
+    const updateJob = (job: ImportJob): void =>
+      setJobs((currentJobs) => currentJobs.map((other) => (other.file === file ? job : other)));
+    try {
+      const summary = await uploadApiFile(client, projectId, file, {
+        signal,
+        onUploadProgress: (uploadedFraction) =>
+          updateJob({ file, status: "running", uploadedFraction }),
+      });
+      const newEnvironment = summary.environments.find(({ outcome }) => outcome === "created");
+      if (newEnvironment) selectEnvironment(projectId, newEnvironment.id);
+      updateJob({ file, status: "succeeded", summary });
+    } catch (error) {
+      updateJob({ file, status: "failed", error });
+    }
+  }
+
+  async function importFiles(files: PickedFile[]): Promise<void> {
+    if (files.length === 0) return;
+    if (jobs.some((job) => job.status === "running"))
+      return showErrorToast("Wait for this import to finish, then try again.");
+    const controller = new AbortController();
+    batchController.current = controller;
+    setJobs(files.map((file) => ({ file, status: "running", uploadedFraction: 0 })));
+    for (const file of files) await runJob(file, controller.signal);
+  }
+
+  return {
+    jobs,
+    importFiles,
+    // Any type, because systems disagree on YAML's and the server decides by content.
+    pickFiles: () =>
+      void pickDocuments({ types: ["*/*"], multiple: true }).then(importFiles, showErrorToast),
+    clearJobs() {
+      batchController.current?.abort();
+      setJobs([]);
+    },
+  };
+}
