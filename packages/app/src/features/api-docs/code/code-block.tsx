@@ -27,6 +27,8 @@ export function CodeBlock({ title, caption, code, language }: CodeBlockProps): R
   const lines = code.split("\n");
   const isFoldable = lines.length > MAX_UNFOLDED_LINE_COUNT;
   const visibleLines = isFoldable && !isExpanded ? lines.slice(0, FOLDED_LINE_COUNT) : lines;
+  const isWrapped =
+    language === "text" || visibleLines.some((line) => line.length > MAX_SCROLLED_LINE_LENGTH);
   const content = (
     <Text size="small" font="mono" selectable style={styles.code}>
       <CodeTokens code={visibleLines.join("\n")} language={language} />
@@ -46,7 +48,7 @@ export function CodeBlock({ title, caption, code, language }: CodeBlockProps): R
         <CopyButton variant="ghost" tone="muted" text={code} />
       </Row>
       <View style={styles.well}>
-        {visibleLines.some((line) => line.length > MAX_SCROLLED_LINE_LENGTH) ? (
+        {isWrapped ? (
           content
         ) : (
           <ScrollView horizontal tabIndex={0}>

@@ -3,12 +3,11 @@ import { diffEndpoints, formatEndpoint } from "@taptrail/core/api-docs/endpoint"
 import { listLiveRows } from "@taptrail/core/documents/document";
 import type { Edit } from "@taptrail/protocol/edits";
 import type { EndpointFields } from "@taptrail/protocol/entities/endpoint";
-import { useEffect, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useProject } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
-import { SheetActions } from "@/ui/overlays/sheet";
-import { Notice } from "@/ui/states";
+import { FormBody } from "../forms/form-body";
 import { FormSheet, type FormSheetControls } from "../forms/form-sheet";
 import { removeBlankEntries } from "../forms/key-value-field";
 import { EndpointFormFields } from "./endpoint-form-fields";
@@ -46,16 +45,14 @@ function buildSaveEdits(
 function EndpointForm({
   draft,
   onSaved,
-  onCancel,
-  onDirtyChange,
-}: EndpointEditorProps & FormSheetControls): ReactNode {
+  sheet,
+}: EndpointEditorProps & { sheet: FormSheetControls }): ReactNode {
   const { project, tables } = useProject();
   const applyEdits = useApplyEdits();
-  const { control, formState, getValues, setValue, setError, handleSubmit } = useForm({
+  const { control, getValues, setValue, setError, handleSubmit } = useForm({
     resolver: zodResolver(endpointFormSchema),
     defaultValues: convertToFormValues(draft.fields),
   });
-  useEffect(() => onDirtyChange(formState.isDirty), [onDirtyChange, formState.isDirty]);
 
   function saveEndpoint(values: EndpointFormValues): void {
     const label = formatEndpoint(values);
@@ -77,18 +74,9 @@ function EndpointForm({
   }
 
   return (
-    <>
+    <FormBody control={control} sheet={sheet} onSubmit={submitForm}>
       <EndpointFormFields control={control} isNew={draft.isNew} />
-      {Object.keys(formState.errors).length > 0 && (
-        <Notice tone="danger" message="Check the fields marked above, then save again." />
-      )}
-      <SheetActions
-        buttons={[
-          { label: "Cancel", onPress: onCancel },
-          { label: "Save", variant: "primary", onPress: submitForm },
-        ]}
-      />
-    </>
+    </FormBody>
   );
 }
 
@@ -99,7 +87,7 @@ export function EndpointEditor(props: EndpointEditorProps): ReactNode {
       width={720}
       onClose={props.onClose}
     >
-      {(controls) => <EndpointForm {...props} {...controls} />}
+      {(sheet) => <EndpointForm {...props} sheet={sheet} />}
     </FormSheet>
   );
 }

@@ -143,7 +143,7 @@ export function EndpointFormFields({
           fill
           control={control}
           name="server"
-          label="Server"
+          label="Server (optional)"
           placeholder="{{base}}"
         />
       </Row>
@@ -158,7 +158,7 @@ export function EndpointFormFields({
         control={control}
         name="headers"
         noun="Header"
-        hint="Write a variable as {{name}}, here or in any other field."
+        hint="Write a variable as {{name}}."
       />
       <ExampleFields control={control} />
     </>

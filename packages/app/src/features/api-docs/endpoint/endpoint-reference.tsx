@@ -99,7 +99,7 @@ export function EndpointReference({ endpoint, children }: EndpointReferenceProps
     <Column gap={16}>
       <Row gap={12} style={styles.toolbar}>
         <View style={styles.tabs}>
-          <SegmentedControl
+          <SegmentedControl<Tab>
             label="Endpoint views"
             options={TAB_OPTIONS}
             value={tab}

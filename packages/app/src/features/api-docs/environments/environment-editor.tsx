@@ -2,14 +2,14 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { Edit } from "@taptrail/protocol/edits";
 import { variableSchema, type EnvironmentFields } from "@taptrail/protocol/entities/environment";
 import { nameSchema } from "@taptrail/protocol/fields";
-import { useEffect, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { useProject } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { generateId } from "@/platform/generate-id";
 import { FormField } from "@/ui/controls/form-field";
-import { SheetActions } from "@/ui/overlays/sheet";
+import { FormBody } from "../forms/form-body";
 import { FormSheet, type FormSheetControls } from "../forms/form-sheet";
 import { KeyValueField, removeBlankEntries } from "../forms/key-value-field";
 import { selectEnvironment } from "./use-environments";
@@ -42,19 +42,17 @@ interface EnvironmentEditorProps {
 function EnvironmentForm({
   draft,
   onClose,
-  onCancel,
-  onDirtyChange,
-}: EnvironmentEditorProps & FormSheetControls): ReactNode {
+  sheet,
+}: EnvironmentEditorProps & { sheet: FormSheetControls }): ReactNode {
   const projectId = useProject().project.id;
   const applyEdits = useApplyEdits();
-  const { control, formState, getValues, setValue, handleSubmit } = useForm({
+  const { control, getValues, setValue, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       name: draft.name,
       entries: Object.entries(draft.variables).map(([key, value]) => ({ key, value })),
     },
   });
-  useEffect(() => onDirtyChange(formState.isDirty), [onDirtyChange, formState.isDirty]);
 
   function saveEnvironment({ name, entries }: z.infer<typeof formSchema>): void {
     const payload = {
@@ -80,7 +78,7 @@ function EnvironmentForm({
   }
 
   return (
-    <>
+    <FormBody control={control} sheet={sheet} onSubmit={submitForm}>
       <FormField
         control={control}
         name="name"
@@ -93,15 +91,9 @@ function EnvironmentForm({
         name="entries"
         noun="Variable"
         focusedKey={draft.focusedKey}
-        hint="base is the address that paths start from. Everyone in the organisation can read these values."
+        hint="Paths start from the address in “base”. Everyone in the organisation can read these values."
       />
-      <SheetActions
-        buttons={[
-          { label: "Cancel", onPress: onCancel },
-          { label: "Save", variant: "primary", onPress: submitForm },
-        ]}
-      />
-    </>
+    </FormBody>
   );
 }
 
@@ -112,7 +104,7 @@ export function EnvironmentEditor(props: EnvironmentEditorProps): ReactNode {
       width={620}
       onClose={props.onClose}
     >
-      {(controls) => <EnvironmentForm {...props} {...controls} />}
+      {(sheet) => <EnvironmentForm {...props} sheet={sheet} />}
     </FormSheet>
   );
 }

@@ -9,10 +9,12 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from "react-hook-form";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Button, IconButton } from "@/ui/controls/button";
 import { Field } from "@/ui/controls/field";
 import { TextField } from "@/ui/controls/text-field";
+import { useIsCompact } from "@/ui/density";
 import { Column, Row } from "@/ui/stack";
 import { CODE_FIELD_PROPS } from "./code-field-props";
 
@@ -40,6 +42,7 @@ export function KeyValueField<Values extends FieldValues>({
 }: KeyValueFieldProps<Values>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const entries: KeyValue[] = field.value;
+  const isCompact = useIsCompact();
   const [addedIndex, setAddedIndex] = useState<number | null>(null);
 
   function updateEntry(index: number, patch: Partial<KeyValue>): void {
@@ -61,30 +64,32 @@ export function KeyValueField<Values extends FieldValues>({
     >
       {entries.map(({ key, value }, index) => (
         <Row key={index} gap={6} style={styles.entry}>
-          <Column style={styles.cell(2)}>
-            <TextField
-              {...CODE_FIELD_PROPS}
-              label={`${noun} ${index + 1} name`}
-              isLabelHidden
-              placeholder="Name"
-              autoFocus={index === addedIndex}
-              value={key}
-              error={get(fieldState.error, `${index}.key.message`)}
-              onChangeText={(text) => updateEntry(index, { key: text })}
-            />
-          </Column>
-          <Column style={styles.cell(3)}>
-            <TextField
-              {...CODE_FIELD_PROPS}
-              label={`${noun} ${index + 1} value`}
-              isLabelHidden
-              placeholder="Value"
-              autoFocus={key === focusedKey}
-              value={value}
-              error={get(fieldState.error, `${index}.value.message`)}
-              onChangeText={(text) => updateEntry(index, { value: text })}
-            />
-          </Column>
+          <View style={styles.cells(isCompact)}>
+            <Column style={!isCompact && styles.cell(2)}>
+              <TextField
+                {...CODE_FIELD_PROPS}
+                label={`${noun} ${index + 1} name`}
+                isLabelHidden
+                placeholder="Name"
+                autoFocus={index === addedIndex}
+                value={key}
+                error={get(fieldState.error, `${index}.key.message`)}
+                onChangeText={(text) => updateEntry(index, { key: text })}
+              />
+            </Column>
+            <Column style={!isCompact && styles.cell(3)}>
+              <TextField
+                {...CODE_FIELD_PROPS}
+                label={`${noun} ${index + 1} value`}
+                isLabelHidden
+                placeholder="Value"
+                autoFocus={key === focusedKey}
+                value={value}
+                error={get(fieldState.error, `${index}.value.message`)}
+                onChangeText={(text) => updateEntry(index, { value: text })}
+              />
+            </Column>
+          </View>
           <IconButton
             icon={X}
             tone="muted"
@@ -104,5 +109,11 @@ export function KeyValueField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   entry: { alignItems: "flex-start" },
+  cells: (isCompact: boolean) => ({
+    flex: 1,
+    flexDirection: isCompact ? "column" : "row",
+    gap: isCompact ? 4 : 6,
+    paddingBottom: isCompact ? 8 : 0,
+  }),
   cell: (flex: number) => ({ flex, minWidth: 0 }),
 });

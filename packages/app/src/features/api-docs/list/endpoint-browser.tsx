@@ -89,7 +89,7 @@ export function EndpointBrowser({
           <SearchField fill label="Search endpoints" value={query} onChangeText={setQuery} />
           {actions}
         </Row>
-        <SegmentedControl
+        <SegmentedControl<Filter>
           label="Show"
           value={filter}
           onChange={setFilter}

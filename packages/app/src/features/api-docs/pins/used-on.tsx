@@ -18,13 +18,12 @@ import { MarkedThumbnail } from "./marked-thumbnail";
 import { TargetPicker } from "./target-picker";
 
 const INITIAL_TILE_COUNT = 6;
-const PORTRAIT_TILE_WIDTH = 108;
-const LANDSCAPE_TILE_WIDTH = 170;
+/** Two tiles fit across a phone. */
+const TILE_SIZE = 156;
 
 function UsageTile({ usage: { screen, targets } }: { usage: ScreenUsage }): ReactNode {
   const view = useProject();
-  const ratio = useThumbnailRatio();
-  const width = ratio > 1 ? PORTRAIT_TILE_WIDTH : LANDSCAPE_TILE_WIDTH;
+  const height = Math.floor(TILE_SIZE * Math.min(useThumbnailRatio(), 1));
   const hotspots = targets.flatMap(({ hotspot }) => hotspot ?? []);
   const caption = targets.map((target) => describeTarget(view, target)).join(", ");
   return (
@@ -35,13 +34,8 @@ function UsageTile({ usage: { screen, targets } }: { usage: ScreenUsage }): Reac
       onPress={() => router.push(paths.editor(screen.projectId, screen.id, hotspots[0]?.id))}
       style={styles.tile}
     >
-      <MarkedThumbnail
-        screen={screen}
-        hotspots={hotspots}
-        width={width}
-        height={Math.floor(width * ratio)}
-      />
-      <View style={styles.caption(width)}>
+      <MarkedThumbnail screen={screen} hotspots={hotspots} width={TILE_SIZE} height={height} />
+      <View style={styles.caption}>
         <Text size="label" numberOfLines={1}>
           {screen.name}
         </Text>
@@ -103,5 +97,5 @@ export function UsedOn({ endpoint }: { endpoint: Endpoint }): ReactNode {
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
   tile: { gap: 6, borderRadius: RADIUS.control },
-  caption: (width: number) => ({ width }),
+  caption: { width: TILE_SIZE },
 });
