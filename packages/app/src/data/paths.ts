@@ -17,6 +17,10 @@ export const paths = {
   flowMap: (projectId: string): string => `/project/${projectId}/flow`,
   tests: (projectId: string): string => `/project/${projectId}/tests`,
   test: (projectId: string, testId: string): string => `/project/${projectId}/tests/${testId}`,
+  newTest: (projectId: string, testId: string): string =>
+    `/project/${projectId}/tests/${testId}?new=1`,
+  testPreview: (projectId: string, testId: string): string =>
+    `/project/${projectId}/tests/${testId}/preview`,
   replay: (projectId: string, testId: string, sessionId: string): string =>
     `/project/${projectId}/tests/${testId}/replay/${sessionId}`,
   apiDocs: (projectId: string): string => `/project/${projectId}/api`,
