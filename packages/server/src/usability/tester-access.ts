@@ -1,4 +1,5 @@
 import { ApiError } from "@taptrail/protocol/errors";
+import { idSchema } from "@taptrail/protocol/fields";
 import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
 import { parse as parseCookies } from "cookie";
 import { eq } from "drizzle-orm";
@@ -36,13 +37,13 @@ export async function authorizeTester(
   return owned;
 }
 
-/** A page and its images cannot send a header, so the cookie carries a session past Close. */
+/** Lets the tester page reload, and load its images, after the test is closed. */
 export function setSessionCookie(
   { publicUrl }: ServerContext,
   response: Response,
-  { linkToken, token }: { linkToken: string; token: string },
+  { linkToken, id }: { linkToken: string; id: string },
 ): void {
-  response.cookie(SESSION_COOKIE, token, {
+  response.cookie(SESSION_COOKIE, id, {
     path: `/t/${linkToken}`,
     maxAge: SESSION_LIMITS.durationMs,
     httpOnly: true,
@@ -64,6 +65,20 @@ export async function requireLinkedTest(
   return owned;
 }
 
+/**
+ * A page or an image view cannot send the token, so it names its session by id: in the cookie, or
+ * as `?session=` from the app. An id grants no write, and only the tester and members know it.
+ */
+function findReadingSession(
+  context: ServerContext,
+  request: Request,
+): Promise<OwnedSession | null> {
+  const cookies = parseCookies(request.get("Cookie") ?? "");
+  const sessionId = idSchema.safeParse(request.query.session ?? cookies[SESSION_COOKIE]).data;
+  if (!sessionId) return findTesterSession(context, readBearerToken(request));
+  return findSession(context.database, eq(sessions.id, sessionId));
+}
+
 /** Anyone with the link may read a live test. A closed one is only for its running sessions. */
 export async function authorizeLink(
   context: ServerContext,
@@ -72,9 +87,7 @@ export async function authorizeLink(
 ): Promise<OwnedTest> {
   const owned = await requireLinkedTest(context, linkToken);
   if (owned.test.status === "live") return owned;
-  const cookies = parseCookies(request.get("Cookie") ?? "");
-  const token = readBearerToken(request) || (cookies[SESSION_COOKIE] ?? "");
-  const session = (await findTesterSession(context, token))?.session;
+  const session = (await findReadingSession(context, request))?.session;
   const isRunning =
     session?.testId === owned.test.id &&
     session.endedAt === null &&

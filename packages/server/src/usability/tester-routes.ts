@@ -45,7 +45,7 @@ export function createTesterRoutes(context: ServerContext): RouteHandler[] {
       const token = computeKeyedHash(context.secretKey, "session", linkToken, id, idempotencyKey);
       const consentVoice = body.consentVoice && owned.test.voiceEnabled;
       const session = await startSession(context, owned, { id, token, consentVoice });
-      setSessionCookie(context, response, { linkToken, token });
+      setSessionCookie(context, response, body);
       return { ...(await createSessionResponse(context, { ...owned, session })), token };
     }),
     handlePublicRoute(appendEventsRoute, async ({ params, body, request }) => {
