@@ -6,6 +6,12 @@ import type { TextFieldProps } from "./text-field";
 // A decimal comma is accepted, but "1,000" could be one or a thousand.
 const NUMBER_PATTERN = /^-?(\d+|\d*(\.\d+|,\d{1,2}))$/;
 
+/** Reads a typed number, with or without its `unit`. Returns NaN for any other text. */
+export function parseNumberText(typedText: string, unit: string): number {
+  const text = typedText.normalize("NFKC").replace(unit, "").trim();
+  return NUMBER_PATTERN.test(text) ? Number(text.replace(",", ".")) : NaN;
+}
+
 interface NumberFieldProps extends Omit<TextFieldProps, "value"> {
   value: number;
   unit: string;
@@ -15,10 +21,8 @@ interface NumberFieldProps extends Omit<TextFieldProps, "value"> {
 
 export function NumberField({ value, unit, onCommit, ...props }: NumberFieldProps): ReactNode {
   function commitText(draftText: string): string | undefined {
-    const text = draftText.normalize("NFKC").replace(unit, "").trim();
-    return NUMBER_PATTERN.test(text)
-      ? onCommit(Number(text.replace(",", ".")))
-      : "Enter a plain number";
+    const number = parseNumberText(draftText, unit);
+    return Number.isNaN(number) ? "Enter a plain number" : onCommit(number);
   }
 
   return (
