@@ -6,7 +6,9 @@ import type { Size } from "../geometry/rect";
 import { findReachableScreens } from "./reachability";
 
 export const COLUMN_GAP = 76;
-export const ROW_GAP = 76;
+const ROW_GAP = 76;
+/** The extra space above the orphans, which holds their heading. */
+const ORPHAN_OFFSET = 64;
 
 /** Orphans wrap onto further rows only beyond this many columns. */
 const MIN_ORPHAN_COLUMN_COUNT = 12;
@@ -47,8 +49,8 @@ export function layOutNodes(view: ProjectView, { width, height }: Size): FlowNod
   const columnWidth = width + COLUMN_GAP;
   const rowHeight = height + ROW_GAP;
   const createNode = (screen: Screen, { column, row }: Cell, isOrphan: boolean): FlowNode => {
-    const rect = { x: column * columnWidth, y: row * rowHeight, w: width, h: height };
-    return { screen, column, row, isOrphan, ...rect };
+    const y = row * rowHeight + (isOrphan ? ORPHAN_OFFSET : 0);
+    return { screen, column, row, isOrphan, x: column * columnWidth, y, w: width, h: height };
   };
 
   const cells = layOutTree(view);

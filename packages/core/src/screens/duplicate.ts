@@ -73,3 +73,9 @@ export function buildPasteEdits(
   });
   return [...screenEdits, ...hotspotEdits];
 }
+
+/** The position after the last of `screens`, or the end of the project if there are none. */
+export function getPasteTarget(screens: readonly Screen[]): PasteTarget {
+  const lastScreen = screens.at(-1);
+  return { sectionId: lastScreen?.sectionId ?? null, afterId: lastScreen?.id };
+}

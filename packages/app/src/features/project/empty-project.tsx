@@ -1,0 +1,29 @@
+import Images from "lucide-react-native/icons/images";
+import type { ReactNode } from "react";
+import { usePermission } from "@/data/page-scope";
+import { useAddScreens } from "@/features/add-screens/use-add-screens";
+import { Button } from "@/ui/controls/button";
+import { useDensity } from "@/ui/density";
+import { ScrollColumn } from "@/ui/scroll-column";
+import { EmptyState } from "@/ui/states";
+
+export function EmptyProject(): ReactNode {
+  const canEdit = usePermission("content.write");
+  const { isTouch } = useDensity();
+  const { listAddCommands } = useAddScreens();
+  const instruction = `${isTouch ? "Add" : "Drop, paste or add"} your PNG or JPG exports, up to 20 MB each. The first becomes the start screen.`;
+  return (
+    <ScrollColumn>
+      <EmptyState
+        icon={Images}
+        title="No screens yet"
+        description={canEdit ? instruction : "Screens appear here as soon as an editor adds them."}
+      >
+        {canEdit &&
+          listAddCommands().map(({ id, icon, label, run }) => (
+            <Button key={id} icon={icon} label={label} onPress={run} />
+          ))}
+      </EmptyState>
+    </ScrollColumn>
+  );
+}

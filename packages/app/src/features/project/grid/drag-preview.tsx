@@ -1,0 +1,37 @@
+import type { Size } from "@taptrail/core/geometry/rect";
+import { formatCount } from "@taptrail/core/text/format";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useProject } from "@/data/page-scope";
+import { FramedThumbnail } from "@/features/screen-picker/framed-thumbnail";
+import { Pill } from "@/ui/pill";
+import { RADIUS } from "@/ui/theme/tokens";
+import { useGridState } from "../grid-store";
+
+/** The first dragged screen, translucent so that the drop indicator shows through it. */
+export function DragPreview({ width, height }: Size): ReactNode {
+  const draggedIds = useGridState((state) => state.draggedIds);
+  const screen = useProject().screensById.get(draggedIds[0] ?? "");
+  if (!screen) return null;
+  return (
+    <View style={styles.preview}>
+      <FramedThumbnail image={screen} width={width} height={height} />
+      {draggedIds.length > 1 && (
+        <View style={styles.count}>
+          <Pill tone="accent" label={formatCount(draggedIds.length, "screen")} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  preview: {
+    opacity: 0.8,
+    borderRadius: RADIUS.card,
+    boxShadow: theme.overlayShadow,
+    transform: [{ scale: 0.8 }, { rotate: "2deg" }],
+  },
+  count: { position: "absolute", top: 8, left: 8 },
+}));

@@ -1,0 +1,47 @@
+import { clamp } from "@taptrail/core/geometry/rect";
+import type { GridRowOptions } from "@taptrail/core/screens/grid-rows";
+import { useMemo } from "react";
+import { useWindowDimensions } from "react-native";
+import { useThumbnailRatio } from "@/features/screen-picker/use-thumbnail-ratio";
+import { useIsCompact } from "@/ui/density";
+import { LAYOUT } from "@/ui/theme/tokens";
+
+const COMPACT_SPACING = { padding: 16, gap: 12, minWidth: { portrait: 100, landscape: 160 } };
+const WIDE_SPACING = { padding: 32, gap: 24, minWidth: { portrait: 140, landscape: 240 } };
+
+const CAPTION_HEIGHT = 52;
+const ROW_GAP = 14;
+const HEADER_HEIGHT = 48;
+const EMPTY_ROW_HEIGHT = 104;
+/** The limit that `Text` puts on the system's font scale. */
+const MAX_FONT_SCALE = 1.6;
+
+export interface GridMetrics extends GridRowOptions {
+  padding: number;
+  gap: number;
+  cardWidth: number;
+  thumbnailHeight: number;
+}
+
+/** Until the grid has been measured, `measuredWidth` is 0 and the width is derived from the window. */
+export function useGridMetrics(measuredWidth: number): GridMetrics {
+  const isCompact = useIsCompact();
+  const thumbnailRatio = useThumbnailRatio();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = measuredWidth || windowWidth - (isCompact ? 0 : LAYOUT.sidebarWidth);
+  return useMemo(() => {
+    const { padding, gap, minWidth } = isCompact ? COMPACT_SPACING : WIDE_SPACING;
+    const textScale = clamp(fontScale, 1, MAX_FONT_SCALE);
+    const minCardWidth = minWidth[thumbnailRatio > 1 ? "portrait" : "landscape"] * textScale;
+    const availableWidth = width - 2 * padding + gap;
+    const columnCount = Math.max(Math.floor(availableWidth / (minCardWidth + gap)), 1);
+    const cardWidth = Math.floor(availableWidth / columnCount) - gap;
+    const thumbnailHeight = Math.floor(cardWidth * thumbnailRatio);
+    const rowHeights = {
+      header: HEADER_HEIGHT,
+      screens: thumbnailHeight + Math.ceil(CAPTION_HEIGHT * textScale) + ROW_GAP,
+      empty: EMPTY_ROW_HEIGHT,
+    };
+    return { padding, gap, columnCount, cardWidth, thumbnailHeight, rowHeights };
+  }, [isCompact, thumbnailRatio, fontScale, width]);
+}

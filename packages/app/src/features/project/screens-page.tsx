@@ -1,0 +1,74 @@
+import ImagePlus from "lucide-react-native/icons/image-plus";
+import { useMemo, type ReactNode } from "react";
+import { usePermission, useProject } from "@/data/page-scope";
+import { ScreenDropZone } from "@/features/add-screens/screen-drop-zone";
+import { useAddScreens } from "@/features/add-screens/use-add-screens";
+import { CheckButton } from "@/features/prototype-check/check-button";
+import { ProjectPage } from "@/features/shell/project-page";
+import { Button } from "@/ui/controls/button";
+import { useIsCompact } from "@/ui/density";
+import { Menu } from "@/ui/overlays/menu";
+import { GridCommands } from "./commands/grid-commands";
+import { usePageCommands } from "./commands/use-page-commands";
+import { EmptyProject } from "./empty-project";
+import { createGridStore, GridStoreContext, useGridState, useGridStore } from "./grid-store";
+import { ScreenGrid } from "./grid/screen-grid";
+import { ReorderBar } from "./reorder/reorder-bar";
+import { ReorderList } from "./reorder/reorder-list";
+import { SelectionBar } from "./selection-bar";
+import { GridOverlays } from "./sheets/grid-overlays";
+
+function AddScreensButton(): ReactNode {
+  const isCompact = useIsCompact();
+  const { listAddCommands } = useAddScreens();
+  return (
+    <Menu title="Add screens" commands={usePermission("content.write") ? listAddCommands() : []}>
+      {(trigger) => <Button {...trigger} icon={ImagePlus} label="Add screens" fill={isCompact} />}
+    </Menu>
+  );
+}
+
+function ScreensFrame(): ReactNode {
+  const isCompact = useIsCompact();
+  const canEdit = usePermission("content.write");
+  const { screens, sections } = useProject();
+  const hasScreens = screens.length > 0;
+  const { resetMode } = useGridStore();
+  const mode = useGridState((state) => (canEdit && hasScreens ? state.mode : "browsing"));
+  const docksByMode = {
+    browsing: null,
+    selecting: <SelectionBar />,
+    reordering: <ReorderBar onDone={resetMode} />,
+  };
+  const screenList = mode === "reordering" ? <ReorderList /> : <ScreenGrid />;
+  return (
+    <ProjectPage
+      tab="screens"
+      commands={usePageCommands()}
+      dock={<AddScreensButton />}
+      dockOverride={docksByMode[mode]}
+      actions={
+        <>
+          {hasScreens && <CheckButton />}
+          {!isCompact && <AddScreensButton />}
+        </>
+      }
+    >
+      <ScreenDropZone>
+        {hasScreens || sections.length > 0 ? screenList : <EmptyProject />}
+      </ScreenDropZone>
+      {canEdit && <GridCommands />}
+      {canEdit && <GridOverlays />}
+    </ProjectPage>
+  );
+}
+
+export function ScreensPage(): ReactNode {
+  const projectId = useProject().project.id;
+  const store = useMemo(() => createGridStore(projectId), [projectId]);
+  return (
+    <GridStoreContext value={store}>
+      <ScreensFrame />
+    </GridStoreContext>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { useProject } from "@/data/page-scope";
+import { useGridState, useGridStore } from "../grid-store";
+import { BarsSheet } from "./bars-sheet";
+import { DeletedScreensSheet } from "./deleted-screens-sheet";
+import { MoveToSectionMenu } from "./move-to-section-menu";
+import { ScreenMenu } from "./screen-menu";
+import { ViewportMenu } from "./viewport-menu";
+
+export function GridOverlays(): ReactNode {
+  const view = useProject();
+  const store = useGridStore();
+  const overlay = useGridState((state) => state.overlay);
+  if (!overlay) return null;
+
+  const closeOverlay = (): void => store.setState({ overlay: null });
+  const screenIds = new Set("screenIds" in overlay ? overlay.screenIds : []);
+  const screens = view.screens.filter(({ id }) => screenIds.has(id));
+  switch (overlay.kind) {
+    case "screen-menu":
+      return <ScreenMenu screens={screens} anchor={overlay.anchor} onClose={closeOverlay} />;
+    case "move-to-section":
+      return (
+        <MoveToSectionMenu screens={screens} onMoved={store.resetMode} onClose={closeOverlay} />
+      );
+    case "bars":
+      return <BarsSheet screens={screens} onClose={closeOverlay} />;
+    case "deleted-screens":
+      return <DeletedScreensSheet onClose={closeOverlay} />;
+    case "viewport":
+      return <ViewportMenu onClose={closeOverlay} />;
+  }
+}

@@ -1,0 +1,34 @@
+import { checkPrototype } from "@taptrail/core/flow/check";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
+import { useProject } from "@/data/page-scope";
+import { useCommands } from "@/features/commands/command-registry";
+import { Button, IconButton } from "@/ui/controls/button";
+import { useIsCompact } from "@/ui/density";
+import { CheckSheet } from "./check-sheet";
+
+/** The header control that counts the Prototype check's findings and opens them. */
+export function CheckButton(): ReactNode {
+  const isCompact = useIsCompact();
+  // The check reads the whole project, so it runs after the edit itself has been rendered.
+  const view = useDeferredValue(useProject());
+  const findings = useMemo(() => checkPrototype(view), [view]);
+  const [isOpen, setIsOpen] = useState(false);
+  const openSheet = (): void => setIsOpen(true);
+  useCommands("Project", [
+    { id: "prototype-check", label: "Prototype check", icon: CircleCheck, run: openSheet },
+  ]);
+
+  const appearance =
+    findings.length > 0
+      ? ({ icon: TriangleAlert, tone: "warning", label: `${findings.length} to check` } as const)
+      : ({ icon: CircleCheck, tone: "muted", label: "Nothing to check" } as const);
+  const Control = isCompact ? IconButton : Button;
+  return (
+    <>
+      <Control {...appearance} variant="ghost" onPress={openSheet} />
+      {isOpen && <CheckSheet findings={findings} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { Finding } from "@taptrail/core/flow/check";
+import { findReachableScreens } from "@taptrail/core/flow/reachability";
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import { router } from "expo-router";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import { useState, type ReactNode } from "react";
+import { useProject } from "@/data/page-scope";
+import { paths } from "@/data/paths";
+import { ScreenPickerSheet } from "@/features/screen-picker/screen-picker-sheet";
+import { ScreenRowList } from "@/features/screen-picker/screen-row-list";
+import { LabeledGroup } from "@/ui/card";
+import { Sheet } from "@/ui/overlays/sheet";
+import { EmptyState } from "@/ui/states";
+import { FINDING_GROUP_TITLES } from "./describe-finding";
+import { FindingRow } from "./finding-row";
+
+interface CheckSheetProps {
+  findings: Finding[];
+  onClose(): void;
+}
+
+export function CheckSheet({ findings, onClose }: CheckSheetProps): ReactNode {
+  const view = useProject();
+  const [orphan, setOrphan] = useState<Screen | null>(null);
+  const kinds = [...new Set(findings.map((finding) => finding.kind))];
+
+  function openEditor(screenId: string, hotspotId?: string): void {
+    onClose();
+    router.push(paths.editor(view.project.id, screenId, hotspotId));
+  }
+
+  if (orphan) {
+    const reachableScreens = findReachableScreens(view, view.project.startScreenId);
+    return (
+      <ScreenPickerSheet
+        title={`Which screen should lead to ${orphan.name}?`}
+        screens={view.screens.filter((screen) => reachableScreens.has(screen.id))}
+        onPick={openEditor}
+        onClose={() => setOrphan(null)}
+      />
+    );
+  }
+  return (
+    <Sheet title="Prototype check" width={520} onClose={onClose}>
+      {findings.length === 0 && (
+        <EmptyState
+          icon={CircleCheck}
+          title="Ready to play"
+          description="Every screen can be reached, every hotspot is linked and there are no dead ends."
+        />
+      )}
+      {kinds.map((kind) => (
+        <LabeledGroup key={kind} title={FINDING_GROUP_TITLES[kind]}>
+          <ScreenRowList
+            items={findings.filter((finding) => finding.kind === kind)}
+            renderRow={(finding) => (
+              <FindingRow
+                key={finding.kind === "unlinked" ? finding.hotspot.id : finding.screen.id}
+                finding={finding}
+                onOpen={openEditor}
+                onChooseLinkSource={() => setOrphan(finding.screen)}
+              />
+            )}
+          />
+        </LabeledGroup>
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Finding } from "@taptrail/core/flow/check";
+import type { ReactNode } from "react";
+import { usePermission } from "@/data/page-scope";
+import { useApplyEdits } from "@/data/use-apply-edits";
+import { SmallThumbnail } from "@/features/screen-picker/small-thumbnail";
+import { CardRow } from "@/ui/card";
+import { Button } from "@/ui/controls/button";
+import { describeFinding } from "./describe-finding";
+
+interface FindingRowProps {
+  finding: Finding;
+  onOpen(screenId: string, hotspotId?: string): void;
+  onChooseLinkSource(): void;
+}
+
+export function FindingRow({ finding, onOpen, onChooseLinkSource }: FindingRowProps): ReactNode {
+  const canEdit = usePermission("content.write");
+  const applyEdits = useApplyEdits();
+  const { screen } = finding;
+  const markAsChecked = (): boolean =>
+    applyEdits([{ op: "update", entity: "screen", id: screen.id, payload: { isResized: false } }]);
+  const actionsByKind: Partial<Record<Finding["kind"], ReactNode>> = {
+    resized: (
+      <Button label="Dismiss" aria-label={`Dismiss ${screen.name}`} onPress={markAsChecked} />
+    ),
+    orphan: (
+      <Button
+        label="Link from"
+        aria-label={`Link from another screen to ${screen.name}`}
+        onPress={onChooseLinkSource}
+      />
+    ),
+  };
+  return (
+    <CardRow
+      title={screen.name}
+      description={describeFinding(finding)}
+      leading={<SmallThumbnail image={screen} />}
+      actions={canEdit && actionsByKind[finding.kind]}
+      onPress={() =>
+        onOpen(screen.id, finding.kind === "unlinked" ? finding.hotspot.id : undefined)
+      }
+    />
+  );
+}
