@@ -1,5 +1,6 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import type { ProjectView } from "../documents/project-view";
+import { createRectFromCorners } from "../editor/rect-math";
 import type { Size } from "../geometry/rect";
 import { createEdgeRouter, isBelowThumbnail, type EdgeRoute } from "./edge-routing";
 import { listOutgoingLinks, type FlowLink } from "./links";
@@ -15,7 +16,8 @@ export interface FlowEdge {
   isRepeat: boolean;
   startsBelowThumbnail: boolean;
   route: EdgeRoute;
-  bounds: Rect;
+  /** Rectangles that together cover the route. Only the first one overlaps a node: the source. */
+  segmentBounds: Rect[];
 }
 
 export interface FlowLayout extends Size {
@@ -29,12 +31,17 @@ function getEdgeKind({ hotspot }: FlowLink): FlowEdge["kind"] {
   return hotspot.sharedId === null ? "hotspot" : "shared";
 }
 
-function getRouteBounds(route: EdgeRoute): Rect {
+function listSegmentBounds(route: EdgeRoute): Rect[] {
   const { start, gapX, end } = route;
-  const gapY = route.shape === "polyline" ? route.gapY : end.y;
-  const x = Math.min(start.x, gapX, end.x);
-  const y = Math.min(start.y, end.y);
-  return { x, y, w: Math.max(start.x, gapX, end.x) - x, h: Math.max(start.y, gapY) - y };
+  const gapEntry = { x: gapX, y: start.y };
+  const firstSegment = createRectFromCorners(start, gapEntry);
+  if (route.shape === "curve") return [firstSegment, createRectFromCorners(gapEntry, end)];
+  const corner = { x: gapX, y: route.gapY };
+  return [
+    firstSegment,
+    createRectFromCorners(gapEntry, corner),
+    createRectFromCorners(corner, end),
+  ];
 }
 
 /** `thumbnailRatio` is each node's height over its width. */
@@ -63,7 +70,7 @@ export function layOutFlow(view: ProjectView, thumbnailRatio: number): FlowLayou
         isRepeat: sharedId !== null && seenSharedIds.has(sharedId),
         startsBelowThumbnail: isBelowThumbnail(source, hotspot),
         route,
-        bounds: getRouteBounds(route),
+        segmentBounds: listSegmentBounds(route),
       });
       if (sharedId !== null) seenSharedIds.add(sharedId);
     }

@@ -1,0 +1,3 @@
+export function isFocusVisible(): boolean {
+  return document.querySelector(":focus-visible") !== null;
+}

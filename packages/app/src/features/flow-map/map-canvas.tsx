@@ -1,0 +1,108 @@
+import { fitMap, zoomToNode } from "@taptrail/core/flow/camera";
+import type { FlowLayout } from "@taptrail/core/flow/layout";
+import type { FlowNode } from "@taptrail/core/flow/node-layout";
+import { getMountedRegion } from "@taptrail/core/flow/tiles";
+import type { Size } from "@taptrail/core/geometry/rect";
+import Layers from "lucide-react-native/icons/layers";
+import { useState, type ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+import { scheduleOnUI } from "react-native-worklets";
+import { useCommands } from "@/features/commands/command-registry";
+import { Button, IconButton } from "@/ui/controls/button";
+import { useIsCompact } from "@/ui/density";
+import { Row } from "@/ui/stack";
+import { CanvasToolbar, listZoomCommands, ZoomControls } from "@/ui/zoom-controls";
+import { MapContent } from "./map-content";
+import { MapSearch } from "./map-search";
+import { MapSurface } from "./map-surface";
+import { useMapCamera } from "./use-map-camera";
+import { useNodeInteraction } from "./use-node-interaction";
+import { useRenderedCamera } from "./use-rendered-camera";
+
+export function MapCanvas({ layout, viewport }: { layout: FlowLayout; viewport: Size }): ReactNode {
+  const isCompact = useIsCompact();
+  const insets = useSafeAreaInsets();
+  const camera = useMapCamera(layout, viewport);
+  const renderedCamera = useRenderedCamera(camera);
+  const { handlers, hoveredId, focusedId, setIsPanning } = useNodeInteraction(
+    layout,
+    camera,
+    viewport,
+  );
+  const [matchId, setMatchId] = useState<string | null>(null);
+  const [showsRepeats, setShowsRepeats] = useState(false);
+
+  const zoomActions = {
+    zoomBy: (factor: number) =>
+      scheduleOnUI(camera.zoomAt, factor, { x: viewport.width / 2, y: viewport.height / 2 }),
+    zoomToFit: () => camera.animateTo(() => fitMap(layout, viewport)),
+  };
+  const toggleRepeats = layout.edges.some((edge) => edge.isRepeat) && {
+    id: "toggle-shared-links",
+    label: showsRepeats ? "Hide shared links" : "Show shared links",
+    icon: Layers,
+    shortcuts: ["l"],
+    run: () => setShowsRepeats(!showsRepeats),
+  };
+  useCommands("Flow map", [...listZoomCommands(zoomActions), toggleRepeats]);
+
+  function showMatch(node: FlowNode | undefined): void {
+    setMatchId(node?.screen.id ?? null);
+    if (node) camera.animateTo((current) => zoomToNode(current, node, viewport));
+  }
+
+  const ToggleControl = isCompact ? IconButton : Button;
+  return (
+    <>
+      <Row pointerEvents="box-none" style={styles.topControls}>
+        <MapSearch nodes={layout.nodes} onMatch={showMatch} />
+        {toggleRepeats && (
+          <CanvasToolbar>
+            <ToggleControl
+              variant="ghost"
+              icon={Layers}
+              label={toggleRepeats.label}
+              tone={showsRepeats ? "shared" : "text"}
+              onPress={toggleRepeats.run}
+            />
+          </CanvasToolbar>
+        )}
+      </Row>
+      <MapSurface
+        camera={camera}
+        renderedScale={renderedCamera.scale}
+        onPanningChange={setIsPanning}
+      >
+        <MapContent
+          layout={layout}
+          scale={renderedCamera.scale}
+          region={getMountedRegion(renderedCamera, viewport)}
+          activeId={hoveredId ?? focusedId ?? matchId}
+          focusedId={focusedId}
+          showsRepeats={showsRepeats}
+          handlers={handlers}
+        />
+      </MapSurface>
+      <Row style={styles.zoomControls(isCompact ? 0 : insets.bottom)}>
+        <ZoomControls zoom={renderedCamera.scale} {...zoomActions} />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  topControls: {
+    position: "absolute",
+    zIndex: 1,
+    top: 12,
+    left: 16,
+    right: 16,
+    justifyContent: "space-between",
+  },
+  zoomControls: (bottomInset: number) => ({
+    position: "absolute",
+    right: 16,
+    bottom: 16 + bottomInset,
+  }),
+});

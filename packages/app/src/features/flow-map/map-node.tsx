@@ -1,0 +1,123 @@
+import { COLUMN_GAP, type FlowNode } from "@taptrail/core/flow/node-layout";
+import { formatSeconds } from "@taptrail/core/text/format";
+import Flag from "lucide-react-native/icons/flag";
+import { memo, useEffect, useRef, type ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { FramedThumbnail, RING_OUTSET } from "@/features/screen-picker/framed-thumbnail";
+import { Touchable } from "@/ui/controls/touchable";
+import { Icon } from "@/ui/icon";
+import { Pill } from "@/ui/pill";
+import { PlainView } from "@/ui/plain-view";
+import { Text } from "@/ui/text";
+import { RADIUS } from "@/ui/theme/tokens";
+import { isFocusVisible } from "./focus-visible";
+import type { NodeHandlers } from "./use-node-interaction";
+
+export const MIN_CAPTION_SCALE = 0.42;
+const MIN_PILL_SCALE = 0.75;
+
+interface MapNodeProps {
+  node: FlowNode;
+  scale: number;
+  isStart: boolean;
+  isActive: boolean;
+  isFocused: boolean;
+  isDimmed: boolean;
+  handlers: NodeHandlers;
+}
+
+/** The text keeps its size at every zoom. */
+function NodeCaption({
+  node,
+  scale,
+  isStart,
+}: Pick<MapNodeProps, "node" | "scale" | "isStart">): ReactNode {
+  const hasPills = scale >= MIN_PILL_SCALE;
+  return (
+    <PlainView
+      aria-hidden
+      style={{
+        position: "absolute",
+        bottom: node.h * scale + 6,
+        width: (node.w + COLUMN_GAP) * scale - 8,
+        minHeight: hasPills ? 20 : 0,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: hasPills ? 6 : 2,
+      }}
+    >
+      {isStart && !hasPills && <Icon icon={Flag} tone="accent" size={12} />}
+      <Text size="caption" numberOfLines={1}>
+        {node.screen.name}
+      </Text>
+      {isStart && hasPills && <Pill tone="accent" label="Start" />}
+      {node.screen.timerMs !== null && hasPills && (
+        <Pill label={formatSeconds(node.screen.timerMs)} />
+      )}
+    </PlainView>
+  );
+}
+
+export const MapNode = memo(function MapNode({
+  node,
+  scale,
+  isStart,
+  isActive,
+  isFocused,
+  isDimmed,
+  handlers,
+}: MapNodeProps): ReactNode {
+  const buttonRef = useRef<View>(null);
+  useEffect(() => {
+    if (isFocused) buttonRef.current?.focus();
+  }, [isFocused]);
+
+  const label = [node.screen.name, isStart && "start screen", node.isOrphan && "not reachable"]
+    .filter(Boolean)
+    .join(", ");
+  return (
+    <PlainView
+      style={{
+        position: "absolute",
+        left: Math.round(node.x * scale),
+        top: Math.round(node.y * scale),
+      }}
+    >
+      {scale >= MIN_CAPTION_SCALE && <NodeCaption node={node} scale={scale} isStart={isStart} />}
+      <Touchable
+        ref={buttonRef}
+        label={label}
+        feedback="fade"
+        onPress={() => handlers.onPress(node)}
+        onHoverIn={() => handlers.onHover(node)}
+        onHoverOut={() => handlers.onHover(null)}
+        onLongPress={() => handlers.onHover(isActive ? null : node)}
+        onFocus={() => isFocusVisible() && handlers.onKeyboardFocus(node)}
+        onBlur={() => handlers.onBlur(node)}
+        style={[styles.button, isDimmed && styles.dimmed]}
+      >
+        {node.isOrphan && <View style={styles.orphanOutline} />}
+        <FramedThumbnail
+          image={node.screen}
+          width={Math.round(node.w * scale)}
+          height={Math.floor(node.h * scale)}
+          isSelected={isActive}
+        />
+      </Touchable>
+    </PlainView>
+  );
+});
+
+const styles = StyleSheet.create((theme) => ({
+  button: { borderRadius: RADIUS.card, _web: { outlineOffset: RING_OUTSET - 1 } },
+  dimmed: { opacity: 0.4 },
+  orphanOutline: {
+    position: "absolute",
+    inset: -RING_OUTSET,
+    borderWidth: 2,
+    borderStyle: "dashed",
+    borderRadius: RADIUS.card + RING_OUTSET,
+    borderColor: theme.colors.warning,
+  },
+}));

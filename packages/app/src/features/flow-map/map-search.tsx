@@ -1,0 +1,65 @@
+import type { FlowNode } from "@taptrail/core/flow/node-layout";
+import { createTextMatcher } from "@taptrail/core/text/search";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { IconButton } from "@/ui/controls/button";
+import { SearchField } from "@/ui/controls/search-field";
+import { Text } from "@/ui/text";
+
+function findMatches(nodes: FlowNode[], query: string): FlowNode[] {
+  const isMatch = createTextMatcher(query);
+  return query.trim() === "" ? [] : nodes.filter((node) => isMatch(node.screen.name));
+}
+
+interface MapSearchProps {
+  nodes: FlowNode[];
+  /** Receives the current match, or undefined when there is none. */
+  onMatch(node: FlowNode | undefined): void;
+}
+
+export function MapSearch({ nodes, onMatch }: MapSearchProps): ReactNode {
+  const [{ query, index }, setSearch] = useState({ query: "", index: 0 });
+  const matchCount = findMatches(nodes, query).length;
+
+  function showMatch(nextQuery: string, nextIndex: number): void {
+    setSearch({ query: nextQuery, index: nextIndex });
+    onMatch(findMatches(nodes, nextQuery)[nextIndex]);
+  }
+
+  const showNextMatch = (): void => showMatch(query, index + 1 < matchCount ? index + 1 : 0);
+  const status = query.trim() !== "" && (
+    <>
+      <Text role="status" size="caption" tone="muted" isTabular style={styles.status}>
+        {matchCount > 0 ? `${Math.min(index + 1, matchCount)} of ${matchCount}` : "No match"}
+      </Text>
+      {matchCount > 1 && (
+        <IconButton
+          icon={ChevronDown}
+          label="Next match"
+          onPress={showNextMatch}
+          style={styles.next}
+        />
+      )}
+    </>
+  );
+  return (
+    <View style={styles.field}>
+      <SearchField
+        label="Find a screen"
+        value={query}
+        trailing={status}
+        blurOnSubmit={matchCount <= 1}
+        onChangeText={(text) => showMatch(text, 0)}
+        onSubmitEditing={showNextMatch}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1, maxWidth: 300 },
+  status: { flexShrink: 0 },
+  next: { marginVertical: -1, marginLeft: -8, marginRight: -11 },
+});

@@ -1,0 +1,83 @@
+import { useMemo, useRef, type ReactNode } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector, MouseButton, PointerType } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { StyleSheet } from "react-native-unistyles";
+import { scheduleOnRN } from "react-native-worklets";
+import { useWheel } from "@/platform/use-wheel";
+import { PlainView } from "@/ui/plain-view";
+import type { CameraControls } from "./use-map-camera";
+
+const MIN_PAN_DISTANCE = 6;
+
+const LAYER_STYLE = { position: "absolute", left: 0, top: 0, transformOrigin: "left top" } as const;
+
+interface MapSurfaceProps {
+  camera: CameraControls;
+  /** The scale at which `children` are laid out. */
+  renderedScale: number;
+  onPanningChange(isPanning: boolean): void;
+  children: ReactNode;
+}
+
+/** Pans and zooms `children` by drag, pinch and wheel. */
+export function MapSurface({
+  camera,
+  renderedScale,
+  onPanningChange,
+  children,
+}: MapSurfaceProps): ReactNode {
+  const { x, y, scale, panBy, fling, zoomAt, stopMotion } = camera;
+  const surfaceRef = useRef<View>(null);
+  useWheel(surfaceRef, { onPan: panBy, onZoom: zoomAt });
+
+  const gesture = useMemo(() => {
+    const pan = Gesture.Pan()
+      .withTestId("flow-map-pan")
+      .minDistance(MIN_PAN_DISTANCE)
+      .averageTouches(true)
+      .mouseButton(MouseButton.LEFT | MouseButton.MIDDLE)
+      .activeCursor("grabbing")
+      .onBegin(() => stopMotion())
+      .onStart(() => scheduleOnRN(onPanningChange, true))
+      .onChange(({ changeX, changeY }) => panBy({ x: changeX, y: changeY }))
+      .onEnd(({ velocityX, velocityY, pointerType }) => {
+        if (pointerType !== PointerType.MOUSE) fling({ x: velocityX, y: velocityY });
+        scheduleOnRN(onPanningChange, false);
+      });
+    const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) =>
+      zoomAt(scaleChange, { x: focalX, y: focalY }),
+    );
+    return Gesture.Simultaneous(pan, pinch);
+  }, [panBy, fling, zoomAt, stopMotion, onPanningChange]);
+
+  // Whole pixels keep text and thumbnails sharp.
+  const cameraStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: Math.round(x.get()) },
+      { translateY: Math.round(y.get()) },
+      { scale: scale.get() },
+    ],
+  }));
+
+  return (
+    <View ref={surfaceRef} style={styles.clip}>
+      <GestureDetector gesture={gesture}>
+        <PlainView collapsable={false} style={{ flex: 1 }}>
+          <Animated.View style={[LAYER_STYLE, cameraStyle]}>
+            {/* Changes in the same commit as the layout of `children`, so a new scale never flickers. */}
+            <PlainView style={[LAYER_STYLE, { transform: [{ scale: 1 / renderedScale }] }]}>
+              <View style={styles.content}>{children}</View>
+            </PlainView>
+          </Animated.View>
+        </PlainView>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A browser would scroll an `overflow: hidden` box to the node that takes focus.
+  clip: { flex: 1, overflow: "hidden", _web: { overflow: "clip", cursor: "grab" } },
+  content: { _web: { willChange: "transform" } },
+});

@@ -1,0 +1,111 @@
+import { MARK_COLORS } from "@taptrail/core/brand/mark-colors";
+import { formatEdgePaths } from "@taptrail/core/flow/edge-paths";
+import type { FlowEdge } from "@taptrail/core/flow/layout";
+import type { FlowNode } from "@taptrail/core/flow/node-layout";
+import { isInRegion, TILE_SIZE } from "@taptrail/core/flow/tiles";
+import { memo, type ReactNode } from "react";
+import Svg, { Path } from "react-native-svg";
+import { PlainView } from "@/ui/plain-view";
+import { ThemeColors } from "@/ui/theme-colors";
+
+const EDGE_KINDS: FlowEdge["kind"][] = ["shared", "hotspot", "timer"];
+
+interface EdgeGroupProps {
+  edges: FlowEdge[];
+  scale: number;
+  color: string;
+  strokeWidth: number;
+  isDashed: boolean;
+}
+
+/** Edges of one style share their path elements. A hollow dot marks a hotspot below the thumbnail. */
+function EdgeGroup({ edges, scale, color, strokeWidth, isDashed }: EdgeGroupProps): ReactNode {
+  if (edges.length === 0) return null;
+  const data = { lines: "", arrowheads: "", dots: "", hollowDots: "" };
+  for (const { route, startsBelowThumbnail } of edges) {
+    const { line, arrowhead, dot } = formatEdgePaths(route, scale);
+    data.lines += line;
+    data.arrowheads += arrowhead;
+    data[startsBelowThumbnail ? "hollowDots" : "dots"] += dot;
+  }
+  return (
+    <>
+      <Path
+        d={data.lines}
+        fill="none"
+        stroke={color}
+        strokeWidth={strokeWidth}
+        strokeDasharray={isDashed ? "5 4" : undefined}
+      />
+      <Path d={data.arrowheads} fill={color} />
+      <Path d={data.dots} fill={color} stroke={MARK_COLORS.halo} />
+      <Path d={data.hollowDots} fill={MARK_COLORS.halo} stroke={color} strokeWidth={1.5} />
+    </>
+  );
+}
+
+function formatRects(nodes: FlowNode[], scale: number): string {
+  return nodes
+    .map(({ x, y, w, h }) => `M${x * scale} ${y * scale}h${w * scale}v${h * scale}h${-w * scale}Z`)
+    .join("");
+}
+
+interface MapTileProps {
+  x: number;
+  y: number;
+  scale: number;
+  edges: FlowEdge[];
+  /** Nodes to draw as plain rectangles. */
+  nodes: FlowNode[];
+  strokeWidth: number;
+}
+
+/** Draws the part of `edges` and `nodes` that lies in the tile at (`x`, `y`). */
+export const MapTile = memo(function MapTile({
+  x,
+  y,
+  scale,
+  edges,
+  nodes,
+  strokeWidth,
+}: MapTileProps): ReactNode {
+  const region = { x, y, w: TILE_SIZE, h: TILE_SIZE };
+  const tileEdges = edges.filter((edge) =>
+    edge.segmentBounds.some((bounds) => isInRegion(bounds, scale, region)),
+  );
+  const tileNodes = nodes.filter((node) => isInRegion(node, scale, region));
+  if (tileEdges.length === 0 && tileNodes.length === 0) return null;
+  return (
+    <PlainView aria-hidden style={{ position: "absolute", left: x, top: y }}>
+      <ThemeColors>
+        {(colors) => (
+          <Svg width={TILE_SIZE} height={TILE_SIZE} viewBox={`${x} ${y} ${TILE_SIZE} ${TILE_SIZE}`}>
+            {EDGE_KINDS.map((kind) => (
+              <EdgeGroup
+                key={kind}
+                edges={tileEdges.filter((edge) => edge.kind === kind)}
+                scale={scale}
+                color={kind === "shared" ? colors.shared : colors.accent}
+                strokeWidth={strokeWidth}
+                isDashed={kind === "timer"}
+              />
+            ))}
+            {tileNodes.length > 0 && (
+              <>
+                <Path d={formatRects(tileNodes, scale)} fill={colors.fieldOutline} />
+                <Path
+                  d={formatRects(
+                    tileNodes.filter((node) => node.isOrphan),
+                    scale,
+                  )}
+                  fill="none"
+                  stroke={colors.warning}
+                />
+              </>
+            )}
+          </Svg>
+        )}
+      </ThemeColors>
+    </PlainView>
+  );
+});
