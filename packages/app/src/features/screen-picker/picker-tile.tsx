@@ -1,5 +1,5 @@
 import type { Size } from "@taptrail/core/geometry/rect";
-import type { Screen } from "@taptrail/protocol/entities/screen";
+import type { Screen, ScreenImage } from "@taptrail/protocol/entities/screen";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -10,8 +10,10 @@ import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
 import { FramedThumbnail, RING_OUTSET } from "./framed-thumbnail";
 
+export type PickableScreen = ScreenImage & Pick<Screen, "id" | "name">;
+
 interface PickerTileProps {
-  screen: Screen;
+  screen: PickableScreen;
   thumbnailSize: Size;
   caption: string | undefined;
   isSelected: boolean;

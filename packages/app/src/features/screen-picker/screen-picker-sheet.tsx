@@ -1,5 +1,6 @@
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { ReactNode } from "react";
+import { useDensity } from "@/ui/density";
 import { Sheet } from "@/ui/overlays/sheet";
 import { ScreenPicker } from "./screen-picker";
 
@@ -19,6 +20,8 @@ export function ScreenPickerSheet({
   onPick,
   onClose,
 }: ScreenPickerSheetProps): ReactNode {
+  const { isTouch } = useDensity();
+
   function pickScreen(screenId: string): void {
     onPick(screenId);
     onClose();
@@ -28,6 +31,7 @@ export function ScreenPickerSheet({
     <Sheet title={title} width={540} onClose={onClose}>
       <ScreenPicker
         label={title}
+        autoFocus={!isTouch}
         screens={screens}
         selectedIds={selectedId ? [selectedId] : []}
         onPick={pickScreen}

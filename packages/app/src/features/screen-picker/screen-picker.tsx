@@ -1,6 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
 import { createTextMatcher } from "@taptrail/core/text/search";
-import type { Screen } from "@taptrail/protocol/entities/screen";
 import { useState, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { useProject } from "@/data/page-scope";
@@ -10,7 +9,7 @@ import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { RING_OUTSET } from "./framed-thumbnail";
 import { measurePicker, type PickerLayout } from "./measure-picker";
-import { PickerTile } from "./picker-tile";
+import { PickerTile, type PickableScreen } from "./picker-tile";
 import { useThumbnailRatio } from "./use-thumbnail-ratio";
 
 const MIN_SEARCHABLE_COUNT = 9;
@@ -24,10 +23,11 @@ interface ScreenPickerProps {
   layout?: PickerLayout;
   isMultiple?: boolean;
   /** The choices in display order; by default all of the project's screens. */
-  screens?: readonly Screen[];
+  screens?: readonly PickableScreen[];
   maxHeight?: number;
+  autoFocus?: boolean;
   /** Returns a short caption to show below the screen's name. */
-  describeScreen?(screen: Screen): string | undefined;
+  describeScreen?(screen: PickableScreen): string | undefined;
 }
 
 /** A virtualized, searchable choice of screens by thumbnail. */
@@ -39,6 +39,7 @@ export function ScreenPicker({
   isMultiple = false,
   screens,
   maxHeight = 440,
+  autoFocus,
   describeScreen,
 }: ScreenPickerProps): ReactNode {
   const view = useProject();
@@ -60,8 +61,13 @@ export function ScreenPicker({
   });
   const selectedIndex = isMultiple ? -1 : matches.findIndex(({ id }) => id === selectedIds[0]);
 
-  function pickOnlyMatch(): void {
-    if (matches[0] && matches.length === 1) onPick(matches[0].id);
+  function pickTypedScreen(): void {
+    const typedName = query.trim().toLowerCase();
+    const match =
+      matches.length === 1
+        ? matches[0]
+        : matches.find(({ name }) => name.toLowerCase() === typedName);
+    if (match) onPick(match.id);
   }
 
   return (
@@ -69,9 +75,10 @@ export function ScreenPicker({
       {choices.length >= MIN_SEARCHABLE_COUNT && (
         <SearchField
           label="Search screens"
+          autoFocus={autoFocus}
           value={query}
           onChangeText={setQuery}
-          onSubmitEditing={pickOnlyMatch}
+          onSubmitEditing={pickTypedScreen}
         />
       )}
       <PlainView
