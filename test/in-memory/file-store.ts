@@ -1,6 +1,6 @@
 import type { FileContent, FileStore } from "@taptrail/client/storage/file-store";
 
-export function createMemoryFileStore(): FileStore {
+export function createInMemoryFileStore(): FileStore {
   const files = new Map<string, FileContent & { modifiedAt: number }>();
   const listPaths = (root: string) =>
     [...files.keys()].filter((path) => root === "" || `${path}/`.startsWith(`${root}/`));

@@ -35,6 +35,14 @@ export function defineMediaStoreSuite(getStore: () => MediaStore) {
     expect(await readText(`${randomUUID()}/object`)).toBeNull();
   });
 
+  test("measures an object", async () => {
+    expect(await getStore().measureObject(await writeText("abcdef"))).toBe(6);
+  });
+
+  test("measures null for a missing object", async () => {
+    expect(await getStore().measureObject(`${randomUUID()}/object`)).toBeNull();
+  });
+
   test("a second write replaces the object", async () => {
     const path = await writeText("new", await writeText("original"));
     expect(await readText(path)).toEqual({ content: "new", size: 3 });

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
+import { mkdir, open, rename, rm, stat, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { MediaStore } from "./store";
 
@@ -15,7 +15,8 @@ export function createDirectoryStore(rootDirectory: string): MediaStore {
       const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
       await mkdir(dirname(filePath), { recursive: true });
       try {
-        await writeFile(temporaryPath, content);
+        // A client deletes its own copy once the upload is acknowledged.
+        await writeFile(temporaryPath, content, { flush: true });
         await rename(temporaryPath, filePath);
       } finally {
         await rm(temporaryPath, { force: true });
@@ -25,6 +26,8 @@ export function createDirectoryStore(rootDirectory: string): MediaStore {
       const file = await open(join(rootDirectory, path)).catch(ignoreMissingFile);
       return file && { size: (await file.stat()).size, stream: file.createReadStream(range) };
     },
+    measureObject: (path) =>
+      stat(join(rootDirectory, path)).then(({ size }) => size, ignoreMissingFile),
     deletePrefix: (prefix) => rm(join(rootDirectory, prefix), { recursive: true, force: true }),
   };
 }

@@ -3,7 +3,9 @@ import { buffer } from "node:stream/consumers";
 import {
   DeleteObjectCommand,
   GetObjectCommand,
+  HeadObjectCommand,
   NoSuchKey,
+  NotFound,
   paginateListObjectsV2,
   PutObjectCommand,
   S3Client,
@@ -27,7 +29,7 @@ export interface S3Options {
 }
 
 function ignoreMissingKey(error: unknown): null {
-  if (error instanceof NoSuchKey) return null;
+  if (error instanceof NoSuchKey || error instanceof NotFound) return null;
   throw error;
 }
 
@@ -66,6 +68,10 @@ export function createS3Store({ bucket, region, endpoint, ...credentials }: S3Op
       if (!(object.Body instanceof Readable)) throw new Error(`GetObject ${path} has no body`);
       const size = Number(object.ContentRange?.split("/")[1] ?? object.ContentLength);
       return { stream: object.Body, size };
+    },
+    async measureObject(path) {
+      const command = new HeadObjectCommand({ Bucket: bucket, Key: path });
+      return (await client.send(command).catch(ignoreMissingKey))?.ContentLength ?? null;
     },
     async deletePrefix(prefix) {
       const pages = paginateListObjectsV2({ client }, { Bucket: bucket, Prefix: `${prefix}/` });

@@ -16,22 +16,32 @@ interface StoredRendition extends StoredObject {
   format: RenditionFormat;
 }
 
+function reportReadFailure({ logger }: ServerContext, error: unknown): never {
+  logger.error({ err: error }, "media store read failed");
+  throw new ApiError("unavailable", "The server can't read its images right now. Try again soon.");
+}
+
 export async function readRendition(
-  { mediaStore, logger }: ServerContext,
+  context: ServerContext,
   { name, ...image }: RenditionReference,
   format: RenditionFormat = "webp",
 ): Promise<StoredRendition | null> {
   if (!isRenditionName(name)) return null;
-  const object = await mediaStore
+  const object = await context.mediaStore
     .readObject(getRenditionPath(image, name, format))
-    .catch((error: unknown) => {
-      logger.warn({ err: error }, "media store read failed");
-      throw new ApiError(
-        "unavailable",
-        "The server can't read its images right now. Try again soon.",
-      );
-    });
+    .catch((error: unknown) => reportReadFailure(context, error));
   return object && { ...object, format };
+}
+
+/** The size in bytes of a WebP rendition, or null for a missing one. */
+export async function measureRendition(
+  context: ServerContext,
+  { name, ...image }: RenditionReference,
+): Promise<number | null> {
+  if (!isRenditionName(name)) return null;
+  return context.mediaStore
+    .measureObject(getRenditionPath(image, name, "webp"))
+    .catch((error: unknown) => reportReadFailure(context, error));
 }
 
 export async function streamRendition(

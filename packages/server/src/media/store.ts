@@ -17,6 +17,8 @@ export interface MediaStore {
   /** Atomic: a failed write leaves no partial object. */
   writeObject(path: string, content: Buffer | Readable): Promise<void>;
   readObject(path: string, range?: ByteRange): Promise<StoredObject | null>;
+  /** The size in bytes, or null for a missing object. */
+  measureObject(path: string): Promise<number | null>;
   /** Deletes every object below the directory `prefix`. Idempotent. */
   deletePrefix(prefix: string): Promise<void>;
 }
