@@ -21,6 +21,8 @@ export interface UpdateEdit<E extends EntityName> {
   payload: Patch<E>;
   /** The row version that the author saw. Without it no conflict is reported. */
   version?: number;
+  /** False leaves the other rows of a shared hotspot alone. Undo sets each row itself. */
+  propagate?: boolean;
 }
 
 interface TombstoneEdit<E extends EntityName> {
@@ -43,6 +45,7 @@ function createEditSchema<E extends EntityName>(entity: E) {
       op: z.literal("update"),
       payload: patch,
       version: versionSchema.optional(),
+      propagate: z.boolean().optional(),
     }),
     z.object({ ...identity, op: z.enum(["delete", "restore"]) }),
   ]);

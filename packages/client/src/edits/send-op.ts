@@ -26,7 +26,7 @@ function sendEdit(
   return backend.call(routes[edit.op], { params }, options);
 }
 
-/** Sends a single edit to its REST resource, and several as one atomic batch. */
+/** Sends a single edit to its REST resource, and an undo or several edits as one atomic batch. */
 export async function sendOp(
   backend: Backend,
   { id, scope, edits }: PendingOp,
@@ -36,7 +36,7 @@ export async function sendOp(
   const timeoutMs = edits.length > LARGE_BATCH_SIZE ? LARGE_BATCH_TIMEOUT_MS : undefined;
   const [firstEdit] = edits;
   const { change } =
-    firstEdit && edits.length === 1
+    firstEdit && edits.length === 1 && !("propagate" in firstEdit)
       ? await sendEdit(backend, firstEdit, { headers })
       : await backend.call(
           applyEditsRoute,

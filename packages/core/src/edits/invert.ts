@@ -1,7 +1,7 @@
 import { editSchema, type Edit } from "@taptrail/protocol/edits";
-import type { Row } from "@taptrail/protocol/entities/registry";
+import { ENTITY_NAMES, type Row } from "@taptrail/protocol/entities/registry";
 import { dequal } from "dequal";
-import { findLiveRow, listLiveRows, sortByOrder, type Tables } from "../documents/document";
+import { listLiveRows, sortByOrder, type Tables } from "../documents/document";
 import type { EditResult } from "./apply-edits";
 import type { RowWrite } from "./draft";
 import { listFieldGroups, pickFields } from "./field-groups";
@@ -61,9 +61,7 @@ function invertReordering(
   const expected = mapPredecessors(idsAfter);
   const actual = mapPredecessors(listOrderedIds(tables, entity).filter((id) => expected.has(id)));
   const isRevertible = (id: string): boolean =>
-    movedIds.has(id) &&
-    actual.get(id) === expected.get(id) &&
-    findLiveRow<Row>(tables[entity], id) !== undefined;
+    movedIds.has(id) && actual.get(id) === expected.get(id);
   return [...mapPredecessors(idsBefore)]
     .filter(([id]) => isRevertible(id))
     .map(([id, afterId]) => ({ op: "update", entity, id, payload: { afterId } }));
@@ -83,7 +81,7 @@ function invertFields({ entity, after, fields }: RowWrite, before: Row, current:
     groups.flatMap((group) => group.fields),
   );
   if (Object.keys(payload).length === 0) return [];
-  return [editSchema.parse({ op: "update", entity, id: after.id, payload })];
+  return [editSchema.parse({ op: "update", entity, id: after.id, payload, propagate: false })];
 }
 
 /** Ids of rows that hold live children which `step` did not write. */
@@ -103,26 +101,38 @@ function findOccupiedIds({ writes }: UndoStep, tables: Tables): Set<string | nul
   ]);
 }
 
+function sortParentsFirst(edits: Edit[]): Edit[] {
+  return ENTITY_NAMES.flatMap((entity) => edits.filter((edit) => edit.entity === entity));
+}
+
 /** The edits that revert `step`, leaving alone whatever has been changed or built on since. */
 export function invertStep(step: UndoStep, tables: Tables): Edit[] {
   const occupiedIds = findOccupiedIds(step, tables);
   const restores: Edit[] = [];
-  const updates = step.reorderings.flatMap((reordering) => invertReordering(reordering, tables));
+  const editableIds = new Set<string>();
+  const updates: Edit[] = [];
   const deletes: Edit[] = [];
   for (const write of step.writes) {
     const { entity, before, after } = write;
     const current = tables[entity].get(after.id);
     if (!current) continue;
     const isLive = current.deletedAt === null;
-    if (before?.deletedAt === null) {
-      const wasDeletedByStep = after.deletedAt !== null;
-      if (wasDeletedByStep && !isLive) restores.push({ op: "restore", entity, id: after.id });
-      if (wasDeletedByStep || isLive) updates.push(...invertFields(write, before, current));
-    } else if (isLive && hasSameValues(current, after, Object.keys(after))) {
-      const isBuiltOn = before === null && occupiedIds.has(after.id);
-      if (!isBuiltOn) deletes.push({ op: "delete", entity, id: after.id });
+    const needsRestore = before?.deletedAt === null && after.deletedAt !== null && !isLive;
+    const isUnchanged = isLive && hasSameValues(current, after, Object.keys(after));
+    const needsDelete =
+      isUnchanged && (before ? before.deletedAt !== null : !occupiedIds.has(after.id));
+    if (needsRestore) restores.push({ op: "restore", entity, id: after.id });
+    if (needsDelete) deletes.push({ op: "delete", entity, id: after.id });
+    if (before && (isLive || needsRestore)) {
+      editableIds.add(after.id);
+      updates.push(...invertFields(write, before, current));
     }
   }
-  // Reversed, so that a parent is restored before its children and deleted after them.
-  return [...restores.reverse(), ...updates, ...deletes.reverse()];
+  const moves = step.reorderings
+    .flatMap((reordering) => invertReordering(reordering, tables))
+    .filter((move) => editableIds.has(move.id));
+  return [
+    ...sortParentsFirst([...restores, ...moves, ...updates]),
+    ...sortParentsFirst(deletes).reverse(),
+  ];
 }

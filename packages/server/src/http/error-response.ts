@@ -28,6 +28,9 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     }
     const { status, body } =
       knownError ?? new ApiError("internal", "Something went wrong on the server. Try again.");
+    // The failed handler may have set headers for the body that it meant to send.
+    for (const name of ["Content-Encoding", "Content-Disposition", "ETag"])
+      response.removeHeader(name);
     if (body.retryAfter !== undefined) response.set("Retry-After", String(body.retryAfter));
     response.status(status).set("Cache-Control", "no-store").type("json").json(body);
   };

@@ -22,7 +22,7 @@ function propagateFields(draft: Draft, hotspot: Hotspot, fields: string[]): void
 export function propagateSharedHotspots(draft: Draft, edits: readonly Edit[]): void {
   const latestUpdates = new Map<string, { hotspot: Hotspot; fields: string[] }>();
   for (const edit of edits) {
-    if (edit.entity !== "hotspot" || edit.op !== "update") continue;
+    if (edit.entity !== "hotspot" || edit.op !== "update" || edit.propagate === false) continue;
     const hotspot = findLiveRow(draft.tables.hotspot, edit.id);
     if (!hotspot?.sharedId || !findLiveRow(draft.tables.screen, hotspot.screenId)) continue;
     const groups = listFieldGroups("hotspot", Object.keys(edit.payload)).filter(

@@ -1,0 +1,162 @@
+import { randomUUID } from "node:crypto";
+import { createHttpBackend } from "@taptrail/client/transport/http-backend";
+import { createWebSocket } from "@taptrail/client/transport/web-socket";
+import { defineEntityRoutes } from "@taptrail/protocol/routes/content";
+import { listOrgsRoute } from "@taptrail/protocol/routes/orgs";
+import { describe, expect, onTestFinished, test } from "vitest";
+import { createInMemoryServer } from "../in-memory/in-memory-server";
+import { createAdmin, createMember } from "../support/accounts";
+import { createProject, fetchProject, sendEdits } from "../support/content";
+import { buildHotspot, buildScreen } from "../support/edits";
+import { useTestServer } from "../support/use-test-server";
+
+const testServer = await useTestServer();
+const realServer = {
+  url: testServer.url,
+  createAdmin: () => createAdmin(testServer),
+  createMember: (orgId, role) => createMember(testServer, orgId, role),
+  createBackend: createHttpBackend,
+  createSocket: createWebSocket,
+};
+const projectRoutes = defineEntityRoutes("project");
+const screenRoutes = defineEntityRoutes("screen");
+const hotspotRoutes = defineEntityRoutes("hotspot");
+
+describe.each([
+  ["real", realServer],
+  ["in-memory", createInMemoryServer()],
+])("the %s server", (_name, server) => {
+  async function createFixture() {
+    const admin = await server.createAdmin();
+    const projectId = await createProject(admin);
+    const screen = buildScreen(projectId);
+    await sendEdits(admin, projectId, [screen]);
+    const updateScreen = (member, body, headers = {}) =>
+      member.backend.call(screenRoutes.update, { params: { id: screen.id }, body }, { headers });
+    return { admin, projectId, screenId: screen.id, updateScreen };
+  }
+
+  test("a create needs only the fields without a default, and answers with the whole row", async () => {
+    const { admin, projectId, screenId } = await createFixture();
+    const body = { id: randomUUID(), screenId, x: 0, y: 0, w: 0.5, h: 0.5, url: "example.com" };
+    const { change: _change, ...row } = await admin.backend.call(hotspotRoutes.create, { body });
+    expect(row).toEqual({
+      ...body,
+      projectId,
+      version: 3,
+      deletedAt: null,
+      targetType: "url",
+      targetId: null,
+      url: "https://example.com",
+      transition: "push",
+      durationMs: 300,
+      keepScroll: false,
+      isOverlay: false,
+      sharedId: null,
+      anchor: "top",
+    });
+  });
+
+  test("a repeated Idempotency-Key gets the first outcome and changes nothing", async () => {
+    const { admin, projectId, updateScreen } = await createFixture();
+    const headers = { "Idempotency-Key": randomUUID() };
+    const firstResponse = await updateScreen(admin, { name: "First" }, headers);
+    await updateScreen(admin, { name: "Second" });
+    expect(await updateScreen(admin, { name: "First" }, headers)).toEqual(firstResponse);
+    expect((await fetchProject(admin, projectId)).screens).toMatchObject([
+      { name: "Second", version: 4 },
+    ]);
+  });
+
+  test("a repeated Idempotency-Key gets a stored refusal too", async () => {
+    const { admin, screenId, updateScreen } = await createFixture();
+    const headers = { "Idempotency-Key": randomUUID() };
+    await admin.backend.call(screenRoutes.delete, { params: { id: screenId } });
+    await updateScreen(admin, { name: "Late" }, headers).catch(() => {});
+    await admin.backend.call(screenRoutes.restore, { params: { id: screenId } });
+    await expect(updateScreen(admin, { name: "Late" }, headers)).rejects.toMatchObject({
+      status: 422,
+      message: "This screen no longer exists",
+    });
+  });
+
+  test("stale patches of different fields merge", async () => {
+    const { admin, updateScreen } = await createFixture();
+    await updateScreen(admin, { version: 2, name: "Home" });
+    expect(await updateScreen(admin, { version: 2, headerPx: 80 })).toMatchObject({
+      name: "Home",
+      headerPx: 80,
+    });
+  });
+
+  test("an out-of-range value gets a 422 that names its field", async () => {
+    const { admin, updateScreen } = await createFixture();
+    await expect(updateScreen(admin, { timerMs: 100 })).rejects.toMatchObject({
+      body: { code: "invalid", field: "timerMs", message: "Use a time from 0.5 to 30 seconds" },
+    });
+  });
+
+  test("a batch with one invalid edit writes nothing", async () => {
+    const { admin, projectId, screenId } = await createFixture();
+    const expected = await fetchProject(admin, projectId);
+    await expect(
+      sendEdits(admin, projectId, [
+        buildScreen(projectId),
+        buildHotspot(screenId, { targetId: randomUUID() }),
+      ]),
+    ).rejects.toMatchObject({ status: 422 });
+    expect(await fetchProject(admin, projectId)).toEqual(expected);
+  });
+
+  test("a viewer cannot write", async () => {
+    const { admin, updateScreen } = await createFixture();
+    await expect(
+      updateScreen(await server.createMember(admin.orgId, "viewer"), { name: "Home" }),
+    ).rejects.toMatchObject({ status: 403 });
+  });
+
+  test("another org's admin cannot read", async () => {
+    const { projectId } = await createFixture();
+    await expect(fetchProject(await server.createAdmin(), projectId)).rejects.toMatchObject({
+      status: 403,
+    });
+  });
+
+  test("an unknown token gets a 401", async () => {
+    await expect(
+      server.createBackend({ serverUrl: server.url, token: "unknown" }).call(listOrgsRoute, {}),
+    ).rejects.toMatchObject({ status: 401 });
+  });
+
+  test("a deleted project leaves the project list", async () => {
+    const { admin, projectId } = await createFixture();
+    await admin.backend.call(projectRoutes.delete, { params: { id: projectId } });
+    expect(await admin.backend.call(projectRoutes.list, { params: { id: admin.orgId } })).toEqual({
+      items: [],
+      nextCursor: null,
+    });
+  });
+
+  test("the socket carries a change to the org's members only", async () => {
+    const { admin, updateScreen } = await createFixture();
+    async function collectEvents(member) {
+      const events = [];
+      onTestFinished(
+        server
+          .createSocket(member)
+          .connect({ onEvent: (event) => events.push(event), onClose() {} }),
+      );
+      await expect.poll(() => events.length).toBe(1);
+      return () => events.filter((event) => event.type === "screen.updated");
+    }
+    const listOutsiderEvents = await collectEvents(await server.createAdmin());
+    const listViewerEvents = await collectEvents(await server.createMember(admin.orgId, "viewer"));
+
+    await updateScreen(admin, { name: "Home" });
+
+    await expect
+      .poll(listViewerEvents)
+      .toMatchObject([{ version: 3, rows: { screen: [{ name: "Home" }] } }]);
+    expect(listOutsiderEvents()).toEqual([]);
+  });
+});

@@ -1,0 +1,36 @@
+import { randomUUID } from "node:crypto";
+import { QueryObserver } from "@tanstack/query-core";
+import { SINGLE_TAB_CHANNEL } from "@taptrail/client/storage/tab-channel";
+import { openSyncClient } from "@taptrail/client/sync-client";
+import { selectProjectView } from "@taptrail/core/documents/project-view";
+import { createInMemoryStorage } from "../in-memory/key-value-store";
+
+/** The real sync client with one project on screen. `dependencies` needs a backend and a socket. */
+export async function openProjectClient(projectId: string, dependencies) {
+  const client = await openSyncClient({
+    storage: createInMemoryStorage(),
+    tabs: SINGLE_TAB_CHANNEL,
+    generateId: randomUUID,
+    onUnauthorized() {},
+    ...dependencies,
+  });
+  const scope = { kind: "project", id: projectId };
+  const replica = client.documents.getReplica(scope);
+  const unsubscribe = new QueryObserver(client.queryClient, replica.queryOptions).subscribe(
+    () => {},
+  );
+  await replica.fetchDocument().catch(() => {});
+  return {
+    ...client,
+    scope,
+    replica,
+    socket: dependencies.socket,
+    getView: () => selectProjectView(client.views.getView(scope)),
+    getOps: () => client.opStore.state.getState(),
+    applyEdits: (...edits) => client.history.applyEdits(scope, edits),
+    close() {
+      unsubscribe();
+      client.close();
+    },
+  };
+}
