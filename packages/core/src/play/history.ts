@@ -87,6 +87,13 @@ function pushBaseVisit(prototype: Prototype, history: PlayHistory, visit: Visit)
   return [...earlierVisits, { ...visit, transition, durationMs }];
 }
 
+/** Replaces an overlay that is a timer or loading screen. */
+function pushOverlayVisit(prototype: Prototype, history: PlayHistory, visit: Visit): PlayHistory {
+  const currentVisit = history.at(-1);
+  const replacesCurrent = currentVisit?.isOverlay && isTransient(prototype, currentVisit);
+  return [...(replacesCurrent ? history.slice(0, -1) : history), visit];
+}
+
 /** Returns null when `link` leads to the current screen or to a missing one. */
 export function followLink(
   prototype: Prototype,
@@ -101,7 +108,7 @@ export function followLink(
   const source = findScreen(prototype, origin.screenId);
   const scrollY = keepScroll ? transferScroll(origin.scrollY, source, target) : 0;
   const visit = { screenId, isOverlay, scrollY, transition, durationMs };
-  const visits = isOverlay ? [...history, visit] : pushBaseVisit(prototype, history, visit);
+  const visits = (isOverlay ? pushOverlayVisit : pushBaseVisit)(prototype, history, visit);
   return {
     history: visits.slice(-MAX_HISTORY_LENGTH),
     motion: { transition, durationMs, isReversed: false },
@@ -120,7 +127,7 @@ export function migrateHistory(
     const screen = findScreen(next, visit.screenId);
     if (!visit.isOverlay) hasBase = screen !== undefined;
     if (!screen || !hasBase) continue;
-    if (visits.at(-1)?.screenId === visit.screenId) visits.pop();
+    if (!visit.isOverlay && visits.at(-1)?.screenId === visit.screenId) visits.pop();
     const scrollY = transferScroll(visit.scrollY, findScreen(previous, visit.screenId), screen);
     visits.push({ ...visit, scrollY });
   }

@@ -10,13 +10,20 @@ import {
   type PlayHistory,
 } from "./history";
 import { findScreen, type Prototype, type PrototypeScreen } from "./prototype";
-import { getLayerKey, listLayers, listTransitionLayers, type Scene } from "./scene";
+import {
+  getLayerKey,
+  listLayers,
+  listTransitionLayers,
+  refreshLayers,
+  type Layer,
+  type Scene,
+} from "./scene";
 import { NO_MOTION, reduceMotion } from "./transitions";
 
 type State =
   | { phase: "idle" }
   | { phase: "loading"; navigation: Navigation; cause: NavigationCause }
-  | { phase: "animating"; navigation: Navigation; origin: PlayHistory };
+  | { phase: "animating"; navigation: Navigation; originLayers: Layer[] };
 
 /** Takes each navigation through loading and animating, and runs the screens' timers. */
 export interface PlayNavigator {
@@ -55,6 +62,8 @@ export function createNavigator({ hasTimers, emit, ...initial }: NavigatorOption
     navigation: { history, motion: NO_MOTION },
     cause: "start",
   };
+  /** The layers of `history` at rest. A deleted screen stays here until its successor is decoded. */
+  let shownLayers = listLayers(prototype, history);
   let scene = createScene();
   let readyLayerKeys: string[] = [];
   let isMotionReduced = false;
@@ -63,14 +72,24 @@ export function createNavigator({ hasTimers, emit, ...initial }: NavigatorOption
     return findScreen(prototype, history.at(-1)?.screenId);
   }
 
+  function listSceneLayers(): Layer[] {
+    if (state.phase === "idle") return shownLayers;
+    const { motion } = state.navigation;
+    if (state.phase === "animating")
+      return listTransitionLayers(state.originLayers, shownLayers, motion);
+    const targetLayers = listLayers(prototype, state.navigation.history);
+    return listTransitionLayers(shownLayers, targetLayers, motion).map((layer) => ({
+      ...layer,
+      animation: null,
+    }));
+  }
+
   function createScene(): Scene {
-    const visit = history.at(-1);
-    const origin = state.phase === "animating" ? state.origin : history;
-    const layers =
-      state.phase === "idle"
-        ? listLayers(prototype, history)
-        : listTransitionLayers(prototype, origin, state.navigation, state.phase === "animating");
-    return { phase: state.phase, layers, activeLayerKey: visit ? getLayerKey(visit) : null };
+    return {
+      phase: state.phase,
+      layers: listSceneLayers(),
+      activeLayerKey: shownLayers.at(-1)?.key ?? null,
+    };
   }
 
   function setState(nextState: State): void {
@@ -104,12 +123,13 @@ export function createNavigator({ hasTimers, emit, ...initial }: NavigatorOption
     const { navigation, cause } = state;
     const layerKeys = listVisibleVisits(navigation.history).map(getLayerKey);
     if (!layerKeys.every((key) => readyLayerKeys.includes(key))) return;
-    const origin = history;
+    const originLayers = shownLayers;
     history = navigation.history;
+    shownLayers = listLayers(prototype, history);
     if (navigation.motion.transition === "none") finishTransition();
     else {
       transitionTimer.start(navigation.motion.durationMs, finishTransition);
-      setState({ phase: "animating", navigation, origin });
+      setState({ phase: "animating", navigation, originLayers });
     }
     const visit = history.at(-1);
     if (!visit) return;
@@ -132,13 +152,17 @@ export function createNavigator({ hasTimers, emit, ...initial }: NavigatorOption
   }
 
   function updatePrototype(nextPrototype: Prototype): void {
-    const previous = { prototype, screenId: history.at(-1)?.screenId, timer: describeTimer() };
+    const previous = { prototype, timer: describeTimer() };
     prototype = nextPrototype;
+    const isStillShown = listVisibleVisits(history).every(({ screenId }) =>
+      findScreen(prototype, screenId),
+    );
+    shownLayers = refreshLayers(shownLayers, prototype);
     history = migrateHistory(history, previous.prototype, prototype);
     if (state.phase === "loading") {
       const target = migrateHistory(state.navigation.history, previous.prototype, prototype);
       navigate({ ...state.navigation, history: target }, state.cause);
-    } else if (history.at(-1)?.screenId === previous.screenId) {
+    } else if (isStillShown) {
       if (state.phase === "idle" && describeTimer() !== previous.timer) startScreenTimer();
       setState(state);
     } else navigate({ history, motion: NO_MOTION }, "jump");

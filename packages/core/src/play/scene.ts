@@ -1,7 +1,7 @@
-import { listVisibleVisits, type Navigation, type PlayHistory, type Visit } from "./history";
+import { listVisibleVisits, type PlayHistory, type Visit } from "./history";
 import type { Alignment } from "./layout";
 import { findScreen, type Prototype, type PrototypeScreen } from "./prototype";
-import { HIDDEN_POSE, REST_POSE, TRANSITION_POSES, type Pose } from "./transitions";
+import { HIDDEN_POSE, REST_POSE, TRANSITION_POSES, type Motion, type Pose } from "./transitions";
 
 export const BACKDROP_COLOR = "rgba(0, 0, 0, 0.45)";
 
@@ -53,23 +53,30 @@ export function listLayers(prototype: Prototype, history: PlayHistory): Layer[] 
   });
 }
 
-/** The layers of a navigation away from `origin`, each at the pose from which it starts. */
+/** Takes each layer's screen from `prototype`, unless it has been deleted there. */
+export function refreshLayers(layers: Layer[], prototype: Prototype): Layer[] {
+  return layers.map((layer) =>
+    layer.type === "screen"
+      ? { ...layer, screen: findScreen(prototype, layer.screen.id) ?? layer.screen }
+      : layer,
+  );
+}
+
+/** Merges two sets of layers for a transition. A layer that is in both stays at rest. */
 export function listTransitionLayers(
-  prototype: Prototype,
-  origin: PlayHistory,
-  { history, motion }: Navigation,
-  isAnimating: boolean,
+  originLayers: Layer[],
+  targetLayers: Layer[],
+  { transition, durationMs, isReversed }: Motion,
 ): Layer[] {
-  const { transition, durationMs, isReversed } = motion;
   const { enterFrom, exitTo } = TRANSITION_POSES[transition];
-  const lowerLayers = listLayers(prototype, isReversed ? history : origin);
-  const upperLayers = listLayers(prototype, isReversed ? origin : history);
+  const lowerLayers = isReversed ? targetLayers : originLayers;
+  const upperLayers = isReversed ? originLayers : targetLayers;
   const isIn = (layers: Layer[], { key }: Layer): boolean =>
     layers.some((layer) => layer.key === key);
 
   function moveLayer(layer: Layer, start: Pose, end: Pose): Layer {
     const [pose, to] = isReversed ? [end, start] : [start, end];
-    return { ...layer, pose, animation: isAnimating && pose !== to ? { to, durationMs } : null };
+    return { ...layer, pose, animation: pose === to ? null : { to, durationMs } };
   }
 
   return [

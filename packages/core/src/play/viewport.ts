@@ -20,9 +20,10 @@ const DEVICES: Record<ViewportKind, Device> = {
   desktop: { width: 1440, height: 900, minRatio: 0.5, maxRatio: 0.8 },
 };
 
-const MAX_PHONE_WIDTH_PX = 1440;
-const TABLET_WIDTHS = [744, 768, 800, 810, 820, 834, 1024, 1032, 1133, 1180, 1194];
-const DESKTOP_WIDTHS = [1200, 1280, 1366, 1400, 1440];
+/** A large phone at 4x. */
+const MAX_PHONE_WIDTH_PX = 1760;
+const TABLET_WIDTHS = [744, 768, 800, 810, 820, 834, 1024, 1032];
+const DESKTOP_WIDTHS = [1200, 1280, 1366, 1400, 1440, 1512, 1728];
 
 function hasDeviceRatio({ width, height }: Size, { minRatio, maxRatio }: Device): boolean {
   return height / width >= minRatio && height / width <= maxRatio;
@@ -36,9 +37,10 @@ function guessScreenKind(screen: Size): ViewportKind {
   const { width, height } = screen;
   if (width <= MAX_PHONE_WIDTH_PX && hasDeviceRatio(screen, DEVICES.phone)) return "phone";
   if (height / width < 1 / DEVICES.tablet.maxRatio) return "desktop";
-  if (TABLET_WIDTHS.includes(width) || TABLET_WIDTHS.includes(width / 2)) return "tablet";
-  const isDesktop = width > height || width > MAX_PHONE_WIDTH_PX || DESKTOP_WIDTHS.includes(width);
-  return isDesktop ? "desktop" : "phone";
+  if (DESKTOP_WIDTHS.includes(width) || width === 2 * DEVICES.desktop.width) return "desktop";
+  const shortSide = Math.min(width, height);
+  if (TABLET_WIDTHS.includes(shortSide) || TABLET_WIDTHS.includes(shortSide / 2)) return "tablet";
+  return width > height || width > MAX_PHONE_WIDTH_PX ? "desktop" : "phone";
 }
 
 /** The kind that most of the first `screens` suggest. */

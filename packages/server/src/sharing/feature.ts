@@ -19,7 +19,7 @@ import { sendRendition } from "../media/send-rendition";
 import { readLinkedProject } from "./link-access";
 import { sendLinkPage } from "./link-page";
 import { purgeOldAttempts } from "./lockout";
-import { createLink, listLinks, revokeLink, setLinkPassword } from "./manage-links";
+import { createLink, listLinks, revokeLink, setLinkPassword } from "./share-links";
 import { sendPlayerAsset } from "./player-assets";
 import { unlockLink } from "./unlock-link";
 

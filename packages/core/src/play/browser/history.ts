@@ -37,9 +37,9 @@ export function bindHistory(
     }
   }
 
-  function handlePopState(): void {
+  function handlePopState({ state }: PopStateEvent): void {
     const previousDepth = depth;
-    depth = history.state?.playDepth ?? depth;
+    depth = state?.playDepth ?? depth;
     for (let step = depth; step < previousDepth; step++) {
       if (!engine.goBack()) return history.go(-depth - 1);
     }

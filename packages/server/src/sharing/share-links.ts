@@ -1,5 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { hash } from "@node-rs/argon2";
+import type { ProjectView } from "@taptrail/core/documents/project-view";
+import { createHistory } from "@taptrail/core/play/history";
+import { listScreensToPreload } from "@taptrail/core/play/nearest-screens";
+import { createPrototype } from "@taptrail/core/play/prototype";
 import type { ActivityVerb } from "@taptrail/protocol/activity";
 import { ApiError } from "@taptrail/protocol/errors";
 import {
@@ -7,13 +11,13 @@ import {
   SHARE_LIMITS,
   type ShareLink,
 } from "@taptrail/protocol/routes/sharing";
-import { and, eq, isNull, sql, type SQL } from "drizzle-orm";
+import { and, eq, sql, type SQL } from "drizzle-orm";
 import { recordActivity } from "../activity/record-activity";
 import { generateToken } from "../auth/tokens";
-import { readProject } from "../content/read-document";
-import { projects } from "../content/tables";
+import { findProjectUnchecked, readProject } from "../content/read-document";
 import { getTimestamp, type ServerContext } from "../context";
 import { acquireLock, runTransaction, type Transaction } from "../database/connection";
+import { requestAvifTiles } from "../media/avif-tiles";
 import { authorizeOrg } from "../orgs/access";
 import { getLinkPath } from "./link-access";
 import { shareLinks, type ShareLinkRow } from "./tables";
@@ -21,8 +25,7 @@ import { shareLinks, type ShareLinkRow } from "./tables";
 /** A user who may manage the links of one project. */
 interface LinkEditor {
   userId: string;
-  orgId: string;
-  projectId: string;
+  view: ProjectView;
 }
 
 interface NewLink {
@@ -41,17 +44,25 @@ function matchActiveLinks(projectId: string): SQL | undefined {
 }
 
 async function authorizeEditor(
-  { database }: ServerContext,
+  context: ServerContext,
   userId: string,
   projectId: string,
 ): Promise<LinkEditor> {
-  const [project] = await database
-    .select({ orgId: projects.orgId })
-    .from(projects)
-    .where(and(eq(projects.id, projectId), isNull(projects.deletedAt)));
-  if (!project) throw new ApiError("invalid", "This project no longer exists");
-  await authorizeOrg(database, { ...project, userId, permission: "share-links.manage" });
-  return { ...project, userId, projectId };
+  const view = await findProjectUnchecked(context, projectId);
+  if (!view) throw new ApiError("invalid", "This project no longer exists");
+  const { orgId } = view.project;
+  await authorizeOrg(context.database, { orgId, userId, permission: "share-links.manage" });
+  return { userId, view };
+}
+
+/** Has the smaller images ready for the first visitor. Other screens get theirs once visited. */
+function prepareFirstScreens(context: ServerContext, view: ProjectView): Promise<void> {
+  const prototype = createPrototype(view);
+  const screens = listScreensToPreload(prototype, createHistory(prototype));
+  return requestAvifTiles(
+    context,
+    screens.map((screen) => screen.imageKey),
+  );
 }
 
 async function readLink(context: ServerContext, id: string): Promise<ShareLink> {
@@ -63,10 +74,11 @@ async function readLink(context: ServerContext, id: string): Promise<ShareLink> 
 /** Records and announces the link that `write` returns. A repeated request writes and returns none. */
 async function commitLinkChange(
   { database, clock, eventBus }: ServerContext,
-  { userId, orgId, projectId }: LinkEditor,
+  { userId, view }: LinkEditor,
   verb: ActivityVerb,
   write: (transaction: Transaction) => Promise<ShareLinkRow[]>,
 ): Promise<void> {
+  const { id: projectId, orgId } = view.project;
   await runTransaction(database, async (transaction) => {
     const [row] = await write(transaction);
     if (!row) return;
@@ -112,6 +124,7 @@ export async function createLink(
       .values({ id, projectId, token: generateToken(), passwordHash, createdAt })
       .returning();
   });
+  await prepareFirstScreens(context, editor.view);
   return readLink(context, id);
 }
 
