@@ -18,6 +18,8 @@ import { useOrg, usePermission } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { useDocument } from "@/data/use-document";
 import { useCommands } from "@/features/commands/command-registry";
+import { InvitationNotice } from "@/features/orgs/invitation-notice";
+import { useInvitations } from "@/features/orgs/use-invitations";
 import { Page } from "@/features/shell/page";
 import { UnavailablePage } from "@/features/shell/scopes";
 import type { Command } from "@/ui/command";
@@ -42,6 +44,7 @@ function FolderPage({ tables, path }: { tables: OrgTables; path: Folder[] }): Re
   const canEdit = usePermission("content.write");
   const isCompact = useIsCompact();
   const now = useNow();
+  const hasInvitations = Boolean(useInvitations().data?.length);
   /** Null while the phone's search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
   const folder = path.at(-1);
@@ -104,6 +107,11 @@ function FolderPage({ tables, path }: { tables: OrgTables; path: Folder[] }): Re
         </>
       }
     >
+      {hasInvitations && (
+        <View style={styles.notice(isCompact)}>
+          <InvitationNotice />
+        </View>
+      )}
       {isCompact && query !== null && searchField}
       {!isCompact && folder && !searchText && <FolderPath orgId={org.id} path={path} />}
       {isEmpty ? (
@@ -148,5 +156,10 @@ export function ProjectsPage(): ReactNode {
 const styles = StyleSheet.create({
   compactSearch: { paddingHorizontal: 16, paddingTop: 2, paddingBottom: 8 },
   wideSearch: { width: 220, maxWidth: "32%" },
+  notice: (isCompact: boolean) => ({
+    paddingHorizontal: isCompact ? 16 : 24,
+    paddingTop: isCompact ? 4 : 16,
+    paddingBottom: 4,
+  }),
   deletedLink: { alignSelf: "center" },
 });

@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import Play from "lucide-react-native/icons/play";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -7,13 +6,15 @@ import { useProject } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { useCommands } from "@/features/commands/command-registry";
 import { useProjectCommands } from "@/features/projects/use-project-commands";
-import type { Command, CommandList } from "@/ui/command";
+import type { CommandList } from "@/ui/command";
 import { Button } from "@/ui/controls/button";
 import { SegmentedControl } from "@/ui/controls/segmented-control";
 import { useIsCompact } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
+import { HeaderButton } from "./header-button";
 import { Page } from "./page";
 import { PROJECT_TAB_NAMES, PROJECT_TABS, type ProjectTabName } from "./project-tabs";
+import { usePrototypeCommands } from "./use-prototype-commands";
 
 const TAB_OPTIONS = PROJECT_TAB_NAMES.map((value) => ({ value, label: PROJECT_TABS[value].label }));
 
@@ -42,31 +43,27 @@ export function ProjectPage({
   children,
 }: ProjectPageProps): ReactNode {
   const isCompact = useIsCompact();
-  const { project, screens } = useProject();
-  const play: Command = {
-    id: "play",
-    label: "Play",
-    icon: Play,
-    shortcuts: ["p"],
-    isDisabled: screens.length === 0,
-    run: () => router.push(paths.play(project.id)),
-  };
+  const { project } = useProject();
+  const { playCommand, shareCommand, exportCommand, sheet } = usePrototypeCommands();
   const projectsHref = paths.projects(project.orgId);
   const menuCommands = [
     ...commands,
     ...useProjectCommands(project, () => router.dismissTo(projectsHref)),
   ];
-  useCommands("Project", [play, ...menuCommands]);
+  useCommands("Project", [playCommand, shareCommand, exportCommand, ...menuCommands]);
+  // The other tabs need the header for their own controls, so there these two are in the menu.
+  const hasShareButton = tab === "screens";
+  const hasExportButton = tab === "screens" && !isCompact;
 
   const tabLabel = PROJECT_TABS[tab].label;
   const playButton = (
     <Button
       variant="primary"
-      icon={play.icon}
-      label={play.label}
-      disabled={play.isDisabled}
+      icon={playCommand.icon}
+      label={playCommand.label}
+      disabled={playCommand.isDisabled}
       fill={isCompact}
-      onPress={play.run}
+      onPress={playCommand.run}
     />
   );
   const compactDock = isCompact && (
@@ -85,7 +82,17 @@ export function ProjectPage({
       actions={
         <>
           {actions}
-          <MenuButton title={project.name} label="Project actions" commands={menuCommands} />
+          {hasShareButton && shareCommand && <HeaderButton command={shareCommand} />}
+          {hasExportButton && exportCommand && <HeaderButton command={exportCommand} />}
+          <MenuButton
+            title={project.name}
+            label="Project actions"
+            commands={[
+              !hasShareButton && shareCommand,
+              !hasExportButton && exportCommand,
+              ...menuCommands,
+            ]}
+          />
           {!isCompact && playButton}
         </>
       }
@@ -103,6 +110,7 @@ export function ProjectPage({
         </View>
       )}
       {children}
+      {sheet}
     </Page>
   );
 }

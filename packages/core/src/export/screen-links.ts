@@ -1,0 +1,84 @@
+import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import { MARK_COLORS } from "../brand/mark-colors";
+import { isUnlinked, type ProjectView } from "../documents/project-view";
+import { describeTransition } from "../editor/descriptions";
+import { formatSeconds } from "../text/format";
+import type { Badge } from "./badge";
+import { PAGE_COLORS, type LinkDestination } from "./page-model";
+
+/** Hotspots whose tops are this close, as a fraction of the screen's width, are in one row. */
+const ROW_TOLERANCE = 0.03;
+
+/** A way out of a screen: a linked hotspot, or the timer, which has no `rect`. */
+export interface ScreenLink {
+  badge: Badge;
+  title: string;
+  detail: string;
+  /** Null for Back, whose target depends on the visitor's path. */
+  destination: LinkDestination | null;
+  rect: Rect | null;
+}
+
+type PageNumbers = ReadonlyMap<string | null, number>;
+type LinkTarget = Pick<ScreenLink, "title" | "detail" | "destination">;
+
+function sortInReadingOrder(hotspots: Hotspot[], screen: Screen): Hotspot[] {
+  const tolerance = (ROW_TOLERANCE * screen.width) / screen.height;
+  let rowTop = -Infinity;
+  return [...hotspots]
+    .sort((first, second) => first.y - second.y)
+    .map((hotspot) => {
+      if (hotspot.y - rowTop > tolerance) rowTop = hotspot.y;
+      return { hotspot, rowTop };
+    })
+    .sort((first, second) => first.rowTop - second.rowTop || first.hotspot.x - second.hotspot.x)
+    .map(({ hotspot }) => hotspot);
+}
+
+/** Unlinked hotspots and timers are left out, as they are in Play. */
+export function listScreenLinks(
+  view: ProjectView,
+  screen: Screen,
+  pageNumbers: PageNumbers,
+): ScreenLink[] {
+  function describeScreenTarget(screenId: string | null, manner: string): LinkTarget {
+    const pageNumber = pageNumbers.get(screenId) ?? 0;
+    const title = view.screens[pageNumber - 1]?.name ?? "";
+    return { title, detail: `Page ${pageNumber} · ${manner}`, destination: { pageNumber } };
+  }
+
+  function describeTarget(hotspot: Hotspot): LinkTarget {
+    const { targetType, targetId, url, isOverlay } = hotspot;
+    if (targetType === "back")
+      return { title: "Back", detail: "To the previous screen", destination: null };
+    if (url !== null) return { title: url, detail: "External link", destination: { url } };
+    return describeScreenTarget(
+      targetId,
+      describeTransition([hotspot]) + (isOverlay ? " · Overlay" : ""),
+    );
+  }
+
+  const hotspots = (view.hotspotsByScreenId.get(screen.id) ?? []).filter(
+    (hotspot) => !isUnlinked(hotspot, view.screensById),
+  );
+  const links = sortInReadingOrder(hotspots, screen).map<ScreenLink>((hotspot, index) => ({
+    ...describeTarget(hotspot),
+    badge: {
+      label: String(index + 1),
+      color: hotspot.sharedId ? MARK_COLORS.shared : MARK_COLORS.hotspot,
+    },
+    rect: hotspot,
+  }));
+  if (screen.timerMs !== null && pageNumbers.has(screen.timerTargetId)) {
+    links.push({
+      ...describeScreenTarget(
+        screen.timerTargetId,
+        `Timer, after ${formatSeconds(screen.timerMs)}`,
+      ),
+      badge: { label: "T", color: PAGE_COLORS.muted },
+      rect: null,
+    });
+  }
+  return links;
+}
