@@ -1,0 +1,37 @@
+import { execFileSync } from "node:child_process";
+import { join } from "node:path";
+import { expect, test } from "vitest";
+
+/** The native files as they are after every config plugin has run. */
+const { ios, android } = JSON.parse(
+  execFileSync("npx", ["expo", "config", "--type", "introspect", "--json"], {
+    cwd: join(import.meta.dirname, "../../.."),
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    encoding: "utf8",
+  }),
+)._internal.modResults;
+
+function findAndroidPermission(name) {
+  return android.manifest.manifest["uses-permission"]
+    .map((element) => element.$)
+    .find((attributes) => attributes["android:name"] === `android.permission.${name}`);
+}
+
+test("iOS can ask only for the microphone and the photo library", () => {
+  const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));
+
+  expect(usageKeys.sort()).toEqual([
+    "NSMicrophoneUsageDescription",
+    "NSPhotoLibraryUsageDescription",
+  ]);
+});
+
+test("Android removes the camera permission that libraries declare", () => {
+  expect(findAndroidPermission("CAMERA")["tools:node"]).toBe("remove");
+});
+
+test("Android keeps the microphone permission", () => {
+  expect(findAndroidPermission("RECORD_AUDIO")).toEqual({
+    "android:name": "android.permission.RECORD_AUDIO",
+  });
+});
