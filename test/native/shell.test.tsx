@@ -1,0 +1,111 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import initCanvasKit from "canvaskit-wasm/bin/full/canvaskit";
+import { File } from "expo-file-system";
+import { createInMemoryServer } from "../in-memory/in-memory-server";
+import { createProject, sendEdits } from "../support/content";
+import { buildScreen } from "../support/edits";
+import { shareAsync } from "./doubles/expo-sharing";
+import { renderApp } from "./support/render-app";
+
+/** One transparent pixel. */
+const TILE_BYTES = Uint8Array.from(
+  Buffer.from("UklGRhoAAABXRUJQVlA4TA0AAAAvAAAAEAcQERGIiP4HAA==", "base64"),
+);
+
+// Skia's jest setup draws with this global, so that tiles are really decoded and encoded.
+beforeAll(async () => {
+  globalThis.CanvasKit = await initCanvasKit();
+});
+beforeEach(() => shareAsync.mockClear());
+
+async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function createThreeScreenProject() {
+  const server = createInMemoryServer();
+  const member = server.createAdmin();
+  const projectId = await createProject(member, "Cabin booking");
+  const screens = ["Home", "Dates", "Booked"].map((name) => buildScreen(projectId, { name }));
+  for (const { payload } of screens)
+    server.content.addImage(payload.imageKey, {
+      width: 390,
+      height: 844,
+      placeholder: "data:,",
+      imageHash: "hash",
+    });
+  await sendEdits(member, projectId, screens);
+  return { server, member, projectId };
+}
+
+/** Resolves with what the share sheet was offered. */
+async function exportProject(format) {
+  const { server, member, projectId } = await createThreeScreenProject();
+  const downloadTile = async () => ({
+    orgId: member.orgId,
+    bytes: TILE_BYTES,
+    mediaType: "image/webp",
+  });
+  await renderApp(server, {
+    url: `/project/${projectId}`,
+    member,
+    services: { createDownloader: () => downloadTile },
+  });
+  await pressControl("button", "Project actions");
+  await pressControl("menuitem", "Export");
+  await pressControl("radio", format);
+  await pressControl("button", `Export ${format}`);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+  const [uri, { mimeType }] = shareAsync.mock.calls[0];
+  return {
+    fileName: decodeURIComponent(uri.split("/").at(-1)),
+    mimeType,
+    text: await new File(uri).text(),
+  };
+}
+
+test("a project with 3 screens reaches the share sheet as a 3-page PDF", async () => {
+  const { fileName, mimeType, text } = await exportProject("PDF");
+
+  expect([fileName, mimeType]).toEqual(["Cabin booking.pdf", "application/pdf"]);
+  expect(text.match(/<svg .*?<\/svg>/g)).toEqual(
+    ["Home", "Dates", "Booked"].map((name) =>
+      expect.stringMatching(`>${name}<.*data:image/jpeg;base64,/9j/`),
+    ),
+  );
+});
+
+test("the downloaded ZIP reaches the share sheet", async () => {
+  // Expo's file system mock writes the requested URL as the file's contents.
+  expect(await exportProject("ZIP")).toEqual({
+    fileName: "Cabin booking.zip",
+    mimeType: "application/zip",
+    text: expect.stringMatching(/\/projects\/[\w-]+\/export\.zip$/),
+  });
+});
+
+test("search in the drawer opens a project", async () => {
+  const { server, member, projectId } = await createThreeScreenProject();
+  const app = await renderApp(server, { url: `/org/${member.orgId}`, member });
+  await screen.findByText("3 screens · Edited just now");
+
+  await pressControl("button", "Menu");
+  await screen.findByText("Recent projects");
+  fireEvent.press(screen.getByText("Search"));
+  await pressControl("option", "Cabin booking");
+
+  await waitFor(() => expect(app.getPathname()).toBe(`/project/${projectId}`));
+});
+
+test("an unreachable server shows the offline badge and the waiting edit", async () => {
+  const { server, member } = await createThreeScreenProject();
+  await renderApp(server, { url: `/org/${member.orgId}`, member });
+  await pressControl("button", "Actions for Cabin booking");
+  server.faults.fault = "unreachable";
+
+  await pressControl("menuitem", "Delete project");
+  await pressControl("button", "Delete");
+
+  expect(await screen.findByText("Offline")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "1 change waiting" })).toBeOnTheScreen();
+});
