@@ -54,15 +54,18 @@ function UploadProgress({ screen }: { screen: Screen }): ReactNode {
 export function UploadStatus({ screen }: { screen: Screen }): ReactNode {
   const upload = useStore(useAccount().uploads.state, (uploads) => uploads.get(screen.imageKey));
   if (!upload) return null;
-  return upload.refusal ? <RefusedImage screen={screen} /> : <UploadProgress screen={screen} />;
+  return (
+    <View pointerEvents="box-none" style={styles.anchor}>
+      {upload.refusal ? <RefusedImage screen={screen} /> : <UploadProgress screen={screen} />}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({
+  anchor: { position: "absolute", left: 4, right: 4, bottom: 4, alignItems: "center" },
   panel: {
-    position: "absolute",
-    left: 4,
-    right: 4,
-    bottom: 4,
+    width: "100%",
+    maxWidth: 200,
     gap: 4,
     padding: 6,
     borderWidth: 1,
