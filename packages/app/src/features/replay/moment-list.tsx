@@ -1,0 +1,109 @@
+import { FlashList } from "@shopify/flash-list";
+import { findScreen, type Prototype } from "@taptrail/core/play/prototype";
+import { formatClock } from "@taptrail/core/results/describe";
+import type { ReplayPlayer } from "@taptrail/core/results/replay-player";
+import type { SessionEvent } from "@taptrail/protocol/sessions";
+import type { LucideIcon } from "lucide-react-native";
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import CircleX from "lucide-react-native/icons/circle-x";
+import Flag from "lucide-react-native/icons/flag";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import { useMemo, type ReactNode } from "react";
+import { StyleSheet } from "react-native-unistyles";
+import { Touchable } from "@/ui/controls/touchable";
+import { useDensity } from "@/ui/density";
+import { Icon } from "@/ui/icon";
+import { Column } from "@/ui/stack";
+import { Text } from "@/ui/text";
+import { RADIUS, type Tone } from "@/ui/theme/tokens";
+import { useReplayState } from "./use-replay-player";
+import type { Recording } from "./waveform";
+
+interface Moment {
+  t: number;
+  label: string;
+  icon: LucideIcon;
+  tone?: Tone;
+}
+
+function describeEvent(
+  event: SessionEvent,
+  prototype: Prototype,
+  goalScreenId: string | null,
+): Moment {
+  const { t, screenId, cause } = event;
+  const name = findScreen(prototype, screenId)?.name;
+  if (event.isMiss) return { t, label: "Missed tap", icon: CircleX, tone: "danger" };
+  if (screenId === goalScreenId)
+    return { t, label: `Reached ${name}`, icon: CircleCheck, tone: "success" };
+  if (cause === "restart") return { t, label: "Restarted", icon: RotateCcw };
+  if (cause === "back") return { t, label: `Back to ${name}`, icon: ArrowLeft };
+  return { t, label: `Opened ${name}`, icon: ArrowRight };
+}
+
+function listMoments({ events, goalScreenId }: Recording, prototype: Prototype): Moment[] {
+  const startName = findScreen(prototype, prototype.startScreenId)?.name;
+  return [
+    { t: 0, label: `Started on ${startName}`, icon: Flag },
+    ...events
+      .filter((event) => event.type === "navigate" || event.isMiss)
+      .map((event) => describeEvent(event, prototype, goalScreenId)),
+  ];
+}
+
+interface MomentListProps {
+  player: ReplayPlayer;
+  recording: Recording;
+  prototype: Prototype;
+}
+
+/** The session's changes of screen and missed taps. Pressing one seeks to it. */
+export function MomentList({ player, recording, prototype }: MomentListProps): ReactNode {
+  const { controlHeight } = useDensity();
+  const moments = useMemo(() => listMoments(recording, prototype), [recording, prototype]);
+  const passedCount = useReplayState(
+    player,
+    ({ t }) => moments.filter((moment) => moment.t <= t).length,
+  );
+  return (
+    <FlashList
+      data={moments}
+      extraData={passedCount}
+      contentContainerStyle={{ padding: 8 }}
+      // Recycled cells would be out of order for the Tab key and for screen readers.
+      maxItemsInRecyclePool={0}
+      renderItem={({ item: { t, label, icon, tone }, index }) => (
+        <Touchable
+          label={`${label} at ${formatClock(t)}`}
+          onPress={() => player.seek(t)}
+          style={[styles.moment(controlHeight), index === passedCount - 1 && styles.current]}
+        >
+          <Icon icon={icon} tone={tone ?? "muted"} size={16} />
+          <Column fill>
+            <Text tone={tone} numberOfLines={1}>
+              {label}
+            </Text>
+          </Column>
+          <Text size="small" tone="muted" isTabular>
+            {formatClock(t)}
+          </Text>
+        </Touchable>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  moment: (minHeight: number) => ({
+    minHeight,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: 8,
+    borderRadius: RADIUS.control,
+    _web: { outlineOffset: -2 },
+  }),
+  current: { backgroundColor: theme.colors.selected },
+}));

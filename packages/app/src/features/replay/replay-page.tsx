@@ -1,0 +1,100 @@
+import type { Test } from "@taptrail/protocol/entities/test";
+import type { Session } from "@taptrail/protocol/sessions";
+import { router, useLocalSearchParams } from "expo-router";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { paths } from "@/data/paths";
+import { OutcomePill } from "@/features/results/outcome-marks";
+import { useFrozenPrototype, useSessions } from "@/features/results/results-queries";
+import { useSessionCommands } from "@/features/results/use-session-commands";
+import { Page } from "@/features/shell/page";
+import { MissingTestPage } from "@/features/tests/missing-test-page";
+import { useRouteTest } from "@/features/tests/use-route-test";
+import { Button, IconButton } from "@/ui/controls/button";
+import { useIsCompact } from "@/ui/density";
+import { MenuButton } from "@/ui/overlays/menu";
+import { ErrorState, LoadingState } from "@/ui/states";
+import { useSessionDetails, useSessionEvents } from "./replay-queries";
+import { ReplayView } from "./replay-view";
+
+const NEIGHBORS = [
+  { id: "previous-participant", label: "Previous participant", icon: ChevronLeft, offset: -1 },
+  { id: "next-participant", label: "Next participant", icon: ChevronRight, offset: 1 },
+];
+
+function ReplayActions({ test, session }: { test: Test; session: Session }): ReactNode {
+  const isCompact = useIsCompact();
+  const sessions = useSessions(test).data ?? [];
+  const sessionIndex = sessions.findIndex(({ id }) => id === session.id);
+  const showResults = (): void => router.dismissTo(paths.test(test.projectId, test.id));
+  const sessionCommands = useSessionCommands(session, showResults);
+  const neighborCommands = NEIGHBORS.map(({ offset, ...command }) => {
+    const neighbor = sessionIndex === -1 ? undefined : sessions[sessionIndex + offset];
+    return {
+      ...command,
+      isDisabled: !neighbor,
+      run: () => router.setParams({ sessionId: neighbor?.id }),
+    };
+  });
+  return (
+    <>
+      <OutcomePill session={session} />
+      {!isCompact &&
+        neighborCommands.map(({ id, label, icon, isDisabled, run }) => (
+          <IconButton key={id} label={label} icon={icon} disabled={isDisabled} onPress={run} />
+        ))}
+      {!isCompact && <Button label="Show results" onPress={showResults} />}
+      <MenuButton
+        title={session.testerLabel}
+        commands={[...(isCompact ? neighborCommands : []), ...sessionCommands]}
+      />
+    </>
+  );
+}
+
+function SessionReplay({ test, sessionId }: { test: Test; sessionId: string }): ReactNode {
+  const queries = [
+    useSessionDetails(sessionId),
+    useSessionEvents(sessionId),
+    useFrozenPrototype(test),
+  ] as const;
+  const [{ data: session }, { data: events }, { data: prototype }] = queries;
+  const error = queries.find((query) => query.error)?.error;
+  const pendingState = error ? (
+    <ErrorState error={error} onRetry={() => queries.forEach((query) => query.refetch())} />
+  ) : (
+    <LoadingState />
+  );
+  return (
+    <Page
+      title={session?.testerLabel ?? "Replay"}
+      subtitle={test.title}
+      backHref={paths.test(test.projectId, test.id)}
+      actions={session && <ReplayActions test={test} session={session} />}
+    >
+      {session && events && prototype ? (
+        <ReplayView
+          // Deleting the voice mounts the replay afresh, without it.
+          key={session.audioKey}
+          session={session}
+          events={events}
+          prototype={prototype}
+          goalScreenId={test.goalScreenId}
+        />
+      ) : (
+        pendingState
+      )}
+    </Page>
+  );
+}
+
+export function ReplayPage(): ReactNode {
+  const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
+  const test = useRouteTest();
+  return test ? (
+    <SessionReplay key={sessionId} test={test} sessionId={sessionId} />
+  ) : (
+    <MissingTestPage />
+  );
+}

@@ -1,0 +1,103 @@
+import type { Size } from "@taptrail/core/geometry/rect";
+import type { PrototypeScreen } from "@taptrail/core/play/prototype";
+import { fitViewport } from "@taptrail/core/play/viewport";
+import type { TapFilter } from "@taptrail/protocol/results";
+import { useState, type ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+import { Button } from "@/ui/controls/button";
+import { SegmentedControl, type Option } from "@/ui/controls/segmented-control";
+import { DotGrid } from "@/ui/dot-grid";
+import { Spinner } from "@/ui/icon";
+import { Column, Row } from "@/ui/stack";
+import { useHeatmap } from "../results-queries";
+import type { Study } from "../study";
+import { HeatmapLegend } from "./heatmap-legend";
+import { HeatmapPicture } from "./heatmap-picture";
+import { ScreenSelect } from "./screen-select";
+
+const SIDE_MARGIN = 16;
+const BORDER_WIDTH = 1;
+/** In a low window the picture scrolls, and does not shrink below this. */
+const MIN_FRAME_HEIGHT = 480;
+
+const FILTER_OPTIONS: Option<TapFilter>[] = [
+  { value: "all", label: "All" },
+  { value: "first", label: "First" },
+  { value: "missed", label: "Missed" },
+];
+
+const MODE_OPTIONS = [
+  { value: "heat", label: "Heat" },
+  { value: "dots", label: "Dots" },
+] as const;
+
+interface HeatmapPanelProps {
+  study: Study;
+  screen: PrototypeScreen;
+  onScreenChange(screenId: string): void;
+}
+
+export function HeatmapPanel({ study, screen, onScreenChange }: HeatmapPanelProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const [filter, setFilter] = useState<TapFilter>("all");
+  const [mode, setMode] = useState<"heat" | "dots">("heat");
+  const [area, setArea] = useState<Size | null>(null);
+  const { data: heatmap, error, refetch } = useHeatmap(study.test, screen.id, filter);
+  const showsDots = mode === "dots";
+
+  function fitFrame({ width, height }: Size): Size {
+    const bounds = {
+      width: width - 2 * SIDE_MARGIN,
+      height: Math.max(height - 2 * BORDER_WIDTH, MIN_FRAME_HEIGHT),
+    };
+    return { width: fitViewport(study.prototype.viewport, bounds).width, height };
+  }
+
+  return (
+    <Column gap={0} fill>
+      <DotGrid />
+      <Row style={styles.bar(0)}>
+        <ScreenSelect study={study} screen={screen} onChange={onScreenChange} />
+        <SegmentedControl
+          label="Taps"
+          options={FILTER_OPTIONS}
+          value={filter}
+          onChange={setFilter}
+        />
+      </Row>
+      <Column fill onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setArea(layout)}>
+        {area && (
+          <HeatmapPicture
+            key={screen.id}
+            screen={screen}
+            heatmap={heatmap}
+            showsDots={showsDots}
+            frame={fitFrame(area)}
+          />
+        )}
+      </Column>
+      <Row style={styles.bar(bottom)}>
+        <Row fill>
+          {heatmap && <HeatmapLegend heatmap={heatmap} showsDots={showsDots} />}
+          {!heatmap &&
+            (error ? <Button label="Couldn't load. Retry" onPress={refetch} /> : <Spinner />)}
+        </Row>
+        <SegmentedControl
+          label="Draw taps as"
+          options={MODE_OPTIONS}
+          value={mode}
+          onChange={setMode}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: (bottomInset: number) => ({
+    paddingHorizontal: SIDE_MARGIN,
+    paddingTop: 12,
+    paddingBottom: Math.max(bottomInset, 12),
+  }),
+});

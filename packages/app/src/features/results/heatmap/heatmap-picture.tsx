@@ -1,0 +1,85 @@
+import { MARK_COLORS } from "@taptrail/core/brand/mark-colors";
+import type { Size } from "@taptrail/core/geometry/rect";
+import type { PrototypeScreen } from "@taptrail/core/play/prototype";
+import { buildDotsPath, renderHeatPixels } from "@taptrail/core/results/heatmap";
+import type { Heatmap } from "@taptrail/protocol/results";
+import { useMemo, useState, type ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { ScreenPicture } from "@/features/images/screen-picture";
+import { RADIUS } from "@/ui/theme/tokens";
+import type { HeatMarks } from "./heat-marks";
+import { HeatPainter } from "./heat-painter";
+
+const DOT_RADIUS = 4.5;
+
+/** The scroll offset is tracked in steps, so that scrolling seldom re-renders. */
+const SCROLL_STEP = 200;
+
+export const DOT_KINDS = [
+  { isMiss: false, label: "Hit", color: MARK_COLORS.hotspot },
+  { isMiss: true, label: "Missed", color: MARK_COLORS.unlinked },
+];
+
+function listDotPaths(dots: Heatmap["dots"], size: Size): HeatMarks["dotPaths"] {
+  return DOT_KINDS.flatMap(({ isMiss, color }) => {
+    const dotsOfKind = dots.filter((dot) => dot.isMiss === isMiss);
+    return dotsOfKind.length > 0
+      ? { color, path: buildDotsPath(dotsOfKind, size, DOT_RADIUS) }
+      : [];
+  });
+}
+
+interface HeatmapPictureProps {
+  screen: PrototypeScreen;
+  heatmap: Heatmap | undefined;
+  showsDots: boolean;
+  /** The part of the screen that is visible at once. */
+  frame: Size;
+}
+
+export function HeatmapPicture({
+  screen,
+  heatmap,
+  showsDots,
+  frame,
+}: HeatmapPictureProps): ReactNode {
+  const [scrollOffset, setScrollOffset] = useState(0);
+  const { width } = frame;
+  const height = (width * screen.height) / screen.width;
+  const visibleRange = { y: scrollOffset / height, h: (frame.height + SCROLL_STEP) / height };
+  const marks = useMemo((): HeatMarks | undefined => {
+    if (!heatmap) return undefined;
+    if (showsDots) return { pixels: null, dotPaths: listDotPaths(heatmap.dots, { width, height }) };
+    return { pixels: renderHeatPixels(heatmap.cells, { width, height }), dotPaths: [] };
+  }, [heatmap, showsDots, width, height]);
+  return (
+    <ScrollView
+      role="group"
+      tabIndex={0}
+      aria-label={`Heatmap of ${screen.name}`}
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) =>
+        setScrollOffset(SCROLL_STEP * Math.floor(nativeEvent.contentOffset.y / SCROLL_STEP))
+      }
+    >
+      <View testID="heatmap" style={styles.picture}>
+        <ScreenPicture image={screen} width={width} visibleRange={visibleRange} />
+        {marks && (
+          <HeatPainter marks={marks} size={{ width, height }} visibleRange={visibleRange} />
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  picture: {
+    alignSelf: "center",
+    overflow: "hidden",
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    borderColor: theme.colors.outline,
+    backgroundColor: theme.colors.field,
+  },
+}));

@@ -1,0 +1,73 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+import { useIsCompact } from "@/ui/density";
+import { ErrorState, Skeleton } from "@/ui/states";
+import { LAYOUT } from "@/ui/theme/tokens";
+import { ParticipantRow } from "./participant-row";
+import { useSessions } from "./results-queries";
+import type { Study } from "./study";
+
+/** The participants, loaded a page at a time, below an optional `header` that scrolls with them. */
+export function ParticipantList({
+  study,
+  header,
+}: {
+  study: Study;
+  header?: ReactNode;
+}): ReactNode {
+  const padding = useIsCompact() ? 16 : 32;
+  const { bottom } = useSafeAreaInsets();
+  const {
+    data: sessions = [],
+    error,
+    isPending,
+    isFetching,
+    hasNextPage,
+    fetchNextPage,
+    refetch,
+  } = useSessions(study.test);
+  const isIncomplete = isPending || hasNextPage;
+  return (
+    <FlashList
+      data={sessions}
+      keyExtractor={(session) => session.id}
+      contentContainerStyle={{ paddingTop: header ? padding : 8, paddingBottom: padding + bottom }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      // Recycled cells would be out of order for the Tab key and for screen readers.
+      maxItemsInRecyclePool={0}
+      onEndReached={() => hasNextPage && fetchNextPage()}
+      ListHeaderComponent={<View style={styles.column(padding)}>{header}</View>}
+      ListFooterComponent={
+        <View style={styles.column(padding)}>
+          {error && !isFetching ? (
+            <ErrorState error={error} onRetry={hasNextPage ? fetchNextPage : refetch} />
+          ) : (
+            isIncomplete && <Skeleton height={140} />
+          )}
+        </View>
+      }
+      renderItem={({ item, index }) => (
+        <View style={styles.column(padding)}>
+          <ParticipantRow
+            session={item}
+            prototype={study.prototype}
+            isFirst={index === 0}
+            isLast={index === sessions.length - 1}
+          />
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  column: (paddingHorizontal: number) => ({
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: LAYOUT.columnWidth + 2 * paddingHorizontal,
+    paddingHorizontal,
+  }),
+});

@@ -1,0 +1,128 @@
+import type { Prototype } from "@taptrail/core/play/prototype";
+import { formatClock } from "@taptrail/core/results/describe";
+import { OUTCOME_LABELS } from "@taptrail/core/results/outcomes";
+import type { Session } from "@taptrail/protocol/sessions";
+import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Mic from "lucide-react-native/icons/mic";
+import MicOff from "lucide-react-native/icons/mic-off";
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useProject } from "@/data/page-scope";
+import { paths } from "@/data/paths";
+import { Touchable } from "@/ui/controls/touchable";
+import { useIsCompact } from "@/ui/density";
+import { Icon } from "@/ui/icon";
+import { MenuButton } from "@/ui/overlays/menu";
+import { Column, Row } from "@/ui/stack";
+import { Text } from "@/ui/text";
+import { RADIUS } from "@/ui/theme/tokens";
+import { OutcomePill } from "./outcome-marks";
+import { describeScreenPath, PathStrip } from "./path-strip";
+
+function describeSession({
+  testerLabel,
+  outcome,
+  durationMs,
+  audioKey,
+  isExcluded,
+}: Session): string {
+  const status = isExcluded ? "Excluded" : OUTCOME_LABELS[outcome];
+  return [testerLabel, status, formatClock(durationMs), audioKey ? "with voice" : "no voice"].join(
+    ", ",
+  );
+}
+
+interface ParticipantRowProps {
+  session: Session;
+  prototype: Prototype;
+  /** The rows of a virtualized list draw their card themselves. */
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export const ParticipantRow = memo(function ParticipantRow({
+  session,
+  prototype,
+  isFirst,
+  isLast,
+}: ParticipantRowProps): ReactNode {
+  const { project } = useProject();
+  const isCompact = useIsCompact();
+  const commands = useSessionCommands(session);
+  const name = <Text numberOfLines={1}>{session.testerLabel}</Text>;
+  const pill = <OutcomePill session={session} />;
+  const details = (
+    <>
+      <Column fill style={session.isExcluded && styles.faint}>
+        <PathStrip prototype={prototype} screenPath={session} height={30} />
+      </Column>
+      <Text size="label" isTabular>
+        {formatClock(session.durationMs)}
+      </Text>
+      <View style={!session.audioKey && styles.faint}>
+        <Icon icon={session.audioKey ? Mic : MicOff} size={16} />
+      </View>
+    </>
+  );
+  return (
+    <Row gap={0} style={styles.row(isFirst, isLast)}>
+      <Touchable
+        label={describeSession(session)}
+        accessibilityHint={`Opens the replay of ${describeScreenPath(prototype, session)}`}
+        onPress={() => router.push(paths.replay(project.id, session.testId, session.id))}
+        style={styles.main}
+      >
+        {isCompact ? (
+          <Column gap={6} fill>
+            <Row style={styles.titleLine}>
+              {name}
+              {pill}
+            </Row>
+            <Row>{details}</Row>
+          </Column>
+        ) : (
+          <Row gap={12} fill>
+            <View style={styles.nameCell}>{name}</View>
+            <View style={styles.pillCell}>{pill}</View>
+            {details}
+          </Row>
+        )}
+        {commands.length === 0 && <Icon icon={ChevronRight} tone="muted" size={16} />}
+      </Touchable>
+      <View style={commands.length > 0 && !isCompact && styles.menu}>
+        <MenuButton title={session.testerLabel} commands={commands} />
+      </View>
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create((theme) => ({
+  row: (isFirst: boolean, isLast: boolean) => ({
+    overflow: "hidden",
+    borderWidth: 1,
+    borderTopWidth: isFirst ? 1 : 0,
+    borderTopLeftRadius: isFirst ? RADIUS.card : 0,
+    borderTopRightRadius: isFirst ? RADIUS.card : 0,
+    borderBottomLeftRadius: isLast ? RADIUS.card : 0,
+    borderBottomRightRadius: isLast ? RADIUS.card : 0,
+    borderColor: theme.colors.divider,
+    backgroundColor: theme.colors.card,
+  }),
+  main: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingLeft: 16,
+    paddingRight: 8,
+    paddingVertical: 8,
+    _web: { outlineOffset: -2 },
+  },
+  titleLine: { justifyContent: "space-between" },
+  nameCell: { width: 112 },
+  pillCell: { width: 128 },
+  menu: { paddingRight: 8 },
+  faint: { opacity: 0.3 },
+}));

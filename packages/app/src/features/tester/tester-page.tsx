@@ -1,0 +1,103 @@
+import { useQuery } from "@tanstack/react-query";
+import { createQueryClient } from "@taptrail/client/query-client";
+import type { RenditionName } from "@taptrail/core/images/renditions";
+import { getLinkImageUrl } from "@taptrail/core/play/link-page";
+import { createTestLink, formatTestLink, type TestLink } from "@taptrail/core/recording/test-link";
+import type { TesterTest } from "@taptrail/core/recording/tester-test";
+import {
+  CLOSED_STEP,
+  UNKNOWN_LINK_STEP,
+  type StepContent,
+} from "@taptrail/core/recording/tester-text";
+import { ApiError } from "@taptrail/protocol/errors";
+import { getTesterTestRoute } from "@taptrail/protocol/routes/tester";
+import { useLocalSearchParams } from "expo-router";
+import { useCallback, useState, type ReactNode } from "react";
+import { useStore } from "zustand";
+import { useAuthStore } from "@/data/auth-store";
+import { useServices } from "@/data/services";
+import { RemoteImageProvider } from "@/features/images/image-source";
+import { goBack } from "@/features/shell/go-back";
+import { generateId } from "@/platform/generate-id";
+import { Button } from "@/ui/controls/button";
+import { getErrorMessage } from "@/ui/error-message";
+import { createOutboxPorts } from "./outbox-ports";
+import { StepScreen } from "./step-screen";
+import { TesterFrame } from "./tester-frame";
+import { TesterScreens, useTesterFlow } from "./tester-screens";
+import { useMicrophone } from "./use-microphone";
+
+const LOADING_STEP: StepContent = { icon: "spinner", title: "Opening the test…" };
+
+function closePage(): void {
+  goBack("/");
+}
+
+function RecordedTest({ test, link }: { test: TesterTest; link: TestLink }): ReactNode {
+  const ports = { ...createOutboxPorts(useServices()), microphone: useMicrophone(), generateId };
+  const flow = useTesterFlow(test, link, ports);
+  const linkUrl = formatTestLink(link);
+  const getImageUrl = useCallback(
+    (imageKey: string, name: RenditionName) =>
+      `${getLinkImageUrl(linkUrl, imageKey, name)}?session=${flow.sessionId}`,
+    [linkUrl, flow],
+  );
+  return (
+    <RemoteImageProvider getUrl={getImageUrl}>
+      <TesterScreens flow={flow} test={test} onClose={closePage} />
+    </RemoteImageProvider>
+  );
+}
+
+function LinkedTest({ link }: { link: TestLink }): ReactNode {
+  const { createBackend } = useServices();
+  // The account's client is replaced when the account opens, which must not restart the test.
+  const [queryClient] = useState(createQueryClient);
+  const {
+    data: test,
+    error,
+    refetch,
+  } = useQuery(
+    {
+      queryKey: ["tester-test"],
+      queryFn: () =>
+        createBackend(link).call(getTesterTestRoute, { params: { token: link.linkToken } }),
+      staleTime: Infinity,
+    },
+    queryClient,
+  );
+  if (test) return <RecordedTest test={test} link={link} />;
+  if (!error) return <StepScreen content={LOADING_STEP} onClose={closePage} />;
+  if (error instanceof ApiError && error.status < 500) {
+    const content = error.code === "gone" ? CLOSED_STEP : UNKNOWN_LINK_STEP;
+    return <StepScreen content={content} onClose={closePage} />;
+  }
+  return (
+    <StepScreen
+      content={{
+        icon: "alert",
+        title: "Couldn't open the test",
+        description: getErrorMessage(error),
+      }}
+      onClose={closePage}
+    >
+      <Button variant="primary" label="Try again" onPress={refetch} />
+    </StepScreen>
+  );
+}
+
+/** Opened by `taptrail://t/<token>?server=<address>`, or by a pasted link. */
+export function TesterPage(): ReactNode {
+  const { token, server } = useLocalSearchParams<{ token: string; server?: string }>();
+  const accountServerUrl = useStore(useAuthStore(), (state) => state.serverUrl);
+  const link = createTestLink(String(server ?? accountServerUrl ?? ""), token);
+  return (
+    <TesterFrame>
+      {link ? (
+        <LinkedTest key={formatTestLink(link)} link={link} />
+      ) : (
+        <StepScreen content={UNKNOWN_LINK_STEP} onClose={closePage} />
+      )}
+    </TesterFrame>
+  );
+}

@@ -1,0 +1,61 @@
+import type { TestLink } from "@taptrail/core/recording/test-link";
+import {
+  createTesterFlow,
+  type TesterFlow,
+  type TesterPorts,
+} from "@taptrail/core/recording/tester-flow";
+import type { TesterTest } from "@taptrail/core/recording/tester-test";
+import { describeStep, type StepContent } from "@taptrail/core/recording/tester-text";
+import { Stack } from "expo-router";
+import { useEffect, useLayoutEffect, useState, type ReactNode } from "react";
+import { useIsForeground } from "@/features/play/use-is-foreground";
+import { useDocumentTitle } from "@/features/shell/use-document-title";
+import { Button } from "@/ui/controls/button";
+import { StepScreen } from "./step-screen";
+import { TaskScreen } from "./task-screen";
+import { useTesterState } from "./use-tester-state";
+
+/** A flow that follows the app into the background, and ends when its page closes. */
+export function useTesterFlow(test: TesterTest, link: TestLink, ports: TesterPorts): TesterFlow {
+  const [flow] = useState(() => createTesterFlow({ test, link, ports }));
+  const isForeground = useIsForeground();
+  useEffect(() => flow.setHidden(!isForeground), [flow, isForeground]);
+  // A layout effect's cleanup runs before expo-audio's effect releases the recorder.
+  useLayoutEffect(() => flow.leave, [flow]);
+  return flow;
+}
+
+interface TesterScreensProps {
+  flow: TesterFlow;
+  test: TesterTest;
+  /** Replaces the last step. */
+  thanks?: StepContent;
+  onClose(): void;
+}
+
+function CurrentStep({ flow, test, thanks, onClose }: TesterScreensProps): ReactNode {
+  const state = useTesterState(flow, (wholeState) => wholeState);
+  const content = (state.step === "thanks" && thanks) || describeStep(state, test);
+  return (
+    content && (
+      <StepScreen content={content} onClose={onClose}>
+        {content.actions?.map(({ label, variant, command }) => (
+          <Button key={command} label={label} variant={variant} onPress={flow[command]} />
+        ))}
+        {state.step === "thanks" && <Button label="Done" onPress={onClose} />}
+      </StepScreen>
+    )
+  );
+}
+
+export function TesterScreens(props: TesterScreensProps): ReactNode {
+  const { flow, test } = props;
+  const isTask = useTesterState(flow, (state) => state.step === "task");
+  useDocumentTitle(test.title);
+  return (
+    <>
+      <Stack.Screen options={{ gestureEnabled: !isTask }} />
+      {isTask ? <TaskScreen flow={flow} test={test} /> : <CurrentStep {...props} />}
+    </>
+  );
+}

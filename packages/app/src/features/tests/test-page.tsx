@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { usePermission, useProject } from "@/data/page-scope";
+import { ResultsPage } from "@/features/results/results-page";
+import { MissingTestPage } from "./missing-test-page";
+import { TestEditor } from "./test-editor";
+import { useRouteTest } from "./use-route-test";
+
+/** The editor for a new test or a draft, and the results from publishing on. */
+export function TestPage(): ReactNode {
+  const params = useLocalSearchParams<{ testId: string; new?: string }>();
+  const { testId } = params;
+  const { tables } = useProject();
+  const canEdit = usePermission("content.write");
+  const test = useRouteTest();
+  const isNew = canEdit && params.new !== undefined && !tables.test.has(testId);
+  if (isNew || test?.status === "draft")
+    return <TestEditor key={testId} testId={testId} test={test} />;
+  return test ? <ResultsPage key={testId} test={test} /> : <MissingTestPage />;
+}

@@ -1,0 +1,127 @@
+import { listLiveRows } from "@taptrail/core/documents/document";
+import { formatPercent } from "@taptrail/core/results/describe";
+import {
+  countCompleted,
+  countParticipants,
+  createOutcomeCounts,
+} from "@taptrail/core/results/outcomes";
+import { formatCount } from "@taptrail/core/text/format";
+import type { Test } from "@taptrail/protocol/entities/test";
+import type { OutcomeCounts } from "@taptrail/protocol/results";
+import { router } from "expo-router";
+import FlaskConical from "lucide-react-native/icons/flask-conical";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { usePermission, useProject } from "@/data/page-scope";
+import { paths } from "@/data/paths";
+import { OutcomeBar } from "@/features/results/outcome-marks";
+import { useTestOutcomes } from "@/features/results/results-queries";
+import { SmallThumbnail } from "@/features/screen-picker/small-thumbnail";
+import { ProjectPage } from "@/features/shell/project-page";
+import { generateId } from "@/platform/generate-id";
+import { Card, CardRow } from "@/ui/card";
+import { Button } from "@/ui/controls/button";
+import { useIsCompact } from "@/ui/density";
+import { MenuButton } from "@/ui/overlays/menu";
+import { PlainView } from "@/ui/plain-view";
+import { ScrollColumn } from "@/ui/scroll-column";
+import { EmptyState, Notice } from "@/ui/states";
+import { StatusPill } from "./status-pill";
+import { useTestCommands } from "./use-test-commands";
+
+/** `counts` is undefined while the outcomes are unknown. */
+function describeTest(test: Test, counts?: OutcomeCounts): string {
+  if (test.status === "draft") return "Not published yet";
+  if (!counts) return "Published";
+  const [total, completed] = [countParticipants(counts), countCompleted(counts)];
+  if (total === 0)
+    return counts.active > 0 ? `${counts.active} in progress` : "No participants yet";
+  const result = test.goalScreenId
+    ? `${formatPercent(completed / total)} success`
+    : `${completed} completed`;
+  return `${formatCount(total, "participant")} · ${result}`;
+}
+
+function TestRow({ test, counts }: { test: Test; counts?: OutcomeCounts }): ReactNode {
+  const isCompact = useIsCompact();
+  const startScreen = useProject().screensById.get(test.startScreenId ?? "");
+  const commands = Object.values(useTestCommands(test));
+  return (
+    <CardRow
+      title={test.title}
+      description={describeTest(test, counts)}
+      icon={startScreen ? undefined : FlaskConical}
+      leading={startScreen && <SmallThumbnail image={startScreen} />}
+      detail={
+        <>
+          {counts && !isCompact && (
+            <PlainView style={{ width: 96 }}>
+              <OutcomeBar counts={counts} />
+            </PlainView>
+          )}
+          <PlainView style={{ minWidth: isCompact ? 0 : 56, alignItems: "flex-end" }}>
+            <StatusPill test={test} />
+          </PlainView>
+        </>
+      }
+      actions={commands.length > 0 && <MenuButton title={test.title} commands={commands} />}
+      onPress={() => router.push(paths.test(test.projectId, test.id))}
+    />
+  );
+}
+
+function TestList({ tests }: { tests: Test[] }): ReactNode {
+  const { data: countsByTestId, error, refetch } = useTestOutcomes();
+  return (
+    <ScrollColumn>
+      {error && !countsByTestId && (
+        <Notice
+          tone="warning"
+          message="Couldn't load the participants."
+          action={<Button variant="ghost" label="Retry" onPress={refetch} />}
+        />
+      )}
+      <Card>
+        {tests.map((test) => (
+          <TestRow
+            key={test.id}
+            test={test}
+            counts={countsByTestId && (countsByTestId[test.id] ?? createOutcomeCounts())}
+          />
+        ))}
+      </Card>
+    </ScrollColumn>
+  );
+}
+
+export function TestsPage(): ReactNode {
+  const { project, tables } = useProject();
+  const isCompact = useIsCompact();
+  const canEdit = usePermission("content.write");
+  const tests = listLiveRows(tables.test).sort((first, second) =>
+    second.createdAt.localeCompare(first.createdAt),
+  );
+  const openNewTest = (): void => router.push(paths.newTest(project.id, generateId()));
+  const newButton = canEdit && (
+    <Button icon={Plus} label="New test" fill={isCompact} onPress={openNewTest} />
+  );
+  return (
+    <ProjectPage tab="tests" actions={!isCompact && newButton} dock={newButton}>
+      {tests.length > 0 ? (
+        <TestList tests={tests} />
+      ) : (
+        <EmptyState
+          icon={FlaskConical}
+          title="No tests yet"
+          description={
+            canEdit
+              ? "Give people a task and a link. You'll see who got there, where the others got stuck, and why."
+              : "When an editor runs a usability test, its results appear here."
+          }
+        >
+          {canEdit && <Button label="Write a task" onPress={openNewTest} />}
+        </EmptyState>
+      )}
+    </ProjectPage>
+  );
+}

@@ -1,0 +1,102 @@
+import { testFormSchema, type Test } from "@taptrail/protocol/entities/test";
+import { closeTestRoute } from "@taptrail/protocol/routes/results";
+import { router } from "expo-router";
+import CircleStop from "lucide-react-native/icons/circle-stop";
+import Pencil from "lucide-react-native/icons/pencil";
+import Repeat from "lucide-react-native/icons/repeat";
+import Trash from "lucide-react-native/icons/trash-2";
+import { useIsOnline } from "@/data/account";
+import { usePermission } from "@/data/page-scope";
+import { paths } from "@/data/paths";
+import { useApplyEdits } from "@/data/use-apply-edits";
+import { generateId } from "@/platform/generate-id";
+import type { Command } from "@/ui/command";
+import { confirmAction } from "@/ui/overlays/confirm";
+import { promptText } from "@/ui/overlays/prompt";
+import { useStatusChange } from "./use-status-change";
+
+type TestCommands = Partial<Record<"rename" | "runAgain" | "close" | "delete", Command>>;
+
+/** The commands that the user's role and the test's status allow, in menu order. */
+export function useTestCommands(test: Test, onDeleted?: () => void): TestCommands {
+  const { id, projectId, title, status } = test;
+  const canEdit = usePermission("content.write");
+  const isOnline = useIsOnline();
+  const applyEdits = useApplyEdits();
+  const closing = useStatusChange(closeTestRoute, id);
+
+  function promptForTitle(): void {
+    promptText({
+      title: "Rename test",
+      label: "Title",
+      submitLabel: "Rename",
+      initialValue: title,
+      schema: testFormSchema.shape.title,
+      onSubmit: (text) =>
+        applyEdits([{ op: "update", entity: "test", id, payload: { title: text } }]),
+    });
+  }
+
+  function runAgain(): void {
+    const draftId = generateId();
+    const payload = { ...testFormSchema.parse(test), projectId };
+    if (applyEdits([{ op: "create", entity: "test", id: draftId, payload }]))
+      router.push(paths.test(projectId, draftId));
+  }
+
+  async function closeTest(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: "Close this test?",
+      message:
+        "The link stops working for new people, and anyone taking the test now can finish. You keep the results, but can't reopen it.",
+      confirmLabel: "Close test",
+    });
+    if (isConfirmed) closing.mutate();
+  }
+
+  async function deleteTest(): Promise<void> {
+    const isConfirmed =
+      status === "draft" ||
+      (await confirmAction({
+        title: `Delete ${title}?`,
+        message: "Its link stops working, and its results and recordings are deleted with it.",
+        confirmLabel: "Delete",
+        isDestructive: true,
+      }));
+    const options = { undoMessage: `Deleted ${title}` };
+    if (isConfirmed && applyEdits([{ op: "delete", entity: "test", id }], options)) onDeleted?.();
+  }
+
+  if (!canEdit) return {};
+  return {
+    rename: { id: "rename", label: "Rename", icon: Pencil, run: promptForTitle },
+    ...(status !== "draft" && {
+      runAgain: {
+        id: "run-again",
+        label: "Run again",
+        description: "Makes a draft on the current screens",
+        icon: Repeat,
+        run: runAgain,
+      },
+    }),
+    ...(status === "live" && {
+      close: {
+        id: "close",
+        label: "Close test",
+        icon: CircleStop,
+        isDisabled: closing.isPending,
+        run: closeTest,
+      },
+    }),
+    delete: {
+      id: "delete",
+      label: "Delete test",
+      icon: Trash,
+      isDestructive: true,
+      // A live link must never look ended while the deletion waits in the queue.
+      ...(status === "live" &&
+        !isOnline && { isDisabled: true, description: "Needs a connection" }),
+      run: deleteTest,
+    },
+  };
+}
