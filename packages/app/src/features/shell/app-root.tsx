@@ -11,6 +11,7 @@ import { AccountProvider } from "@/data/account-provider";
 import { AuthStoreContext, createAuthStore } from "@/data/auth-store";
 import { ServicesContext, type Services } from "@/data/services";
 import { dispatchShortcut } from "@/features/commands/dispatch-shortcut";
+import { useStoredSessionFlush } from "@/features/tester/use-stored-sessions";
 import { KeyboardProvider } from "@/platform/keyboard";
 import { watchKeyPresses } from "@/platform/shortcut-keys";
 import { DialogHost } from "@/ui/overlays/dialog-host";
@@ -27,6 +28,7 @@ export function AppRoot({ services }: { services: Services }): ReactNode {
     JetBrainsMono_400Regular,
   });
   useEffect(() => watchKeyPresses(dispatchShortcut), []);
+  useStoredSessionFlush(services);
   // A browser redraws text when its font arrives; a phone does not.
   if (Platform.OS !== "web" && !areFontsLoaded && !fontError) return null;
   return (

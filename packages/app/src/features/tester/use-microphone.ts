@@ -10,6 +10,7 @@ import {
   type RecordingOptions,
 } from "expo-audio";
 import { useMemo } from "react";
+import { keepRecording } from "./recording-files";
 
 /** A recording that falls this far behind the session clock was interrupted, as by a call. */
 const MAX_LAG_MS = 1000;

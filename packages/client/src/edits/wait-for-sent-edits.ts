@@ -1,0 +1,24 @@
+import type { Scope } from "@taptrail/protocol/changes";
+import type { SyncClient } from "../sync-client";
+import { UnreachableError } from "../transport/backend";
+import { isOnline } from "../transport/connectivity";
+
+/** Resolves once no edit of `scope` is queued. Rejects if one is queued while the client is offline. */
+export function waitForSentEdits(
+  { opStore, connectivity }: SyncClient,
+  scope: Scope,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const unsubscribers = [opStore.state.subscribe(checkQueue), connectivity.subscribe(checkQueue)];
+
+    function checkQueue(): void {
+      const isQueued = opStore.state.getState().pendingOps.some((op) => op.scope.id === scope.id);
+      if (isQueued && isOnline(connectivity.getState())) return;
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      if (isQueued) reject(new UnreachableError());
+      else resolve();
+    }
+
+    checkQueue();
+  });
+}
