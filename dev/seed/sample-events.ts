@@ -2,10 +2,9 @@ import type { Point } from "@taptrail/core/geometry/rect";
 import type { RecordedEvent } from "@taptrail/core/recording/event-recorder";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { SessionEvent } from "@taptrail/protocol/sessions";
-import { PLANT_SHOP } from "./artwork/plant-shop/project";
 import type { PlantShopScreenName } from "./artwork/plant-shop/theme";
 import type { SampleProject } from "./sample-project";
-import type { SampleStep } from "./sample-sessions";
+import { VISITED_SCREEN_NAMES, type SampleStep } from "./sample-sessions";
 
 const DESIGN_WIDTH = 390;
 const SCROLL_STEP_COUNT = 30;
@@ -29,7 +28,6 @@ export function generateEvents(
   steps: SampleStep[],
   getRandom: () => number,
 ): SessionEvent[] {
-  const screenNames = PLANT_SHOP.sections.flatMap(({ screens }) => screens.map(({ name }) => name));
   const events: SessionEvent[] = [];
   const pauseMs = 2000 + 3500 * getRandom();
   let screenName: PlantShopScreenName = "Welcome";
@@ -62,7 +60,8 @@ export function generateEvents(
   }
 
   function addNavigation(delayMs: number, targetId: string | null, hotspotId: string | null): void {
-    screenName = screenNames.find((name) => sample.getScreen(name).id === targetId) ?? screenName;
+    screenName =
+      VISITED_SCREEN_NAMES.find((name) => sample.getScreen(name).id === targetId) ?? screenName;
     addEvent(delayMs, { type: "navigate", cause: hotspotId ? "hotspot" : "timer", hotspotId });
     const screen = sample.getScreen(screenName);
     const maxScrollY = 1 - SAMPLE_VIEWPORT.height / getDesignHeight(screen);

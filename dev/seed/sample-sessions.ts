@@ -1,5 +1,6 @@
 import type { Point } from "@taptrail/core/geometry/rect";
 import type { EndReason } from "@taptrail/protocol/sessions";
+import type { PlantShopScreenName } from "./artwork/plant-shop/theme";
 
 /** The name of a hotspot on the current screen, or the position of a missed tap in points. */
 export type SampleStep = string | Point;
@@ -9,6 +10,19 @@ interface SampleSession {
   reason: EndReason;
   hasVoice?: boolean;
 }
+
+export const VISITED_SCREEN_NAMES: PlantShopScreenName[] = [
+  "Shop",
+  "Monstera",
+  "Added to basket",
+  "My plants",
+  "Guides",
+  "Basket",
+  "Delivery",
+  "Payment",
+  "Placing order",
+  "Order placed",
+];
 
 const LOW_LIGHT_CHIP = { x: 129, y: 324 };
 const SNAKE_PLANT = { x: 286, y: 457 };

@@ -1,4 +1,4 @@
-import { normalizeLinkUrl } from "@taptrail/protocol/link-url";
+import { parseServerUrl } from "../accounts/server-url";
 
 export interface TestLink {
   serverUrl: string;
@@ -19,8 +19,8 @@ export function formatTestAppPath({ serverUrl, linkToken }: TestLink): string {
 
 /** Returns null unless `address` is an http or https address. */
 export function createTestLink(address: string, linkToken: string): TestLink | null {
-  const url = normalizeLinkUrl(address);
-  return url && /^https?:/i.test(url) ? { serverUrl: new URL(url).origin, linkToken } : null;
+  const serverUrl = parseServerUrl(address);
+  return serverUrl ? { serverUrl, linkToken } : null;
 }
 
 /** Finds a web or `taptrail://` test link in `text`, which may be a whole pasted message. */

@@ -20,6 +20,7 @@ import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
 import { OutcomePill } from "./outcome-marks";
 import { describeScreenPath, PathStrip } from "./path-strip";
+import { useSessionCommands } from "./use-session-commands";
 
 function describeSession({
   testerLabel,

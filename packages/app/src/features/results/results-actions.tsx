@@ -39,7 +39,7 @@ export function ResultsActions({ test }: { test: Test }): ReactNode {
     label: "Export CSV",
     icon: Download,
     isDisabled: csvExport.isPending,
-    run: csvExport.mutate,
+    run: () => csvExport.mutate(),
   };
   const menuCommands = [showDetails, commands.rename, commands.runAgain];
   const buttonCommands = [exportCsv, commands.close];

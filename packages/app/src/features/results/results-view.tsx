@@ -70,7 +70,12 @@ export function ResultsView({ study }: { study: Study }): ReactNode {
   return (
     <>
       <View style={styles.tabs(isCompact)}>
-        <SegmentedControl label="Results" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+        <SegmentedControl
+          label="Results"
+          options={TAB_OPTIONS}
+          value={tab}
+          onChange={(value) => setTab(value)}
+        />
       </View>
       {tab === "summary" && <ScrollColumn>{summary}</ScrollColumn>}
       {tab === "participants" && <ParticipantList study={study} />}

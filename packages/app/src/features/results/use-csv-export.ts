@@ -7,7 +7,7 @@ import { useAccount } from "@/data/account";
 import { downloadFile } from "@/features/export/download-file";
 import { showErrorToast } from "@/ui/overlays/toast";
 
-export function useCsvExport({ id, title }: Test): UseMutationResult<void, Error, void> {
+export function useCsvExport({ id, title }: Test): UseMutationResult<void, unknown, void> {
   const account = useAccount();
   return useMutation({
     mutationFn: () =>

@@ -9,7 +9,7 @@ import { showErrorToast } from "@/ui/overlays/toast";
 export function useStatusChange(
   route: typeof publishTestRoute,
   testId: string,
-): UseMutationResult<void, Error, void> {
+): UseMutationResult<void, unknown, void> {
   const client = useClient();
   const scope = useProjectScope();
   return useMutation({

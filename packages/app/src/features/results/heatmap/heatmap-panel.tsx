@@ -63,7 +63,7 @@ export function HeatmapPanel({ study, screen, onScreenChange }: HeatmapPanelProp
           label="Taps"
           options={FILTER_OPTIONS}
           value={filter}
-          onChange={setFilter}
+          onChange={(value) => setFilter(value)}
         />
       </Row>
       <Column fill onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setArea(layout)}>
@@ -87,7 +87,7 @@ export function HeatmapPanel({ study, screen, onScreenChange }: HeatmapPanelProp
           label="Draw taps as"
           options={MODE_OPTIONS}
           value={mode}
-          onChange={setMode}
+          onChange={(value) => setMode(value)}
         />
       </Row>
     </Column>

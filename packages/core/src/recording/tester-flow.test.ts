@@ -1,0 +1,291 @@
+import { randomUUID } from "node:crypto";
+import { ApiError } from "@taptrail/protocol/errors";
+import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
+import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
+import { attachInstantSurface, STUDY_PROTOTYPE } from "../../../../test/support/study-prototype";
+import { flushStoredSessions } from "./outbox";
+import { listStoredSessions } from "./stored-sessions";
+import { createTesterFlow } from "./tester-flow";
+
+const TEST = {
+  title: "Checkout",
+  task: "Pay",
+  orgName: "Org",
+  goalScreenId: "paid",
+  voiceEnabled: true,
+  showHints: true,
+  isOpen: true,
+  prototype: STUDY_PROTOTYPE,
+};
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+const advanceTime = (durationMs = 0) => vi.advanceTimersByTimeAsync(durationMs);
+
+function createDevice() {
+  const server = { failure: null, starts: [], events: [], clips: [], endings: [] };
+  const items = new Map();
+  const handleCall = (store) => async (_address, payload) => {
+    if (server.failure) throw server.failure;
+    store(payload);
+    return "token";
+  };
+  let recording;
+  const ports = {
+    generateId: randomUUID,
+    storage: {
+      getItem: (key) => items.get(key) ?? null,
+      setItem: (key, value) => items.set(key, value),
+    },
+    transport: {
+      startSession: handleCall((start) => server.starts.push(start)),
+      sendEvents: handleCall(({ events }) =>
+        events.forEach((event) => (server.events[event.seq] = event)),
+      ),
+      sendClip: handleCall((clip) => server.clips.push(clip)),
+      sendEnding: handleCall((ending) => server.endings.push(ending)),
+      discardClip() {},
+    },
+    microphone: {
+      open: vi.fn(async () => {}),
+      close: vi.fn(),
+      start: vi.fn(
+        async (listener) => void (recording = { listener, t: listener.getSessionTime() }),
+      ),
+      async stop() {
+        const { listener, t } = recording;
+        listener.onClip({ t, durationMs: listener.getSessionTime() - t });
+      },
+    },
+  };
+
+  function openPage(testFields = {}) {
+    const [resumedSession] = listStoredSessions(ports.storage);
+    const link = { serverUrl: "https://taptrail.test", linkToken: "link" };
+    const flow = createTesterFlow({
+      test: { ...TEST, ...testFields },
+      link,
+      ports,
+      resumedSession,
+    });
+    attachInstantSurface(flow.engine);
+    return flow;
+  }
+
+  return { server, ports, microphone: ports.microphone, openPage };
+}
+
+async function startTask(answer: "allowVoice" | "declineVoice", device = createDevice()) {
+  const flow = device.openPage();
+  flow.confirmIntro();
+  flow[answer]();
+  await advanceTime();
+  return { ...device, flow };
+}
+
+const tapLink = (flow) => flow.engine.handleTap({ x: 100, y: 50 });
+const tapNothing = (flow) => flow.engine.handleTap({ x: 100, y: 500 });
+
+describe("voice", () => {
+  test("is not offered when the test has it off", async () => {
+    const flow = createDevice().openPage({ voiceEnabled: false });
+    flow.confirmIntro();
+    await advanceTime();
+    expect(flow.getState()).toMatchObject({ step: "task", voice: "off" });
+  });
+
+  test("leaves the microphone untouched when declined", async () => {
+    const { flow, microphone, server } = await startTask("declineVoice");
+    flow.endTask("finished");
+    await advanceTime();
+    expect(server.starts).toMatchObject([{ consentVoice: false }]);
+    for (const method of ["open", "start", "close"])
+      expect(microphone[method]).not.toHaveBeenCalled();
+  });
+
+  test("is skipped when the permission is denied", async () => {
+    const device = createDevice();
+    device.microphone.open.mockRejectedValue(new Error("denied"));
+    const { flow } = await startTask("allowVoice", device);
+    expect(flow.getState()).toMatchObject({ step: "task", voice: "unavailable" });
+  });
+
+  test("is skipped when the prompt goes unanswered", async () => {
+    const device = createDevice();
+    device.microphone.open.mockReturnValue(new Promise(() => {}));
+    const { flow } = await startTask("allowVoice", device);
+    await advanceTime(30_000);
+    expect(flow.getState()).toMatchObject({ step: "task", voice: "unavailable" });
+  });
+
+  test("releases a microphone that is granted after the tester moved on", async () => {
+    const device = createDevice();
+    device.microphone.open.mockReturnValue(new Promise((resolve) => setTimeout(resolve, 5000)));
+    const { flow, microphone } = await startTask("allowVoice", device);
+    flow.declineVoice();
+    await advanceTime(5000);
+    expect(microphone.start).not.toHaveBeenCalled();
+    expect(microphone.close).toHaveBeenCalledOnce();
+  });
+
+  test("is not recorded while the page is hidden", async () => {
+    const { flow, server } = await startTask("allowVoice");
+    for (const change of [
+      () => flow.setHidden(true),
+      () => flow.setHidden(false),
+      flow.stopVoice,
+    ]) {
+      await advanceTime(1000);
+      change();
+    }
+    await advanceTime();
+    expect(server.clips).toEqual([
+      { t: 0, durationMs: 1000 },
+      { t: 2000, durationMs: 1000 },
+    ]);
+  });
+
+  test("stays stopped after a reload", async () => {
+    const { flow, microphone, openPage } = await startTask("allowVoice");
+    flow.stopVoice();
+    openPage();
+    expect(microphone.open).toHaveBeenCalledOnce();
+  });
+});
+
+describe("events", () => {
+  test("leave within 2 seconds", async () => {
+    const { flow, server } = await startTask("declineVoice");
+    await advanceTime(300);
+    tapNothing(flow);
+    await advanceTime(1700);
+    expect(server.events).toEqual([
+      {
+        seq: 0,
+        t: 300,
+        type: "tap",
+        screenId: "home",
+        x: 0.25,
+        y: 0.25,
+        hotspotId: null,
+        isMiss: true,
+        cause: null,
+      },
+    ]);
+  });
+
+  test("leave at once on navigation", async () => {
+    const { flow, server } = await startTask("declineVoice");
+    tapLink(flow);
+    expect(server.events).toMatchObject([
+      { type: "tap", hotspotId: "to-basket", isMiss: false },
+      { type: "navigate", screenId: "basket", cause: "hotspot", hotspotId: "to-basket" },
+    ]);
+  });
+
+  test("leave at once when the page is hidden", async () => {
+    const { flow, server } = await startTask("declineVoice");
+    tapNothing(flow);
+    flow.setHidden(true);
+    expect(server.events).toHaveLength(1);
+  });
+
+  test("sample a scroll and keep its last position", async () => {
+    const { flow, server } = await startTask("declineVoice");
+    for (let frame = 1; frame <= 8; frame++) {
+      flow.engine.handleScroll("home", frame / 100);
+      await advanceTime(16);
+    }
+    await advanceTime(2000);
+    expect(server.events.map(({ y }) => y)).toEqual([0.05, 0.08]);
+  });
+});
+
+test("reaching the goal is acknowledged", async () => {
+  const { flow } = await startTask("declineVoice");
+  for (let step = 0; step < 2; step++) {
+    tapLink(flow);
+    await advanceTime(1000);
+  }
+  expect(flow.getState()).toMatchObject({ step: "task", hasReachedGoal: true });
+});
+
+describe("offline", () => {
+  async function finishOffline() {
+    const task = await startTask("allowVoice");
+    task.server.failure = new Error("offline");
+    tapNothing(task.flow);
+    await advanceTime(5000);
+    task.flow.endTask("finished");
+    await advanceTime(5000);
+    return task;
+  }
+
+  const DELIVERED = {
+    events: [{ type: "tap" }],
+    clips: [{ durationMs: 5000 }],
+    endings: [{ reason: "finished", t: 5000 }],
+  };
+
+  test("Thanks waits until everything is saved", async () => {
+    const { flow, server } = await finishOffline();
+    expect(flow.getState()).toMatchObject({ step: "saving", isOffline: true });
+    server.failure = null;
+    await advanceTime(2000);
+    expect(flow.getState().step).toBe("thanks");
+    expect(server).toMatchObject(DELIVERED);
+  });
+
+  test("a reload while saving goes on to Thanks", async () => {
+    const { server, openPage } = await finishOffline();
+    vi.clearAllTimers();
+    server.failure = null;
+    const flow = openPage();
+    await advanceTime();
+    expect(flow.getState().step).toBe("thanks");
+    expect(server).toMatchObject(DELIVERED);
+  });
+
+  test("a later visit delivers what a closed page left, and then stores nothing", async () => {
+    const { server, ports } = await finishOffline();
+    vi.clearAllTimers();
+    server.failure = null;
+    flushStoredSessions(ports);
+    await advanceTime();
+    expect(server).toMatchObject(DELIVERED);
+    expect(listStoredSessions(ports.storage)).toEqual([]);
+  });
+});
+
+test("a reload resumes the screen, the numbering and the clock", async () => {
+  const { flow, server, openPage } = await startTask("declineVoice");
+  tapLink(flow);
+  vi.clearAllTimers();
+  await advanceTime(3000);
+  tapNothing(openPage({ isOpen: false }));
+  await advanceTime(2000);
+  expect(server.starts).toHaveLength(1);
+  expect(server.events.at(-1)).toMatchObject({ seq: 2, t: 3000, screenId: "basket" });
+});
+
+test("a session ends by itself at the time limit", async () => {
+  const { server } = await startTask("declineVoice");
+  await advanceTime(SESSION_LIMITS.durationMs);
+  expect(server.endings).toMatchObject([{ reason: "left" }]);
+});
+
+test("a test that closed during the intro says so", async () => {
+  const device = createDevice();
+  device.server.failure = new ApiError("gone", "This test has ended");
+  expect((await startTask("declineVoice", device)).flow.getState().step).toBe("closed");
+});
+
+test("a deleted session ends the task and releases the microphone", async () => {
+  const { flow, server, microphone } = await startTask("allowVoice");
+  server.failure = new ApiError("unauthorized", "This session has ended");
+  tapLink(flow);
+  await advanceTime();
+  expect(flow.getState().step).toBe("closed");
+  expect(microphone.close).toHaveBeenCalledOnce();
+});

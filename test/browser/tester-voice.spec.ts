@@ -1,0 +1,188 @@
+import { createStudy, readWavSamples } from "../support/usability";
+import {
+  delayPermission,
+  launchWithMicrophone,
+  listBeepTimes,
+  tapOnBeep,
+} from "./support/fake-microphone";
+import { expect, test as base } from "./support/fixtures";
+import {
+  finishTask,
+  getButton,
+  listSessions,
+  listTaps,
+  reachGoal,
+  startTask,
+} from "./support/tester-page";
+
+const SYNC_TOLERANCE_MS = 100;
+
+const test = base.extend({
+  study: async ({ admin }, use) => use(await createStudy(admin)),
+  async testerPage({}, use) {
+    const browser = await launchWithMicrophone();
+    await use(browser.page);
+    await browser.close();
+  },
+});
+
+async function readAudio(admin, session) {
+  const { status, bytes } = await admin.request("GET", `/sessions/${session.id}/audio`);
+  return status === 200 ? readWavSamples(bytes) : new Int16Array();
+}
+
+async function readAudioDuration(admin, session) {
+  return (await readAudio(admin, session)).length / 16;
+}
+
+/** Taps on a beep, and waits until the stored audio has passed that tap. */
+async function recordTapOnBeep(testerPage, admin, session) {
+  const earlierTapCount = (await listTaps(admin, session)).length;
+  await expect(getButton(testerPage, "Stop recording")).toBeVisible();
+  await tapOnBeep(testerPage);
+  await expect.poll(() => listTaps(admin, session)).toHaveLength(earlierTapCount + 1);
+  const tap = (await listTaps(admin, session)).at(-1);
+  await expect.poll(() => readAudioDuration(admin, session)).toBeGreaterThan(tap.t + 300);
+  return tap;
+}
+
+function readHeatOpacity(page, { x, y }) {
+  return page
+    .getByTestId("heatmap")
+    .locator("canvas")
+    .evaluate(
+      (canvas, point) => {
+        const context = canvas.getContext("2d");
+        return context.getImageData(point.x * canvas.width, point.y * canvas.height, 1, 1).data[3];
+      },
+      { x, y },
+    );
+}
+
+/** Records the audio position at which the replay's finger first appears and then disappears. */
+function watchFinger(page) {
+  return page.evaluate(() => {
+    const { play } = HTMLMediaElement.prototype;
+    window.fingerPositions = [];
+    HTMLMediaElement.prototype.play = function () {
+      new MutationObserver(() => {
+        const isShown = document.querySelector("[data-testid=replay-finger]") !== null;
+        if (window.fingerPositions.length === (isShown ? 0 : 1))
+          window.fingerPositions.push(this.currentTime * 1000);
+      }).observe(document.body, { subtree: true, childList: true });
+      return play.call(this);
+    };
+  });
+}
+
+test.describe("with voice @mouse", () => {
+  test("a sound lies within 100 ms of its tap, after a slow prompt and after a reload", async ({
+    testerPage,
+    admin,
+    study,
+  }) => {
+    await delayPermission(testerPage, 2000);
+    await testerPage.goto(study.link);
+    await startTask(testerPage, "Allow voice");
+    const [session] = await listSessions(admin, study);
+    const taps = [await recordTapOnBeep(testerPage, admin, session)];
+    await testerPage.reload();
+    taps.push(await recordTapOnBeep(testerPage, admin, session));
+
+    const beepTimes = listBeepTimes(await readAudio(admin, session));
+    for (const { t } of taps) {
+      const errorMs = Math.min(...beepTimes.map((beepT) => Math.abs(beepT - t)));
+      console.log("SYNC", errorMs);
+      expect(errorMs).toBeLessThan(SYNC_TOLERANCE_MS);
+    }
+  });
+
+  test("Stop recording releases the microphone, the only device in use", async ({
+    testerPage,
+    study,
+  }) => {
+    await delayPermission(testerPage, 0);
+    await testerPage.goto(study.link);
+    await startTask(testerPage, "Allow voice");
+    await getButton(testerPage, "Stop recording").click();
+    await expect
+      .poll(() =>
+        testerPage.evaluate(() =>
+          microphoneTracks.map(({ kind, readyState }) => [kind, readyState]),
+        ),
+      )
+      .toEqual([["audio", "ended"]]);
+  });
+
+  test("a closed tab loses at most 2 s of voice", async ({ testerPage, admin, study }) => {
+    await testerPage.goto(study.link);
+    await startTask(testerPage, "Allow voice");
+    const [runningSession] = await listSessions(admin, study);
+    await expect.poll(() => readAudioDuration(admin, runningSession)).toBeGreaterThan(2500);
+    await testerPage.close({ runBeforeUnload: true });
+
+    await expect.poll(() => listSessions(admin, study)).toMatchObject([{ outcome: "left" }]);
+    const [session] = await listSessions(admin, study);
+    await expect
+      .poll(() => readAudioDuration(admin, session))
+      .toBeGreaterThan(session.durationMs - 2000);
+  });
+
+  test("two sessions give two participants, a heatmap and a replay in sync", async ({
+    page,
+    testerPage,
+    admin,
+    server,
+    study,
+  }) => {
+    await page.goto(`${server.url}/project/${study.projectId}/tests/${study.testId}`);
+    await expect(page.getByRole("heading", { name: "Your test is live" })).toBeVisible();
+    await testerPage.goto(study.link);
+    await startTask(testerPage, "Allow voice");
+    const [session] = await listSessions(admin, study);
+    await expect.poll(() => readAudioDuration(admin, session)).toBeGreaterThan(1900);
+    await reachGoal(testerPage);
+    await finishTask(testerPage);
+    await testerPage.goto(study.link);
+    await startTask(testerPage);
+    await reachGoal(testerPage);
+    await finishTask(testerPage);
+
+    await expect(page.getByRole("heading", { name: "2 of 2 reached Paid" })).toBeVisible();
+    await expect(getButton(page, /^Participant \d, Direct/)).toHaveCount(2);
+    const [tap] = await listTaps(admin, session);
+    await expect.poll(() => readHeatOpacity(page, tap)).toBeGreaterThan(150);
+    expect(await readHeatOpacity(page, { x: 0.5, y: 0.5 })).toBe(0);
+
+    await getButton(page, /^Participant 1, .*with voice/).click();
+    await expect(getButton(page, "Play replay")).toBeEnabled();
+    await watchFinger(page);
+    await page.getByRole("slider", { name: "Timeline" }).click({ position: { x: 40, y: 20 } });
+    await getButton(page, "Play replay").click();
+    await expect.poll(() => page.evaluate(() => fingerPositions.length)).toBe(2);
+    // The finger leaves with the screen that its tap replaced.
+    const [, screenChangeMs] = await page.evaluate(() => fingerPositions);
+    console.log("REPLAY", screenChangeMs - tap.t);
+    expect(screenChangeMs).toBeGreaterThanOrEqual(tap.t);
+    expect(screenChangeMs).toBeLessThan(tap.t + 400);
+  });
+
+  test("the app takes a pasted link and records voice", async ({
+    testerPage,
+    admin,
+    server,
+    study,
+  }) => {
+    await testerPage.goto(`${server.url}/sign-in`);
+    await getButton(testerPage, "Open a test link").click();
+    await testerPage.getByRole("textbox", { name: "Test link" }).fill(`Try this: ${study.link}`);
+    await getButton(testerPage, "Open").click();
+    await startTask(testerPage, "Allow voice");
+    await reachGoal(testerPage);
+    await finishTask(testerPage);
+
+    expect(await listSessions(admin, study)).toMatchObject([
+      { outcome: "direct", audioKey: expect.any(String) },
+    ]);
+  });
+});

@@ -1,0 +1,132 @@
+import { readFile } from "node:fs/promises";
+import { createAdmin, createMember } from "../support/accounts";
+import {
+  buildNavigation,
+  createDraft,
+  createStudy,
+  createStudyProject,
+  startTester,
+  STUDY_TASK,
+} from "../support/usability";
+import { findAccessibilityViolations } from "./support/accessibility";
+import { expect, signIn, test } from "./support/fixtures";
+import {
+  finishTask,
+  getButton,
+  reachGoal,
+  spyOnMediaDevices,
+  startTask,
+} from "./support/tester-page";
+
+const getMenuItem = (page, name: string) => page.getByRole("menuitem", { name });
+
+function getTestUrl({ serverUrl }, { projectId, testId }) {
+  return `${serverUrl}/project/${projectId}/tests/${testId}`;
+}
+
+/** Participant 1 reached the goal with voice, and Participant 2 gave up. */
+async function createAnsweredStudy(member) {
+  const study = await createStudy(member);
+  const [first, second] = [await startTester(study, true), await startTester(study)];
+  await first.sendEvents([buildNavigation(study.basket, 1000), buildNavigation(study.paid, 2000)]);
+  await first.sendPcm(0, new Int16Array(16_000));
+  await Promise.all([first.finish(), second.finish({ reason: "gave-up" })]);
+  return study;
+}
+
+test("an editor writes a test and publishes it", async ({ page, admin, server, press }) => {
+  const { projectId, paid } = await createStudyProject(admin);
+  await page.goto(`${server.url}/project/${projectId}/tests`);
+  await press(getButton(page, "New test"));
+  await page.getByRole("textbox", { name: "Title" }).fill("Checkout");
+  await press(getButton(page, "Goal screen: No goal"));
+  await press(page.getByRole("radio", { name: "Paid" }));
+  await press(page.getByRole("switch", { name: "Show tap hints" }));
+  await page.getByRole("textbox", { name: "Task" }).fill(STUDY_TASK);
+  await press(getButton(page, "Publish"));
+
+  await expect(page.getByRole("heading", { name: "Your test is live" })).toBeVisible();
+  const [published] = (await admin.request("GET", `/projects/${projectId}/tests`)).body.items;
+  expect(published).toMatchObject({
+    title: "Checkout",
+    task: STUDY_TASK,
+    goalScreenId: paid.id,
+    showHints: false,
+  });
+  await expect(page.getByText(`${server.url}/t/${published.linkToken}`)).toBeVisible();
+});
+
+test("results and the replay pass axe", async ({ page, admin, press, hasTouch }) => {
+  await page.goto(getTestUrl(admin, await createAnsweredStudy(admin)));
+  await expect(page.getByRole("heading", { name: "1 of 2 reached Paid" })).toBeVisible();
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+  if (hasTouch) await press(page.getByRole("tab", { name: "Participants" }));
+  await press(getButton(page, /^Participant 1,/));
+  await expect(getButton(page, "Play replay")).toBeEnabled();
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+});
+
+test.describe("in a wide window @mouse", () => {
+  test("Preview records nothing", async ({ page, admin }) => {
+    const { projectId, paid } = await createStudyProject(admin);
+    const testId = await createDraft(admin, projectId, {
+      goalScreenId: paid.id,
+      voiceEnabled: true,
+    });
+    const listMediaCalls = await spyOnMediaDevices(page);
+    const postedUrls: string[] = [];
+    page.on("request", (request) => request.method() === "POST" && postedUrls.push(request.url()));
+    await page.goto(getTestUrl(admin, { projectId, testId }));
+
+    await getButton(page, "Preview").click();
+    await startTask(page, "Allow voice");
+    await reachGoal(page);
+    await finishTask(page);
+    await getButton(page, "Done").click();
+
+    await expect(getButton(page, "Publish")).toBeVisible();
+    expect([postedUrls, await listMediaCalls()]).toEqual([[], []]);
+  });
+
+  test("excluding a session changes the answer", async ({ page, admin }) => {
+    await page.goto(getTestUrl(admin, await createAnsweredStudy(admin)));
+    await getButton(page, "Actions for Participant 2").click();
+    await getMenuItem(page, "Exclude from results").click();
+    await expect(page.getByRole("heading", { name: "1 of 1 reached Paid" })).toBeVisible();
+  });
+
+  test("Export CSV downloads the participants", async ({ page, admin }) => {
+    await page.goto(getTestUrl(admin, await createAnsweredStudy(admin)));
+    const [download] = await Promise.all([
+      page.waitForEvent("download"),
+      getButton(page, "Export CSV").click(),
+    ]);
+    expect(await readFile(await download.path(), "utf8")).toContain("Home > Basket > Paid");
+  });
+
+  test("a closed test can be run again as a draft", async ({ page, admin }) => {
+    await page.goto(getTestUrl(admin, await createStudy(admin)));
+    await getButton(page, "Close test").click();
+    await page.getByRole("dialog").getByRole("button", { name: "Close test" }).click();
+    await expect(page.getByText("Closed", { exact: true })).toBeVisible();
+    await getButton(page, "Test actions").click();
+    await getMenuItem(page, "Run again").click();
+    await expect(page.getByRole("textbox", { name: "Task" })).toHaveValue(STUDY_TASK);
+  });
+
+  test("a viewer reads results and replays, but gets no voice and no CSV", async ({
+    page,
+    context,
+    server,
+  }) => {
+    const owner = await createAdmin(server);
+    const study = await createAnsweredStudy(owner);
+    await signIn(context, await createMember(server, owner.orgId, "viewer"));
+    await page.goto(getTestUrl(owner, study));
+
+    await expect(page.getByRole("heading", { name: "1 of 2 reached Paid" })).toBeVisible();
+    await expect(getButton(page, /Export CSV|Close test|Actions for Participant/)).toHaveCount(0);
+    await getButton(page, /^Participant 1,/).click();
+    await expect(page.getByText("Only editors and admins can hear the voice")).toBeVisible();
+  });
+});
