@@ -143,10 +143,13 @@ test.describe("on a phone @touch", () => {
       await startTask(page);
       for (const scrollOffset of [0, 400, 1100]) {
         await waitForSurface(page);
-        await page.getByTestId("play-scroller").evaluate((scroller, top) => {
-          scroller.scrollTo({ top });
-          return new Promise(requestAnimationFrame);
-        }, scrollOffset);
+        await page
+          .getByTestId("play-surface")
+          .getByRole("group")
+          .evaluate((scroller, top) => {
+            scroller.scrollTo({ top });
+            return new Promise(requestAnimationFrame);
+          }, scrollOffset);
         await pressFooterButton(page);
         await waitForSurface(page);
         await getButton(page, "Restart").tap();

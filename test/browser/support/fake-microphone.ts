@@ -68,7 +68,14 @@ export function tapOnBeep(page: Page) {
       const isLoud = samples.some((sample) => Math.abs(sample) > threshold);
       minDelayMs = Math.min(minDelayMs, delayMs);
       if (isLoud && silentMs > 500 && delayMs - minDelayMs < 15) {
-        surface.dispatchEvent(new MouseEvent("click", { clientX: 195, clientY: 450, detail: 1 }));
+        surface.dispatchEvent(
+          new PointerEvent("click", {
+            clientX: 195,
+            clientY: 450,
+            detail: 1,
+            pointerType: "touch",
+          }),
+        );
         break;
       }
       silentMs = isLoud ? 0 : silentMs + frame.duration / 1000;
