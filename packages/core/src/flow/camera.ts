@@ -3,7 +3,7 @@ import { clamp, type Size } from "../geometry/rect";
 import type { FlowLayout } from "./layout";
 
 /** Keeps nodes clear of their captions and of the controls in the corners. */
-const PADDING = { x: 24, y: 88 };
+const PADDING = { x: 24, top: 88, bottom: 40 };
 const MIN_LEGIBLE_SCALE = 0.6;
 const COMFORTABLE_SCALE = 0.8;
 
@@ -17,7 +17,7 @@ export interface MapCamera {
 function centerRect({ x, y, w, h }: Rect, scale: number, viewport: Size): MapCamera {
   return {
     x: viewport.width / 2 - (x + w / 2) * scale,
-    y: viewport.height / 2 - (y + h / 2) * scale,
+    y: (viewport.height + PADDING.top - PADDING.bottom) / 2 - (y + h / 2) * scale,
     scale,
   };
 }
@@ -25,7 +25,10 @@ function centerRect({ x, y, w, h }: Rect, scale: number, viewport: Size): MapCam
 /** Shows the whole map, at no more than its natural size. */
 export function fitMap({ width, height }: Size, viewport: Size): MapCamera {
   const availableWidth = Math.max(viewport.width - 2 * PADDING.x, viewport.width / 2);
-  const availableHeight = Math.max(viewport.height - 2 * PADDING.y, viewport.height / 2);
+  const availableHeight = Math.max(
+    viewport.height - PADDING.top - PADDING.bottom,
+    viewport.height / 2,
+  );
   const scale = Math.min(availableWidth / width, availableHeight / height, 1);
   return centerRect({ x: 0, y: 0, w: width, h: height }, scale, viewport);
 }
@@ -36,7 +39,7 @@ export function getInitialCamera(layout: FlowLayout, viewport: Size): MapCamera 
   const [startNode] = layout.nodes;
   if (!startNode || fittedCamera.scale >= MIN_LEGIBLE_SCALE) return fittedCamera;
   const { y, scale } = centerRect(startNode, MIN_LEGIBLE_SCALE, viewport);
-  return { x: PADDING.x, y: Math.min(y, PADDING.y), scale };
+  return { x: PADDING.x, y: Math.min(y, PADDING.top), scale };
 }
 
 /** Centres `node`, and zooms in if it is too small to read. */
@@ -50,8 +53,8 @@ export function revealNode({ x, y, scale }: MapCamera, node: Rect, viewport: Siz
     x: clamp(x, PADDING.x - node.x * scale, viewport.width - PADDING.x - (node.x + node.w) * scale),
     y: clamp(
       y,
-      PADDING.y - node.y * scale,
-      viewport.height - PADDING.y - (node.y + node.h) * scale,
+      PADDING.top - node.y * scale,
+      viewport.height - PADDING.bottom - (node.y + node.h) * scale,
     ),
     scale,
   };

@@ -6,7 +6,7 @@ import type { Size } from "../geometry/rect";
 import { findReachableScreens } from "./reachability";
 
 export const COLUMN_GAP = 76;
-const ROW_GAP = 76;
+const ROW_GAP = 68;
 /** The extra space above the orphans, which holds their heading. */
 const ORPHAN_OFFSET = 64;
 

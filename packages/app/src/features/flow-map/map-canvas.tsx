@@ -12,7 +12,8 @@ import { useCommands } from "@/features/commands/command-registry";
 import { Button, IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { Row } from "@/ui/stack";
-import { CanvasToolbar, listZoomCommands, ZoomControls } from "@/ui/zoom-controls";
+import { RADIUS } from "@/ui/theme/tokens";
+import { listZoomCommands, ZoomControls } from "@/ui/zoom-controls";
 import { MapContent } from "./map-content";
 import { MapSearch } from "./map-search";
 import { MapSurface } from "./map-surface";
@@ -58,15 +59,15 @@ export function MapCanvas({ layout, viewport }: { layout: FlowLayout; viewport: 
       <Row pointerEvents="box-none" style={styles.topControls}>
         <MapSearch nodes={layout.nodes} onMatch={showMatch} />
         {toggleRepeats && (
-          <CanvasToolbar>
+          <Row style={styles.toggleBackground}>
             <ToggleControl
-              variant="ghost"
+              variant="secondary"
               icon={Layers}
               label={toggleRepeats.label}
               tone={showsRepeats ? "shared" : "text"}
               onPress={toggleRepeats.run}
             />
-          </CanvasToolbar>
+          </Row>
         )}
       </Row>
       <MapSurface
@@ -91,7 +92,8 @@ export function MapCanvas({ layout, viewport }: { layout: FlowLayout; viewport: 
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
+  toggleBackground: { borderRadius: RADIUS.control, backgroundColor: theme.colors.card },
   topControls: {
     position: "absolute",
     zIndex: 1,
@@ -105,4 +107,4 @@ const styles = StyleSheet.create({
     right: 16,
     bottom: 16 + bottomInset,
   }),
-});
+}));

@@ -53,11 +53,7 @@ export function MapContent({
   );
   const firstOrphan = layout.nodes.find((node) => node.isOrphan);
 
-  const renderTiles = (
-    tileEdges: FlowEdge[],
-    outlineNodes: FlowNode[],
-    strokeWidth: number,
-  ): ReactNode =>
+  const renderTiles = (tileEdges: FlowEdge[], outlineNodes: FlowNode[]): ReactNode =>
     listTileOrigins(region).map(({ x, y }) => (
       <MapTile
         key={`${x} ${y}`}
@@ -66,7 +62,7 @@ export function MapContent({
         scale={scale}
         edges={tileEdges}
         nodes={outlineNodes}
-        strokeWidth={strokeWidth}
+        isHighlighted={tileEdges === highlightedEdges}
       />
     ));
   return (
@@ -87,17 +83,13 @@ export function MapContent({
         testID="flow-edges"
         style={{ position: "absolute", pointerEvents: "none", opacity: hasHighlight ? 0.15 : 1 }}
       >
-        {renderTiles(
-          edges,
-          isOverview ? layout.nodes : NO_NODES,
-          scale < MIN_CAPTION_SCALE ? 1 : 1.5,
-        )}
+        {renderTiles(edges, isOverview ? layout.nodes : NO_NODES)}
       </PlainView>
       <PlainView
         testID="highlighted-flow-edges"
         style={{ position: "absolute", pointerEvents: "none" }}
       >
-        {hasHighlight && renderTiles(highlightedEdges, NO_NODES, 2.25)}
+        {hasHighlight && renderTiles(highlightedEdges, NO_NODES)}
       </PlainView>
       {firstOrphan && scale >= MIN_CAPTION_SCALE && (
         <PlainView

@@ -1,6 +1,7 @@
 import { COLUMN_GAP, type FlowNode } from "@taptrail/core/flow/node-layout";
 import { formatSeconds } from "@taptrail/core/text/format";
 import Flag from "lucide-react-native/icons/flag";
+import Timer from "lucide-react-native/icons/timer";
 import { memo, useEffect, useRef, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -15,7 +16,7 @@ import { isFocusVisible } from "./focus-visible";
 import type { NodeHandlers } from "./use-node-interaction";
 
 export const MIN_CAPTION_SCALE = 0.42;
-const MIN_PILL_SCALE = 0.75;
+const MIN_PILL_SCALE = 0.85;
 
 interface MapNodeProps {
   node: FlowNode;
@@ -33,6 +34,7 @@ function NodeCaption({
   scale,
   isStart,
 }: Pick<MapNodeProps, "node" | "scale" | "isStart">): ReactNode {
+  const { timerMs } = node.screen;
   const hasPills = scale >= MIN_PILL_SCALE;
   return (
     <PlainView
@@ -48,13 +50,12 @@ function NodeCaption({
       }}
     >
       {isStart && !hasPills && <Icon icon={Flag} tone="accent" size={12} />}
+      {timerMs !== null && !hasPills && <Icon icon={Timer} tone="muted" size={12} />}
       <Text size="caption" numberOfLines={1}>
         {node.screen.name}
       </Text>
       {isStart && hasPills && <Pill tone="accent" label="Start" />}
-      {node.screen.timerMs !== null && hasPills && (
-        <Pill label={formatSeconds(node.screen.timerMs)} />
-      )}
+      {timerMs !== null && hasPills && <Pill label={formatSeconds(timerMs)} />}
     </PlainView>
   );
 }

@@ -59,7 +59,7 @@ export function MapSearch({ nodes, onMatch }: MapSearchProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1, maxWidth: 300 },
+  field: { flex: 1, maxWidth: 360 },
   status: { flexShrink: 0 },
   next: { marginVertical: -1, marginLeft: -8, marginRight: -11 },
 });

@@ -3,10 +3,15 @@ import { formatEdgePaths } from "@taptrail/core/flow/edge-paths";
 import type { FlowEdge } from "@taptrail/core/flow/layout";
 import type { FlowNode } from "@taptrail/core/flow/node-layout";
 import { isInRegion, TILE_SIZE } from "@taptrail/core/flow/tiles";
+import { clamp } from "@taptrail/core/geometry/rect";
 import { memo, type ReactNode } from "react";
 import Svg, { Path } from "react-native-svg";
 import { PlainView } from "@/ui/plain-view";
 import { ThemeColors } from "@/ui/theme-colors";
+
+const HIGHLIGHTED_STROKE_WIDTH = 2.25;
+/** Edges that lead back or sideways are fainter, so that the forward flow reads first. */
+const RETURN_EDGE_OPACITY = 0.45;
 
 const EDGE_KINDS: FlowEdge["kind"][] = ["shared", "hotspot", "timer"];
 
@@ -14,29 +19,34 @@ interface EdgeGroupProps {
   edges: FlowEdge[];
   scale: number;
   color: string;
-  strokeWidth: number;
   isDashed: boolean;
+  isHighlighted: boolean;
 }
 
 /** Edges of one style share their path elements. A hollow dot marks a hotspot below the thumbnail. */
-function EdgeGroup({ edges, scale, color, strokeWidth, isDashed }: EdgeGroupProps): ReactNode {
+function EdgeGroup({ edges, scale, color, isDashed, isHighlighted }: EdgeGroupProps): ReactNode {
   if (edges.length === 0) return null;
-  const data = { lines: "", arrowheads: "", dots: "", hollowDots: "" };
+  const data = { curve: "", polyline: "", arrowheads: "", dots: "", hollowDots: "" };
   for (const { route, startsBelowThumbnail } of edges) {
     const { line, arrowhead, dot } = formatEdgePaths(route, scale);
-    data.lines += line;
+    data[route.shape] += line;
     data.arrowheads += arrowhead;
     data[startsBelowThumbnail ? "hollowDots" : "dots"] += dot;
   }
+  const lineProps = {
+    fill: "none",
+    stroke: color,
+    strokeWidth: isHighlighted ? HIGHLIGHTED_STROKE_WIDTH : clamp(3 * scale, 0.75, 1.5),
+    strokeDasharray: isDashed ? "5 4" : undefined,
+  };
   return (
     <>
       <Path
-        d={data.lines}
-        fill="none"
-        stroke={color}
-        strokeWidth={strokeWidth}
-        strokeDasharray={isDashed ? "5 4" : undefined}
+        d={data.polyline}
+        {...lineProps}
+        strokeOpacity={isHighlighted ? 1 : RETURN_EDGE_OPACITY}
       />
+      <Path d={data.curve} {...lineProps} />
       <Path d={data.arrowheads} fill={color} />
       <Path d={data.dots} fill={color} stroke={MARK_COLORS.halo} />
       <Path d={data.hollowDots} fill={MARK_COLORS.halo} stroke={color} strokeWidth={1.5} />
@@ -57,7 +67,7 @@ interface MapTileProps {
   edges: FlowEdge[];
   /** Nodes to draw as plain rectangles. */
   nodes: FlowNode[];
-  strokeWidth: number;
+  isHighlighted: boolean;
 }
 
 /** Draws the part of `edges` and `nodes` that lies in the tile at (`x`, `y`). */
@@ -67,7 +77,7 @@ export const MapTile = memo(function MapTile({
   scale,
   edges,
   nodes,
-  strokeWidth,
+  isHighlighted,
 }: MapTileProps): ReactNode {
   const region = { x, y, w: TILE_SIZE, h: TILE_SIZE };
   const tileEdges = edges.filter((edge) =>
@@ -86,7 +96,7 @@ export const MapTile = memo(function MapTile({
                 edges={tileEdges.filter((edge) => edge.kind === kind)}
                 scale={scale}
                 color={kind === "shared" ? colors.shared : colors.accent}
-                strokeWidth={strokeWidth}
+                isHighlighted={isHighlighted}
                 isDashed={kind === "timer"}
               />
             ))}

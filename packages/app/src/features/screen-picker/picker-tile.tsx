@@ -64,5 +64,5 @@ export function PickerTile({
 
 const styles = StyleSheet.create({
   tile: { gap: 6, padding: RING_OUTSET, borderRadius: RADIUS.dialog, _web: { outlineOffset: -2 } },
-  checkMark: { position: "absolute", top: 6, left: 6 },
+  checkMark: { position: "absolute", top: 6, right: 6 },
 });

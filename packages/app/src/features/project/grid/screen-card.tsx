@@ -132,7 +132,7 @@ export const ScreenCard = memo(function ScreenCard({
 
 const styles = StyleSheet.create({
   thumbnail: { borderRadius: RADIUS.card, _web: { outlineOffset: 5 } },
-  checkMark: { position: "absolute", top: 0, left: 0, padding: 8 },
+  checkMark: { position: "absolute", top: 0, right: 0, padding: 8 },
   caption: { gap: 2, paddingTop: 8 },
   nameBesideMenu: { marginRight: 18 },
   menuButton: (size: number) => ({

@@ -1,0 +1,74 @@
+import { expect, test } from "vitest";
+import { createOutlineProject } from "../../../../test/support/outline";
+import { checkPrototype } from "./check";
+
+const BACK = { targetType: "back" };
+
+function listFindings({ view }) {
+  return checkPrototype(view).map(({ kind, screen }) => `${kind}: ${screen.name}`);
+}
+
+test.each([
+  ["a connected prototype has no findings", { A: { links: ["B"] }, B: { links: [BACK] } }, []],
+  ["an empty project has no findings", {}, []],
+  ["a project's only screen is no dead end", { A: {} }, []],
+  ["a hotspot with no target is unlinked", { A: { links: [{}] } }, ["unlinked: A"]],
+  ["a timer with no target is unlinked", { A: { timerMs: 1000 } }, ["unlinked-timer: A"]],
+  ["a screen with no way out is a dead end", { A: { links: ["B"] }, B: {} }, ["dead-end: B"]],
+  [
+    "a link to the same screen is no way out",
+    { A: { links: ["B"] }, B: { links: ["B"] } },
+    ["dead-end: B"],
+  ],
+  [
+    "a URL is no way out",
+    { A: { links: ["B"] }, B: { links: [{ url: "https://example.com/" }] } },
+    ["dead-end: B"],
+  ],
+  ["an overlay is no dead end", { A: { links: [{ to: "B", isOverlay: true }] }, B: {} }, []],
+  [
+    "an overlay that is also a full screen is a dead end",
+    { A: { links: [{ to: "B", isOverlay: true }, "B"] }, B: {} },
+    ["dead-end: B"],
+  ],
+  [
+    "Back does not leave the start screen",
+    { A: { links: [BACK] }, B: { links: ["A"] } },
+    ["dead-end: A", "orphan: B"],
+  ],
+  ["a timer makes its target reachable", { A: { timer: "B" }, B: { links: ["A"] } }, []],
+  [
+    "screens that link only to each other are orphans",
+    { A: { links: ["B"] }, B: { links: ["A"] }, C: { links: ["D"] }, D: { links: ["C"] } },
+    ["orphan: C", "orphan: D"],
+  ],
+  [
+    "a timer loop is reported once, without its lead-in",
+    { A: { timer: "B" }, B: { timer: "C" }, C: { timer: "B" } },
+    ["timer-loop: B"],
+  ],
+  ["a timer to its own screen is a loop", { A: { timer: "A" } }, ["timer-loop: A"]],
+  [
+    "a loading screen needs a way on",
+    { A: { links: ["B"] }, B: { isLoading: true, links: [BACK] } },
+    ["stuck-loading: B"],
+  ],
+  ["a screen whose image changed size is listed", { A: { isResized: true } }, ["resized: A"]],
+])("%s", (_title, outline, expectedFindings) => {
+  expect(listFindings(createOutlineProject(outline))).toEqual(expectedFindings);
+});
+
+test("deleting the target of a shared hotspot gives one finding for all of its screens", () => {
+  const tab = { to: "C", shared: "Tab" };
+  const project = createOutlineProject({
+    A: { links: ["B", tab] },
+    B: { links: ["A", tab] },
+    C: {},
+  });
+
+  const { view } = project.applyEdits([{ op: "delete", entity: "screen", id: project.ids.C }]);
+
+  expect(checkPrototype(view)).toMatchObject([
+    { kind: "unlinked", screen: { name: "A" }, screenCount: 2 },
+  ]);
+});
