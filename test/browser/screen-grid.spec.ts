@@ -23,9 +23,9 @@ test("deleting a screen says what it unlinks, and Undo restores the link", async
   press,
 }) => {
   await page.goto((await sendOutline(admin, SHOP)).url);
-  await press(getButton(page, "Actions for Cart"));
+  await press(getButton(page, "Actions for Done"));
   await press(getMenuItem(page, "Delete"));
-  await expect(page.getByRole("dialog")).toContainText("This will unlink 1 hotspot on Home.");
+  await expect(page.getByRole("dialog")).toContainText("This will unlink 1 hotspot on Cart.");
   await press(getButton(page.getByRole("dialog"), "Delete"));
   await expect(getGrid(page).getByText("1 unlinked")).toBeVisible();
 

@@ -21,6 +21,7 @@ function FlowMap(): ReactNode {
   const [viewport, setViewport] = useState<Size | null>(null);
   return (
     <Column
+      testID="flow-map"
       role="region"
       aria-label="Flow map"
       gap={0}

@@ -33,7 +33,7 @@ export function MapSurface({
 
   const gesture = useMemo(() => {
     const pan = Gesture.Pan()
-      .withTestId("flow-map-pan")
+
       .minDistance(MIN_PAN_DISTANCE)
       .averageTouches(true)
       .mouseButton(MouseButton.LEFT | MouseButton.MIDDLE)
