@@ -3,6 +3,7 @@ import { findAccessibilityViolations } from "./support/accessibility";
 import { expect } from "./support/fixtures";
 import { openPointer, openTouchScreen } from "./support/gestures";
 import { defineLivePlayScenarios } from "./support/live-play-scenarios";
+import { openAppPlay } from "./support/open-players";
 import { createPlayTest, definePlayScenarios } from "./support/play-scenarios";
 import { buildLinkedScreens, BUTTON, ON_BUTTON, ON_NOTHING } from "./support/play-screens";
 
@@ -15,10 +16,7 @@ const THREE_STEPS = {
   Third: {},
 };
 
-const openByUrl = ({ page, server, projectId }) =>
-  page.goto(`${server.url}/project/${projectId}/play`);
-
-const test = createPlayTest(openByUrl);
+const test = createPlayTest(openAppPlay);
 const testFromProject = createPlayTest(async ({ page, server, projectId }) => {
   await page.goto(`${server.url}/project/${projectId}`);
   await page.getByRole("button", { name: "Play", exact: true }).click();
@@ -32,7 +30,7 @@ async function walkToThird(surface) {
 }
 
 test.describe("Play in the app", () => {
-  definePlayScenarios(openByUrl);
+  definePlayScenarios(openAppPlay);
   defineLivePlayScenarios(test);
 });
 
@@ -139,7 +137,7 @@ test("Play works from cached images when the server is unreachable @touch", asyn
 });
 
 test("a project with no screens says so @touch", async ({ page, admin, server }) => {
-  await openByUrl({ page, server, projectId: await createProject(admin) });
+  await openAppPlay({ page, server, projectId: await createProject(admin) });
 
   await expect(page.getByRole("heading", { name: "No screens yet" })).toBeVisible();
 });

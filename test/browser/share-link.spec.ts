@@ -1,21 +1,18 @@
 import { createProject } from "../support/content";
 import { addScreen } from "../support/images";
-import { createPlayProject, createShareLink } from "../support/play-project";
+import { createPlayProject } from "../support/play-project";
 import { findAccessibilityViolations } from "./support/accessibility";
 import { expect } from "./support/fixtures";
 import { defineLivePlayScenarios } from "./support/live-play-scenarios";
+import { openShareLink } from "./support/open-players";
 import { createPlayTest, definePlayScenarios } from "./support/play-scenarios";
 import { buildLinkedScreens, ON_BUTTON } from "./support/play-screens";
 
 const PASSWORD = "open sesame";
 
-async function openLink({ page, admin, projectId }, password?: string) {
-  await page.goto((await createShareLink(admin, projectId, password)).url);
-}
-
 async function openLockedLink(page, admin) {
   const { projectId } = await createPlayProject(admin, buildLinkedScreens());
-  await openLink({ page, admin, projectId }, PASSWORD);
+  await openShareLink({ page, admin, projectId }, PASSWORD);
 }
 
 async function enterPassword(page, password: string) {
@@ -26,10 +23,10 @@ async function enterPassword(page, password: string) {
   ]);
 }
 
-const test = createPlayTest(openLink);
+const test = createPlayTest(openShareLink);
 
 test.describe("a share link", () => {
-  definePlayScenarios(openLink);
+  definePlayScenarios(openShareLink);
   defineLivePlayScenarios(test);
 });
 
@@ -87,7 +84,7 @@ test("an empty link starts to play when it gains a screen @touch", async ({
   surface,
 }) => {
   const projectId = await createProject(admin);
-  await openLink({ page, admin, projectId });
+  await openShareLink({ page, admin, projectId });
   await expect(page.getByRole("heading")).toHaveText("No screens yet");
 
   await addScreen(admin, projectId, { name: "Home" });

@@ -79,6 +79,15 @@ test("keep scroll carries the distance over to an image of another scale and hei
   expect(navigation.history.at(-1).scrollY).toBe(0.25);
 });
 
+test.each([
+  ["menu", 1],
+  ["b", 0],
+])("the overlay %s slides up at scroll %i", (screenId, expectedScrollY) => {
+  expect(walk({ screenId, isOverlay: true, transition: "slide-up" }).at(-1).scrollY).toBe(
+    expectedScrollY,
+  );
+});
+
 test("the history is bounded", () => {
   const links = Array.from({ length: 500 }, (_, index) => ({ screenId: index % 2 ? "a" : "b" }));
 

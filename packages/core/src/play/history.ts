@@ -3,6 +3,7 @@ import type { Transition } from "@taptrail/protocol/transitions";
 import type { Size } from "../geometry/rect";
 import { findScreen, type Prototype } from "./prototype";
 import type { Motion } from "./transitions";
+import { isOneViewportHigh } from "./viewport";
 
 const MAX_HISTORY_LENGTH = 200;
 
@@ -106,7 +107,11 @@ export function followLink(
   const origin = isOverlay ? history.at(-1) : listVisibleVisits(history)[0];
   if (!target || !origin) return null;
   const source = findScreen(prototype, origin.screenId);
-  const scrollY = keepScroll ? transferScroll(origin.scrollY, source, target) : 0;
+  // A sheet drawn at the foot of a full-size image must be in view in a lower window too.
+  const isSheet =
+    isOverlay && transition === "slide-up" && isOneViewportHigh(target, prototype.viewport);
+  const defaultScrollY = isSheet ? 1 : 0;
+  const scrollY = keepScroll ? transferScroll(origin.scrollY, source, target) : defaultScrollY;
   const visit = { screenId, isOverlay, scrollY, transition, durationMs };
   const visits = (isOverlay ? pushOverlayVisit : pushBaseVisit)(prototype, history, visit);
   return {

@@ -77,3 +77,8 @@ export function fitViewport(viewport: Size, bounds: Size): Size {
   const width = Math.max(Math.floor(viewport.width * scale), 1);
   return { width, height: (width * viewport.height) / viewport.width };
 }
+
+/** True when `screen`, fitted to the width, needs no scrolling on the device it was drawn for. */
+export function isOneViewportHigh(screen: Size, viewport: Size): boolean {
+  return (screen.height * viewport.width) / screen.width <= viewport.height + 1;
+}

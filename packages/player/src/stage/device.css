@@ -10,7 +10,7 @@
   overflow: hidden;
 }
 
-@media (min-width: 720px) {
+@media (min-width: 720px) and (min-height: 480px) {
   .device-area {
     place-items: center;
     padding: 24px;

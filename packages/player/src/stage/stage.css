@@ -105,11 +105,10 @@
 .activity-indicator {
   position: absolute;
   z-index: 1000;
-  bottom: 18%;
-  left: calc(50% - 20px);
-  width: 40px;
-  height: 40px;
-  padding: 10px;
+  bottom: 40px;
+  left: calc(50% - 16px);
+  width: 32px;
+  padding: 6px;
   border-radius: 50%;
   background: #141418b8;
   pointer-events: none;

@@ -34,7 +34,7 @@
   display: none;
 }
 
-@media (min-width: 720px) {
+@media (min-width: 720px) and (min-height: 480px) {
   .viewer {
     padding-top: 48px;
   }

@@ -25,12 +25,12 @@ import { Page } from "@/features/shell/page";
 import { useDocumentTitle } from "@/features/shell/use-document-title";
 import { compactCommands } from "@/ui/command";
 import { Button } from "@/ui/controls/button";
-import { useIsCompact } from "@/ui/density";
 import { Column } from "@/ui/stack";
 import { EmptyState } from "@/ui/states";
 import { ExitHint } from "./exit-hint";
 import { PlayStage } from "./play-stage";
 import { PlayToolbar } from "./play-toolbar";
+import { useIsFramed } from "./use-is-framed";
 import { usePlayEvent } from "./use-play-event";
 import { useSystemBack } from "./use-system-back";
 
@@ -52,7 +52,7 @@ function useProjectEngine(startScreenId?: string): PlayEngine {
 
 function Player({ startScreenId }: { startScreenId?: string }): ReactNode {
   const { project } = useProject();
-  const isCompact = useIsCompact();
+  const isFramed = useIsFramed();
   const isFocused = useIsFocused();
   const canEdit = usePermission("content.write");
   const engine = useProjectEngine(startScreenId);
@@ -90,9 +90,11 @@ function Player({ startScreenId }: { startScreenId?: string }): ReactNode {
       <Stack.Screen options={STACK_OPTIONS} />
       {isFocused && <SystemBars hidden />}
       <Column role="main" gap={0} fill>
-        {!isCompact && <PlayToolbar screenName={screen?.name ?? ""} commands={commands} />}
-        <PlayStage engine={engine} onExit={exitPlay} />
-        <ExitHint />
+        {isFramed && <PlayToolbar screenName={screen?.name ?? ""} commands={commands} />}
+        <Column gap={0} fill>
+          <PlayStage engine={engine} onExit={exitPlay} />
+          <ExitHint />
+        </Column>
       </Column>
       {screen && <PlayApiPanel screenId={screen.id} tappedHotspotIds={tappedHotspotIds} />}
     </View>

@@ -5,10 +5,10 @@ import { useKeepAwake } from "expo-keep-awake";
 import { useState, useSyncExternalStore, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useIsCompact } from "@/ui/density";
 import { THEMES } from "@/ui/theme/tokens";
 import { PlaySurface, type PlaySurfaceProps } from "./play-surface";
 import { useIsForeground } from "./use-is-foreground";
+import { useIsFramed } from "./use-is-framed";
 
 const FRAME_MARGIN = 24;
 
@@ -24,7 +24,7 @@ function WakeLock(): ReactNode {
 /** Fills its parent with the prototype: edge to edge on a phone, and in a device frame when wide. */
 export function PlayStage({ engine, onExit }: Omit<PlaySurfaceProps, "size">): ReactNode {
   const { viewport } = useSyncExternalStore(engine.subscribe, engine.getPrototype);
-  const isFramed = !useIsCompact();
+  const isFramed = useIsFramed();
   const isForeground = useIsForeground();
   const [area, setArea] = useState<Size | null>(null);
   const fitFrame = ({ width, height }: Size): Size =>

@@ -5,7 +5,6 @@ import { Divider } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
 import { getErrorMessage } from "@/ui/error-message";
 import { confirmAction } from "@/ui/overlays/confirm";
-import { showToast } from "@/ui/overlays/toast";
 import { Column, Row } from "@/ui/stack";
 import { Notice } from "@/ui/states";
 import { Text } from "@/ui/text";
@@ -13,18 +12,18 @@ import { LinkCard } from "./link-card";
 import { PasswordSetting } from "./password-setting";
 import { useLinkMutation } from "./use-share-links";
 
-/** One active link, with its password and Revoke. */
-export function LinkSettings({
-  link,
-  isDisabled,
-}: {
+interface LinkSettingsProps {
   link: ShareLink;
   isDisabled: boolean;
-}): ReactNode {
+  onRevoked(): void;
+}
+
+/** One active link, with its password and Revoke. */
+export function LinkSettings({ link, isDisabled, onRevoked }: LinkSettingsProps): ReactNode {
   const { project } = useProject();
   const { mutate, isPending, error } = useLinkMutation(async (backend) => {
     const revokedLink = await backend.call(revokeShareLinkRoute, { params: { id: link.id } });
-    showToast("Link revoked");
+    onRevoked();
     return revokedLink;
   });
 

@@ -94,7 +94,6 @@ export function PasswordSetting({
       )}
       {link.hasPassword && !isEditing && (
         <Notice
-          tone="success"
           icon={LockKeyhole}
           message="Visitors need the password."
           action={

@@ -1,5 +1,6 @@
-import { createShareLinkRoute, type ShareLink } from "@taptrail/protocol/routes/sharing";
+import { createShareLinkRoute } from "@taptrail/protocol/routes/sharing";
 import { setStringAsync } from "expo-clipboard";
+import Check from "lucide-react-native/icons/check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Link from "lucide-react-native/icons/link";
 import { useState, type ReactNode } from "react";
@@ -8,24 +9,24 @@ import { useProject } from "@/data/page-scope";
 import { generateId } from "@/platform/generate-id";
 import { getErrorMessage } from "@/ui/error-message";
 import { Sheet, SheetActions } from "@/ui/overlays/sheet";
-import { showToast } from "@/ui/overlays/toast";
 import { ErrorState, Notice, Skeleton } from "@/ui/states";
 import { Text } from "@/ui/text";
 import { LinkSettings } from "./link-settings";
 import { useLinkMutation, useShareLinks } from "./use-share-links";
 
-/** Safari refuses the clipboard once a request has outlasted the tap. Copy is then one tap away. */
-async function copyNewLink({ url }: ShareLink): Promise<void> {
-  showToast((await setStringAsync(url)) ? "Link created and copied" : "Link created");
+interface CreateLinkActionProps {
+  isDisabled: boolean;
+  onCreated(isCopied: boolean): void;
 }
 
-function CreateLinkAction({ isDisabled }: { isDisabled: boolean }): ReactNode {
+function CreateLinkAction({ isDisabled, onCreated }: CreateLinkActionProps): ReactNode {
   const projectId = useProject().project.id;
   // A retry sends the same id, so a lost reply cannot leave a second link behind.
   const [id] = useState(generateId);
   const { mutate, isPending, error } = useLinkMutation(async (backend) => {
     const link = await backend.call(createShareLinkRoute, { body: { id, projectId } });
-    void copyNewLink(link);
+    // Safari refuses the clipboard once a request has outlasted the tap.
+    void setStringAsync(link.url).then(onCreated);
     return link;
   });
   return (
@@ -50,6 +51,8 @@ function CreateLinkAction({ isDisabled }: { isDisabled: boolean }): ReactNode {
 function ShareLinks(): ReactNode {
   const { data: links, error, refetch } = useShareLinks();
   const isOffline = !useIsOnline();
+  // Shown inline, because a toast would cover the sheet's controls on a phone.
+  const [successMessage, setSuccessMessage] = useState<string | null>(null);
   if (!links)
     return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton height={48} />;
   return (
@@ -60,10 +63,23 @@ function ShareLinks(): ReactNode {
           message="You're offline. Connect to create, change or revoke a link."
         />
       )}
+      {successMessage ? <Notice tone="success" icon={Check} message={successMessage} /> : null}
       {links.map((link) => (
-        <LinkSettings key={link.id} link={link} isDisabled={isOffline} />
+        <LinkSettings
+          key={link.id}
+          link={link}
+          isDisabled={isOffline}
+          onRevoked={() => setSuccessMessage("Link revoked")}
+        />
       ))}
-      {links.length === 0 && <CreateLinkAction isDisabled={isOffline} />}
+      {links.length === 0 && (
+        <CreateLinkAction
+          isDisabled={isOffline}
+          onCreated={(isCopied) =>
+            setSuccessMessage(isCopied ? "Link created and copied" : "Link created")
+          }
+        />
+      )}
     </>
   );
 }

@@ -5,10 +5,10 @@ import { MOTION_MS } from "@/ui/theme/tokens";
 
 const BADGE_STYLE = {
   position: "absolute",
-  bottom: "18%",
+  bottom: 40,
   alignSelf: "center",
-  padding: 10,
-  borderRadius: 20,
+  padding: 6,
+  borderRadius: 16,
   backgroundColor: "rgba(20, 20, 24, 0.72)",
 } as const;
 
