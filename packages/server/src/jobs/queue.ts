@@ -47,7 +47,9 @@ export function createJobQueue(database: Database, logger: Logger): JobQueue {
   async function registerHandler({ name, schedule, run }: JobHandler): Promise<void> {
     await boss.createQueue(name, { name, ...RETRY_POLICY });
     if (schedule) await boss.schedule(name, schedule, {});
-    await boss.work(name, async ([job]) => {
+    const workerId = await boss.work(name, async ([job]) => {
+      // Skips the polling delay after this job, so a backlog drains without a pause per job.
+      boss.notifyWorker(workerId);
       await run(job?.data).catch((error: unknown) => {
         logger.warn({ err: error, job: name }, "job failed");
         throw unwrapQueryError(error);
