@@ -52,7 +52,9 @@ function EventLine({ event }: { event: ActivityEvent }): ReactNode {
   const time = timeFormat.format(new Date(event.at));
   const content = (
     <>
-      <Avatar id={event.actorId ?? ""} name={event.actorName ?? "?"} size={28} shape="circle" />
+      <View style={styles.avatar}>
+        <Avatar id={event.actorId ?? ""} name={event.actorName ?? "?"} size={28} shape="circle" />
+      </View>
       <Column gap={2} fill>
         <Sentence parts={parts} />
         {note ? (
@@ -134,6 +136,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: 12,
     _web: { outlineOffset: -2 },
   },
+  avatar: { alignSelf: "flex-start" },
   chevron: { width: CHEVRON_SIZE, marginLeft: -6 },
   copyAction: { alignItems: "flex-start", paddingLeft: 56, paddingBottom: 12 },
 }));

@@ -7,13 +7,15 @@ import Send from "lucide-react-native/icons/send";
 import UserCog from "lucide-react-native/icons/user-cog";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "@/data/account";
 import { usePermission } from "@/data/page-scope";
 import { Avatar } from "@/ui/avatar";
 import { CardRow } from "@/ui/card";
 import type { Command } from "@/ui/command";
 import { Select } from "@/ui/controls/select";
-import { useIsCompact } from "@/ui/density";
+import { useDensity, useIsCompact } from "@/ui/density";
 import { Spinner } from "@/ui/icon";
 import { MenuButton } from "@/ui/overlays/menu";
 import { Text } from "@/ui/text";
@@ -36,12 +38,13 @@ function describeInvitation({ expiresAt, hasDeliveryFailed }: Membership, now: n
 export function MemberRow({ membership, isLastAdmin, now }: MemberRowProps): ReactNode {
   const { user } = useAccount();
   const isCompact = useIsCompact();
-  const canManage = usePermission("org.manage") && !isLastAdmin;
+  const { controlHeight } = useDensity();
+  const isAdmin = usePermission("org.manage");
+  const canManage = isAdmin && !isLastAdmin;
   const actions = useMemberActions(membership);
   const name = getMemberName(membership);
   const isSelf = membership.userId === user.id;
   const isInvited = membership.status === "invited";
-  const hasRoleSelect = canManage && !isCompact;
 
   const roleCommands = ROLES.filter((role) => role !== membership.role).map((role): Command => ({
     id: role,
@@ -82,38 +85,47 @@ export function MemberRow({ membership, isLastAdmin, now }: MemberRowProps): Rea
     },
   ];
 
+  const roleLabel = ROLE_TEXT[membership.role].label;
+  const description = membership.user?.email ?? describeInvitation(membership, now);
+  const menu = actions.isPending ? <Spinner /> : <MenuButton title={name} commands={commands} />;
+  const roleColumn = (
+    <View style={styles.roleColumn}>
+      {canManage ? (
+        <Select
+          label={`Role of ${name}`}
+          options={ROLE_OPTIONS}
+          value={membership.role}
+          onChange={actions.changeRole}
+        />
+      ) : (
+        <Text tone="muted" style={styles.roleLabel(isAdmin)}>
+          {roleLabel}
+        </Text>
+      )}
+    </View>
+  );
   return (
     <CardRow
       title={isSelf ? `${name} (you)` : name}
-      description={membership.user?.email ?? describeInvitation(membership, now)}
+      description={isCompact ? `${roleLabel} · ${description}` : description}
       leading={
         <Avatar id={membership.userId ?? membership.id} name={name} size={32} shape="circle" />
       }
-      detail={
-        <>
-          {actions.isPending && <Spinner />}
-          {!hasRoleSelect && (
-            <Text size="label" tone="muted">
-              {ROLE_TEXT[membership.role].label}
-            </Text>
-          )}
-        </>
-      }
       actions={
-        canManage && (
-          <>
-            {hasRoleSelect && (
-              <Select
-                label={`Role of ${name}`}
-                options={ROLE_OPTIONS}
-                value={membership.role}
-                onChange={actions.changeRole}
-              />
-            )}
-            <MenuButton title={name} commands={commands} />
-          </>
-        )
+        <>
+          {!isCompact && roleColumn}
+          {isAdmin && <View style={styles.menuColumn(controlHeight)}>{canManage && menu}</View>}
+        </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  roleColumn: { minWidth: 104 },
+  roleLabel: (isAmongSelects: boolean) => ({
+    paddingHorizontal: 12,
+    textAlign: isAmongSelects ? "left" : "right",
+  }),
+  menuColumn: (width: number) => ({ width }),
+});

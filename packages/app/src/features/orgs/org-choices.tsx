@@ -11,6 +11,7 @@ import { generateId } from "@/platform/generate-id";
 import { Avatar } from "@/ui/avatar";
 import { Card, CardRow, LabeledGroup } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
+import { useDensity } from "@/ui/density";
 import { promptText } from "@/ui/overlays/prompt";
 import { InvitationCard } from "./invitation-card";
 import { useOpenNewOrg } from "./use-open-new-org";
@@ -23,6 +24,7 @@ export function OrgChoices({
   invitations: Invitation[];
 }): ReactNode {
   const backend = useBackend();
+  const { isTouch } = useDensity();
   const openNewOrg = useOpenNewOrg();
   // One id per visit, so that a retry after a lost response does not create a second org.
   const [newOrgId] = useState(generateId);
@@ -37,7 +39,7 @@ export function OrgChoices({
     },
   };
   if (orgs.length === 0 && invitations.length === 0)
-    return <SingleFieldForm {...orgForm} autoFocus />;
+    return <SingleFieldForm {...orgForm} autoFocus={!isTouch} />;
 
   return (
     <>

@@ -68,7 +68,8 @@ export function OrgPickerPage(): ReactNode {
   return (
     <EntryFrame
       title={isFirstOrg ? "Create your organisation" : "Choose an organisation"}
-      description="An organisation holds a team's projects and members."
+      description="It holds a team's projects and members."
+      hasBanner={isFirstOrg}
       onBack={router.canGoBack() ? router.back : undefined}
       footer={<AccountFooter />}
     >

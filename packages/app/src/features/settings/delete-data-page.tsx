@@ -74,8 +74,7 @@ export function DeleteDataPage(): ReactNode {
             This can't be undone
           </Text>
           <Text tone="muted">
-            Your name, email address and memberships are deleted, all your devices are signed out,
-            and this one is wiped.
+            Your name, email address and memberships are deleted, and this device is wiped.
           </Text>
         </Column>
         <DeletionPreview />

@@ -37,7 +37,7 @@ export function EmailStep({
   return (
     <EntryFrame
       title="Sign in"
-      description="We'll email you a code. If you're new, it creates your account."
+      description="Enter your email and we'll send you a code. If you're new here, that creates your account too."
       hasBanner
       footer={
         <>

@@ -1,6 +1,7 @@
+import { useIsFocused } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useEffect, useEffectEvent, type ReactNode } from "react";
+import { BackHandler, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SvgXml } from "react-native-svg";
 import { StyleSheet } from "react-native-unistyles";
@@ -18,9 +19,9 @@ import { renderArtworkSvg } from "./artwork-svg";
 
 const FORM_WIDTH = 360;
 
-function Artwork(): ReactNode {
+function Artwork({ isBanner }: { isBanner?: boolean }): ReactNode {
   return (
-    <View aria-hidden style={styles.artwork}>
+    <View aria-hidden style={isBanner ? styles.bannerArtwork : styles.panelArtwork}>
       <ThemeColors>
         {(colors) => <SvgXml xml={renderArtworkSvg(colors)} width="100%" height="100%" />}
       </ThemeColors>
@@ -45,6 +46,20 @@ function ArtworkPanel(): ReactNode {
   );
 }
 
+/** Steps of one page are not navigator screens, so Android's Back button would leave the app. */
+function useHardwareBack(onBack: (() => void) | undefined): void {
+  const isEnabled = useIsFocused() && Platform.OS === "android" && onBack !== undefined;
+  const goBack = useEffectEvent(() => onBack?.());
+  useEffect(() => {
+    if (!isEnabled) return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      goBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
+
 interface EntryFrameProps {
   title: string;
   description?: string;
@@ -67,6 +82,7 @@ export function EntryFrame({
   const isCompact = useIsCompact();
   const insets = useSafeAreaInsets();
   useDocumentTitle(title);
+  useHardwareBack(onBack);
   return (
     <View style={styles.frame}>
       <View role="main" style={styles.main(isCompact, insets.top, insets.left)}>
@@ -84,7 +100,7 @@ export function EntryFrame({
             {isCompact && hasBanner && (
               <View style={styles.banner}>
                 <DotGrid />
-                <Artwork />
+                <Artwork isBanner />
               </View>
             )}
             <Column gap={24} style={styles.form(isCompact)}>
@@ -141,6 +157,14 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.divider,
     backgroundColor: theme.colors.canvas,
   },
-  banner: { height: 200, overflow: "hidden", padding: 16, borderRadius: RADIUS.sheet },
-  artwork: { flexShrink: 1, width: "100%", maxWidth: 684, height: 440 },
+  // The banner gives way on a short phone, so that the form stays in view.
+  banner: {
+    flexGrow: 2,
+    flexBasis: 120,
+    maxHeight: 264,
+    overflow: "hidden",
+    borderRadius: RADIUS.sheet,
+  },
+  panelArtwork: { flexShrink: 1, width: "100%", maxWidth: 684, aspectRatio: 684 / 440 },
+  bannerArtwork: { position: "absolute", top: 16, right: 16, bottom: 16, left: 16 },
 }));
