@@ -1,0 +1,103 @@
+import { startIdentityProvider } from "../../dev/identity-provider";
+import { createAdmin } from "../support/accounts";
+import { generateEmail, getWrongCode, readLatestCode, readLatestLink } from "../support/mail";
+import { startTestServer, type TestServer } from "../support/test-server";
+import { findAccessibilityViolations } from "./support/accessibility";
+import { expect, test } from "./support/fixtures";
+
+async function requestCode(page, email) {
+  await page.getByRole("textbox", { name: "Email" }).fill(email);
+  await page.keyboard.press("Enter");
+  await expect(page.getByRole("heading", { name: "Check your email" })).toBeVisible();
+}
+
+const enterCode = (page, code) => page.getByRole("textbox", { name: "8-digit code" }).fill(code);
+
+test("a new user signs in by code and creates an org @touch", async ({ page, server, press }) => {
+  const email = generateEmail();
+  await page.goto(server.url);
+  await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+
+  await requestCode(page, email);
+  await enterCode(page, readLatestCode(server, email));
+  await page.getByRole("textbox", { name: "Organisation name" }).fill("Studio");
+  await press(page.getByRole("button", { name: "Create" }));
+
+  await expect(page.getByText("No projects yet")).toBeVisible();
+});
+
+test("a wrong code shows the server's message @touch", async ({ page, server }) => {
+  const email = generateEmail();
+  await page.goto(server.url);
+  await requestCode(page, email);
+
+  await enterCode(page, getWrongCode(readLatestCode(server, email)));
+
+  await expect(page.getByRole("alert")).toContainText("That code isn't right");
+});
+
+test("the emailed link switches to its account @mouse", async ({ page, server, admin, press }) => {
+  const email = `o'r&d+${generateEmail()}`;
+  await admin.request("POST", "/auth/email", { email });
+  await page.goto(readLatestLink(server, email));
+
+  await press(page.getByRole("button", { name: "Sign in" }));
+
+  await expect(page.getByText(`Signed in as ${email}`)).toBeVisible();
+  await expect(page).toHaveURL(`${server.url}/org`);
+});
+
+test("a revoked token leads to Sign in, and then back to the page @mouse", async ({
+  page,
+  server,
+  admin,
+}) => {
+  const membersUrl = `${server.url}/org/${admin.orgId}/members`;
+  await page.goto(membersUrl);
+  await expect(page.getByText("Test Admin (you)")).toBeVisible();
+
+  await admin.request("POST", "/auth/sign-out");
+  await requestCode(page, admin.user.email);
+  await enterCode(page, readLatestCode(server, admin.user.email));
+
+  await expect(page.getByText("Test Admin (you)")).toBeVisible();
+  await expect(page).toHaveURL(membersUrl);
+});
+
+test.describe("with a provider @mouse", () => {
+  test.describe.configure({ mode: "default" });
+  let identityProvider;
+  let server: TestServer;
+
+  test.beforeAll(async () => {
+    identityProvider = await startIdentityProvider();
+    server = await startTestServer({ identityProviders: [identityProvider.provider] });
+  });
+  test.afterAll(() => Promise.all([server.close(), identityProvider.close()]));
+  test.beforeEach(async ({ page }) => {
+    await page.goto(server.url);
+    await page.getByRole("button", { name: "Continue with Local provider" }).click();
+  });
+
+  test("an existing account confirms by code, and skips to its only org", async ({ page }) => {
+    const { user, orgId } = await createAdmin(server);
+    await page.locator("[name=email]").fill(user.email);
+    await page.getByRole("button", { name: "Allow" }).click();
+    await expect(page.getByRole("heading", { name: "Confirm your email" })).toBeVisible();
+
+    await enterCode(page, readLatestCode(server, user.email));
+
+    await expect(page).toHaveURL(`${server.url}/org/${orgId}`);
+  });
+
+  test("a cancelled sign-in says so and offers the way back", async ({ page }) => {
+    await page.getByRole("button", { name: "Cancel" }).click();
+    await expect(page.getByRole("alert")).toHaveText(
+      "Sign-in with Local provider was cancelled or refused.",
+    );
+
+    await page.getByRole("button", { name: "Back to sign in" }).click();
+    await expect(page.getByRole("textbox", { name: "Email" })).toBeVisible();
+  });
+});
