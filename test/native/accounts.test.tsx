@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { listActivityRoute } from "@taptrail/protocol/routes/activity";
 import { deleteMeRoute } from "@taptrail/protocol/routes/me";
 import { inviteMemberRoute, listMembershipsRoute } from "@taptrail/protocol/routes/memberships";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { getItem } from "expo-secure-store";
 import { openAuthSessionAsync } from "expo-web-browser";
@@ -18,9 +18,14 @@ function createFixture() {
   return { server, member };
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
-const enterText = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+async function pressButton(name) {
+  await fireEventAsync.press(await screen.findByRole("button", { name }));
+}
+
+async function enterText(label, text) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
 const readStoredAuth = () => JSON.parse(getItem("taptrail.auth"));
 
 test("a new install connects to a server and signs in by code", async () => {
