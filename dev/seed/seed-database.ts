@@ -7,6 +7,7 @@ import { getTimestamp, type ServerContext } from "@taptrail/server/context";
 import { memberships, orgs } from "@taptrail/server/orgs/tables";
 import { eq } from "drizzle-orm";
 import { SAMPLE_ACCOUNTS } from "../sample-accounts";
+import { seedSampleApi } from "./sample-api";
 import { seedDraftProject, seedSampleProject } from "./sample-project";
 import type { SeedContext } from "./seed-context";
 
@@ -49,7 +50,8 @@ export async function seedDatabaseOnce(server: ServerContext): Promise<void> {
   console.log("Adding the sample data…");
   const context = await createSampleOrg(server);
   await seedDraftProject(context);
-  await seedSampleProject(context);
+  const projectId = await seedSampleProject(context);
+  await seedSampleApi(context, projectId);
   await context.backend.call(signOutRoute, {});
   await pool.query("create schema dev_seeded");
 }
