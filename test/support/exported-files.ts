@@ -12,11 +12,12 @@ export function extractZip(bytes: Buffer, outputDirectory: string) {
   return contentsDirectory;
 }
 
-/** The text of each page. */
+/** The text of each page, on one line. */
 export function readPdfPages(pdfPath: string) {
   return execFileSync("pdftotext", ["-raw", pdfPath, "-"], { encoding: "utf8" })
     .split("\f")
-    .slice(0, -1);
+    .slice(0, -1)
+    .map((text) => text.replaceAll("\n", " "));
 }
 
 /** A PNG with one pixel a point. */
