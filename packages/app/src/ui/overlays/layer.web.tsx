@@ -14,7 +14,7 @@ function useAutoFocusRepair(): void {
     if (autoFocusedRef.current instanceof HTMLElement) autoFocusedRef.current.focus();
     return () => {
       // Modal took the field for its opener, so it restores nothing.
-      if (document.activeElement === document.body && opener instanceof HTMLElement) opener.focus();
+      if (opener instanceof HTMLElement) opener.focus();
     };
   }, [opener]);
 }
