@@ -7,6 +7,8 @@ export const PAGE_MARGIN = 20;
 export const PAGE_COLORS = {
   paper: "#ffffff",
   panel: "#f2f1ec",
+  /** Behind the transparent parts of a screen, so that a white overlay keeps its shape. */
+  matte: "#e4e2dc",
   rule: "#dedcd6",
   text: "#26262b",
   muted: "#55555e",

@@ -14,7 +14,7 @@ export async function encodeJpegUri(shape: ImageShape, tileUri: string): Promise
   if (!surface) throw new Error(`Cannot allocate a ${output.width}x${output.height} surface`);
 
   const canvas = surface.getCanvas();
-  canvas.clear(Skia.Color(PAGE_COLORS.paper));
+  canvas.clear(Skia.Color(PAGE_COLORS.matte));
   canvas.drawImageRectOptions(
     tile,
     source,

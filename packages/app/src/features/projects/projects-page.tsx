@@ -155,7 +155,7 @@ export function ProjectsPage(): ReactNode {
 
 const styles = StyleSheet.create({
   compactSearch: { paddingHorizontal: 16, paddingTop: 2, paddingBottom: 8 },
-  wideSearch: { width: 220, maxWidth: "32%" },
+  wideSearch: { width: 184 },
   notice: (isCompact: boolean) => ({
     paddingHorizontal: isCompact ? 16 : 24,
     paddingTop: isCompact ? 4 : 16,

@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 import type { Command } from "@/ui/command";
 import { Button, IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
-
-const MIN_WINDOW_WIDTH_FOR_LABELS = 1100;
+import { useIsNarrow } from "./use-is-narrow";
 
 interface HeaderButtonProps {
   command: Command;
@@ -15,9 +13,9 @@ interface HeaderButtonProps {
 export function HeaderButton({ command, variant = "secondary" }: HeaderButtonProps): ReactNode {
   const { label, icon, isDisabled, run } = command;
   const isCompact = useIsCompact();
-  const isNarrow = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_LABELS;
+  const isNarrow = useIsNarrow();
   const props = { variant, label, disabled: isDisabled, onPress: run };
-  return icon && isNarrow && variant === "secondary" ? (
+  return icon && (isCompact || isNarrow) && variant === "secondary" ? (
     <IconButton {...props} variant={isCompact ? "ghost" : variant} icon={icon} />
   ) : (
     <Button {...props} icon={icon} />

@@ -3,14 +3,13 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
-import { OfflineBadge } from "@/features/sync-status/save-indicators";
 import { IconButton } from "@/ui/controls/button";
-import { useDensity, useIsCompact } from "@/ui/density";
+import { useIsCompact } from "@/ui/density";
 import { Column, Row } from "@/ui/stack";
 import { LAYOUT } from "@/ui/theme/tokens";
 import { goBack } from "./go-back";
 import { PageCommands } from "./page-commands";
-import { PageTitle } from "./page-title";
+import { PageHeader } from "./page-header";
 import { DrawerButton } from "./sidebar/drawer";
 import { Sidebar } from "./sidebar/sidebar";
 import { useCurrentOrg } from "./use-current-org";
@@ -44,7 +43,6 @@ export function Page({
   children,
 }: PageProps): ReactNode {
   const isCompact = useIsCompact();
-  const { isTouch } = useDensity();
   const insets = useSafeAreaInsets();
   const org = useCurrentOrg();
   const hasSidebar = !isCompact && !leftPanel;
@@ -62,16 +60,13 @@ export function Page({
       <View style={styles.safeArea(insets.top, hasSidebar ? 0 : insets.left, insets.right)}>
         {!isCompact && leftPanel}
         <Column role="main" gap={0} fill>
-          <Row gap={isCompact ? 0 : 8} style={styles.header(isCompact, isTouch)}>
-            {isCompact && navigationButton}
-            <PageTitle
-              title={title}
-              subtitle={isCompact ? undefined : subtitle}
-              hasSaveState={!hasSidebar}
-            />
-            {hasSidebar && <OfflineBadge />}
-            {actions}
-          </Row>
+          <PageHeader
+            title={title}
+            subtitle={subtitle}
+            actions={actions}
+            hasSaveState={!hasSidebar}
+            navigationButton={isCompact && navigationButton}
+          />
           <Column gap={0} fill>
             {children}
           </Column>
@@ -95,13 +90,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingTop,
     paddingLeft,
     paddingRight,
-  }),
-  header: (isCompact: boolean, isTouch: boolean) => ({
-    minHeight: isTouch ? 56 : 48,
-    paddingLeft: isCompact ? 6 : 8,
-    paddingRight: isCompact ? 6 : 16,
-    borderBottomWidth: isCompact ? 0 : 1,
-    borderColor: theme.colors.divider,
   }),
   dock: (bottomInset: number) => ({
     paddingHorizontal: 16,

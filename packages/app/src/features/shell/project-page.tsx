@@ -14,6 +14,7 @@ import { MenuButton } from "@/ui/overlays/menu";
 import { HeaderButton } from "./header-button";
 import { Page } from "./page";
 import { PROJECT_TAB_NAMES, PROJECT_TABS, type ProjectTabName } from "./project-tabs";
+import { useIsNarrow } from "./use-is-narrow";
 import { usePrototypeCommands } from "./use-prototype-commands";
 
 const TAB_OPTIONS = PROJECT_TAB_NAMES.map((value) => ({ value, label: PROJECT_TABS[value].label }));
@@ -43,6 +44,7 @@ export function ProjectPage({
   children,
 }: ProjectPageProps): ReactNode {
   const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
   const { project } = useProject();
   const { playCommand, shareCommand, exportCommand, sheet } = usePrototypeCommands();
   const projectsHref = paths.projects(project.orgId);
@@ -51,9 +53,9 @@ export function ProjectPage({
     ...useProjectCommands(project, () => router.dismissTo(projectsHref)),
   ];
   useCommands("Project", [playCommand, shareCommand, exportCommand, ...menuCommands]);
-  // The other tabs need the header for their own controls, so there these two are in the menu.
-  const hasShareButton = tab === "screens";
-  const hasExportButton = tab === "screens" && !isCompact;
+  // Where the header has no room for these two, they are in the menu.
+  const hasShareButton = tab === "screens" && !isNarrow;
+  const hasExportButton = hasShareButton && !isCompact;
 
   const tabLabel = PROJECT_TABS[tab].label;
   const playButton = (
@@ -62,7 +64,7 @@ export function ProjectPage({
       icon={playCommand.icon}
       label={playCommand.label}
       disabled={playCommand.isDisabled}
-      fill={isCompact}
+      fill={isCompact && !(isNarrow && dock)}
       onPress={playCommand.run}
     />
   );

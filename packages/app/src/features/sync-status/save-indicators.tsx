@@ -5,6 +5,7 @@ import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { useIsOnline } from "@/data/account";
+import { useIsNarrow } from "@/features/shell/use-is-narrow";
 import { Touchable } from "@/ui/controls/touchable";
 import { useDensity, useIsCompact } from "@/ui/density";
 import { Icon } from "@/ui/icon";
@@ -50,13 +51,14 @@ export function SaveStateRow({ onPress }: { onPress(): void }): ReactNode {
 
 /** The save state under the title of a page with no sidebar. Its touch target fills its parent. */
 export function SaveStateCaption(): ReactNode {
-  const { kind, label } = getSaveState(useQueueSummary());
+  const { kind, label, shortLabel } = getSaveState(useQueueSummary());
+  const isNarrow = useIsNarrow();
   return (
     <>
       <Row gap={6} style={styles.caption}>
         <OfflineBadge />
         <Text aria-hidden size="caption" tone={APPEARANCES[kind].tone} numberOfLines={1}>
-          {label}
+          {isNarrow ? shortLabel : label}
         </Text>
       </Row>
       <Touchable label={label} onPress={openSyncSheet} style={styles.captionTarget} />

@@ -12,19 +12,25 @@ export interface QueueSummary {
 export interface SaveState {
   kind: "saved" | "saving" | "waiting" | "failed";
   label: string;
+  /** Fits beside the offline badge on the smallest phones. */
+  shortLabel: string;
+}
+
+function describeChanges(kind: SaveState["kind"], count: number, status: string): SaveState {
+  return {
+    kind,
+    label: `${formatCount(count, "change")} ${status}`,
+    shortLabel: `${count} ${status}`,
+  };
 }
 
 export function getSaveState(summary: QueueSummary): SaveState {
   const { editCount, uploadCount, refusedCount, isStalled, hasStorageFailure } = summary;
   const pendingCount = editCount + uploadCount;
-  if (hasStorageFailure && isStalled)
-    return { kind: "failed", label: `${formatCount(pendingCount, "change")} not saved` };
-  if (refusedCount > 0)
-    return { kind: "failed", label: `${formatCount(refusedCount, "change")} refused` };
-  if (pendingCount === 0) return { kind: "saved", label: "All changes saved" };
-  if (isStalled)
-    return { kind: "waiting", label: `${formatCount(pendingCount, "change")} waiting` };
-  if (uploadCount > 0)
-    return { kind: "saving", label: `Saving ${formatCount(uploadCount, "image")}…` };
-  return { kind: "saving", label: "Saving…" };
+  if (hasStorageFailure && isStalled) return describeChanges("failed", pendingCount, "not saved");
+  if (refusedCount > 0) return describeChanges("failed", refusedCount, "refused");
+  if (pendingCount === 0) return { kind: "saved", label: "All changes saved", shortLabel: "Saved" };
+  if (isStalled) return describeChanges("waiting", pendingCount, "waiting");
+  const label = uploadCount > 0 ? `Saving ${formatCount(uploadCount, "image")}…` : "Saving…";
+  return { kind: "saving", label, shortLabel: "Saving…" };
 }

@@ -12,7 +12,7 @@ export async function encodeJpeg(shape: ImageShape, tileUri: string): Promise<Ar
   const tile = await createImageBitmap(await (await fetch(tileUri)).blob());
   const { source, output } = planJpeg(shape, tile);
   const context = createCanvasContext(output);
-  context.fillStyle = PAGE_COLORS.paper;
+  context.fillStyle = PAGE_COLORS.matte;
   context.fillRect(0, 0, output.width, output.height);
   context.imageSmoothingQuality = "medium";
   context.drawImage(

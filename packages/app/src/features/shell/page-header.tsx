@@ -1,0 +1,77 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native-unistyles";
+import { OfflineBadge, SaveStateCaption } from "@/features/sync-status/save-indicators";
+import { useDensity, useIsCompact } from "@/ui/density";
+import { Column, Row } from "@/ui/stack";
+import { Text } from "@/ui/text";
+import { useIsNarrow } from "./use-is-narrow";
+
+interface PageHeaderProps {
+  title: string;
+  subtitle: string | undefined;
+  navigationButton: ReactNode;
+  actions: ReactNode;
+  /** True when there is no sidebar to show the save state. */
+  hasSaveState: boolean;
+}
+
+export function PageHeader({
+  title,
+  subtitle,
+  navigationButton,
+  actions,
+  hasSaveState,
+}: PageHeaderProps): ReactNode {
+  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
+  const { isTouch } = useDensity();
+  const gap = isCompact ? 0 : 8;
+  const offlineBadge = !hasSaveState && <OfflineBadge />;
+  return (
+    <Row gap={gap} style={[styles.header(isTouch), !isCompact && styles.wideHeader]}>
+      {navigationButton}
+      <Row style={styles.titleArea(isCompact)}>
+        <Column gap={0} style={styles.titleBlock}>
+          <Row style={styles.titles}>
+            {title ? (
+              <Text role="heading" size="title" numberOfLines={1} style={styles.title}>
+                {title}
+              </Text>
+            ) : null}
+            {subtitle && !isCompact ? (
+              <Text size="title" tone="muted" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Row>
+          {hasSaveState && <SaveStateCaption />}
+          {isNarrow && offlineBadge}
+        </Column>
+      </Row>
+      <Row gap={gap} style={!isCompact && styles.wideActions}>
+        {!isNarrow && offlineBadge}
+        {actions}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  header: (isTouch: boolean) => ({ minHeight: isTouch ? 56 : 48, paddingLeft: 6, paddingRight: 6 }),
+  // Actions that would squeeze out the title wrap onto a second line.
+  wideHeader: {
+    flexWrap: "wrap",
+    alignContent: "center",
+    paddingVertical: 2,
+    paddingLeft: 8,
+    paddingRight: 16,
+    borderBottomWidth: 1,
+    borderColor: theme.colors.divider,
+  },
+  titleArea: (isCompact: boolean) => ({ flexGrow: 1, flexBasis: isCompact ? 0 : 104, minWidth: 0 }),
+  titleBlock: { flexShrink: 1, paddingHorizontal: 8, paddingVertical: 1 },
+  titles: { minHeight: 22 },
+  // The subtitle is truncated first.
+  title: { flexShrink: 0, maxWidth: "100%" },
+  wideActions: { flexShrink: 1, flexWrap: "wrap", marginLeft: "auto", paddingVertical: 3 },
+}));
