@@ -9,6 +9,7 @@ import { eq } from "drizzle-orm";
 import { SAMPLE_ACCOUNTS } from "../sample-accounts";
 import { seedSampleApi } from "./sample-api";
 import { seedDraftProject, seedSampleProject } from "./sample-project";
+import { seedSampleTest } from "./sample-test";
 import type { SeedContext } from "./seed-context";
 
 const SAMPLE_ORG_ID = "5a3b1e00-0000-4000-8000-000000000001";
@@ -52,6 +53,7 @@ export async function seedDatabaseOnce(server: ServerContext): Promise<void> {
   await seedDraftProject(context);
   const projectId = await seedSampleProject(context);
   await seedSampleApi(context, projectId);
+  await seedSampleTest(context, projectId);
   await context.backend.call(signOutRoute, {});
   await pool.query("create schema dev_seeded");
 }
