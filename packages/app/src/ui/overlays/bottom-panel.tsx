@@ -7,25 +7,22 @@ import { Platform, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { PlainView } from "../plain-view";
-import { MOTION_MS, RADIUS } from "../theme/tokens";
+import { MOTION_MS } from "../theme/tokens";
+import {
+  PANEL_BOTTOM_PADDING,
+  PANEL_HANDLE_HEIGHT,
+  PANEL_TOP_MARGIN,
+  PanelHandle,
+  PanelSurface,
+} from "./panel-parts";
 
-const HANDLE_HEIGHT = 20;
-const TOP_MARGIN = 24;
 const ANIMATION_CONFIG = { duration: MOTION_MS.regular };
 
 // The library's own handle and background are announced as sliders.
-function Handle(): ReactNode {
-  return (
-    <View style={styles.handle}>
-      <View style={styles.grip} />
-    </View>
-  );
-}
-
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   return (
     <PlainView style={[style, { pointerEvents: "none" }]}>
-      <View style={styles.background} />
+      <PanelSurface />
     </PlainView>
   );
 }
@@ -41,7 +38,7 @@ interface BottomPanelProps {
 export function BottomPanel({ onClose, onHeightChange, children }: BottomPanelProps): ReactNode {
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height - insets.top - TOP_MARGIN;
+  const maxHeight = useWindowDimensions().height - insets.top - PANEL_TOP_MARGIN;
 
   function handleClose(): void {
     onClose();
@@ -55,7 +52,7 @@ export function BottomPanel({ onClose, onHeightChange, children }: BottomPanelPr
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        handleComponent={Handle}
+        handleComponent={PanelHandle}
         backgroundComponent={Background}
         animationConfigs={ANIMATION_CONFIG}
         // A browser scrolls the library's `overflow: hidden` container to a field that is focused
@@ -71,9 +68,9 @@ export function BottomPanel({ onClose, onHeightChange, children }: BottomPanelPr
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <PlainView
-            style={{ paddingBottom: Math.max(insets.bottom, 16) }}
+            style={{ paddingBottom: Math.max(insets.bottom, PANEL_BOTTOM_PADDING) }}
             onLayout={({ nativeEvent }) =>
-              onHeightChange?.(Math.min(nativeEvent.layout.height + HANDLE_HEIGHT, maxHeight))
+              onHeightChange?.(Math.min(nativeEvent.layout.height + PANEL_HANDLE_HEIGHT, maxHeight))
             }
           >
             {children}
@@ -84,15 +81,6 @@ export function BottomPanel({ onClose, onHeightChange, children }: BottomPanelPr
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
   container: { position: "absolute", inset: 0, _web: { overflow: "clip" } },
-  background: {
-    flex: 1,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: theme.colors.card,
-    boxShadow: "0 -4px 24px rgba(0, 0, 0, 0.16)",
-  },
-  handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "center" },
-  grip: { width: 36, height: 4, borderRadius: 2, backgroundColor: theme.colors.outline },
-}));
+});

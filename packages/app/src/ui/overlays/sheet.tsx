@@ -8,8 +8,8 @@ import { Column, Row } from "../stack";
 import { Text } from "../text";
 import { RADIUS } from "../theme/tokens";
 import { Backdrop } from "./backdrop";
-import { BottomPanel } from "./bottom-panel";
 import { Layer } from "./layer";
+import { ModalPanel } from "./modal-panel";
 
 interface SheetProps {
   title: string;
@@ -44,10 +44,10 @@ export function Sheet({ title, onClose, width = 440, children }: SheetProps): Re
     <Layer label={title} onClose={onClose}>
       <Backdrop isDimmed onPress={onClose} />
       {isCompact ? (
-        <BottomPanel onClose={onClose}>
+        <ModalPanel onClose={onClose}>
           {header}
           {body}
-        </BottomPanel>
+        </ModalPanel>
       ) : (
         <KeyboardAvoidingView behavior="height" pointerEvents="box-none" style={styles.stage}>
           <View style={styles.dialog(width)}>

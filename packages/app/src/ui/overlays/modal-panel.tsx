@@ -1,0 +1,1 @@
+export { BottomPanel as ModalPanel } from "./bottom-panel";
