@@ -94,7 +94,7 @@ export function collectPinnedEndpointIds(view: ProjectView): Set<string> {
 
 /** What triggers the calls of `target`, in the user's words. */
 export function describeTarget(view: ProjectView, { hotspot }: PinTarget): string {
-  if (!hotspot) return "When it opens";
+  if (!hotspot) return "Whole screen";
   if (isUnlinked(hotspot, view.screensById)) return "Unlinked hotspot";
   return hotspot.targetType === "back"
     ? "Back hotspot"

@@ -17,7 +17,8 @@ interface ReaderLimits {
   maxHeapMb: number;
 }
 
-const DEFAULT_LIMITS: ReaderLimits = { timeoutMs: IMPORT_LIMITS.timeoutMs, maxHeapMb: 1024 };
+/** The YAML parser needs about 1 GB for a 20 MB file. */
+const DEFAULT_LIMITS: ReaderLimits = { timeoutMs: IMPORT_LIMITS.timeoutMs, maxHeapMb: 1536 };
 
 export interface ApiFileReader {
   /** Rejects with an `invalid` ApiError for a file that cannot be read within the limits. */

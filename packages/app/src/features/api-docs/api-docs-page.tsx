@@ -1,7 +1,7 @@
 import { findLiveRow } from "@taptrail/core/documents/document";
 import { DEFAULT_ENDPOINT_FIELDS } from "@taptrail/protocol/entities/endpoint";
 import { router, useLocalSearchParams } from "expo-router";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { usePermission, useProject } from "@/data/page-scope";
 import { paths } from "@/data/paths";
@@ -9,7 +9,7 @@ import { goBack } from "@/features/shell/go-back";
 import { generateId } from "@/platform/generate-id";
 import { EndpointActions } from "./endpoint/endpoint-actions";
 import { EndpointDetail } from "./endpoint/endpoint-detail";
-import { EndpointEditor, type EndpointDraft } from "./endpoint/endpoint-editor";
+import { useEndpointEditor } from "./endpoint/endpoint-editor";
 import { EndpointPage, MissingEndpoint } from "./endpoint/endpoint-page";
 import { ImportSheet } from "./import/import-sheet";
 import { useImport } from "./import/use-import";
@@ -27,7 +27,7 @@ export function ApiDocsPage(): ReactNode {
   const isSplit = useWindowDimensions().width >= MIN_SPLIT_WIDTH;
   const groups = useEndpointGroups();
   const fileImport = useImport();
-  const [draft, setDraft] = useState<EndpointDraft | null>(null);
+  const openEditor = useEndpointEditor();
   const endpoint = requestedId
     ? findLiveRow(tables.endpoint, requestedId)
     : groups[0]?.endpoints[0];
@@ -42,8 +42,13 @@ export function ApiDocsPage(): ReactNode {
     else goBack(paths.apiDocs(project.id));
   }
 
+  async function createEndpoint(): Promise<void> {
+    const id = generateId();
+    if (await openEditor({ id, isNew: true, fields: DEFAULT_ENDPOINT_FIELDS })) openEndpoint(id);
+  }
+
   const actions = canEdit && endpoint && (
-    <EndpointActions endpoint={endpoint} onOpenDraft={setDraft} onDeleted={closeEndpoint} />
+    <EndpointActions endpoint={endpoint} onSelect={openEndpoint} onDeleted={closeEndpoint} />
   );
   const detail = endpoint ? (
     <EndpointDetail endpoint={endpoint} actions={actions} />
@@ -60,20 +65,8 @@ export function ApiDocsPage(): ReactNode {
           selectedId={isSplit ? endpoint?.id : undefined}
           detail={isSplit && detail}
           fileImport={fileImport}
-          onCreate={() =>
-            setDraft({ id: generateId(), isNew: true, fields: DEFAULT_ENDPOINT_FIELDS })
-          }
+          onCreate={createEndpoint}
           onSelect={openEndpoint}
-        />
-      )}
-      {draft && (
-        <EndpointEditor
-          draft={draft}
-          onClose={() => setDraft(null)}
-          onSaved={() => {
-            setDraft(null);
-            openEndpoint(draft.id);
-          }}
         />
       )}
       {fileImport.jobs.length > 0 && <ImportSheet fileImport={fileImport} />}

@@ -9,7 +9,11 @@ export function splitOnce(text: string, separator: string): [string, string] {
 
 /** Also encodes the apostrophe, which fetch would encode and curl would not. */
 export function encodeComponent(template: string): string {
-  return encodeLiterals(template, (text) => encodeURIComponent(text).replaceAll("'", "%27"));
+  // encodeURIComponent throws on an unpaired surrogate.
+  const wellFormedTemplate = template.replace(/\p{Surrogate}/gu, "\uFFFD");
+  return encodeLiterals(wellFormedTemplate, (text) =>
+    encodeURIComponent(text).replaceAll("'", "%27"),
+  );
 }
 
 /** A malformed escape, such as the one in "100%", stays as it is. */

@@ -15,8 +15,10 @@ export type RequestBody =
   | { type: "form"; fields: KeyValue[] }
   | { type: "multipart"; fields: MultipartField[] };
 
-/** The one capture group makes `split` return string literals at the odd indexes. */
-const JSON_STRING_PATTERN = /("[^"\\]*(?:\\.[^"\\]*)*"?)/;
+/** Splits JSON text, valid or not, so that its string literals are at the odd indexes. */
+export function splitJsonStrings(text: string): string[] {
+  return text.split(/("[^"\\]*(?:\\.[^"\\]*)*"?)/);
+}
 
 /** Escapes the values that land inside a JSON string. The rest of the text is kept as typed. */
 export function substituteInBody(
@@ -26,8 +28,7 @@ export function substituteInBody(
 ): string {
   if (format !== "json") return substitute(template);
   const escapeValue = (value: string): string => JSON.stringify(value).slice(1, -1);
-  return template
-    .split(JSON_STRING_PATTERN)
+  return splitJsonStrings(template)
     .map((text, index) => substitute(text, index % 2 === 1 ? escapeValue : undefined))
     .join("");
 }

@@ -1,5 +1,5 @@
 import { formatEndpoint } from "@taptrail/core/api-docs/endpoint";
-import { endpointFieldsSchema, type Endpoint } from "@taptrail/protocol/entities/endpoint";
+import type { Endpoint } from "@taptrail/protocol/entities/endpoint";
 import CopyPlus from "lucide-react-native/icons/copy-plus";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash-2";
@@ -11,30 +11,34 @@ import type { Command } from "@/ui/command";
 import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
-import type { EndpointDraft } from "./endpoint-editor";
+import { useEndpointEditor } from "./endpoint-editor";
 
 interface EndpointActionsProps {
   endpoint: Endpoint;
-  onOpenDraft(draft: EndpointDraft): void;
+  onSelect(endpointId: string): void;
   onDeleted(): void;
 }
 
 export function EndpointActions({
   endpoint,
-  onOpenDraft,
+  onSelect,
   onDeleted,
 }: EndpointActionsProps): ReactNode {
   const applyEdits = useApplyEdits();
+  const openEditor = useEndpointEditor();
   const isCompact = useIsCompact();
   const { id } = endpoint;
   const label = formatEndpoint(endpoint);
 
-  function openDraft(isNew: boolean): void {
-    onOpenDraft({
-      id: isNew ? generateId() : id,
-      isNew,
-      fields: endpointFieldsSchema.parse(endpoint),
-    });
+  function editEndpoint(): void {
+    // The first endpoint is selected only implicitly, and a new path or tag may move it.
+    onSelect(id);
+    void openEditor({ id, isNew: false, fields: endpoint });
+  }
+
+  async function duplicateEndpoint(): Promise<void> {
+    const copyId = generateId();
+    if (await openEditor({ id: copyId, isNew: true, fields: endpoint })) onSelect(copyId);
   }
 
   function deleteEndpoint(): void {
@@ -47,14 +51,14 @@ export function EndpointActions({
     label: "Edit endpoint",
     icon: Pencil,
     shortcuts: ["e"],
-    run: () => openDraft(false),
+    run: editEndpoint,
   };
   const menuCommands: Command[] = [
     {
       id: "duplicate-endpoint",
       label: "Duplicate endpoint",
       icon: CopyPlus,
-      run: () => openDraft(true),
+      run: duplicateEndpoint,
     },
     {
       id: "delete-endpoint",

@@ -5,10 +5,11 @@ import type { Edit } from "@taptrail/protocol/edits";
 import type { EndpointFields } from "@taptrail/protocol/entities/endpoint";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
-import { useProject } from "@/data/page-scope";
+import { AccountContext } from "@/data/account";
+import { ProjectContext, useProject } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
-import { FormBody } from "../forms/form-body";
-import { FormSheet, type FormSheetControls } from "../forms/form-sheet";
+import { openDialog } from "@/ui/overlays/dialog-host";
+import { FormSheet } from "../forms/form-sheet";
 import { removeBlankEntries } from "../forms/key-value-field";
 import { EndpointFormFields } from "./endpoint-form-fields";
 import {
@@ -18,7 +19,7 @@ import {
   type EndpointFormValues,
 } from "./endpoint-form-values";
 
-export interface EndpointDraft {
+interface EndpointDraft {
   id: string;
   isNew: boolean;
   /** The fields as they were when the editor opened. */
@@ -27,8 +28,7 @@ export interface EndpointDraft {
 
 interface EndpointEditorProps {
   draft: EndpointDraft;
-  onSaved(): void;
-  onClose(): void;
+  onClose(isSaved: boolean): void;
 }
 
 /** An update holds only the fields that were changed, so a teammate's edit of another one stays. */
@@ -42,11 +42,7 @@ function buildSaveEdits(
   return Object.keys(payload).length > 0 ? [{ op: "update", entity: "endpoint", id, payload }] : [];
 }
 
-function EndpointForm({
-  draft,
-  onSaved,
-  sheet,
-}: EndpointEditorProps & { sheet: FormSheetControls }): ReactNode {
+function EndpointEditor({ draft, onClose }: EndpointEditorProps): ReactNode {
   const { project, tables } = useProject();
   const applyEdits = useApplyEdits();
   const { control, getValues, setValue, setError, handleSubmit } = useForm({
@@ -63,7 +59,7 @@ function EndpointForm({
     ) {
       setError("path", { message: `${label} is already documented` });
     } else if (applyEdits(buildSaveEdits(draft, convertToFields(values), project.id))) {
-      onSaved();
+      onClose(true);
     }
   }
 
@@ -74,20 +70,30 @@ function EndpointForm({
   }
 
   return (
-    <FormBody control={control} sheet={sheet} onSubmit={submitForm}>
+    <FormSheet
+      title={draft.isNew ? "New endpoint" : "Edit endpoint"}
+      width={720}
+      control={control}
+      onClose={() => onClose(false)}
+      onSubmit={submitForm}
+    >
       <EndpointFormFields control={control} isNew={draft.isNew} />
-    </FormBody>
+    </FormSheet>
   );
 }
 
-export function EndpointEditor(props: EndpointEditorProps): ReactNode {
-  return (
-    <FormSheet
-      title={props.draft.isNew ? "New endpoint" : "Edit endpoint"}
-      width={720}
-      onClose={props.onClose}
-    >
-      {(sheet) => <EndpointForm {...props} sheet={sheet} />}
-    </FormSheet>
-  );
+/**
+ * Returns a function that opens the editor and resolves with whether the draft was saved. The editor
+ * mounts at the app's root, so it outlasts a page that the browser's Back button removes.
+ */
+export function useEndpointEditor(): (draft: EndpointDraft) => Promise<boolean> {
+  const view = useProject();
+  return (draft) =>
+    openDialog<boolean>((close) => (
+      <ProjectContext value={view}>
+        <AccountContext.Consumer>
+          {(account) => account && <EndpointEditor draft={draft} onClose={close} />}
+        </AccountContext.Consumer>
+      </ProjectContext>
+    ));
 }

@@ -168,5 +168,5 @@ export function EndpointFormFields({
 const styles = StyleSheet.create({
   fieldRow: { alignItems: "flex-start" },
   method: { minWidth: 104 },
-  paramName: { minWidth: 104, maxWidth: "50%" },
+  paramName: { width: "37%" },
 });

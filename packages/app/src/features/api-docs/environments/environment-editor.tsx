@@ -9,8 +9,7 @@ import { useProject } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { generateId } from "@/platform/generate-id";
 import { FormField } from "@/ui/controls/form-field";
-import { FormBody } from "../forms/form-body";
-import { FormSheet, type FormSheetControls } from "../forms/form-sheet";
+import { FormSheet } from "../forms/form-sheet";
 import { KeyValueField, removeBlankEntries } from "../forms/key-value-field";
 import { selectEnvironment } from "./use-environments";
 
@@ -39,11 +38,7 @@ interface EnvironmentEditorProps {
   onClose(): void;
 }
 
-function EnvironmentForm({
-  draft,
-  onClose,
-  sheet,
-}: EnvironmentEditorProps & { sheet: FormSheetControls }): ReactNode {
+export function EnvironmentEditor({ draft, onClose }: EnvironmentEditorProps): ReactNode {
   const projectId = useProject().project.id;
   const applyEdits = useApplyEdits();
   const { control, getValues, setValue, handleSubmit } = useForm({
@@ -78,7 +73,13 @@ function EnvironmentForm({
   }
 
   return (
-    <FormBody control={control} sheet={sheet} onSubmit={submitForm}>
+    <FormSheet
+      title={draft.id ? "Edit environment" : "New environment"}
+      width={620}
+      control={control}
+      onClose={onClose}
+      onSubmit={submitForm}
+    >
       <FormField
         control={control}
         name="name"
@@ -93,18 +94,6 @@ function EnvironmentForm({
         focusedKey={draft.focusedKey}
         hint="Paths start from the address in “base”. Everyone in the organisation can read these values."
       />
-    </FormBody>
-  );
-}
-
-export function EnvironmentEditor(props: EnvironmentEditorProps): ReactNode {
-  return (
-    <FormSheet
-      title={props.draft.id ? "Edit environment" : "New environment"}
-      width={620}
-      onClose={props.onClose}
-    >
-      {(sheet) => <EnvironmentForm {...props} sheet={sheet} />}
     </FormSheet>
   );
 }

@@ -40,7 +40,7 @@ export function KeyValueField<Values extends FieldValues>({
   hint,
   focusedKey,
 }: KeyValueFieldProps<Values>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
   const entries: KeyValue[] = field.value;
   const isCompact = useIsCompact();
   const [addedIndex, setAddedIndex] = useState<number | null>(null);
@@ -73,7 +73,7 @@ export function KeyValueField<Values extends FieldValues>({
                 placeholder="Name"
                 autoFocus={index === addedIndex}
                 value={key}
-                error={get(fieldState.error, `${index}.key.message`)}
+                error={get(formState.errors, `${name}.${index}.key.message`)}
                 onChangeText={(text) => updateEntry(index, { key: text })}
               />
             </Column>
@@ -85,7 +85,7 @@ export function KeyValueField<Values extends FieldValues>({
                 placeholder="Value"
                 autoFocus={key === focusedKey}
                 value={value}
-                error={get(fieldState.error, `${index}.value.message`)}
+                error={get(formState.errors, `${name}.${index}.value.message`)}
                 onChangeText={(text) => updateEntry(index, { value: text })}
               />
             </Column>

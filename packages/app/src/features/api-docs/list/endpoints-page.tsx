@@ -99,7 +99,11 @@ export function EndpointsPage({
       tab="api"
       commands={commands}
       actions={headerActions}
-      dock={hasEndpoints && <Button fill {...createButton} />}
+      dock={
+        hasEndpoints && (
+          <Button fill {...createButton} label="Endpoint" aria-label={createButton.label} />
+        )
+      }
     >
       <FileDrop label="Drop an OpenAPI or Postman file" onFiles={fileImport.importFiles}>
         {content}

@@ -1,9 +1,8 @@
 import { formatCount } from "../../../text/format";
 import { replaceContentType } from "../../request/media-type";
-import { listReferences } from "../../variables";
 import type { ApiDescription, Operation } from "../api-description";
-import { addCredentials } from "../credentials";
 import { checkOperationCount } from "../apply-limits";
+import { SecretFilter } from "../secrets";
 import { parsePart } from "../unreadable-file";
 import { ExampleReader } from "./examples";
 import { mergeParameters, readParameters } from "./parameters";
@@ -145,18 +144,19 @@ export function readOpenApi(data: unknown, dialect: "openapi" | "swagger"): ApiD
   const isSwagger = dialect === "swagger";
   const context = { document, isSwagger, references, examples: new ExampleReader(references) };
 
-  const credentialNames: string[] = [];
+  const secrets = new SecretFilter();
   const operations = listOperationSources(context).map((source) => {
     const credentials = listCredentials(source.operation, document, references);
-    credentialNames.push(...credentials.flatMap(({ value }) => listReferences(value)));
-    return addCredentials(readOperation(source, context), credentials);
+    return secrets.redactOperation(readOperation(source, context), credentials);
   });
   const servers = isSwagger ? convertSwaggerServers(document) : document.servers;
   const title = document.info.title || "Imported API";
   return {
     operations,
     environments:
-      operations.length > 0 ? createServerEnvironments(title, servers, credentialNames) : [],
+      operations.length > 0
+        ? createServerEnvironments(title, servers, secrets.redactVariables({}))
+        : [],
     warnings: listWarnings(context),
   };
 }

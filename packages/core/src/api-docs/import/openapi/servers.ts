@@ -1,4 +1,4 @@
-import type { EnvironmentFields } from "@taptrail/protocol/entities/environment";
+import type { EnvironmentFields, Variables } from "@taptrail/protocol/entities/environment";
 import { BASE_VARIABLE, encodeLiterals, formatReference } from "../../variables";
 import { lenientRecordSchema, lenientTextSchema } from "../lenient-schemas";
 import type { OpenApiServer } from "./schemas";
@@ -19,31 +19,27 @@ export function getServerUrl({ url, variables }: OpenApiServer): string {
   return resolvedUrl.startsWith("/") ? formatReference("origin") + resolvedUrl : resolvedUrl;
 }
 
-/** One environment for each server, with an empty variable for each credential. */
+/** One environment for each server, with its URL as `base` beside `secretVariables`. */
 export function createServerEnvironments(
   title: string,
   servers: readonly OpenApiServer[],
-  credentialNames: readonly string[],
+  secretVariables: Variables,
 ): EnvironmentFields[] {
-  function createEnvironment(name: string, url: string): EnvironmentFields {
-    const emptyEntries = credentialNames.map((variableName) => [variableName, ""]);
-    return {
-      name,
-      variables: { ...(url && { [BASE_VARIABLE]: url }), ...Object.fromEntries(emptyEntries) },
-    };
-  }
+  const serversByUrl = new Map(servers.map((server) => [getServerUrl(server), server]));
+  serversByUrl.delete("");
+  if (serversByUrl.size === 0)
+    return Object.keys(secretVariables).length > 0
+      ? [{ name: title, variables: secretVariables }]
+      : [];
 
-  const usableServers = servers
-    .filter((server) => getServerUrl(server) !== "")
-    .slice(0, MAX_SERVER_COUNT);
-  if (usableServers.length === 0)
-    return credentialNames.length > 0 ? [createEnvironment(title, "")] : [];
-  return usableServers.map((server) => {
-    const url = getServerUrl(server);
-    const isDescriptionUnique = usableServers.every(
+  return [...serversByUrl].slice(0, MAX_SERVER_COUNT).map(([url, server]) => {
+    const isDescriptionUnique = servers.every(
       (other) => other === server || other.description !== server.description,
     );
     const label = (isDescriptionUnique && server.description) || url;
-    return createEnvironment(usableServers.length === 1 ? title : `${label} (${title})`, url);
+    return {
+      name: serversByUrl.size === 1 ? title : `${label} (${title})`,
+      variables: { [BASE_VARIABLE]: url, ...secretVariables },
+    };
   });
 }

@@ -1,7 +1,7 @@
 import { createApiKey, createAuthorization, type Credential } from "../credentials";
 import { isRecord, lenientTextSchema } from "../lenient-schemas";
+import { isReference, type SecretFilter } from "../secrets";
 import { entryListSchema, type PostmanAuth } from "./schemas";
-import { isReferenceOnly, type SecretFilter } from "./secrets";
 
 /** OAuth 2.0 settings such as `accessTokenUrl` often refer to the collection's base URL. */
 const PUBLIC_SETTING_PATTERN = /ur[il]$|^(?:audience|realm|region|resource|scope|service)$/i;
@@ -42,7 +42,7 @@ export function readPostmanAuth(
 
   const secret =
     settings.get("token") ?? settings.get("accessToken") ?? settings.get("value") ?? "";
-  const reference = isReferenceOnly(secret) ? secret : undefined;
+  const reference = isReference(secret.replace(/^(?:bearer|token) /i, "")) ? secret : undefined;
   return type === "apikey"
     ? [createApiKey(settings.get("in") ?? "header", settings.get("key") || "X-API-Key", reference)]
     : [createAuthorization("Bearer", reference)];

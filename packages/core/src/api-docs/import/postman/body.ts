@@ -2,8 +2,8 @@ import { formatFileMarker } from "../../request/file-marker";
 import { formatFormFields } from "../../request/form-fields";
 import { inferBodyFormat, type BodyFormat } from "../../request/media-type";
 import { lenientRecordSchema, lenientTextSchema } from "../lenient-schemas";
+import { replaceJsonSecrets, type SecretFilter } from "../secrets";
 import { bodySchema, type PostmanEntry } from "./schemas";
-import type { SecretFilter } from "./secrets";
 
 export interface PostmanBodyExample {
   format: BodyFormat;
@@ -46,7 +46,10 @@ export function readPostmanBody(
     default: {
       const { language } = lenientRecordSchema.parse(body.options.raw);
       const isDeclared = language === "json" || language === "xml" || language === "text";
-      return { format: isDeclared ? language : inferBodyFormat(body.raw), text: body.raw };
+      return {
+        format: isDeclared ? language : inferBodyFormat(body.raw),
+        text: replaceJsonSecrets(body.raw, (member) => secrets.redactEntry(member).value),
+      };
     }
   }
 }

@@ -1,9 +1,11 @@
 import type { KeyValue } from "@taptrail/protocol/entities/endpoint";
+import type { Variables } from "@taptrail/protocol/entities/environment";
 import { isContentTypeHeader, MEDIA_TYPES, replaceContentType } from "../../request/media-type";
 import { BASE_VARIABLE, formatReference, listReferences } from "../../variables";
 import type { ApiDescription, Operation } from "../api-description";
 import { checkOperationCount } from "../apply-limits";
-import { addCredentials, type Credential } from "../credentials";
+import type { Credential } from "../credentials";
+import { replaceJsonSecrets, SecretFilter } from "../secrets";
 import { parsePart } from "../unreadable-file";
 import { readPostmanAuth } from "./auth";
 import { readPostmanBody, type PostmanBodyExample } from "./body";
@@ -14,7 +16,6 @@ import {
   type PostmanEntry,
   type PostmanItem,
 } from "./schemas";
-import { SecretFilter } from "./secrets";
 import { readPostmanUrl } from "./url";
 
 /** What the items of a folder inherit. */
@@ -42,7 +43,6 @@ function readRequest(
   const { server, path, params } = readPostmanUrl(request.url);
   const body = readPostmanBody(request.body, secrets);
   const credentials = readPostmanAuth(request.auth, folder.credentials, secrets);
-  for (const { value } of credentials) secrets.markSecret(value);
   const savedResponse = response.find(({ code }) => code.startsWith("2")) ?? response[0];
   const operation = {
     method: request.method || "GET",
@@ -50,12 +50,23 @@ function readRequest(
     server,
     summary: name,
     tag: folder.name,
-    headers: readHeaders(request.header, body).map((header) => secrets.redactEntry(header)),
-    params: params.map((param) => secrets.redactEntry(param)),
+    headers: readHeaders(request.header, body),
+    params,
     bodyExample: body.text,
-    responseExample: savedResponse?.body ?? "",
+    responseExample: replaceJsonSecrets(savedResponse?.body ?? "", () => "<secret>"),
   };
-  return addCredentials(operation, credentials);
+  return secrets.redactOperation(operation, credentials);
+}
+
+function readVariables(entries: readonly PostmanEntry[], secrets: SecretFilter): Variables {
+  const variables = new Map<string, string>();
+  for (const { key, name, value, type, disabled, enabled } of entries) {
+    const variableName = (key || name).trim();
+    if (variableName === "" || disabled || enabled === false) continue;
+    if (type === "secret") secrets.markSecret(formatReference(variableName));
+    variables.set(variableName, value);
+  }
+  return secrets.redactVariables(Object.fromEntries(variables));
 }
 
 function findMostUsedServer(operations: readonly Operation[]): string {
@@ -96,7 +107,7 @@ export function readPostmanCollection(data: unknown): ApiDescription {
     location: [],
   });
 
-  const variables = secrets.redactVariables([...itemVariables.flat(), ...collection.variable]);
+  const variables = readVariables([...itemVariables.flat(), ...collection.variable], secrets);
   const mostUsedServer = findMostUsedServer(operations);
   const hasOwnBase =
     BASE_VARIABLE in variables || listReferences(mostUsedServer).includes(BASE_VARIABLE);
@@ -122,7 +133,7 @@ export function readPostmanEnvironment(data: unknown): ApiDescription {
   const { name, values } = parsePart(environmentFileSchema, data);
   return {
     operations: [],
-    environments: [{ name, variables: new SecretFilter().redactVariables(values) }],
+    environments: [{ name, variables: readVariables(values, new SecretFilter()) }],
     warnings: [],
   };
 }

@@ -48,7 +48,8 @@ export function readPostmanUrl(url: PostmanUrl): Location & { params: Param[] } 
   const location = readLocation(url, rawLocation);
   const path = location.path.replace(/\/:([^/]+)/g, "/{$1}");
   return {
-    server: location.server,
+    // Drops `user:password@`.
+    server: location.server.replace(/(?<=^|\/\/)[^/]*@/, ""),
     path,
     params: buildParams(path, url.variable, readQuery(url, rawQuery)),
   };
