@@ -6,7 +6,6 @@ import { PortalProvider } from "@gorhom/portal";
 import { useFonts } from "expo-font";
 import { useEffect, useState, type ReactNode } from "react";
 import { Platform } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { AccountProvider } from "@/data/account-provider";
 import { AuthStoreContext, createAuthStore } from "@/data/auth-store";
 import { ServicesContext, type Services } from "@/data/services";
@@ -16,6 +15,7 @@ import { KeyboardProvider } from "@/platform/keyboard";
 import { watchKeyPresses } from "@/platform/shortcut-keys";
 import { DialogHost } from "@/ui/overlays/dialog-host";
 import { ToastHost } from "@/ui/overlays/toast-host";
+import { GestureRoot } from "./gesture-root";
 import { PageStack } from "./page-stack";
 import { SystemChrome } from "./system-chrome";
 
@@ -32,7 +32,7 @@ export function AppRoot({ services }: { services: Services }): ReactNode {
   // A browser redraws text when its font arrives; a phone does not.
   if (Platform.OS !== "web" && !areFontsLoaded && !fontError) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureRoot style={{ flex: 1 }}>
       <SystemChrome />
       <KeyboardProvider>
         <ServicesContext value={services}>
@@ -47,6 +47,6 @@ export function AppRoot({ services }: { services: Services }): ReactNode {
           </AuthStoreContext>
         </ServicesContext>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
