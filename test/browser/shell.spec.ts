@@ -59,6 +59,23 @@ test("pages deep in the history unmount, and Back mounts them again @mouse", asy
   }
 });
 
+test("Back returns to the same scroll offset @touch", async ({
+  page,
+  admin,
+  press,
+  projectsPage,
+}) => {
+  for (let index = 0; index < 20; index++) await createProject(admin, `Project ${index}`);
+  await projectsPage.open(admin);
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 3000);
+  await press(projectsPage.getButton("Project 3"));
+
+  await press(projectsPage.getButton("Back"));
+
+  await expect(projectsPage.getButton("Project 3")).toBeInViewport();
+});
+
 test("an unknown address shows the not-found page @touch", async ({ page, admin, press }) => {
   await page.goto(`${admin.serverUrl}/no/such/page`);
   await expect(page).toHaveTitle("Page not found · Taptrail");

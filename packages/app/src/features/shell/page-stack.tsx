@@ -5,6 +5,7 @@ import { useIsCompact } from "@/ui/density";
 import { themeStore } from "@/ui/theme/preference";
 import { THEMES } from "@/ui/theme/tokens";
 import { PageErrorBoundary } from "./fallback-pages";
+import { PAGE_PRESENTATION, PageLayer } from "./page-layer";
 
 /** The focused page, and the two that Back leads to. */
 const MOUNTED_PAGE_COUNT = 3;
@@ -25,8 +26,9 @@ const StackRoutesContext = createContext<readonly { key: string }[]>([]);
 
 /** Keeps a page's history entry, but unmounts the page while it is deep in the stack. */
 function StackPage({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
-  const deepRoutes = use(StackRoutesContext).slice(0, -MOUNTED_PAGE_COUNT);
-  return deepRoutes.some(({ key }) => key === routeKey) ? null : children;
+  const routes = use(StackRoutesContext);
+  const depth = routes.length - 1 - routes.findIndex(({ key }) => key === routeKey);
+  return depth < MOUNTED_PAGE_COUNT && <PageLayer isCovered={depth > 0}>{children}</PageLayer>;
 }
 
 /** Pages draw their own header, and in the wide layout their own sidebar, which must not slide. */
@@ -38,6 +40,7 @@ export function PageStack(): ReactNode {
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,
+          presentation: PAGE_PRESENTATION,
           animation: isCompact && !PEER_ROUTE_PATTERN.test(route.name) ? "default" : "none",
           // A replaced page leaves with its own animation, so that a change of tab has none.
           animationTypeForReplace: "pop",
