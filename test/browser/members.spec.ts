@@ -1,7 +1,9 @@
 import { createAdmin, createMember } from "../support/accounts";
+import { createProject } from "../support/content";
 import { generateEmail, inviteMember } from "../support/mail";
 import { findAccessibilityViolations } from "./support/accessibility";
 import { expect, signIn, test } from "./support/fixtures";
+import { readStoredRecords } from "./support/stored-records";
 
 test("an admin invites someone and withdraws the invitation @touch", async ({
   page,
@@ -78,4 +80,25 @@ test("a member leaves @touch", async ({ page, context, server, press }) => {
   await press(page.getByRole("dialog").getByRole("button", { name: "Leave" }));
 
   await expect(page.getByRole("heading", { name: "Create your organisation" })).toBeVisible();
+});
+
+test("a removal clears the org from the member's device @mouse", async ({
+  page,
+  context,
+  server,
+}) => {
+  const admin = await createAdmin(server);
+  const editor = await createMember(server, admin.orgId, "editor");
+  await createProject(admin);
+  await signIn(context, editor);
+  const countOrgRecords = async () =>
+    (await readStoredRecords(page)).filter((record) => record.includes(admin.orgId)).length;
+  await page.goto(`${server.url}/org/${admin.orgId}/activity`);
+  await expect(page.getByRole("link", { name: "created the project" })).toBeVisible();
+  await expect.poll(countOrgRecords).toBeGreaterThan(0);
+
+  await admin.request("DELETE", `/memberships/${editor.membershipId}`);
+
+  await expect(page.getByText("This organisation isn't available")).toBeVisible();
+  await expect.poll(countOrgRecords).toBe(0);
 });

@@ -5,22 +5,7 @@ import { addScreen } from "../support/images";
 import { generateEmail, readLatestCode } from "../support/mail";
 import { findAccessibilityViolations } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
-
-/** The number of records in all of the origin's IndexedDB databases. */
-function countStoredRecords(page) {
-  return page.evaluate(async () => {
-    const awaitRequest = (request) =>
-      new Promise((resolve) => request.addEventListener("success", () => resolve(request.result)));
-    let recordCount = 0;
-    for (const { name } of await indexedDB.databases()) {
-      const database = await awaitRequest(indexedDB.open(name));
-      for (const store of database.objectStoreNames)
-        recordCount += await awaitRequest(database.transaction(store).objectStore(store).count());
-      database.close();
-    }
-    return recordCount;
-  });
-}
+import { readStoredRecords } from "./support/stored-records";
 
 async function openSettingsWithCachedImage(page, admin) {
   await addScreen(admin, await createProject(admin, "Shop"));
@@ -71,7 +56,7 @@ test("signing out revokes the token and wipes the device @mouse", async ({ page,
 
   await expect(page).toHaveURL(`${admin.serverUrl}/sign-in`);
   await expect.poll(async () => (await admin.request("GET", "/me")).status).toBe(401);
-  expect(await countStoredRecords(page)).toBe(0);
+  expect(await readStoredRecords(page)).toEqual([]);
 });
 
 test("signing out with an unsent change asks first @mouse", async ({ page, admin }) => {
@@ -116,6 +101,6 @@ test("data deletion needs the typed address, and wipes the device @mouse", async
   await deleteButton.click();
 
   await expect(page.getByText("Your data was deleted")).toBeVisible();
-  expect(await countStoredRecords(page)).toBe(0);
+  expect(await readStoredRecords(page)).toEqual([]);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(admin.user.email);
 });

@@ -14,6 +14,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Avatar } from "@/ui/avatar";
 import { CopyButton } from "@/ui/controls/copy-button";
 import { Touchable } from "@/ui/controls/touchable";
+import { useIsCompact } from "@/ui/density";
 import { Icon } from "@/ui/icon";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
@@ -47,9 +48,15 @@ function Sentence({ parts }: { parts: SentencePart[] }): ReactNode {
 }
 
 function EventLine({ event }: { event: ActivityEvent }): ReactNode {
+  const isCompact = useIsCompact();
   const { parts, note } = describeActivity(event);
   const href = getActivityHref(event);
   const time = timeFormat.format(new Date(event.at));
+  const timeLabel = (
+    <Text size="caption" tone="muted" isTabular>
+      {time}
+    </Text>
+  );
   const content = (
     <>
       <View style={styles.avatar}>
@@ -62,10 +69,9 @@ function EventLine({ event }: { event: ActivityEvent }): ReactNode {
             {note}
           </Text>
         ) : null}
+        {isCompact && timeLabel}
       </Column>
-      <Text size="caption" tone="muted" isTabular>
-        {time}
-      </Text>
+      {!isCompact && timeLabel}
       <View style={styles.chevron}>
         {href ? <Icon icon={ChevronRight} tone="muted" size={CHEVRON_SIZE} /> : null}
       </View>
@@ -101,7 +107,7 @@ export function ActivityRow({ event, dayLabel, isLastOfDay }: FeedRow): ReactNod
         {conflict && isConflictTruncated(conflict) && (
           <View style={styles.copyAction}>
             <CopyButton
-              label="Copy the overwritten text"
+              label="Copy the old text"
               text={formatConflictValue(conflict, conflict.overwrittenValue)}
             />
           </View>

@@ -63,7 +63,8 @@ export function OrgPickerPage(): ReactNode {
   if (linkedOrgId && orgs?.some((org) => org.id === linkedOrgId))
     return <Redirect href={paths.projects(linkedOrgId)} />;
 
-  const isLoaded = orgs !== undefined && !isPending;
+  // Only someone without an org waits for the invitations, which decide what they see.
+  const isLoaded = orgs !== undefined && (orgs.length > 0 || !isPending);
   const isFirstOrg = isLoaded && orgs.length === 0 && invitations.length === 0;
   return (
     <EntryFrame

@@ -18,7 +18,7 @@ interface SuccessorRowProps {
   onPromoted(): Promise<unknown>;
 }
 
-function SuccessorRow({ member: { id, userId, user }, onPromoted }: SuccessorRowProps): ReactNode {
+function SuccessorRow({ member: { id, user }, onPromoted }: SuccessorRowProps): ReactNode {
   const backend = useBackend();
   const name = user?.displayName ?? "";
   const promote = useMutation({
@@ -31,7 +31,7 @@ function SuccessorRow({ member: { id, userId, user }, onPromoted }: SuccessorRow
     <CardRow
       title={name}
       description={user?.email}
-      leading={<Avatar id={userId ?? id} name={name} size={32} shape="circle" />}
+
       actions={
         <Button
           label="Make admin"
