@@ -1,3 +1,4 @@
+import { createPurgeHandler } from "@taptrail/server/auth/purge-job";
 import { signInCodes } from "@taptrail/server/auth/tables";
 import { createSmtpMailer } from "@taptrail/server/mail/mailer";
 import { afterEach, describe, expect, test, vi } from "vitest";
@@ -107,6 +108,16 @@ describe("a code", () => {
     const storedText = JSON.stringify(await server.context.database.select().from(signInCodes));
     expect([storedText.includes(code), storedText.includes(email)]).toEqual([false, false]);
   });
+});
+
+test("the purge job deletes expired codes only", async () => {
+  await requestCode();
+  server.clock.advance(11 * 60_000);
+  await requestCode();
+
+  await createPurgeHandler(server.context).run({});
+
+  expect(await server.context.database.$count(signInCodes)).toBe(1);
 });
 
 describe("rate limits", () => {

@@ -37,7 +37,7 @@ export function EmailStep({
   return (
     <EntryFrame
       title="Sign in"
-      description="Enter your email and we'll send you a code. If you're new here, that creates your account too."
+      description="Enter your email and we'll send you a code. The first one creates your account."
       hasBanner
       footer={
         <>
