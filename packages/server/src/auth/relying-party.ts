@@ -5,7 +5,7 @@ import { GOOGLE_ISSUER, type IdentityProvider } from "./identity-providers";
 const REQUEST_TIMEOUT_SECONDS = 10;
 
 /** The values that bind a provider's response to one sign-in. */
-export interface AuthorizationChecks {
+interface AuthorizationChecks {
   state: string;
   nonce: string;
   codeVerifier: string;
