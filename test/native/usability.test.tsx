@@ -170,7 +170,7 @@ test("a denied permission goes on without voice", async () => {
 
 test("a tap that reaches the goal is acknowledged and sent", async () => {
   const { received } = await startTask("Continue without voice");
-  fireEvent(await screen.findByRole("button", { name: /HOTSPOTLABEL/ }), "accessibilityTap");
+  fireEvent(await screen.findByRole("button", { name: "Link 1" }), "accessibilityTap");
   await screen.findByText(/You got there/);
 
   await waitFor(() =>

@@ -20,7 +20,7 @@ const screenResultSchema = z.object({
 
 const pathResultSchema = sessionSchema
   .pick({ path: true, pathLength: true })
-  .extend({ participantCount: z.int(), reachesGoal: z.boolean() });
+  .extend({ participantCount: z.int(), lastScreenId: idSchema, reachesGoal: z.boolean() });
 
 /** Covers the sessions that are neither excluded nor, except in `outcomeCounts`, active. */
 export const testResultsSchema = z.object({

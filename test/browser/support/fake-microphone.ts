@@ -68,14 +68,9 @@ export function tapOnBeep(page: Page) {
       const isLoud = samples.some((sample) => Math.abs(sample) > threshold);
       minDelayMs = Math.min(minDelayMs, delayMs);
       if (isLoud && silentMs > 500 && delayMs - minDelayMs < 15) {
-        surface.dispatchEvent(
-          new PointerEvent("click", {
-            clientX: 195,
-            clientY: 450,
-            detail: 1,
-            pointerType: "touch",
-          }),
-        );
+        const touch = { clientX: 195, clientY: 450, detail: 1, bubbles: true };
+        for (const type of ["pointerdown", "pointerup", "click"])
+          surface.dispatchEvent(new PointerEvent(type, touch));
         break;
       }
       silentMs = isLoud ? 0 : silentMs + frame.duration / 1000;

@@ -98,6 +98,7 @@ function listCommonestPaths(participants: Participant[], screenIds: string[]): P
     .map(({ example: { visits, outcome }, participantCount }) => ({
       ...describePath(visits, screenIds),
       participantCount,
+      lastScreenId: screenIds[visits.at(-1)?.[0] ?? 0] ?? "",
       reachesGoal: outcome === "direct" || outcome === "indirect",
     }));
 }

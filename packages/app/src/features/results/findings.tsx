@@ -1,11 +1,17 @@
-import { findScreen } from "@taptrail/core/play/prototype";
-import { formatClock, formatPeople, listTroubles } from "@taptrail/core/results/describe";
+import { findScreen, type Prototype } from "@taptrail/core/play/prototype";
+import { formatPeople, listTroubles } from "@taptrail/core/results/describe";
 import { getTroubleScore } from "@taptrail/core/results/summarize";
-import type { ReactNode } from "react";
+import { formatCount } from "@taptrail/core/text/format";
+import type { PathResult } from "@taptrail/protocol/results";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { SmallThumbnail } from "@/features/screen-picker/small-thumbnail";
-import { Card, CardBody, CardRow, LabeledGroup } from "@/ui/card";
-import { useIsCompact } from "@/ui/density";
-import { Pill } from "@/ui/pill";
+import { Card, CardRow, LabeledGroup } from "@/ui/card";
+import { Touchable } from "@/ui/controls/touchable";
+import { Icon } from "@/ui/icon";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { describeScreenPath, PathStrip } from "./path-strip";
@@ -13,67 +19,92 @@ import type { Study } from "./study";
 
 const SHOWN_COUNT = 3;
 
-interface TroubledScreensProps {
+interface FindingsProps {
   study: Study;
   onShowHeatmap(screenId: string): void;
 }
 
-export function TroubledScreens({ study, onShowHeatmap }: TroubledScreensProps): ReactNode {
-  const isCompact = useIsCompact();
+function TroubledScreens({ study, onShowHeatmap }: FindingsProps): ReactNode {
   const troubledResults = study.results.screens.filter((result) => getTroubleScore(result) > 0);
   if (troubledResults.length === 0) return null;
   return (
-    <LabeledGroup title="Screens with most trouble">
-      <Card>
-        {troubledResults.slice(0, SHOWN_COUNT).map((result) => {
-          const screen = findScreen(study.prototype, result.screenId);
-          if (!screen) return null;
-          return (
-            <CardRow
-              key={screen.id}
-              title={screen.name}
-              description={listTroubles(result).join("\n")}
-              leading={<SmallThumbnail image={screen} />}
-              detail={
-                !isCompact && (
-                  <Text size="small" tone="muted" isTabular>
-                    {`Seen by ${result.visitorCount} · median ${formatClock(result.medianDurationMs)}`}
-                  </Text>
-                )
-              }
-              onPress={() => onShowHeatmap(screen.id)}
-            />
-          );
-        })}
-      </Card>
-    </LabeledGroup>
+    <View style={styles.group(340)}>
+      <LabeledGroup title="Screens with most trouble">
+        <Card>
+          {troubledResults.slice(0, SHOWN_COUNT).map((result) => {
+            const screen = findScreen(study.prototype, result.screenId);
+            if (!screen) return null;
+            return (
+              <CardRow
+                key={screen.id}
+                title={screen.name}
+                description={listTroubles(result).join("\n")}
+                leading={<SmallThumbnail image={screen} />}
+                onPress={() => onShowHeatmap(screen.id)}
+              />
+            );
+          })}
+        </Card>
+      </LabeledGroup>
+    </View>
   );
 }
 
-export function CommonestPaths({ study: { prototype, results } }: { study: Study }): ReactNode {
-  if (results.paths.length === 0) return null;
+/** A press unfolds the names of the path's screens. */
+function PathRow({ prototype, result }: { prototype: Prototype; result: PathResult }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const people = formatPeople(result.participantCount);
+  const names = describeScreenPath(prototype, result);
   return (
-    <LabeledGroup title="Commonest paths">
-      <Card>
-        {results.paths.slice(0, SHOWN_COUNT).map((result, index) => (
-          <CardBody key={index}>
-            <Column gap={6}>
-              <Row>
-                <Column fill>
-                  <PathStrip prototype={prototype} screenPath={result} height={44} />
-                </Column>
-                <Column gap={2} style={{ alignItems: "flex-end" }}>
-                  <Text size="label">{formatPeople(result.participantCount)}</Text>
-                  {result.reachesGoal && <Pill label="Reached goal" tone="success" />}
-                </Column>
-              </Row>
-              <Text size="caption" tone="muted" numberOfLines={2}>
-                {describeScreenPath(prototype, result)}
-              </Text>
-            </Column>
-          </CardBody>
-        ))}
-      </Card>
-    </LabeledGroup>
+    <Touchable
+      label={`${people}: ${names}`}
+      aria-expanded={isExpanded}
+      onPress={() => setIsExpanded(!isExpanded)}
+      style={styles.pathRow}
+    >
+      <Row>
+        <Text>{people}</Text>
+        <Column fill>
+          <Text size="small" tone={result.reachesGoal ? "success" : "muted"} numberOfLines={1}>
+            {result.reachesGoal
+              ? `reached the goal in ${formatCount(result.pathLength - 1, "step")}`
+              : `ended on ${findScreen(prototype, result.lastScreenId)?.name}`}
+          </Text>
+        </Column>
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} tone="muted" size={16} />
+      </Row>
+      <PathStrip prototype={prototype} screenPath={result} height={30} />
+      {isExpanded && (
+        <Text size="small" tone="muted">
+          {names}
+        </Text>
+      )}
+    </Touchable>
   );
 }
+
+/** The troubled screens and the commonest paths, side by side where they fit. */
+export function Findings({ study, onShowHeatmap }: FindingsProps): ReactNode {
+  const { prototype, results } = study;
+  if (results.paths.length === 0) return null;
+  return (
+    <View style={styles.findings}>
+      <TroubledScreens study={study} onShowHeatmap={onShowHeatmap} />
+      <View style={styles.group(280)}>
+        <LabeledGroup title="Commonest paths">
+          <Card>
+            {results.paths.slice(0, SHOWN_COUNT).map((result, index) => (
+              <PathRow key={index} prototype={prototype} result={result} />
+            ))}
+          </Card>
+        </LabeledGroup>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  findings: { flexDirection: "row", flexWrap: "wrap", columnGap: 16, rowGap: 24 },
+  group: (flexBasis: number) => ({ flexBasis, flexGrow: 1, flexShrink: 1, minWidth: 0 }),
+  pathRow: { gap: 4, paddingHorizontal: 16, paddingVertical: 10, _web: { outlineOffset: -2 } },
+});

@@ -14,10 +14,10 @@ const OUTCOME_TONES: Record<Outcome, PillTone> = {
   direct: "success",
   indirect: "accent",
   completed: "success",
-  elsewhere: "warning",
+  elsewhere: "shared",
   "gave-up": "danger",
   left: "muted",
-  active: "shared",
+  active: "warning",
 };
 
 function listFinalOutcomes(counts: OutcomeCounts): Outcome[] {

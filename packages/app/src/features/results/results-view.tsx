@@ -8,7 +8,7 @@ import { useIsCompact } from "@/ui/density";
 import { ScrollColumn } from "@/ui/scroll-column";
 import { Column } from "@/ui/stack";
 import { Answer } from "./answer";
-import { CommonestPaths, TroubledScreens } from "./findings";
+import { Findings } from "./findings";
 import { HeatmapPanel } from "./heatmap/heatmap-panel";
 import { ParticipantList } from "./participant-list";
 import type { Study } from "./study";
@@ -45,8 +45,7 @@ export function ResultsView({ study }: { study: Study }): ReactNode {
   const summary = (
     <>
       <Answer study={study} />
-      <TroubledScreens study={study} onShowHeatmap={showHeatmap} />
-      <CommonestPaths study={study} />
+      <Findings study={study} onShowHeatmap={showHeatmap} />
     </>
   );
   if (isSplit) {

@@ -6,8 +6,6 @@ import { ScreenField } from "@/features/screen-picker/screen-field";
 import { Card, CardBody } from "@/ui/card";
 import { Switch } from "@/ui/controls/switch";
 import { TextField } from "@/ui/controls/text-field";
-import { useIsCompact } from "@/ui/density";
-import { PlainView } from "@/ui/plain-view";
 import type { TestForm, TestValues } from "./use-test-form";
 
 function useTextProps({ form, saveChanges }: TestForm, name: FieldPathByValue<TestValues, string>) {
@@ -44,7 +42,6 @@ interface TestFieldsProps {
 }
 
 export function TestFields({ testForm, problem, canEdit }: TestFieldsProps): ReactNode {
-  const isCompact = useIsCompact();
   const title = useTextProps(testForm, "title");
   const task = useTextProps(testForm, "task");
   const startScreen = useChoiceProps(testForm, "startScreenId");
@@ -64,25 +61,21 @@ export function TestFields({ testForm, problem, canEdit }: TestFieldsProps): Rea
         lineCount={4}
         editable={canEdit}
       />
-      <PlainView style={{ flexDirection: isCompact ? "column" : "row", gap: 24 }}>
-        <ScreenField
-          {...startScreen}
-          label="Start screen"
-          error={getProblem("startScreenId")}
-          disabled={!canEdit}
-          fill={!isCompact}
-        />
-        <ScreenField
-          {...goalScreen}
-          label="Goal screen"
-          placeholder="No goal"
-          hint="Optional. Reaching it counts as success."
-          error={getProblem("goalScreenId")}
-          onClear={() => goalScreen.onChange(null)}
-          disabled={!canEdit}
-          fill={!isCompact}
-        />
-      </PlainView>
+      <ScreenField
+        {...startScreen}
+        label="Start screen"
+        error={getProblem("startScreenId")}
+        disabled={!canEdit}
+      />
+      <ScreenField
+        {...goalScreen}
+        label="Goal screen"
+        placeholder="No goal"
+        hint="Optional. Reaching it counts as success."
+        error={getProblem("goalScreenId")}
+        onClear={() => goalScreen.onChange(null)}
+        disabled={!canEdit}
+      />
       <Card>
         <CardBody>
           <Switch

@@ -50,8 +50,7 @@ function TestRow({ test, counts }: { test: Test; counts?: OutcomeCounts }): Reac
     <CardRow
       title={test.title}
       description={describeTest(test, counts)}
-      icon={startScreen ? undefined : FlaskConical}
-      leading={startScreen && <SmallThumbnail image={startScreen} />}
+      leading={!isCompact && startScreen && <SmallThumbnail image={startScreen} />}
       detail={
         <>
           {counts && !isCompact && (

@@ -1,6 +1,7 @@
 import type { Size } from "@taptrail/core/geometry/rect";
 import type { PrototypeScreen } from "@taptrail/core/play/prototype";
 import { fitViewport } from "@taptrail/core/play/viewport";
+import { formatClock } from "@taptrail/core/results/describe";
 import type { TapFilter } from "@taptrail/protocol/results";
 import { useState, type ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,8 +9,9 @@ import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/ui/controls/button";
 import { SegmentedControl, type Option } from "@/ui/controls/segmented-control";
 import { DotGrid } from "@/ui/dot-grid";
-import { Spinner } from "@/ui/icon";
 import { Column, Row } from "@/ui/stack";
+import { Skeleton } from "@/ui/states";
+import { Text } from "@/ui/text";
 import { useHeatmap } from "../results-queries";
 import type { Study } from "../study";
 import { HeatmapLegend } from "./heatmap-legend";
@@ -31,6 +33,14 @@ const MODE_OPTIONS = [
   { value: "heat", label: "Heat" },
   { value: "dots", label: "Dots" },
 ] as const;
+
+function describeVisits({ results }: Study, screenId: string): string {
+  const result = results.screens.find((candidate) => candidate.screenId === screenId);
+  if (!result) return "Not seen during the task";
+  const median =
+    result.medianDurationMs > 0 ? ` for a median of ${formatClock(result.medianDurationMs)}` : "";
+  return `Seen by ${result.visitorCount.toLocaleString("en")}${median}`;
+}
 
 interface HeatmapPanelProps {
   study: Study;
@@ -78,11 +88,18 @@ export function HeatmapPanel({ study, screen, onScreenChange }: HeatmapPanelProp
         )}
       </Column>
       <Row style={styles.bar(bottom)}>
-        <Row fill>
+        <Column gap={2} fill style={styles.caption}>
+          <Text size="caption" numberOfLines={1}>
+            {describeVisits(study, screen.id)}
+          </Text>
           {heatmap && <HeatmapLegend heatmap={heatmap} showsDots={showsDots} />}
           {!heatmap &&
-            (error ? <Button label="Couldn't load. Retry" onPress={refetch} /> : <Spinner />)}
-        </Row>
+            (error ? (
+              <Button label="Couldn't load. Retry" onPress={refetch} />
+            ) : (
+              <Skeleton width={160} height={16} />
+            ))}
+        </Column>
         <SegmentedControl
           label="Draw taps as"
           options={MODE_OPTIONS}
@@ -95,6 +112,7 @@ export function HeatmapPanel({ study, screen, onScreenChange }: HeatmapPanelProp
 }
 
 const styles = StyleSheet.create({
+  caption: { alignItems: "flex-start" },
   bar: (bottomInset: number) => ({
     paddingHorizontal: SIDE_MARGIN,
     paddingTop: 12,

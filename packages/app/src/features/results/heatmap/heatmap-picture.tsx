@@ -65,6 +65,7 @@ export function HeatmapPicture({
     >
       <View testID="heatmap" style={styles.picture}>
         <ScreenPicture image={screen} width={width} visibleRange={visibleRange} />
+        <View style={styles.veil} />
         {marks && (
           <HeatPainter marks={marks} size={{ width, height }} visibleRange={visibleRange} />
         )}
@@ -74,6 +75,8 @@ export function HeatmapPicture({
 }
 
 const styles = StyleSheet.create((theme) => ({
+  // Pales the artwork, whose own colours would otherwise compete with the heat.
+  veil: { position: "absolute", inset: 0, opacity: 0.35, backgroundColor: MARK_COLORS.halo },
   picture: {
     alignSelf: "center",
     overflow: "hidden",
