@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { createAdmin, createMember } from "../support/accounts";
+import { createProject } from "../support/content";
 import {
   buildNavigation,
   createDraft,
@@ -84,8 +85,31 @@ test.describe("in a wide window @mouse", () => {
     await finishTask(page);
     await getButton(page, "Done").click();
 
-    await expect(getButton(page, "Publish")).toBeVisible();
+    await expect(page).toHaveURL(getTestUrl(admin, { projectId, testId }));
     expect([postedUrls, await listMediaCalls()]).toEqual([[], []]);
+  });
+
+  test("a draft saves what is typed, and shows a colleague's edit to another field", async ({
+    page,
+    admin,
+  }) => {
+    const projectId = await createProject(admin);
+    const testId = await createDraft(admin, projectId);
+    await page.goto(getTestUrl(admin, { projectId, testId }));
+    const getField = (name: string) => page.getByRole("textbox", { name });
+
+    for (const [task, title] of [
+      ["Find help", "Second title"],
+      ["Find the basket", "Third title"],
+    ]) {
+      await getField("Task").fill(task);
+      await admin.request("PATCH", `/tests/${testId}`, { title });
+      await expect(getField("Title")).toHaveValue(title);
+      await getField("Task").blur();
+      await expect
+        .poll(async () => (await admin.request("GET", `/projects/${projectId}/tests`)).body.items)
+        .toMatchObject([{ title, task }]);
+    }
   });
 
   test("excluding a session changes the answer", async ({ page, admin }) => {

@@ -103,10 +103,12 @@ async function createStudyServer() {
   return { server, member, projectId, prototype, received };
 }
 
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
+const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+  await advanceTime();
+}
 
 async function startTask(answer: string) {
   const study = await createStudyServer();
@@ -114,6 +116,7 @@ async function startTask(answer: string) {
   await pressButton("Start");
   await pressButton(answer);
   fireEvent(await screen.findByTestId("play-stage"), "layout", PHONE_LAYOUT);
+  await advanceTime();
   return study;
 }
 
@@ -170,7 +173,8 @@ test("a denied permission goes on without voice", async () => {
 
 test("a tap that reaches the goal is acknowledged and sent", async () => {
   const { received } = await startTask("Continue without voice");
-  fireEvent(await screen.findByRole("button", { name: "Link 1" }), "accessibilityTap");
+  fireEvent(await screen.findByRole("button", { name: "Link 1" }), "accessibilityAction");
+  await advanceTime();
   await screen.findByText(/You got there/);
 
   await waitFor(() =>

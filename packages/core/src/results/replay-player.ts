@@ -23,6 +23,8 @@ export interface ReplaySource {
   prototype: Prototype;
   events: SessionEvent[];
   durationMs: number;
+  /** Whether a missed tap flashed the hotspots for the tester. */
+  showHints: boolean;
 }
 
 export interface ReplayPlayer {
@@ -38,9 +40,10 @@ export interface ReplayPlayer {
 }
 
 /** While a track sounds, its position is the replay's clock, so voice and events cannot drift. */
-export function createReplayPlayer({ prototype, events, durationMs }: ReplaySource): ReplayPlayer {
+export function createReplayPlayer(source: ReplaySource): ReplayPlayer {
+  const { prototype, events, durationMs, showHints } = source;
   const steps = listReplaySteps(prototype, events);
-  const engine = createPlayEngine(prototype, { isPassive: true, showHints: false });
+  const engine = createPlayEngine(prototype, { isPassive: true, showHints });
   const listeners = new Set<() => void>();
   const endedPlayers = new Set<TrackPlayer>();
   let audio: [AudioTrack, TrackPlayer][] = [];

@@ -1,4 +1,5 @@
 import { getLinkImageUrl } from "@taptrail/core/play/link-page";
+import { findScreen } from "@taptrail/core/play/prototype";
 import { flushStoredSessions } from "@taptrail/core/recording/outbox";
 import { listStoredSessions } from "@taptrail/core/recording/stored-sessions";
 import { formatTestAppPath, formatTestLink } from "@taptrail/core/recording/test-link";
@@ -48,6 +49,9 @@ function runTest({ test, linkToken, workletUrl }: TesterPageData & { status: "op
     else closeTaskPage = showTaskPage(flow, test, getImageUrl);
   }
 
+  // Loading the first screen during the intro keeps its download out of the task's time.
+  const startScreen = findScreen(test.prototype, test.prototype.startScreenId);
+  if (startScreen) new Image().src = getImageUrl(startScreen.imageKey, "tile-0");
   writeTabSessionId(linkToken, flow.sessionId);
   flushStoredSessions(outboxPorts, flow.sessionId);
   document.addEventListener("visibilitychange", () => flow.setHidden(document.hidden));

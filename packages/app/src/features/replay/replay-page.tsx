@@ -80,7 +80,7 @@ function SessionReplay({ test, sessionId }: { test: Test; sessionId: string }): 
           session={session}
           events={events}
           prototype={prototype}
-          goalScreenId={test.goalScreenId}
+          test={test}
         />
       ) : (
         pendingState

@@ -1,5 +1,6 @@
 import type { Prototype } from "@taptrail/core/play/prototype";
 import { formatCount, formatRelativeTime } from "@taptrail/core/text/format";
+import type { Test } from "@taptrail/protocol/entities/test";
 import type { SessionEvent } from "@taptrail/protocol/sessions";
 import MicOff from "lucide-react-native/icons/mic-off";
 import { useState, type ReactNode } from "react";
@@ -27,14 +28,18 @@ function describeVoice({ audioKey, audioTracks, consentVoice }: SessionDetails):
   return audioTracks.length > 0 ? "With voice" : "Only editors and admins can hear the voice";
 }
 
+function describeTaps({ tapCount, missCount }: SessionDetails): string {
+  return `${formatCount(tapCount, "tap")}, ${missCount} missed`;
+}
+
 function SessionFacts({ session }: { session: SessionDetails }): ReactNode {
-  const { startedAt, viewport, tapCount, missCount } = session;
+  const { startedAt, viewport } = session;
   const [now] = useState(Date.now);
   const size = viewport ? ` · ${viewport.width} × ${viewport.height}` : "";
   return (
     <CardBody>
       <Column gap={4}>
-        <Text font="medium">{`${formatCount(tapCount, "tap")}, ${missCount} missed`}</Text>
+        <Text font="medium">{describeTaps(session)}</Text>
         <Text
           size="small"
           tone="muted"
@@ -51,26 +56,21 @@ interface ReplayViewProps {
   session: SessionDetails;
   events: SessionEvent[];
   prototype: Prototype;
-  goalScreenId: string | null;
+  test: Test;
 }
 
 /** Replays the session as it was when this mounted, so a running one does not shift under the viewer. */
-export function ReplayView({
-  session,
-  events,
-  prototype,
-  goalScreenId,
-}: ReplayViewProps): ReactNode {
+export function ReplayView({ session, events, prototype, test }: ReplayViewProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const hasInspector = useWindowDimensions().width >= MIN_INSPECTOR_WINDOW_WIDTH;
   const [recording] = useState(() => ({
     events,
-    goalScreenId,
+    goalScreenId: test.goalScreenId,
     levels: session.levels,
     audioTracks: session.audioTracks,
     durationMs: Math.max(session.elapsedMs, events.at(-1)?.t ?? 0, 1),
   }));
-  const player = useReplayPlayer({ ...recording, prototype });
+  const player = useReplayPlayer({ ...recording, prototype, showHints: test.showHints });
   const audio = useReplayAudio(player, session.id, recording.audioTracks);
   return (
     <View style={styles.view}>
@@ -88,6 +88,12 @@ export function ReplayView({
               message="Couldn't load the voice. The replay works without it."
               action={<Button variant="ghost" label="Retry" onPress={audio.retry} />}
             />
+          )}
+          {!hasInspector && (
+            <Text
+              size="caption"
+              tone="muted"
+            >{`${describeTaps(session)} · ${describeVoice(session)}`}</Text>
           )}
           <ReplayBar player={player} recording={recording} isLoading={audio.status === "loading"} />
         </Column>

@@ -8,6 +8,7 @@ import type { TesterTest } from "@taptrail/core/recording/tester-test";
 import { describeStep, type StepContent } from "@taptrail/core/recording/tester-text";
 import { Stack } from "expo-router";
 import { useEffect, useLayoutEffect, useState, type ReactNode } from "react";
+import { usePreloadImages } from "@/features/images/image-source";
 import { useIsForeground } from "@/features/play/use-is-foreground";
 import { useDocumentTitle } from "@/features/shell/use-document-title";
 import { Button } from "@/ui/controls/button";
@@ -51,6 +52,8 @@ function CurrentStep({ flow, test, thanks, onClose }: TesterScreensProps): React
 export function TesterScreens(props: TesterScreensProps): ReactNode {
   const { flow, test } = props;
   const isTask = useTesterState(flow, (state) => state.step === "task");
+  const { screens, startScreenId } = test.prototype;
+  usePreloadImages(screens.filter((screen) => screen.id === startScreenId));
   useDocumentTitle(test.title);
   return (
     <>

@@ -6,6 +6,7 @@ import type { z } from "zod";
 import { useClient } from "@/data/account";
 import { useProject, useProjectScope } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
+import { showErrorToast } from "@/ui/overlays/toast";
 
 export type TestValues = z.infer<typeof testFormSchema>;
 
@@ -50,6 +51,10 @@ export function useTestForm(id: string, test: Test | undefined): TestForm {
     return payload !== undefined && applyEdits([{ op: "update", entity: "test", id, payload }]);
   }
 
+  function listChangedNames(): (keyof TestValues)[] {
+    return FIELD_NAMES.filter((name) => form.getFieldState(name).isDirty);
+  }
+
   function markSaved(name: keyof TestValues): void {
     form.resetField(name, { defaultValue: form.getValues(name) });
   }
@@ -57,7 +62,7 @@ export function useTestForm(id: string, test: Test | undefined): TestForm {
   function saveChanges(): void {
     // A blur and a press can both save before the next render, so `test` may be out of date.
     const savedTest = views.getView(scope)?.tables.test.get(id);
-    const changedNames = FIELD_NAMES.filter((name) => form.getFieldState(name).isDirty);
+    const changedNames = listChangedNames();
     if (!savedTest) {
       if (createTest()) changedNames.forEach(markSaved);
     } else if (savedTest.status === "draft" && savedTest.deletedAt === null) {
@@ -65,7 +70,12 @@ export function useTestForm(id: string, test: Test | undefined): TestForm {
     }
   }
 
-  const saveOnUnmount = useEffectEvent(saveChanges);
+  const saveOnUnmount = useEffectEvent(() => {
+    saveChanges();
+    const [issue] = testFormSchema.safeParse(form.getValues()).error?.issues ?? [];
+    if (issue && listChangedNames().length > 0)
+      showErrorToast(`Your change to the test wasn't saved. ${issue.message}.`);
+  });
   useEffect(() => () => saveOnUnmount(), []);
   return { form, saveChanges };
 }
