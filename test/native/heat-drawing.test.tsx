@@ -1,6 +1,6 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
 import * as skia from "@shopify/react-native-skia/lib/module/headless";
-import { buildDotsPath, getHeatColor, renderHeatPixels } from "@taptrail/core/results/heatmap";
+import { buildDotsPath, getHeatColor, renderHeatPixels } from "@taptrail/core/results/heat-pixels";
 import { HeatDrawing } from "@/features/results/heatmap/heat-drawing";
 
 const SIZE = { width: 360, height: 1080 };

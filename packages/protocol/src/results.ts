@@ -2,8 +2,6 @@ import { z } from "zod";
 import { idSchema } from "./fields";
 import { OUTCOMES, sessionSchema } from "./sessions";
 
-export const HEATMAP_GRID_SIZE = 40;
-
 export const outcomeCountsSchema = z.record(z.enum(OUTCOMES), z.int());
 
 const screenResultSchema = z.object({

@@ -1,7 +1,7 @@
 import type { PathResult, ScreenResult, TestResults } from "@taptrail/protocol/results";
 import type { Outcome } from "@taptrail/protocol/sessions";
 import { createOutcomeCounts, isCompleted } from "./outcomes";
-import { describePath, type TaskAttempt } from "./visits";
+import { describePath, sumCounts, type TaskAttempt } from "./visits";
 
 const MAX_PATH_COUNT = 5;
 
@@ -10,48 +10,50 @@ export interface Participant extends TaskAttempt {
   isExcluded: boolean;
 }
 
-/** What one participant did on one screen, over all visits. */
-interface ScreenUsage {
-  durationMs: number;
-  tapCount: number;
-  missCount: number;
-  /** Whether the first visit ended in a return to the screen before it. */
-  hasBacktracked: boolean;
-  hasDroppedOff: boolean;
+interface ScreenTally {
+  counts: Omit<ScreenResult, "screenId" | "visitorCount" | "medianDurationMs">;
+  /** Each visitor's time on the screen, over all of their visits. */
+  durations: number[];
 }
 
-function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number | boolean): number {
-  return items.reduce((sum, item) => sum + Number(getValue(item)), 0);
-}
-
-function summarizeDurations(items: readonly { durationMs: number }[]): TestResults["duration"] {
-  if (items.length === 0) return null;
-  const durations = Float64Array.from(items, (item) => item.durationMs).sort();
-  const getDuration = (index: number): number => durations[index] ?? 0;
-  const middle = (durations.length - 1) / 2;
+function summarizeDurations(durations: number[]): TestResults["duration"] {
+  if (durations.length === 0) return null;
+  const sorted = new Int32Array(durations).sort();
+  const middle = (sorted.length - 1) / 2;
   return {
-    medianMs: Math.round((getDuration(Math.floor(middle)) + getDuration(Math.ceil(middle))) / 2),
-    minMs: getDuration(0),
-    maxMs: getDuration(durations.length - 1),
+    medianMs: Math.round(
+      ((sorted[Math.floor(middle)] ?? 0) + (sorted[Math.ceil(middle)] ?? 0)) / 2,
+    ),
+    minMs: sorted[0] ?? 0,
+    maxMs: sorted.at(-1) ?? 0,
   };
 }
 
-function getUsageByScreenIndex(participant: Participant): Map<number, ScreenUsage> {
-  const usages = new Map<number, ScreenUsage>();
-  participant.visits.forEach(([screenIndex, t, tapCount, missCount], index) => {
-    const [nextIndex, nextT = participant.durationMs] = participant.visits[index + 1] ?? [];
-    const [originIndex] = participant.visits[index - 1] ?? [];
-    const previous = usages.get(screenIndex);
-    usages.set(screenIndex, {
-      durationMs: (previous?.durationMs ?? 0) + nextT - t,
-      tapCount: (previous?.tapCount ?? 0) + tapCount,
-      missCount: (previous?.missCount ?? 0) + missCount,
-      hasBacktracked:
-        previous?.hasBacktracked ?? (nextIndex !== undefined && nextIndex === originIndex),
-      hasDroppedOff: nextIndex === undefined && !isCompleted(participant.outcome),
-    });
+/** A participant turns back when a first visit to a screen ends in a return to the one before it. */
+function tallyParticipant(tallies: ScreenTally[], participant: Participant): void {
+  const { screenIndexes, startTimes, tapCounts, missCounts } = participant.visits;
+  const visitedIndexes = new Set<number>();
+  const missedIndexes = new Set<number>();
+  screenIndexes.forEach((screenIndex, index) => {
+    const tally = tallies[screenIndex];
+    if (!tally) return;
+    const { counts, durations } = tally;
+    const isFirstVisit = !visitedIndexes.has(screenIndex);
+    const missCount = missCounts[index] ?? 0;
+    const durationMs = (startTimes[index + 1] ?? participant.durationMs) - (startTimes[index] ?? 0);
+    visitedIndexes.add(screenIndex);
+    durations.push(isFirstVisit ? durationMs : (durations.pop() ?? 0) + durationMs);
+    counts.tapCount += tapCounts[index] ?? 0;
+    counts.missCount += missCount;
+    if (missCount > 0 && !missedIndexes.has(screenIndex)) {
+      missedIndexes.add(screenIndex);
+      counts.missedTapVisitorCount += 1;
+    }
+    if (isFirstVisit && index > 0 && screenIndexes[index + 1] === screenIndexes[index - 1])
+      counts.backtrackCount += 1;
+    if (index === screenIndexes.length - 1 && !isCompleted(participant.outcome))
+      counts.dropOffCount += 1;
   });
-  return usages;
 }
 
 export function getTroubleScore(screen: ScreenResult): number {
@@ -59,26 +61,26 @@ export function getTroubleScore(screen: ScreenResult): number {
 }
 
 function summarizeScreens(participants: Participant[], screenIds: string[]): ScreenResult[] {
-  const usagesByScreen = screenIds.map((): ScreenUsage[] => []);
-  for (const participant of participants) {
-    for (const [screenIndex, usage] of getUsageByScreenIndex(participant))
-      usagesByScreen[screenIndex]?.push(usage);
-  }
-  return screenIds
-    .map((screenId, screenIndex) => {
-      const usages = usagesByScreen[screenIndex] ?? [];
-      return {
-        screenId,
-        tapCount: sumBy(usages, (usage) => usage.tapCount),
-        missCount: sumBy(usages, (usage) => usage.missCount),
-        visitorCount: usages.length,
-        missedTapVisitorCount: sumBy(usages, (usage) => usage.missCount > 0),
-        backtrackCount: sumBy(usages, (usage) => usage.hasBacktracked),
-        dropOffCount: sumBy(usages, (usage) => usage.hasDroppedOff),
-        medianDurationMs: summarizeDurations(usages)?.medianMs ?? 0,
-      };
-    })
-    .filter((screen) => screen.visitorCount > 0)
+  const tallies = screenIds.map((screenId) => ({
+    screenId,
+    counts: {
+      tapCount: 0,
+      missCount: 0,
+      missedTapVisitorCount: 0,
+      backtrackCount: 0,
+      dropOffCount: 0,
+    },
+    durations: [],
+  }));
+  for (const participant of participants) tallyParticipant(tallies, participant);
+  return tallies
+    .filter(({ durations }) => durations.length > 0)
+    .map(({ screenId, counts, durations }) => ({
+      screenId,
+      ...counts,
+      visitorCount: durations.length,
+      medianDurationMs: summarizeDurations(durations)?.medianMs ?? 0,
+    }))
     .sort(
       (first, second) =>
         getTroubleScore(second) - getTroubleScore(first) || second.tapCount - first.tapCount,
@@ -88,7 +90,7 @@ function summarizeScreens(participants: Participant[], screenIds: string[]): Scr
 function listCommonestPaths(participants: Participant[], screenIds: string[]): PathResult[] {
   const groups = new Map<string, { example: Participant; participantCount: number }>();
   for (const participant of participants) {
-    const key = participant.visits.map(([screenIndex]) => screenIndex).join();
+    const key = participant.visits.screenIndexes.join();
     const participantCount = (groups.get(key)?.participantCount ?? 0) + 1;
     groups.set(key, { example: participant, participantCount });
   }
@@ -98,7 +100,7 @@ function listCommonestPaths(participants: Participant[], screenIds: string[]): P
     .map(({ example: { visits, outcome }, participantCount }) => ({
       ...describePath(visits, screenIds),
       participantCount,
-      lastScreenId: screenIds[visits.at(-1)?.[0] ?? 0] ?? "",
+      lastScreenId: screenIds[visits.screenIndexes.at(-1) ?? 0] ?? "",
       reachesGoal: outcome === "direct" || outcome === "indirect",
     }));
 }
@@ -106,14 +108,15 @@ function listCommonestPaths(participants: Participant[], screenIds: string[]): P
 export function summarizeResults(allParticipants: Participant[], screenIds: string[]): TestResults {
   const includedParticipants = allParticipants.filter((participant) => !participant.isExcluded);
   const participants = includedParticipants.filter(({ outcome }) => outcome !== "active");
+  const completers = participants.filter(({ outcome }) => isCompleted(outcome));
   const outcomeCounts = createOutcomeCounts();
   for (const { outcome } of includedParticipants) outcomeCounts[outcome] += 1;
   return {
     outcomeCounts,
     excludedCount: allParticipants.length - includedParticipants.length,
-    duration: summarizeDurations(participants.filter(({ outcome }) => isCompleted(outcome))),
-    tapCount: sumBy(participants, (participant) => participant.tapCount),
-    missCount: sumBy(participants, (participant) => participant.missCount),
+    duration: summarizeDurations(completers.map((participant) => participant.durationMs)),
+    tapCount: sumCounts(participants.map((participant) => participant.tapCount)),
+    missCount: sumCounts(participants.map((participant) => participant.missCount)),
     screens: summarizeScreens(participants, screenIds),
     paths: listCommonestPaths(participants, screenIds),
   };

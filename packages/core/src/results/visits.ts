@@ -1,36 +1,64 @@
 import type { GoalRoute, SessionEvent } from "@taptrail/protocol/sessions";
 
 /**
- * One stay on the screen at `screenIndex` of the frozen prototype, from the session time `t`.
- * It is a tuple because results read every visit of every session.
+ * A session's stays on screens, as parallel arrays with one entry per visit. Results read every
+ * visit of every session, and columns parse several times faster than one object per visit.
  */
-export type ScreenVisit = [screenIndex: number, t: number, tapCount: number, missCount: number];
+export interface Visits {
+  /** Indexes into the frozen prototype's screens. */
+  screenIndexes: number[];
+  /** Session times. */
+  startTimes: number[];
+  tapCounts: number[];
+  missCounts: number[];
+}
+
+export function createVisits(startScreenIndex: number): Visits {
+  return { screenIndexes: [startScreenIndex], startTimes: [0], tapCounts: [0], missCounts: [0] };
+}
+
+function copyVisits(visits: Visits, visitCount?: number): Visits {
+  return {
+    screenIndexes: visits.screenIndexes.slice(0, visitCount),
+    startTimes: visits.startTimes.slice(0, visitCount),
+    tapCounts: visits.tapCounts.slice(0, visitCount),
+    missCounts: visits.missCounts.slice(0, visitCount),
+  };
+}
+
+function pushVisit(visits: Visits, screenIndex: number, t: number): void {
+  visits.screenIndexes.push(screenIndex);
+  visits.startTimes.push(Math.max(t, visits.startTimes.at(-1) ?? 0));
+  visits.tapCounts.push(0);
+  visits.missCounts.push(0);
+}
+
+function incrementLast(counts: number[]): void {
+  counts.push((counts.pop() ?? 0) + 1);
+}
 
 interface VisitUpdate {
-  visits: ScreenVisit[];
+  visits: Visits;
   /** The `seq` of each tap that was the session's first on its screen. */
   firstTapSeqs: Set<number>;
 }
 
 /** Folds `events` into `previousVisits`. Every event's screen must be in `screenIds`. */
 export function appendVisits(
-  previousVisits: readonly ScreenVisit[],
+  previousVisits: Visits,
   events: readonly SessionEvent[],
   screenIds: readonly string[],
 ): VisitUpdate {
-  const visits = [...previousVisits];
-  const tappedIndexes = new Set(
-    visits.filter(([, , tapCount]) => tapCount > 0).map(([screenIndex]) => screenIndex),
-  );
+  const visits = copyVisits(previousVisits);
+  const tappedIndexes = new Set(visits.screenIndexes.filter((_, index) => visits.tapCounts[index]));
   const firstTapSeqs = new Set<number>();
   for (const event of events) {
     if (event.type === "scroll") continue;
     const screenIndex = screenIds.indexOf(event.screenId);
-    const [currentIndex, currentT = 0] = visits.at(-1) ?? [];
-    if (screenIndex !== currentIndex) visits.push([screenIndex, Math.max(event.t, currentT), 0, 0]);
+    if (screenIndex !== visits.screenIndexes.at(-1)) pushVisit(visits, screenIndex, event.t);
     if (event.type !== "tap") continue;
-    const [, t = 0, tapCount = 0, missCount = 0] = visits.pop() ?? [];
-    visits.push([screenIndex, t, tapCount + 1, missCount + Number(event.isMiss)]);
+    incrementLast(visits.tapCounts);
+    if (event.isMiss) incrementLast(visits.missCounts);
     if (!tappedIndexes.has(screenIndex)) firstTapSeqs.add(event.seq);
     tappedIndexes.add(screenIndex);
   }
@@ -39,50 +67,51 @@ export function appendVisits(
 
 /** The part of a session that is measured: all of it, or up to its arrival at the goal. */
 export interface TaskAttempt {
-  visits: readonly ScreenVisit[];
+  visits: Visits;
   durationMs: number;
   tapCount: number;
   missCount: number;
 }
 
+export function sumCounts(counts: readonly number[]): number {
+  return counts.reduce((sum, count) => sum + count, 0);
+}
+
+function createAttempt(visits: Visits, durationMs: number): TaskAttempt {
+  return {
+    visits,
+    durationMs,
+    tapCount: sumCounts(visits.tapCounts),
+    missCount: sumCounts(visits.missCounts),
+  };
+}
+
 /** `goalIndex` is -1 for a test with no goal. */
-export function getTaskAttempt(
-  visits: readonly ScreenVisit[],
-  goalIndex: number,
-  elapsedMs: number,
-): TaskAttempt {
-  const taskVisits: ScreenVisit[] = [];
-  const attempt = { visits: taskVisits, durationMs: elapsedMs, tapCount: 0, missCount: 0 };
-  for (const visit of visits) {
-    const [screenIndex, t, tapCount, missCount] = visit;
-    if (screenIndex === goalIndex) {
-      taskVisits.push([screenIndex, t, 0, 0]);
-      return { ...attempt, durationMs: t };
-    }
-    taskVisits.push(visit);
-    attempt.tapCount += tapCount;
-    attempt.missCount += missCount;
-  }
-  return attempt;
+export function getTaskAttempt(visits: Visits, goalIndex: number, elapsedMs: number): TaskAttempt {
+  const stepCount = visits.screenIndexes.indexOf(goalIndex);
+  if (stepCount === -1) return createAttempt(visits, elapsedMs);
+  const arrivalTime = visits.startTimes[stepCount] ?? 0;
+  const taskVisits = copyVisits(visits, stepCount);
+  pushVisit(taskVisits, goalIndex, arrivalTime);
+  return createAttempt(taskVisits, arrivalTime);
 }
 
 /** A route is direct when no screen was revisited before the goal. Null until the goal is reached. */
-export function getGoalRoute(visits: readonly ScreenVisit[], goalIndex: number): GoalRoute | null {
-  const path = visits.map(([screenIndex]) => screenIndex);
-  const stepCount = path.indexOf(goalIndex);
+export function getGoalRoute({ screenIndexes }: Visits, goalIndex: number): GoalRoute | null {
+  const stepCount = screenIndexes.indexOf(goalIndex);
   if (stepCount === -1) return null;
-  return new Set(path.slice(0, stepCount)).size === stepCount ? "direct" : "indirect";
+  return new Set(screenIndexes.slice(0, stepCount)).size === stepCount ? "direct" : "indirect";
 }
 
 const MAX_LISTED_PATH_LENGTH = 24;
 
 export function describePath(
-  visits: readonly ScreenVisit[],
+  { screenIndexes }: Visits,
   screenIds: readonly string[],
 ): { path: string[]; pathLength: number } {
-  const listedVisits = visits.slice(0, MAX_LISTED_PATH_LENGTH);
+  const listedIndexes = screenIndexes.slice(0, MAX_LISTED_PATH_LENGTH);
   return {
-    path: listedVisits.flatMap(([screenIndex]) => screenIds[screenIndex] ?? []),
-    pathLength: visits.length,
+    path: listedIndexes.map((screenIndex) => screenIds[screenIndex] ?? ""),
+    pathLength: screenIndexes.length,
   };
 }

@@ -1,9 +1,8 @@
-import { HEATMAP_GRID_SIZE, type Heatmap, type TapFilter } from "@taptrail/protocol/results";
-import { and, count, eq, notInArray, sql, type Column, type SQL } from "drizzle-orm";
+import { buildHeatmap } from "@taptrail/core/results/heatmap";
+import type { Heatmap, TapFilter } from "@taptrail/protocol/results";
+import { and, eq, notInArray, sql, type Column, type SQL } from "drizzle-orm";
 import type { Executor } from "../database/connection";
 import { sessionEvents, sessions } from "./tables";
-
-const MAX_DOT_COUNT = 1000;
 
 const FILTER_CONDITIONS: Record<TapFilter, SQL | undefined> = {
   all: undefined,
@@ -11,9 +10,9 @@ const FILTER_CONDITIONS: Record<TapFilter, SQL | undefined> = {
   missed: eq(sessionEvents.isMiss, true),
 };
 
-/** A fraction of exactly 1 belongs to the last cell. */
-function selectCellIndex(fraction: Column): SQL<number> {
-  return sql<number>`least(floor(${fraction} * ${HEATMAP_GRID_SIZE}), ${HEATMAP_GRID_SIZE - 1})::int`;
+/** One row of JSON arrays reaches Node much faster than one row per tap. */
+function aggregateColumn<Value>(column: Column): SQL<Value[]> {
+  return sql<Value[]>`coalesce(json_agg(${column}), '[]')`;
 }
 
 interface HeatmapRequest {
@@ -37,24 +36,19 @@ export async function readHeatmap(
     notInArray(sessionEvents.sessionId, excludedSessionIds),
     FILTER_CONDITIONS[filter],
   );
-  const column = selectCellIndex(sessionEvents.x).as("cell_column");
-  const row = selectCellIndex(sessionEvents.y).as("cell_row");
-  const [cells, dots] = await Promise.all([
-    executor
-      .select({ column, row, count: count() })
-      .from(sessionEvents)
-      .where(isCountedTap)
-      .groupBy(row, column)
-      .orderBy(row, column),
-    executor
-      .select({
-        x: sql<number>`${sessionEvents.x}`,
-        y: sql<number>`${sessionEvents.y}`,
-        isMiss: sessionEvents.isMiss,
-      })
-      .from(sessionEvents)
-      .where(isCountedTap)
-      .limit(MAX_DOT_COUNT),
-  ]);
-  return { cells, dots };
+  const [taps] = await executor
+    .select({
+      xs: aggregateColumn<number>(sessionEvents.x),
+      ys: aggregateColumn<number>(sessionEvents.y),
+      misses: aggregateColumn<boolean>(sessionEvents.isMiss),
+    })
+    .from(sessionEvents)
+    .where(isCountedTap);
+  return buildHeatmap(
+    taps?.xs.map((x, index) => ({
+      x,
+      y: taps.ys[index] ?? 0,
+      isMiss: taps.misses[index] ?? false,
+    })) ?? [],
+  );
 }

@@ -39,7 +39,7 @@ export async function createResultsCsv(
     .orderBy(sessions.participantNumber);
   const records = rows.map((row) => {
     const participant = createParticipant({ ...row, isPresent: row.presentUntil > now }, screens);
-    const path = participant.visits.map(([screenIndex]) => prototype.screens[screenIndex]?.name);
+    const path = participant.visits.screenIndexes.map((index) => prototype.screens[index]?.name);
     return [
       row.testerLabel,
       row.startedAt.slice(0, 19).replace("T", " "),

@@ -1,3 +1,4 @@
+import { createVisits } from "@taptrail/core/results/visits";
 import { ApiError } from "@taptrail/protocol/errors";
 import { eq, sql } from "drizzle-orm";
 import { hashToken } from "../auth/tokens";
@@ -45,7 +46,7 @@ export async function startSession(
         testerLabel: `Participant ${publication.participantNumber}`,
         startedAt: getTimestamp(context.clock),
         presentUntil: getPresenceDeadline(context.clock),
-        visits: [[screens.findIndex((screen) => screen.id === startScreenId), 0, 0, 0]],
+        visits: createVisits(screens.findIndex((screen) => screen.id === startScreenId)),
       })
       .onConflictDoNothing()
       .returning();

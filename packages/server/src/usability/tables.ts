@@ -1,6 +1,6 @@
 import type { Size } from "@taptrail/core/geometry/rect";
 import type { Prototype } from "@taptrail/core/play/prototype";
-import type { ScreenVisit } from "@taptrail/core/results/visits";
+import type { Visits } from "@taptrail/core/results/visits";
 import {
   END_REASONS,
   GOAL_ROUTES,
@@ -62,7 +62,7 @@ export const sessions = pgTable(
     elapsedMs: integer().notNull().default(0),
     eventCount: integer().notNull().default(0),
     /** This and `goalRoute` are derived as events arrive, so that results read no events. */
-    visits: json().$type<ScreenVisit[]>().notNull(),
+    visits: json().$type<Visits>().notNull(),
     goalRoute: text({ enum: GOAL_ROUTES }),
     audioKey: text(),
     audioByteCount: integer().notNull().default(0),

@@ -1,6 +1,6 @@
 import { AlphaType, ColorType, Group, Image, Path, Skia } from "@shopify/react-native-skia";
 import { MARK_COLORS } from "@taptrail/core/brand/mark-colors";
-import { HEAT_BITMAP_SIZE } from "@taptrail/core/results/heatmap";
+import { HEAT_BITMAP_SIZE } from "@taptrail/core/results/heat-pixels";
 import { useMemo, type ReactNode } from "react";
 import { DOT_HALO_WIDTH, type HeatPainterProps } from "./heat-marks";
 

@@ -1,5 +1,5 @@
 import { MARK_COLORS } from "@taptrail/core/brand/mark-colors";
-import { HEAT_BITMAP_SIZE } from "@taptrail/core/results/heatmap";
+import { HEAT_BITMAP_SIZE } from "@taptrail/core/results/heat-pixels";
 import { useLayoutEffect, useRef, type ReactNode } from "react";
 import { DOT_HALO_WIDTH, type HeatPainterProps } from "./heat-marks";
 

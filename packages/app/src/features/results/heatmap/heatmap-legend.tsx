@@ -1,4 +1,4 @@
-import { getHeatColor, getMaxCount } from "@taptrail/core/results/heatmap";
+import { getHeatColor, getMaxCount } from "@taptrail/core/results/heat-pixels";
 import { formatCount } from "@taptrail/core/text/format";
 import type { Heatmap } from "@taptrail/protocol/results";
 import { useId, type ReactNode } from "react";

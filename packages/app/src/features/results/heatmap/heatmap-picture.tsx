@@ -1,7 +1,7 @@
 import { MARK_COLORS } from "@taptrail/core/brand/mark-colors";
 import type { Size } from "@taptrail/core/geometry/rect";
 import type { PrototypeScreen } from "@taptrail/core/play/prototype";
-import { buildDotsPath, renderHeatPixels } from "@taptrail/core/results/heatmap";
+import { buildDotsPath, renderHeatPixels } from "@taptrail/core/results/heat-pixels";
 import type { Heatmap } from "@taptrail/protocol/results";
 import { useMemo, useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { getHeatColor, HEAT_BITMAP_SIZE, renderHeatPixels } from "./heatmap";
+import { getHeatColor, HEAT_BITMAP_SIZE, renderHeatPixels } from "./heat-pixels";
 
 const CELLS = [
   { column: 5, row: 5, count: 8 },

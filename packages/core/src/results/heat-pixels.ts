@@ -1,0 +1,103 @@
+import type { Heatmap } from "@taptrail/protocol/results";
+import { clamp, type Size } from "../geometry/rect";
+import { HEATMAP_GRID_SIZE } from "./heatmap";
+
+type Color = readonly [red: number, green: number, blue: number];
+
+/** The inferno ramp at steps of 0.1, from 0.3: its darker start would vanish on dark artwork. */
+const HEAT_RAMP: readonly Color[] = [
+  [106, 23, 110],
+  [147, 38, 103],
+  [188, 55, 84],
+  [221, 81, 58],
+  [243, 120, 25],
+  [252, 165, 10],
+  [246, 215, 70],
+  [252, 255, 164],
+];
+
+/** Odd, so that one pixel lies exactly on each cell's centre. */
+const PIXELS_PER_CELL = 9;
+export const HEAT_BITMAP_SIZE = HEATMAP_GRID_SIZE * PIXELS_PER_CELL;
+
+/** A cell's glow reaches this many times its longer side. */
+const GLOW_RADIUS_CELLS = 1.7;
+const MAX_GLOW_RADIUS_CELLS = 4;
+const MIN_GLOW_RADIUS_CELLS = 0.9;
+const MAX_OPACITY = 0.88;
+
+export function getHeatColor(intensity: number): Color {
+  const position = clamp(intensity, 0, 1) * (HEAT_RAMP.length - 1);
+  const [lower, upper] = [HEAT_RAMP[Math.floor(position)], HEAT_RAMP[Math.ceil(position)]];
+  const mixChannel = (channel: 0 | 1 | 2): number => {
+    const [start, end] = [lower?.[channel] ?? 0, upper?.[channel] ?? 0];
+    return Math.round(start + (end - start) * (position % 1));
+  };
+  return [mixChannel(0), mixChannel(1), mixChannel(2)];
+}
+
+export function getMaxCount(cells: Heatmap["cells"]): number {
+  return Math.max(0, ...cells.map((cell) => cell.count));
+}
+
+/** Radii in bitmap pixels that look round on `image`, as far as the shape of its cells allows. */
+function getGlowRadii({ width, height }: Size): { radiusX: number; radiusY: number } {
+  const radius = Math.min(
+    GLOW_RADIUS_CELLS * Math.max(width, height),
+    MAX_GLOW_RADIUS_CELLS * Math.min(width, height),
+  );
+  return {
+    radiusX: Math.max(radius / width, MIN_GLOW_RADIUS_CELLS) * PIXELS_PER_CELL,
+    radiusY: Math.max(radius / height, MIN_GLOW_RADIUS_CELLS) * PIXELS_PER_CELL,
+  };
+}
+
+/**
+ * Draws the grid as a square of unpremultiplied RGBA pixels, to be stretched over `image`. Each
+ * cell glows with a peak of its count over the maximum. Glows combine by their maximum and not by
+ * their sum, so no pixel claims more taps than a cell has.
+ */
+export function renderHeatPixels(cells: Heatmap["cells"], image: Size): Uint8Array<ArrayBuffer> {
+  const { radiusX, radiusY } = getGlowRadii(image);
+  const maxCount = getMaxCount(cells);
+  const intensities = new Float32Array(HEAT_BITMAP_SIZE ** 2);
+  const coverages = new Float32Array(HEAT_BITMAP_SIZE ** 2);
+  const clampToBitmap = (value: number): number =>
+    clamp(Math.round(value), 0, HEAT_BITMAP_SIZE - 1);
+
+  for (const { column, row, count } of cells) {
+    const centerX = (column + 0.5) * PIXELS_PER_CELL - 0.5;
+    const centerY = (row + 0.5) * PIXELS_PER_CELL - 0.5;
+    const [left, right] = [clampToBitmap(centerX - radiusX), clampToBitmap(centerX + radiusX)];
+    const [top, bottom] = [clampToBitmap(centerY - radiusY), clampToBitmap(centerY + radiusY)];
+    for (let y = top; y <= bottom; y++) {
+      for (let x = left; x <= right; x++) {
+        const squaredDistance = ((x - centerX) / radiusX) ** 2 + ((y - centerY) / radiusY) ** 2;
+        const weight = Math.max(1 - squaredDistance, 0) ** 3;
+        const index = y * HEAT_BITMAP_SIZE + x;
+        intensities[index] = Math.max(intensities[index] ?? 0, (weight * count) / maxCount);
+        coverages[index] = Math.max(coverages[index] ?? 0, weight);
+      }
+    }
+  }
+
+  const pixels = new Uint8Array(4 * HEAT_BITMAP_SIZE ** 2);
+  intensities.forEach((intensity, index) => {
+    if (intensity === 0) return;
+    const opacity = Math.min(0.6 * (coverages[index] ?? 0) + 1.4 * intensity, MAX_OPACITY);
+    pixels.set([...getHeatColor(intensity), Math.round(255 * opacity)], 4 * index);
+  });
+  return pixels;
+}
+
+/** An SVG path with one circle per dot, for an image that is drawn at `size`. */
+export function buildDotsPath(dots: Heatmap["dots"], size: Size, radius: number): string {
+  const halfCircle = `a${radius} ${radius} 0 1 0 `;
+  const circle = `${halfCircle}${2 * radius} 0${halfCircle}${-2 * radius} 0`;
+  return dots
+    .map(
+      ({ x, y }) =>
+        `M${(x * size.width - radius).toFixed(1)} ${(y * size.height).toFixed(1)}${circle}`,
+    )
+    .join("");
+}
