@@ -3,6 +3,11 @@ import * as skia from "@shopify/react-native-skia/lib/module/headless";
 import { buildDotsPath, getHeatColor, renderHeatPixels } from "@taptrail/core/results/heat-pixels";
 import { HeatDrawing } from "@/features/results/heatmap/heat-drawing";
 
+// The native container needs the JSI module; the plain one draws through CanvasKit.
+jest.mock("@shopify/react-native-skia/lib/module/sksg/Container", () =>
+  jest.requireActual("@shopify/react-native-skia/lib/module/sksg/Container.js"),
+);
+
 const SIZE = { width: 360, height: 1080 };
 
 /** Paints `marks` with the real Skia, through CanvasKit. Returns a reader of RGBA pixels. */

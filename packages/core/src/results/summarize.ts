@@ -14,6 +14,9 @@ interface ScreenTally {
   counts: Omit<ScreenResult, "screenId" | "visitorCount" | "medianDurationMs">;
   /** Each visitor's time on the screen, over all of their visits. */
   durations: number[];
+  /** These two keep a participant from being counted again on a later visit. */
+  lastVisitor?: Participant;
+  lastVisitorWithMiss?: Participant;
 }
 
 function summarizeDurations(durations: number[]): TestResults["duration"] {
@@ -32,21 +35,19 @@ function summarizeDurations(durations: number[]): TestResults["duration"] {
 /** A participant turns back when a first visit to a screen ends in a return to the one before it. */
 function tallyParticipant(tallies: ScreenTally[], participant: Participant): void {
   const { screenIndexes, startTimes, tapCounts, missCounts } = participant.visits;
-  const visitedIndexes = new Set<number>();
-  const missedIndexes = new Set<number>();
   screenIndexes.forEach((screenIndex, index) => {
     const tally = tallies[screenIndex];
     if (!tally) return;
     const { counts, durations } = tally;
-    const isFirstVisit = !visitedIndexes.has(screenIndex);
+    const isFirstVisit = tally.lastVisitor !== participant;
     const missCount = missCounts[index] ?? 0;
     const durationMs = (startTimes[index + 1] ?? participant.durationMs) - (startTimes[index] ?? 0);
-    visitedIndexes.add(screenIndex);
+    tally.lastVisitor = participant;
     durations.push(isFirstVisit ? durationMs : (durations.pop() ?? 0) + durationMs);
     counts.tapCount += tapCounts[index] ?? 0;
     counts.missCount += missCount;
-    if (missCount > 0 && !missedIndexes.has(screenIndex)) {
-      missedIndexes.add(screenIndex);
+    if (missCount > 0 && tally.lastVisitorWithMiss !== participant) {
+      tally.lastVisitorWithMiss = participant;
       counts.missedTapVisitorCount += 1;
     }
     if (isFirstVisit && index > 0 && screenIndexes[index + 1] === screenIndexes[index - 1])

@@ -39,9 +39,9 @@ type ParticipantRow = Pick<
 
 export function createParticipant(row: ParticipantRow, { goalIndex }: TestScreens): Participant {
   return {
-    ...getTaskAttempt(row.visits, goalIndex, row.elapsedMs),
     outcome: getOutcome(row, goalIndex !== -1),
     isExcluded: row.isExcluded,
+    ...getTaskAttempt(row.visits, goalIndex, row.elapsedMs),
   };
 }
 
