@@ -8,6 +8,8 @@ export const LIMITS = {
   taskLength: 1000,
   imageBytes: 20 * MEGABYTE,
   imagePixels: 64_000_000,
+  /** Enough for `imageBytes` at 300 kbit/s. */
+  uploadTimeoutMs: 600_000,
   transitionMs: { min: 100, max: 1000, default: 300 },
   timerMs: { min: 500, max: 30_000, loadingDefault: 1500 },
   folderDepth: 20,

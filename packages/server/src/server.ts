@@ -1,5 +1,6 @@
 import type { Server } from "node:http";
 import { promisify } from "node:util";
+import { LIMITS } from "@taptrail/protocol/limits";
 import { SOCKET_PATH } from "@taptrail/protocol/socket-events";
 import { createDocumentCache } from "./content/document-cache";
 import type { ServerContext, ServerDependencies } from "./context";
@@ -56,6 +57,7 @@ export async function startServer(
   await context.eventBus.start(socketServer);
   await context.jobQueue.start(features.flatMap((feature) => feature.jobs ?? []));
 
+  httpServer.requestTimeout = LIMITS.uploadTimeoutMs;
   httpServer.on("request", createApp(context, routeHandlers));
   httpServer.on("upgrade", (request, stream, head) => {
     if (request.url === SOCKET_PATH) socketServer.handleUpgrade(request, stream, head);
