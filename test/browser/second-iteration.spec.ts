@@ -122,7 +122,7 @@ test("one Undo restores every replaced image and hotspot @mouse", async ({
     createImageFile("Step 2.png", describeExport({ scale: 2 })),
     createImageFile("Step 3.png"),
   ]);
-  await page.getByRole("button", { name: "Update and add" }).click();
+  await page.getByRole("button", { name: "Update", exact: true }).click();
   await expect.poll(() => fetchUploadedNames(admin, projectId)).toHaveLength(3);
 
   await page.keyboard.press("ControlOrMeta+z");
@@ -148,7 +148,7 @@ test("the review counts the matches, and lets one be added as new instead @touch
 
   await press(sheet.getByRole("checkbox", { name: "Add as new: Step 2.png" }));
   await expect(sheet.getByRole("status")).toHaveText("1 changed, 1 unchanged, 2 new");
-  await press(sheet.getByRole("button", { name: "Update and add" }));
+  await press(sheet.getByRole("button", { name: "Update", exact: true }));
 
   await expect
     .poll(() => fetchUploadedNames(admin, projectId))

@@ -65,6 +65,11 @@ describe("a failing upload", () => {
     expect(device.interceptUpload).toHaveBeenCalledTimes(1);
   });
 
+  test("reports the server's message once, after its last attempt", async () => {
+    await addScreenThatFails(new ApiError("unavailable", "The server couldn't store “a.png”."));
+    expect(device.onFailure.mock.calls).toEqual([["The server couldn't store “a.png”."]]);
+  });
+
   test("does not delay its screen's edit", async () => {
     await addScreenThatFails();
     expect(await device.fetchScreens()).toMatchObject([{ placeholder: null }]);
@@ -104,7 +109,7 @@ describe("a failing upload", () => {
 describe("a refused upload", () => {
   test("is reported with its file name and cause", async () => {
     await addScreenThatFails(new ApiError("forbidden", "Only editors and admins can do this"));
-    expect(device.onRefused.mock.calls).toEqual([
+    expect(device.onFailure.mock.calls).toEqual([
       ["“a.png” wasn't uploaded. Only editors and admins can do this"],
     ]);
   });

@@ -8,16 +8,20 @@ import { uploadMediaRoute } from "@taptrail/protocol/routes/media";
 /** Adds POST /media. `openFilePart` turns the form's `file` part into a Blob. */
 export function addMediaRoutes(server, openFilePart = (part) => part) {
   server.handleUserRoute(uploadMediaRoute, async ({ rawBody: form }) => {
-    const bytes = new Uint8Array(await openFilePart(form.get("file")).arrayBuffer());
+    // React Native's FormData has no `get`.
+    const [file, fileName, imageKey] = ["file", "fileName", "key"].map(
+      (name) => form.getAll(name)[0],
+    );
+    const bytes = new Uint8Array(await openFilePart(file).arrayBuffer());
     const header = inspectImage(bytes);
     if ("problem" in header) {
-      const message = describeImageProblem(form.get("fileName"), header.problem);
+      const message = describeImageProblem(fileName, header.problem);
       throw new ApiError("invalid", message, { field: "file" });
     }
     const size = { width: header.width, height: header.height };
     const imageHash = createHash("sha256").update(bytes).digest("hex");
-    server.content.addImage(form.get("key"), { ...size, imageHash, placeholder: "data:," });
-    return { ...size, imageKey: form.get("key") };
+    server.content.addImage(imageKey, { ...size, imageHash, placeholder: "data:," });
+    return { ...size, imageKey };
   });
 }
 

@@ -1,3 +1,4 @@
+import { LIMITS } from "@taptrail/protocol/limits";
 import { uploadMediaRoute, type UploadedImage } from "@taptrail/protocol/routes/media";
 import sharp from "sharp";
 import type { TestMember } from "./accounts";
@@ -36,7 +37,10 @@ export function buildUploadForm(fields: Record<string, string>, bytes, fileName 
 /** Uploads the bytes of a PNG or JPG, or an image rendered from a description. */
 export async function uploadImage(member: TestMember, image: TestImage | Buffer = {}) {
   const bytes = Buffer.isBuffer(image) ? image : await renderImage(image);
-  const options = { rawBody: buildUploadForm({ orgId: member.orgId }, bytes), timeoutMs: 300_000 };
+  const options = {
+    rawBody: buildUploadForm({ orgId: member.orgId }, bytes),
+    timeoutMs: LIMITS.uploadTimeoutMs,
+  };
   return (await member.backend.call(uploadMediaRoute, {}, options)) as UploadedImage;
 }
 

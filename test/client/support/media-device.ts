@@ -26,7 +26,7 @@ export async function createMediaDevice() {
   /** Runs before each upload request. A rejection fails the request. */
   const interceptUpload = vi.fn(async () => {});
   const download = vi.fn(createInMemoryDownloader(server));
-  const onRefused = vi.fn();
+  const onFailure = vi.fn();
 
   async function call(route, input, options) {
     if (route === uploadMediaRoute) await interceptUpload();
@@ -43,7 +43,7 @@ export async function createMediaDevice() {
       onUnauthorized: () => {},
     });
     const imageCache = new ImageCache(client, files, download);
-    const uploads = await openUploads({ client, files, imageCache, onRefused });
+    const uploads = await openUploads({ client, files, imageCache, onFailure });
     const close = () => [uploads, imageCache, client].forEach((service) => service.close());
     onTestFinished(close);
     await vi.advanceTimersByTimeAsync(0);
@@ -76,7 +76,7 @@ export async function createMediaDevice() {
     files,
     interceptUpload,
     download,
-    onRefused,
+    onFailure,
     openApp,
     fetchScreens,
   };

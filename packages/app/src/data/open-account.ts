@@ -44,7 +44,7 @@ export async function openAccount(
     onUnauthorized,
   });
   const imageCache = new ImageCache(client, files, services.createDownloader(identity));
-  const uploads = await openUploads({ client, files, imageCache, onRefused: showErrorToast });
+  const uploads = await openUploads({ client, files, imageCache, onFailure: showErrorToast });
 
   const stopNetworkWatch = services.watchNetwork(identity.serverUrl, (isDeviceOnline) => {
     const wasOffline = !client.connectivity.getState().isDeviceOnline;

@@ -35,7 +35,11 @@ export async function openFileStore(name: string): Promise<FileStore> {
         throw error;
       }
     },
-    hasFile: async (path) => new File(root, path).exists,
+    async hasFile(path) {
+      // `exists` is synchronous, so a loop over a whole project would otherwise block touches.
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      return new File(root, path).exists;
+    },
     async findUri(path) {
       const file = new File(root, path);
       return file.exists ? file.uri : null;

@@ -12,7 +12,7 @@ const MAX_DOWNLOAD_COUNT = 4;
 /** Less than MAX_DOWNLOAD_COUNT, so that a visible image never queues behind a whole project. */
 const MAX_PREFETCH_COUNT = 2;
 
-export type CacheableImage = Size & { imageKey: string };
+type CacheableImage = Size & { imageKey: string };
 
 function getRenditionPath(imageKey: string, name: RenditionName): string {
   return `${CACHE_DIRECTORY}/${imageKey}/${name}.webp`;
@@ -31,6 +31,7 @@ export class ImageCache {
   private readonly limitDownloads = pLimit(MAX_DOWNLOAD_COUNT);
   private readonly downloadsByPath = new Map<string, Promise<FileContent>>();
   private readonly urisByPath = new Map<string, string>();
+  private readonly prefetchedKeys = new Set<string>();
   private readonly closeController = new AbortController();
 
   constructor(
@@ -74,9 +75,11 @@ export class ImageCache {
         const isCached = await this.files.hasFile(getRenditionPath(image.imageKey, name));
         if (!isCached) await this.fetchRendition(image.imageKey, name);
       }
+      this.prefetchedKeys.add(image.imageKey);
     };
+    const remainingImages = images.filter(({ imageKey }) => !this.prefetchedKeys.has(imageKey));
     try {
-      await Promise.all(images.map((image) => limitPrefetches(prefetchImage, image)));
+      await Promise.all(remainingImages.map((image) => limitPrefetches(prefetchImage, image)));
     } finally {
       limitPrefetches.clearQueue();
     }
@@ -91,11 +94,16 @@ export class ImageCache {
   async clear(): Promise<void> {
     await this.storage.write([{ type: "delete-prefix", prefix: OWNER_KEY_PREFIX }]);
     await this.files.deletePath(CACHE_DIRECTORY);
-    this.urisByPath.clear();
+    this.resetIndex();
   }
 
   close(): void {
     this.closeController.abort();
+  }
+
+  private resetIndex(): void {
+    this.urisByPath.clear();
+    this.prefetchedKeys.clear();
   }
 
   private async evictOrg(orgId: string): Promise<void> {
@@ -104,7 +112,7 @@ export class ImageCache {
     for (const { value: imageKey } of await this.storage.list(prefix))
       await this.files.deletePath(`${CACHE_DIRECTORY}/${imageKey}`);
     await this.storage.write([{ type: "delete-prefix", prefix }]);
-    this.urisByPath.clear();
+    this.resetIndex();
   }
 
   private fetchRendition(imageKey: string, name: RenditionName): Promise<FileContent> {

@@ -2,6 +2,7 @@ import { selectProjectView } from "@taptrail/core/documents/project-view";
 import { describeImageProblem } from "@taptrail/core/images/image-problem";
 import { planImageRollback } from "@taptrail/core/images/replaced-image";
 import { ApiError, isRefusal } from "@taptrail/protocol/errors";
+import { LIMITS } from "@taptrail/protocol/limits";
 import { uploadMediaRoute } from "@taptrail/protocol/routes/media";
 import type { ImageCache } from "../images/image-cache";
 import type { FileStore } from "../storage/file-store";
@@ -10,15 +11,12 @@ import type { CallOptions } from "../transport/backend";
 import { getUploadPath, type PendingUpload } from "./pending-upload";
 import type { UploadStore } from "./upload-store";
 
-/** Enough for 20 MB at 300 kbit/s. */
-const UPLOAD_TIMEOUT_MS = 10 * 60_000;
-
 export interface UploadDependencies {
   client: SyncClient;
   files: FileStore;
   imageCache: ImageCache;
-  /** Receives user-facing text that names the file and the cause. */
-  onRefused(message: string): void;
+  /** Receives user-facing text when the server refuses an upload, or fails its last attempt. */
+  onFailure(message: string): void;
 }
 
 type DeliveryDependencies = UploadDependencies & { store: UploadStore };
@@ -38,7 +36,7 @@ async function sendUpload(
   form.append("key", upload.imageKey);
   form.append("fileName", upload.fileName);
   await files.appendToForm(form, path);
-  const callOptions = { ...options, rawBody: form, timeoutMs: UPLOAD_TIMEOUT_MS };
+  const callOptions = { ...options, rawBody: form, timeoutMs: LIMITS.uploadTimeoutMs };
   await client.backend.call(uploadMediaRoute, {}, callOptions);
 }
 
@@ -52,7 +50,7 @@ async function rollBackScreens(client: SyncClient, upload: PendingUpload): Promi
 }
 
 async function handleRefusal(
-  { client, files, store, onRefused }: DeliveryDependencies,
+  { client, files, store, onFailure }: DeliveryDependencies,
   upload: PendingUpload,
   { body }: ApiError,
 ): Promise<void> {
@@ -61,10 +59,11 @@ async function handleRefusal(
   if (!store.state.getState().has(upload.imageKey)) return;
   const message =
     body.field === "file" ? body.message : `“${upload.fileName}” wasn't uploaded. ${body.message}`;
-  await rollBackScreens(client, upload);
+  // After a 403 the server would refuse the rollback too.
+  if (body.code === "invalid") await rollBackScreens(client, upload);
   await store.saveUploads([{ ...upload, refusal: { message, isDismissed: false } }]);
   await files.deletePath(getUploadPath(upload));
-  onRefused(message);
+  onFailure(message);
 }
 
 /** Sends `upload`, and then deletes it or marks it refused. Rejects when a retry may succeed. */

@@ -1,3 +1,4 @@
+import { ApiError } from "@taptrail/protocol/errors";
 import { deliverUpload, type UploadDependencies } from "./deliver-upload";
 import { getUploadPath, type PendingUpload } from "./pending-upload";
 import { createUploadQueue, type UploadQueue } from "./upload-queue";
@@ -23,6 +24,10 @@ export async function openUploads(dependencies: UploadDependencies): Promise<Upl
     store,
     tabs: client.tabs,
     deliverUpload: (upload, options) => deliverUpload({ ...dependencies, store }, upload, options),
+    onStalled(error) {
+      // Any other error means an unreachable server, which the offline badge reports.
+      if (error instanceof ApiError) dependencies.onFailure(error.message);
+    },
   });
   const listUploads = (): PendingUpload[] => [...store.state.getState().values()];
 

@@ -13,13 +13,15 @@ const WORKER_COUNT = 3;
 /** An upload with no attempt is waiting for its turn. */
 export type UploadAttempt =
   | { phase: "sending"; fraction: number }
-  | { phase: "backoff" | "stalled"; error: unknown };
+  | { phase: "backoff" | "stalled" };
 
 interface UploadQueueDependencies {
   store: UploadStore;
   tabs: TabChannel;
   /** Resolves once `upload` is no longer pending in `store`. Rejects to have it retried. */
   deliverUpload(upload: PendingUpload, options: CallOptions): Promise<void>;
+  /** Receives the error of an upload's last attempt. */
+  onStalled(error: unknown): void;
 }
 
 export interface UploadQueue {
@@ -32,7 +34,7 @@ export interface UploadQueue {
 }
 
 export function createUploadQueue(dependencies: UploadQueueDependencies): UploadQueue {
-  const { store, tabs, deliverUpload } = dependencies;
+  const { store, tabs, deliverUpload, onStalled } = dependencies;
   const attempts = createStore<ReadonlyMap<string, UploadAttempt>>(() => new Map());
   const failureCounts = new Map<string, number>();
   const backoffTimers = new Map<string, ReturnType<typeof setTimeout>>();
@@ -61,9 +63,13 @@ export function createUploadQueue(dependencies: UploadQueueDependencies): Upload
     if (signal.aborted) return setAttempt(imageKey, null);
     const failureCount = (failureCounts.get(imageKey) ?? 0) + 1;
     failureCounts.set(imageKey, failureCount);
-    if (failureCount >= MAX_ATTEMPT_COUNT) return setAttempt(imageKey, { phase: "stalled", error });
+    if (failureCount >= MAX_ATTEMPT_COUNT) {
+      setAttempt(imageKey, { phase: "stalled" });
+      onStalled(error);
+      return;
+    }
 
-    setAttempt(imageKey, { phase: "backoff", error });
+    setAttempt(imageKey, { phase: "backoff" });
     const delayMs = Math.max((apiError?.retryAfter ?? 0) * 1000, getBackoffDelay(failureCount));
     const timer = setTimeout(() => {
       backoffTimers.delete(imageKey);

@@ -1,20 +1,45 @@
-import { matchImages } from "@taptrail/core/images/import-plan";
+import { countMatches, matchImages, planImportEdits } from "@taptrail/core/images/import-plan";
+import { formatCount } from "@taptrail/core/text/format";
 import type { Screen } from "@taptrail/protocol/entities/screen";
-import { showErrorToast } from "@/ui/overlays/toast";
-import { commitImport, getCurrentView, type ImportTarget } from "./commit-import";
-import { inspectFiles } from "./inspect-files";
+import { getCurrentView, type ImportTarget } from "./import-target";
+import { inspectFiles, type PickedMatch } from "./inspect-files";
 import type { PickedFile } from "./picked-file";
+import { queueUploads } from "./queue-uploads";
 import { showRefusedFiles } from "./refused-files-sheet";
 import { reviewMatches } from "./review-sheet";
+
+function describeImport(matches: PickedMatch[]): string {
+  const { new: addedCount, changed: replacedCount } = countMatches(matches);
+  if (replacedCount === 0) return `Added ${formatCount(addedCount, "screen")}`;
+  const description = `Updated ${formatCount(replacedCount, "screen")}`;
+  return addedCount === 0 ? description : `${description} and added ${addedCount}`;
+}
+
+/** Applies `reviewedMatches` as one undo step, and reports the outcome. */
+async function commitImport(
+  target: ImportTarget,
+  reviewedMatches: PickedMatch[],
+  inspectionRefusals: string[],
+): Promise<void> {
+  const { projectId, sectionId, applyEdits } = target;
+  const { matches, refusals: storageRefusals } = await queueUploads(target, reviewedMatches);
+  const edits = planImportEdits(matches, { projectId, sectionId });
+  const refusals = [...inspectionRefusals, ...storageRefusals];
+  if (refusals.length === 0) {
+    applyEdits(edits, { undoMessage: describeImport(matches) });
+    return;
+  }
+  // A toast would cover the sheet, so the sheet carries the outcome.
+  const isApplied = edits.length > 0 && applyEdits(edits);
+  await showRefusedFiles(refusals, isApplied ? describeImport(matches) : null);
+}
 
 /** Adds `files` as screens. When some match existing screens, the user reviews the matches first. */
 export async function importFiles(target: ImportTarget, files: PickedFile[]): Promise<void> {
   const { images, refusals } = await inspectFiles(files, getCurrentView(target).screens.length);
   const matches = matchImages(images, getCurrentView(target).screens);
   const needsReview = matches.some(({ status }) => status !== "new");
-  const reviewedMatches = needsReview ? await reviewMatches(matches) : matches;
-  refusals.push(...(await commitImport(target, reviewedMatches)));
-  if (refusals.length > 0) await showRefusedFiles(refusals);
+  await commitImport(target, needsReview ? await reviewMatches(matches) : matches, refusals);
 }
 
 export async function replaceImage(
@@ -23,7 +48,6 @@ export async function replaceImage(
   files: PickedFile[],
 ): Promise<void> {
   const { images, refusals } = await inspectFiles(files, getCurrentView(target).screens.length);
-  const matches = images.map((image) => ({ status: "changed" as const, image, screen }));
-  refusals.push(...(await commitImport(target, matches)));
-  refusals.forEach(showErrorToast);
+  const matches = images.map((image): PickedMatch => ({ status: "changed", image, screen }));
+  await commitImport(target, matches, refusals);
 }

@@ -1,7 +1,7 @@
 import { bytesToHex } from "@noble/hashes/utils.js";
 import { compareFileNames, getSourceName } from "@taptrail/core/images/file-names";
 import { describeImageProblem, type ImageProblem } from "@taptrail/core/images/image-problem";
-import type { ImportedImage } from "@taptrail/core/images/import-plan";
+import type { ImportedImage, ImportMatch } from "@taptrail/core/images/import-plan";
 import { inspectImage, type ImageHeader } from "@taptrail/core/images/inspect-image";
 import { LIMITS } from "@taptrail/protocol/limits";
 import { generateId } from "@/platform/generate-id";
@@ -10,6 +10,7 @@ import { runWithProgress } from "./import-progress";
 import type { PickedFile } from "./picked-file";
 
 export type PickedImage = ImportedImage & ImageHeader & { file: PickedFile };
+export type PickedMatch = ImportMatch<PickedImage>;
 
 interface InspectedFiles {
   images: PickedImage[];

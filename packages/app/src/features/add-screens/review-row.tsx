@@ -16,8 +16,7 @@ import { Pill } from "@/ui/pill";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
-import type { PickedMatch } from "./commit-import";
-import type { PickedImage } from "./inspect-files";
+import type { PickedImage, PickedMatch } from "./inspect-files";
 
 export const REVIEW_ROW_HEIGHT = 76;
 

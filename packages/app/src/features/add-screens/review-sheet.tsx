@@ -8,7 +8,7 @@ import { Sheet, SheetActions } from "@/ui/overlays/sheet";
 import { PlainView } from "@/ui/plain-view";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
-import type { PickedMatch } from "./commit-import";
+import type { PickedMatch } from "./inspect-files";
 import { REVIEW_ROW_HEIGHT, ReviewRow } from "./review-row";
 
 /** Leaves room for the summary and the buttons, so that confirming needs no scrolling. */
@@ -22,8 +22,8 @@ interface ReviewFormProps {
 /** Null when there is nothing to do. */
 function getConfirmLabel(matches: PickedMatch[]): string | null {
   const counts = countMatches(matches);
-  if (counts.changed === 0) return counts.new === 0 ? null : "Add";
-  return counts.new === 0 ? "Update" : "Update and add";
+  if (counts.changed > 0) return "Update";
+  return counts.new > 0 ? "Add" : null;
 }
 
 function Divider(): ReactNode {

@@ -27,6 +27,11 @@ function RefusedImage({ screen }: { screen: Screen }): ReactNode {
   );
 }
 
+function describeProgress(sentFraction: number | undefined): string {
+  if (sentFraction === undefined) return "Waiting";
+  return sentFraction < 1 ? "Uploading" : "Processing";
+}
+
 function UploadProgress({ screen }: { screen: Screen }): ReactNode {
   const { uploads } = useAccount();
   const attempt = useStore(uploads.attempts, (attempts) => attempts.get(screen.imageKey));
@@ -43,7 +48,7 @@ function UploadProgress({ screen }: { screen: Screen }): ReactNode {
   return (
     <View pointerEvents="none" style={styles.panel}>
       <Text size="caption" tone="muted">
-        {attempt ? "Uploading" : "Waiting"}
+        {describeProgress(attempt?.fraction)}
       </Text>
       <ProgressBar label={`Uploading ${screen.name}`} fraction={attempt?.fraction ?? 0} />
     </View>

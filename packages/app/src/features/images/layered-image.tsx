@@ -33,7 +33,9 @@ export function LayeredImage(props: LayeredImageProps): ReactNode {
 
   // The preview would show through a transparent image, so it goes once the tiles have covered it.
   const [hasPreview, setHasPreview] = useState(true);
-  if (hasPreview && visibleStatuses.every((status) => status === "decoded")) setHasPreview(false);
+  const isCovered =
+    visibleTiles.length > 0 && visibleStatuses.every((status) => status === "decoded");
+  if (hasPreview && isCovered) setHasPreview(false);
 
   const isReady = localCopy.isPending ? isLocalCopySettled : !visibleStatuses.includes("loading");
   const reportReady = useEffectEvent(() => onReady?.());
@@ -62,7 +64,7 @@ export function LayeredImage(props: LayeredImageProps): ReactNode {
       ) : null}
       {noticeKind && !localCopy.isPending && (
         <PictureNotice
-          kind={noticeKind}
+          kind={localCopy.isRefused ? "refused" : noticeKind}
           frame={{ top: Math.max(visibleRange.y, 0) * height, width, height: noticeHeight }}
         />
       )}

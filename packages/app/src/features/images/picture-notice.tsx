@@ -1,5 +1,6 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import ImageOff from "lucide-react-native/icons/image-off";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -12,7 +13,8 @@ const MIN_LARGE_WIDTH = 240;
 
 const NOTICES = {
   uploading: { icon: CloudUpload, label: "Uploading" },
-  failed: { icon: CloudOff, label: "Not on this device yet" },
+  failed: { icon: CloudOff, label: "Not loaded yet" },
+  refused: { icon: ImageOff, label: "No image" },
 };
 
 interface PictureNoticeProps {

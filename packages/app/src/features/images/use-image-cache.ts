@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ProjectView } from "@taptrail/core/documents/project-view";
+import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useMemo } from "react";
 import { useAccount, useIsOnline } from "@/data/account";
 
@@ -33,6 +34,8 @@ export function useImageCacheUsage(): ImageCacheUsage {
 export function useCacheProjectImages({ screens }: ProjectView): void {
   const { imageCache } = useAccount();
   const isOnline = useIsOnline();
+  // Settings may have cleared the cache while this project stayed mounted beneath it.
+  const isFocused = useIsFocused();
   const images = useMemo(() => screens.filter(({ placeholder }) => placeholder), [screens]);
   const joinedKeys = useMemo(() => images.map(({ imageKey }) => imageKey).join(), [images]);
   const prefetchImages = useEffectEvent((signal: AbortSignal) =>
@@ -40,7 +43,7 @@ export function useCacheProjectImages({ screens }: ProjectView): void {
   );
 
   useEffect(() => {
-    if (!isOnline || joinedKeys === "") return;
+    if (!isOnline || !isFocused || joinedKeys === "") return;
     const controller = new AbortController();
     let timer = setTimeout(startPrefetch, PREFETCH_DELAY_MS);
     function startPrefetch(): void {
@@ -52,5 +55,5 @@ export function useCacheProjectImages({ screens }: ProjectView): void {
       controller.abort();
       clearTimeout(timer);
     };
-  }, [isOnline, joinedKeys]);
+  }, [isOnline, isFocused, joinedKeys]);
 }

@@ -4,6 +4,7 @@ import { AccountContext } from "@/data/account";
 interface LocalCopy {
   /** True while this device holds the picked file and the server may not. */
   isPending: boolean;
+  isRefused: boolean;
   /** Stays set after the upload, so that the copy can be shown until the renditions are decoded. */
   uri: string | null;
 }
@@ -15,12 +16,13 @@ export function useLocalCopy(imageKey: string): LocalCopy {
     (onChange: () => void) => uploads?.state.subscribe(onChange) ?? (() => {}),
     [uploads],
   );
-  const isPending = useSyncExternalStore(subscribe, () => {
+  const status = useSyncExternalStore(subscribe, () => {
     const upload = uploads?.state.getState().get(imageKey);
-    return upload !== undefined && !upload.refusal;
+    return upload && (upload.refusal ? "refused" : "pending");
   });
+  const isPending = status === "pending";
   useEffect(() => {
     if (isPending) void uploads?.findLocalUri(imageKey).then(setUri);
   }, [uploads, imageKey, isPending]);
-  return { isPending, uri };
+  return { isPending, isRefused: status === "refused", uri };
 }

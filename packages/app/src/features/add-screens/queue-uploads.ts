@@ -1,35 +1,15 @@
 import type { NewUpload } from "@taptrail/client/uploads/open-uploads";
-import { selectProjectView, type ProjectView } from "@taptrail/core/documents/project-view";
+import type { ProjectView } from "@taptrail/core/documents/project-view";
 import { describeImageProblem, type ImageProblem } from "@taptrail/core/images/image-problem";
-import {
-  countMatches,
-  planImportEdits,
-  type ImportDestination,
-  type ImportMatch,
-} from "@taptrail/core/images/import-plan";
+import { countMatches } from "@taptrail/core/images/import-plan";
 import { captureReplacedImage } from "@taptrail/core/images/replaced-image";
 import { formatCount } from "@taptrail/core/text/format";
 import { ApiError } from "@taptrail/protocol/errors";
 import { LIMITS } from "@taptrail/protocol/limits";
 import type { Account } from "@/data/open-account";
-import type { ApplyEdits } from "@/data/use-apply-edits";
 import { runWithProgress } from "./import-progress";
-import type { PickedImage } from "./inspect-files";
-
-export interface ImportTarget extends ImportDestination {
-  account: Account;
-  applyEdits: ApplyEdits;
-}
-
-export type PickedMatch = ImportMatch<PickedImage>;
-
-/** The project as it is now: a teammate may have edited it while a picker or a sheet was open. */
-export function getCurrentView({ account, projectId }: ImportTarget): ProjectView {
-  const document = account.client.views.getView({ kind: "project", id: projectId });
-  const view = document && selectProjectView(document);
-  if (!view) throw new ApiError("invalid", "This project no longer exists");
-  return view;
-}
+import { getCurrentView, type ImportTarget } from "./import-target";
+import type { PickedImage, PickedMatch } from "./inspect-files";
 
 function createUpload(view: ProjectView, match: PickedMatch): NewUpload {
   const { imageKey, fileName, imageFormat, width, height } = match.image;
@@ -55,13 +35,6 @@ function checkScreenLimit(view: ProjectView, matches: PickedMatch[]): void {
   );
 }
 
-function describeImport(matches: PickedMatch[]): string {
-  const { new: addedCount, changed: replacedCount } = countMatches(matches);
-  if (replacedCount === 0) return `Added ${formatCount(addedCount, "screen")}`;
-  const description = `Updated ${formatCount(replacedCount, "screen")}`;
-  return addedCount === 0 ? description : `${description} and added ${addedCount}`;
-}
-
 async function storeFile(
   { uploads }: Account,
   upload: NewUpload,
@@ -75,15 +48,21 @@ async function storeFile(
   );
 }
 
+interface QueuedImport {
+  matches: PickedMatch[];
+  /** One user-facing message per file that could not be copied. */
+  refusals: string[];
+}
+
 /**
- * Copies the files into app storage, queues their uploads and applies the edits as one undo step.
- * Returns a user-facing message for each file that could not be copied.
+ * Copies the files into app storage and queues their uploads. Call it before the edits are applied,
+ * so that no screen can wait for an image that was lost.
  */
-export async function commitImport(
+export async function queueUploads(
   target: ImportTarget,
   reviewedMatches: PickedMatch[],
-): Promise<string[]> {
-  const { account, projectId, sectionId, applyEdits } = target;
+): Promise<QueuedImport> {
+  const { account } = target;
   const view = getCurrentView(target);
   const matches = reviewedMatches
     .map((match) => refreshMatch(view, match))
@@ -98,12 +77,6 @@ export async function commitImport(
     if (problem) refusals.push(describeImageProblem(upload.fileName, problem));
     else uploadsByMatch.set(match, upload);
   });
-
-  // Uploads are stored before the edit, so that no screen can wait for an image that was lost.
   await account.uploads.enqueue([...uploadsByMatch.values()]);
-  const storedMatches = [...uploadsByMatch.keys()];
-  applyEdits(planImportEdits(storedMatches, { projectId, sectionId }), {
-    undoMessage: describeImport(storedMatches),
-  });
-  return refusals;
+  return { matches: [...uploadsByMatch.keys()], refusals };
 }
