@@ -1,5 +1,9 @@
 import { expect, type Page } from "@playwright/test";
+import { sortInReadingOrder } from "@taptrail/core/editor/rect-math";
 import type { TestMember } from "../../support/accounts";
+import { fetchProject } from "../../support/content";
+import { toPixelBox } from "../../support/editor-scene";
+import { createPlayProject } from "../../support/play-project";
 import { dragPointer, pressAt } from "./gestures";
 
 /** Positions are given in points of a design of this width, whatever the zoom. */
@@ -50,4 +54,34 @@ export function getTargetOption(page: Page, screenName: string) {
   return page
     .getByRole("radiogroup", { name: "Target screen" })
     .getByRole("radio", { name: screenName, exact: true });
+}
+
+/** Creates a project as `createPlayProject` does, and opens its first screen in the editor. */
+export async function openNewProject(page: Page, member: TestMember, screensByName) {
+  const project = await createPlayProject(member, screensByName);
+  await openEditor(page, member, project.projectId, Object.values(project.screenIds)[0]);
+  return project;
+}
+
+/** A screen's hotspots as the server has them: `[left, top, width, height]` in design points. */
+export async function fetchHotspotBoxes(member: TestMember, projectId: string, screenId: string) {
+  const { screens, hotspots } = await fetchProject(member, projectId);
+  const { width, height } = screens.find(({ id }) => id === screenId);
+  const designSize = { width: DESIGN_WIDTH, height: (DESIGN_WIDTH * height) / width };
+  const screenHotspots = hotspots.filter((hotspot) => hotspot.screenId === screenId);
+  return sortInReadingOrder(screenHotspots).map((hotspot) => toPixelBox(hotspot, designSize));
+}
+
+/** The control that shows the screen's settings: a header button on a phone, a tab when wide. */
+export function getScreenSettingsControl(page: Page) {
+  const inspectorTabs = page.getByRole("tablist", { name: "Inspector" });
+  return page
+    .getByRole("button", { name: "Screen settings" })
+    .or(inspectorTabs.getByRole("tab", { name: "Screen" }));
+}
+
+export async function enterText(page: Page, label: string, text: string) {
+  const field = page.getByRole("textbox", { name: label, exact: true });
+  await field.fill(text);
+  await field.press("Enter");
 }

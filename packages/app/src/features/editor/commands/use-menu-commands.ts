@@ -23,10 +23,10 @@ export function useScreenMenu(): CommandList {
   const { canEdit } = useEditor();
   const { paste } = useClipboardCommands();
   const { add } = useHotspotCommands();
-  const { rename, setAsStart, replaceCommands } = useScreenCommands();
+  const { rename, setAsStart, replaceCommands, remove } = useScreenCommands();
   const { selectAll } = useSelectionCommands();
   if (!canEdit) return [];
-  return [add, paste, selectAll, rename, setAsStart, ...replaceCommands].filter(
+  return [add, paste, selectAll, rename, setAsStart, ...replaceCommands, remove].filter(
     (command) => !command.isDisabled,
   );
 }

@@ -1,40 +1,44 @@
-import { nameSchema } from "@taptrail/protocol/fields";
+import { router } from "expo-router";
 import Flag from "lucide-react-native/icons/flag";
 import Rows from "lucide-react-native/icons/rows-3";
 import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash-2";
 import { useProject } from "@/data/page-scope";
+import { paths } from "@/data/paths";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { useAddScreens } from "@/features/add-screens/use-add-screens";
+import { deleteScreens } from "@/features/project/commands/delete-screens";
+import { promptRename } from "@/features/project/commands/prompt-name";
 import type { Command } from "@/ui/command";
-import { promptText } from "@/ui/overlays/prompt";
+import { openScreen } from "../navigation/open-screen";
 import { useEditor } from "../state/editor-context";
-import { useEditorEdits } from "../state/use-editor-edits";
 
-interface ScreenCommands extends Record<"rename" | "setAsStart" | "applyBars", Command> {
+interface ScreenCommands extends Record<"rename" | "setAsStart" | "applyBars" | "remove", Command> {
   replaceCommands: Command[];
 }
 
 export function useScreenCommands(): ScreenCommands {
-  const { project, screens } = useProject();
+  const view = useProject();
+  const { project, screens } = view;
   const { screen, store } = useEditor();
-  const { updateScreen } = useEditorEdits();
   const { listReplaceCommands } = useAddScreens();
   const applyEdits = useApplyEdits();
+
+  async function deleteScreen(): Promise<void> {
+    const index = screens.indexOf(screen);
+    const neighbor = screens[index + 1] ?? screens[index - 1];
+    if (!(await deleteScreens(view, [screen], applyEdits))) return;
+    if (neighbor) openScreen(neighbor.id);
+    else router.dismissTo(paths.project(project.id));
+  }
+
   return {
     rename: {
       id: "rename-screen",
       label: "Rename screen",
       icon: Pencil,
       shortcuts: ["f2"],
-      run: () =>
-        promptText({
-          title: "Rename screen",
-          label: "Name",
-          submitLabel: "Rename",
-          initialValue: screen.name,
-          schema: nameSchema,
-          onSubmit: (name) => updateScreen({ name }),
-        }),
+      run: () => promptRename("screen", screen, applyEdits),
     },
     setAsStart: {
       id: "set-start-screen",
@@ -57,6 +61,13 @@ export function useScreenCommands(): ScreenCommands {
       icon: Rows,
       isDisabled: screens.length < 2,
       run: () => store.setDialog("apply-bars"),
+    },
+    remove: {
+      id: "delete-screen",
+      label: "Delete screen",
+      icon: Trash,
+      isDestructive: true,
+      run: deleteScreen,
     },
     replaceCommands: listReplaceCommands(screen),
   };

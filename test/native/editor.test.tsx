@@ -1,0 +1,166 @@
+/** @jest-environment <rootDir>/test/native/support/skia-environment.cjs */
+import { drawOffscreen, makeOffscreenSurface } from "@shopify/react-native-skia/src/headless";
+import { IDLE } from "@taptrail/core/editor/gestures/gesture";
+import { listOverlayShapes } from "@taptrail/core/editor/overlay/shapes";
+import {
+  findMatchingScreensRoute,
+  listElementsRoute,
+} from "@taptrail/protocol/routes/image-analysis";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { OverlayPainter } from "@/features/editor/canvas/overlay-painter";
+import { createInMemoryServer } from "../in-memory/in-memory-server";
+import { createProject, fetchProject, sendEdits } from "../support/content";
+import { createEditorProject, createScene, toPixelBox, toRect } from "../support/editor-scene";
+import { buildScreen } from "../support/edits";
+import { renderApp } from "./support/render-app";
+
+// The native container records through JSI; the platform-neutral one draws with CanvasKit.
+jest.mock("@shopify/react-native-skia/src/sksg/Container", () =>
+  jest.requireActual("@shopify/react-native-skia/src/sksg/Container.ts"),
+);
+
+const IMAGE_SIZE = { width: 390, height: 844 };
+/** With the camera's padding around it, the image is shown at one point per pixel. */
+const PADDING = { x: 36, y: 28 };
+const BUTTON_BOX = [20, 500, 200, 48];
+/** gesture-handler does not export its TouchEventType. */
+const TOUCH_EVENT_TYPES = { down: 1, move: 2, up: 3 };
+
+async function renderEditor(homeHeight = IMAGE_SIZE.height) {
+  const server = createInMemoryServer();
+  const member = server.createAdmin();
+  const projectId = await createProject(member);
+  const [home, detail] = [
+    buildScreen(projectId, { name: "Home", height: homeHeight }),
+    buildScreen(projectId, { name: "Detail" }),
+  ];
+  for (const { imageKey, width, height } of [home.payload, detail.payload])
+    server.content.addImage(imageKey, { width, height, placeholder: "data:,", imageHash: "hash" });
+  await sendEdits(member, projectId, [home, detail]);
+  server.handleUserRoute(listElementsRoute, () => ({
+    items: [toRect(BUTTON_BOX, IMAGE_SIZE)],
+    nextCursor: null,
+  }));
+  server.handleUserRoute(findMatchingScreensRoute, () => ({ screenIds: [detail.id] }));
+
+  await renderApp(server, { url: `/project/${projectId}/screen/${home.id}`, member });
+  const layout = {
+    width: IMAGE_SIZE.width + 2 * PADDING.x,
+    height: IMAGE_SIZE.height + 2 * PADDING.y,
+  };
+  fireEvent(await screen.findByTestId("editor-canvas"), "layout", { nativeEvent: { layout } });
+  return () => fetchProject(member, projectId);
+}
+
+/** Sends the events of the native module for one finger. Points are in image pixels. */
+async function dragFinger(start: number[], end: number[]) {
+  for (const [type, [x, y]] of [
+    ["down", start],
+    ["move", end],
+    ["up", end],
+  ]) {
+    const { handlerTag } = getByGestureTestId("editor-canvas");
+    const allTouches = [{ id: 0, x: x + PADDING.x, y: y + PADDING.y }];
+    const event = { handlerTag, allTouches, eventType: TOUCH_EVENT_TYPES[type] };
+    await act(async () => DeviceEventEmitter.emit("onGestureHandlerEvent", event));
+  }
+}
+
+async function pressControl(role: string, name: string) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+test("a hotspot that is drawn and given fade leads to its target in Play", async () => {
+  const fetchContent = await renderEditor();
+
+  await dragFinger([80, 340], [310, 420]);
+  await pressControl("radio", "Detail");
+  await pressControl("button", "Push, 300 ms");
+  await pressControl("radio", "Fade");
+  await pressControl("button", "Play from here");
+  await waitFor(() => expect(screen.getByTestId("play-surface")).not.toBeBusy());
+  fireEvent(screen.getByLabelText("Go to Detail"), "accessibilityAction", {
+    nativeEvent: { actionName: "activate" },
+  });
+
+  expect(await screen.findByLabelText("Detail")).toBeOnTheScreen();
+  const [hotspot] = (await fetchContent()).hotspots;
+  expect([toPixelBox(hotspot, IMAGE_SIZE), hotspot.transition]).toEqual([
+    [80, 340, 230, 80],
+    "fade",
+  ]);
+});
+
+test("a header is dragged and a footer is typed on a tall screen", async () => {
+  const fetchContent = await renderEditor(2400);
+
+  await dragFinger([-20, 0], [-20, 80]);
+  await pressControl("button", "Screen settings");
+  fireEvent.changeText(await screen.findByLabelText("Footer height"), "60");
+  await pressControl("button", "Close");
+
+  await waitFor(async () =>
+    expect((await fetchContent()).screens[0]).toMatchObject({ headerPx: 80, footerPx: 60 }),
+  );
+});
+
+test("a timer of 2 s advances in Play", async () => {
+  await renderEditor();
+  await pressControl("button", "Screen settings");
+  await pressControl("switch", "Timer");
+  await pressControl("radio", "Detail");
+  await pressControl("button", "Play from here");
+  await waitFor(() => expect(screen.getByTestId("play-surface")).not.toBeBusy());
+
+  await act(() => jest.advanceTimersByTimeAsync(1800));
+  expect(screen.queryByLabelText("Detail")).toBeNull();
+
+  expect(await screen.findByLabelText("Detail", {}, { timeout: 600 })).toBeOnTheScreen();
+});
+
+test("a tapped button is fitted and used on the matching screen", async () => {
+  const fetchContent = await renderEditor();
+
+  await dragFinger([100, 520], [102, 521]);
+  await pressControl("button", "Use on other screens");
+  await pressControl("button", "Use on 2 screens");
+
+  await waitFor(async () => {
+    const { hotspots } = await fetchContent();
+    expect(hotspots.map((rect) => toPixelBox(rect, IMAGE_SIZE))).toEqual([BUTTON_BOX, BUTTON_BOX]);
+  });
+});
+
+test("Skia paints a selected, unlinked hotspot in red with a halo and white handles", async () => {
+  jest.useRealTimers();
+  const project = createEditorProject([[20.5, 20.5, 100, 60]]);
+  const scene = createScene(project, { selection: project.listHotspots() });
+  const size = { width: 160, height: 120 };
+  const canvas = OverlayPainter({
+    shapes: listOverlayShapes(project.view, scene, IDLE, null),
+    size,
+  });
+
+  const image = await drawOffscreen(
+    makeOffscreenSurface(size.width, size.height),
+    canvas.props.children,
+  );
+
+  const pixels = image.readPixels();
+  const readPixel = (x, y) => Array.from(pixels.subarray((y * size.width + x) * 4).subarray(0, 4));
+  expect({
+    outside: readPixel(140, 50),
+    halo: readPixel(19, 50),
+    stroke: readPixel(20, 50),
+    fill: readPixel(70, 50),
+    handle: readPixel(120, 80),
+  }).toEqual({
+    outside: [0, 0, 0, 0],
+    halo: [245, 195, 195, 226].map((channel) => expect.closeTo(channel, -1)),
+    stroke: [220, 38, 38, 255],
+    fill: [220, 38, 38, 61].map((channel) => expect.closeTo(channel, -1)),
+    handle: [255, 255, 255, 255],
+  });
+});
