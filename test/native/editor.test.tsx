@@ -72,6 +72,14 @@ async function pressControl(role: string, name: string) {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
+async function startPlay() {
+  await pressControl("button", "Play from here");
+  fireEvent(await screen.findByTestId("play-stage"), "layout", {
+    nativeEvent: { layout: IMAGE_SIZE },
+  });
+  await waitFor(() => expect(screen.getByTestId("play-surface")).not.toBeBusy());
+}
+
 test("a hotspot that is drawn and given fade leads to its target in Play", async () => {
   const fetchContent = await renderEditor();
 
@@ -79,8 +87,7 @@ test("a hotspot that is drawn and given fade leads to its target in Play", async
   await pressControl("radio", "Detail");
   await pressControl("button", "Push, 300 ms");
   await pressControl("radio", "Fade");
-  await pressControl("button", "Play from here");
-  await waitFor(() => expect(screen.getByTestId("play-surface")).not.toBeBusy());
+  await startPlay();
   fireEvent(screen.getByLabelText("Go to Detail"), "accessibilityAction", {
     nativeEvent: { actionName: "activate" },
   });
@@ -111,8 +118,7 @@ test("a timer of 2 s advances in Play", async () => {
   await pressControl("button", "Screen settings");
   await pressControl("switch", "Timer");
   await pressControl("radio", "Detail");
-  await pressControl("button", "Play from here");
-  await waitFor(() => expect(screen.getByTestId("play-surface")).not.toBeBusy());
+  await startPlay();
 
   await act(() => jest.advanceTimersByTimeAsync(1800));
   expect(screen.queryByLabelText("Detail")).toBeNull();
@@ -134,7 +140,9 @@ test("a tapped button is fitted and used on the matching screen", async () => {
 });
 
 test("Skia paints a selected, unlinked hotspot in red with a halo and white handles", async () => {
+  // drawOffscreen awaits a render of Skia's own reconciler, which act() and fake timers would hold back.
   jest.useRealTimers();
+  global.IS_REACT_ACT_ENVIRONMENT = false;
   const project = createEditorProject([[20.5, 20.5, 100, 60]]);
   const scene = createScene(project, { selection: project.listHotspots() });
   const size = { width: 160, height: 120 };
@@ -143,10 +151,8 @@ test("Skia paints a selected, unlinked hotspot in red with a halo and white hand
     size,
   });
 
-  const image = await drawOffscreen(
-    makeOffscreenSurface(size.width, size.height),
-    canvas.props.children,
-  );
+  const surface = makeOffscreenSurface(size.width, size.height);
+  const image = await drawOffscreen(surface, canvas.props.children);
 
   const pixels = image.readPixels();
   const readPixel = (x, y) => Array.from(pixels.subarray((y * size.width + x) * 4).subarray(0, 4));

@@ -65,8 +65,11 @@ export function EditorPage(): ReactNode {
         {canEdit && <CanvasBanner />}
         <ScreenDropZone>
           <EditorCanvas>
-            {canEdit && <ToolHint />}
-            <UploadStatus screen={screen} />
+            {screen.placeholder === null ? (
+              <UploadStatus screen={screen} />
+            ) : (
+              canEdit && <ToolHint />
+            )}
           </EditorCanvas>
         </ScreenDropZone>
       </Page>
