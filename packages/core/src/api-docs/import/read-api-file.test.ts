@@ -17,6 +17,7 @@ const ALIAS_CAUSE = "Its YAML aliases contain themselves or expand too far.";
 
 test.each([
   ["YAML", stringify(SHOP_API)],
+  ["YAML with CR", stringify(SHOP_API).replaceAll("\n", "\r")],
   ["YAML with CRLF", stringify(SHOP_API).replaceAll("\n", "\r\n")],
   ["JSON after a byte-order mark and blank lines", `\uFEFF\n\n${JSON.stringify(SHOP_API)}`],
 ])("reads %s like plain JSON", (_name, content) => {
@@ -38,6 +39,14 @@ test.each([
   );
 });
 
+test("does not count brackets inside a JSON string as nesting", () => {
+  const summary = `\\"${"[".repeat(300)}\\`;
+
+  expect(readContent(buildOpenApi({ "/a": { get: { summary } } })).endpoints[0].summary).toBe(
+    summary,
+  );
+});
+
 test("follows YAML merge keys", () => {
   const content =
     "openapi: 3.0.0\nx-base: &base {summary: Shared}\npaths:\n  /a:\n    get:\n      <<: *base";
@@ -53,6 +62,11 @@ test.each([
     "It isn't UTF-8 text. Choose a JSON or YAML file that is saved as UTF-8.",
   ],
   ["other JSON", { name: "package" }, "It isn't an OpenAPI, Swagger or Postman file."],
+  [
+    "a Markdown fence",
+    "```yaml\nopenapi: 3.0.0\n```",
+    "Line 1: Expected a key, a colon and a plain space, but got “```yaml”.",
+  ],
   ["broken JSON", '{\n  "a": 1,\n}', "Line 3: Quoted object key expected but got '}'."],
   [
     "broken YAML",

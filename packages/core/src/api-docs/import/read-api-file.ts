@@ -31,7 +31,8 @@ function readDescription(data: Record<string, unknown>): ApiDescription {
   const wrappedData = data.collection ?? data.environment;
   if (isRecord(wrappedData)) return readDescription(wrappedData);
   if ("item" in data) return readPostmanCollection(data);
-  if ("values" in data && "name" in data) return readPostmanEnvironment(data);
+  if ("values" in data && ("name" in data || "_postman_variable_scope" in data))
+    return readPostmanEnvironment(data);
   if ("requests" in data)
     throw new UnreadableFileError(
       "It looks like a Postman v1 collection. Export it again as v2.1.",

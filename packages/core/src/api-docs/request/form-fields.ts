@@ -1,4 +1,5 @@
 import type { KeyValue } from "@taptrail/protocol/entities/endpoint";
+import { dequal } from "dequal";
 import { parse } from "lossless-json";
 import { formatQueryString, parseQueryString, splitOnce } from "./query-string";
 
@@ -41,6 +42,5 @@ export function parseFormFields(text: string): KeyValue[] {
 /** The inverse of `parseFormFields`: one field a line, or URL-encoded where lines would be misread. */
 export function formatFormFields(fields: readonly KeyValue[]): string {
   const lines = fields.map(({ key, value }) => `${key}=${value}`).join("\n");
-  const encodedLine = formatQueryString(fields);
-  return formatQueryString(parseFormFields(lines)) === encodedLine ? lines : encodedLine;
+  return dequal(parseFormFields(lines), fields) ? lines : formatQueryString(fields);
 }

@@ -51,6 +51,8 @@ function formatExample(value: unknown, format: BodyFormat, encoding: unknown): s
 export class ExampleReader {
   private readonly references: ReferenceResolver;
   private readonly flattenSchema: FlattenSchema;
+  /** Many operations share one schema, so its example is built once. */
+  private readonly textsByReference = new Map<string, string>();
 
   constructor(references: ReferenceResolver) {
     this.references = references;
@@ -87,11 +89,24 @@ export class ExampleReader {
     if (BINARY_MEDIA_TYPE_PATTERN.test(mediaType))
       return direction === "request" ? { mediaType, text: formatFileMarker() } : null;
     const media = this.references.resolveRecord(mediaByType[declaredType]);
-    const text = formatExample(
-      this.readValue(media, direction),
-      getMediaTypeFormat(mediaType),
-      media.encoding,
-    );
+    const text = this.readText(media, getMediaTypeFormat(mediaType), direction);
     return text === "" ? null : { mediaType, text };
+  }
+
+  private readText(
+    media: Record<string, unknown>,
+    format: BodyFormat,
+    direction: Direction,
+  ): string {
+    const buildText = (): string =>
+      formatExample(this.readValue(media, direction), format, media.encoding);
+    const { $ref, ...siblingKeywords } = lenientRecordSchema.parse(media.schema);
+    const isReferenceOnly =
+      typeof $ref === "string" && Object.keys({ ...media, ...siblingKeywords }).length === 1;
+    if (!isReferenceOnly) return buildText();
+    const key = `${direction} ${format} ${$ref}`;
+    const text = this.textsByReference.get(key) ?? buildText();
+    this.textsByReference.set(key, text);
+    return text;
   }
 }

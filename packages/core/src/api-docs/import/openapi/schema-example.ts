@@ -79,8 +79,9 @@ export function buildSchemaExample(
   const root: ExampleNode = { key: "", schema, parent: null, children: [] };
   const queue = [root];
   for (const node of queue) {
-    const childSchemas = listChildSchemas(node);
     const isTopLevel = node === root || (node.parent === root && root.children.length === 1);
+    if (!isTopLevel && queue.length >= VALUE_BUDGET) break;
+    const childSchemas = listChildSchemas(node);
     if (!isTopLevel && queue.length + childSchemas.length > VALUE_BUDGET) continue;
     node.children = childSchemas
       .map(([key, childSchema]) => ({

@@ -1,29 +1,31 @@
 import { isInteger, parse } from "lossless-json";
 import { createLineError, createNestingError, MAX_NESTING_DEPTH } from "./syntax-errors";
 
-/** A double holds every integer of this many digits. */
-const SAFE_DIGIT_COUNT = 15;
-
-function findClosingQuote(text: string, openingOffset: number): number {
-  let offset = openingOffset + 1;
-  while (offset < text.length && text[offset] !== '"') offset += text[offset] === "\\" ? 2 : 1;
-  return offset;
+function isEscaped(text: string, offset: number): boolean {
+  let backslashCount = 0;
+  while (text[offset - backslashCount - 1] === "\\") backslashCount += 1;
+  return backslashCount % 2 === 1;
 }
 
-/** Refuses runaway nesting before anything is allocated for it. */
+/** The offset after the string literal whose content starts at `startOffset`. */
+function findStringEnd(text: string, startOffset: number): number {
+  let offset = text.indexOf('"', startOffset);
+  while (offset >= 0 && isEscaped(text, offset)) offset = text.indexOf('"', offset + 1);
+  return offset < 0 ? text.length : offset + 1;
+}
+
+/** Refuses runaway nesting before anything is allocated for it, and finds numbers that a double may round. */
 function scanJson(text: string): { hasLongNumber: boolean } {
+  const tokenPattern = /["[\]{}]|\d{16}/g;
   let depth = 0;
-  let digitCount = 0;
   let hasLongNumber = false;
-  for (let offset = 0; offset < text.length; offset++) {
-    const character = text.charAt(offset);
-    if (character === " ") continue;
-    if (character === '"') offset = findClosingQuote(text, offset);
+  while (tokenPattern.test(text)) {
+    const character = text[tokenPattern.lastIndex - 1];
+    if (character === '"') tokenPattern.lastIndex = findStringEnd(text, tokenPattern.lastIndex);
     else if (character === "{" || character === "[") depth += 1;
     else if (character === "}" || character === "]") depth -= 1;
-    if (depth > MAX_NESTING_DEPTH) throw createNestingError(text, offset);
-    digitCount = character >= "0" && character <= "9" ? digitCount + 1 : 0;
-    hasLongNumber ||= digitCount > SAFE_DIGIT_COUNT;
+    else hasLongNumber = true;
+    if (depth > MAX_NESTING_DEPTH) throw createNestingError(text, tokenPattern.lastIndex);
   }
   return { hasLongNumber };
 }

@@ -1,7 +1,8 @@
-import { Composer, Lexer, Parser, type CST, type Document } from "yaml";
+import { Composer, Lexer, Parser, type CST, type Document, type YAMLError } from "yaml";
 import { UnreadableFileError } from "../unreadable-file";
 import { createLineError, createNestingError, MAX_NESTING_DEPTH } from "./syntax-errors";
 
+const MAX_QUOTED_LENGTH = 60;
 const MAX_ALIAS_COUNT = 10_000;
 const MAX_EXPANDED_VALUE_COUNT = 5_000_000;
 const RUNAWAY_ALIAS_CAUSE = "Its YAML aliases contain themselves or expand too far.";
@@ -38,9 +39,14 @@ function checkExpandedSize(root: unknown): void {
   visitValue(root, 0);
 }
 
-function resolveAliases(document: Document): unknown {
+function resolveAliases(document: Document): { data: unknown; hasAnchors: boolean } {
   try {
-    return document.toJS({ maxAliasCount: MAX_ALIAS_COUNT });
+    let hasAnchors = false;
+    const data: unknown = document.toJS({
+      maxAliasCount: MAX_ALIAS_COUNT,
+      onAnchor: () => (hasAnchors = true),
+    });
+    return { data, hasAnchors };
   } catch (error) {
     const isDescriptive =
       error instanceof Error && /^(?:Unresolved alias|Merge sources)/.test(error.message);
@@ -50,13 +56,22 @@ function resolveAliases(document: Document): unknown {
   }
 }
 
-/** Reads the first document in `text`. */
-export function parseYamlText(text: string): unknown {
+/** The library's message for a line that is no `key: value` pair does not point at the cause. */
+function describeError(text: string, { code, pos: [offset], message }: YAMLError): string {
+  if (code !== "MULTILINE_IMPLICIT_KEY") return message;
+  const [line] = text.slice(offset, offset + MAX_QUOTED_LENGTH).split(/\r?\n/);
+  return `Expected a key, a colon and a plain space, but got “${line}”`;
+}
+
+/** Reads the first document in `source`. */
+export function parseYamlText(source: string): unknown {
+  // YAML allows a lone carriage return as a line break, but the library does not.
+  const text = source.replace(/\r(?!\n)/g, "\n");
   const [document] = new Composer(COMPOSER_OPTIONS).compose(parseTokens(text), true, text.length);
   if (!document) return null;
   const [error] = document.errors;
-  if (error) throw createLineError(text, error.pos[0], error.message);
-  const data = resolveAliases(document);
-  checkExpandedSize(data);
+  if (error) throw createLineError(text, error.pos[0], describeError(text, error));
+  const { data, hasAnchors } = resolveAliases(document);
+  if (hasAnchors) checkExpandedSize(data);
   return data;
 }
