@@ -66,8 +66,8 @@ export function createOutlineProject(outline: Outline) {
 }
 
 /**
- * "Screen 0" and so on, in sections of 50. Each screen links to two new screens and to one
- * arbitrary screen, and five of every eight have a shared bar of five tabs.
+ * "Screen 0" and so on, in sections of 50. Each screen links to two new screens and back to its
+ * parent, and five of every eight have a shared bar of five tabs.
  */
 export function generateOutline(screenCount: number): Outline {
   const getName = (index: number) => `Screen ${index}`;
@@ -79,8 +79,10 @@ export function generateOutline(screenCount: number): Outline {
     w: 0.19,
   }));
   const entries = Array.from({ length: screenCount }, (_, index) => {
-    const targetIndexes = [2 * index + 1, 2 * index + 2, (index * 7919 + 13) % screenCount];
-    const links = targetIndexes.filter((targetIndex) => targetIndex < screenCount).map(getName);
+    const targetIndexes = [2 * index + 1, 2 * index + 2, Math.floor((index - 1) / 2)];
+    const links = targetIndexes
+      .filter((targetIndex) => targetIndex >= 0 && targetIndex < screenCount)
+      .map(getName);
     const section = `Section ${Math.floor(index / 50)}`;
     return [getName(index), { section, links: index % 8 < 5 ? [...links, ...tabs] : links }];
   });
