@@ -3,7 +3,7 @@ import { fetchProject } from "../support/content";
 import { generateOutline } from "../support/outline";
 import { findAccessibilityViolations } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
-import { dragPointer, openTouchScreen } from "./support/gestures";
+import { dragPointer, openTouchScreen, pressAt } from "./support/gestures";
 import { getButton, getFlowMap, getPoint, sendOutline } from "./support/project-pages";
 
 const HELP_TAB = { to: "Help", shared: "Tab" };
@@ -112,11 +112,11 @@ test("the arrow keys walk the map and Enter opens the editor @mouse", async ({ p
 
 test("search brings a distant screen into view @mouse", async ({ page, admin }) => {
   await openFlowMap(page, admin, generateOutline(100));
-  await expect(getNode(page, "Screen 94")).not.toBeInViewport();
+  await expect(getNode(page, "Screen 62")).not.toBeInViewport();
 
-  await page.getByRole("textbox", { name: "Find a screen" }).fill("screen 94");
+  await page.getByRole("textbox", { name: "Find a screen" }).fill("screen 62");
 
-  await expect(getNode(page, "Screen 94")).toBeInViewport({ ratio: 1 });
+  await expect(getNode(page, "Screen 62")).toBeInViewport({ ratio: 1 });
 });
 
 test("a line of the Prototype check opens its hotspot in the editor @touch", async ({
@@ -132,4 +132,20 @@ test("a line of the Prototype check opens its hotspot in the editor @touch", asy
   await getButton(page.getByRole("dialog"), "Cart").tap();
 
   await expect(page).toHaveURL(`${url}/screen/${ids.Cart}?hotspot=${unlinkedHotspot.id}`);
+});
+
+test("a long press highlights a screen's links until the canvas is tapped @touch", async ({
+  page,
+  admin,
+}) => {
+  await openFlowMap(page, admin);
+  const touchScreen = await openTouchScreen(page);
+  await touchScreen.start(await getPoint(getNode(page, "Cart")));
+  await expect.poll(() => countEdges(page, "highlighted-flow-edges")).toBe(2);
+  await touchScreen.end();
+
+  await pressAt(page, await getPoint(getFlowMap(page), 0.6, 0.8));
+
+  await expect.poll(() => countEdges(page, "highlighted-flow-edges")).toBe(0);
+  await expect(getFlowMap(page)).toBeVisible();
 });

@@ -157,3 +157,18 @@ test("the grid has no serious accessibility violation while selecting @mouse", a
 
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
+
+test("returning from the editor restores the scroll offset and the keyboard focus @mouse", async ({
+  page,
+  admin,
+}) => {
+  await page.goto((await sendOutline(admin, generateOutline(100))).url);
+  await getGrid(page).evaluate((grid) => (grid.scrollTop = 4700));
+  await getCard(page, "Screen 68").press("Enter");
+  await expect(getGrid(page)).toBeHidden();
+
+  await page.goBack();
+
+  await expect(getCard(page, "Screen 68")).toBeFocused();
+  await expect(getGrid(page)).toHaveJSProperty("scrollTop", 4700);
+});

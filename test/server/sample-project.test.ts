@@ -1,4 +1,6 @@
+import { checkPrototype } from "@taptrail/core/flow/check";
 import { TRANSITIONS } from "@taptrail/protocol/transitions";
+import { readProject } from "@taptrail/server/content/read-document";
 import { expect, test } from "vitest";
 import { loadSampleProject, seedSampleProject } from "../../dev/seed/sample-project";
 import { createAdmin } from "../support/accounts";
@@ -15,6 +17,15 @@ test("the sample project uses every transition", async () => {
   const screenLinks = hotspots.filter((hotspot) => hotspot.targetType === "screen");
 
   expect(new Set(screenLinks.map((hotspot) => hotspot.transition))).toEqual(new Set(TRANSITIONS));
+});
+
+test("the sample project passes the Prototype check", async () => {
+  const view = await readProject(server.context, projectId, {
+    userId: admin.user.id,
+    permission: "content.read",
+  });
+
+  expect(checkPrototype(view)).toEqual([]);
 });
 
 test("a sample hotspot is found by name", async () => {

@@ -6,7 +6,7 @@ export const PHONE = { width: 390, height: 844 };
 
 type LinkOptions = Pick<Hotspot, "targetType" | "url" | "transition" | "isOverlay">;
 
-export interface HotspotDesign<ScreenName extends string> extends Partial<LinkOptions> {
+interface HotspotDesign<ScreenName extends string> extends Partial<LinkOptions> {
   rect: Rect;
   target?: ScreenName;
   /** Shares the hotspot, anchored to the bottom, with those of the same name on other screens. */

@@ -5,7 +5,7 @@ export type Markup = string | Markup[];
 
 type Attributes = Record<string, string | number>;
 
-export function joinMarkup(markup: Markup): string {
+function joinMarkup(markup: Markup): string {
   return typeof markup === "string" ? markup : markup.map(joinMarkup).join("");
 }
 

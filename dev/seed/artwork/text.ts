@@ -3,16 +3,17 @@ import { createRequire } from "node:module";
 import fontkit, { type Font } from "@pdf-lib/fontkit";
 import { drawElement } from "./shapes";
 
-function loadInter(face: string): Font {
-  const specifier = `@expo-google-fonts/inter/${face}/Inter_${face}.ttf`;
-  return fontkit.create(readFileSync(createRequire(import.meta.url).resolve(specifier)));
+const require = createRequire(import.meta.url);
+
+function loadFont(path: string): Font {
+  return fontkit.create(readFileSync(path));
 }
 
 const FONTS = {
-  400: loadInter("400Regular"),
-  500: loadInter("500Medium"),
-  600: loadInter("600SemiBold"),
-  800: loadInter("800ExtraBold"),
+  400: loadFont(require.resolve("@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf")),
+  500: loadFont(require.resolve("@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf")),
+  600: loadFont(require.resolve("@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf")),
+  800: loadFont(require.resolve("@expo-google-fonts/inter/800ExtraBold/Inter_800ExtraBold.ttf")),
 };
 
 const ALIGN_FACTORS = { left: 0, center: 0.5, right: 1 };

@@ -42,29 +42,20 @@ export function listZoomCommands({ zoomBy, zoomToFit }: ZoomActions): Command[] 
   ];
 }
 
-/** A row of icon buttons that floats above a canvas. */
-export function CanvasToolbar({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Row gap={0} style={styles.toolbar}>
-      {children}
-    </Row>
-  );
-}
-
 export function ZoomControls({
   zoom,
   zoomBy,
   zoomToFit,
 }: ZoomActions & { zoom: number }): ReactNode {
   return (
-    <CanvasToolbar>
+    <Row gap={0} style={styles.toolbar}>
       <IconButton icon={Minus} label="Zoom out" onPress={() => zoomBy(1 / ZOOM_STEP)} />
       <Text size="label" isTabular isCentered style={styles.percentage}>
         {`${Math.max(Math.round(zoom * 100), 1)}%`}
       </Text>
       <IconButton icon={Plus} label="Zoom in" onPress={() => zoomBy(ZOOM_STEP)} />
       <IconButton icon={Maximize} label="Zoom to fit" onPress={zoomToFit} />
-    </CanvasToolbar>
+    </Row>
   );
 }
 

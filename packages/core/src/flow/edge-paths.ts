@@ -1,11 +1,9 @@
-import { clamp, type Point } from "../geometry/rect";
+import type { Point } from "../geometry/rect";
 import type { EdgeRoute } from "./edge-routing";
 
 const ARROW_LENGTH = 8;
 const DOT_RADIUS = 4;
 const CORNER_RADIUS = 10;
-/** Arrowheads and dots follow the zoom only within this range, so that they stay legible. */
-const MARKER_SCALE = { min: 0.5, max: 1.25 };
 
 /** SVG path data, in pixels. */
 export interface EdgePaths {
@@ -60,7 +58,8 @@ function formatCircle({ x, y }: Point, radius: number): string {
 }
 
 export function formatEdgePaths(route: EdgeRoute, scale: number): EdgePaths {
-  const markerScale = clamp(scale, MARKER_SCALE.min, MARKER_SCALE.max);
+  // Arrowheads and dots shrink more slowly than the map, so that they stay legible.
+  const markerScale = Math.sqrt(scale);
   const arrowLength = ARROW_LENGTH * markerScale;
   const start = { x: route.start.x * scale, y: route.start.y * scale };
   const tip = { x: route.end.x * scale, y: route.end.y * scale };

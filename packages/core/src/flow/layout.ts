@@ -14,6 +14,8 @@ export interface FlowEdge {
   kind: "hotspot" | "shared" | "timer";
   /** True for every edge of a shared hotspot but the one nearest to the start screen. */
   isRepeat: boolean;
+  /** True when the target is to the right of the source. */
+  isForward: boolean;
   startsBelowThumbnail: boolean;
   route: EdgeRoute;
   /** Rectangles that together cover the route. Only the first one overlaps a node: the source. */
@@ -68,6 +70,7 @@ export function layOutFlow(view: ProjectView, thumbnailRatio: number): FlowLayou
         targetId,
         kind: getEdgeKind(link),
         isRepeat: sharedId !== null && seenSharedIds.has(sharedId),
+        isForward: target.column > source.column,
         startsBelowThumbnail: isBelowThumbnail(source, hotspot),
         route,
         segmentBounds: listSegmentBounds(route),

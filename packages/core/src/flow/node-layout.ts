@@ -1,9 +1,9 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
-import { stratify, tree } from "d3-hierarchy";
 import type { ProjectView } from "../documents/project-view";
 import type { Size } from "../geometry/rect";
 import { findReachableScreens } from "./reachability";
+import { packTree, type Cell } from "./tree-packing";
 
 export const COLUMN_GAP = 76;
 const ROW_GAP = 68;
@@ -13,32 +13,10 @@ const ORPHAN_OFFSET = 64;
 /** Orphans wrap onto further rows only beyond this many columns. */
 const MIN_ORPHAN_COLUMN_COUNT = 12;
 
-interface Cell {
-  column: number;
-  row: number;
-}
-
 /** A screen and its rectangle in map coordinates. */
 export interface FlowNode extends Cell, Rect {
   screen: Screen;
   isOrphan: boolean;
-}
-
-/** The cells of the breadth-first tree by screen id, nearest to the start screen first. */
-function layOutTree(view: ProjectView): Map<string, Cell> {
-  const incomingLinks = findReachableScreens(view, view.project.startScreenId);
-  if (incomingLinks.size === 0) return new Map();
-  const root = stratify<string>()
-    .id((id) => id)
-    .parentId((id) => incomingLinks.get(id)?.sourceId)([...incomingLinks.keys()]);
-  const treeNodes = tree<string>()
-    .nodeSize([1, 1])
-    .separation(() => 1)(root)
-    .descendants();
-  const minBreadth = Math.min(...treeNodes.map((node) => node.x));
-  // Neighbours are at least 1 apart. The epsilon keeps rounding error from merging their rows.
-  const getRow = (breadth: number): number => Math.floor(breadth - minBreadth + 1e-6);
-  return new Map(treeNodes.map((node) => [node.data, { column: node.depth, row: getRow(node.x) }]));
 }
 
 /**
@@ -53,7 +31,8 @@ export function layOutNodes(view: ProjectView, { width, height }: Size): FlowNod
     return { screen, column, row, isOrphan, x: column * columnWidth, y, w: width, h: height };
   };
 
-  const cells = layOutTree(view);
+  const incomingLinks = findReachableScreens(view, view.project.startScreenId);
+  const cells = packTree(incomingLinks, columnWidth / rowHeight);
   const reachableNodes = [...cells].flatMap(([id, cell]) => {
     const screen = view.screensById.get(id);
     return screen ? [createNode(screen, cell, false)] : [];

@@ -73,7 +73,9 @@ export function MapCanvas({ layout, viewport }: { layout: FlowLayout; viewport: 
       <MapSurface
         camera={camera}
         renderedScale={renderedCamera.scale}
+        mapSize={layout}
         onPanningChange={setIsPanning}
+        onBackgroundPress={() => handlers.onHover(null)}
       >
         <MapContent
           layout={layout}

@@ -66,7 +66,10 @@ export function MapContent({
       />
     ));
   return (
-    <PlainView style={{ width: layout.width * scale, height: layout.height * scale }}>
+    <PlainView
+      pointerEvents="box-none"
+      style={{ width: layout.width * scale, height: layout.height * scale }}
+    >
       {mountedNodes.map((node) => (
         <MapNode
           key={node.screen.id}

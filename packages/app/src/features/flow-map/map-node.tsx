@@ -12,7 +12,7 @@ import { Pill } from "@/ui/pill";
 import { PlainView } from "@/ui/plain-view";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
-import { isFocusVisible } from "./focus-visible";
+import { isFocusVisible } from "@/platform/focus-visible";
 import type { NodeHandlers } from "./use-node-interaction";
 
 export const MIN_CAPTION_SCALE = 0.42;

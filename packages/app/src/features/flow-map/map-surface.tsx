@@ -1,5 +1,6 @@
+import type { Size } from "@taptrail/core/geometry/rect";
 import { useMemo, useRef, type ReactNode } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Gesture, GestureDetector, MouseButton, PointerType } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
@@ -14,17 +15,21 @@ const LAYER_STYLE = { position: "absolute", left: 0, top: 0, transformOrigin: "l
 
 interface MapSurfaceProps {
   camera: CameraControls;
+  mapSize: Size;
   /** The scale at which `children` are laid out. */
   renderedScale: number;
   onPanningChange(isPanning: boolean): void;
+  onBackgroundPress(): void;
   children: ReactNode;
 }
 
 /** Pans and zooms `children` by drag, pinch and wheel. */
 export function MapSurface({
   camera,
+  mapSize: { width, height },
   renderedScale,
   onPanningChange,
+  onBackgroundPress,
   children,
 }: MapSurfaceProps): ReactNode {
   const { x, y, scale, panBy, fling, zoomAt, stopMotion } = camera;
@@ -64,10 +69,24 @@ export function MapSurface({
     <View ref={surfaceRef} style={styles.clip}>
       <GestureDetector gesture={gesture}>
         <PlainView collapsable={false} style={{ flex: 1 }}>
-          <Animated.View style={[LAYER_STYLE, cameraStyle]}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onBackgroundPress}
+            style={styles.background}
+          />
+          <Animated.View
+            pointerEvents="box-none"
+            style={[LAYER_STYLE, { width, height }, cameraStyle]}
+          >
             {/* Changes in the same commit as the layout of `children`, so a new scale never flickers. */}
-            <PlainView style={[LAYER_STYLE, { transform: [{ scale: 1 / renderedScale }] }]}>
-              <View style={styles.content}>{children}</View>
+            <PlainView
+              pointerEvents="box-none"
+              style={[LAYER_STYLE, { transform: [{ scale: 1 / renderedScale }] }]}
+            >
+              <View pointerEvents="box-none" style={styles.content}>
+                {children}
+              </View>
             </PlainView>
           </Animated.View>
         </PlainView>
@@ -78,6 +97,7 @@ export function MapSurface({
 
 const styles = StyleSheet.create({
   // A browser would scroll an `overflow: hidden` box to the node that takes focus.
-  clip: { flex: 1, overflow: "hidden", _web: { overflow: "clip", cursor: "grab" } },
+  clip: { flex: 1, overflow: "hidden", _web: { overflow: "clip" } },
+  background: { flex: 1, _web: { cursor: "grab" } },
   content: { _web: { willChange: "transform" } },
 });

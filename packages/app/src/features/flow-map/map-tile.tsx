@@ -26,10 +26,10 @@ interface EdgeGroupProps {
 /** Edges of one style share their path elements. A hollow dot marks a hotspot below the thumbnail. */
 function EdgeGroup({ edges, scale, color, isDashed, isHighlighted }: EdgeGroupProps): ReactNode {
   if (edges.length === 0) return null;
-  const data = { curve: "", polyline: "", arrowheads: "", dots: "", hollowDots: "" };
-  for (const { route, startsBelowThumbnail } of edges) {
+  const data = { forwardLines: "", returnLines: "", arrowheads: "", dots: "", hollowDots: "" };
+  for (const { route, isForward, startsBelowThumbnail } of edges) {
     const { line, arrowhead, dot } = formatEdgePaths(route, scale);
-    data[route.shape] += line;
+    data[isForward ? "forwardLines" : "returnLines"] += line;
     data.arrowheads += arrowhead;
     data[startsBelowThumbnail ? "hollowDots" : "dots"] += dot;
   }
@@ -42,11 +42,11 @@ function EdgeGroup({ edges, scale, color, isDashed, isHighlighted }: EdgeGroupPr
   return (
     <>
       <Path
-        d={data.polyline}
+        d={data.returnLines}
         {...lineProps}
         strokeOpacity={isHighlighted ? 1 : RETURN_EDGE_OPACITY}
       />
-      <Path d={data.curve} {...lineProps} />
+      <Path d={data.forwardLines} {...lineProps} />
       <Path d={data.arrowheads} fill={color} />
       <Path d={data.dots} fill={color} stroke={MARK_COLORS.halo} />
       <Path d={data.hollowDots} fill={MARK_COLORS.halo} stroke={color} strokeWidth={1.5} />

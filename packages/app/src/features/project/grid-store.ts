@@ -5,7 +5,7 @@ import { useRequiredContext } from "@/data/required-context";
 import { preferenceStore } from "@/platform/preference-store";
 
 /** The menu or sheet that is open. The page hosts it, so it outlives a card that changes rows. */
-export type GridOverlay =
+type GridOverlay =
   | { kind: "screen-menu"; screenIds: string[]; anchor: LayoutRectangle | null }
   | { kind: "move-to-section" | "bars"; screenIds: string[] }
   | { kind: "deleted-screens" | "viewport" };
@@ -19,6 +19,8 @@ export interface GridState {
   focusedId: string | null;
   /** The screen whose card takes keyboard focus as soon as it is mounted. */
   focusRequestId: string | null;
+  /** The screen that was opened by keyboard, whose card takes focus again on return. */
+  returnFocusId: string | null;
   /** The screen or section that the grid scrolls into view next. */
   revealRequestId: string | null;
   draggedIds: readonly string[];
@@ -30,13 +32,14 @@ export interface GridState {
 export interface GridStore extends StoreApi<GridState> {
   selectScreens(screenIds: Iterable<string>): void;
   toggleScreen(screenId: string): void;
-  /** The whole selection if it includes `screenId`, and otherwise that screen alone. */
+  /** `screenId`, followed by the rest of the selection if that includes it. */
   listTargetIds(screenId: string): string[];
   /** Clears the selection and leaves the selecting or reordering mode. */
   resetMode(): void;
   focusScreen(screenId: string): void;
   toggleSection(groupKey: string): void;
   openOverlay(overlay: GridOverlay): void;
+  closeOverlay(): void;
 }
 
 function toggleMember(members: ReadonlySet<string>, member: string): Set<string> {
@@ -53,6 +56,7 @@ export function createGridStore(projectId: string): GridStore {
     anchorId: null,
     focusedId: null,
     focusRequestId: null,
+    returnFocusId: null,
     revealRequestId: null,
     draggedIds: [],
     dropTarget: null,
@@ -70,7 +74,7 @@ export function createGridStore(projectId: string): GridStore {
     },
     listTargetIds(screenId) {
       const { selectedIds } = getState();
-      return selectedIds.has(screenId) ? [...selectedIds] : [screenId];
+      return selectedIds.has(screenId) ? [...new Set([screenId, ...selectedIds])] : [screenId];
     },
     resetMode: () => setState({ mode: "browsing", selectedIds: new Set(), anchorId: null }),
     focusScreen: (screenId) => setState({ focusRequestId: screenId, revealRequestId: screenId }),
@@ -80,6 +84,7 @@ export function createGridStore(projectId: string): GridStore {
       preferenceStore.setItem(preferenceKey, [...collapsedKeys].join(","));
     },
     openOverlay: (overlay) => setState({ overlay }),
+    closeOverlay: () => setState({ overlay: null }),
   };
 }
 

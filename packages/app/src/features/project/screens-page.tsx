@@ -5,7 +5,8 @@ import { ScreenDropZone } from "@/features/add-screens/screen-drop-zone";
 import { useAddScreens } from "@/features/add-screens/use-add-screens";
 import { CheckButton } from "@/features/prototype-check/check-button";
 import { ProjectPage } from "@/features/shell/project-page";
-import { Button } from "@/ui/controls/button";
+import { useIsNarrow } from "@/features/shell/use-is-narrow";
+import { Button, IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { Menu } from "@/ui/overlays/menu";
 import { GridCommands } from "./commands/grid-commands";
@@ -20,10 +21,18 @@ import { GridOverlays } from "./sheets/grid-overlays";
 
 function AddScreensButton(): ReactNode {
   const isCompact = useIsCompact();
+  const isIconOnly = useIsNarrow() && !isCompact;
   const { listAddCommands } = useAddScreens();
+  const appearance = { icon: ImagePlus, label: "Add screens", variant: "secondary" } as const;
   return (
     <Menu title="Add screens" commands={usePermission("content.write") ? listAddCommands() : []}>
-      {(trigger) => <Button {...trigger} icon={ImagePlus} label="Add screens" fill={isCompact} />}
+      {(trigger) =>
+        isIconOnly ? (
+          <IconButton {...trigger} {...appearance} />
+        ) : (
+          <Button {...trigger} {...appearance} fill={isCompact} />
+        )
+      }
     </Menu>
   );
 }

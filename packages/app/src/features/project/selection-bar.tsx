@@ -7,7 +7,7 @@ import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { useScreenCommands } from "./commands/use-screen-commands";
 import { useGridState, useGridStore } from "./grid-store";
-import { useHardwareBack } from "./use-hardware-back";
+import { useHardwareBack } from "@/platform/use-hardware-back";
 
 const MIN_LABELLED_WIDTH = 900;
 

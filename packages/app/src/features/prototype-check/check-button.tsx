@@ -4,6 +4,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
 import { useProject } from "@/data/page-scope";
 import { useCommands } from "@/features/commands/command-registry";
+import { useIsNarrow } from "@/features/shell/use-is-narrow";
 import { Button, IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { CheckSheet } from "./check-sheet";
@@ -11,6 +12,7 @@ import { CheckSheet } from "./check-sheet";
 /** The header control that counts the Prototype check's findings and opens them. */
 export function CheckButton(): ReactNode {
   const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
   // The check reads the whole project, so it runs after the edit itself has been rendered.
   const view = useDeferredValue(useProject());
   const findings = useMemo(() => checkPrototype(view), [view]);
@@ -24,7 +26,7 @@ export function CheckButton(): ReactNode {
     findings.length > 0
       ? ({ icon: TriangleAlert, tone: "warning", label: `${findings.length} to check` } as const)
       : ({ icon: CircleCheck, tone: "muted", label: "Nothing to check" } as const);
-  const Control = isCompact ? IconButton : Button;
+  const Control = isCompact || isNarrow ? IconButton : Button;
   return (
     <>
       <Control {...appearance} variant="ghost" onPress={openSheet} />

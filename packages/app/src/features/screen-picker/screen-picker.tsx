@@ -59,7 +59,17 @@ export function ScreenPicker({
     screenCount: choices.length,
     textLineCount: describeScreen ? 2 : 1,
   });
-  const selectedIndex = isMultiple ? -1 : matches.findIndex(({ id }) => id === selectedIds[0]);
+  const selectedId = isMultiple ? undefined : selectedIds[0];
+  const selectedIndex = matches.findIndex(({ id }) => id === selectedId);
+  // The list scrolls to a selection that was made elsewhere, and stays put for one made in it.
+  const [pickedId, setPickedId] = useState<string | null>(null);
+  const [revealedId, setRevealedId] = useState(selectedId);
+  if (selectedId !== pickedId && selectedId !== revealedId) setRevealedId(selectedId);
+
+  function pickScreen(screenId: string): void {
+    setPickedId(screenId);
+    onPick(screenId);
+  }
 
   function pickTypedScreen(): void {
     const typedName = query.trim().toLowerCase();
@@ -95,7 +105,7 @@ export function ScreenPicker({
         {matches.length > 0 && (
           <FlashList
             // A new key scrolls to `initialScrollIndex` again.
-            key={`${columnCount} ${query}`}
+            key={`${columnCount} ${revealedId} ${query}`}
             data={matches}
             keyExtractor={(screen) => screen.id}
             horizontal={layout === "strip"}
@@ -114,7 +124,7 @@ export function ScreenPicker({
                 caption={describeScreen?.(screen)}
                 isSelected={selectedIds.includes(screen.id)}
                 isMultiple={isMultiple}
-                onPress={() => onPick(screen.id)}
+                onPress={() => pickScreen(screen.id)}
               />
             )}
           />

@@ -1,4 +1,3 @@
-import { describeScreens } from "@taptrail/core/screens/delete";
 import { buildPasteEdits, copyScreens, getPasteTarget } from "@taptrail/core/screens/duplicate";
 import { buildStepEdits } from "@taptrail/core/screens/move";
 import type { Screen } from "@taptrail/protocol/entities/screen";
@@ -76,7 +75,7 @@ export function useScreenCommands(screens: Screen[]): ScreenCommands {
       getPasteTarget(screens),
       generateId,
     );
-    applyEdits(edits, { undoMessage: `Duplicated ${describeScreens(screens)}` });
+    applyEdits(edits);
     store.resetMode();
   }
 

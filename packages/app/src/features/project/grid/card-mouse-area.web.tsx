@@ -6,6 +6,11 @@ import { useDensity } from "@/ui/density";
 import { useGridStore } from "../grid-store";
 import type { CardMouseAreaProps } from "./card-mouse-area";
 
+/** react-native-web's responder ignores a Ctrl mouse down, and then warns about its mouse up. */
+function hideCtrlPress(event: MouseEvent): void {
+  if (event.ctrlKey) event.stopPropagation();
+}
+
 function DraggableCard({ screenId, children }: CardMouseAreaProps): ReactNode {
   const { screenGroups } = useProject();
   const store = useGridStore();
@@ -42,6 +47,8 @@ function DraggableCard({ screenId, children }: CardMouseAreaProps): ReactNode {
       ref={setNodeRef}
       {...listeners}
       style={{ userSelect: "none" }}
+      onMouseDownCapture={hideCtrlPress}
+      onMouseUpCapture={hideCtrlPress}
       onClickCapture={handleModifierClick}
       onContextMenu={openContextMenu}
     >

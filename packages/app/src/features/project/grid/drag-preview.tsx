@@ -9,7 +9,7 @@ import { Pill } from "@/ui/pill";
 import { RADIUS } from "@/ui/theme/tokens";
 import { useGridState } from "../grid-store";
 
-/** The first dragged screen, translucent so that the drop indicator shows through it. */
+/** The first dragged screen, reduced so that the drop indicator stays visible. */
 export function DragPreview({ width, height }: Size): ReactNode {
   const draggedIds = useGridState((state) => state.draggedIds);
   const screen = useProject().screensById.get(draggedIds[0] ?? "");
@@ -28,10 +28,10 @@ export function DragPreview({ width, height }: Size): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   preview: {
-    opacity: 0.8,
+    opacity: 0.92,
     borderRadius: RADIUS.card,
     boxShadow: theme.overlayShadow,
-    transform: [{ scale: 0.8 }, { rotate: "2deg" }],
+    transform: [{ scale: 0.6 }, { rotate: "2deg" }],
   },
   count: { position: "absolute", top: 8, left: 8 },
 }));

@@ -62,7 +62,7 @@ export const ScreenCard = memo(function ScreenCard({
   const { id, name } = screen;
   const canEdit = usePermission("content.write");
   const { isTouch } = useDensity();
-  const { toggleScreen } = useGridStore();
+  const store = useGridStore();
   const isSelecting = useGridState((state) => canEdit && state.mode === "selecting");
   const isSelected = useGridState((state) => canEdit && state.selectedIds.has(id));
   const isDragged = useGridState((state) => state.draggedIds.includes(id));
@@ -70,8 +70,12 @@ export const ScreenCard = memo(function ScreenCard({
   const [hasFocusWithin, setHasFocusWithin] = useState(false);
   const focusProps = useCardFocus(id);
 
-  const toggleSelection = (): void => toggleScreen(id);
-  const openEditor = (): void => router.push(paths.editor(screen.projectId, id));
+  function openEditor(): void {
+    store.setState(({ focusedId }) => ({ returnFocusId: focusedId }));
+    router.push(paths.editor(screen.projectId, id));
+  }
+
+  const toggleSelection = (): void => store.toggleScreen(id);
   const hasMouseControls = canEdit && !isTouch && (isHovered || hasFocusWithin);
   return (
     <PlainView
@@ -118,7 +122,7 @@ export const ScreenCard = memo(function ScreenCard({
         <UploadStatus screen={screen} />
       </PlainView>
       <View style={styles.caption}>
-        <Text numberOfLines={1} style={canEdit && styles.nameBesideMenu}>
+        <Text size="label" numberOfLines={1} style={canEdit && styles.nameBesideMenu}>
           {name}
         </Text>
         <ScreenStatus {...summary} timerMs={screen.timerMs} />
@@ -137,7 +141,7 @@ const styles = StyleSheet.create({
   nameBesideMenu: { marginRight: 18 },
   menuButton: (size: number) => ({
     position: "absolute",
-    top: 19 - size / 2,
+    top: 18 - size / 2,
     right: 8 - size / 2,
     width: size,
     height: size,

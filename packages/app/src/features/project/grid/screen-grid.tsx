@@ -8,7 +8,7 @@ import { DragProvider } from "./drag-and-drop";
 import { GridFooter } from "./grid-footer";
 import { useGridMetrics } from "./grid-metrics";
 import { GridRowView } from "./grid-row-view";
-import { useArrowKeys } from "./use-arrow-keys";
+import { useKeyboardFocus } from "./use-keyboard-focus";
 import { useRevealRequests } from "./use-reveal-requests";
 
 /** The screens by section. Only the rows near the viewport are mounted. */
@@ -26,7 +26,7 @@ export function ScreenGrid(): ReactNode {
     [screenGroups, collapsedKeys, metrics],
   );
 
-  useArrowKeys(rows);
+  useKeyboardFocus(rows);
   useRevealRequests(rows, ({ top, height }) => {
     const minOffset = paddingTop + top + height - size.height;
     const offset = Math.min(Math.max(scrollOffsetRef.current, minOffset), top);

@@ -35,7 +35,7 @@ export function ScreenStatus({
   if (unlinkedCount > 0) return <Pill tone="danger" label={`${unlinkedCount} unlinked`} />;
   if (timerMs !== null) return <Pill icon={Timer} label={formatSeconds(timerMs)} />;
   return (
-    <Text size="small" tone="muted" numberOfLines={1}>
+    <Text size="caption" tone="muted" numberOfLines={1}>
       {hotspotCount === 0 ? "No hotspots" : formatCount(hotspotCount, "hotspot")}
     </Text>
   );

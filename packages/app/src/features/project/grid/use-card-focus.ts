@@ -1,5 +1,6 @@
 import { useEffect, useRef, type RefObject } from "react";
 import type { View } from "react-native";
+import { isFocusVisible } from "@/platform/focus-visible";
 import { useGridState, useGridStore, type GridStore } from "../grid-store";
 
 interface CardFocusProps {
@@ -29,7 +30,7 @@ export function useCardFocus(screenId: string): CardFocusProps {
 
   return {
     ref,
-    onFocus: () => store.setState({ focusedId: screenId }),
+    onFocus: () => store.setState({ focusedId: isFocusVisible() ? screenId : null }),
     onBlur: () => releaseFocus(store, screenId),
   };
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Button } from "@/ui/controls/button";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
-import { useHardwareBack } from "../use-hardware-back";
+import { useHardwareBack } from "@/platform/use-hardware-back";
 
 export function ReorderBar({ onDone }: { onDone(): void }): ReactNode {
   useHardwareBack(onDone);

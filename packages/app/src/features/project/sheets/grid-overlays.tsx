@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useProject } from "@/data/page-scope";
 import { useGridState, useGridStore } from "../grid-store";
 import { BarsSheet } from "./bars-sheet";
@@ -11,11 +11,15 @@ export function GridOverlays(): ReactNode {
   const view = useProject();
   const store = useGridStore();
   const overlay = useGridState((state) => state.overlay);
-  if (!overlay) return null;
-
-  const closeOverlay = (): void => store.setState({ overlay: null });
-  const screenIds = new Set("screenIds" in overlay ? overlay.screenIds : []);
+  const screenIds = new Set(overlay && "screenIds" in overlay ? overlay.screenIds : []);
   const screens = view.screens.filter(({ id }) => screenIds.has(id));
+  const areScreensDeleted = screenIds.size > 0 && screens.length === 0;
+  const { closeOverlay } = store;
+  useEffect(() => {
+    if (areScreensDeleted) closeOverlay();
+  }, [areScreensDeleted, closeOverlay]);
+
+  if (!overlay || areScreensDeleted) return null;
   switch (overlay.kind) {
     case "screen-menu":
       return <ScreenMenu screens={screens} anchor={overlay.anchor} onClose={closeOverlay} />;

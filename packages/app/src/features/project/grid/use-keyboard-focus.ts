@@ -1,10 +1,21 @@
 import { findVerticalNeighbour, type GridRow } from "@taptrail/core/screens/grid-rows";
+import { useFocusEffect } from "expo-router";
+import { useCallback } from "react";
 import { useCommands } from "@/features/commands/command-registry";
 import { useGridState, useGridStore } from "../grid-store";
 
 /** Moves keyboard focus between the cards. Without a focused card, the arrows scroll as usual. */
-export function useArrowKeys(rows: GridRow[]): void {
+export function useKeyboardFocus(rows: GridRow[]): void {
   const store = useGridStore();
+
+  useFocusEffect(
+    useCallback(() => {
+      store.setState(({ returnFocusId }) => ({
+        focusRequestId: returnFocusId,
+        returnFocusId: null,
+      }));
+    }, [store]),
+  );
 
   function moveFocus(shortcut?: string): void {
     const screens = rows.flatMap((row) => row.screens);
