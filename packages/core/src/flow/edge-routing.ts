@@ -4,8 +4,8 @@ import type { FlowNode } from "./node-layout";
 
 const ORIGIN_INSET = 5;
 const LANE_COUNT = 4;
-const FIRST_LANE_OFFSET = 18;
-const LANE_SPACING = 6;
+const FIRST_LANE_OFFSET = 17;
+const LANE_SPACING = 5;
 
 /** A curve crosses one column gap. A polyline runs along the gaps, and ends below its target. */
 export type EdgeRoute =

@@ -110,7 +110,7 @@ test("no edge crosses a screen once it has left its own", () => {
 
 test("edge paths are finite at every zoom", () => {
   assertForAnyLayout(({ edges }) => {
-    const paths = [0.01, 4 / 18, 1, 2.5].flatMap((scale) =>
+    const paths = [0.01, 0.25, 1, 2.5].flatMap((scale) =>
       edges.map((edge) => formatEdgePaths(edge.route, scale)),
     );
     expect(JSON.stringify(paths)).not.toMatch(/NaN|Infinity/);

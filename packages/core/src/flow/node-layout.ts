@@ -8,7 +8,7 @@ import { packTree, type Cell } from "./tree-packing";
 export const COLUMN_GAP = 76;
 const ROW_GAP = 68;
 /** The extra space above the orphans, which holds their heading. */
-const ORPHAN_OFFSET = 64;
+const ORPHAN_OFFSET = 96;
 
 /** Orphans wrap onto further rows only beyond this many columns. */
 const MIN_ORPHAN_COLUMN_COUNT = 12;

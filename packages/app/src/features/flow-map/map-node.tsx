@@ -15,7 +15,7 @@ import { RADIUS } from "@/ui/theme/tokens";
 import { isFocusVisible } from "@/platform/focus-visible";
 import type { NodeHandlers } from "./use-node-interaction";
 
-export const MIN_CAPTION_SCALE = 0.42;
+export const MIN_CAPTION_SCALE = 0.35;
 const MIN_PILL_SCALE = 0.85;
 
 interface MapNodeProps {
