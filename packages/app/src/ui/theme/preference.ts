@@ -6,7 +6,7 @@ import { preferenceStore } from "@/platform/preference-store";
 /** public/theme.js reads this key before the first paint. */
 const THEME_KEY = "taptrail.theme";
 
-export type ThemeName = "light" | "dark";
+type ThemeName = "light" | "dark";
 export type ThemePreference = ThemeName | "system";
 
 interface ThemeState {
