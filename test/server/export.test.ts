@@ -3,10 +3,11 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { createAdmin } from "../support/accounts";
-import { createProject, sendEdits } from "../support/content";
+import { createProject, fetchProject, sendEdits } from "../support/content";
 import { buildCreate, buildScreen } from "../support/edits";
 import { extractZip } from "../support/exported-files";
 import { addScreen, fetchRendition } from "../support/images";
+import { buildScreenCopies } from "../support/screen-copies";
 import { useTestServer } from "../support/use-test-server";
 
 const server = await useTestServer();
@@ -56,6 +57,19 @@ test("the response states its type and size", async () => {
     "content-type": "application/zip",
     "content-length": String(bytes.length),
   });
+});
+
+test("a ZIP whose central directory exceeds 64 kB is complete", async () => {
+  const { admin, projectId, requestZip } = await createExportableProject();
+  const { screens } = await fetchProject(admin, projectId);
+  const source = { orgId: admin.orgId, screens };
+  await sendEdits(
+    admin,
+    projectId,
+    await buildScreenCopies(server, source, { orgId: admin.orgId, projectId }, 299),
+  );
+
+  expect(Object.keys(readZipFiles(await requestZip()))).toHaveLength(602);
 });
 
 test("the file is named after the project", async () => {

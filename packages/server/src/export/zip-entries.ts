@@ -16,8 +16,8 @@ const PLAYER_ENTRY = "offline";
 const PLAYER_SCRIPT_PATH = "player.js";
 const MAX_CONCURRENT_MEASUREMENTS = 16;
 
-function createBufferEntry(path: string, contents: Buffer): ZipEntry {
-  return { path, size: contents.length, readChunks: async () => [contents] };
+function createBufferEntry(name: string, contents: Buffer): ZipEntry {
+  return { name, size: contents.length, readContents: async () => contents };
 }
 
 async function createImageEntry(
@@ -34,11 +34,11 @@ async function createImageEntry(
     );
   }
   return {
-    path: getOfflineImagePath(screen.imageKey, name),
+    name: getOfflineImagePath(screen.imageKey, name),
     size: (await measureRendition(context, reference)) ?? throwMissingImage(),
-    async readChunks() {
+    async readContents() {
       const { stream } = (await readRendition(context, reference)) ?? throwMissingImage();
-      return stream.toArray();
+      return Buffer.concat(await stream.toArray());
     },
   };
 }

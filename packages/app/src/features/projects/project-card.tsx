@@ -80,7 +80,8 @@ export const ProjectCard = memo(function ProjectCard({
         </Column>
       </Touchable>
       <View pointerEvents="box-none" style={styles.menu}>
-        <MenuButton title={project.name} commands={commands} />
+        {/* The key keeps an open menu from passing to the next project in a recycled card. */}
+        <MenuButton key={project.id} title={project.name} commands={commands} />
       </View>
     </View>
   );

@@ -118,9 +118,9 @@ export function ProjectGrid({ contents, projectCounts, footer }: ProjectGridProp
         </Text>
       );
     }
-    // Keyed by id, so that an open menu never passes to the project that takes over its cell.
-    const cells = row.projects.map((project) => (
-      <ProjectCard key={project.id} project={project} width={cardWidth} now={now} />
+    // Keyed by column, so that scrolling recycles the cards.
+    const cells = row.projects.map((project, index) => (
+      <ProjectCard key={index} project={project} width={cardWidth} now={now} />
     ));
     return <CellRow cells={cells} columnCount={columnCount} />;
   }
