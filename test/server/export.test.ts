@@ -20,6 +20,27 @@ async function createExportableProject({ name = "Shop", image = {} } = {}) {
   return { admin, projectId, screen, requestZip };
 }
 
+async function createLargeProject(screenCount: number) {
+  const project = await createExportableProject();
+  const { admin, projectId } = project;
+  const { orgId } = admin;
+  const { screens } = await fetchProject(admin, projectId);
+  const copies = await buildScreenCopies(
+    server,
+    { orgId, screens },
+    { orgId, projectId },
+    screenCount - 1,
+  );
+  await sendEdits(admin, projectId, copies);
+  return project;
+}
+
+function spyOnImageReads() {
+  const spy = vi.spyOn(server.context.mediaStore, "readObject");
+  onTestFinished(() => spy.mockRestore());
+  return spy;
+}
+
 /** The archive's files by name. */
 function readZipFiles({ bytes }) {
   const directory = mkdtempSync(join(tmpdir(), "taptrail-zip-"));
@@ -60,16 +81,23 @@ test("the response states its type and size", async () => {
 });
 
 test("a ZIP whose central directory exceeds 64 kB is complete", async () => {
-  const { admin, projectId, requestZip } = await createExportableProject();
-  const { screens } = await fetchProject(admin, projectId);
-  const source = { orgId: admin.orgId, screens };
-  await sendEdits(
-    admin,
-    projectId,
-    await buildScreenCopies(server, source, { orgId: admin.orgId, projectId }, 299),
-  );
+  const { requestZip } = await createLargeProject(300);
 
   expect(Object.keys(readZipFiles(await requestZip()))).toHaveLength(602);
+});
+
+test("a cancelled download stops reading images", async () => {
+  const { admin, projectId, requestZip } = await createLargeProject(100);
+  const readObject = spyOnImageReads();
+  const response = await fetch(`${server.url}/projects/${projectId}/export.zip`, {
+    headers: { Authorization: `Bearer ${admin.token}` },
+  });
+
+  await response.body.cancel();
+
+  // A whole download makes 200 reads, and outlasts what is left of the cancelled one.
+  await requestZip();
+  expect(readObject.mock.calls.length).toBeLessThan(400);
 });
 
 test("the file is named after the project", async () => {
@@ -138,8 +166,7 @@ test("a missing image is named before the download starts", async () => {
 
 test("a media store that fails midway aborts the download", async () => {
   const { requestZip } = await createExportableProject();
-  const spy = vi.spyOn(server.context.mediaStore, "readObject").mockRejectedValue(new Error("EIO"));
-  onTestFinished(() => spy.mockRestore());
+  spyOnImageReads().mockRejectedValue(new Error("EIO"));
 
   await expect(requestZip()).rejects.toThrow(TypeError);
 });
