@@ -176,7 +176,7 @@ test("a search finds one of 2,000 endpoints @mouse", async ({ page, admin }) => 
   await importFile(admin, projectId, buildLargeOpenApi(2000));
   await openApiDocs(page, admin, projectId);
 
-  await page.getByLabel("Search endpoints").fill("action-1999");
+  await page.getByLabel("Search endpoints").pressSequentially("action-1999");
 
   await expect(getEndpointRows(page)).toHaveText([/Run action 1999/]);
 });

@@ -10,7 +10,7 @@ export function buildCollection(item: object[], fields = {}) {
 }
 
 /** An OpenAPI request body or response. */
-export function buildJsonMessage(media: object) {
+function buildJsonMessage(media: object) {
   return { content: { "application/json": media } };
 }
 

@@ -2,6 +2,8 @@ import { HTTP_METHODS, type Endpoint } from "@taptrail/protocol/entities/endpoin
 import { createTextMatcher } from "../text/search";
 import { formatEndpoint } from "./endpoint";
 
+const tagCollator = new Intl.Collator("en", { numeric: true });
+
 export interface EndpointGroup {
   /** Empty for the last group, which holds the endpoints that have no tag. */
   tag: string;
@@ -15,7 +17,7 @@ function compareEndpoints(first: Endpoint, second: Endpoint): number {
 
 function compareGroups(first: EndpointGroup, second: EndpointGroup): number {
   const untaggedLast = Number(first.tag === "") - Number(second.tag === "");
-  return untaggedLast || first.tag.localeCompare(second.tag, "en", { numeric: true });
+  return untaggedLast || tagCollator.compare(first.tag, second.tag);
 }
 
 /** Groups by tag, ignoring its case, and sorts each group by path and method. */

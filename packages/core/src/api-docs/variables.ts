@@ -5,8 +5,8 @@ export const BASE_VARIABLE = "base";
 /** The one capture group makes `split` return references at the odd indexes. */
 const REFERENCE_PATTERN = /(\{\{[^{}"\n]{1,256}\}\})/;
 
-/** Bounds variables that multiply each other. A longer value stays a literal reference. */
-const MAX_RESOLVED_LENGTH = 65_536;
+/** Bounds variables that multiply each other. Past this total length, references stay literal. */
+const MAX_SUBSTITUTED_LENGTH = 1_000_000;
 
 export interface TemplatePart {
   text: string;
@@ -60,13 +60,13 @@ export function collectReferences(templates: readonly string[], variables: Varia
 /** A value may refer to other variables. An undefined or circular reference stays literal. */
 export function createSubstitute(variables: Variables): Substitute {
   const resolvedValues = new Map<string, string | undefined>();
+  let remainingLength = MAX_SUBSTITUTED_LENGTH;
 
   function resolveVariable(name: string): string | undefined {
     const template = findVariable(variables, name);
     if (template !== undefined && !resolvedValues.has(name)) {
       resolvedValues.set(name, undefined);
-      const value = substituteVariables(template);
-      if (value.length <= MAX_RESOLVED_LENGTH) resolvedValues.set(name, value);
+      resolvedValues.set(name, substituteVariables(template));
     }
     return resolvedValues.get(name);
   }
@@ -75,7 +75,8 @@ export function createSubstitute(variables: Variables): Substitute {
     return splitTemplate(template)
       .map(({ text, variableName }) => {
         const value = variableName === null ? undefined : resolveVariable(variableName);
-        if (value === undefined) return text;
+        if (value === undefined || value.length > remainingLength) return text;
+        remainingLength -= value.length;
         return encodeValue ? encodeLiterals(value, encodeValue) : value;
       })
       .join("");

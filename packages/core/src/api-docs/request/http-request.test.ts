@@ -61,6 +61,15 @@ describe("the headers", () => {
     expect(buildRequest({ headers }).headers).toEqual([{ key: "Cookie", value: "a=1; b=2" }]);
   });
 
+  test("keep a valid name whatever a variable holds", () => {
+    const { headers } = buildRequest(
+      { headers: [{ key: "X-{{team}}", value: "1" }] },
+      { team: "a: b" },
+    );
+
+    expect(headers).toEqual([{ key: "X-a-b", value: "1" }]);
+  });
+
   test("leave Content-Length to the client", () => {
     expect(buildRequest({ headers: [{ key: "Content-Length", value: "3" }] }).headers).toEqual([]);
   });

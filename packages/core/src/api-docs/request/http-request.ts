@@ -30,7 +30,7 @@ const TRANSPORT_HEADERS = new Set([
 function resolveHeaders(headers: readonly KeyValue[], substitute: Substitute): KeyValue[] {
   const headersByName = new Map<string, KeyValue>();
   for (const header of headers) {
-    const key = substitute(header.key);
+    const key = substitute(header.key, (text) => text.trim().replace(/[^\w.-]+/g, "-"));
     const name = key.toLowerCase();
     if (name === "" || header.value === "" || TRANSPORT_HEADERS.has(name)) continue;
     const value = substitute(header.value)

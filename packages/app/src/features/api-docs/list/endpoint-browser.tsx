@@ -2,7 +2,7 @@ import { filterGroups, type EndpointGroup } from "@taptrail/core/api-docs/endpoi
 import { collectPinnedEndpointIds } from "@taptrail/core/api-docs/pins";
 import Pin from "lucide-react-native/icons/pin";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { useProject } from "@/data/page-scope";
 import { useCommands } from "@/features/commands/command-registry";
@@ -53,11 +53,11 @@ export function EndpointBrowser({
   const isCompact = useIsCompact();
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState<Filter>("all");
-  const deferredQuery = useDeferredValue(query);
   const pinnedIds = useMemo(() => collectPinnedEndpointIds(view), [view]);
+  // Not deferred: FlashList mutates its layout while rendering, so an interrupted render corrupts it.
   const visibleGroups = useMemo(
-    () => filterGroups(groups, deferredQuery, filter === "unpinned" ? pinnedIds : undefined),
-    [groups, deferredQuery, filter, pinnedIds],
+    () => filterGroups(groups, query, filter === "unpinned" ? pinnedIds : undefined),
+    [groups, query, filter, pinnedIds],
   );
 
   function selectNeighbour(offset: number): void {
@@ -103,11 +103,11 @@ export function EndpointBrowser({
         />
       </Column>
       {visibleGroups.length === 0 ? (
-        <NoMatches query={deferredQuery} />
+        <NoMatches query={query} />
       ) : (
         <EndpointList
           groups={visibleGroups}
-          filterKey={`${filter} ${deferredQuery}`}
+          filterKey={`${filter} ${query}`}
           revealedId={selectedId}
           renderEndpoint={(endpoint) => (
             <EndpointRow

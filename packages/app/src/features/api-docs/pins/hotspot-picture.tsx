@@ -6,9 +6,8 @@ import { Pressable, ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ScreenPicture } from "@/features/images/screen-picture";
 import { Pill } from "@/ui/pill";
-import { PlainView } from "@/ui/plain-view";
-import { RADIUS } from "@/ui/theme/tokens";
 import { HotspotMark } from "./hotspot-mark";
+import { PictureFrame } from "./picture-frame";
 
 const MAX_HEIGHT = 460;
 
@@ -34,47 +33,37 @@ export function HotspotPicture({ screen, width, options }: HotspotPictureProps):
     .flatMap(({ hotspot, ...option }) => (hotspot ? { hotspot, ...option } : []))
     .sort((first, second) => getArea(second.hotspot) - getArea(first.hotspot));
   return (
-    <View style={styles.frame}>
-      <PlainView style={{ width, height: Math.min(imageHeight, MAX_HEIGHT) }}>
-        <ScrollView
-          role="group"
-          aria-label={`Picture of ${screen.name}`}
-          tabIndex={0}
-          nestedScrollEnabled
-          showsVerticalScrollIndicator={false}
-          scrollEventThrottle={100}
-          onScroll={({ nativeEvent }) => setScrollY(nativeEvent.contentOffset.y)}
-        >
-          <ScreenPicture
-            image={screen}
-            width={width}
-            visibleRange={{ y: scrollY / imageHeight, h: MAX_HEIGHT / imageHeight }}
-          />
-          {hotspotOptions.map(({ hotspot, ordinal, isPinned, onToggle }) => (
-            <HotspotMark key={hotspot.id} hotspot={hotspot} isFilled={isPinned}>
-              <Pressable aria-hidden tabIndex={-1} onPress={onToggle} style={styles.pressArea}>
-                <View style={styles.badge}>
-                  <Pill label={String(ordinal)} tone={hotspot.sharedId ? "shared" : "accent"} />
-                </View>
-              </Pressable>
-            </HotspotMark>
-          ))}
-        </ScrollView>
-      </PlainView>
-    </View>
+    <PictureFrame width={width} height={Math.min(imageHeight, MAX_HEIGHT)}>
+      <ScrollView
+        role="group"
+        aria-label={`Picture of ${screen.name}`}
+        tabIndex={0}
+        nestedScrollEnabled
+        showsVerticalScrollIndicator={false}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => setScrollY(nativeEvent.contentOffset.y)}
+      >
+        <ScreenPicture
+          image={screen}
+          width={width}
+          visibleRange={{ y: scrollY / imageHeight, h: MAX_HEIGHT / imageHeight }}
+        />
+        {hotspotOptions.map(({ hotspot, ordinal, isPinned, onToggle }) => (
+          <HotspotMark key={hotspot.id} hotspot={hotspot} isFilled={isPinned}>
+            <Pressable aria-hidden tabIndex={-1} onPress={onToggle} style={styles.pressArea}>
+              <View style={styles.badge}>
+                <Pill label={String(ordinal)} tone={hotspot.sharedId ? "shared" : "accent"} />
+              </View>
+            </Pressable>
+          </HotspotMark>
+        ))}
+      </ScrollView>
+    </PictureFrame>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  frame: {
-    alignSelf: "flex-start",
-    overflow: "hidden",
-    borderWidth: 1,
-    borderRadius: RADIUS.card,
-    borderColor: theme.colors.divider,
-    backgroundColor: theme.colors.field,
-  },
+const styles = StyleSheet.create({
   pressArea: { flex: 1, alignItems: "center", justifyContent: "center" },
   // A fixed width keeps the pill whole inside a hotspot that is narrower than it.
   badge: { width: 40, alignItems: "center" },
-}));
+});

@@ -3,13 +3,11 @@ import { getThumbnailCoverage } from "@taptrail/core/images/renditions";
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { ScreenPicture } from "@/features/images/screen-picture";
 import { ScreenThumbnail } from "@/features/images/screen-thumbnail";
 import { PlainView } from "@/ui/plain-view";
-import { RADIUS } from "@/ui/theme/tokens";
 import { HotspotMark } from "./hotspot-mark";
+import { PictureFrame } from "./picture-frame";
 
 interface MarkedThumbnailProps extends Size {
   screen: Screen;
@@ -28,32 +26,19 @@ export function MarkedThumbnail({
   const h = Math.min(height / imageHeight, 1);
   const y = clamp(centerY - h / 2, 0, 1 - h);
   return (
-    <View aria-hidden style={styles.frame}>
-      <PlainView style={{ width, height }}>
-        <PlainView
-          style={{ position: "absolute", top: -y * imageHeight, width, height: imageHeight }}
-        >
-          {y + h <= getThumbnailCoverage(screen) ? (
-            <ScreenThumbnail image={screen} width={width} height={(y + h) * imageHeight} />
-          ) : (
-            <ScreenPicture image={screen} width={width} visibleRange={{ y, h }} />
-          )}
-          {hotspots.map((hotspot) => (
-            <HotspotMark key={hotspot.id} hotspot={hotspot} />
-          ))}
-        </PlainView>
+    <PictureFrame aria-hidden width={width} height={height}>
+      <PlainView
+        style={{ position: "absolute", top: -y * imageHeight, width, height: imageHeight }}
+      >
+        {y + h <= getThumbnailCoverage(screen) ? (
+          <ScreenThumbnail image={screen} width={width} height={(y + h) * imageHeight} />
+        ) : (
+          <ScreenPicture image={screen} width={width} visibleRange={{ y, h }} />
+        )}
+        {hotspots.map((hotspot) => (
+          <HotspotMark key={hotspot.id} hotspot={hotspot} />
+        ))}
       </PlainView>
-    </View>
+    </PictureFrame>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  frame: {
-    alignSelf: "flex-start",
-    overflow: "hidden",
-    borderWidth: 1,
-    borderRadius: RADIUS.control,
-    borderColor: theme.colors.divider,
-    backgroundColor: theme.colors.field,
-  },
-}));

@@ -12,13 +12,15 @@ import { useThumbnailRatio } from "@/features/screen-picker/use-thumbnail-ratio"
 import { LabeledGroup } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
 import { Touchable } from "@/ui/controls/touchable";
+import { useIsCompact } from "@/ui/density";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
 import { MarkedThumbnail } from "./marked-thumbnail";
 import { TargetPicker } from "./target-picker";
 
-const INITIAL_TILE_COUNT = 6;
-/** Two tiles fit across a phone. */
+/** One row, so that the docs below stay in view. */
+const INITIAL_TILE_COUNTS = { compact: 2, wide: 4 };
+const TILE_PAGE_SIZE = 24;
 const TILE_SIZE = 156;
 
 function UsageTile({ usage: { screen, targets } }: { usage: ScreenUsage }): ReactNode {
@@ -53,7 +55,9 @@ export function UsedOn({ endpoint }: { endpoint: Endpoint }): ReactNode {
   const canPin = usePermission("content.write") && view.screens.length > 0;
   const usages = useMemo(() => listUsages(view, endpoint.id), [view, endpoint.id]);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [tileCount, setTileCount] = useState(INITIAL_TILE_COUNT);
+  const [tileCount, setTileCount] = useState(
+    INITIAL_TILE_COUNTS[useIsCompact() ? "compact" : "wide"],
+  );
   const hiddenCount = usages.length - tileCount;
   return (
     <LabeledGroup
@@ -83,8 +87,8 @@ export function UsedOn({ endpoint }: { endpoint: Endpoint }): ReactNode {
       )}
       {hiddenCount > 0 && (
         <Button
-          label={`Show ${formatCount(Math.min(hiddenCount, 2 * tileCount), "more screen")}`}
-          onPress={() => setTileCount(3 * tileCount)}
+          label={`Show ${formatCount(Math.min(hiddenCount, TILE_PAGE_SIZE), "more screen")}`}
+          onPress={() => setTileCount(tileCount + TILE_PAGE_SIZE)}
         />
       )}
       {isPickerOpen && (
