@@ -2,6 +2,7 @@ import { runTransaction } from "@taptrail/server/database/connection";
 import { deleteMediaPrefixJob, deleteOrphanedImage } from "@taptrail/server/media/deletion-jobs";
 import { findImage } from "@taptrail/server/media/image-rows";
 import { purgeUnreferencedImages } from "@taptrail/server/media/purge-images";
+import { writeDerivedFile } from "@taptrail/server/media/write-derived-file";
 import { expect, test, vi } from "vitest";
 import { createAdmin } from "../../support/accounts";
 import { createProject, sendEdits } from "../../support/content";
@@ -90,6 +91,14 @@ test("a late deletion job spares a key that has been uploaded again", async () =
   await deleteOrphanedImage(context, { orgId: admin.orgId, imageKey });
   const expected = ["original", "thumbnail.webp", "tile-0.webp"];
   expect(await listMediaFiles(server, admin.orgId)).toEqual(expected);
+});
+
+test("a file derived from a purged image is not stored", async () => {
+  const admin = await createAdmin(server);
+  const { imageKey } = await uploadImage(admin);
+  await purgeNowAndAfter(30);
+  await writeDerivedFile(context, imageKey, `${admin.orgId}/derived`, Buffer.alloc(1));
+  expect(await listMediaFiles(server, admin.orgId)).not.toContain("derived");
 });
 
 test("the prefix deletion job retries after a store failure", async () => {

@@ -11,9 +11,7 @@ const MAX_ATTEMPT_COUNT = 5;
 const WORKER_COUNT = 3;
 
 /** An upload with no attempt is waiting for its turn. */
-export type UploadAttempt =
-  | { phase: "sending"; fraction: number }
-  | { phase: "backoff" | "stalled" };
+type UploadAttempt = { phase: "sending"; fraction: number } | { phase: "backoff" | "stalled" };
 
 interface UploadQueueDependencies {
   store: UploadStore;

@@ -1,8 +1,9 @@
 import type { Size } from "../geometry/rect";
 
 const MAX_TILE_WIDTH_PX = 2880;
-/** A phone screen exported at 3x or 4x fits one tile. */
-const TILE_STRIDE_PX = 3200;
+const MAX_TILE_STRIDE_PX = 3200;
+/** Bounds the memory of an encoder. Any phone screen exported at 3x still fits one tile. */
+const MAX_TILE_PIXELS = 4_000_000;
 /** Each tile extends this far under the next one, so that no rounding can open a gap. */
 export const TILE_OVERLAP_PX = 16;
 
@@ -37,11 +38,12 @@ export function getTiledSize(image: Size): Size {
 }
 
 export function listTiles(image: Size): Tile[] {
-  const { height } = getTiledSize(image);
-  const tileCount = Math.max(Math.ceil((height - TILE_OVERLAP_PX) / TILE_STRIDE_PX), 1);
+  const { width, height } = getTiledSize(image);
+  const stridePx = Math.min(Math.floor(MAX_TILE_PIXELS / width), MAX_TILE_STRIDE_PX);
+  const tileCount = Math.max(Math.ceil((height - TILE_OVERLAP_PX) / stridePx), 1);
   return Array.from({ length: tileCount }, (_, index) => {
-    const topPx = index * TILE_STRIDE_PX;
-    const heightPx = Math.min(TILE_STRIDE_PX + TILE_OVERLAP_PX, height - topPx);
+    const topPx = index * stridePx;
+    const heightPx = Math.min(stridePx + TILE_OVERLAP_PX, height - topPx);
     return { name: `tile-${index}`, y: topPx / height, h: heightPx / height };
   });
 }

@@ -8,6 +8,7 @@ import type { ServerContext } from "../context";
 import { openOriginal } from "../media/decode-image";
 import { getImagePrefix, getOriginalPath } from "../media/image-paths";
 import type { ImageRow } from "../media/image-rows";
+import { writeDerivedFile } from "../media/write-derived-file";
 import { decodeRgb } from "./decode-rgb";
 import type { ElementTask } from "./find-elements.worker";
 import { getWorkerPath } from "../paths";
@@ -26,7 +27,8 @@ function getResultPath({ orgId, key }: ImageRow): string {
   return `${getImagePrefix({ orgId, imageKey: key })}/elements-1.json`;
 }
 
-export function createElementFinder({ mediaStore, logger }: ServerContext): ElementFinder {
+export function createElementFinder(context: ServerContext): ElementFinder {
+  const { mediaStore, logger } = context;
   const limitAnalysis = pLimit(CONCURRENCY);
   const activeRequests = new Map<string, Promise<Rect[]>>();
   const pool = new Piscina<ElementTask, Rect[]>({
@@ -50,9 +52,10 @@ export function createElementFinder({ mediaStore, logger }: ServerContext): Elem
       image,
       sourceSize: { width: row.width, height: row.height },
     });
-    await mediaStore
-      .writeObject(getResultPath(row), Buffer.from(JSON.stringify(elements)))
-      .catch((error: unknown) => logger.warn({ err: error }, "storing elements failed"));
+    const content = Buffer.from(JSON.stringify(elements));
+    await writeDerivedFile(context, row.key, getResultPath(row), content).catch((error: unknown) =>
+      logger.warn({ err: error }, "storing elements failed"),
+    );
     return elements;
   }
 

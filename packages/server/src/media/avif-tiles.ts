@@ -10,6 +10,7 @@ import { encodeTiles } from "./encode-renditions";
 import { getOriginalPath, getRenditionPath } from "./image-paths";
 import { findImage } from "./image-rows";
 import { images } from "./tables";
+import { writeDerivedFile } from "./write-derived-file";
 
 /** Small enough for a job to finish during a graceful shutdown. */
 const IMAGES_PER_JOB = 5;
@@ -46,17 +47,8 @@ export async function encodeAvifTiles(context: ServerContext, imageKey: string):
   const tiles = await withBitmap(await buffer(original.stream), image, (bitmap) =>
     encodeTiles(bitmap, "avif"),
   );
-  await runTransaction(database, async (transaction) => {
-    // The row lock delays a deletion of the image or its org until these files exist to be deleted.
-    const rows = await transaction
-      .select({ key: images.key })
-      .from(images)
-      .where(eq(images.key, imageKey))
-      .for("key share");
-    if (rows.length === 0) return;
-    for (const { name, content } of tiles)
-      await mediaStore.writeObject(getRenditionPath(reference, name, "avif"), content);
-  });
+  for (const { name, content } of tiles)
+    await writeDerivedFile(context, imageKey, getRenditionPath(reference, name, "avif"), content);
 }
 
 export function createAvifHandler(context: ServerContext): JobHandler {

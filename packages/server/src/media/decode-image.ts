@@ -11,6 +11,10 @@ sharp.cache(false);
 
 const limitEncoding = pLimit(2);
 
+/** An interlaced or progressive file is decoded whole, at up to 8 bytes a pixel. */
+const limitLargeDecoding = pLimit(1);
+const LARGE_IMAGE_PIXELS = 16_000_000;
+
 /** Decoded pixels at the tiled size. */
 export interface Bitmap extends Size {
   extractRange(range: VerticalRange): Sharp;
@@ -59,10 +63,12 @@ export function withBitmap<Result>(
   encode: (bitmap: Bitmap) => Promise<Result>,
 ): Promise<Result> {
   const { width, height } = getTiledSize(imageSize);
+  const isLarge = imageSize.width * imageSize.height > LARGE_IMAGE_PIXELS;
   return limitEncoding(() =>
     withTemporaryDirectory(async (directory) => {
       const bitmapPath = join(directory, "bitmap.v");
-      await decodeToFile(input, { width, height }, bitmapPath);
+      const decodeInput = (): Promise<void> => decodeToFile(input, { width, height }, bitmapPath);
+      await (isLarge ? limitLargeDecoding(decodeInput) : decodeInput());
       return encode({
         width,
         height,

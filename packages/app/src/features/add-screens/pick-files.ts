@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import {
   launchImageLibraryAsync,
+  type ImagePickerAsset,
   UIImagePickerPreferredAssetRepresentationMode,
 } from "expo-image-picker";
 import { openAsset } from "./open-asset";
@@ -19,6 +20,11 @@ export async function pickDocuments({
   return (assets ?? []).map((asset) => openAsset(asset, asset.name));
 }
 
+/** Where the gallery gives no name, Android reports the random name of the picker's own copy. */
+function getOriginalName({ uri, fileName }: ImagePickerAsset): string {
+  return fileName && !uri.endsWith(`/${fileName}`) ? fileName : "";
+}
+
 /** Resolves with no files when the user cancels. The system's picker needs no permission. */
 export async function pickGalleryImages({ multiple }: PickOptions): Promise<PickedFile[]> {
   const { assets } = await launchImageLibraryAsync({
@@ -28,5 +34,5 @@ export async function pickGalleryImages({ multiple }: PickOptions): Promise<Pick
     // Otherwise iOS hands over HEIC.
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
-  return (assets ?? []).map((asset) => openAsset(asset, asset.fileName ?? ""));
+  return (assets ?? []).map((asset) => openAsset(asset, getOriginalName(asset)));
 }

@@ -1,9 +1,16 @@
 import type { ImageCache } from "@taptrail/client/images/image-cache";
-import type { RenditionName } from "@taptrail/core/images/renditions";
+import {
+  getThumbnailCoverage,
+  listTilesInRange,
+  type RenditionName,
+} from "@taptrail/core/images/renditions";
 import type { ScreenImage } from "@taptrail/protocol/entities/screen";
-import { createContext, use, useEffect, useMemo, type ReactNode } from "react";
+import { createContext, use, useEffect, useEffectEvent, useMemo, type ReactNode } from "react";
 import { AccountContext } from "@/data/account";
 import { preloadRaster } from "./raster-image";
+
+/** Two tiles fill any viewport. */
+const MAX_PRELOADED_TILE_COUNT = 2;
 
 type ImageSource = Pick<ImageCache, "getLoadedUri" | "findUri" | "loadUri">;
 
@@ -34,21 +41,29 @@ export function useImageSource(): ImageSource {
   return source;
 }
 
-/** Keeps the first tile of each of `images` decoded, so that it can be shown without a delay. */
+async function preloadImage(
+  source: ImageSource,
+  image: ScreenImage,
+  signal: AbortSignal,
+): Promise<void> {
+  const topTiles = listTilesInRange(image, { y: 0, h: getThumbnailCoverage(image) });
+  for (const { name } of topTiles.slice(0, MAX_PRELOADED_TILE_COUNT))
+    await preloadRaster(await source.loadUri(image.imageKey, name), signal);
+}
+
+/** Keeps the top of each of `images` decoded, so that it can be shown without a delay. */
 export function usePreloadImages(images: readonly ScreenImage[]): void {
   const source = useImageSource();
-  const joinedKeys = images
-    .flatMap((image) => (image.placeholder === null ? [] : image.imageKey))
-    .join(" ");
+  const uploadedImages = images.filter(({ placeholder }) => placeholder !== null);
+  const joinedKeys = uploadedImages.map(({ imageKey }) => imageKey).join();
+  const preloadImages = useEffectEvent((signal: AbortSignal) => {
+    // A picture reports its own failure when it is shown.
+    void Promise.allSettled(uploadedImages.map((image) => preloadImage(source, image, signal)));
+  });
   useEffect(() => {
+    if (joinedKeys === "") return;
     const controller = new AbortController();
-    for (const imageKey of joinedKeys.split(" ").filter(Boolean)) {
-      source
-        .loadUri(imageKey, "tile-0")
-        .then((uri) => preloadRaster(uri, controller.signal))
-        // The picture reports its own failure when it is shown.
-        .catch(() => {});
-    }
+    preloadImages(controller.signal);
     return () => controller.abort();
-  }, [source, joinedKeys]);
+  }, [joinedKeys]);
 }
