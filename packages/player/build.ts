@@ -14,7 +14,7 @@ const { metafile, outputFiles } = await build({
   loader: { ".woff2": "file" },
   bundle: true,
   format: "iife",
-  target: ["chrome111", "firefox115", "safari16.4"],
+  target: ["chrome111", "firefox121", "safari16.4"],
   minify: true,
   legalComments: "none",
   metafile: true,

@@ -1,8 +1,8 @@
 import type { RenditionName } from "../images/renditions";
-import { listNearestScreens } from "./nearest-screens";
+import { listNearestScreens, listTargetIds } from "./nearest-screens";
 import type { Prototype, PrototypeScreen } from "./prototype";
 
-const INLINE_NEIGHBOR_COUNT = 6;
+const MAX_INLINE_NEIGHBOR_COUNT = 24;
 
 /** The data that the server embeds in a share link's page. */
 export type LinkPageData =
@@ -15,9 +15,14 @@ export interface PrototypeVersion {
   prototype: Prototype;
 }
 
-/** Enough for the first taps, so that the page's size does not grow with the project. */
+/** Enough for the first tap, so that the page's size does not grow with the project. */
 export function trimPrototype(prototype: Prototype, startScreen: PrototypeScreen): Prototype {
-  const neighbors = listNearestScreens(prototype, startScreen, INLINE_NEIGHBOR_COUNT);
+  const targetCount = new Set(listTargetIds(startScreen)).size;
+  const neighbors = listNearestScreens(
+    prototype,
+    startScreen,
+    Math.min(targetCount, MAX_INLINE_NEIGHBOR_COUNT),
+  );
   return { ...prototype, screens: [startScreen, ...neighbors] };
 }
 

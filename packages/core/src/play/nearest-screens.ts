@@ -3,7 +3,7 @@ import { findScreen, type Prototype, type PrototypeScreen } from "./prototype";
 
 const PRELOAD_SCREEN_COUNT = 10;
 
-function listTargetIds({ timer, hotspots }: PrototypeScreen): string[] {
+export function listTargetIds({ timer, hotspots }: PrototypeScreen): string[] {
   const targetIds = hotspots.flatMap(({ target }) =>
     target.type === "screen" ? target.screenId : [],
   );

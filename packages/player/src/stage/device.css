@@ -27,6 +27,16 @@
       0 0 0 11.5px #494952;
   }
 
+  /* Covers the light fringe that clipping leaves at the corners. */
+  .device::after {
+    content: "";
+    position: absolute;
+    inset: 0;
+    border-radius: inherit;
+    box-shadow: inset 0 0 0 1px #000;
+    pointer-events: none;
+  }
+
   @supports (width: round(1px, 1px)) {
     .device {
       width: round(down, var(--fitted-width), 2px);

@@ -37,7 +37,7 @@ export function showRipple(stage: HTMLElement, { x, y }: Point): void {
   const style = { ...MARK_STYLE, ...position, width: size, height: size, borderRadius: "50%" };
   playEffect(stage, "tap-ripple", style, {
     scale: [REVEAL.rippleStartScale, 1],
-    opacity: [1, 0],
+    opacity: [1, 1, 0],
     easing: "ease-out",
   });
 }

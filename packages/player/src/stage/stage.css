@@ -41,7 +41,10 @@
   position: absolute;
   width: 100%;
   overflow: clip;
+  /* A background that reached a fractional edge would show there as a hairline. */
+  padding-block: 1px;
   background: inherit;
+  background-clip: content-box;
 }
 
 .picture,
@@ -88,6 +91,7 @@
 .screen-notice {
   display: none;
   position: absolute;
+  z-index: 1;
   inset: 0;
   place-content: center;
   padding: 24px;

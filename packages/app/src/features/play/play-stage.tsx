@@ -27,6 +27,7 @@ export function PlayStage({ engine, onExit }: Omit<PlaySurfaceProps, "size">): R
   const isFramed = useIsFramed();
   const isForeground = useIsForeground();
   const [area, setArea] = useState<Size | null>(null);
+  const screenRadius = SCREEN_RADII[viewport.kind];
   const fitFrame = ({ width, height }: Size): Size =>
     fitViewport(viewport, { width: width - 2 * FRAME_MARGIN, height: height - 2 * FRAME_MARGIN });
 
@@ -38,8 +39,9 @@ export function PlayStage({ engine, onExit }: Omit<PlaySurfaceProps, "size">): R
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setArea(layout)}
     >
       {area && (
-        <View style={isFramed && styles.frame(SCREEN_RADII[viewport.kind])}>
+        <View style={isFramed && styles.frame(screenRadius)}>
           <PlaySurface engine={engine} size={isFramed ? fitFrame(area) : area} onExit={onExit} />
+          {isFramed && <View pointerEvents="none" style={styles.rim(screenRadius)} />}
         </View>
       )}
       {isForeground && <WakeLock />}
@@ -60,5 +62,13 @@ const styles = StyleSheet.create({
     borderRadius,
     backgroundColor: "#000000",
     boxShadow: `0 0 0 10px #000000, 0 0 0 11.5px ${STAGE_COLORS.outline}`,
+  }),
+  // Covers the light fringe that clipping leaves at the corners.
+  rim: (borderRadius: number) => ({
+    position: "absolute",
+    inset: 0,
+    borderRadius,
+    borderWidth: 1,
+    borderColor: "#000000",
   }),
 });

@@ -36,7 +36,7 @@ export function PlayToolbar({ screenName, commands }: PlayToolbarProps): ReactNo
         <Text role="heading" size="title" numberOfLines={1} style={styles.text}>
           {screenName}
         </Text>
-        <Text size="title" numberOfLines={1} style={styles.mutedText}>
+        <Text size="title" numberOfLines={1} style={styles.projectName}>
           {project.name}
         </Text>
       </Row>
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   }),
   text: { color: STAGE_COLORS.text },
-  mutedText: { color: STAGE_COLORS.muted },
+  projectName: { flex: 1, color: STAGE_COLORS.muted },
 });

@@ -1,3 +1,4 @@
+import { MARK_COLORS } from "../../brand/mark-colors";
 import type { PlayEngine } from "../engine";
 
 const ACTIVE_SCREEN_SELECTOR = ':scope > :not([inert], [aria-hidden="true"]) [role="group"]';
@@ -8,6 +9,9 @@ export function bindFocus(surface: HTMLElement, engine: PlayEngine): () => void 
 
   function trackFocus(): void {
     hasKeyboardFocus = surface.querySelector(":focus-visible") !== null;
+    // The surface would clip a focused screen's own ring, so the device frame carries it.
+    const outline = hasKeyboardFocus ? `2px solid ${MARK_COLORS.hotspot}` : null;
+    surface.parentElement?.style.setProperty("outline", outline);
   }
 
   function focusActiveScreen(): void {

@@ -34,6 +34,7 @@ const RIPPLE_STYLE = {
   animationTimingFunction: "ease-out",
   animationName: {
     from: { opacity: 1, transform: [{ scale: REVEAL.rippleStartScale }] },
+    "35%": { opacity: 1 },
     to: { opacity: 0, transform: [{ scale: 1 }] },
   },
 } as const;

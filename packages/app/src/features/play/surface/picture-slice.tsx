@@ -12,13 +12,15 @@ interface PictureSliceProps {
   edge: "top" | "bottom";
   visibleRange: VerticalRange;
   style: ViewStyle;
+  /** Stops short of the edges, where rounding would show it as a hairline. */
+  backgroundColor?: string;
   onReady(): void;
   children?: ReactNode;
 }
 
 /** A window onto a screen's image. A replaced image stays beneath the new one until that is ready. */
 export function PictureSlice(props: PictureSliceProps): ReactNode {
-  const { image, width, edge, visibleRange, style, onReady, children } = props;
+  const { image, width, edge, visibleRange, style, backgroundColor, onReady, children } = props;
   const [shownImage, setShownImage] = useState(image);
   const images = shownImage.imageKey === image.imageKey ? [image] : [shownImage, image];
 
@@ -29,6 +31,9 @@ export function PictureSlice(props: PictureSliceProps): ReactNode {
 
   return (
     <PlainView style={{ width, overflow: "hidden", ...style }}>
+      {backgroundColor ? (
+        <PlainView style={{ position: "absolute", inset: 1, backgroundColor }} />
+      ) : null}
       {images.map((layerImage) => (
         <PlainView key={layerImage.imageKey} style={{ position: "absolute", [edge]: 0 }}>
           <ScreenPicture

@@ -8,6 +8,7 @@ import type { Edge } from "@taptrail/core/play/reveal";
 import type { ScreenLayer } from "@taptrail/core/play/scene";
 import { useEffect, useRef, type ReactNode } from "react";
 import { ScrollView } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { PlainView } from "@/ui/plain-view";
 import { usePlayEvent } from "../use-play-event";
 import { EdgeGlow } from "./effects";
@@ -64,6 +65,7 @@ export function ScreenView({ engine, layer, viewport, isActive }: ScreenViewProp
         bounces={false}
         overScrollMode="never"
         showsVerticalScrollIndicator={false}
+        style={styles.body}
       >
         <PictureSlice
           image={screen}
@@ -82,7 +84,8 @@ export function ScreenView({ engine, layer, viewport, isActive }: ScreenViewProp
           width={width}
           edge="top"
           visibleRange={{ ...visibleRange, y: 0 }}
-          style={{ position: "absolute", top: 0, height: headerHeight, backgroundColor }}
+          style={{ position: "absolute", top: 0, height: headerHeight }}
+          backgroundColor={backgroundColor}
           onReady={() => markRegionReady("header")}
         />
       )}
@@ -92,7 +95,8 @@ export function ScreenView({ engine, layer, viewport, isActive }: ScreenViewProp
           width={width}
           edge="bottom"
           visibleRange={{ ...visibleRange, y: 1 - visibleRange.h }}
-          style={{ position: "absolute", bottom: 0, height: footerHeight, backgroundColor }}
+          style={{ position: "absolute", bottom: 0, height: footerHeight }}
+          backgroundColor={backgroundColor}
           onReady={() => markRegionReady("footer")}
         />
       )}
@@ -103,3 +107,5 @@ export function ScreenView({ engine, layer, viewport, isActive }: ScreenViewProp
     </PlainView>
   );
 }
+
+const styles = StyleSheet.create({ body: { _web: { overscrollBehaviorY: "none" } } });
