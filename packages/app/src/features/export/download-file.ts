@@ -13,13 +13,14 @@ export interface FileDownload extends DownloadRequest {
 
 /** Downloads a file from the server, into the share sheet on a phone and to disk in a browser. */
 export async function downloadFile(
-  { client, serverUrl, token }: Account,
+  { client, serverUrl, storageName, token }: Account,
   { path, fileName, mediaType, uti, signal, onProgress }: FileDownload,
 ): Promise<void> {
   // The downloader hides the server's message and would save a captive portal's page, so an
   // ordinary call goes first to report a 401 or an unreachable server.
   await client.backend.call(listOrgsRoute, {}, { signal });
-  const file = await File.downloadFileAsync(serverUrl + path, prepareExportFile(fileName), {
+  const destination = prepareExportFile(storageName, fileName);
+  const file = await File.downloadFileAsync(serverUrl + path, destination, {
     headers: { Authorization: `Bearer ${token}` },
     signal,
     onProgress: ({ bytesWritten, totalBytes }) =>

@@ -1,11 +1,11 @@
 import { Directory, File, Paths } from "expo-file-system";
 
 /**
- * The location for a new export. The previous export is deleted only now, because the app that it
- * was shared with may read it after the share sheet has closed.
+ * The location for a new export, among the account's files so that wiping them removes it. The
+ * previous export is deleted only now, because the receiving app may read it long after sharing.
  */
-export function prepareExportFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, "exports");
+export function prepareExportFile(storageName: string, fileName: string): File {
+  const directory = new Directory(Paths.document, storageName, "exports");
   if (directory.exists) directory.delete();
   directory.create();
   return new File(directory, fileName);

@@ -25,7 +25,7 @@ async function renderPages({ account, view, signal, onProgress }: ExportJob): Pr
 }
 
 export async function exportPdf(job: ExportJob): Promise<void> {
-  const { view, fileName, signal } = job;
+  const { account, view, fileName, signal } = job;
   const pageSvgs = await renderPages(job);
   if (signal.aborted) return;
   const html = renderPrintHtml(view.project.name, pageSvgs);
@@ -33,7 +33,7 @@ export async function exportPdf(job: ExportJob): Promise<void> {
   const printedFile = new File(uri);
   if (signal.aborted) return printedFile.delete();
 
-  const exportFile = prepareExportFile(fileName);
+  const exportFile = prepareExportFile(account.storageName, fileName);
   await printedFile.move(exportFile);
   // Android only estimates `numberOfPages`, from the height of a view that was never laid out.
   if (Platform.OS === "ios" && numberOfPages !== pageSvgs.length)
