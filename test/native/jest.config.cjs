@@ -19,8 +19,6 @@ function defineProject(platform) {
     cwd: path.join(rootDir, "packages/app"),
     root: path.join(rootDir, "packages/app"),
     configFile: path.join(rootDir, "packages/app/babel.config.js"),
-    // Metro implements import() itself, and jest runs CommonJS.
-    plugins: [require.resolve("babel-plugin-dynamic-import-node")],
     caller: { name: "metro", bundler: "jest", platform },
     // Metro implements import(); jest has no such loader for CommonJS.
     plugins: [require.resolve("@babel/plugin-transform-dynamic-import")],
