@@ -61,6 +61,18 @@ test.describe("on a phone @touch", () => {
     expect(await findAccessibilityViolations(page)).toEqual([]);
   });
 
+  test("Allow voice is disabled at first, so a double tap on Start gives no consent", async ({
+    page,
+    study,
+  }) => {
+    await page.goto(study.link);
+    const isDisabled = await getButton(page, "Start").evaluate((button) => {
+      button.click();
+      return document.querySelector(".button.primary").disabled;
+    });
+    expect(isDisabled).toBe(true);
+  });
+
   test("a missing microphone goes on without voice", async ({ page, study }) => {
     // Plain http off localhost has no mediaDevices.
     await page.addInitScript(() => delete Navigator.prototype.mediaDevices);

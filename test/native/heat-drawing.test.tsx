@@ -1,4 +1,4 @@
-/** @jest-environment @shopify/react-native-skia/jestEnv.js */
+/** @jest-environment <rootDir>/test/native/support/skia-environment.cjs */
 import * as skia from "@shopify/react-native-skia/lib/module/headless";
 import { buildDotsPath, getHeatColor, renderHeatPixels } from "@taptrail/core/results/heat-pixels";
 import { HeatDrawing } from "@/features/results/heatmap/heat-drawing";
@@ -7,6 +7,9 @@ import { HeatDrawing } from "@/features/results/heatmap/heat-drawing";
 jest.mock("@shopify/react-native-skia/lib/module/sksg/Container", () =>
   jest.requireActual("@shopify/react-native-skia/lib/module/sksg/Container.js"),
 );
+
+// drawOffscreen awaits its own commit, which act() would hold back.
+beforeAll(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
 const SIZE = { width: 360, height: 1080 };
 

@@ -1,13 +1,20 @@
+/** @jest-environment <rootDir>/test/native/support/skia-environment.cjs */
 import { randomUUID } from "node:crypto";
 import { selectProjectView } from "@taptrail/core/documents/project-view";
 import { createPrototype } from "@taptrail/core/play/prototype";
 import { formatTestAppPath, formatTestLink } from "@taptrail/core/recording/test-link";
 import { createTesterTest } from "@taptrail/core/recording/tester-test";
+import { buildHeatmap } from "@taptrail/core/results/heatmap";
+import { summarizeResults } from "@taptrail/core/results/summarize";
+import { createVisits, getTaskAttempt } from "@taptrail/core/results/visits";
 import { uploadMediaRoute } from "@taptrail/protocol/routes/media";
 import {
+  getHeatmapRoute,
+  getResultsRoute,
   getSessionRoute,
   getTestPrototypeRoute,
   listEventsRoute,
+  listSessionsRoute,
 } from "@taptrail/protocol/routes/results";
 import {
   appendEventsRoute,
@@ -106,7 +113,7 @@ async function createStudyServer() {
 const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
   await advanceTime();
 }
 
@@ -229,4 +236,40 @@ test("a replay seeks its audio by the recording's offset", async () => {
   const player = createAudioPlayer.mock.results[0].value;
   await waitFor(() => expect(player.play).toHaveBeenCalled());
   expect(player.seekTo.mock.calls).toEqual([[3.8, 0, 0]]);
+});
+
+test("results show the answer, the participants and a heatmap", async () => {
+  const { server, member, projectId, prototype } = await createStudyServer();
+  const participant = { ...getTaskAttempt(createVisits(0), 1, 5000), outcome: "left" };
+  const screenIds = prototype.screens.map(({ id }) => id);
+  server.handleUserRoute(getTestPrototypeRoute, () => prototype);
+  server.handleUserRoute(getResultsRoute, () => summarizeResults([participant], screenIds));
+  server.handleUserRoute(listSessionsRoute, () => ({ items: [SESSION], nextCursor: null }));
+  server.handleUserRoute(getHeatmapRoute, () => buildHeatmap([{ x: 0.5, y: 0.5, isMiss: true }]));
+  await renderApp(server, { url: `/project/${projectId}/tests/${SESSION.testId}`, member });
+
+  expect(await screen.findByText("0 of 1 reached Paid")).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole("tab", { name: "Participants" }));
+  expect(await screen.findByText("Participant 1")).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole("tab", { name: "Heatmaps" }));
+  await screen.findByText("1 tap");
+  fireEvent(screen.getByTestId("heatmap-area"), "layout", PHONE_LAYOUT);
+  expect(await screen.findByLabelText("Heatmap of Home")).toBeOnTheScreen();
+});
+
+test("a new test is saved as a draft once it has a task", async () => {
+  const { server, member, projectId } = await createStudyServer();
+  await renderApp(server, { url: `/project/${projectId}/tests`, member });
+  await pressButton("New test");
+  fireEvent.changeText(await screen.findByLabelText("Task"), "Find the receipt");
+  fireEvent(screen.getByLabelText("Task"), "blur");
+
+  const readTests = () =>
+    server.content.read({ kind: "project", id: projectId }, member.user.id).tables.test;
+  await waitFor(() =>
+    expect([...readTests().values()].at(-1)).toMatchObject({
+      task: "Find the receipt",
+      status: "draft",
+    }),
+  );
 });

@@ -5,9 +5,6 @@ import { createProject, sendEdits } from "./content";
 import { buildCreate, buildHotspot } from "./edits";
 import { addScreen } from "./images";
 
-export type Study = Awaited<ReturnType<typeof createStudy>>;
-export type Tester = Awaited<ReturnType<typeof startTester>>;
-
 export const STUDY_TASK = "Pay for the plant in your basket.";
 
 /** Home is tall. Its footer button spans these image pixels. */

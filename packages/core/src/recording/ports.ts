@@ -17,7 +17,7 @@ export interface SessionAccess {
   token: string;
 }
 
-export interface SessionStart {
+interface SessionStart {
   id: string;
   linkToken: string;
   consentVoice: boolean;

@@ -9,6 +9,17 @@ type StepCommand = keyof Pick<
 
 export type StepIcon = "microphone" | "check" | "alert" | "spinner";
 
+export interface StepAction {
+  label: string;
+  variant?: "primary";
+  command: StepCommand;
+  /** How long the button stays disabled after it appears. */
+  delayMs?: number;
+}
+
+/** "Allow voice" can appear where "Start" was, and a double tap must not count as consent. */
+const CONSENT_DELAY_MS = 400;
+
 /** What a step outside the task shows, so that the tester page and the app say the same. */
 export interface StepContent {
   icon?: StepIcon;
@@ -16,7 +27,7 @@ export interface StepContent {
   description?: string;
   task?: string;
   notes?: string[];
-  actions?: { label: string; variant?: "primary"; command: StepCommand }[];
+  actions?: StepAction[];
 }
 
 export const CLOSED_STEP: StepContent = {
@@ -36,6 +47,7 @@ export function describeTaskStatus(state: TesterState): string {
   if (state.isStuck) return "Stuck? That's useful to know too.";
   if (state.hasReachedGoal) return "You got there! Finish when you're ready.";
   if (state.isOffline) return "Offline. Carry on, nothing is lost.";
+  if (state.voice === "recording") return "Your task · recording, so think aloud";
   return state.voice === "unavailable" ? "Your task · voice isn't being recorded" : "Your task";
 }
 
@@ -65,7 +77,12 @@ export function describeStep(state: TesterState, test: TesterTest): StepContent 
           "You can stop the recording at any time.",
         ],
         actions: [
-          { label: "Allow voice", variant: "primary", command: "allowVoice" },
+          {
+            label: "Allow voice",
+            variant: "primary",
+            command: "allowVoice",
+            delayMs: CONSENT_DELAY_MS,
+          },
           declineAction,
         ],
       };

@@ -25,14 +25,35 @@ export function describeCompletion(counts: OutcomeCounts, goalName: string | nul
   return goalName === null ? `${ratio} completed the task` : `${ratio} reached ${goalName}`;
 }
 
+interface Trouble {
+  count: number;
+  action: string;
+  shortAction: string;
+}
+
 /** A screen's problems, the one that affected most people first. */
-export function listTroubles(screen: ScreenResult): string[] {
+export function listTroubles(screen: ScreenResult): Trouble[] {
   return [
-    { count: screen.dropOffCount, action: "stopped without completing the task" },
-    { count: screen.missedTapVisitorCount, action: "tapped something that is not linked" },
-    { count: screen.backtrackCount, action: "turned back" },
+    {
+      count: screen.dropOffCount,
+      action: "stopped without completing the task",
+      shortAction: "stopped here",
+    },
+    {
+      count: screen.missedTapVisitorCount,
+      action: "tapped something that is not linked",
+      shortAction: "missed a tap",
+    },
+    { count: screen.backtrackCount, action: "turned back", shortAction: "turned back" },
   ]
     .filter(({ count }) => count > 0)
-    .sort((first, second) => second.count - first.count)
-    .map(({ count, action }) => `${formatPeople(count)} ${action}`);
+    .sort((first, second) => second.count - first.count);
+}
+
+/** "Of 12 people, 7 missed a tap, 1 stopped here". */
+export function describeTroubles(screen: ScreenResult): string {
+  const troubles = listTroubles(screen).map(
+    ({ count, shortAction }) => `${count}\u00a0${shortAction}`,
+  );
+  return [`Of ${formatPeople(screen.visitorCount)}`, ...troubles].join(", ");
 }

@@ -24,7 +24,7 @@ export const HEAT_BITMAP_SIZE = HEATMAP_GRID_SIZE * PIXELS_PER_CELL;
 const GLOW_RADIUS_CELLS = 1.7;
 const MAX_GLOW_RADIUS_CELLS = 4;
 const MIN_GLOW_RADIUS_CELLS = 0.9;
-const MAX_OPACITY = 0.88;
+const MAX_OPACITY = 0.72;
 
 export function getHeatColor(intensity: number): Color {
   const position = clamp(intensity, 0, 1) * (HEAT_RAMP.length - 1);

@@ -1,5 +1,5 @@
 import type { TesterFlow } from "@taptrail/core/recording/tester-flow";
-import type { StepContent, StepIcon } from "@taptrail/core/recording/tester-text";
+import type { StepAction, StepContent, StepIcon } from "@taptrail/core/recording/tester-text";
 import { CircleAlert, CircleCheck, LoaderCircle, Mic, type IconNode } from "lucide";
 import { createBrand, createButton, createElement, createIcon } from "../ui/dom";
 import "./step-page.css";
@@ -20,6 +20,14 @@ function createTaskCard(task: string): HTMLElement {
   );
 }
 
+function createActionButton(action: StepAction, flow?: TesterFlow): HTMLElement {
+  const { label, variant, command, delayMs } = action;
+  const button = createButton({ label, variant, onPress: () => flow?.[command]() });
+  button.disabled = delayMs !== undefined;
+  setTimeout(() => (button.disabled = false), delayMs);
+  return button;
+}
+
 /** Replaces the page with a step outside the task, with `children` below its buttons. */
 export function showStepPage(content: StepContent, flow?: TesterFlow, ...children: Node[]): void {
   const { icon, title, description, task, notes, actions = [] } = content;
@@ -31,13 +39,7 @@ export function showStepPage(content: StepContent, flow?: TesterFlow, ...childre
   if (task) main.append(createTaskCard(task));
   if (notes)
     main.append(createElement("ul", {}, ...notes.map((note) => createElement("li", {}, note))));
-  const buttons = actions.map(({ label, variant, command }) =>
-    createButton({
-      label,
-      variant,
-      onPress: () => flow?.[command](),
-    }),
-  );
+  const buttons = actions.map((action) => createActionButton(action, flow));
   main.append(createElement("div", { class: "step-actions" }, ...buttons, ...children));
   const footer = createElement("footer", {}, createBrand());
   document.body.replaceChildren(createElement("div", { class: "message-page" }, main, footer));

@@ -87,7 +87,8 @@ export const finishSessionRoute = defineRoute({
   params: idParamsSchema,
   body: z.object({
     reason: z.enum(END_REASONS).default("finished"),
-    t: sessionTimeSchema.default(0),
+    /** Defaults to the time since the session started. */
+    t: sessionTimeSchema.optional(),
   }),
   response: sessionSchema,
 });

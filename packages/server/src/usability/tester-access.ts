@@ -12,7 +12,7 @@ import { findSession, findTest, type OwnedSession, type OwnedTest } from "./test
 
 const SESSION_COOKIE = "taptrail-session";
 
-function getSessionAge({ clock }: ServerContext, session: SessionRow): number {
+export function getSessionAge({ clock }: ServerContext, session: SessionRow): number {
   return clock.now() - Date.parse(session.startedAt);
 }
 

@@ -17,7 +17,12 @@ import { receivePcm } from "./receive-audio";
 import { changeSession, createSessionResponse } from "./session-rows";
 import { startSession } from "./start-session";
 import type { SessionRow } from "./tables";
-import { authorizeTester, requireLinkedTest, setSessionCookie } from "./tester-access";
+import {
+  authorizeTester,
+  getSessionAge,
+  requireLinkedTest,
+  setSessionCookie,
+} from "./tester-access";
 
 /** The end time is read from the session clock, since an ending may arrive days after it. */
 function planEnding(session: SessionRow, { reason, t }: SessionEnding): Partial<SessionRow> {
@@ -58,7 +63,11 @@ export function createTesterRoutes(context: ServerContext): RouteHandler[] {
     }),
     handlePublicRoute(finishSessionRoute, async ({ params, body, request }) => {
       const owned = await authorizeTester(context, request, params.id);
-      const ended = await changeSession(context, owned, (session) => planEnding(session, body));
+      const t =
+        body.t ?? Math.min(getSessionAge(context, owned.session), SESSION_LIMITS.durationMs);
+      const ended = await changeSession(context, owned, (session) =>
+        planEnding(session, { ...body, t }),
+      );
       return createSessionResponse(context, ended);
     }),
   ];

@@ -1,6 +1,6 @@
 import type { TrackPlayer } from "@taptrail/core/results/replay-player";
 
-export interface TrackSource {
+interface TrackSource {
   uri: string;
   headers: Record<string, string>;
 }

@@ -37,7 +37,7 @@ function getCompletionFigure({ test, results: { outcomeCounts } }: Study): Figur
   return {
     label: "Success",
     value: formatPercent(completed / total),
-    detail: `${outcomeCounts.direct} direct, ${outcomeCounts.indirect} indirect`,
+    detail: `${outcomeCounts.direct} direct, ${outcomeCounts.indirect}\u00a0indirect`,
   };
 }
 
@@ -64,7 +64,7 @@ function describeMainTrouble({ prototype, results }: Study): string {
   const [screen] = results.screens;
   const [trouble] = screen ? listTroubles(screen) : [];
   if (!trouble) return "Nobody missed a tap, turned back or stopped early.";
-  return `Most trouble was on ${findScreen(prototype, screen?.screenId)?.name}, where ${trouble}.`;
+  return `Most trouble was on ${findScreen(prototype, screen?.screenId)?.name}, where ${formatPeople(trouble.count)} ${trouble.action}.`;
 }
 
 /** How far the figures can be trusted, and what they leave out. */

@@ -1,5 +1,5 @@
 import { findScreen, type Prototype } from "@taptrail/core/play/prototype";
-import { formatPeople, listTroubles } from "@taptrail/core/results/describe";
+import { describeTroubles, formatPeople } from "@taptrail/core/results/describe";
 import { getTroubleScore } from "@taptrail/core/results/summarize";
 import { formatCount } from "@taptrail/core/text/format";
 import type { PathResult } from "@taptrail/protocol/results";
@@ -38,7 +38,7 @@ function TroubledScreens({ study, onShowHeatmap }: FindingsProps): ReactNode {
               <CardRow
                 key={screen.id}
                 title={screen.name}
-                description={listTroubles(result).join("\n")}
+                description={describeTroubles(result)}
                 leading={<SmallThumbnail image={screen} />}
                 onPress={() => onShowHeatmap(screen.id)}
               />
@@ -106,5 +106,5 @@ export function Findings({ study, onShowHeatmap }: FindingsProps): ReactNode {
 const styles = StyleSheet.create({
   findings: { flexDirection: "row", flexWrap: "wrap", columnGap: 16, rowGap: 24 },
   group: (flexBasis: number) => ({ flexBasis, flexGrow: 1, flexShrink: 1, minWidth: 0 }),
-  pathRow: { gap: 4, paddingHorizontal: 16, paddingVertical: 10, _web: { outlineOffset: -2 } },
+  pathRow: { gap: 2, paddingHorizontal: 16, paddingVertical: 8, _web: { outlineOffset: -2 } },
 });

@@ -62,7 +62,7 @@ const styles = StyleSheet.create((theme) => ({
     minWidth: 8,
     height: 8,
     borderRadius: RADIUS.full,
-    backgroundColor: theme.colors[tone === "muted" ? "outline" : tone],
+    backgroundColor: theme.colors[tone === "muted" ? "fieldOutline" : tone],
   }),
   legend: { flexDirection: "row", flexWrap: "wrap", columnGap: 16, rowGap: 4 },
 }));

@@ -24,6 +24,7 @@ export function TaskPanel({ flow, task }: { flow: TesterFlow; task: string }): R
         size={isCompact ? "caption" : "label"}
         font="medium"
         tone={hasReachedGoal ? "success" : "muted"}
+        numberOfLines={isCompact ? 1 : undefined}
       >
         {status}
       </Text>

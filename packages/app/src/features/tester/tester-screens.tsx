@@ -5,7 +5,11 @@ import {
   type TesterPorts,
 } from "@taptrail/core/recording/tester-flow";
 import type { TesterTest } from "@taptrail/core/recording/tester-test";
-import { describeStep, type StepContent } from "@taptrail/core/recording/tester-text";
+import {
+  describeStep,
+  type StepAction,
+  type StepContent,
+} from "@taptrail/core/recording/tester-text";
 import { Stack } from "expo-router";
 import { useEffect, useLayoutEffect, useState, type ReactNode } from "react";
 import { usePreloadImages } from "@/features/images/image-source";
@@ -34,14 +38,25 @@ interface TesterScreensProps {
   onClose(): void;
 }
 
+function ActionButton({ action, flow }: { action: StepAction; flow: TesterFlow }): ReactNode {
+  const { label, variant, command, delayMs } = action;
+  const [isDisabled, setIsDisabled] = useState(delayMs !== undefined);
+  useEffect(() => {
+    if (delayMs === undefined) return;
+    const timer = setTimeout(() => setIsDisabled(false), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs]);
+  return <Button label={label} variant={variant} disabled={isDisabled} onPress={flow[command]} />;
+}
+
 function CurrentStep({ flow, test, thanks, onClose }: TesterScreensProps): ReactNode {
   const state = useTesterState(flow, (wholeState) => wholeState);
   const content = (state.step === "thanks" && thanks) || describeStep(state, test);
   return (
     content && (
       <StepScreen content={content} onClose={onClose}>
-        {content.actions?.map(({ label, variant, command }) => (
-          <Button key={command} label={label} variant={variant} onPress={flow[command]} />
+        {content.actions?.map((action) => (
+          <ActionButton key={action.command} action={action} flow={flow} />
         ))}
         {state.step === "thanks" && <Button label="Done" onPress={onClose} />}
       </StepScreen>

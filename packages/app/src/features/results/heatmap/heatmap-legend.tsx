@@ -6,7 +6,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { PlainView } from "@/ui/plain-view";
 import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
-import { DOT_KINDS } from "./heatmap-picture";
+import { DOT_KINDS } from "./heat-marks";
 
 const RAMP_SIZE = { width: 96, height: 6 };
 const STOP_OFFSETS = Array.from({ length: 11 }, (_, index) => index / 10);

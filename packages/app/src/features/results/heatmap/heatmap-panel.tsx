@@ -76,7 +76,11 @@ export function HeatmapPanel({ study, screen, onScreenChange }: HeatmapPanelProp
           onChange={(value) => setFilter(value)}
         />
       </Row>
-      <Column fill onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setArea(layout)}>
+      <Column
+        testID="heatmap-area"
+        fill
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setArea(layout)}
+      >
         {area && (
           <HeatmapPicture
             key={screen.id}

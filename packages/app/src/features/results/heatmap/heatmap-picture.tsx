@@ -1,34 +1,17 @@
 import { MARK_COLORS } from "@taptrail/core/brand/mark-colors";
 import type { Size } from "@taptrail/core/geometry/rect";
 import type { PrototypeScreen } from "@taptrail/core/play/prototype";
-import { buildDotsPath, renderHeatPixels } from "@taptrail/core/results/heat-pixels";
 import type { Heatmap } from "@taptrail/protocol/results";
 import { useMemo, useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ScreenPicture } from "@/features/images/screen-picture";
 import { RADIUS } from "@/ui/theme/tokens";
-import type { HeatMarks } from "./heat-marks";
+import { createDotMarks, createHeatMarks } from "./heat-marks";
 import { HeatPainter } from "./heat-painter";
-
-const DOT_RADIUS = 4.5;
 
 /** The scroll offset is tracked in steps, so that scrolling seldom re-renders. */
 const SCROLL_STEP = 200;
-
-export const DOT_KINDS = [
-  { isMiss: false, label: "Hit", color: MARK_COLORS.hotspot },
-  { isMiss: true, label: "Missed", color: MARK_COLORS.unlinked },
-];
-
-function listDotPaths(dots: Heatmap["dots"], size: Size): HeatMarks["dotPaths"] {
-  return DOT_KINDS.flatMap(({ isMiss, color }) => {
-    const dotsOfKind = dots.filter((dot) => dot.isMiss === isMiss);
-    return dotsOfKind.length > 0
-      ? { color, path: buildDotsPath(dotsOfKind, size, DOT_RADIUS) }
-      : [];
-  });
-}
 
 interface HeatmapPictureProps {
   screen: PrototypeScreen;
@@ -48,10 +31,9 @@ export function HeatmapPicture({
   const { width } = frame;
   const height = (width * screen.height) / screen.width;
   const visibleRange = { y: scrollOffset / height, h: (frame.height + SCROLL_STEP) / height };
-  const marks = useMemo((): HeatMarks | undefined => {
-    if (!heatmap) return undefined;
-    if (showsDots) return { pixels: null, dotPaths: listDotPaths(heatmap.dots, { width, height }) };
-    return { pixels: renderHeatPixels(heatmap.cells, { width, height }), dotPaths: [] };
+  const marks = useMemo(() => {
+    const createMarks = showsDots ? createDotMarks : createHeatMarks;
+    return heatmap && createMarks(heatmap, { width, height });
   }, [heatmap, showsDots, width, height]);
   return (
     <ScrollView
@@ -76,7 +58,7 @@ export function HeatmapPicture({
 
 const styles = StyleSheet.create((theme) => ({
   // Pales the artwork, whose own colours would otherwise compete with the heat.
-  veil: { position: "absolute", inset: 0, opacity: 0.35, backgroundColor: MARK_COLORS.halo },
+  veil: { position: "absolute", inset: 0, opacity: 0.28, backgroundColor: MARK_COLORS.halo },
   picture: {
     alignSelf: "center",
     overflow: "hidden",
