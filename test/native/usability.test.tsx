@@ -86,6 +86,10 @@ async function createStudyServer() {
     server.content.read({ kind: "project", id: projectId }, member.user.id),
   );
   const prototype = createPrototype(view);
+  const liveTest = Object.assign(view.tables.test.get(SESSION.testId), {
+    status: "live",
+    linkToken: LINK.linkToken,
+  });
 
   const received = { starts: [], events: [], recordings: [], endings: [] };
   const collect = (route, store, response) =>
@@ -94,7 +98,7 @@ async function createStudyServer() {
       return response;
     });
   server.handlePublicRoute(getTesterTestRoute, () =>
-    createTesterTest(view.tables.test.get(SESSION.testId), prototype, "Test org"),
+    createTesterTest(liveTest, prototype, "Test org"),
   );
   collect(startSessionRoute, ({ body }) => received.starts.push(body), {
     ...SESSION,

@@ -28,7 +28,7 @@ function TroubledScreens({ study, onShowHeatmap }: FindingsProps): ReactNode {
   const troubledResults = study.results.screens.filter((result) => getTroubleScore(result) > 0);
   if (troubledResults.length === 0) return null;
   return (
-    <View style={styles.group(340)}>
+    <View style={styles.group}>
       <LabeledGroup title="Screens with most trouble">
         <Card>
           {troubledResults.slice(0, SHOWN_COUNT).map((result) => {
@@ -67,7 +67,7 @@ function PathRow({ prototype, result }: { prototype: Prototype; result: PathResu
         <Column fill>
           <Text size="small" tone={result.reachesGoal ? "success" : "muted"} numberOfLines={1}>
             {result.reachesGoal
-              ? `reached the goal in ${formatCount(result.pathLength - 1, "step")}`
+              ? `got there in ${formatCount(result.pathLength - 1, "step")}`
               : `ended on ${findScreen(prototype, result.lastScreenId)?.name}`}
           </Text>
         </Column>
@@ -90,7 +90,7 @@ export function Findings({ study, onShowHeatmap }: FindingsProps): ReactNode {
   return (
     <View style={styles.findings}>
       <TroubledScreens study={study} onShowHeatmap={onShowHeatmap} />
-      <View style={styles.group(280)}>
+      <View style={styles.group}>
         <LabeledGroup title="Commonest paths">
           <Card>
             {results.paths.slice(0, SHOWN_COUNT).map((result, index) => (
@@ -105,6 +105,6 @@ export function Findings({ study, onShowHeatmap }: FindingsProps): ReactNode {
 
 const styles = StyleSheet.create({
   findings: { flexDirection: "row", flexWrap: "wrap", columnGap: 16, rowGap: 24 },
-  group: (flexBasis: number) => ({ flexBasis, flexGrow: 1, flexShrink: 1, minWidth: 0 }),
+  group: { flexBasis: 280, flexGrow: 1, flexShrink: 1, minWidth: 0 },
   pathRow: { gap: 2, paddingHorizontal: 16, paddingVertical: 8, _web: { outlineOffset: -2 } },
 });

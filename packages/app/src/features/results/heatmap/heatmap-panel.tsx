@@ -38,7 +38,7 @@ function describeVisits({ results }: Study, screenId: string): string {
   const result = results.screens.find((candidate) => candidate.screenId === screenId);
   if (!result) return "Not seen during the task";
   const median =
-    result.medianDurationMs > 0 ? ` for a median of ${formatClock(result.medianDurationMs)}` : "";
+    result.medianDurationMs > 0 ? ` · median ${formatClock(result.medianDurationMs)}` : "";
   return `Seen by ${result.visitorCount.toLocaleString("en")}${median}`;
 }
 
