@@ -128,6 +128,21 @@ test.describe("with voice @mouse", () => {
       .toBeGreaterThan(session.durationMs - 2000);
   });
 
+  test("voice that could not be sent survives a reload", async ({ testerPage, admin, study }) => {
+    await testerPage.route("**/audio?*", (route) => route.abort());
+    await testerPage.goto(study.link);
+    const failedRequest = testerPage.waitForRequest("**/audio?*");
+    await startTask(testerPage, "Allow voice");
+    await failedRequest;
+    await getButton(testerPage, "Stop recording").click();
+
+    await testerPage.reload();
+    await testerPage.unrouteAll();
+    await finishTask(testerPage);
+
+    expect(await listSessions(admin, study)).toMatchObject([{ audioKey: expect.any(String) }]);
+  });
+
   test("two sessions give two participants, a heatmap and a replay in sync", async ({
     page,
     testerPage,

@@ -261,12 +261,12 @@ test("results show the answer, the participants and a heatmap", async () => {
   expect(await screen.findByLabelText("Heatmap of Home")).toBeOnTheScreen();
 });
 
-test("a new test is saved as a draft once it has a task", async () => {
+test("leaving a new test while typing saves it as a draft", async () => {
   const { server, member, projectId } = await createStudyServer();
   await renderApp(server, { url: `/project/${projectId}/tests`, member });
   await pressButton("New test");
   fireEvent.changeText(await screen.findByLabelText("Task"), "Find the receipt");
-  fireEvent(screen.getByLabelText("Task"), "blur");
+  await pressButton("Back");
 
   const readTests = () =>
     server.content.read({ kind: "project", id: projectId }, member.user.id).tables.test;
