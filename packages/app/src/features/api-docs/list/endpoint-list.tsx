@@ -65,12 +65,11 @@ export function EndpointList({
   useEffect(() => {
     if (isLoaded && revealedId) revealEndpoint(revealedId);
   }, [isLoaded, revealedId]);
-  useEffect(() => {
-    listRef.current?.scrollToTop();
-  }, [filterKey]);
 
   return (
     <FlashList
+      // A list that is kept throws when a late layout event names a row that was filtered out.
+      key={filterKey}
       ref={listRef}
       role="group"
       aria-label="Endpoints"

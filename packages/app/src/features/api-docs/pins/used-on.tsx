@@ -13,6 +13,7 @@ import { LabeledGroup } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
 import { Touchable } from "@/ui/controls/touchable";
 import { useIsCompact } from "@/ui/density";
+import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
 import { MarkedThumbnail } from "./marked-thumbnail";
@@ -86,10 +87,13 @@ export function UsedOn({ endpoint }: { endpoint: Endpoint }): ReactNode {
         </View>
       )}
       {hiddenCount > 0 && (
-        <Button
-          label={`Show ${formatCount(Math.min(hiddenCount, TILE_PAGE_SIZE), "more screen")}`}
-          onPress={() => setTileCount(tileCount + TILE_PAGE_SIZE)}
-        />
+        <Row>
+          {" "}
+          <Button
+            label={`Show ${formatCount(Math.min(hiddenCount, TILE_PAGE_SIZE), "more screen")}`}
+            onPress={() => setTileCount(tileCount + TILE_PAGE_SIZE)}
+          />
+        </Row>
       )}
       {isPickerOpen && (
         <TargetPicker endpoint={endpoint} usages={usages} onClose={() => setIsPickerOpen(false)} />
