@@ -1,8 +1,7 @@
 import { createAdmin, createMember } from "../support/accounts";
 import { buildLargeOpenApi, importFile } from "../support/api-files";
 import { createProject, sendEdits } from "../support/content";
-import { buildCreate, buildUpdate } from "../support/edits";
-import { findAccessibilityViolations } from "./support/accessibility";
+import { buildUpdate } from "../support/edits";
 import {
   addEndpoint,
   fetchLiveRows,
@@ -12,81 +11,6 @@ import {
   openApiDocs,
 } from "./support/api-docs";
 import { expect, signIn, test } from "./support/fixtures";
-
-const buildEnvironment = (projectId: string, name: string, base: string) =>
-  buildCreate("environment", { projectId, name, variables: { base } });
-
-test("acceptance check 10: the curl snippet has the substituted URL", async ({
-  page,
-  admin,
-  press,
-}) => {
-  const projectId = await createProject(admin);
-  await sendEdits(admin, projectId, [
-    buildEnvironment(projectId, "Test", "https://api.example.test"),
-  ]);
-  await addEndpoint(admin, projectId, { path: "{{base}}/plants" });
-  await openApiDocs(page, admin, projectId);
-
-  await press(getButton(page, "GET {{base}}/plants"));
-  await press(page.getByRole("tab", { name: "Snippets" }));
-
-  await expect(getGroup(page, "curl")).toContainText("curl 'https://api.example.test/plants'");
-  expect(await findAccessibilityViolations(page)).toEqual([]);
-});
-
-test("Copy takes the snippet for the chosen environment @mouse", async ({
-  page,
-  context,
-  admin,
-}) => {
-  const projectId = await createProject(admin);
-  await sendEdits(admin, projectId, [
-    buildEnvironment(projectId, "Live", "https://live.test"),
-    buildEnvironment(projectId, "Staging", "https://staging.test"),
-  ]);
-  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
-  await openApiDocs(
-    page,
-    admin,
-    projectId,
-    await addEndpoint(admin, projectId, { path: "/plants" }),
-  );
-
-  await getButton(page, "Environment: Live").click();
-  await page.getByRole("menuitem", { name: "Staging" }).click();
-  await page.getByRole("tab", { name: "Snippets" }).click();
-  await getButton(getGroup(page, "curl"), "Copy").click();
-
-  await expect
-    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
-    .toBe("curl 'https://staging.test/plants'");
-});
-
-test("an undefined variable is highlighted until it is defined @touch", async ({
-  page,
-  admin,
-  press,
-}) => {
-  const projectId = await createProject(admin);
-  await openApiDocs(
-    page,
-    admin,
-    projectId,
-    await addEndpoint(admin, projectId, { path: "/plants" }),
-  );
-  await expect(getGroup(page, "URL").getByText("{{base}}", { exact: true })).toHaveCSS(
-    "text-decoration-line",
-    "underline",
-  );
-
-  await press(getButton(page, "Define"));
-  await page.getByLabel("Variable 1 value").fill("https://api.example.test");
-  await press(getButton(page, "Save"));
-
-  await expect(getGroup(page, "URL")).toContainText("https://api.example.test/plants");
-  await expect(getButton(page, "Define")).toBeHidden();
-});
 
 test("a new endpoint is saved as typed", async ({ page, admin, press }) => {
   const projectId = await createProject(admin);

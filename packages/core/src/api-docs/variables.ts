@@ -1,3 +1,4 @@
+import type { KeyValue } from "@taptrail/protocol/entities/endpoint";
 import type { Variables } from "@taptrail/protocol/entities/environment";
 
 export const BASE_VARIABLE = "base";
@@ -40,6 +41,10 @@ export function encodeLiterals(template: string, encodeText: (text: string) => s
   return splitTemplate(template)
     .map(({ text, variableName }) => (variableName ? text : encodeText(text)))
     .join("");
+}
+
+export function listVariableEntries(variables: Variables): KeyValue[] {
+  return Object.entries(variables).map(([key, value]) => ({ key, value }));
 }
 
 export function findVariable(variables: Variables, name: string): string | undefined {

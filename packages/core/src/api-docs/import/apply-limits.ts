@@ -16,6 +16,7 @@ import type { SkippedOperation } from "@taptrail/protocol/routes/api-docs";
 import type { z } from "zod";
 import { formatCount } from "../../text/format";
 import { formatEndpoint } from "../endpoint";
+import { listVariableEntries } from "../variables";
 import type { ApiDescription, Operation } from "./api-description";
 import { UnreadableFileError } from "./unreadable-file";
 
@@ -109,7 +110,7 @@ function limitEndpoint(
 function limitEnvironment(environment: EnvironmentFields, warnings: string[]): EnvironmentFields {
   const name = limitLine(environment.name, LIMITS.nameLength) || "Imported";
   const entries = limitEntries(
-    Object.entries(environment.variables).map(([key, value]) => ({ key, value })),
+    listVariableEntries(environment.variables),
     { schema: variableSchema, noun: "variable", maxCount: MAX_VARIABLE_COUNT },
     (omittedPart) => warnings.push(`${name}: left out ${omittedPart}`),
   );

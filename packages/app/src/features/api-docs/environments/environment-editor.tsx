@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { listVariableEntries } from "@taptrail/core/api-docs/variables";
 import type { Edit } from "@taptrail/protocol/edits";
 import { variableSchema, type EnvironmentFields } from "@taptrail/protocol/entities/environment";
 import { nameSchema } from "@taptrail/protocol/fields";
@@ -30,7 +31,8 @@ const formSchema = z.object({
 export interface EnvironmentDraft extends EnvironmentFields {
   /** Null for a new environment. */
   id: string | null;
-  focusedKey?: string;
+  /** Variables that get an empty row. One that is new and left empty is not saved. */
+  suggestedKeys?: string[];
 }
 
 interface EnvironmentEditorProps {
@@ -41,18 +43,24 @@ interface EnvironmentEditorProps {
 export function EnvironmentEditor({ draft, onClose }: EnvironmentEditorProps): ReactNode {
   const projectId = useProject().project.id;
   const applyEdits = useApplyEdits();
+  const { suggestedKeys = [] } = draft;
+  const newKeys = suggestedKeys.filter((key) => !Object.hasOwn(draft.variables, key));
   const { control, getValues, setValue, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       name: draft.name,
-      entries: Object.entries(draft.variables).map(([key, value]) => ({ key, value })),
+      entries: [
+        ...listVariableEntries(draft.variables),
+        ...newKeys.map((key) => ({ key, value: "" })),
+      ],
     },
   });
 
   function saveEnvironment({ name, entries }: z.infer<typeof formSchema>): void {
+    const savedEntries = entries.filter(({ key, value }) => value !== "" || !newKeys.includes(key));
     const payload = {
       name,
-      variables: Object.fromEntries(entries.map(({ key, value }) => [key, value])),
+      variables: Object.fromEntries(savedEntries.map(({ key, value }) => [key, value])),
     };
     const edit: Edit = draft.id
       ? { op: "update", entity: "environment", id: draft.id, payload }
@@ -91,7 +99,7 @@ export function EnvironmentEditor({ draft, onClose }: EnvironmentEditorProps): R
         control={control}
         name="entries"
         noun="Variable"
-        focusedKey={draft.focusedKey}
+        focusedKey={draft.name === "" ? undefined : suggestedKeys[0]}
         hint="Paths start from the address in “base”. Everyone in the organisation can read these values."
       />
     </FormSheet>

@@ -1,4 +1,4 @@
-import { BASE_VARIABLE } from "@taptrail/core/api-docs/variables";
+import { BASE_VARIABLE, listVariableEntries } from "@taptrail/core/api-docs/variables";
 import type { Environment } from "@taptrail/protocol/entities/environment";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Eye from "lucide-react-native/icons/eye";
@@ -27,12 +27,8 @@ export function EnvironmentSwitcher(): ReactNode {
 
   /** A new environment starts with the current one's variable names. */
   function createDraft(): void {
-    const names = [BASE_VARIABLE, ...Object.keys(variables)];
-    setDraft({
-      id: null,
-      name: "",
-      variables: Object.fromEntries(names.map((name) => [name, ""])),
-    });
+    const suggestedKeys = [...new Set([BASE_VARIABLE, ...Object.keys(variables)])];
+    setDraft({ id: null, name: "", variables: {}, suggestedKeys });
   }
 
   function listEnvironmentCommands(environment: Environment): Command[] {
@@ -83,10 +79,7 @@ export function EnvironmentSwitcher(): ReactNode {
       {draft && canEdit && <EnvironmentEditor draft={draft} onClose={closeDraft} />}
       {draft && !canEdit && (
         <Sheet title={draft.name} width={620} onClose={closeDraft}>
-          <KeyValueTable
-            title="Variables"
-            entries={Object.entries(draft.variables).map(([key, value]) => ({ key, value }))}
-          />
+          <KeyValueTable title="Variables" entries={listVariableEntries(draft.variables)} />
         </Sheet>
       )}
     </>

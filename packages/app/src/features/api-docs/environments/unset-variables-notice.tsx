@@ -33,8 +33,8 @@ export function UnsetVariablesNotice({ endpoint }: { endpoint: Endpoint }): Reac
     setDraft({
       id: selectedEnvironment?.id ?? null,
       name: selectedEnvironment?.name ?? "Default",
-      variables: { ...variables, ...Object.fromEntries(names.map((name) => [name, ""])) },
-      focusedKey: names[0],
+      variables,
+      suggestedKeys: names,
     });
   }
 
