@@ -45,7 +45,7 @@ test("a resized screen is checked, renamed and made the start @touch", async ({ 
   });
   await openEditor(page, admin, projectId, screenIds.Second);
 
-  await page.getByRole("button", { name: "Mark as checked" }).tap();
+  await page.getByRole("button", { name: "Done checking" }).tap();
   await getScreenSettingsControl(page).tap();
   await enterText(page, "Name", "ホーム");
   await page.getByRole("button", { name: "Set as start screen" }).tap();

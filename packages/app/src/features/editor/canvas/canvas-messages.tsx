@@ -62,9 +62,13 @@ export function CanvasBanner(): ReactNode {
         <Notice
           tone="warning"
           icon={Scaling}
-          message="The new image has another size. Check that each hotspot is still in place."
+          message="The image changed size. Check its hotspots."
           action={
-            <Button label="Mark as checked" onPress={() => updateScreen({ isResized: false })} />
+            <Button
+              label="Done"
+              aria-label="Done checking"
+              onPress={() => updateScreen({ isResized: false })}
+            />
           }
         />
       )}

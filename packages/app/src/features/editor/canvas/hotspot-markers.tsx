@@ -124,5 +124,5 @@ const styles = StyleSheet.create({
     borderRadius: 4,
     backgroundColor,
   }),
-  labelText: { maxWidth: 160, fontSize: 11, lineHeight: 18, color: MARK_COLORS.halo },
+  labelText: { maxWidth: 104, fontSize: 11, lineHeight: 18, color: MARK_COLORS.halo },
 });

@@ -22,11 +22,11 @@ function SelectionActions(): ReactNode {
   const menuCommands = useSelectionMenu();
   return (
     <Row gap={6} style={styles.actions}>
-      <CommandButton
-        command={share}
-        icon={undefined}
-        style={isTouch ? styles.fullWidth : styles.growing}
-      />
+      {isTouch ? (
+        <CommandIconButton command={share} variant="secondary" />
+      ) : (
+        <CommandButton command={share} icon={undefined} fill />
+      )}
       <CommandIconButton command={widen} variant="secondary" />
       <CommandIconButton command={remove} variant="secondary" />
       <MenuButton
@@ -73,13 +73,10 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.divider,
   }),
   actions: {
-    flexWrap: "wrap",
     justifyContent: "flex-end",
     paddingHorizontal: 16,
     paddingVertical: 12,
     borderTopWidth: 1,
     borderColor: theme.colors.divider,
   },
-  growing: { flexGrow: 1 },
-  fullWidth: { width: "100%" },
 }));

@@ -53,7 +53,7 @@ export function ApplyBarsForm({ screen, onClose }: { screen: Screen; onClose(): 
       <ScreenChoicePicker choice={choice} />
       <SheetActions
         buttons={[
-          { label: "Cancel", onPress: onClose },
+          { label: "Cancel", fill: false, onPress: onClose },
           {
             label: `Apply to ${formatCount(choice.chosenScreens.length, "screen")}`,
             variant: "primary",

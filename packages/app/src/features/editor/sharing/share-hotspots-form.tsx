@@ -112,7 +112,7 @@ export function ShareHotspotsForm({
       </Column>
       <SheetActions
         buttons={[
-          { label: "Cancel", onPress: onCancel },
+          { label: "Cancel", fill: false, onPress: onCancel },
           {
             label: `Use on ${screenCountText}`,
             variant: "primary",

@@ -23,7 +23,6 @@ export function useElements({ imageKey, placeholder }: Screen): ScreenElements {
       (await backend.call(listElementsRoute, { params: { key: imageKey } }, { timeoutMs: 60_000 }))
         .items,
     staleTime: Infinity,
-    meta: { persist: true },
   });
   const { data } = useQuery({ ...options, enabled: canEdit && placeholder !== null });
   return {
