@@ -1,8 +1,8 @@
 import type { CanvasPoint, CanvasRect } from "../canvas-space";
 
-/** Both painters take SVG path data. */
+/** Both painters take SVG path data. Rounding keeps it short. */
 function formatPoint(left: number, top: number): string {
-  return `${left.toFixed(1)} ${top.toFixed(1)}`;
+  return `${Math.round(left * 10) / 10} ${Math.round(top * 10) / 10}`;
 }
 
 export function formatLinePath(start: CanvasPoint, end: CanvasPoint): string {

@@ -15,6 +15,7 @@ import type { CameraView } from "../state/camera";
 import { useEditor } from "../state/editor-context";
 import { BarHandles } from "./bar-handles";
 import { HotspotMarkers } from "./hotspot-markers";
+import { LAYER_STYLE } from "./layer-style";
 import { MarginNotes } from "./margin-notes";
 import { OverlayPainter } from "./overlay-painter";
 import { useSceneContent } from "./use-scene-content";
@@ -26,7 +27,7 @@ function Picture({ frame, layout }: CameraView): ReactNode {
       accessible
       role="img"
       aria-label={`Picture of ${screen.name}`}
-      style={{ position: "absolute", overflow: "hidden", borderRadius: RADIUS.card, ...frame }}
+      style={{ ...LAYER_STYLE, overflow: "hidden", borderRadius: RADIUS.card, ...frame }}
     >
       <View style={styles.pictureBackground} />
       <ScreenPicture
@@ -44,7 +45,7 @@ function Marks(cameraView: CameraView): ReactNode {
   const scene = previewGesture({ ...useSceneContent(), ...cameraView }, gesture);
   return (
     <>
-      <PlainView aria-hidden>
+      <PlainView aria-hidden style={LAYER_STYLE}>
         <OverlayPainter
           shapes={listOverlayShapes(view, scene, gesture, hoveredRect)}
           size={scene.layout.canvas}

@@ -12,7 +12,10 @@ import { Touchable } from "@/ui/controls/touchable";
 import { PlainView } from "@/ui/plain-view";
 import { Text } from "@/ui/text";
 import { THEMES } from "@/ui/theme/tokens";
+import type { Camera } from "../state/camera";
 import { useEditor } from "../state/editor-context";
+import type { EditorStore } from "../state/editor-store";
+import { LAYER_STYLE } from "./layer-style";
 
 /** A smaller hotspot has its label above it, and only while selected, hovered or unlinked. */
 const MIN_LABELLED_SIZE = { width: 84, height: 26 };
@@ -38,25 +41,55 @@ const Label = memo(function Label({ text, kind, isInside }: LabelProps): ReactNo
   );
 });
 
-interface MarkerProps {
-  hotspot: Hotspot;
+interface FocusTargetProps {
+  hotspotId: string;
+  label: string;
   isSelected: boolean;
-  isHovered: boolean;
-  hasRoomForLabel: boolean;
+  store: EditorStore;
 }
 
+const FocusTarget = memo(function FocusTarget({
+  hotspotId,
+  label,
+  isSelected,
+  store,
+}: FocusTargetProps): ReactNode {
+  const selectHotspot = (): void => store.selectHotspots([hotspotId]);
+  return (
+    <Touchable
+      label={label}
+      aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
+      onPress={selectHotspot}
+      onAccessibilityTap={selectHotspot}
+      style={styles.focusTarget}
+    />
+  );
+});
+
+interface MarkerProps extends Omit<FocusTargetProps, "hotspotId"> {
+  hotspot: Hotspot;
+  kind: MarkKind;
+  targetName: string;
+  isHovered: boolean;
+  hasRoomForLabel: boolean;
+  camera: Camera;
+}
+
+/** Reads no context, so that an edit renders only the markers that it changes. */
 const Marker = memo(function Marker({
   hotspot,
-  isSelected,
+  kind,
+  targetName,
   isHovered,
   hasRoomForLabel,
+  camera,
+  ...focusProps
 }: MarkerProps): ReactNode {
-  const view = useProject();
-  const { store, camera } = useEditor();
-  const kind = getMarkKind(view, hotspot);
-  const selectHotspot = (): void => store.selectHotspots([hotspot.id]);
+  const hasLabel = hasRoomForLabel || focusProps.isSelected || isHovered || kind === "unlinked";
   return (
     <PlainView
+      onFocus={() => camera.revealRect(hotspot)}
       style={{
         position: "absolute",
         left: `${hotspot.x * 100}%`,
@@ -65,18 +98,8 @@ const Marker = memo(function Marker({
         height: `${hotspot.h * 100}%`,
       }}
     >
-      <Touchable
-        label={describeHotspot(view, hotspot)}
-        aria-pressed={isSelected}
-        accessibilityState={{ selected: isSelected }}
-        onPress={selectHotspot}
-        onAccessibilityTap={selectHotspot}
-        onFocus={() => camera.revealRect(hotspot)}
-        style={styles.focusTarget}
-      />
-      {(hasRoomForLabel || isSelected || isHovered || kind === "unlinked") && (
-        <Label text={getHotspotTargetName(view, hotspot)} kind={kind} isInside={hasRoomForLabel} />
-      )}
+      <FocusTarget hotspotId={hotspot.id} {...focusProps} />
+      {hasLabel && <Label text={targetName} kind={kind} isInside={hasRoomForLabel} />}
     </PlainView>
   );
 });
@@ -88,19 +111,26 @@ interface HotspotMarkersProps {
 
 /** Each hotspot's label, and a control that makes it reachable by keyboard and screen reader. */
 export function HotspotMarkers({ scene, hoveredRect }: HotspotMarkersProps): ReactNode {
+  const view = useProject();
+  const { store, camera } = useEditor();
   const { frame, hotspots, selection } = scene;
   return (
-    <PlainView style={{ position: "absolute", ...frame }}>
+    <PlainView style={{ ...LAYER_STYLE, ...frame }}>
       {hotspots.map((hotspot) => (
         <Marker
           key={hotspot.id}
           hotspot={hotspot}
+          kind={getMarkKind(view, hotspot)}
+          label={describeHotspot(view, hotspot)}
+          targetName={getHotspotTargetName(view, hotspot)}
           isSelected={includesId(selection, hotspot.id)}
           isHovered={hotspot === hoveredRect}
           hasRoomForLabel={
             hotspot.w * frame.width >= MIN_LABELLED_SIZE.width &&
             hotspot.h * frame.height >= MIN_LABELLED_SIZE.height
           }
+          store={store}
+          camera={camera}
         />
       ))}
     </PlainView>
