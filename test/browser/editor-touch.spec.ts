@@ -11,18 +11,36 @@ import { LINKED_SCREENS } from "./support/editor-screens";
 import { expect, test } from "./support/fixtures";
 import { dragPointer, openTouchScreen } from "./support/gestures";
 
+const HEADER_HEIGHT = 56;
+const SHEET_HANDLE_HEIGHT = 20;
+
+async function expectSelectionAboveSheet(page) {
+  const sheet = page.getByRole("region", { name: "Hotspot" });
+  await expect(sheet).toBeInViewport({ ratio: 1 });
+  await expect(async () => {
+    const { y, height } = await page.getByRole("button", { pressed: true }).boundingBox();
+    expect(y).toBeGreaterThan(HEADER_HEIGHT);
+    expect(y + height).toBeLessThan((await sheet.boundingBox()).y - SHEET_HANDLE_HEIGHT);
+  }).toPass({ timeout: 15_000 });
+}
+
 test.describe("by touch @touch", () => {
   test("the sheet leaves its hotspot in view", async ({ page, admin }) => {
     await openNewProject(page, admin, LINKED_SCREENS);
-    const sheet = page.getByRole("region", { name: "Hotspot" });
 
     await pressPicture(page, [270, 750]);
-    await expect(sheet).toBeInViewport({ ratio: 1 });
-    await measurePicture(page);
 
-    const hotspotBox = await page.getByRole("button", { pressed: true }).boundingBox();
-    expect(hotspotBox.y).toBeGreaterThan(56);
-    expect(hotspotBox.y + hotspotBox.height).toBeLessThan((await sheet.boundingBox()).y - 20);
+    await expectSelectionAboveSheet(page);
+  });
+
+  test("the hotspot stays in view when a keyboard shrinks the window", async ({ page, admin }) => {
+    await openNewProject(page, admin, LINKED_SCREENS);
+    await pressPicture(page, [270, 750]);
+    await page.getByRole("tab", { name: "URL" }).tap();
+
+    await page.setViewportSize({ width: 390, height: 520 });
+
+    await expectSelectionAboveSheet(page);
   });
 
   test("a second finger cancels a drawing and zooms", async ({ page, admin }) => {

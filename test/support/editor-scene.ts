@@ -2,7 +2,7 @@ import { selectProjectView } from "@taptrail/core/documents/project-view";
 import type { Scene } from "@taptrail/core/editor/scene";
 import { buildHotspot, buildScreen, commitToDocument, createProjectDocument } from "./edits";
 
-export const IMAGE_SIZE = { width: 400, height: 800 };
+const IMAGE_SIZE = { width: 400, height: 800 };
 
 /** In image pixels. */
 export type PixelBox = [left: number, top: number, width: number, height: number];

@@ -58,8 +58,9 @@ export function describeHotspotOptions(view: ProjectView, hotspot: Hotspot): str
 }
 
 /** "After 2 s, to Home". */
-export function describeTimer(view: ProjectView, { timerMs, timerTargetId }: Screen): string {
-  if (timerMs === null) return "None";
+export function describeTimer(view: ProjectView, screen: Screen): string {
+  const { timerMs, timerTargetId, isLoading } = screen;
+  if (timerMs === null) return isLoading ? "Loading, with no timer" : "None";
   const target = view.screensById.get(timerTargetId ?? "");
   return `After ${formatSeconds(timerMs)}, ${target ? `to ${target.name}` : "unlinked"}`;
 }

@@ -13,7 +13,7 @@ export interface Guide {
   position: number;
 }
 
-export interface Snap {
+interface Snap {
   /** The distance from the nearest edge to its line, or 0 when no line is in range. */
   offset: number;
   guides: Guide[];

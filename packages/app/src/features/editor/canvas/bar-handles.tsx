@@ -1,4 +1,10 @@
-import { BAR_LABELS, BARS, getMaxBarHeight, type Bar } from "@taptrail/core/editor/bars";
+import {
+  BAR_LABELS,
+  BARS,
+  getBarEdge,
+  getMaxBarHeight,
+  type Bar,
+} from "@taptrail/core/editor/bars";
 import { getBarHandle } from "@taptrail/core/editor/canvas-controls";
 import type { Scene } from "@taptrail/core/editor/scene";
 import { clamp } from "@taptrail/core/geometry/rect";
@@ -12,6 +18,7 @@ import { Icon } from "@/ui/icon";
 import { PlainView } from "@/ui/plain-view";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
+import { useEditor } from "../state/editor-context";
 import { useEditorEdits } from "../state/use-editor-edits";
 
 function BarLabel({ screen, bar }: { screen: Screen; bar: Bar }): ReactNode {
@@ -30,6 +37,7 @@ interface GripProps {
 
 /** Pointer input reaches the handle through the gesture surface; this view takes the keyboard. */
 const Grip = memo(function Grip({ screen, bar, hasLabel }: GripProps): ReactNode {
+  const { camera } = useEditor();
   const { updateScreen } = useEditorEdits();
   const maxHeightPx = getMaxBarHeight(screen, bar);
   const growBar = (deltaPx: number): void =>
@@ -49,6 +57,7 @@ const Grip = memo(function Grip({ screen, bar, hasLabel }: GripProps): ReactNode
       onAccessibilityAction={({ nativeEvent }) =>
         growBar(nativeEvent.actionName === "increment" ? 1 : -1)
       }
+      onFocus={() => camera.revealRect({ x: 0, y: getBarEdge(screen, bar), w: 1, h: 0 })}
       {...createKeyProps({
         ArrowDown: () => growBar(downwardDeltaPx),
         ArrowUp: () => growBar(-downwardDeltaPx),

@@ -1,7 +1,6 @@
 import type { Size } from "@taptrail/core/geometry/rect";
 import { useRef, useState, type ReactNode } from "react";
-import { View, type LayoutChangeEvent } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { useWindowDimensions, View, type LayoutChangeEvent } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { DotGrid } from "@/ui/dot-grid";
 import { CanvasLayers } from "./canvas-layers";
@@ -10,7 +9,7 @@ import { useCameraLayout } from "./use-camera-layout";
 
 export function EditorCanvas({ children }: { children: ReactNode }): ReactNode {
   const canvasRef = useRef<View>(null);
-  const windowHeight = useSafeAreaFrame().height;
+  const windowHeight = useWindowDimensions().height;
   const [size, setSize] = useState<Size | null>(null);
   const [bottom, setBottom] = useState(windowHeight);
   useCameraLayout(size, Math.max(windowHeight - bottom, 0));

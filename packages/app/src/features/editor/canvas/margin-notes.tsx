@@ -1,11 +1,12 @@
 import { getScrollThumb } from "@taptrail/core/editor/canvas-controls";
 import { getCanvasCenter, toCanvasRect } from "@taptrail/core/editor/canvas-space";
-import { describeSharing } from "@taptrail/core/editor/descriptions";
+import { describeSharing, describeTimer } from "@taptrail/core/editor/descriptions";
 import { getFoldTop } from "@taptrail/core/editor/overlay/shapes";
 import { getBounds, groupIntoRows } from "@taptrail/core/editor/rect-math";
 import type { Scene } from "@taptrail/core/editor/scene";
 import { isShared } from "@taptrail/core/editor/sharing";
 import Layers from "lucide-react-native/icons/layers";
+import Timer from "lucide-react-native/icons/timer";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -20,10 +21,10 @@ const SHARING_NOTE_WIDTH = 180;
 
 const MemoizedPill = memo(Pill);
 
-/** The labels of the fold and of shared rows, and the scroll thumb, right of the image. */
+/** What surrounds the image: notes on its timer, fold and shared rows, and the scroll thumb. */
 export function MarginNotes({ scene }: { scene: Scene }): ReactNode {
   const view = useProject();
-  const { frame, layout, hotspots } = scene;
+  const { screen, frame, layout, hotspots } = scene;
   const imageRight = frame.left + frame.width;
   const isWideMargin = layout.canvas.width - imageRight >= SHARING_NOTE_WIDTH;
   const sharedRows = groupIntoRows(hotspots.filter((hotspot) => isShared(view, hotspot)));
@@ -32,6 +33,26 @@ export function MarginNotes({ scene }: { scene: Scene }): ReactNode {
 
   return (
     <>
+      {(screen.timerMs !== null || screen.isLoading) && (
+        <PlainView
+          style={{
+            position: "absolute",
+            left: frame.left,
+            top: frame.top - NOTE_HEIGHT - 4,
+            width: frame.width,
+          }}
+        >
+          <MemoizedPill
+            tone={
+              screen.timerMs !== null && view.screensById.has(screen.timerTargetId ?? "")
+                ? "accent"
+                : "danger"
+            }
+            icon={Timer}
+            label={describeTimer(view, screen)}
+          />
+        </PlainView>
+      )}
       {foldTop !== null && (
         <PlainView
           style={{

@@ -1,13 +1,7 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback, useEffect, useState, type ReactNode } from "react";
-import {
-  AccessibilityInfo,
-  BackHandler,
-  Keyboard,
-  Platform,
-  useWindowDimensions,
-} from "react-native";
+import { useEffect, useState, type ReactNode } from "react";
+import { AccessibilityInfo, Keyboard, useWindowDimensions } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
+import { useHardwareBack } from "@/platform/use-hardware-back";
 import { BottomPanel } from "@/ui/overlays/bottom-panel";
 import { Column } from "@/ui/stack";
 import { useEditor } from "../state/editor-context";
@@ -41,6 +35,7 @@ export function EditorPanel({ label, header, footer, children }: EditorPanelProp
   const keyboardHeight = useKeyboardHeight();
   const maxHeight = (useWindowDimensions().height - keyboardHeight) * BODY_HEIGHT_FRACTION;
   const [panelHeight, setPanelHeight] = useState(0);
+  const closePanel = (): void => store.selectHotspots([]);
 
   useEffect(() => {
     store.setState({ sheetHeight: panelHeight + keyboardHeight });
@@ -50,19 +45,10 @@ export function EditorPanel({ label, header, footer, children }: EditorPanelProp
   // The sheet does not take focus, so a screen reader would otherwise not mention it.
   useEffect(() => AccessibilityInfo.announceForAccessibility(`${label} sheet opened`), [label]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android") return undefined;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        store.selectHotspots([]);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [store]),
-  );
+  useHardwareBack(closePanel);
 
   return (
-    <BottomPanel onClose={() => store.selectHotspots([])} onHeightChange={setPanelHeight}>
+    <BottomPanel onClose={closePanel} onHeightChange={setPanelHeight}>
       <Column role="region" aria-label={label} gap={4}>
         {header}
         {children ? (

@@ -43,7 +43,8 @@ export function EditorProvider({
   children,
 }: EditorProviderProps): ReactNode {
   const isMotionReduced = useReducedMotion();
-  const [store] = useState(createEditorStore);
+  const isTimed = screen.isLoading || screen.timerMs !== null;
+  const [store] = useState(() => createEditorStore(isTimed ? "screen" : "hotspot"));
   const [camera] = useState(() => createCamera(isMotionReduced));
   const selectedIds = useStore(store, (state) => state.selectedIds);
   const hotspots = sortInReadingOrder(useProject().hotspotsByScreenId.get(screen.id) ?? []);

@@ -34,14 +34,14 @@ export interface EditorStore extends StoreApi<EditorState> {
   cancelGesture(): void;
 }
 
-export function createEditorStore(): EditorStore {
+export function createEditorStore(initialTab: InspectorTab): EditorStore {
   const store = createStore<EditorState>(() => ({
     selectedIds: [],
     gesture: IDLE,
     hoveredRect: null,
     pendingTap: null,
     tool: "draw",
-    tab: "hotspot",
+    tab: initialTab,
     isInspectorOpen: false,
     sheetHeight: 0,
     dialog: null,
