@@ -10,6 +10,9 @@ import type { GetImageUrl } from "./picture";
 import { createPreloader } from "./preloader";
 import "./stage.css";
 
+/** Lets a new screen be painted before its neighbours compete for the processor. */
+const PRELOAD_DELAY_MS = 50;
+
 export interface Stage {
   /** Removes the stage and stops the engine's timers. */
   destroy(): void;
@@ -43,7 +46,7 @@ export function mountStage(
     indicator.hidden = !isLoadingScreen && phase !== "loading";
     indicator.classList.toggle("delayed", !isLoadingScreen);
     element.setAttribute("aria-busy", String(phase !== "idle"));
-    if (phase === "idle") setTimeout(() => preloadScreens(viewport));
+    if (phase === "idle") setTimeout(() => preloadScreens(viewport), PRELOAD_DELAY_MS);
   }
 
   function handleEvent(event: PlayEvent): void {
