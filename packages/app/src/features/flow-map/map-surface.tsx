@@ -1,8 +1,14 @@
 import type { Size } from "@taptrail/core/geometry/rect";
 import { useMemo, useRef, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { Gesture, GestureDetector, MouseButton, PointerType } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import {
+  Gesture,
+  GestureDetector,
+  MouseButton,
+  PointerType,
+  type GestureTouchEvent,
+} from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import { scheduleOnRN } from "react-native-worklets";
 import { useWheel } from "@/platform/use-wheel";
@@ -34,6 +40,7 @@ export function MapSurface({
 }: MapSurfaceProps): ReactNode {
   const { x, y, scale, panBy, fling, zoomAt, stopMotion } = camera;
   const surfaceRef = useRef<View>(null);
+  const pinchFocus = useSharedValue({ x: 0, y: 0 });
   useWheel(surfaceRef, { onPan: panBy, onZoom: zoomAt });
 
   const gesture = useMemo(() => {
@@ -50,11 +57,18 @@ export function MapSurface({
         if (pointerType !== PointerType.MOUSE) fling({ x: velocityX, y: velocityY });
         scheduleOnRN(onPanningChange, false);
       });
-    const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) =>
-      zoomAt(scaleChange, { x: focalX, y: focalY }),
-    );
+    // A browser reports the pinch's own focal point in window coordinates, but touches in the view's.
+    const trackPinchFocus = ({ allTouches: [first, second] }: GestureTouchEvent): void => {
+      "worklet";
+      if (first && second)
+        pinchFocus.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    };
+    const pinch = Gesture.Pinch()
+      .onTouchesDown(trackPinchFocus)
+      .onTouchesMove(trackPinchFocus)
+      .onChange(({ scaleChange }) => zoomAt(scaleChange, pinchFocus.get()));
     return Gesture.Simultaneous(pan, pinch);
-  }, [panBy, fling, zoomAt, stopMotion, onPanningChange]);
+  }, [panBy, fling, zoomAt, stopMotion, pinchFocus, onPanningChange]);
 
   // Whole pixels keep text and thumbnails sharp.
   const cameraStyle = useAnimatedStyle(() => ({
