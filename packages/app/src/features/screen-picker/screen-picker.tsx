@@ -105,7 +105,7 @@ export function ScreenPicker({
         {matches.length > 0 && (
           <FlashList
             // A new key scrolls to `initialScrollIndex` again.
-            key={`${columnCount} ${revealedId} ${query}`}
+            key={`${columnCount} ${thumbnailSize.width} ${revealedId} ${query}`}
             data={matches}
             keyExtractor={(screen) => screen.id}
             horizontal={layout === "strip"}
