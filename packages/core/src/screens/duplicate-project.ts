@@ -37,7 +37,7 @@ export function buildProjectCopyEdits(
   const pinCopies = pins
     .filter((pin) => copyIds.has(pin.endpointId) && copyIds.has(pin.screenId))
     .map((pin) => ({
-      id: pin.id,
+      ...pin,
       endpointId: mapId(pin.endpointId),
       screenId: mapId(pin.screenId),
       hotspotId: mapId(pin.hotspotId),

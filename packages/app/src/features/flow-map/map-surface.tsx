@@ -45,7 +45,6 @@ export function MapSurface({
 
   const gesture = useMemo(() => {
     const pan = Gesture.Pan()
-
       .minDistance(MIN_PAN_DISTANCE)
       .averageTouches(true)
       .mouseButton(MouseButton.LEFT | MouseButton.MIDDLE)

@@ -1,6 +1,6 @@
 import type { Size } from "@taptrail/core/geometry/rect";
 import type { ScreenImage } from "@taptrail/protocol/entities/screen";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ScreenThumbnail } from "@/features/images/screen-thumbnail";
@@ -18,7 +18,7 @@ interface FramedThumbnailProps extends Size {
   children?: ReactNode;
 }
 
-export function FramedThumbnail({
+export const FramedThumbnail = memo(function FramedThumbnail({
   image,
   width,
   height,
@@ -36,7 +36,7 @@ export function FramedThumbnail({
       {isSelected && <View pointerEvents="none" style={styles.ring(radius)} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   container: { alignSelf: "center" },

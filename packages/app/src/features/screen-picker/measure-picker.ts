@@ -27,6 +27,8 @@ interface PickerMetrics {
   height: number;
   /** The number of tiles that are fully visible before scrolling. */
   visibleCount: number;
+  /** The scroll offset that centres the tile at `index`. */
+  getScrollOffset(index: number): number;
 }
 
 export function measurePicker(constraints: PickerConstraints): PickerMetrics {
@@ -48,6 +50,13 @@ export function measurePicker(constraints: PickerConstraints): PickerMetrics {
     columnCount,
     thumbnailSize,
     height,
+    getScrollOffset: (index) =>
+      Math.max(
+        layout === "strip"
+          ? (index + 0.5) * Math.floor(cellWidth) - width / 2
+          : (Math.floor(index / columnCount) + 0.5) * cellHeight - height / 2,
+        0,
+      ),
     visibleCount: columnCount * Math.floor(height / cellHeight),
   };
 }

@@ -1,6 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { createTextMatcher } from "@taptrail/core/text/search";
-import { useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { useProject } from "@/data/page-scope";
 import { SearchField } from "@/ui/controls/search-field";
@@ -44,13 +44,17 @@ export function ScreenPicker({
 }: ScreenPickerProps): ReactNode {
   const view = useProject();
   const { fontScale } = useWindowDimensions();
-  const [query, setQuery] = useState("");
+  const selectedId = isMultiple ? undefined : selectedIds[0];
+  const listRef = useRef<FlashListRef<PickableScreen>>(null);
+  // A search ends when the selection that it was typed for changes.
+  const [search, setSearch] = useState({ query: "", selectedId });
+  const { query } = search;
   const [width, setWidth] = useState<number | null>(null);
 
   const choices = screens ?? view.screens;
   const isMatch = createTextMatcher(query);
   const matches = choices.filter((screen) => isMatch(screen.name));
-  const { columnCount, thumbnailSize, height, visibleCount } = measurePicker({
+  const { columnCount, thumbnailSize, height, visibleCount, getScrollOffset } = measurePicker({
     layout,
     width,
     maxHeight,
@@ -59,15 +63,19 @@ export function ScreenPicker({
     screenCount: choices.length,
     textLineCount: describeScreen ? 2 : 1,
   });
-  const selectedId = isMultiple ? undefined : selectedIds[0];
   const selectedIndex = matches.findIndex(({ id }) => id === selectedId);
+  if (search.selectedId !== selectedId) setSearch({ query: "", selectedId });
+
   // The list scrolls to a selection that was made elsewhere, and stays put for one made in it.
-  const [pickedId, setPickedId] = useState<string | null>(null);
-  const [revealedId, setRevealedId] = useState(selectedId);
-  if (selectedId !== pickedId && selectedId !== revealedId) setRevealedId(selectedId);
+  const visibleSelectionRef = useRef(selectedId);
+  useEffect(() => {
+    if (selectedIndex >= 0 && selectedId !== visibleSelectionRef.current)
+      listRef.current?.scrollToOffset({ offset: getScrollOffset(selectedIndex), animated: false });
+    visibleSelectionRef.current = selectedId;
+  });
 
   function pickScreen(screenId: string): void {
-    setPickedId(screenId);
+    visibleSelectionRef.current = screenId;
     onPick(screenId);
   }
 
@@ -77,7 +85,7 @@ export function ScreenPicker({
       matches.length === 1
         ? matches[0]
         : matches.find(({ name }) => name.toLowerCase() === typedName);
-    if (match) onPick(match.id);
+    if (match) pickScreen(match.id);
   }
 
   return (
@@ -87,7 +95,7 @@ export function ScreenPicker({
           label="Search screens"
           autoFocus={autoFocus}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={(text) => setSearch({ query: text, selectedId })}
           onSubmitEditing={pickTypedScreen}
         />
       )}
@@ -105,7 +113,7 @@ export function ScreenPicker({
         {matches.length > 0 && (
           <FlashList
             // A new key scrolls to `initialScrollIndex` again.
-            key={`${columnCount} ${thumbnailSize.width} ${revealedId} ${query}`}
+            key={`${columnCount} ${thumbnailSize.width} ${query}`}
             data={matches}
             keyExtractor={(screen) => screen.id}
             horizontal={layout === "strip"}
