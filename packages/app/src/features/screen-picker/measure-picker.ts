@@ -21,14 +21,15 @@ interface PickerConstraints {
   textLineCount: number;
 }
 
-interface PickerMetrics {
-  columnCount: number;
+export interface PickerMetrics {
+  isHorizontal: boolean;
+  tilesPerLine: number;
   thumbnailSize: Size;
   height: number;
-  /** The number of tiles that are fully visible before scrolling. */
-  visibleCount: number;
-  /** The scroll offset that centres the tile at `index`. */
-  getScrollOffset(index: number): number;
+  /** A line is a row of a grid, or one tile of a strip. Its length is along the scroll axis. */
+  lineLength: number;
+  /** The number of lines that fit the viewport whole. */
+  visibleLineCount: number;
 }
 
 export function measurePicker(constraints: PickerConstraints): PickerMetrics {
@@ -44,19 +45,17 @@ export function measurePicker(constraints: PickerConstraints): PickerMetrics {
   };
   const textHeight = TEXT_GAP + Math.ceil(textLineCount * TEXT_LINE_HEIGHT * fontScale);
   const cellHeight = thumbnailSize.height + 2 * RING_OUTSET + textHeight;
+  if (layout === "strip") {
+    const lines = {
+      tilesPerLine: 1,
+      lineLength: Math.floor(cellWidth),
+      visibleLineCount: columnCount,
+    };
+    return { isHorizontal: true, thumbnailSize, height: cellHeight, ...lines };
+  }
   const rowCount = Math.max(Math.ceil(screenCount / columnCount), 1);
-  const height = layout === "strip" ? cellHeight : Math.min(rowCount * cellHeight, maxHeight);
-  return {
-    columnCount,
-    thumbnailSize,
-    height,
-    getScrollOffset: (index) =>
-      Math.max(
-        layout === "strip"
-          ? (index + 0.5) * Math.floor(cellWidth) - width / 2
-          : (Math.floor(index / columnCount) + 0.5) * cellHeight - height / 2,
-        0,
-      ),
-    visibleCount: columnCount * Math.floor(height / cellHeight),
-  };
+  const height = Math.min(rowCount * cellHeight, maxHeight);
+  const visibleLineCount = Math.max(Math.floor(height / cellHeight), 1);
+  const lines = { tilesPerLine: columnCount, lineLength: cellHeight, visibleLineCount };
+  return { isHorizontal: false, thumbnailSize, height, ...lines };
 }

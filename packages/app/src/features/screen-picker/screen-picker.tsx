@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { createTextMatcher } from "@taptrail/core/text/search";
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { useProject } from "@/data/page-scope";
 import { SearchField } from "@/ui/controls/search-field";
@@ -10,6 +9,7 @@ import { Text } from "@/ui/text";
 import { RING_OUTSET } from "./framed-thumbnail";
 import { measurePicker, type PickerLayout } from "./measure-picker";
 import { PickerTile, type PickableScreen } from "./picker-tile";
+import { TileList } from "./tile-list";
 import { useThumbnailRatio } from "./use-thumbnail-ratio";
 
 const MIN_SEARCHABLE_COUNT = 9;
@@ -45,16 +45,16 @@ export function ScreenPicker({
   const view = useProject();
   const { fontScale } = useWindowDimensions();
   const selectedId = isMultiple ? undefined : selectedIds[0];
-  const listRef = useRef<FlashListRef<PickableScreen>>(null);
   // A search ends when the selection that it was typed for changes.
   const [search, setSearch] = useState({ query: "", selectedId });
+  if (search.selectedId !== selectedId) setSearch({ query: "", selectedId });
   const { query } = search;
   const [width, setWidth] = useState<number | null>(null);
 
   const choices = screens ?? view.screens;
   const isMatch = createTextMatcher(query);
   const matches = choices.filter((screen) => isMatch(screen.name));
-  const { columnCount, thumbnailSize, height, visibleCount, getScrollOffset } = measurePicker({
+  const metrics = measurePicker({
     layout,
     width,
     maxHeight,
@@ -63,21 +63,6 @@ export function ScreenPicker({
     screenCount: choices.length,
     textLineCount: describeScreen ? 2 : 1,
   });
-  const selectedIndex = matches.findIndex(({ id }) => id === selectedId);
-  if (search.selectedId !== selectedId) setSearch({ query: "", selectedId });
-
-  // The list scrolls to a selection that was made elsewhere, and stays put for one made in it.
-  const visibleSelectionRef = useRef(selectedId);
-  useEffect(() => {
-    if (selectedIndex >= 0 && selectedId !== visibleSelectionRef.current)
-      listRef.current?.scrollToOffset({ offset: getScrollOffset(selectedIndex), animated: false });
-    visibleSelectionRef.current = selectedId;
-  });
-
-  function pickScreen(screenId: string): void {
-    visibleSelectionRef.current = screenId;
-    onPick(screenId);
-  }
 
   function pickTypedScreen(): void {
     const typedName = query.trim().toLowerCase();
@@ -85,7 +70,7 @@ export function ScreenPicker({
       matches.length === 1
         ? matches[0]
         : matches.find(({ name }) => name.toLowerCase() === typedName);
-    if (match) pickScreen(match.id);
+    if (match) onPick(match.id);
   }
 
   return (
@@ -102,7 +87,7 @@ export function ScreenPicker({
       <PlainView
         role={isMultiple ? "group" : "radiogroup"}
         aria-label={label}
-        style={{ height, marginHorizontal: -RING_OUTSET, justifyContent: "center" }}
+        style={{ height: metrics.height, marginHorizontal: -RING_OUTSET, justifyContent: "center" }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || null)}
       >
         {matches.length === 0 && (
@@ -111,28 +96,20 @@ export function ScreenPicker({
           </Text>
         )}
         {matches.length > 0 && (
-          <FlashList
-            // A new key scrolls to `initialScrollIndex` again.
-            key={`${columnCount} ${thumbnailSize.width} ${query}`}
-            data={matches}
-            keyExtractor={(screen) => screen.id}
-            horizontal={layout === "strip"}
-            numColumns={layout === "strip" ? 1 : columnCount}
-            initialScrollIndex={selectedIndex >= visibleCount ? selectedIndex : undefined}
-            maintainVisibleContentPosition={{ disabled: true }}
-            // Recycled cells would be out of order for the Tab key and for screen readers.
-            maxItemsInRecyclePool={0}
-            nestedScrollEnabled
-            keyboardShouldPersistTaps="handled"
-            showsHorizontalScrollIndicator={false}
-            renderItem={({ item: screen }) => (
+          <TileList
+            // A new key starts the list at the selection again.
+            key={`${layout} ${metrics.tilesPerLine} ${metrics.lineLength} ${query}`}
+            screens={matches}
+            metrics={metrics}
+            selectedId={selectedId}
+            renderTile={(screen) => (
               <PickerTile
                 screen={screen}
-                thumbnailSize={thumbnailSize}
+                thumbnailSize={metrics.thumbnailSize}
                 caption={describeScreen?.(screen)}
                 isSelected={selectedIds.includes(screen.id)}
                 isMultiple={isMultiple}
-                onPress={() => pickScreen(screen.id)}
+                onPress={() => onPick(screen.id)}
               />
             )}
           />
