@@ -55,3 +55,13 @@ test("a tap on an orphan in the flow map opens its editor", async () => {
 
   expect(app.getPathname()).toBe(`/project/${projectId}/screen/${ids.Draft}`);
 });
+
+test("the Prototype check opens the screen picked to link to an orphan", async () => {
+  const { app, projectId, ids } = await renderProject();
+  fireEvent.press(await screen.findByRole("button", { name: "1 to check" }));
+  fireEvent.press(await screen.findByText("Link from"));
+
+  fireEvent.press(await screen.findByRole("radio", { name: "Cart" }));
+
+  expect(app.getPathname()).toBe(`/project/${projectId}/screen/${ids.Cart}`);
+});
