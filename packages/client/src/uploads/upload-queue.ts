@@ -7,8 +7,8 @@ import type { PendingUpload } from "./pending-upload";
 import { UPLOAD_QUEUE_NAME, type UploadStore } from "./upload-store";
 
 const MAX_ATTEMPT_COUNT = 5;
-/** Keeps the server's two encoders busy, and leaves a browser connections for edits. */
-const WORKER_COUNT = 3;
+/** Keeps the server's two encoders busy, and leaves two of a browser's six connections for edits. */
+const WORKER_COUNT = 4;
 
 /** An upload with no attempt is waiting for its turn. */
 type UploadAttempt = { phase: "sending"; fraction: number } | { phase: "backoff" | "stalled" };

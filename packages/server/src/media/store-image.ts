@@ -47,15 +47,16 @@ async function writeFiles(
 ): Promise<void> {
   const { mediaStore } = context;
   const original = createReadStream(upload.file.path);
-  try {
-    await mediaStore.writeObject(getOriginalPath(upload), original);
-    for (const { name, content } of renditions)
-      await mediaStore.writeObject(getRenditionPath(upload, name, "webp"), content);
-  } catch (error) {
-    throw translateStorageError(context, upload, error);
-  } finally {
-    original.destroy();
-  }
+  // Every write settles first, so that none can land after a failed upload's files are discarded.
+  const results = await Promise.allSettled([
+    mediaStore.writeObject(getOriginalPath(upload), original),
+    ...renditions.map(({ name, content }) =>
+      mediaStore.writeObject(getRenditionPath(upload, name, "webp"), content),
+    ),
+  ]);
+  original.destroy();
+  const failure = results.find((result) => result.status === "rejected");
+  if (failure) throw translateStorageError(context, upload, failure.reason);
 }
 
 /** The row is inserted last, so an image that has a row has all of its files. */
