@@ -1,10 +1,19 @@
-import type { ReactNode } from "react";
+import { useEffectEvent, useLayoutEffect, useRef, type ReactNode } from "react";
 import type { RasterImageProps } from "./raster-image-props";
 
 export function RasterImage(props: RasterImageProps): ReactNode {
   const { uri, top, width, height, onDecode, onError } = props;
+  const imageRef = useRef<HTMLImageElement>(null);
+  const reportDecode = useEffectEvent(() => onDecode?.());
+  useLayoutEffect(() => {
+    // A preloaded image is complete at once, two frames before its load event and decode().
+    const image = imageRef.current;
+    if (image?.complete && image.naturalWidth > 0) reportDecode();
+  }, [uri]);
   return (
     <img
+      ref={imageRef}
+      decoding="sync"
       alt=""
       src={uri}
       draggable={false}
