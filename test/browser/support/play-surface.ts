@@ -3,7 +3,7 @@ import sharp from "sharp";
 import { dragPointer, pressAt } from "./gestures";
 
 /** Far enough apart that lossy encoding cannot turn one into another. */
-const COLORS = {
+export const COLORS = {
   red: [255, 0, 0],
   lime: [0, 255, 0],
   blue: [0, 0, 255],
