@@ -25,7 +25,7 @@ const config: ExpoConfig = {
   },
   web: { output: "single", favicon: "./assets/favicon.png" },
   plugins: [
-    ["expo-router", { asyncRoutes: { web: true }, sitemap: false }],
+    ["expo-router", { sitemap: false }],
     "expo-font",
     [
       "expo-splash-screen",

@@ -11,7 +11,7 @@ export type Fault =
   | 403
   | 429;
 
-export const SLOW_DELAY_MS = 8000;
+const SLOW_DELAY_MS = 8000;
 export const RETRY_AFTER_SECONDS = 30;
 
 function createInjectedError(fault: Fault) {

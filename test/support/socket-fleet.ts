@@ -9,7 +9,7 @@ import { openProjectClient } from "./sync-client";
 
 const ORG_COUNT = 100;
 const CLIENTS_PER_ORG = 10;
-export const WRITES_PER_SECOND = 200;
+const WRITES_PER_SECOND = 200;
 
 async function openOrg(cluster, orgIndex: number) {
   const connectTo = (member, index) => ({

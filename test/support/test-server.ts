@@ -14,7 +14,7 @@ import { listenOnLoopback } from "../../dev/listen";
 import { startMailCatcher } from "../../dev/mail-catcher";
 import { createThrowawayDatabase } from "./throwaway-database";
 
-export const TEST_SECRET_KEY = "test-secret-key-of-at-least-32-characters";
+const TEST_SECRET_KEY = "test-secret-key-of-at-least-32-characters";
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 

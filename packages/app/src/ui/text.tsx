@@ -6,7 +6,7 @@ import { FONT_FAMILIES } from "./theme/font-families";
 import type { Tone } from "./theme/tokens";
 
 /** Font sizes in the wide and the compact layout. */
-export const TEXT_SIZES = {
+const TEXT_SIZES = {
   caption: { wide: 12, compact: 12 },
   small: { wide: 12, compact: 14 },
   label: { wide: 14, compact: 14 },

@@ -13,7 +13,7 @@ export interface ContentDocument {
 }
 
 /** Builds an object with one entry per entity from a function that is generic in the entity. */
-export function createTables(createTable: <E extends EntityName>(entity: E) => Table<E>): Tables {
+function createTables(createTable: <E extends EntityName>(entity: E) => Table<E>): Tables {
   return {
     folder: createTable("folder"),
     project: createTable("project"),

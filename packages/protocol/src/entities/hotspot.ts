@@ -19,11 +19,11 @@ export const rectSchema = z.object({
   h: extentSchema,
 });
 
-export const linkUrlSchema = createRequiredTextSchema(LIMITS.urlLength, URL_MESSAGE)
+const linkUrlSchema = createRequiredTextSchema(LIMITS.urlLength, URL_MESSAGE)
   .refine((text) => normalizeLinkUrl(text) !== null, URL_MESSAGE)
   .overwrite((text) => normalizeLinkUrl(text) ?? text);
 
-export const durationMsSchema = z
+const durationMsSchema = z
   .int(DURATION_MESSAGE)
   .min(LIMITS.transitionMs.min, DURATION_MESSAGE)
   .max(LIMITS.transitionMs.max, DURATION_MESSAGE);

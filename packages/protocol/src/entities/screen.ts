@@ -12,7 +12,7 @@ export const mediaKeySchema = z.string().regex(/^[\w-]{16,64}$/, "This isn't a v
 
 export const barHeightSchema = z.int32(BAR_MESSAGE).min(0, BAR_MESSAGE);
 
-export const timerMsSchema = z
+const timerMsSchema = z
   .int(TIMER_MESSAGE)
   .min(LIMITS.timerMs.min, TIMER_MESSAGE)
   .max(LIMITS.timerMs.max, TIMER_MESSAGE);

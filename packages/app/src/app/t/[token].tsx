@@ -1,1 +1,6 @@
-export { TesterPage as default } from "@/features/tester/tester-page";
+import type { ReactNode } from "react";
+import { DeferredPage } from "@/features/shell/deferred-page";
+
+export default function TesterRoute(): ReactNode {
+  return <DeferredPage name="TesterPage" />;
+}

@@ -8,6 +8,7 @@ import { useDocument } from "@/data/use-document";
 import { useOrgs } from "@/data/use-orgs";
 import { useCacheProjectImages } from "@/features/images/use-image-cache";
 import { EmptyState, ErrorState, LoadingState } from "@/ui/states";
+import { usePreloadDeferredPages } from "./deferred-page";
 import { HomeButton } from "./fallback-pages";
 import { Page } from "./page";
 
@@ -63,6 +64,7 @@ export function OrgScope({ children }: { children: ReactNode }): ReactNode {
 
 /** Renders `children` once the project in the route's `projectId`, and its org, have loaded. */
 export function ProjectScope({ children }: { children: ReactNode }): ReactNode {
+  usePreloadDeferredPages();
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const { document, error, refetch } = useDocument({ kind: "project", id: projectId });
   const view = document && selectProjectView(document);

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { ApiDocsPage } from "@/features/api-docs/api-docs-page";
+import { DeferredPage } from "@/features/shell/deferred-page";
 import { ProjectScope } from "@/features/shell/scopes";
 
 export default function ApiDocsRoute(): ReactNode {
   return (
     <ProjectScope>
-      <ApiDocsPage />
+      <DeferredPage name="ApiDocsPage" />
     </ProjectScope>
   );
 }

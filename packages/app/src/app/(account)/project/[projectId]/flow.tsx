@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { FlowMapPage } from "@/features/flow-map/flow-map-page";
+import { DeferredPage } from "@/features/shell/deferred-page";
 import { ProjectScope } from "@/features/shell/scopes";
 
 export default function FlowMapRoute(): ReactNode {
   return (
     <ProjectScope>
-      <FlowMapPage />
+      <DeferredPage name="FlowMapPage" />
     </ProjectScope>
   );
 }

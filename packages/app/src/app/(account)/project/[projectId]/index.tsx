@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { ScreensPage } from "@/features/project/screens-page";
+import { DeferredPage } from "@/features/shell/deferred-page";
 import { ProjectScope } from "@/features/shell/scopes";
 
 export default function ScreensRoute(): ReactNode {
   return (
     <ProjectScope>
-      <ScreensPage />
+      <DeferredPage name="ScreensPage" />
     </ProjectScope>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { PlayPage } from "@/features/play/play-page";
+import { DeferredPage } from "@/features/shell/deferred-page";
 import { ProjectScope } from "@/features/shell/scopes";
 
 export default function PlayRoute(): ReactNode {
   return (
     <ProjectScope>
-      <PlayPage />
+      <DeferredPage name="PlayPage" />
     </ProjectScope>
   );
 }

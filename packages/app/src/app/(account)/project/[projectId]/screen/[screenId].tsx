@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { EditorPage } from "@/features/editor/editor-page";
+import { DeferredPage } from "@/features/shell/deferred-page";
 import { ProjectScope } from "@/features/shell/scopes";
 
 export default function EditorRoute(): ReactNode {
   return (
     <ProjectScope>
-      <EditorPage />
+      <DeferredPage name="EditorPage" />
     </ProjectScope>
   );
 }

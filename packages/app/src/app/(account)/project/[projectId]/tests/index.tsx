@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
+import { DeferredPage } from "@/features/shell/deferred-page";
 import { ProjectScope } from "@/features/shell/scopes";
-import { TestsPage } from "@/features/tests/tests-page";
 
 export default function TestsRoute(): ReactNode {
   return (
     <ProjectScope>
-      <TestsPage />
+      <DeferredPage name="TestsPage" />
     </ProjectScope>
   );
 }

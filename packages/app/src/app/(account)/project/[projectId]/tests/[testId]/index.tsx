@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
+import { DeferredPage } from "@/features/shell/deferred-page";
 import { ProjectScope } from "@/features/shell/scopes";
-import { TestPage } from "@/features/tests/test-page";
 
 export default function TestRoute(): ReactNode {
   return (
     <ProjectScope>
-      <TestPage />
+      <DeferredPage name="TestPage" />
     </ProjectScope>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
+import { DeferredPage } from "@/features/shell/deferred-page";
 import { ProjectScope } from "@/features/shell/scopes";
-import { PreviewPage } from "@/features/tester/preview-page";
 
 export default function TestPreviewRoute(): ReactNode {
   return (
     <ProjectScope>
-      <PreviewPage />
+      <DeferredPage name="PreviewPage" />
     </ProjectScope>
   );
 }

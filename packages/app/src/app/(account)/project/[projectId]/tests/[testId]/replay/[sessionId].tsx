@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { ReplayPage } from "@/features/replay/replay-page";
+import { DeferredPage } from "@/features/shell/deferred-page";
 import { ProjectScope } from "@/features/shell/scopes";
 
 export default function ReplayRoute(): ReactNode {
   return (
     <ProjectScope>
-      <ReplayPage />
+      <DeferredPage name="ReplayPage" />
     </ProjectScope>
   );
 }

@@ -1,0 +1,29 @@
+import { ApiDocsPage } from "@/features/api-docs/api-docs-page";
+import { EditorPage } from "@/features/editor/editor-page";
+import { FlowMapPage } from "@/features/flow-map/flow-map-page";
+import { PlayPage } from "@/features/play/play-page";
+import { ScreensPage } from "@/features/project/screens-page";
+import { ReplayPage } from "@/features/replay/replay-page";
+import { PreviewPage } from "@/features/tester/preview-page";
+import { TesterPage } from "@/features/tester/tester-page";
+import { TestPage } from "@/features/tests/test-page";
+import { TestsPage } from "@/features/tests/tests-page";
+
+/**
+ * The pages that need the gesture and animation libraries. On the web they are one chunk, because
+ * Metro moves whatever two chunks share into the first load.
+ */
+export const DEFERRED_PAGES = {
+  ApiDocsPage,
+  EditorPage,
+  FlowMapPage,
+  PlayPage,
+  ScreensPage,
+  ReplayPage,
+  PreviewPage,
+  TesterPage,
+  TestPage,
+  TestsPage,
+};
+
+export type DeferredPageName = keyof typeof DEFERRED_PAGES;
