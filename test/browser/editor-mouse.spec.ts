@@ -4,6 +4,7 @@ import {
   dragOnPicture,
   fetchHotspotBoxes,
   getPicture,
+  holdDrag,
   measurePicture,
   openNewProject,
   pressPicture,
@@ -11,7 +12,6 @@ import {
 } from "./support/editor";
 import { BUTTON_BOX, CARD_BOX, CARD_IMAGE, LINKED_SCREENS } from "./support/editor-screens";
 import { expect, test } from "./support/fixtures";
-import { openPointer } from "./support/gestures";
 import { getPlaySurface } from "./support/play-surface";
 
 const SECOND_BOX = [210, 720, 120, 60];
@@ -19,14 +19,6 @@ const SECOND_BOX = [210, 720, 120, 60];
 /** Detection works on a reduced image, so each edge is matched to within 5 points. */
 function matchDetectedBox(box: number[]) {
   return box.map((value) => expect.closeTo(value, -1));
-}
-
-async function holdDrag(page, start, end) {
-  const [windowStart, windowEnd] = await toWindowPoints(page, start, end);
-  const pointer = await openPointer(page);
-  await pointer.start(windowStart);
-  await pointer.move(windowEnd);
-  return pointer;
 }
 
 test.describe("with a mouse and a keyboard @mouse", () => {

@@ -1,6 +1,7 @@
 import {
   dragOnPicture,
   enterText,
+  getPicture,
   getScreenSettingsControl,
   getTargetOption,
   openNewProject,
@@ -65,6 +66,7 @@ test("a loading screen given a 2 s timer advances after 2 s", async ({ page, adm
   await expect(page.getByRole("textbox", { name: "Moves on after" })).toHaveValue("1.5");
   await enterText(page, "Moves on after", "2");
   await page.keyboard.press("]");
+  await expect(getPicture(page)).toHaveAccessibleName("Picture of Start");
   await press(page.getByRole("button", { name: "Play from here" }));
   await surface.expectScreen("Start");
   const time = await freezeTime(page);

@@ -4,7 +4,7 @@ import type { TestMember } from "../../support/accounts";
 import { fetchProject } from "../../support/content";
 import { toPixelBox } from "../../support/editor-scene";
 import { createPlayProject } from "../../support/play-project";
-import { dragPointer, pressAt } from "./gestures";
+import { openPointer, pressAt } from "./gestures";
 
 /** Positions are given in points of a design of this width, whatever the zoom. */
 const DESIGN_WIDTH = 390;
@@ -45,9 +45,24 @@ export async function pressPicture(page: Page, point: DesignPoint) {
   await pressAt(page, windowPoint);
 }
 
-export async function dragOnPicture(page: Page, start: DesignPoint, end: DesignPoint) {
+/** Returns the pointer, still held down at `end`. */
+export async function holdDrag(page: Page, start: DesignPoint, end: DesignPoint) {
   const [windowStart, windowEnd] = await toWindowPoints(page, start, end);
-  await dragPointer(page, windowStart, windowEnd);
+  const pointer = await openPointer(page);
+  await pointer.start(windowStart);
+  await pointer.move({
+    x: (windowStart.x + windowEnd.x) / 2,
+    y: (windowStart.y + windowEnd.y) / 2,
+  });
+  await pointer.move(windowEnd);
+  return pointer;
+}
+
+export async function dragOnPicture(page: Page, start: DesignPoint, end: DesignPoint) {
+  const pointer = await holdDrag(page, start, end);
+  // Chromium takes a finger that lifts while moving for a fling, and the next tap for stopping it.
+  await measurePicture(page);
+  await pointer.end();
 }
 
 export function getTargetOption(page: Page, screenName: string) {
@@ -84,4 +99,6 @@ export async function enterText(page: Page, label: string, text: string) {
   const field = page.getByRole("textbox", { name: label, exact: true });
   await field.fill(text);
   await field.press("Enter");
+  // react-native-web blurs the field, which commits it, in a later task.
+  await expect(field).not.toBeFocused();
 }
