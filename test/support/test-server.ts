@@ -10,6 +10,7 @@ import { createSmtpMailer } from "@taptrail/server/mail/mailer";
 import { createDirectoryStore } from "@taptrail/server/media/directory-store";
 import { WEB_APP_DIRECTORY } from "@taptrail/server/paths";
 import { startServer } from "@taptrail/server/server";
+import { runStatement } from "../../dev/database";
 import { listenOnLoopback } from "../../dev/listen";
 import { startMailCatcher } from "../../dev/mail-catcher";
 import { createThrowawayDatabase } from "./throwaway-database";
@@ -29,8 +30,12 @@ function createAdjustableClock() {
 }
 
 /** The real server, in this process, with its own database, media directory and SMTP catcher. */
-export async function startTestServer(overrides: Partial<ServerDependencies> = {}) {
+export async function startTestServer({
+  databaseDump,
+  ...overrides
+}: Partial<ServerDependencies> & { databaseDump?: string } = {}) {
   const database = await createThrowawayDatabase();
+  if (databaseDump) await runStatement(database.url, databaseDump);
   const mediaDirectory = await mkdtemp(join(tmpdir(), "taptrail-media-"));
   const mailCatcher = await startMailCatcher();
   const httpServer = createServer();
