@@ -8,8 +8,8 @@ export type OrderedEntity = "section" | "screen";
 // Sparse values let a move write one row. Siblings are renumbered only when a gap is exhausted.
 const ORDER_GAP = 1024;
 
-function renumberRows<E extends OrderedEntity>(draft: Draft, entity: E, rows: Row<E>[]): void {
-  rows.forEach((row, index) =>
+function renumberRows<E extends OrderedEntity>(draft: Draft, entity: E): void {
+  sortByOrder<Row<E>>(draft.tables[entity].values()).forEach((row, index) =>
     draft.putRow(entity, { ...row, order: (index + 1) * ORDER_GAP }, []),
   );
 }
@@ -20,9 +20,15 @@ export function getNextOrder(draft: Draft, entity: OrderedEntity): number {
   return maxOrder + ORDER_GAP;
 }
 
-function findFreeOrder(siblings: { order: number }[], index: number): number | null {
-  const lowerBound = siblings[index - 1]?.order ?? 0;
-  const upperBound = siblings[index]?.order ?? lowerBound + 2 * ORDER_GAP;
+/** An unused `order` directly after `afterId`, or null when the gap there is exhausted. */
+function findFreeOrder(draft: Draft, entity: OrderedEntity, afterId: string | null): number | null {
+  const rows = draft.tables[entity];
+  const lowerBound = afterId === null ? 0 : rows.get(afterId)?.order;
+  if (lowerBound === undefined)
+    throw new ApiError("invalid", `That ${entity} isn't in this project`, { field: "afterId" });
+  let upperBound = lowerBound + 2 * ORDER_GAP;
+  for (const { order } of rows.values())
+    if (order > lowerBound) upperBound = Math.min(upperBound, order);
   return upperBound - lowerBound > 1 ? Math.floor((lowerBound + upperBound) / 2) : null;
 }
 
@@ -34,17 +40,11 @@ export function moveRow<E extends OrderedEntity>(
   afterId: string | null,
 ): void {
   if (afterId === id) return;
-  const siblings = sortByOrder<Row<E>>(draft.tables[entity].values()).filter(
-    (row) => row.id !== id,
-  );
-  const index = siblings.findIndex((row) => row.id === afterId) + 1;
-  if (afterId !== null && index === 0) {
-    throw new ApiError("invalid", `That ${entity} isn't in this project`, { field: "afterId" });
-  }
-  let order = findFreeOrder(siblings, index);
+  const order = findFreeOrder(draft, entity, afterId);
   if (order === null) {
-    renumberRows(draft, entity, siblings);
-    order = (index + 0.5) * ORDER_GAP;
+    renumberRows(draft, entity);
+    moveRow(draft, entity, id, afterId);
+  } else {
+    draft.putRow(entity, { ...draft.requireRow(entity, id), order }, ["afterId"]);
   }
-  draft.putRow(entity, { ...draft.requireRow(entity, id), order }, ["afterId"]);
 }

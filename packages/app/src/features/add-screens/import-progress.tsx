@@ -7,8 +7,8 @@ import { ProgressBar } from "@/ui/states";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
 
-/** Shorter work shows no progress, which would only flicker. */
-const PROGRESS_DELAY_MS = 150;
+/** Shorter work shows no progress, and a render per item would cost more than the item. */
+const PROGRESS_INTERVAL_MS = 150;
 
 const progressStore = createStore<{ label: string; fraction: number } | null>(() => null);
 
@@ -18,10 +18,11 @@ export async function runWithProgress<Item>(
   items: Item[],
   processItem: (item: Item) => Promise<void>,
 ): Promise<void> {
-  const startTime = Date.now();
+  let lastUpdateTime = Date.now();
   try {
     for (const [index, item] of items.entries()) {
-      if (Date.now() - startTime > PROGRESS_DELAY_MS) {
+      if (Date.now() - lastUpdateTime > PROGRESS_INTERVAL_MS) {
+        lastUpdateTime = Date.now();
         const label = `${verb} ${index + 1} of ${items.length}`;
         progressStore.setState({ label, fraction: index / items.length }, true);
       }

@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { RADIUS } from "../theme/tokens";
+import { registerOpenPanel } from "./toast";
 
 export const PANEL_HANDLE_HEIGHT = 20;
 export const PANEL_TOP_MARGIN = 24;
@@ -16,6 +17,7 @@ export function PanelHandle(): ReactNode {
 }
 
 export function PanelSurface({ children }: { children?: ReactNode }): ReactNode {
+  useEffect(() => registerOpenPanel(), []);
   return <View style={styles.surface}>{children}</View>;
 }
 

@@ -47,12 +47,16 @@ function ToastView({ toast }: { toast: Toast }): ReactNode {
 }
 
 export function ToastHost(): ReactNode {
-  const { toasts } = useStore(toastStore);
-  const bottom = useSafeAreaInsets().bottom + (useIsCompact() ? COMPACT_BOTTOM_OFFSET : 24);
+  const { toasts, openPanelCount } = useStore(toastStore);
+  const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + (useIsCompact() ? COMPACT_BOTTOM_OFFSET : 24);
   if (toasts.length === 0) return null;
   return (
     <TopLayer>
-      <View pointerEvents="box-none" style={styles.stack(bottom)}>
+      <View
+        pointerEvents="box-none"
+        style={[styles.stack, openPanelCount > 0 ? { top: insets.top + 4 } : { bottom }]}
+      >
         {toasts.map((toast) => (
           <ToastView key={toast.id} toast={toast} />
         ))}
@@ -62,15 +66,14 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  stack: (bottom: number) => ({
+  stack: {
     position: "absolute",
     zIndex: 10_000,
     left: 16,
     right: 16,
-    bottom,
     alignItems: "center",
     gap: 8,
-  }),
+  },
   toast: {
     maxWidth: "100%",
     flexDirection: "row",

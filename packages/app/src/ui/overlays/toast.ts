@@ -15,7 +15,10 @@ export interface Toast {
   action?: ToastAction;
 }
 
-export const toastStore = createStore<{ toasts: Toast[] }>(() => ({ toasts: [] }));
+export const toastStore = createStore<{ toasts: Toast[]; openPanelCount: number }>(() => ({
+  toasts: [],
+  openPanelCount: 0,
+}));
 
 let lastToastId = 0;
 
@@ -40,4 +43,12 @@ export function showErrorToast(error: unknown): void {
 
 export function dismissToast(id: number): void {
   toastStore.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
+}
+
+/** Moves toasts to the top, clear of a bottom panel, until the returned function is called. */
+export function registerOpenPanel(): () => void {
+  const adjustCount = (delta: number): void =>
+    toastStore.setState(({ openPanelCount }) => ({ openPanelCount: openPanelCount + delta }));
+  adjustCount(1);
+  return () => adjustCount(-1);
 }
