@@ -88,7 +88,6 @@ export function UsedOn({ endpoint }: { endpoint: Endpoint }): ReactNode {
       )}
       {hiddenCount > 0 && (
         <Row>
-          {" "}
           <Button
             label={`Show ${formatCount(Math.min(hiddenCount, TILE_PAGE_SIZE), "more screen")}`}
             onPress={() => setTileCount(tileCount + TILE_PAGE_SIZE)}
