@@ -5,6 +5,8 @@ import type {
 } from "@taptrail/client/storage/key-value-store";
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 
+const storesByName = new Map<string, Promise<KeyValueStore>>();
+
 function getKeyRange(prefix: string): string[] {
   return [prefix, `${prefix}\uffff`];
 }
@@ -23,7 +25,7 @@ function runWrite(database: SQLiteDatabase, write: StorageWrite): Promise<unknow
   );
 }
 
-export async function openStorage(name: string): Promise<KeyValueStore> {
+async function createStore(name: string): Promise<KeyValueStore> {
   const database = await openDatabaseAsync(`${name}.db`);
   await database.execAsync(
     "pragma journal_mode = wal; pragma secure_delete = on; create table if not exists entries (key text primary key, value text not null)",
@@ -58,4 +60,14 @@ export async function openStorage(name: string): Promise<KeyValueStore> {
         }),
       ),
   };
+}
+
+/**
+ * Opens each database once per process. On Android a second handle shares the first one's native
+ * connection, which expo-sqlite closes as soon as either handle is garbage-collected.
+ */
+export function openStorage(name: string): Promise<KeyValueStore> {
+  const store = storesByName.get(name) ?? createStore(name);
+  storesByName.set(name, store);
+  return store;
 }
