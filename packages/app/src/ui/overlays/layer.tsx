@@ -1,6 +1,6 @@
 import { Portal } from "@gorhom/portal";
 import { use, useEffect, useEffectEvent, type ReactNode } from "react";
-import { BackHandler, View } from "react-native";
+import { BackHandler, Keyboard, View } from "react-native";
 import { AccountContext } from "@/data/account";
 import { OrgContext, ProjectContext } from "@/data/page-scope";
 import type { LayerProps } from "./layer-props";
@@ -18,6 +18,9 @@ export function Layer({ label, onClose, children }: LayerProps): ReactNode {
     });
     return () => subscription.remove();
   }, []);
+  // A field below the layer would keep the keyboard open over it. The portal mounts `children`
+  // after this effect, so their `autoFocus` is unaffected.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
