@@ -15,6 +15,7 @@ import {
   PanelHandle,
   PanelSurface,
 } from "./panel-parts";
+import { useRevealFocusedInput } from "./use-reveal-focused-input";
 
 const ANIMATION_CONFIG = { duration: MOTION_MS.regular };
 
@@ -37,6 +38,8 @@ interface BottomPanelProps {
 /** A bottom sheet sized to its content. It is not modal: the view behind it stays usable. */
 export function BottomPanel({ onClose, onHeightChange, children }: BottomPanelProps): ReactNode {
   const sheetRef = useRef<BottomSheet>(null);
+  const contentRef = useRef<View>(null);
+  const scrollProps = useRevealFocusedInput(contentRef);
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - PANEL_TOP_MARGIN;
 
@@ -66,8 +69,9 @@ export function BottomPanel({ onClose, onHeightChange, children }: BottomPanelPr
         maxDynamicContentSize={maxHeight}
         onClose={handleClose}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
           <PlainView
+            ref={contentRef}
             style={{ paddingBottom: Math.max(insets.bottom, PANEL_BOTTOM_PADDING) }}
             onLayout={({ nativeEvent }) =>
               onHeightChange?.(Math.min(nativeEvent.layout.height + PANEL_HANDLE_HEIGHT, maxHeight))
