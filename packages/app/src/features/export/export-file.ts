@@ -7,6 +7,6 @@ import { Directory, File, Paths } from "expo-file-system";
 export function prepareExportFile(storageName: string, fileName: string): File {
   const directory = new Directory(Paths.document, storageName, "exports");
   if (directory.exists) directory.delete();
-  directory.create();
+  directory.create({ intermediates: true });
   return new File(directory, fileName);
 }
