@@ -44,6 +44,8 @@ export function PageStack(): ReactNode {
           animation: isCompact && !PEER_ROUTE_PATTERN.test(route.name) ? "default" : "none",
           // A replaced page leaves with its own animation, so that a change of tab has none.
           animationTypeForReplace: "pop",
+          // iOS 26 swipes back from anywhere, which competes with the flow map and the timeline.
+          fullScreenGestureEnabled: false,
         })}
         layout={({ state, children }) => (
           <StackRoutesContext value={state.routes}>{children}</StackRoutesContext>
