@@ -37,7 +37,7 @@ function FilePreview({ image }: { image: PickedImage }): ReactNode {
   }, [image.file]);
   const { width } = PREVIEW_SIZE;
   const height = (width * image.height) / image.width;
-  return uri ? <RasterImage uri={uri} top={0} width={width} height={height} /> : null;
+  return uri ? <RasterImage uri={uri} isOriginal top={0} width={width} height={height} /> : null;
 }
 
 interface ReviewRowProps {

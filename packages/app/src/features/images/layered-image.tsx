@@ -55,6 +55,7 @@ export function LayeredImage(props: LayeredImageProps): ReactNode {
       {hasPreview && localCopy.uri ? (
         <RasterImage
           uri={localCopy.uri}
+          isOriginal
           top={0}
           width={width}
           height={height}
