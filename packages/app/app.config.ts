@@ -1,10 +1,23 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withAndroidManifest } from "expo/config-plugins";
 import manifest from "./package.json";
 
 const APPLICATION_ID = "app.taptrail";
 
 const MICROPHONE_PERMISSION =
   "Taptrail records your voice during a usability test, and only after you allow it.";
+
+const LOCAL_NETWORK_PERMISSION =
+  "Taptrail connects to your team's server when it is on the same network as this device.";
+
+/** Android release builds refuse http, which a server on an office network may use. */
+function withCleartextTraffic(expoConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(expoConfig, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    application.$["android:usesCleartextTraffic"] = "true";
+    return modConfig;
+  });
+}
 
 const config: ExpoConfig = {
   name: "Taptrail",
@@ -13,7 +26,11 @@ const config: ExpoConfig = {
   version: manifest.version,
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    infoPlist: { NSLocalNetworkUsageDescription: LOCAL_NETWORK_PERMISSION },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
@@ -55,4 +72,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withCleartextTraffic(config);

@@ -17,10 +17,11 @@ function findAndroidPermission(name) {
     .find((attributes) => attributes["android:name"] === `android.permission.${name}`);
 }
 
-test("iOS can ask only for the microphone and the photo library", () => {
+test("iOS can ask only for the local network, the microphone and the photo library", () => {
   const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));
 
   expect(usageKeys.sort()).toEqual([
+    "NSLocalNetworkUsageDescription",
     "NSMicrophoneUsageDescription",
     "NSPhotoLibraryUsageDescription",
   ]);
@@ -34,4 +35,10 @@ test("Android keeps the microphone permission", () => {
   expect(findAndroidPermission("RECORD_AUDIO")).toEqual({
     "android:name": "android.permission.RECORD_AUDIO",
   });
+});
+
+test("Android release builds can connect to an http server", () => {
+  const [application] = android.manifest.manifest.application;
+
+  expect(application.$["android:usesCleartextTraffic"]).toBe("true");
 });
