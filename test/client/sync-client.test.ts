@@ -4,7 +4,7 @@ import { RETRY_AFTER_SECONDS } from "../in-memory/fault-switch";
 import { createInMemoryServer } from "../in-memory/in-memory-server";
 import { createInMemoryStorage } from "../in-memory/key-value-store";
 import { createProject, fetchProject, sendEdits } from "../support/content";
-import { buildUpdate } from "../support/edits";
+import { buildCreate, buildUpdate } from "../support/edits";
 import { openProjectClient } from "../support/sync-client";
 
 beforeEach(() => void vi.useFakeTimers());
@@ -18,8 +18,8 @@ async function createFixture() {
   const storage = createInMemoryStorage();
   const onUnauthorized = vi.fn();
   const buildRename = (name) => buildUpdate("project", projectId, { name });
-  async function openClient() {
-    const client = await openProjectClient(projectId, {
+  async function openClient(openedProjectId = projectId) {
+    const client = await openProjectClient(openedProjectId, {
       backend: server.createBackend(editor),
       socket: server.createSocket(editor),
       storage,
@@ -50,11 +50,27 @@ async function renameDuringFault(fault) {
   return fixture;
 }
 
+/** Creates the project "New" through the queue, so that the client never fetches its document. */
+async function createThroughQueue() {
+  const fixture = await createFixture();
+  const edit = buildCreate("project", { orgId: fixture.editor.orgId, name: "New" });
+  fixture.client.dispatch({ kind: "project", id: edit.id }, [edit]);
+  await vi.advanceTimersByTimeAsync(0);
+  return { ...fixture, newProjectId: edit.id };
+}
+
 describe("the edit queue", () => {
   test("an offline edit is still shown after a restart without a connection", async () => {
     const { client, openClient } = await renameDuringFault("unreachable");
     client.close();
     expect((await openClient()).getView().project.name).toBe("Renamed");
+  });
+
+  test("an acknowledged new project opens after a restart without a connection", async () => {
+    const { server, client, openClient, newProjectId } = await createThroughQueue();
+    client.close();
+    server.faults.fault = "unreachable";
+    expect((await openClient(newProjectId)).getView().project.name).toBe("New");
   });
 
   test("an edit whose response is lost is applied once", async () => {
@@ -107,6 +123,15 @@ describe("the edit queue", () => {
     expect((await fetchServerProject()).name).toBe("Renamed");
   });
 
+  test("the queue drains although storage can no longer be read", async () => {
+    const { client, storage, buildRename, fetchServerProject } = await createFixture();
+    storage.list = () => Promise.reject(new Error("Storage connection lost"));
+    client.applyEdits(buildRename("First"));
+    client.applyEdits(buildRename("Second"));
+    await vi.advanceTimersByTimeAsync(0);
+    expect((await fetchServerProject()).name).toBe("Second");
+  });
+
   test("an unreadable stored op is counted and kept", async () => {
     const { storage, openClient } = await createFixture();
     storage.entries.set("op/0-future", '{"format":99}');
@@ -151,7 +176,7 @@ describe("live updates", () => {
   });
 
   test("removal from the org clears it from storage", async () => {
-    const { server, editor, storage } = await createFixture();
+    const { server, editor, storage } = await createThroughQueue();
     server.setRole(editor.orgId, editor.user.id, null);
     await vi.advanceTimersByTimeAsync(1000);
     expect([...storage.entries].filter((entry) => entry.join().includes(editor.orgId))).toEqual([]);

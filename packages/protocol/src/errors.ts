@@ -43,3 +43,7 @@ export class ApiError extends Error {
 export function isRefusal(error: unknown): error is ApiError & { code: "forbidden" | "invalid" } {
   return error instanceof ApiError && (error.code === "forbidden" || error.code === "invalid");
 }
+
+export function isUnauthorized(error: unknown): boolean {
+  return error instanceof ApiError && error.code === "unauthorized";
+}

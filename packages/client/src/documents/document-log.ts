@@ -14,6 +14,7 @@ const COMPACTION_THRESHOLD = 200;
 
 /** Stores a document as a snapshot plus later changes, so one edit writes only its own rows. */
 export interface DocumentLog {
+  /** Returns null when the document is not stored, or storage cannot be read. */
   readDocument(scope: Scope): Promise<ContentDocument | null>;
   writeSnapshot(document: ContentDocument): void;
   appendChange(change: Change): void;
@@ -33,6 +34,15 @@ function getIndexPrefix(orgId: string): string {
   return `document-index/${orgId}/`;
 }
 
+function createIndexWrite(orgId: string, scope: Scope): StorageWrite {
+  return { type: "put", key: getIndexPrefix(orgId) + scope.id, value: JSON.stringify(scope) };
+}
+
+/** A project's first change lists all of its rows, so it serves as a snapshot. */
+export function isProjectCreation({ scope, version }: Change): boolean {
+  return scope.kind === "project" && version === 1;
+}
+
 export function createDocumentLog(storage: KeyValueStore): DocumentLog {
   let lastWrite = Promise.resolve();
 
@@ -45,11 +55,11 @@ export function createDocumentLog(storage: KeyValueStore): DocumentLog {
     const { scope, tables } = document;
     const prefix = getPrefix(scope);
     const orgId = tables.project.get(scope.id)?.orgId ?? scope.id;
-    write(
-      { type: "delete-prefix", prefix },
-      { type: "put", key: getIndexPrefix(orgId) + scope.id, value: JSON.stringify(scope) },
-      { type: "put", key: `${prefix}snapshot`, value: JSON.stringify(createSnapshot(document)) },
-    );
+    write({ type: "delete-prefix", prefix }, createIndexWrite(orgId, scope), {
+      type: "put",
+      key: `${prefix}snapshot`,
+      value: JSON.stringify(createSnapshot(document)),
+    });
   }
 
   async function readDocument(scope: Scope): Promise<ContentDocument | null> {
@@ -59,13 +69,13 @@ export function createDocumentLog(storage: KeyValueStore): DocumentLog {
       storage.list(`${prefix}change/`),
       storage.list(`${prefix}project/`),
     ]);
-    const snapshot = parseJson(changeSchema, snapshotText ?? "");
+    const changes = changeEntries.flatMap(({ value }) => parseJson(changeSchema, value) ?? []);
+    const snapshot = parseJson(changeSchema, snapshotText ?? "") ?? changes.find(isProjectCreation);
     if (!snapshot) return null;
 
     let document = createDocument(snapshot);
-    for (const { value } of changeEntries) {
-      const change = parseJson(changeSchema, value);
-      if (change?.version === document.version + 1) document = applyChange(document, change);
+    for (const change of changes) {
+      if (change.version === document.version + 1) document = applyChange(document, change);
     }
     const project = projectEntries.flatMap(({ value }) => parseJson(projectSchema, value) ?? []);
     document = { ...document, tables: mergeRows(document.tables, { project }) };
@@ -74,11 +84,15 @@ export function createDocumentLog(storage: KeyValueStore): DocumentLog {
   }
 
   return {
-    readDocument,
+    readDocument: (scope) => readDocument(scope).catch(() => null),
     writeSnapshot,
     appendChange(change) {
       const key = `${getPrefix(change.scope)}change/${String(change.version).padStart(10, "0")}`;
-      write({ type: "put", key, value: JSON.stringify(change) });
+      const createdProjects = isProjectCreation(change) ? (change.rows.project ?? []) : [];
+      write(
+        { type: "put", key, value: JSON.stringify(change) },
+        ...createdProjects.map(({ orgId }) => createIndexWrite(orgId, change.scope)),
+      );
     },
     writeListedProject(project) {
       const key = `${getPrefix({ kind: "org", id: project.orgId })}project/${project.id}`;

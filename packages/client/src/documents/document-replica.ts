@@ -10,7 +10,7 @@ import type { Change, Scope } from "@taptrail/protocol/changes";
 import type { Project } from "@taptrail/protocol/entities/project";
 import { getDocumentRoute } from "@taptrail/protocol/routes/content";
 import type { Backend } from "../transport/backend";
-import type { DocumentLog } from "./document-log";
+import { isProjectCreation, type DocumentLog } from "./document-log";
 
 export interface ReplicaDependencies {
   backend: Backend;
@@ -53,7 +53,9 @@ export class DocumentReplica {
 
   hydrate(): Promise<void> {
     this.hydration ??= this.dependencies.log.readDocument(this.scope).then((storedDocument) => {
-      if (storedDocument) this.publishDocument(storedDocument);
+      // Socket events alone can have built a newer copy of a new project.
+      if (storedDocument && storedDocument.version >= (this.document?.version ?? 0))
+        this.publishDocument(storedDocument);
     });
     return this.hydration;
   }
@@ -74,10 +76,7 @@ export class DocumentReplica {
 
   receiveChange(change: Change): void {
     const baseDocument =
-      this.document ??
-      (change.version === 1 && this.scope.kind === "project"
-        ? createEmptyDocument(this.scope)
-        : null);
+      this.document ?? (isProjectCreation(change) ? createEmptyDocument(this.scope) : null);
     if (baseDocument || this.activeFetch) this.bufferedChanges.set(change.version, change);
     if (baseDocument) this.publishDocument(baseDocument);
   }

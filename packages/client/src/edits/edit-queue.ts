@@ -1,8 +1,8 @@
-import { ApiError, isRefusal } from "@taptrail/protocol/errors";
+import { ApiError, isRefusal, isUnauthorized } from "@taptrail/protocol/errors";
 import type { DocumentStore } from "../documents/document-store";
 import type { TabChannel } from "../storage/tab-channel";
 import type { Backend } from "../transport/backend";
-import { getBackoffDelay } from "../transport/backoff";
+import { getRetryDelay } from "../transport/backoff";
 import { EDIT_QUEUE_NAME, type OpStore } from "./op-store";
 import type { PendingOp } from "./pending-op";
 import { sendOp } from "./send-op";
@@ -52,7 +52,8 @@ export function createEditQueue({
   }
 
   async function drainQueue(): Promise<void> {
-    await opStore.reload();
+    // When storage cannot be read, the ops in memory are still sent.
+    await opStore.reload().catch(() => {});
     for (let op = getNextOp(); op; op = getNextOp()) {
       await deliverOp(op);
       failureCount = 0;
@@ -66,15 +67,11 @@ export function createEditQueue({
   }
 
   function handleFailure(error: unknown): void {
-    const apiError = error instanceof ApiError ? error.body : null;
-    if (apiError?.code === "unauthorized") status = "stopped";
+    if (isUnauthorized(error)) status = "stopped";
     if (status === "stopped") return;
     status = "backoff";
     failureCount += 1;
-    backoffTimer = setTimeout(
-      retryNow,
-      Math.max((apiError?.retryAfter ?? 0) * 1000, getBackoffDelay(failureCount)),
-    );
+    backoffTimer = setTimeout(retryNow, getRetryDelay(error, failureCount));
   }
 
   function startSending(): void {

@@ -1,4 +1,4 @@
-import { ApiError } from "@taptrail/protocol/errors";
+import { ApiError, isUnauthorized } from "@taptrail/protocol/errors";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { UnreachableError, type Backend } from "./backend";
 
@@ -39,7 +39,7 @@ export function monitorBackend(
       } catch (error) {
         if (error instanceof UnreachableError) setReachable(false);
         if (error instanceof ApiError) setReachable(true);
-        if (error instanceof ApiError && error.code === "unauthorized") onUnauthorized();
+        if (isUnauthorized(error)) onUnauthorized();
         throw error;
       } finally {
         clearTimeout(slowTimer);

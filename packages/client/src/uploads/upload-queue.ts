@@ -1,8 +1,8 @@
-import { ApiError } from "@taptrail/protocol/errors";
+import { isUnauthorized } from "@taptrail/protocol/errors";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { TabChannel } from "../storage/tab-channel";
 import type { CallOptions } from "../transport/backend";
-import { getBackoffDelay } from "../transport/backoff";
+import { getRetryDelay } from "../transport/backoff";
 import type { PendingUpload } from "./pending-upload";
 import { UPLOAD_QUEUE_NAME, type UploadStore } from "./upload-store";
 
@@ -56,8 +56,7 @@ export function createUploadQueue(dependencies: UploadQueueDependencies): Upload
   }
 
   function handleFailure(imageKey: string, error: unknown): void {
-    const apiError = error instanceof ApiError ? error.body : null;
-    if (apiError?.code === "unauthorized") stop();
+    if (isUnauthorized(error)) stop();
     if (signal.aborted) return setAttempt(imageKey, null);
     const failureCount = (failureCounts.get(imageKey) ?? 0) + 1;
     failureCounts.set(imageKey, failureCount);
@@ -68,7 +67,7 @@ export function createUploadQueue(dependencies: UploadQueueDependencies): Upload
     }
 
     setAttempt(imageKey, { phase: "backoff" });
-    const delayMs = Math.max((apiError?.retryAfter ?? 0) * 1000, getBackoffDelay(failureCount));
+    const delayMs = getRetryDelay(error, failureCount);
     const timer = setTimeout(() => {
       backoffTimers.delete(imageKey);
       setAttempt(imageKey, null);
