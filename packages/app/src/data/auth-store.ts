@@ -1,5 +1,5 @@
-import { parseJson } from "@taptrail/client/storage/parse-json";
 import { credentialsSchema } from "@taptrail/protocol/accounts";
+import { parseJson } from "@taptrail/protocol/parse-json";
 import { createContext } from "react";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand";

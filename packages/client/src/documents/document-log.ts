@@ -7,8 +7,8 @@ import {
 } from "@taptrail/core/documents/document";
 import { changeSchema, scopeSchema, type Change, type Scope } from "@taptrail/protocol/changes";
 import { projectSchema, type Project } from "@taptrail/protocol/entities/project";
+import { parseJson } from "@taptrail/protocol/parse-json";
 import type { KeyValueStore, StorageWrite } from "../storage/key-value-store";
-import { parseJson } from "../storage/parse-json";
 
 const COMPACTION_THRESHOLD = 200;
 

@@ -1,6 +1,6 @@
+import { parseJson } from "@taptrail/protocol/parse-json";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { KeyValueStore, StorageWrite } from "../storage/key-value-store";
-import { parseJson } from "../storage/parse-json";
 import type { TabChannel } from "../storage/tab-channel";
 import { getOpKey, OP_KEY_PREFIX, pendingOpSchema, type PendingOp } from "./pending-op";
 

@@ -1,7 +1,7 @@
 import type { QueryClient } from "@tanstack/query-core";
+import { parseJson } from "@taptrail/protocol/parse-json";
 import { z } from "zod";
 import type { KeyValueStore } from "./key-value-store";
-import { parseJson } from "./parse-json";
 
 // Raise the number when a persisted response changes shape. The entries are only a cache.
 export const QUERY_KEY_PREFIX = "query/1/";

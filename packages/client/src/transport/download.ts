@@ -1,7 +1,7 @@
 import { ApiError } from "@taptrail/protocol/errors";
+import { parseJson } from "@taptrail/protocol/parse-json";
 import { errorBodySchema } from "@taptrail/protocol/route";
 import axios from "axios";
-import { parseJson } from "../storage/parse-json";
 import { UnreachableError, type ServerAccess } from "./backend";
 
 export interface DownloadRequest {

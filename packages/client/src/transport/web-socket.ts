@@ -1,5 +1,5 @@
+import { parseJson } from "@taptrail/protocol/parse-json";
 import { SOCKET_PATH, socketEventSchema } from "@taptrail/protocol/socket-events";
-import { parseJson } from "../storage/parse-json";
 import type { ServerAccess } from "./backend";
 import type { Socket } from "./socket";
 

@@ -1,7 +1,7 @@
+import { parseJson } from "@taptrail/protocol/parse-json";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { FileStore } from "../storage/file-store";
 import type { StorageWrite } from "../storage/key-value-store";
-import { parseJson } from "../storage/parse-json";
 import type { SyncClient } from "../sync-client";
 import {
   getUploadPath,

@@ -1,4 +1,4 @@
-import { parseJson } from "@taptrail/client/storage/parse-json";
+import { parseJson } from "@taptrail/protocol/parse-json";
 import { z } from "zod";
 import type { SettingsStore } from "@/data/services";
 
