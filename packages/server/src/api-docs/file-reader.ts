@@ -3,14 +3,11 @@ import { ApiError } from "@taptrail/protocol/errors";
 import { IMPORT_LIMITS, UNREADABLE_FILE_MESSAGE } from "@taptrail/protocol/routes/api-docs";
 import pLimit from "p-limit";
 import type { Logger } from "pino";
-import { Piscina } from "piscina";
-import { getWorkerPath } from "../paths";
+import { createWorkerPool } from "../worker-pool";
 import type { ReadOutcome } from "./read-api-file.worker";
 
 const MAX_QUEUE_LENGTH = 32;
 const QUEUE_RETRY_SECONDS = 30;
-/** An idle worker exits, which returns its heap to the system. */
-const IDLE_TIMEOUT_MS = 30_000;
 
 interface ReaderLimits {
   timeoutMs: number;
@@ -32,14 +29,10 @@ function createUnreadableError(detail: string): ApiError {
 
 /** Reads one file at a time on a worker thread, which starts with the first file. */
 export function createApiFileReader(logger: Logger, limits = DEFAULT_LIMITS): ApiFileReader {
-  const pool = new Piscina<string, ReadOutcome>({
-    filename: getWorkerPath("read-api-file"),
-    minThreads: 0,
+  const pool = createWorkerPool<string, ReadOutcome>("read-api-file", logger, {
     maxThreads: 1,
-    idleTimeout: IDLE_TIMEOUT_MS,
     resourceLimits: { maxOldGenerationSizeMb: limits.maxHeapMb },
   });
-  pool.on("error", (error) => logger.error({ err: error }, "import worker failed between tasks"));
   // Files wait here and not in the pool, so that waiting does not count against the timeout.
   const runExclusively = pLimit(1);
 

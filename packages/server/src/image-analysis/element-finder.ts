@@ -3,18 +3,16 @@ import { getAnalysisSize } from "@taptrail/core/image-analysis/find-elements";
 import { rectSchema, type Rect } from "@taptrail/protocol/entities/hotspot";
 import { ApiError } from "@taptrail/protocol/errors";
 import pLimit from "p-limit";
-import { Piscina } from "piscina";
 import type { ServerContext } from "../context";
 import { openOriginal } from "../media/decode-image";
 import { getImagePrefix, getOriginalPath } from "../media/image-paths";
 import type { ImageRow } from "../media/image-rows";
 import { writeDerivedFile } from "../media/write-derived-file";
+import { createWorkerPool } from "../worker-pool";
 import { decodeRgb } from "./decode-rgb";
 import type { ElementTask } from "./find-elements.worker";
-import { getWorkerPath } from "../paths";
 
 const CONCURRENCY = 2;
-const WORKER_IDLE_TIMEOUT_MS = 60_000;
 
 export interface ElementFinder {
   /** Analyses an image once, and afterwards reads the stored result. */
@@ -31,12 +29,8 @@ export function createElementFinder(context: ServerContext): ElementFinder {
   const { mediaStore, logger } = context;
   const limitAnalysis = pLimit(CONCURRENCY);
   const activeRequests = new Map<string, Promise<Rect[]>>();
-  const pool = new Piscina<ElementTask, Rect[]>({
-    filename: getWorkerPath("find-elements"),
-    minThreads: 0,
+  const pool = createWorkerPool<ElementTask, Rect[]>("find-elements", logger, {
     maxThreads: CONCURRENCY,
-    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
-    execArgv: [],
   });
 
   async function analyzeImage(row: ImageRow): Promise<Rect[]> {

@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 import { createReadStream } from "node:fs";
+import { open } from "node:fs/promises";
 import { ApiError } from "@taptrail/protocol/errors";
 import type { UploadedImage } from "@taptrail/protocol/routes/media";
 import pLimit from "p-limit";
@@ -46,7 +47,8 @@ async function writeFiles(
   { renditions }: ProcessedImage,
 ): Promise<void> {
   const { mediaStore } = context;
-  const original = createReadStream(upload.file.path);
+  // A stream that opened the file itself could emit "error" before the store listens to it.
+  const original = (await open(upload.file.path)).createReadStream();
   // Every write settles first, so that none can land after a failed upload's files are discarded.
   const results = await Promise.allSettled([
     mediaStore.writeObject(getOriginalPath(upload), original),

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { idSchema } from "@taptrail/protocol/fields";
+import { parseJson } from "@taptrail/protocol/parse-json";
 import { socketEventSchema } from "@taptrail/protocol/socket-events";
 import pg from "pg";
 import type { Logger } from "pino";
@@ -47,8 +48,8 @@ export function createEventBus(database: Database, logger: Logger): EventBus {
     logger.warn({ err: error }, "event bus error");
   }
 
-  function handleNotification({ payload = "{}" }: pg.Notification): void {
-    const notification = notificationSchema.safeParse(JSON.parse(payload)).data;
+  function handleNotification({ payload = "" }: pg.Notification): void {
+    const notification = parseJson(notificationSchema, payload);
     if (!notification || notification.processId === processId) return;
     for (const message of notification.messages) subscriber?.onMessage(message);
   }
