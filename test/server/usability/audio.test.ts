@@ -6,7 +6,7 @@ import { runTransaction } from "@taptrail/server/database/connection";
 import { enqueueTestAudioDeletion } from "@taptrail/server/usability/deletion";
 import { sessions } from "@taptrail/server/usability/tables";
 import { eq } from "drizzle-orm";
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { createAdmin, createMember } from "../../support/accounts";
 import { buildUploadForm } from "../../support/images";
 import { createStudy, readWavSamples, startTester } from "../../support/usability";
@@ -160,4 +160,23 @@ describe("deletion", () => {
     );
     await expect.poll(() => hasStoredAudio(purgedStudy.testId, tester.id)).toBe(false);
   });
+});
+
+test("a stalled media store leaves database connections for other requests", async () => {
+  const { database, mediaStore } = server.context;
+  const testers = await Promise.all(
+    Array.from({ length: 2 * database.$client.options.max }, () => startTester(study, true)),
+  );
+  let resumeWrites;
+  const stall = new Promise<void>((resolve) => (resumeWrites = resolve));
+  const writeObject = vi.spyOn(mediaStore, "writeObject").mockReturnValue(stall);
+  const uploads = testers.map((tester) => tester.sendPcm(0, createSecond(1)));
+  onTestFinished(async () => {
+    resumeWrites();
+    await Promise.all(uploads);
+    writeObject.mockRestore();
+  });
+  await expect.poll(() => writeObject.mock.calls.length).toBeGreaterThan(4);
+
+  expect((await startTester(study)).started.status).toBe(201);
 });

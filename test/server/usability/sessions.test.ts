@@ -27,6 +27,12 @@ describe("starting", () => {
     expect((await requestStart(id, headers)).body).toMatchObject({ token, testerLabel });
   });
 
+  test("gives one session to concurrent requests with the same Idempotency-Key", async () => {
+    const [id, headers] = [randomUUID(), { "Idempotency-Key": randomUUID() }];
+    const responses = await Promise.all(Array.from({ length: 8 }, () => requestStart(id, headers)));
+    expect(responses.map(({ status }) => status)).toEqual(Array(8).fill(201));
+  });
+
   test("gives no token for another tester's session id", async () => {
     const { id } = await startTester(study);
     expect((await requestStart(id)).status).toBe(422);

@@ -2,10 +2,14 @@ import { ApiError } from "@taptrail/protocol/errors";
 import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
 import type { AudioTrack } from "@taptrail/protocol/sessions";
 import { eq } from "drizzle-orm";
+import pLimit from "p-limit";
 import type { ServerContext } from "../context";
 import { changeSession } from "./session-rows";
 import { audioClips, type AudioClipRow, type SessionRow } from "./tables";
 import type { OwnedSession } from "./test-rows";
+
+/** A clip holds a database connection while it is written to the store, so few are written at a time. */
+const limitClipWrites = pLimit(6);
 
 export function getTestAudioPrefix(orgId: string, testId: string): string {
   return `${orgId}/tests/${testId}`;
@@ -45,7 +49,7 @@ export async function storeClip(
   const clip = { ...fields, sessionId: owned.session.id, byteCount: content.length };
   const audioKey = getTrackKey(clip);
   // The object is written under the session's lock, so that a deletion cannot miss it.
-  await changeSession(context, owned, async (session, transaction) => {
+  await limitClipWrites(changeSession, context, owned, async (session, transaction) => {
     checkAudioAllowed(session);
     const { rowCount } = await transaction.insert(audioClips).values(clip).onConflictDoNothing();
     if (rowCount === 0) return {};

@@ -7,8 +7,9 @@ import { parseInput } from "@taptrail/protocol/parse-input";
 import { recordingFieldsSchema } from "@taptrail/protocol/routes/tester";
 import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
 import { raw, type Request, type Response } from "express";
+import pLimit from "p-limit";
 import type { ServerContext } from "../context";
-import { receiveFile } from "../media/receive-file";
+import { receiveFile, type ReceivedFile } from "../media/receive-file";
 import { checkAudioAllowed, storeClip } from "./audio-clips";
 import type { OwnedSession } from "./test-rows";
 import { BYTES_PER_SAMPLE } from "./wav";
@@ -26,6 +27,9 @@ const RECORDING_SIZE_LIMIT = {
   maxBytes: SESSION_LIMITS.recordingBytes,
   describeOversize: (): string => "A recording can be 20 MB at most",
 };
+
+/** A recording is held in memory until it is stored. Others wait on disk. */
+const limitRecordings = pLimit(4);
 
 /** Stores the request body, which is PCM that was captured at the session time `t`. */
 export async function receivePcm(
@@ -45,6 +49,24 @@ export async function receivePcm(
   return storeClip(context, owned, { ...fields, format: "pcm" }, content);
 }
 
+async function storeRecording(
+  context: ServerContext,
+  owned: OwnedSession,
+  file: ReceivedFile,
+): Promise<{ audioKey: string }> {
+  const {
+    key = randomUUID(),
+    t,
+    levels,
+    ...fields
+  } = parseInput(recordingFieldsSchema, file.fields);
+  const durationMs = fields.durationMs ?? Math.max(owned.session.elapsedMs - t, 0);
+  const content = await readFile(file.path);
+  if (content.toString("latin1", 4, 8) !== "ftyp")
+    throw new ApiError("invalid", "Send a recording as an M4A file", { field: "file" });
+  return storeClip(context, owned, { key, format: "m4a", t, durationMs, levels }, content);
+}
+
 /** Stores the M4A recording of a tester's multipart `POST /media`. */
 export function receiveRecording(
   context: ServerContext,
@@ -52,17 +74,7 @@ export function receiveRecording(
   { request, response }: AudioRequest,
 ): Promise<{ audioKey: string }> {
   checkAudioAllowed(owned.session);
-  return receiveFile({ request, response, ...RECORDING_SIZE_LIMIT }, async (file) => {
-    const {
-      key = randomUUID(),
-      t,
-      levels,
-      ...fields
-    } = parseInput(recordingFieldsSchema, file.fields);
-    const durationMs = fields.durationMs ?? Math.max(owned.session.elapsedMs - t, 0);
-    const content = await readFile(file.path);
-    if (content.toString("latin1", 4, 8) !== "ftyp")
-      throw new ApiError("invalid", "Send a recording as an M4A file", { field: "file" });
-    return storeClip(context, owned, { key, format: "m4a", t, durationMs, levels }, content);
-  });
+  return receiveFile({ request, response, ...RECORDING_SIZE_LIMIT }, (file) =>
+    limitRecordings(storeRecording, context, owned, file),
+  );
 }

@@ -3,7 +3,7 @@ import { ApiError } from "@taptrail/protocol/errors";
 import { eq, sql } from "drizzle-orm";
 import { hashToken } from "../auth/tokens";
 import { getTimestamp, type ServerContext } from "../context";
-import { runTransaction } from "../database/connection";
+import { acquireLock, runTransaction } from "../database/connection";
 import { getPresenceDeadline } from "./append-events";
 import { readFrozenPrototype } from "./frozen-prototypes";
 import { announceResults } from "./live-results";
@@ -27,6 +27,7 @@ export async function startSession(
   const tokenHash = hashToken(token);
   const { screens, startScreenId } = await readFrozenPrototype(context.database, test);
   const session = await runTransaction(context.database, async (transaction) => {
+    await acquireLock(transaction, `session/${id}`);
     const [existingSession] = await transaction.select().from(sessions).where(eq(sessions.id, id));
     if (existingSession?.tokenHash === tokenHash) return existingSession;
     const [publication] = await transaction
