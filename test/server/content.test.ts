@@ -121,6 +121,20 @@ describe("the tombstone purge", () => {
     expect([rows.screen.map(({ name }) => name), rows.hotspot]).toEqual([["Recent"], undefined]);
   });
 
+  test("leaves a hotspot that led to a purged screen valid to copy", async () => {
+    const { admin, projectId, screen } = await createFixture();
+    const target = buildScreen(projectId);
+    await sendEdits(admin, projectId, [target, buildHotspot(screen.id, { targetId: target.id })]);
+    await admin.request("DELETE", `/screens/${target.id}`);
+    server.clock.advance(RESTORE_WINDOW_MS + 1);
+
+    await purgeTombstones(server.context);
+
+    const [hotspot] = (await fetchProject(admin, projectId)).hotspots;
+    const copy = await admin.request("POST", "/hotspots", { ...hotspot, id: randomUUID() });
+    expect(copy).toMatchObject({ status: 201, body: { targetId: null } });
+  });
+
   test("deletes an expired project", async () => {
     const { admin, projectId } = await createFixture();
     await admin.request("DELETE", `/projects/${projectId}`);

@@ -1,5 +1,5 @@
 import { RESTORE_WINDOW_MS } from "@taptrail/core/edits/apply-edits";
-import { and, eq, lt } from "drizzle-orm";
+import { and, eq, inArray, lt, type Column, type SQL } from "drizzle-orm";
 import {
   changes,
   endpoints,
@@ -18,6 +18,16 @@ import { enqueueTestAudioDeletion } from "../usability/deletion";
 /** Folder tombstones stay, since their former contents are found through them. */
 const PROJECT_CONTENT_TABLES = [sections, screens, hotspots, tests, endpoints, pins, environments];
 
+type ProjectContentTable = (typeof PROJECT_CONTENT_TABLES)[number];
+
+function matchExpiredRows(
+  table: ProjectContentTable,
+  projectId: string,
+  cutoff: string,
+): SQL | undefined {
+  return and(eq(table.projectId, projectId), lt(table.deletedAt, cutoff));
+}
+
 async function listAffectedProjectIds(
   { database }: ServerContext,
   cutoff: string,
@@ -35,6 +45,35 @@ async function listAffectedProjectIds(
     );
   }
   return new Set(rows.map(({ id }) => id));
+}
+
+/** A reference may name a tombstone, but a copy of a row that names a missing one is refused. */
+async function clearExpiredReferences(
+  transaction: Transaction,
+  projectId: string,
+  cutoff: string,
+): Promise<void> {
+  const refersToExpired = (column: Column, table: ProjectContentTable): SQL =>
+    inArray(
+      column,
+      transaction
+        .select({ id: table.id })
+        .from(table)
+        .where(matchExpiredRows(table, projectId, cutoff)),
+    );
+  const isProjectScreen = eq(screens.projectId, projectId);
+  await transaction
+    .update(screens)
+    .set({ sectionId: null })
+    .where(and(isProjectScreen, refersToExpired(screens.sectionId, sections)));
+  await transaction
+    .update(screens)
+    .set({ timerTargetId: null })
+    .where(and(isProjectScreen, refersToExpired(screens.timerTargetId, screens)));
+  await transaction
+    .update(hotspots)
+    .set({ targetId: null })
+    .where(and(eq(hotspots.projectId, projectId), refersToExpired(hotspots.targetId, screens)));
 }
 
 async function purgeProject(
@@ -65,11 +104,9 @@ async function purgeProject(
     await transaction.delete(projects).where(eq(projects.id, projectId));
     return;
   }
-  for (const table of PROJECT_CONTENT_TABLES) {
-    await transaction
-      .delete(table)
-      .where(and(eq(table.projectId, projectId), lt(table.deletedAt, cutoff)));
-  }
+  await clearExpiredReferences(transaction, projectId, cutoff);
+  for (const table of PROJECT_CONTENT_TABLES)
+    await transaction.delete(table).where(matchExpiredRows(table, projectId, cutoff));
   // A version with no logged change makes every cache and client load the document again.
   await transaction
     .update(projects)
