@@ -43,8 +43,9 @@ export const sessionEventSchema = z.object({
   cause: z.enum(NAVIGATION_CAUSES).nullable().default(null),
 });
 
-/** An event as a tester sends it: `isMiss` defaults to true for a tap with no hotspot. */
+/** An event as a tester sends it: `seq` defaults to the next, and `isMiss` to a tap with no hotspot. */
 export const sentEventSchema = sessionEventSchema
+  .partial({ seq: true })
   .extend({ isMiss: z.boolean().default(true) })
   .refine(({ type, x, y }) => type !== "tap" || (x !== null && y !== null), "A tap needs x and y")
   .overwrite((event) => ({

@@ -12,7 +12,7 @@ export const SOCKET_CLOSE_CODES = {
   unauthorized: 4401,
 } as const;
 
-/** The first and only message that a client sends. */
+/** The first and only message that a client sends. The bare token is accepted too. */
 export const socketAuthSchema = z.object({ token: z.string() });
 
 const documentEventSchema = z.object({

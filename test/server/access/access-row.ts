@@ -34,5 +34,7 @@ export interface AccessRow {
   allowed: Actor[];
   /** For a route whose success would break later rows: the status of a harmless invalid request. */
   allowedStatus?: number;
+  /** True gives each use of the row an org of its own. */
+  deletesOrg?: boolean;
   buildRequest(fixture: AccessFixture): AccessRequest | Promise<AccessRequest>;
 }

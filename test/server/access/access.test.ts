@@ -9,10 +9,10 @@ import { ACCESS_TABLE, createAccessOrg } from "./access-table";
 const DENIED_STATUSES = [401, 403, 404];
 
 const server = await useTestServer();
-const { orgId, createFixture } = await createAccessOrg(server);
+const sharedOrg = await createAccessOrg(server);
 
 /** A new actor for each request, since some routes sign out or remove their caller. */
-async function createActor(actor: Actor) {
+async function createActor(actor: Actor, orgId: string) {
   if (actor === "anonymous") return { request: (...args) => sendRequest(server.url, ...args) };
   if (actor === "outsider") return createAdmin(server);
   if (actor !== "invited") return createMember(server, orgId, actor);
@@ -32,12 +32,14 @@ test("every route has exactly one row", () => {
   expect(ACCESS_TABLE.map((row) => row.route).sort()).toEqual(routes.sort());
 });
 
-test.each(ACCESS_TABLE)("$route", async ({ route, allowed, allowedStatus, buildRequest }) => {
+test.each(ACCESS_TABLE)("$route", async (row) => {
+  const { route, allowed, allowedStatus, deletesOrg, buildRequest } = row;
   const [method] = route.split(" ");
   const outcomes = {};
   for (const actor of ACTORS) {
+    const { orgId, createFixture } = deletesOrg ? await createAccessOrg(server) : sharedOrg;
     const { path, body } = await buildRequest(await createFixture());
-    const { status } = await (await createActor(actor)).request(method, path, body);
+    const { status } = await (await createActor(actor, orgId)).request(method, path, body);
     if (status < 400 || status === allowedStatus) outcomes[actor] = "allowed";
     else outcomes[actor] = DENIED_STATUSES.includes(status) ? "denied" : status;
   }

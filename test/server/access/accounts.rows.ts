@@ -82,6 +82,12 @@ export const rows: AccessRow[] = [
     buildRequest: ({ owner }) => ({ path: `/orgs/${owner.orgId}`, body: { name: "Renamed" } }),
   },
   {
+    route: "DELETE /orgs/:id",
+    allowed: ADMINS,
+    deletesOrg: true,
+    buildRequest: ({ owner }) => ({ path: `/orgs/${owner.orgId}` }),
+  },
+  {
     route: "GET /orgs/:id/activity",
     allowed: MEMBERS,
     buildRequest: ({ owner }) => ({ path: `/orgs/${owner.orgId}/activity` }),

@@ -39,7 +39,7 @@ const MALFORMED_BODIES = [
 const MALFORMED_PARAMETERS = ["%00", "%E0%A4%A", "x".repeat(3000), "..%2F..%2Fx"];
 
 const server = await useTestServer();
-const { orgId, createFixture } = await createAccessOrg(server);
+const sharedOrg = await createAccessOrg(server);
 
 /** Replaces one value anywhere in `value`. */
 function mutateValue(value, random: Random) {
@@ -75,7 +75,8 @@ async function countChanges() {
 
 test.each(ACCESS_TABLE)(
   "$route answers malformed requests with no 500 and no partial write",
-  async ({ route, buildRequest }) => {
+  async ({ route, deletesOrg, buildRequest }) => {
+    const { orgId, createFixture } = deletesOrg ? await createAccessOrg(server) : sharedOrg;
     const { token } = await createMember(server, orgId, "admin");
     const failures = [];
     for (const { method, path, type = "text/plain", text } of listMalformedRequests(

@@ -40,9 +40,30 @@ const editableFields = {
   responseExample: createTextSchema(ENDPOINT_LIMITS.exampleLength),
 };
 
+function convertObjectToEntries(input: unknown): unknown {
+  if (typeof input !== "object" || input === null || Array.isArray(input)) return input;
+  return Object.entries(input).map(([key, value]) => ({
+    key,
+    value: typeof value === "string" ? value : JSON.stringify(value),
+  }));
+}
+
+/** A write may give the list as an object, such as `{"Accept": "text/csv"}`. */
+function createEntriesSchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodType<Entry[], Entry[]> {
+  return z.preprocess<unknown, z.ZodType<Entry[]>, Entry[]>(
+    convertObjectToEntries,
+    z.array(entrySchema).max(ENDPOINT_LIMITS.entryCount),
+  );
+}
+
 export const endpointFieldsSchema = z.object(editableFields);
 export const endpointSchema = projectRowSchema.extend(editableFields);
-export const endpointPatchSchema = endpointFieldsSchema.partial();
+export const endpointPatchSchema = endpointFieldsSchema
+  .extend({
+    headers: createEntriesSchema(headerSchema),
+    params: createEntriesSchema(paramSchema.extend({ in: paramSchema.shape.in.default("query") })),
+  })
+  .partial();
 export const endpointCreateSchema = endpointPatchSchema.extend({
   projectId: idSchema,
   method: editableFields.method,

@@ -27,3 +27,10 @@ export const renameOrgRoute = defineRoute({
   body: z.object({ name: orgNameSchema }),
   response: orgSchema,
 });
+
+export const deleteOrgRoute = defineRoute({
+  method: "DELETE",
+  path: "/orgs/:id",
+  summary: "Delete an org with all of its projects and media. This cannot be undone.",
+  params: idParamsSchema,
+});

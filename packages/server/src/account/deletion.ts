@@ -8,18 +8,13 @@ import { deleteCodes } from "../auth/code-store";
 import { unconfirmedIdentities, users } from "../auth/tables";
 import { projects } from "../content/tables";
 import { getTimestamp, type ServerContext } from "../context";
-import {
-  acquireLock,
-  runTransaction,
-  type Executor,
-  type Transaction,
-} from "../database/connection";
-import { deleteMediaPrefixJob } from "../media/deletion-jobs";
+import { runTransaction, type Executor, type Transaction } from "../database/connection";
 import { lockMembers, lockUser } from "../orgs/locks";
 import { publishMembersChanged } from "../orgs/membership-changes";
 import { countAdmins, listMemberships } from "../orgs/membership-rows";
+import { deleteOrgRows } from "../orgs/org-deletion";
 import { listUserOrgs } from "../orgs/org-rows";
-import { deletedOrgs, memberships, orgs } from "../orgs/tables";
+import { memberships } from "../orgs/tables";
 
 async function isSoleAdmin(executor: Executor, org: Org): Promise<boolean> {
   return org.role === "admin" && (await countAdmins(executor, org.id)) === 1;
@@ -48,26 +43,6 @@ export async function listSoleAdminOrgs(
     });
   }
   return soleAdminOrgs;
-}
-
-/** Returns the ids of the users who lose access. The org's other rows go by cascade. */
-async function deleteOrg(
-  { jobQueue }: ServerContext,
-  transaction: Transaction,
-  orgId: string,
-): Promise<string[]> {
-  // The cascade would deadlock with an edit in progress, so it waits for each document's lock.
-  const orgProjects = await transaction
-    .select({ id: projects.id })
-    .from(projects)
-    .where(eq(projects.orgId, orgId));
-  for (const { id } of [{ id: orgId }, ...orgProjects]) await acquireLock(transaction, id);
-
-  const orgMemberships = await listMemberships(transaction, orgId);
-  await transaction.delete(orgs).where(eq(orgs.id, orgId));
-  await transaction.insert(deletedOrgs).values({ id: orgId });
-  await jobQueue.enqueue(transaction, deleteMediaPrefixJob, { prefix: orgId });
-  return orgMemberships.flatMap((membership) => membership.userId ?? []);
 }
 
 /** Returns the ids of the orgs that had invited the user's address. */
@@ -113,7 +88,7 @@ export async function deleteAccount(
             "invalid",
             `You're now the only admin of ${org.name}. Check the list again.`,
           );
-        affectedUserIds.push(...(await deleteOrg(context, transaction, org.id)));
+        affectedUserIds.push(...(await deleteOrgRows(context, transaction, org.id)));
         continue;
       }
       const origin = { orgId: org.id, actorId: user.id, at: getTimestamp(context.clock) };

@@ -29,7 +29,9 @@ async function parseCall<R extends Route>(
   response: Response,
 ): Promise<RouteCall<R>> {
   if (!route.requestType && !isAbsentSchema(route.body)) {
-    await promisify(json({ limit: route.maxBodyBytes ?? LIMITS.jsonBodyBytes }))(request, response);
+    // Skipping a body for its Content-Type would turn a patch into a successful no-op.
+    const parseBody = json({ type: () => true, limit: route.maxBodyBytes ?? LIMITS.jsonBodyBytes });
+    await promisify(parseBody)(request, response);
   }
   return {
     params: parseInput<R["params"]>(route.params, request.params),

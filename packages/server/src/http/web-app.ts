@@ -1,10 +1,17 @@
 import { extname } from "node:path";
-import { Router, type RequestHandler } from "express";
+import { Router, type Request, type RequestHandler } from "express";
 import serveCompressed from "express-static-gzip";
 
+const APP_PATH_PATTERN = /^\/($|(org|project|settings|sign-in)(\/|$))/;
 const CONTENT_HASH_PATTERN = /[.-][\da-f]{32}[.@]/;
 
-/** Serves the exported web app. A path with no file extension is a page, and gets index.html. */
+/** Outside the app's paths a wildcard does not count as HTML, so an API client gets a JSON 404. */
+function isPageRequest(request: Request): boolean {
+  if (extname(request.path) !== "") return false;
+  return APP_PATH_PATTERN.test(request.path) || request.accepts().includes("text/html");
+}
+
+/** Serves the exported web app. Every page gets index.html. */
 export function createWebAppHandler(directory: string): RequestHandler {
   const serveFile = serveCompressed(directory, {
     enableBrotli: true,
@@ -21,7 +28,7 @@ export function createWebAppHandler(directory: string): RequestHandler {
     },
   });
   return Router().use((request, _response, next) => {
-    if (extname(request.path) === "" && request.accepts("html")) request.url = "/index.html";
+    if (isPageRequest(request)) request.url = "/index.html";
     next();
   }, serveFile);
 }

@@ -7,7 +7,12 @@ import {
   listMembershipsRoute,
   resendInvitationRoute,
 } from "@taptrail/protocol/routes/memberships";
-import { createOrgRoute, listOrgsRoute, renameOrgRoute } from "@taptrail/protocol/routes/orgs";
+import {
+  createOrgRoute,
+  deleteOrgRoute,
+  listOrgsRoute,
+  renameOrgRoute,
+} from "@taptrail/protocol/routes/orgs";
 import type { Feature, ServerContext } from "../context";
 import { handleUserRoute } from "../http/route-handler";
 import { createRateLimiter } from "../rate-limits/rate-limiter";
@@ -17,6 +22,7 @@ import { acceptInvitation, inviteMember, resendInvitation } from "./invitations"
 import { changeRole, deleteMembership } from "./members";
 import { listInvitations, listMemberships } from "./membership-rows";
 import { createOrg, renameOrg } from "./org-changes";
+import { deleteOrg } from "./org-deletion";
 import { listUserOrgs } from "./org-rows";
 
 export function createOrgsFeature(context: ServerContext): Feature {
@@ -47,6 +53,7 @@ export function createOrgsFeature(context: ServerContext): Feature {
       handleUserRoute(renameOrgRoute, ({ user, params, body }) =>
         renameOrg(context, user.id, { id: params.id, name: body.name }),
       ),
+      handleUserRoute(deleteOrgRoute, ({ user, params }) => deleteOrg(context, user.id, params.id)),
 
       handleUserRoute(listMembershipsRoute, async ({ user, params }) => {
         await authorizeOrg(database, {

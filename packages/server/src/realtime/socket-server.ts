@@ -1,6 +1,7 @@
 import type { IncomingMessage } from "node:http";
 import type { Duplex } from "node:stream";
 import { ApiError } from "@taptrail/protocol/errors";
+import { parseJson } from "@taptrail/protocol/parse-json";
 import {
   HEARTBEAT_INTERVAL_MS,
   SOCKET_CLOSE_CODES,
@@ -70,7 +71,7 @@ export function createSocketServer(context: ServerContext): SocketServer {
   }
 
   async function authenticateSocket(socket: WebSocket, message: RawData): Promise<void> {
-    const { token } = socketAuthSchema.parse(JSON.parse(String(message)));
+    const token = parseJson(socketAuthSchema, String(message))?.token ?? String(message);
     const { user, tokenId } = await authenticateToken(context, token);
     if (socket.readyState !== socket.OPEN) return;
     const connection: Connection = { socket, userId: user.id, tokenId, orgIds: new Set() };

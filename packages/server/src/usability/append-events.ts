@@ -1,9 +1,10 @@
 import { findScreen, type Prototype } from "@taptrail/core/play/prototype";
-import type { EventBatch } from "@taptrail/core/recording/ports";
 import { appendVisits, getGoalRoute } from "@taptrail/core/results/visits";
 import { ApiError } from "@taptrail/protocol/errors";
+import type { appendEventsRoute } from "@taptrail/protocol/routes/tester";
 import type { SessionEvent } from "@taptrail/protocol/sessions";
 import { getTimestamp, type Clock, type ServerContext } from "../context";
+import type { RouteCall } from "../http/route-handler";
 import { readFrozenPrototype, readTestScreens } from "./frozen-prototypes";
 import { changeSession } from "./session-rows";
 import { sessionEvents, type SessionRow } from "./tables";
@@ -31,13 +32,15 @@ function checkEvents(session: SessionRow, prototype: Prototype, events: SessionE
 export async function appendEvents(
   context: ServerContext,
   owned: OwnedSession,
-  batch: EventBatch,
+  batch: RouteCall<typeof appendEventsRoute>["body"],
 ): Promise<number> {
   const { clock, database } = context;
   const prototype = await readFrozenPrototype(database, owned.test);
   const { screenIds, goalIndex } = await readTestScreens(database, owned.test);
   const updated = await changeSession(context, owned, async (session, transaction) => {
-    const events = batch.events.filter((event) => event.seq >= session.eventCount);
+    const events = batch.events
+      .map((event, index) => ({ ...event, seq: event.seq ?? session.eventCount + index }))
+      .filter((event) => event.seq >= session.eventCount);
     checkEvents(session, prototype, events);
     if (session.endedAt !== null) return {};
     const { visits, firstTapSeqs } = appendVisits(session.visits, events, screenIds);
