@@ -3,6 +3,7 @@ import {
   createDocument,
   type ContentDocument,
 } from "@taptrail/core/documents/document";
+import type { Row } from "@taptrail/protocol/entities/registry";
 import { LRUCache } from "lru-cache";
 import type { Transaction } from "../database/connection";
 import { listChanges } from "./change-log";
@@ -10,7 +11,8 @@ import type { DocumentHead } from "./document-head";
 import { readRows } from "./row-store";
 
 const MAX_CACHED_ROWS = 100_000;
-const ENDPOINT_WEIGHT = 10;
+/** API docs vary in size by four orders of magnitude, so they are weighed by their text. */
+const CHARACTERS_PER_ROW = 1000;
 const MAX_REPLAYED_CHANGES = 50;
 
 /**
@@ -25,14 +27,18 @@ export interface DocumentCache {
   store(orgId: string, document: ContentDocument): void;
 }
 
+const weightsByRow = new WeakMap<Row, number>();
+
 function estimateSize({ tables }: ContentDocument): number {
-  return (
-    1 +
-    tables.screen.size +
-    tables.hotspot.size +
-    tables.pin.size +
-    tables.endpoint.size * ENDPOINT_WEIGHT
-  );
+  let size = 1 + tables.screen.size + tables.hotspot.size + tables.pin.size;
+  for (const row of [...tables.endpoint.values(), ...tables.environment.values()]) {
+    const weight =
+      weightsByRow.get(row) ?? Math.ceil(JSON.stringify(row).length / CHARACTERS_PER_ROW);
+    weightsByRow.set(row, weight);
+    size += weight;
+  }
+  // lru-cache rejects a larger entry, and every edit would then read the whole project.
+  return Math.min(size, MAX_CACHED_ROWS);
 }
 
 function getCacheKey({ orgId, scope }: Omit<DocumentHead, "version">): string {
