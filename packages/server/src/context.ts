@@ -41,6 +41,7 @@ export interface Feature {
   close?(): Promise<void>;
 }
 
-export function getTimestamp(clock: Clock): string {
-  return new Date(clock.now()).toISOString();
+/** The ISO 8601 time `offsetMs` from now. */
+export function getTimestamp(clock: Clock, offsetMs = 0): string {
+  return new Date(clock.now() + offsetMs).toISOString();
 }

@@ -1,4 +1,4 @@
-import { createPurgeHandler } from "@taptrail/server/auth/purge-job";
+import { createSignInPurgeHandler } from "@taptrail/server/auth/purge-job";
 import { signInCodes } from "@taptrail/server/auth/tables";
 import { createSmtpMailer } from "@taptrail/server/mail/mailer";
 import { afterEach, describe, expect, test, vi } from "vitest";
@@ -115,7 +115,7 @@ test("the purge job deletes expired codes only", async () => {
   server.clock.advance(11 * 60_000);
   await requestCode();
 
-  await createPurgeHandler(server.context).run({});
+  await createSignInPurgeHandler(server.context).run({});
 
   expect(await server.context.database.$count(signInCodes)).toBe(1);
 });

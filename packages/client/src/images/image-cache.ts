@@ -1,5 +1,5 @@
 import type { Size } from "@taptrail/core/geometry/rect";
-import { listTiles, type RenditionName } from "@taptrail/core/images/renditions";
+import { listRenditionNames, type RenditionName } from "@taptrail/core/images/renditions";
 import pLimit from "p-limit";
 import type { FileContent, FileStore } from "../storage/file-store";
 import type { KeyValueStore } from "../storage/key-value-store";
@@ -70,7 +70,7 @@ export class ImageCache {
   async prefetchImages(images: readonly CacheableImage[], signal?: AbortSignal): Promise<void> {
     const limitPrefetches = pLimit(MAX_PREFETCH_COUNT);
     const prefetchImage = async (image: CacheableImage): Promise<void> => {
-      for (const name of ["thumbnail" as const, ...listTiles(image).map((tile) => tile.name)]) {
+      for (const name of listRenditionNames(image)) {
         if (signal?.aborted) return;
         const isCached = await this.files.hasFile(getRenditionPath(image.imageKey, name));
         if (!isCached) await this.fetchRendition(image.imageKey, name);

@@ -48,6 +48,10 @@ export function listTiles(image: Size): Tile[] {
   });
 }
 
+export function listRenditionNames(image: Size): RenditionName[] {
+  return ["thumbnail", ...listTiles(image).map((tile) => tile.name)];
+}
+
 export function listTilesInRange(image: Size, range: VerticalRange): Tile[] {
   return listTiles(image).filter((tile) => tile.y < range.y + range.h && tile.y + tile.h > range.y);
 }

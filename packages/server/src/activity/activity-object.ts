@@ -1,3 +1,4 @@
+import { formatEndpoint } from "@taptrail/core/api-docs/endpoint";
 import type { Tables } from "@taptrail/core/documents/document";
 import type { EntityName, Row } from "@taptrail/protocol/entities/registry";
 
@@ -19,5 +20,5 @@ export function getRowName(row: Row | null | undefined): string {
   if (!row) return "";
   if ("name" in row) return row.name;
   if ("title" in row) return row.title;
-  return "method" in row ? `${row.method} ${row.path}` : "";
+  return "method" in row ? formatEndpoint(row) : "";
 }

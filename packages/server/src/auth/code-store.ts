@@ -30,7 +30,7 @@ export async function issueCode(
   email: string,
 ): Promise<IssuedCode> {
   const code = String(randomInt(10 ** codeLength)).padStart(codeLength, "0");
-  const expiresAt = new Date(clock.now() + codeLifetimeMinutes * 60_000).toISOString();
+  const expiresAt = getTimestamp(clock, codeLifetimeMinutes * 60_000);
   await database.insert(signInCodes).values({
     emailHash: hashEmail(secretKey, email),
     codeHash: hashCode(secretKey, email, code),
@@ -58,7 +58,7 @@ export async function deleteCodes(
 }
 
 /** Counts one attempt against every usable code of `email`. A match deletes all of them. */
-export function spendCode(
+export function consumeCode(
   { database, secretKey, clock }: ServerContext,
   email: string,
   code: string,

@@ -4,7 +4,7 @@ import type { ServerContext } from "../context";
 import { renderMail, type MailContent } from "../mail/render-mail";
 import { getClientAddress } from "../rate-limits/client-address";
 import { createRateLimiter } from "../rate-limits/rate-limiter";
-import { discardCode, issueCode, spendCode } from "./code-store";
+import { discardCode, issueCode, consumeCode } from "./code-store";
 
 const REFUSAL_MESSAGES = {
   wrong: "That code isn't right. Check the email and try again.",
@@ -63,7 +63,7 @@ export function createEmailVerifier(
     },
 
     async verifyCode(email, code) {
-      const outcome = await spendCode(context, email, code);
+      const outcome = await consumeCode(context, email, code);
       if (outcome !== "accepted")
         throw new ApiError(refusalCode, REFUSAL_MESSAGES[outcome], { field: "code" });
       await emailLimiter.resetKey(email);

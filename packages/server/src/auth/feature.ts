@@ -15,7 +15,7 @@ import { createRateLimiter } from "../rate-limits/rate-limiter";
 import { composeSignInMail } from "./code-mails";
 import { describeUserAgent } from "./device-name";
 import { createEmailVerifier } from "./email-verifier";
-import { createPurgeHandler } from "./purge-job";
+import { createSignInPurgeHandler } from "./purge-job";
 import { buildReturnUrl } from "./social-callback";
 import { SocialSignIn } from "./social-sign-in";
 import { issueToken, revokeToken } from "./tokens";
@@ -41,7 +41,7 @@ export function createAuthFeature(context: ServerContext): Feature {
   }
 
   return {
-    jobs: [createPurgeHandler(context)],
+    jobs: [createSignInPurgeHandler(context)],
     routes: [
       handlePublicRoute(emailSignInRoute, async ({ body, request }) => {
         const { email } = body;

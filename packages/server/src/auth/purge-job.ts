@@ -10,7 +10,7 @@ const purgeSignInsJob = {
   schedule: "7 * * * *",
 };
 
-export function createPurgeHandler({ database, clock }: ServerContext): JobHandler {
+export function createSignInPurgeHandler({ database, clock }: ServerContext): JobHandler {
   return handleJob(purgeSignInsJob, async () => {
     for (const table of [signInCodes, socialAttempts, unconfirmedIdentities]) {
       await database.delete(table).where(lt(table.expiresAt, getTimestamp(clock)));

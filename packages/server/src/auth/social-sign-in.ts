@@ -130,7 +130,7 @@ export class SocialSignIn {
   }
 
   private buildAttemptColumns(attemptToken: string): { tokenHash: string; expiresAt: string } {
-    const expiresAt = new Date(this.context.clock.now() + ATTEMPT_LIFETIME_MS).toISOString();
+    const expiresAt = getTimestamp(this.context.clock, ATTEMPT_LIFETIME_MS);
     return { tokenHash: hashToken(attemptToken), expiresAt };
   }
 

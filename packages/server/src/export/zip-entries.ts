@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import type { ProjectView } from "@taptrail/core/documents/project-view";
-import { listTiles, type RenditionName } from "@taptrail/core/images/renditions";
+import { listRenditionNames, type RenditionName } from "@taptrail/core/images/renditions";
 import { getOfflineImagePath } from "@taptrail/core/play/offline-page";
 import { createPrototype } from "@taptrail/core/play/prototype";
 import type { Screen } from "@taptrail/protocol/entities/screen";
@@ -64,9 +64,8 @@ export async function listZipEntries(
   const uploadedScreens = view.screens.filter((screen) => screen.placeholder !== null);
   const screensByImageKey = new Map(uploadedScreens.map((screen) => [screen.imageKey, screen]));
   const limit = pLimit(MAX_CONCURRENT_MEASUREMENTS);
-  const imageEntries = [...screensByImageKey.values()].flatMap((screen) => {
-    const names: RenditionName[] = ["thumbnail", ...listTiles(screen).map((tile) => tile.name)];
-    return names.map((name) => limit(createImageEntry, context, orgId, screen, name));
-  });
+  const imageEntries = [...screensByImageKey.values()].flatMap((screen) =>
+    listRenditionNames(screen).map((name) => limit(createImageEntry, context, orgId, screen, name)),
+  );
   return [...playerEntries, ...(await Promise.all(imageEntries))];
 }

@@ -1,8 +1,7 @@
-import { ApiError } from "@taptrail/protocol/errors";
 import compression from "compression";
 import express, { type Express } from "express";
 import type { ServerContext } from "../context";
-import { createErrorHandler } from "./error-response";
+import { createErrorHandler, createUnknownPathError } from "./error-response";
 import { createRequestLog } from "./request-log";
 import type { RouteHandler } from "./route-handler";
 import { createSecurityHeaders } from "./security-headers";
@@ -31,7 +30,7 @@ export function createApp(context: ServerContext, routeHandlers: RouteHandler[])
     });
   }
   app.use(context.serveWebApp, () => {
-    throw new ApiError("not_found", "There is nothing at this address");
+    throw createUnknownPathError();
   });
   app.use(createErrorHandler(context.logger));
   return app;

@@ -7,11 +7,15 @@ import { translateDatabaseError } from "../database/errors";
 /** The shape of the 4xx errors that Express and its body parser raise. */
 const httpErrorSchema = z.object({ status: z.int().min(400).max(499) });
 
+export function createUnknownPathError(): ApiError {
+  return new ApiError("not_found", "There is nothing at this address");
+}
+
 function translateError(error: unknown): ApiError | null {
   if (error instanceof ApiError) return error;
   const status = httpErrorSchema.safeParse(error).data?.status;
   if (status === undefined) return translateDatabaseError(error);
-  if (status === 404) return new ApiError("not_found", "There is nothing at this address");
+  if (status === 404) return createUnknownPathError();
   if (status === 413) return new ApiError("invalid", "This request is too large");
   return new ApiError("bad_request", "This request couldn't be read");
 }

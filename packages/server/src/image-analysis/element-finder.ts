@@ -1,10 +1,10 @@
 import { buffer, json } from "node:stream/consumers";
 import { getAnalysisSize } from "@taptrail/core/image-analysis/find-elements";
 import { rectSchema, type Rect } from "@taptrail/protocol/entities/hotspot";
-import { ApiError } from "@taptrail/protocol/errors";
 import pLimit from "p-limit";
 import type { ServerContext } from "../context";
 import { openOriginal } from "../media/decode-image";
+import { createMissingImageError } from "../media/image-access";
 import { getImagePrefix, getOriginalPath } from "../media/image-paths";
 import type { ImageRow } from "../media/image-rows";
 import { writeDerivedFile } from "../media/write-derived-file";
@@ -37,7 +37,7 @@ export function createElementFinder(context: ServerContext): ElementFinder {
     const original = await mediaStore.readObject(
       getOriginalPath({ orgId: row.orgId, imageKey: row.key }),
     );
-    if (!original) throw new ApiError("not_found", "This image isn't available");
+    if (!original) throw createMissingImageError();
     const image = await decodeRgb(
       await openOriginal(await buffer(original.stream)),
       getAnalysisSize(row),

@@ -1,4 +1,3 @@
-import { ApiError } from "@taptrail/protocol/errors";
 import {
   findMatchingScreensRoute,
   listElementsRoute,
@@ -6,8 +5,7 @@ import {
 import { readProject } from "../content/read-document";
 import type { Feature, ServerContext } from "../context";
 import { handleUserRoute } from "../http/route-handler";
-import { findImage } from "../media/image-rows";
-import { authorizeOrg } from "../orgs/access";
+import { authorizeImage } from "../media/image-access";
 import { createElementFinder } from "./element-finder";
 import { findMatchingScreenIds } from "./matching-screens";
 
@@ -17,13 +15,7 @@ export function createImageAnalysisFeature(context: ServerContext): Feature {
     close: elementFinder.close,
     routes: [
       handleUserRoute(listElementsRoute, async ({ user, params }) => {
-        const image = await findImage(context.database, params.key);
-        if (!image) throw new ApiError("not_found", "This image isn't available");
-        await authorizeOrg(context.database, {
-          orgId: image.orgId,
-          userId: user.id,
-          permission: "content.read",
-        });
+        const image = await authorizeImage(context.database, params.key, user.id);
         return { items: await elementFinder.listElements(image), nextCursor: null };
       }),
       handleUserRoute(findMatchingScreensRoute, async ({ user, params, body }) => {

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { describeImageProblem } from "@taptrail/core/images/image-problem";
-import { ApiError } from "@taptrail/protocol/errors";
 import { LIMITS } from "@taptrail/protocol/limits";
 import { parseInput } from "@taptrail/protocol/parse-input";
 import {
@@ -19,8 +18,8 @@ import { createAvifHandler } from "./avif-tiles";
 import { receiveRecording } from "../usability/receive-audio";
 import { findTesterSession } from "../usability/tester-access";
 import { createDeletionHandlers } from "./deletion-jobs";
-import { findImage } from "./image-rows";
-import { createPurgeHandler } from "./purge-images";
+import { authorizeImage } from "./image-access";
+import { createImagePurgeHandler } from "./purge-images";
 import { receiveFile } from "./receive-file";
 import { readRendition, streamRendition } from "./send-rendition";
 import { storeImage } from "./store-image";
@@ -54,14 +53,7 @@ export function createMediaFeature(context: ServerContext): Feature {
         return receiveImage(context, user.id, request, response);
       }),
       handleUserRoute(getRenditionRoute, async ({ params: { key, name }, user, response }) => {
-        const image = await findImage(context.database, key);
-        if (!image) throw new ApiError("not_found", "This image isn't available");
-        const { orgId } = image;
-        await authorizeOrg(context.database, {
-          orgId,
-          userId: user.id,
-          permission: "content.read",
-        });
+        const { orgId } = await authorizeImage(context.database, key, user.id);
         const rendition = await readRendition(context, { orgId, imageKey: key, name });
         await streamRendition(response.set(ORG_ID_HEADER, orgId), rendition);
       }),
@@ -69,7 +61,7 @@ export function createMediaFeature(context: ServerContext): Feature {
     jobs: [
       ...createDeletionHandlers(context),
       createAvifHandler(context),
-      createPurgeHandler(context),
+      createImagePurgeHandler(context),
     ],
   };
 }

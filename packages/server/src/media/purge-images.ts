@@ -1,4 +1,4 @@
-import { LIMITS } from "@taptrail/protocol/limits";
+import { RESTORE_WINDOW_MS } from "@taptrail/core/edits/apply-edits";
 import { and, eq, isNotNull, isNull, lte, not, sql } from "drizzle-orm";
 import { z } from "zod";
 import { getImageLockKey } from "../content/stored-images";
@@ -9,8 +9,6 @@ import { handleJob, type Job, type JobHandler } from "../jobs/queue";
 import { testImages } from "../usability/tables";
 import { deleteOrphanedImagesJob } from "./deletion-jobs";
 import { images } from "./tables";
-
-const RETENTION_MS = LIMITS.restoreDays * 24 * 60 * 60 * 1000;
 
 const purgeImagesJob: Job<object> = {
   name: "purge-unreferenced-images",
@@ -39,7 +37,7 @@ async function markUnreferencedImages({ database, clock }: ServerContext): Promi
 export async function purgeUnreferencedImages(context: ServerContext): Promise<void> {
   const { database, clock, jobQueue } = context;
   await markUnreferencedImages(context);
-  const cutoff = new Date(clock.now() - RETENTION_MS).toISOString();
+  const cutoff = getTimestamp(clock, -RESTORE_WINDOW_MS);
   const isExpired = and(lte(images.unreferencedSince, cutoff), isUnreferenced);
   const orgs = await database.selectDistinct({ id: images.orgId }).from(images).where(isExpired);
   for (const org of orgs) {
@@ -55,6 +53,6 @@ export async function purgeUnreferencedImages(context: ServerContext): Promise<v
   }
 }
 
-export function createPurgeHandler(context: ServerContext): JobHandler {
+export function createImagePurgeHandler(context: ServerContext): JobHandler {
   return handleJob(purgeImagesJob, () => purgeUnreferencedImages(context));
 }

@@ -4,6 +4,7 @@ import { ApiError } from "@taptrail/protocol/errors";
 import type { Response } from "express";
 import type { ServerContext } from "../context";
 import { requestAvifTiles } from "./avif-tiles";
+import { createMissingImageError } from "./image-access";
 import { getRenditionPath, type ImageReference, type RenditionFormat } from "./image-paths";
 import type { StoredObject } from "./store";
 
@@ -48,7 +49,7 @@ export async function streamRendition(
   response: Response,
   rendition: StoredRendition | null,
 ): Promise<void> {
-  if (!rendition) throw new ApiError("not_found", "This image isn't available");
+  if (!rendition) throw createMissingImageError();
   response.type(`image/${rendition.format}`).set("Content-Length", String(rendition.size));
   await pipeline(rendition.stream, response);
 }

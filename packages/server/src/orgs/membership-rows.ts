@@ -2,7 +2,7 @@ import { ACCOUNT_LIMITS, type Invitation, type Membership } from "@taptrail/prot
 import { ApiError } from "@taptrail/protocol/errors";
 import { and, eq, gt, type SQL } from "drizzle-orm";
 import { users } from "../auth/tables";
-import type { ServerContext } from "../context";
+import { getTimestamp, type ServerContext } from "../context";
 import type { Executor } from "../database/connection";
 import { memberships, orgs } from "./tables";
 
@@ -58,7 +58,7 @@ export function listInvitations(
   { database, clock }: ServerContext,
   email: string,
 ): Promise<Invitation[]> {
-  const expiryCutoff = new Date(clock.now() - INVITATION_LIFETIME_MS).toISOString();
+  const expiryCutoff = getTimestamp(clock, -INVITATION_LIFETIME_MS);
   return database
     .select({
       id: memberships.id,

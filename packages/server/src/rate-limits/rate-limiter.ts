@@ -20,8 +20,6 @@ export interface RateLimiter {
   /** Counts one attempt atomically and returns how many remain. Past the limit it throws a 429. */
   consumeAttempt(key: string): Promise<number>;
   refundAttempt(key: string): Promise<void>;
-  /** Refuses `key` for `durationSeconds` from now, after which its count restarts. */
-  blockKey(key: string, durationSeconds: number): Promise<void>;
   resetKey(key: string): Promise<void>;
 }
 
@@ -53,9 +51,6 @@ export function createRateLimiter(
     },
     async refundAttempt(key) {
       await limiter.reward(hashKey(key));
-    },
-    async blockKey(key, durationSeconds) {
-      await limiter.block(hashKey(key), durationSeconds);
     },
     async resetKey(key) {
       await limiter.delete(hashKey(key));

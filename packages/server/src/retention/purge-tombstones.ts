@@ -11,7 +11,7 @@ import {
   sections,
   tests,
 } from "../content/tables";
-import type { ServerContext } from "../context";
+import { getTimestamp, type ServerContext } from "../context";
 import { acquireLock, runTransaction, type Transaction } from "../database/connection";
 import { enqueueTestAudioDeletion } from "../usability/deletion";
 
@@ -116,7 +116,7 @@ async function purgeProject(
 
 /** Deletes the rows that can no longer be restored, and the change log of the same age. */
 export async function purgeTombstones(context: ServerContext): Promise<void> {
-  const cutoff = new Date(context.clock.now() - RESTORE_WINDOW_MS).toISOString();
+  const cutoff = getTimestamp(context.clock, -RESTORE_WINDOW_MS);
   for (const projectId of await listAffectedProjectIds(context, cutoff)) {
     await runTransaction(context.database, (transaction) =>
       purgeProject(context, transaction, projectId, cutoff),

@@ -1,5 +1,4 @@
 import { createPrototype } from "@taptrail/core/play/prototype";
-import { ApiError } from "@taptrail/protocol/errors";
 import {
   createShareLinkRoute,
   getLinkImageRoute,
@@ -15,6 +14,7 @@ import { z } from "zod";
 import type { Feature, ServerContext } from "../context";
 import { handlePublicRoute, handleUserRoute } from "../http/route-handler";
 import { handleJob, type Job } from "../jobs/queue";
+import { createMissingImageError } from "../media/image-access";
 import { sendRendition } from "../media/send-rendition";
 import { readLinkedProject } from "./link-access";
 import { sendLinkPage } from "./link-page";
@@ -61,7 +61,7 @@ export function createSharingFeature(context: ServerContext): Feature {
         const { token, key: imageKey, name } = params;
         const { project, screens } = await readLinkedProject(context, token, request);
         if (!screens.some((screen) => screen.imageKey === imageKey))
-          throw new ApiError("not_found", "This image isn't available");
+          throw createMissingImageError();
         await sendRendition(context, { orgId: project.orgId, imageKey, name }, response);
       }),
       handlePublicRoute(getPlayerAssetRoute, ({ request, response }) =>

@@ -22,7 +22,7 @@ export function getLinkPath({ token }: ShareLinkRow): string {
   return `/s/${token}`;
 }
 
-/** Every password hash has its own salt, so setting a password voids all earlier grants. */
+/** Every password hash has its own salt, so setting a password invalidates all earlier grants. */
 function computeGrant({ secretKey }: ServerContext, link: ShareLinkRow): string {
   return computeKeyedHash(secretKey, "link-grant", link.id, link.passwordHash ?? "");
 }

@@ -2,7 +2,7 @@ import { SHARE_LIMITS } from "@taptrail/protocol/routes/sharing";
 import { and, eq, gte, lt, lte, or, sql, type SQL } from "drizzle-orm";
 import type { Request } from "express";
 import { computeKeyedHash } from "../auth/keyed-hash";
-import { getTimestamp, type Clock, type ServerContext } from "../context";
+import { getTimestamp, type ServerContext } from "../context";
 import { getClientAddress } from "../rate-limits/client-address";
 import { passwordAttempts } from "./tables";
 
@@ -31,10 +31,6 @@ function matchVisitor({ linkId, addressHash }: Visitor): SQL | undefined {
   return and(eq(passwordAttempts.linkId, linkId), eq(passwordAttempts.addressHash, addressHash));
 }
 
-function getPastTimestamp(clock: Clock, ageMs: number): string {
-  return new Date(clock.now() - ageMs).toISOString();
-}
-
 /**
  * Counts an attempt and returns how many remain, or null during a lockout. It is one statement, so
  * parallel requests to any number of processes cannot get more attempts between them.
@@ -54,7 +50,7 @@ export async function claimAttempt(
       set: { attemptCount: sql`${attemptCount} % ${MAX_ATTEMPT_COUNT} + 1`, lastAttemptAt: now },
       setWhere: or(
         lt(attemptCount, MAX_ATTEMPT_COUNT),
-        lte(lastAttemptAt, getPastTimestamp(clock, LOCKOUT_MS)),
+        lte(lastAttemptAt, getTimestamp(clock, -LOCKOUT_MS)),
       ),
     })
     .returning({ attemptCount });
@@ -79,6 +75,6 @@ export async function resetAttempts({ database }: ServerContext, visitor: Visito
 }
 
 export async function purgeOldAttempts({ database, clock }: ServerContext): Promise<void> {
-  const cutoff = getPastTimestamp(clock, RETENTION_MS);
+  const cutoff = getTimestamp(clock, -RETENTION_MS);
   await database.delete(passwordAttempts).where(lt(passwordAttempts.lastAttemptAt, cutoff));
 }

@@ -1,9 +1,9 @@
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
-import { ApiError } from "@taptrail/protocol/errors";
 import { Router, type Request, type Response } from "express";
 import serveCompressed from "express-static-gzip";
 import { z } from "zod";
+import { createUnknownPathError } from "../http/error-response";
 import { PLAYER_DIRECTORY } from "../paths";
 
 const ASSET_PATH = "/player";
@@ -50,8 +50,6 @@ const serveAssets = Router().use(
 export function sendPlayerAsset(request: Request, response: Response): Promise<void> {
   return new Promise((resolve, reject) => {
     response.on("close", resolve);
-    serveAssets(request, response, (error: unknown) =>
-      reject(error ?? new ApiError("not_found", "There is nothing at this address")),
-    );
+    serveAssets(request, response, (error: unknown) => reject(error ?? createUnknownPathError()));
   });
 }

@@ -55,8 +55,8 @@ async function authorizeEditor(
   return { userId, view };
 }
 
-/** Has the smaller images ready for the first visitor. Other screens get theirs once visited. */
-function prepareFirstScreens(context: ServerContext, view: ProjectView): Promise<void> {
+/** Covers the screens that a visitor loads first. The others are encoded on their first request. */
+function requestPreloadedAvifTiles(context: ServerContext, view: ProjectView): Promise<void> {
   const prototype = createPrototype(view);
   const screens = listScreensToPreload(prototype, createHistory(prototype));
   return requestAvifTiles(
@@ -71,7 +71,7 @@ async function readLink(context: ServerContext, id: string): Promise<ShareLink> 
   return serializeLink(context, row);
 }
 
-/** Records and announces the link that `write` returns. A repeated request writes and returns none. */
+/** Records activity and publishes events for the link that `write` returns. A repeat returns none. */
 async function commitLinkChange(
   { database, clock, eventBus }: ServerContext,
   { userId, view }: LinkEditor,
@@ -124,7 +124,7 @@ export async function createLink(
       .values({ id, projectId, token: generateToken(), passwordHash, createdAt })
       .returning();
   });
-  await prepareFirstScreens(context, editor.view);
+  await requestPreloadedAvifTiles(context, editor.view);
   return readLink(context, id);
 }
 

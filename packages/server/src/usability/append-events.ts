@@ -14,7 +14,7 @@ import type { OwnedSession } from "./test-rows";
 const PRESENCE_TIMEOUT_MS = 30_000;
 
 export function getPresenceDeadline(clock: Clock): string {
-  return new Date(clock.now() + PRESENCE_TIMEOUT_MS).toISOString();
+  return getTimestamp(clock, PRESENCE_TIMEOUT_MS);
 }
 
 function checkEvents(session: SessionRow, prototype: Prototype, events: SessionEvent[]): void {

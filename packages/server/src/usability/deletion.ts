@@ -5,7 +5,7 @@ import { getTimestamp, type ServerContext } from "../context";
 import { runTransaction, type Transaction } from "../database/connection";
 import { deleteMediaPrefixJob } from "../media/deletion-jobs";
 import { getSessionAudioPrefix, getTestAudioPrefix } from "./audio-clips";
-import { announceResults } from "./live-results";
+import { publishResultsChanged } from "./live-results";
 import { changeSession } from "./session-rows";
 import { audioClips, sessions } from "./tables";
 import type { OwnedSession } from "./test-rows";
@@ -40,7 +40,7 @@ export async function deleteSession(
     ]);
   });
   context.eventBus.publish({ type: "activity", orgId });
-  announceResults(context, owned);
+  publishResultsChanged(context, owned);
 }
 
 /** Queues the deletion of the tests' stored audio. Call it while their rows still exist. */

@@ -8,7 +8,7 @@ import { publications } from "./tables";
 
 const MAX_CACHED_SCREEN_COUNT = 20_000;
 
-// A link token names one immutable prototype for good, whereas a purged test's id can be reused.
+// A link token always names one immutable prototype, whereas a purged test's id can be reused.
 const prototypesByLinkToken = new LRUCache<string, Prototype>({
   maxSize: MAX_CACHED_SCREEN_COUNT,
   sizeCalculation: (prototype) => prototype.screens.length,

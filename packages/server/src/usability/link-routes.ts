@@ -13,6 +13,7 @@ import { eq } from "drizzle-orm";
 import type { Request } from "express";
 import type { ServerContext } from "../context";
 import { handlePublicRoute, type RouteCall, type RouteHandler } from "../http/route-handler";
+import { createMissingImageError } from "../media/image-access";
 import { sendRendition } from "../media/send-rendition";
 import { orgs } from "../orgs/tables";
 import { readPlayerBundle } from "../sharing/player-assets";
@@ -60,7 +61,7 @@ export function createLinkRoutes(context: ServerContext): RouteHandler[] {
       const { test, orgId } = await authorizeLink(context, request, params.token);
       const { screens } = await readFrozenPrototype(context.database, test);
       if (!screens.some((screen) => screen.imageKey === params.key))
-        throw new ApiError("not_found", "This image isn't available");
+        throw createMissingImageError();
       await sendRendition(context, { orgId, imageKey: params.key, name: params.name }, response);
     }),
   ];

@@ -7,7 +7,7 @@ import { eq } from "drizzle-orm";
 import { getTimestamp, type ServerContext } from "../context";
 import { runTransaction, type Transaction } from "../database/connection";
 import { readTestScreens, type TestScreens } from "./frozen-prototypes";
-import { announceResults } from "./live-results";
+import { publishResultsChanged } from "./live-results";
 import { sessions, type SessionRow } from "./tables";
 import type { OwnedSession } from "./test-rows";
 
@@ -28,7 +28,7 @@ export async function changeSession(
       await transaction.update(sessions).set(changes).where(isThisSession);
     return { ...row, ...changes };
   });
-  announceResults(context, owned);
+  publishResultsChanged(context, owned);
   return { ...owned, session };
 }
 

@@ -6,7 +6,7 @@ import { getTimestamp, type ServerContext } from "../context";
 import { acquireLock, runTransaction } from "../database/connection";
 import { getPresenceDeadline } from "./append-events";
 import { readFrozenPrototype } from "./frozen-prototypes";
-import { announceResults } from "./live-results";
+import { publishResultsChanged } from "./live-results";
 import { publications, sessions, type SessionRow } from "./tables";
 import type { OwnedTest } from "./test-rows";
 import { createTestEndedError } from "./tester-access";
@@ -54,6 +54,6 @@ export async function startSession(
     if (insertedSession) return insertedSession;
     throw new ApiError("invalid", "This session already exists", { field: "id" });
   });
-  announceResults(context, owned);
+  publishResultsChanged(context, owned);
   return session;
 }
