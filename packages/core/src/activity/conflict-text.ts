@@ -1,5 +1,5 @@
 import type { ActivityConflict } from "@taptrail/protocol/activity";
-import { formatSeconds } from "../text/format";
+import { formatPercent, formatSeconds } from "../text/format";
 
 const MAX_QUOTE_LENGTH = 120;
 const NO_VALUE = "none";
@@ -12,8 +12,9 @@ function quoteText(text: string): string {
   return `“${characters.slice(0, MAX_QUOTE_LENGTH).join("")}${ellipsis}”`;
 }
 
-function formatPercent(fraction: unknown): string {
-  return `${Math.round(Number(fraction) * 100)}%`;
+function formatRect({ x, y, w, h }: Record<string, unknown>): string {
+  const [left, top, width, height] = [x, y, w, h].map(Number).map(formatPercent);
+  return `${width} × ${height} at ${left}, ${top}`;
 }
 
 /** Headers and parameters are lists of `{key, value}`, and variables are a record. */
@@ -39,7 +40,7 @@ export function formatConflictValue(
   const value = values[field];
   switch (field) {
     case "rect":
-      return `${formatPercent(values.w)} × ${formatPercent(values.h)} at ${formatPercent(values.x)}, ${formatPercent(values.y)}`;
+      return formatRect(values);
     case "target":
       if (values.targetType === "back") return "Back";
       return values.targetType === "url" ? String(values.url) : getName(values.targetId);

@@ -1,4 +1,5 @@
 import type { Point } from "../geometry/rect";
+import { formatCoordinates } from "../geometry/svg-path";
 import type { EdgeRoute } from "./edge-routing";
 
 const ARROW_LENGTH = 8;
@@ -13,7 +14,7 @@ export interface EdgePaths {
 }
 
 function formatPoint({ x, y }: Point): string {
-  return `${x.toFixed(1)} ${y.toFixed(1)}`;
+  return formatCoordinates(x, y);
 }
 
 /** Moves `point` by `distance` toward `target`, but no more than halfway. */

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { describeCompletion, formatPercent } from "./describe";
+import { formatPercent } from "../text/format";
+import { describeCompletion } from "./describe";
 import { createOutcomeCounts, estimateSuccessInterval } from "./outcomes";
 
 const counts = {

@@ -8,12 +8,6 @@ export function formatClock(durationMs: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
 }
 
-/** Rounds to "0%" or "100%" only when `fraction` is exactly that. */
-export function formatPercent(fraction: number): string {
-  if (fraction > 0 && fraction < 0.005) return "<1%";
-  return fraction < 1 && fraction >= 0.995 ? ">99%" : `${Math.round(fraction * 100)}%`;
-}
-
 export function formatPeople(count: number): string {
   return formatCount(count, "person", "people");
 }

@@ -12,6 +12,12 @@ export function formatSeconds(durationMs: number): string {
   return `${durationMs / 1000} s`;
 }
 
+/** Rounds to "0%" or "100%" only when `fraction` is exactly that. */
+export function formatPercent(fraction: number): string {
+  if (fraction > 0 && fraction < 0.005) return "<1%";
+  return fraction < 1 && fraction >= 0.995 ? ">99%" : `${Math.round(fraction * 100)}%`;
+}
+
 /** Whole calendar days from `time` to `now`, in the device's time zone. */
 export function countCalendarDays(time: number, now: number): number {
   const getMidnight = (value: number): number => new Date(value).setHours(0, 0, 0, 0);

@@ -2,8 +2,8 @@ import { FlashList } from "@shopify/flash-list";
 import { countMatches, MATCH_STATUSES, summarizeMatches } from "@taptrail/core/images/import-plan";
 import { useMemo, useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { openAccountDialog } from "@/features/shell/open-account-dialog";
+import { Divider } from "@/ui/card";
 import { Sheet, SheetActions } from "@/ui/overlays/sheet";
 import { PlainView } from "@/ui/plain-view";
 import { Column } from "@/ui/stack";
@@ -24,10 +24,6 @@ function getConfirmLabel(matches: PickedMatch[]): string | null {
   const counts = countMatches(matches);
   if (counts.changed > 0) return "Update";
   return counts.new > 0 ? "Add" : null;
-}
-
-function Divider(): ReactNode {
-  return <View style={styles.divider} />;
 }
 
 function ReviewForm({ matches, onClose }: ReviewFormProps): ReactNode {
@@ -113,7 +109,3 @@ export function reviewMatches(matches: PickedMatch[]): Promise<PickedMatch[]> {
     }),
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  divider: { height: 1, backgroundColor: theme.colors.divider },
-}));

@@ -3,7 +3,6 @@ import {
   describeCompletion,
   formatClock,
   formatPeople,
-  formatPercent,
   listTroubles,
 } from "@taptrail/core/results/describe";
 import {
@@ -11,7 +10,7 @@ import {
   countParticipants,
   estimateSuccessInterval,
 } from "@taptrail/core/results/outcomes";
-import { formatCount } from "@taptrail/core/text/format";
+import { formatCount, formatPercent } from "@taptrail/core/text/format";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";

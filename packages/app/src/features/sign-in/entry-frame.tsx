@@ -1,12 +1,12 @@
-import { useIsFocused } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import { useEffect, useEffectEvent, type ReactNode } from "react";
-import { BackHandler, Platform, View } from "react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SvgXml } from "react-native-svg";
 import { StyleSheet } from "react-native-unistyles";
 import { useDocumentTitle } from "@/features/shell/use-document-title";
 import { FormScrollView } from "@/platform/keyboard";
+import { useHardwareBack } from "@/platform/use-hardware-back";
 import { IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { DotGrid } from "@/ui/dot-grid";
@@ -44,20 +44,6 @@ function ArtworkPanel(): ReactNode {
       </Column>
     </View>
   );
-}
-
-/** Steps of one page are not navigator screens, so Android's Back button would leave the app. */
-function useHardwareBack(onBack: (() => void) | undefined): void {
-  const isEnabled = useIsFocused() && Platform.OS === "android" && onBack !== undefined;
-  const goBack = useEffectEvent(() => onBack?.());
-  useEffect(() => {
-    if (!isEnabled) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      goBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isEnabled]);
 }
 
 interface EntryFrameProps {

@@ -1,11 +1,10 @@
 import { listLiveRows } from "@taptrail/core/documents/document";
-import { formatPercent } from "@taptrail/core/results/describe";
 import {
   countCompleted,
   countParticipants,
   createOutcomeCounts,
 } from "@taptrail/core/results/outcomes";
-import { formatCount } from "@taptrail/core/text/format";
+import { formatCount, formatPercent } from "@taptrail/core/text/format";
 import type { Test } from "@taptrail/protocol/entities/test";
 import type { OutcomeCounts } from "@taptrail/protocol/results";
 import { router } from "expo-router";
