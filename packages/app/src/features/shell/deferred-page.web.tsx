@@ -1,8 +1,9 @@
 import { UnreachableError } from "@taptrail/client/transport/backend";
-import { createElement, useEffect, type ReactNode } from "react";
+import { createElement, use, useEffect, type ReactNode } from "react";
 import { createStore, useStore } from "zustand";
-import { ErrorState, LoadingState } from "@/ui/states";
+import { ProjectContext } from "@/data/page-scope";
 import type { DEFERRED_PAGES, DeferredPageName } from "./deferred-pages";
+import { PendingPage, PendingState } from "./pending-page";
 
 // A store and not React.lazy, because Suspense holds its fallback for at least 300 ms.
 const chunkStore = createStore<{ pages?: typeof DEFERRED_PAGES; error?: Error }>(() => ({}));
@@ -21,6 +22,8 @@ export function usePreloadDeferredPages(): void {
 export function DeferredPage({ name }: { name: DeferredPageName }): ReactNode {
   usePreloadDeferredPages();
   const { pages, error } = useStore(chunkStore);
+  // The tester's page has no account, which the page frame requires.
+  const Pending = use(ProjectContext) ? PendingPage : PendingState;
   if (pages) return createElement(pages[name]);
-  return error ? <ErrorState error={error} onRetry={() => location.reload()} /> : <LoadingState />;
+  return <Pending error={error} onRetry={() => location.reload()} />;
 }

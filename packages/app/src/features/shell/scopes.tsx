@@ -7,10 +7,11 @@ import { OrgContext, ProjectContext } from "@/data/page-scope";
 import { useDocument } from "@/data/use-document";
 import { useOrgs } from "@/data/use-orgs";
 import { useCacheProjectImages } from "@/features/images/use-image-cache";
-import { EmptyState, ErrorState, LoadingState } from "@/ui/states";
+import { EmptyState } from "@/ui/states";
 import { usePreloadDeferredPages } from "./deferred-page";
 import { HomeButton } from "./fallback-pages";
 import { Page } from "./page";
+import { PendingPage } from "./pending-page";
 
 export function UnavailablePage({ noun }: { noun: string }): ReactNode {
   return (
@@ -22,14 +23,6 @@ export function UnavailablePage({ noun }: { noun: string }): ReactNode {
       >
         <HomeButton />
       </EmptyState>
-    </Page>
-  );
-}
-
-function PendingPage({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
-  return (
-    <Page title="" backHref="/">
-      {error ? <ErrorState error={error} onRetry={onRetry} /> : <LoadingState />}
     </Page>
   );
 }
