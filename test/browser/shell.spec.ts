@@ -202,3 +202,28 @@ test("shortcuts are off while typing @mouse", async ({ page, admin, projectsPage
 
   await expect(searchField).toHaveValue("n?");
 });
+
+test("a page whose code fails to load keeps its Back button @touch", async ({
+  page,
+  admin,
+  press,
+}) => {
+  const projectId = await createProject(admin);
+  await page.route("**/deferred-pages-*", (route) => route.abort());
+  await page.goto(`${admin.serverUrl}/project/${projectId}`);
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+
+  await press(page.getByRole("button", { name: "Back" }));
+
+  await expect(page).toHaveURL(`${admin.serverUrl}/org/${admin.orgId}`);
+});
+
+test("a menu taller than the window opens at its title @touch", async ({ page, admin, press }) => {
+  await page.setViewportSize({ width: 568, height: 320 });
+  await page.goto(`${admin.serverUrl}/project/${await createProject(admin)}`);
+
+  await press(page.getByRole("button", { name: "Project actions" }));
+
+  await expect(page.getByRole("menu")).toBeFocused();
+  await expect(page.getByRole("button", { name: "Close" })).toBeInViewport({ ratio: 1 });
+});

@@ -14,6 +14,7 @@ function moveFocus(offset: number): void {
 export const MENU_KEY_PROPS: object = {
   tabIndex: -1,
   // Deferred, so that the Modal first records the element to return focus to.
-  ref: (menu: HTMLElement | null) => void requestAnimationFrame(() => menu?.focus()),
+  ref: (menu: HTMLElement | null) =>
+    void requestAnimationFrame(() => menu?.focus({ preventScroll: true })),
   ...createKeyProps({ ArrowDown: () => moveFocus(1), ArrowUp: () => moveFocus(-1) }),
 };
