@@ -1,20 +1,23 @@
 import type { Test } from "@taptrail/protocol/entities/test";
+import { ApiError } from "@taptrail/protocol/errors";
 import type { Session } from "@taptrail/protocol/sessions";
 import { router, useLocalSearchParams } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { paths } from "@/data/paths";
 import { OutcomePill } from "@/features/results/outcome-marks";
 import { useFrozenPrototype, useSessions } from "@/features/results/results-queries";
 import { useSessionCommands } from "@/features/results/use-session-commands";
 import { Page } from "@/features/shell/page";
+import { PendingState } from "@/features/shell/pending-page";
 import { MissingTestPage } from "@/features/tests/missing-test-page";
 import { useRouteTest } from "@/features/tests/use-route-test";
 import { Button, IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
-import { ErrorState, LoadingState } from "@/ui/states";
+import { EmptyState } from "@/ui/states";
 import { useSessionDetails, useSessionEvents } from "./replay-queries";
 import { ReplayView } from "./replay-view";
 
@@ -53,6 +56,21 @@ function ReplayActions({ test, session }: { test: Test; session: Session }): Rea
   );
 }
 
+function MissingSession({ test }: { test: Test }): ReactNode {
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="This replay isn't available"
+      description="It may have been deleted."
+    >
+      <Button
+        label="Show results"
+        onPress={() => router.dismissTo(paths.test(test.projectId, test.id))}
+      />
+    </EmptyState>
+  );
+}
+
 function SessionReplay({ test, sessionId }: { test: Test; sessionId: string }): ReactNode {
   const queries = [
     useSessionDetails(sessionId),
@@ -61,11 +79,12 @@ function SessionReplay({ test, sessionId }: { test: Test; sessionId: string }): 
   ] as const;
   const [{ data: session }, { data: events }, { data: prototype }] = queries;
   const error = queries.find((query) => query.error)?.error;
-  const pendingState = error ? (
-    <ErrorState error={error} onRetry={() => queries.forEach((query) => query.refetch())} />
-  ) : (
-    <LoadingState />
-  );
+  const pendingState =
+    error instanceof ApiError && error.code === "not_found" ? (
+      <MissingSession test={test} />
+    ) : (
+      <PendingState error={error} onRetry={() => queries.forEach((query) => query.refetch())} />
+    );
   return (
     <Page
       title={session?.testerLabel ?? "Replay"}
