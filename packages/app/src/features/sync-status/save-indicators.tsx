@@ -1,10 +1,12 @@
+import { hasPermission } from "@taptrail/protocol/roles";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { useIsOnline } from "@/data/account";
+import { OrgContext } from "@/data/page-scope";
 import { useIsNarrow } from "@/features/shell/use-is-narrow";
 import { Touchable } from "@/ui/controls/touchable";
 import { useDensity, useIsCompact } from "@/ui/density";
@@ -13,7 +15,7 @@ import { Pill } from "@/ui/pill";
 import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
-import { getSaveState } from "./save-state";
+import { getSaveState, type SaveState } from "./save-state";
 import { openSyncSheet } from "./sync-sheet";
 import { useQueueSummary } from "./use-queue-summary";
 
@@ -23,6 +25,15 @@ const APPEARANCES = {
   waiting: { icon: CloudOff, tone: "warning" },
   failed: { icon: CloudAlert, tone: "danger" },
 } as const;
+
+const VIEW_ONLY_STATE: SaveState = { kind: "saved", label: "View only", shortLabel: "View only" };
+
+function useSaveState(): SaveState {
+  const org = use(OrgContext);
+  const saveState = getSaveState(useQueueSummary());
+  const isViewOnly = org !== null && !hasPermission(org.role, "content.write");
+  return isViewOnly && saveState.kind === "saved" ? VIEW_ONLY_STATE : saveState;
+}
 
 export function OfflineBadge(): ReactNode {
   const isCompact = useIsCompact();
@@ -37,7 +48,7 @@ export function OfflineBadge(): ReactNode {
 /** The save state at the sidebar's foot. */
 export function SaveStateRow({ onPress }: { onPress(): void }): ReactNode {
   const { controlHeight } = useDensity();
-  const { kind, label } = getSaveState(useQueueSummary());
+  const { kind, label } = useSaveState();
   const { icon, tone } = APPEARANCES[kind];
   return (
     <Touchable label={label} onPress={onPress} style={styles.row(controlHeight)}>
@@ -51,7 +62,7 @@ export function SaveStateRow({ onPress }: { onPress(): void }): ReactNode {
 
 /** The save state under the title of a page with no sidebar. Its touch target fills its parent. */
 export function SaveStateCaption(): ReactNode {
-  const { kind, label, shortLabel } = getSaveState(useQueueSummary());
+  const { kind, label, shortLabel } = useSaveState();
   const isNarrow = useIsNarrow();
   return (
     <>
