@@ -138,6 +138,28 @@ test.describe("in a wide window @mouse", () => {
     await expect(page.getByRole("textbox", { name: "Task" })).toHaveValue(STUDY_TASK);
   });
 
+  test("a missing replay leads back to the results", async ({ page, admin }) => {
+    const testUrl = getTestUrl(admin, await createStudy(admin));
+    await page.goto(`${testUrl}/replay/${crypto.randomUUID()}`);
+
+    await getButton(page, "Show results").click();
+
+    await expect(page).toHaveURL(testUrl);
+  });
+
+  test("a viewer reads a draft as text", async ({ page, context, server }) => {
+    const owner = await createAdmin(server);
+    const { projectId } = await createStudyProject(owner);
+    const testId = await createDraft(owner, projectId);
+    await signIn(context, await createMember(server, owner.orgId, "viewer"));
+
+    await page.goto(getTestUrl(owner, { projectId, testId }));
+
+    await expect(page.getByText(STUDY_TASK)).toBeVisible();
+    await expect(page.getByRole("textbox")).toHaveCount(0);
+    await expect(page.getByText("View only")).toBeVisible();
+  });
+
   test("a viewer reads results and replays, but gets no voice and no CSV", async ({
     page,
     context,

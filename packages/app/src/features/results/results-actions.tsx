@@ -15,7 +15,7 @@ import { CopyButton } from "@/ui/controls/copy-button";
 import { MenuButton } from "@/ui/overlays/menu";
 import { Sheet } from "@/ui/overlays/sheet";
 import { useIsSplitLayout } from "./results-view";
-import { TaskCard, TestLinkCard, useTestUrl } from "./test-details";
+import { PublishedTaskCard, TestLinkCard, useTestUrl } from "./test-details";
 import { useCsvExport } from "./use-csv-export";
 
 /** The header's controls. What has no room as a button goes into the menu. */
@@ -75,7 +75,7 @@ export function ResultsActions({ test }: { test: Test }): ReactNode {
       {areDetailsOpen && (
         <Sheet title={test.title} width={540} onClose={() => setAreDetailsOpen(false)}>
           {isLive && <TestLinkCard test={test} />}
-          <TaskCard test={test} />
+          <PublishedTaskCard test={test} />
         </Sheet>
       )}
     </>

@@ -11,7 +11,7 @@ import { Text } from "@/ui/text";
 import { ResultsActions } from "./results-actions";
 import { useFrozenPrototype, useResults } from "./results-queries";
 import { ResultsView } from "./results-view";
-import { TaskCard, TestLinkCard } from "./test-details";
+import { PublishedTaskCard, TestLinkCard } from "./test-details";
 
 function NoSessions({ test }: { test: Test }): ReactNode {
   if (test.status === "closed") {
@@ -35,7 +35,7 @@ function NoSessions({ test }: { test: Test }): ReactNode {
         </Text>
       </Column>
       <TestLinkCard test={test} />
-      <TaskCard test={test} />
+      <PublishedTaskCard test={test} />
     </ScrollColumn>
   );
 }

@@ -1,4 +1,3 @@
-import { findScreen } from "@taptrail/core/play/prototype";
 import { formatTestLink } from "@taptrail/core/recording/test-link";
 import type { Test } from "@taptrail/protocol/entities/test";
 import type { ReactNode } from "react";
@@ -16,13 +15,16 @@ export function TestLinkCard({ test }: { test: Test }): ReactNode {
   return <LinkCard url={useTestUrl(test)} title={test.title} />;
 }
 
-/** The task and the settings with which it was published. */
-export function TaskCard({ test }: { test: Test }): ReactNode {
-  const prototype = useFrozenPrototype(test).data;
+interface TaskCardProps {
+  test: Test;
+  screens: readonly { id: string; name: string }[];
+}
+
+export function TaskCard({ test, screens }: TaskCardProps): ReactNode {
   const getName = (screenId: string | null): string =>
-    (prototype && findScreen(prototype, screenId)?.name) ?? "…";
+    screens.find(({ id }) => id === screenId)?.name ?? "…";
   const settings = [
-    `Starts on ${getName(test.startScreenId)}`,
+    test.startScreenId ? `Starts on ${getName(test.startScreenId)}` : "No start screen",
     test.goalScreenId ? `Goal: ${getName(test.goalScreenId)}` : "No goal",
     `Voice ${test.voiceEnabled ? "on" : "off"}`,
     `Tap hints ${test.showHints ? "on" : "off"}`,
@@ -39,4 +41,10 @@ export function TaskCard({ test }: { test: Test }): ReactNode {
       </Card>
     </LabeledGroup>
   );
+}
+
+/** The task, with the screens' names at the time of publishing. */
+export function PublishedTaskCard({ test }: { test: Test }): ReactNode {
+  const prototype = useFrozenPrototype(test).data;
+  return <TaskCard test={test} screens={prototype?.screens ?? []} />;
 }

@@ -22,7 +22,6 @@ interface ScreenFieldProps extends FieldProps {
   onClear?(): void;
   placeholder?: string;
   screens?: readonly Screen[];
-  disabled?: boolean;
 }
 
 /** Shows the chosen screen, and opens the picker in a sheet. */
@@ -32,7 +31,6 @@ export function ScreenField({
   onClear,
   placeholder = "Choose a screen",
   screens,
-  disabled,
   ...fieldProps
 }: ScreenFieldProps): ReactNode {
   const { screensById } = useProject();
@@ -47,7 +45,6 @@ export function ScreenField({
         <Touchable
           label={`${label}: ${text}`}
           aria-expanded={isOpen}
-          disabled={disabled}
           onPress={() => setIsOpen(true)}
           style={styles.trigger(controlHeight, Boolean(error))}
         >
@@ -59,7 +56,7 @@ export function ScreenField({
           </Column>
           <Icon icon={ChevronDown} size={16} />
         </Touchable>
-        {screen && onClear && !disabled && (
+        {screen && onClear && (
           <IconButton
             icon={X}
             label={`Clear ${label.toLowerCase()}`}

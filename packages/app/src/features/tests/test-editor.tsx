@@ -8,7 +8,7 @@ import Info from "lucide-react-native/icons/info";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useIsOnline } from "@/data/account";
-import { usePermission, useProject } from "@/data/page-scope";
+import { useProject } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { Page } from "@/features/shell/page";
 import { Button } from "@/ui/controls/button";
@@ -34,10 +34,8 @@ function DraftActions({ test }: { test: Test }): ReactNode {
   );
 }
 
-function PublishNotice({ canEdit }: { canEdit: boolean }): ReactNode {
+function PublishNotice(): ReactNode {
   const isOnline = useIsOnline();
-  if (!canEdit)
-    return <Notice icon={Info} message="Results appear here once an editor publishes this test." />;
   if (!isOnline)
     return (
       <Notice
@@ -59,7 +57,6 @@ export function TestEditor({ testId, test }: { testId: string; test?: Test }): R
   const view = useProject();
   const { project } = view;
   const isCompact = useIsCompact();
-  const canEdit = usePermission("content.write");
   const publishing = useStatusChange(publishTestRoute, testId);
   const testForm = useTestForm(testId, test);
   const { control, handleSubmit } = testForm.form;
@@ -81,7 +78,7 @@ export function TestEditor({ testId, test }: { testId: string; test?: Test }): R
     else publishing.mutate();
   });
 
-  const buttons = canEdit && (
+  const buttons = (
     <>
       <Button icon={Eye} label="Preview" fill={isCompact} onPress={previewTest} />
       <Button
@@ -107,8 +104,8 @@ export function TestEditor({ testId, test }: { testId: string; test?: Test }): R
       }
     >
       <ScrollColumn>
-        <TestFields testForm={testForm} problem={problem} canEdit={canEdit} />
-        <PublishNotice canEdit={canEdit} />
+        <TestFields testForm={testForm} problem={problem} />
+        <PublishNotice />
       </ScrollColumn>
     </Page>
   );

@@ -38,10 +38,9 @@ function useChoiceProps<Name extends keyof TestValues>(
 interface TestFieldsProps {
   testForm: TestForm;
   problem: PublishProblem | null;
-  canEdit: boolean;
 }
 
-export function TestFields({ testForm, problem, canEdit }: TestFieldsProps): ReactNode {
+export function TestFields({ testForm, problem }: TestFieldsProps): ReactNode {
   const title = useTextProps(testForm, "title");
   const task = useTextProps(testForm, "task");
   const startScreen = useChoiceProps(testForm, "startScreenId");
@@ -52,21 +51,15 @@ export function TestFields({ testForm, problem, canEdit }: TestFieldsProps): Rea
     problem?.field === field ? problem.message : undefined;
   return (
     <>
-      <TextField {...title} label="Title" hint="Testers see this too." editable={canEdit} />
+      <TextField {...title} label="Title" hint="Testers see this too." />
       <TextField
         {...task}
         label="Task"
         placeholder="You want a weekend away in May. Find a place you like and book it."
         hint={`Say what to achieve, not what to tap. ${[...task.value].length} of ${LIMITS.taskLength} characters.`}
         lineCount={4}
-        editable={canEdit}
       />
-      <ScreenField
-        {...startScreen}
-        label="Start screen"
-        error={getProblem("startScreenId")}
-        disabled={!canEdit}
-      />
+      <ScreenField {...startScreen} label="Start screen" error={getProblem("startScreenId")} />
       <ScreenField
         {...goalScreen}
         label="Goal screen"
@@ -74,7 +67,6 @@ export function TestFields({ testForm, problem, canEdit }: TestFieldsProps): Rea
         hint="Optional. Reaching it counts as success."
         error={getProblem("goalScreenId")}
         onClear={() => goalScreen.onChange(null)}
-        disabled={!canEdit}
       />
       <Card>
         <CardBody>
@@ -82,7 +74,6 @@ export function TestFields({ testForm, problem, canEdit }: TestFieldsProps): Rea
             {...voice}
             label="Record voice"
             hint="Testers are asked to think aloud, and can say no. The camera is never used."
-            disabled={!canEdit}
           />
         </CardBody>
         <CardBody>
@@ -90,7 +81,6 @@ export function TestFields({ testForm, problem, canEdit }: TestFieldsProps): Rea
             {...hints}
             label="Show tap hints"
             hint="A missed tap flashes the clickable areas, as in Play. Switch this off for a stricter test."
-            disabled={!canEdit}
           />
         </CardBody>
       </Card>

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { usePermission, useProject } from "@/data/page-scope";
 import { ResultsPage } from "@/features/results/results-page";
 import { MissingTestPage } from "./missing-test-page";
+import { ReadOnlyDraftPage } from "./read-only-draft-page";
 import { TestEditor } from "./test-editor";
 import { useRouteTest } from "./use-route-test";
 
@@ -14,6 +15,7 @@ export function TestPage(): ReactNode {
   const canEdit = usePermission("content.write");
   const test = useRouteTest();
   const isNew = canEdit && params.new !== undefined && !tables.test.has(testId);
+  if (test?.status === "draft" && !canEdit) return <ReadOnlyDraftPage test={test} />;
   if (isNew || test?.status === "draft")
     return <TestEditor key={testId} testId={testId} test={test} />;
   return test ? <ResultsPage key={testId} test={test} /> : <MissingTestPage />;
