@@ -97,3 +97,12 @@ test("a link cannot be revoked offline @mouse", async ({
   await expect(page.getByRole("button", { name: "Revoke link" })).toBeDisabled();
   await expect(page.getByRole("dialog")).toContainText("You're offline");
 });
+
+test("a start screen that leads nowhere gets a warning @mouse", async ({ page, admin }) => {
+  const { projectId } = await createPlayProject(admin, { Home: {}, Detail: {} });
+  await page.goto(`${admin.serverUrl}/project/${projectId}`);
+
+  await page.getByRole("button", { name: "Share", exact: true }).click();
+
+  await expect(page.getByText("Visitors start on Home, which doesn't lead")).toBeVisible();
+});

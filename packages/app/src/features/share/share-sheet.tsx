@@ -12,6 +12,7 @@ import { Sheet, SheetActions } from "@/ui/overlays/sheet";
 import { ErrorState, Notice, Skeleton } from "@/ui/states";
 import { Text } from "@/ui/text";
 import { LinkSettings } from "./link-settings";
+import { StartScreenNotice } from "./start-screen-notice";
 import { useLinkMutation, useShareLinks } from "./use-share-links";
 
 interface CreateLinkActionProps {
@@ -90,6 +91,7 @@ export function ShareSheet({ onClose }: { onClose(): void }): ReactNode {
       <Text tone="muted">
         Anyone with the link can play the latest screens in a browser, with no account.
       </Text>
+      <StartScreenNotice />
       <ShareLinks />
     </Sheet>
   );
