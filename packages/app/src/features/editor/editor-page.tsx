@@ -1,6 +1,6 @@
 import { router, Stack, useLocalSearchParams } from "expo-router";
 import ImageOff from "lucide-react-native/icons/image-off";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { usePermission, useProject } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { ScreenDropZone } from "@/features/add-screens/screen-drop-zone";
@@ -8,6 +8,7 @@ import { UploadStatus } from "@/features/add-screens/upload-status";
 import { Page } from "@/features/shell/page";
 import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
+import { dismissStatusToasts } from "@/ui/overlays/toast";
 import { EmptyState } from "@/ui/states";
 import { CanvasBanner, ToolHint } from "./canvas/canvas-messages";
 import { ContextMenu } from "./canvas/context-menu";
@@ -47,6 +48,7 @@ export function EditorPage(): ReactNode {
   const screen = screensById.get(screenId);
   const projectHref = paths.project(project.id);
   useFollowHistory(screenId);
+  useEffect(() => dismissStatusToasts(), []);
   if (!screen) return <MissingScreenPage projectHref={projectHref} />;
 
   return (

@@ -25,6 +25,7 @@ import { Page } from "@/features/shell/page";
 import { useDocumentTitle } from "@/features/shell/use-document-title";
 import { compactCommands } from "@/ui/command";
 import { Button } from "@/ui/controls/button";
+import { dismissStatusToasts } from "@/ui/overlays/toast";
 import { Column } from "@/ui/stack";
 import { EmptyState } from "@/ui/states";
 import { ExitHint } from "./exit-hint";
@@ -80,6 +81,7 @@ function Player({ startScreenId }: { startScreenId?: string }): ReactNode {
   ]);
   useCommands("Play", commands);
   useDocumentTitle("Play", project.name);
+  useEffect(() => dismissStatusToasts(), []);
   usePlayEvent(engine, (event) => {
     const hotspotId = event.type === "tap" ? event.hotspotId : null;
     if (hotspotId !== null) setTappedHotspotIds((ids) => [...ids, hotspotId]);

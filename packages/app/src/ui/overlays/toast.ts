@@ -45,6 +45,11 @@ export function dismissToast(id: number): void {
   toastStore.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
 }
 
+/** For a page that the previous page's confirmations would cover. Error toasts stay. */
+export function dismissStatusToasts(): void {
+  toastStore.setState(({ toasts }) => ({ toasts: toasts.filter(({ kind }) => kind === "error") }));
+}
+
 /** Moves toasts to the top, clear of a bottom panel, until the returned function is called. */
 export function registerOpenPanel(): () => void {
   const adjustCount = (delta: number): void =>
