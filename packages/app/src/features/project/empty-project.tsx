@@ -11,7 +11,7 @@ export function EmptyProject(): ReactNode {
   const canEdit = usePermission("content.write");
   const { isTouch } = useDensity();
   const { listAddCommands } = useAddScreens();
-  const instruction = `${isTouch ? "Add" : "Drop, paste or add"} your PNG or JPG exports, up to 20 MB each. The first becomes the start screen.`;
+  const instruction = `${isTouch ? "Add" : "Drop, paste or add"} your PNG or JPG exports, up to 20\u00a0MB each. The first becomes the start screen.`;
   return (
     <ScrollColumn>
       <EmptyState

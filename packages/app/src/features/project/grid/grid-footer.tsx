@@ -1,3 +1,4 @@
+import Info from "lucide-react-native/icons/info";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -5,7 +6,21 @@ import { usePermission, useProject } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { Button } from "@/ui/controls/button";
 import { PlainView } from "@/ui/plain-view";
+import { Notice } from "@/ui/states";
 import { promptNewSection } from "../commands/prompt-name";
+
+/** Tells an editor the next step, until the project has a hotspot. */
+function FirstHotspotHint(): ReactNode {
+  const { hotspotsByScreenId } = useProject();
+  if ([...hotspotsByScreenId.values()].some((hotspots) => hotspots.length > 0)) return null;
+  return (
+    <Notice
+      tone="accent"
+      icon={Info}
+      message="To link your screens, open one and drag over anything that should be tappable."
+    />
+  );
+}
 
 export function GridFooter({ padding }: { padding: number }): ReactNode {
   const { project } = useProject();
@@ -13,17 +28,20 @@ export function GridFooter({ padding }: { padding: number }): ReactNode {
   const canEdit = usePermission("content.write");
   const { bottom } = useSafeAreaInsets();
   return (
-    <PlainView
-      style={{ flexDirection: "row", paddingLeft: padding - 12, paddingBottom: padding + bottom }}
-    >
+    <PlainView style={{ gap: 8, paddingHorizontal: padding, paddingBottom: padding + bottom }}>
       {canEdit && (
-        <Button
-          variant="ghost"
-          tone="muted"
-          icon={Plus}
-          label="New section"
-          onPress={() => promptNewSection(project.id, (createEdit) => applyEdits([createEdit]))}
-        />
+        <>
+          <FirstHotspotHint />
+          <PlainView style={{ flexDirection: "row", marginLeft: -12 }}>
+            <Button
+              variant="ghost"
+              tone="muted"
+              icon={Plus}
+              label="New section"
+              onPress={() => promptNewSection(project.id, (createEdit) => applyEdits([createEdit]))}
+            />
+          </PlainView>
+        </>
       )}
     </PlainView>
   );
