@@ -4,6 +4,8 @@ import { emailSchema } from "@taptrail/protocol/fields";
 import Server from "lucide-react-native/icons/server";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
+import { paths } from "@/data/paths";
+import { useReturnHref } from "@/features/shell/return-href";
 import { OpenTestLinkButton } from "@/features/tester/open-test-link";
 import { Button } from "@/ui/controls/button";
 import { useDensity } from "@/ui/density";
@@ -12,6 +14,11 @@ import { EntryFrame } from "./entry-frame";
 import { ProviderButtons } from "./provider-buttons";
 import { EMAIL_INPUT_PROPS, SingleFieldForm } from "./single-field-form";
 import { useSignIn } from "./use-sign-in";
+
+const DEFAULT_DESCRIPTION =
+  "Enter your email and we'll send you a code. If you're new, this creates your account.";
+const INVITATION_DESCRIPTION =
+  "To see your invitation, enter the email that it was sent to. We'll send you a code.";
 
 interface EmailStepProps {
   serverUrl: string;
@@ -28,6 +35,7 @@ export function EmailStep({
 }: EmailStepProps): ReactNode {
   const { isTouch } = useDensity();
   const { requestCode } = useSignIn();
+  const isInvited = useReturnHref().startsWith(`${paths.orgPicker}?join=`);
   const request = useMutation({
     mutationFn: requestCode,
     onSuccess: (_result, email) => onCodeSent(email),
@@ -37,7 +45,7 @@ export function EmailStep({
   return (
     <EntryFrame
       title="Sign in"
-      description="Enter your email and we'll send you a code. The first one creates your account."
+      description={isInvited ? INVITATION_DESCRIPTION : DEFAULT_DESCRIPTION}
       hasBanner
       footer={
         <>
