@@ -68,20 +68,31 @@ export function FormSheet<Values extends FieldValues>({
   return (
     <Sheet title={title} width={width} onClose={requestClose}>
       <FieldScroller>{children}</FieldScroller>
-      {Object.keys(errors).length > 0 && (
-        <Notice tone="danger" message="Check the fields marked above, then save again." />
-      )}
-      <SheetActions
-        buttons={[
-          { label: "Cancel", onPress: requestClose },
-          { label: "Save", variant: "primary", onPress: onSubmit },
-        ]}
-      />
+      <Column gap={16} style={styles.footer}>
+        {Object.keys(errors).length > 0 && (
+          <Notice tone="danger" message="Check the fields marked above, then save again." />
+        )}
+        <SheetActions
+          buttons={[
+            { label: "Cancel", onPress: requestClose },
+            { label: "Save", variant: "primary", onPress: onSubmit },
+          ]}
+        />
+      </Column>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
   // The bottom padding leaves room for the last field's focus ring.
   fields: { paddingHorizontal: DIALOG_PADDING, paddingBottom: 2 },
-});
+  // The margins cancel the padding, which only extends the background over the scrolled fields.
+  footer: {
+    margin: -16,
+    marginTop: -8,
+    padding: 16,
+    paddingTop: 8,
+    backgroundColor: theme.colors.card,
+    _web: { position: "sticky", bottom: 0 },
+  },
+}));
