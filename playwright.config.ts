@@ -1,12 +1,13 @@
 import { defineConfig } from "@playwright/test";
 import { LAUNCH_OPTIONS, MOUSE_DEVICE, TOUCH_DEVICE } from "./test/browser/support/devices";
+import { WORKER_COUNT } from "./test/support/worker-count";
 
 // A test runs with both input devices unless its title has the tag @touch or @mouse.
 export default defineConfig({
   testMatch: "**/*.spec.ts",
   fullyParallel: true,
   forbidOnly: true,
-  workers: "100%",
+  workers: WORKER_COUNT,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: "line",

@@ -1,4 +1,5 @@
 import { defineConfig } from "vitest/config";
+import { WORKER_COUNT } from "./test/support/worker-count.ts";
 
 function defineProject(name: string, include: string[], timeoutMs: number) {
   return {
@@ -14,6 +15,7 @@ function defineProject(name: string, include: string[], timeoutMs: number) {
 
 export default defineConfig({
   test: {
+    maxWorkers: WORKER_COUNT,
     projects: [
       defineProject("unit", ["packages/*/src/**/*.test.ts", "test/client/**/*.test.ts"], 60_000),
       defineProject("server", ["test/server/**/*.test.ts"], 60_000),
