@@ -85,7 +85,7 @@ test("an unknown address shows the not-found page @touch", async ({ page, admin,
   await expect(page.getByText("No projects yet")).toBeVisible();
 });
 
-test("a page whose code fails to load offers Reload @mouse", async ({
+test("a page whose code fails to load offers Retry @mouse", async ({
   page,
   admin,
   projectsPage,
@@ -94,10 +94,10 @@ test("a page whose code fails to load offers Reload @mouse", async ({
   await projectsPage.open(admin);
   await page.route("**/_expo/**", (route) => route.abort());
   await projectsPage.getButton("Checkout").click();
-  await expect(page.getByText("Something went wrong")).toBeVisible();
+  await expect(page.getByText("You're offline")).toBeVisible();
   await page.unrouteAll();
 
-  await page.getByRole("button", { name: "Reload" }).click();
+  await page.getByRole("button", { name: "Retry" }).click();
 
   await expect(page).toHaveTitle("Screens · Checkout · Taptrail");
 });
