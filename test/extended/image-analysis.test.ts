@@ -1,6 +1,6 @@
 import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
-import { getBounds } from "@taptrail/core/editor/rect-math";
+import { getBounds } from "@taptrail/core/geometry/rect-math";
 import { containsPoint } from "@taptrail/core/geometry/rect";
 import {
   findMatchingScreensRoute,

@@ -1,3 +1,4 @@
+import { APP_PAGE_PATTERN } from "@taptrail/protocol/app-pages";
 import { clientsClaim, type WorkboxPlugin } from "workbox-core";
 import {
   cleanupOutdatedCaches,
@@ -12,8 +13,6 @@ import { NetworkOnly } from "workbox-strategies";
 declare const PRECACHE_ENTRIES: PrecacheEntry[];
 declare const self: { skipWaiting(): Promise<void> };
 
-/** The app's own pages. The API, share links and tester pages always go to the server. */
-const APP_PAGE_PATTERN = /^\/($|\?|(org|project|settings|sign-in)($|[/?]))/;
 const NAVIGATION_TIMEOUT_SECONDS = 3;
 
 /** A proxy answers 502 or 503 while the server is down. */

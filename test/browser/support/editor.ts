@@ -1,5 +1,5 @@
 import { expect, type Page } from "@playwright/test";
-import { sortInReadingOrder } from "@taptrail/core/editor/rect-math";
+import { sortInReadingOrder } from "@taptrail/core/geometry/rect-math";
 import type { TestMember } from "../../support/accounts";
 import { fetchProject } from "../../support/content";
 import { toPixelBox } from "../../support/editor-scene";

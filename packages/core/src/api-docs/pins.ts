@@ -4,7 +4,7 @@ import type { Pin } from "@taptrail/protocol/entities/pin";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { findLiveRow, listLiveRows, type Tables } from "../documents/document";
 import { getHotspotTargetName, isUnlinked, type ProjectView } from "../documents/project-view";
-import { sortInReadingOrder } from "../editor/rect-math";
+import { sortInReadingOrder } from "../geometry/rect-math";
 
 /** What an endpoint is pinned to: a hotspot or, when `hotspot` is null, the screen itself. */
 export interface PinTarget {

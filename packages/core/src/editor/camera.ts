@@ -1,7 +1,7 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { clamp, type Size } from "../geometry/rect";
 import { toCanvasRect, toImagePoint, type CanvasPoint, type CanvasRect } from "./canvas-space";
-import { createRectFromCorners, getOverlap } from "./rect-math";
+import { createRectFromCorners, getOverlap } from "../geometry/rect-math";
 
 const PADDING = { horizontal: 36, vertical: 28 };
 const ZOOM_RANGE = { min: 0.1, max: 8 };

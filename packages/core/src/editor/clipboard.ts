@@ -4,7 +4,7 @@ import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { ProjectView } from "../documents/project-view";
 import { transferRect } from "../geometry/anchor";
 import { buildCreateEdit } from "./hotspot-edits";
-import { getBounds } from "./rect-math";
+import { getBounds } from "../geometry/rect-math";
 import { suggestAnchor } from "./share-suggestions";
 import { moveRects } from "./transform";
 

@@ -1,6 +1,6 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { containsPoint, type Point } from "../geometry/rect";
-import { getArea, getOverlap, isInSameRow, sortInReadingOrder } from "./rect-math";
+import { getArea, getOverlap, isInSameRow, sortInReadingOrder } from "../geometry/rect-math";
 
 /** Below 1, because the finger-sized box of an icon can protrude from its row. */
 const MIN_ENCLOSED_FRACTION = 0.75;

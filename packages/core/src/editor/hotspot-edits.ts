@@ -1,7 +1,7 @@
 import type { CreateEdit, Edit } from "@taptrail/protocol/edits";
 import { hotspotCreateSchema, type Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { CreatePayload, Patch } from "@taptrail/protocol/entities/registry";
-import { pickRect } from "./rect-math";
+import { pickRect } from "../geometry/rect-math";
 
 /** `fields` can be a whole row: the schema strips what a create does not take. */
 export function buildCreateEdit(

@@ -2,7 +2,7 @@ import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import { BARS, type Bar } from "./bars";
 import { getBarHandle, getScrollThumb } from "./canvas-controls";
 import { isWithinRect, toCanvasRect, type CanvasPoint } from "./canvas-space";
-import { getArea } from "./rect-math";
+import { getArea } from "../geometry/rect-math";
 import { findResizableHotspot, includesId, type Modifiers, type Scene } from "./scene";
 
 /** How far from a handle a press still takes it. */

@@ -5,7 +5,7 @@ import type { ProjectView } from "../documents/project-view";
 import { getRectRegion } from "../geometry/anchor";
 import { containsPoint } from "../geometry/rect";
 import { getBarHeightAt, type Bar } from "./bars";
-import { getBounds, isInSameRow } from "./rect-math";
+import { getBounds, isInSameRow } from "../geometry/rect-math";
 import { includesId } from "./scene";
 import { isShared, listSharedScreenIds } from "./sharing";
 

@@ -6,7 +6,7 @@ import type { ProjectView } from "../documents/project-view";
 import { transferRect } from "../geometry/anchor";
 import { buildBarEdits, type BarHeights } from "./bars";
 import { buildCreateEdit, buildDeleteEdits, buildUpdateEdits } from "./hotspot-edits";
-import { pickRect } from "./rect-math";
+import { pickRect } from "../geometry/rect-math";
 
 type SharedRowIndex = Map<string, Hotspot[]>;
 

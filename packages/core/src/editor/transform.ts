@@ -1,7 +1,7 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { clamp, clampRect, type Point, type Size } from "../geometry/rect";
 import type { ResizeHandle } from "./press-target";
-import { createRectFromCorners, getBounds, translateRect } from "./rect-math";
+import { createRectFromCorners, getBounds, translateRect } from "../geometry/rect-math";
 import { listEdges, type Axis, type Guide, type SnapEdges } from "./snapping";
 
 /** A resize leaves at least this many image pixels on each side. */

@@ -3,12 +3,10 @@ import type { Screen } from "@taptrail/protocol/entities/screen";
 import { MARK_COLORS } from "../brand/mark-colors";
 import { isUnlinked, type ProjectView } from "../documents/project-view";
 import { describeTransition } from "../editor/descriptions";
+import { sortInReadingOrder } from "../geometry/rect-math";
 import { formatSeconds } from "../text/format";
 import type { Badge } from "./badge";
 import { PAGE_COLORS, type LinkDestination } from "./page-model";
-
-/** Hotspots whose tops are this close, as a fraction of the screen's width, are in one row. */
-const ROW_TOLERANCE = 0.03;
 
 /** A way out of a screen: a linked hotspot, or the timer, which has no `rect`. */
 export interface ScreenLink {
@@ -22,19 +20,6 @@ export interface ScreenLink {
 
 type PageNumbers = ReadonlyMap<string | null, number>;
 type LinkTarget = Pick<ScreenLink, "title" | "detail" | "destination">;
-
-function sortInReadingOrder(hotspots: Hotspot[], screen: Screen): Hotspot[] {
-  const tolerance = (ROW_TOLERANCE * screen.width) / screen.height;
-  let rowTop = -Infinity;
-  return [...hotspots]
-    .sort((first, second) => first.y - second.y)
-    .map((hotspot) => {
-      if (hotspot.y - rowTop > tolerance) rowTop = hotspot.y;
-      return { hotspot, rowTop };
-    })
-    .sort((first, second) => first.rowTop - second.rowTop || first.hotspot.x - second.hotspot.x)
-    .map(({ hotspot }) => hotspot);
-}
 
 /** Unlinked hotspots and timers are left out, as they are in Play. */
 export function listScreenLinks(
@@ -62,7 +47,7 @@ export function listScreenLinks(
   const hotspots = (view.hotspotsByScreenId.get(screen.id) ?? []).filter(
     (hotspot) => !isUnlinked(hotspot, view.screensById),
   );
-  const links = sortInReadingOrder(hotspots, screen).map<ScreenLink>((hotspot, index) => ({
+  const links = sortInReadingOrder(hotspots).map<ScreenLink>((hotspot, index) => ({
     ...describeTarget(hotspot),
     badge: {
       label: String(index + 1),

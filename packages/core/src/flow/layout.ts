@@ -1,6 +1,6 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import type { ProjectView } from "../documents/project-view";
-import { createRectFromCorners } from "../editor/rect-math";
+import { createRectFromCorners } from "../geometry/rect-math";
 import type { Size } from "../geometry/rect";
 import { createEdgeRouter, isBelowThumbnail, type EdgeRoute } from "./edge-routing";
 import { listOutgoingLinks, type FlowLink } from "./links";

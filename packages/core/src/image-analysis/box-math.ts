@@ -1,5 +1,5 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import { getArea, getBounds, getOverlap } from "../editor/rect-math";
+import { getArea, getBounds, getOverlap } from "../geometry/rect-math";
 import type { Point } from "../geometry/rect";
 
 export function getIntersectionOverUnion(first: Rect, second: Rect): number {

@@ -1,5 +1,5 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import { getArea, getOverlap } from "../editor/rect-math";
+import { getArea, getOverlap } from "../geometry/rect-math";
 import { clampRect, type Size } from "../geometry/rect";
 import { resolveViewport } from "../play/viewport";
 import { getCenter, removeDuplicateRects, scaleRect } from "./box-math";

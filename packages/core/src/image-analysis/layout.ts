@@ -1,5 +1,5 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import { getArea } from "../editor/rect-math";
+import { getArea } from "../geometry/rect-math";
 import { clusterRects, getGap, growToSize, inflateRect, isInside } from "./box-math";
 import { isIcon } from "./labels";
 import { findRows } from "./rows";

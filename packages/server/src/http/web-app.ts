@@ -1,14 +1,14 @@
 import { extname } from "node:path";
+import { APP_PAGE_PATTERN } from "@taptrail/protocol/app-pages";
 import { Router, type Request, type RequestHandler } from "express";
 import serveCompressed from "express-static-gzip";
 
-const APP_PATH_PATTERN = /^\/($|(org|project|settings|sign-in)(\/|$))/;
 const CONTENT_HASH_PATTERN = /[.-][\da-f]{32}[.@]/;
 
 /** Outside the app's paths a wildcard does not count as HTML, so an API client gets a JSON 404. */
 function isPageRequest(request: Request): boolean {
   if (extname(request.path) !== "") return false;
-  return APP_PATH_PATTERN.test(request.path) || request.accepts().includes("text/html");
+  return APP_PAGE_PATTERN.test(request.path) || request.accepts().includes("text/html");
 }
 
 /** Serves the exported web app. Every page gets index.html. */

@@ -6,7 +6,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Repeat from "lucide-react-native/icons/repeat";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useIsOnline } from "@/data/account";
-import { usePermission } from "@/data/page-scope";
+import { usePermission, useProject } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { generateId } from "@/platform/generate-id";
@@ -20,6 +20,7 @@ type TestCommands = Partial<Record<"rename" | "runAgain" | "close" | "delete", C
 /** The commands that the user's role and the test's status allow, in menu order. */
 export function useTestCommands(test: Test, onDeleted?: () => void): TestCommands {
   const { id, projectId, title, status } = test;
+  const { tables } = useProject();
   const canEdit = usePermission("content.write");
   const isOnline = useIsOnline();
   const applyEdits = useApplyEdits();
@@ -39,7 +40,15 @@ export function useTestCommands(test: Test, onDeleted?: () => void): TestCommand
 
   function runAgain(): void {
     const draftId = generateId();
-    const payload = { ...testFormSchema.parse(test), projectId };
+    // A purged screen can no longer be referred to.
+    const findScreenId = (screenId: string | null): string | null =>
+      tables.screen.get(screenId ?? "")?.id ?? null;
+    const payload = {
+      ...testFormSchema.parse(test),
+      projectId,
+      startScreenId: findScreenId(test.startScreenId),
+      goalScreenId: findScreenId(test.goalScreenId),
+    };
     if (applyEdits([{ op: "create", entity: "test", id: draftId, payload }]))
       router.push(paths.test(projectId, draftId));
   }

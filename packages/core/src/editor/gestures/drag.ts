@@ -3,7 +3,13 @@ import { dequal } from "dequal";
 import type { Point } from "../../geometry/rect";
 import { getBarEdge, getBarHeightAt } from "../bars";
 import { toCanvasRect, toImagePoint } from "../canvas-space";
-import { createRectFromCorners, getArea, getBounds, getOverlap, pickRect } from "../rect-math";
+import {
+  createRectFromCorners,
+  getArea,
+  getBounds,
+  getOverlap,
+  pickRect,
+} from "../../geometry/rect-math";
 import { includesId, listIds, type Scene } from "../scene";
 import { createSnapper } from "../snapping";
 import { drawRect, moveRects, resizeRect, snapOffset } from "../transform";

@@ -1,5 +1,5 @@
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
-import { pickRect } from "../rect-math";
+import { pickRect } from "../../geometry/rect-math";
 import { includesId, type Scene } from "../scene";
 import { listMarqueeIds } from "./drag";
 import type { Gesture } from "./gesture";

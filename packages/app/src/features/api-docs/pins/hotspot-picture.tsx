@@ -1,4 +1,4 @@
-import { getArea } from "@taptrail/core/editor/rect-math";
+import { getArea } from "@taptrail/core/geometry/rect-math";
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { useState, type ReactNode } from "react";

@@ -2,7 +2,7 @@ import { getScrollThumb } from "@taptrail/core/editor/canvas-controls";
 import { getCanvasCenter, toCanvasRect } from "@taptrail/core/editor/canvas-space";
 import { describeSharing, describeTimer } from "@taptrail/core/editor/descriptions";
 import { getFoldTop } from "@taptrail/core/editor/overlay/shapes";
-import { getBounds, groupIntoRows } from "@taptrail/core/editor/rect-math";
+import { getBounds, groupIntoRows } from "@taptrail/core/geometry/rect-math";
 import type { Scene } from "@taptrail/core/editor/scene";
 import { isShared } from "@taptrail/core/editor/sharing";
 import Layers from "lucide-react-native/icons/layers";

@@ -1,4 +1,4 @@
-import { getBounds } from "@taptrail/core/editor/rect-math";
+import { getBounds } from "@taptrail/core/geometry/rect-math";
 import type { Size } from "@taptrail/core/geometry/rect";
 import { resolveViewport } from "@taptrail/core/play/viewport";
 import { useEffect, useEffectEvent, useLayoutEffect } from "react";

@@ -1,5 +1,5 @@
 import { BAR_LABELS } from "@taptrail/core/editor/bars";
-import { getBounds } from "@taptrail/core/editor/rect-math";
+import { getBounds } from "@taptrail/core/geometry/rect-math";
 import {
   listRowNeighbors,
   suggestAnchor,

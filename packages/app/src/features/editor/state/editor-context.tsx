@@ -1,4 +1,4 @@
-import { sortInReadingOrder } from "@taptrail/core/editor/rect-math";
+import { sortInReadingOrder } from "@taptrail/core/geometry/rect-math";
 import { listIds } from "@taptrail/core/editor/scene";
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";

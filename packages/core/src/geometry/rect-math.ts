@@ -1,5 +1,5 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import type { Point } from "../geometry/rect";
+import type { Point } from "./rect";
 
 export function pickRect({ x, y, w, h }: Rect): Rect {
   return { x, y, w, h };
