@@ -4,6 +4,7 @@ import { OUTCOMES, type Outcome, type Session } from "@taptrail/protocol/session
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useIsNarrow } from "@/features/shell/use-is-narrow";
 import { Pill, type PillTone } from "@/ui/pill";
 import { PlainView } from "@/ui/plain-view";
 import { Row } from "@/ui/stack";
@@ -20,13 +21,16 @@ const OUTCOME_TONES: Record<Outcome, PillTone> = {
   active: "warning",
 };
 
+const SHORT_OUTCOME_LABELS = { ...OUTCOME_LABELS, elsewhere: "Elsewhere" };
+
 function listFinalOutcomes(counts: OutcomeCounts): Outcome[] {
   return OUTCOMES.filter((outcome) => outcome !== "active" && counts[outcome] > 0);
 }
 
 export function OutcomePill({ session }: { session: Session }): ReactNode {
+  const labels = useIsNarrow() ? SHORT_OUTCOME_LABELS : OUTCOME_LABELS;
   if (session.isExcluded) return <Pill label="Excluded" />;
-  return <Pill label={OUTCOME_LABELS[session.outcome]} tone={OUTCOME_TONES[session.outcome]} />;
+  return <Pill label={labels[session.outcome]} tone={OUTCOME_TONES[session.outcome]} />;
 }
 
 /** The participants as one bar, split by outcome. */
