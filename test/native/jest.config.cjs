@@ -20,8 +20,6 @@ function defineProject(platform) {
     root: path.join(rootDir, "packages/app"),
     configFile: path.join(rootDir, "packages/app/babel.config.js"),
     caller: { name: "metro", bundler: "jest", platform },
-    // Metro implements import(); jest has no such loader for CommonJS.
-    plugins: [require.resolve("@babel/plugin-transform-dynamic-import")],
   };
   return {
     ...preset,

@@ -10,11 +10,13 @@ import "../ui/fonts.css";
 const linkPath = location.pathname.replace(/\/$/, "");
 
 async function playPrototype(prototype: Prototype): Promise<void> {
+  // The first screen has the connection to itself: the web font and the other screens wait.
+  document.body.style.fontFamily = "system-ui, sans-serif";
   const viewer = showViewer(prototype, (imageKey, name) =>
     getLinkImageUrl(linkPath, imageKey, name),
   );
-  // The first screen has the connection to itself.
   await viewer?.started;
+  document.body.style.fontFamily = "";
   watchPrototype(linkPath, {
     onAccessEnded: () => location.reload(),
     onChange(nextPrototype) {

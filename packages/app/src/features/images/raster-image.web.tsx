@@ -8,12 +8,14 @@ export function RasterImage(props: RasterImageProps): ReactNode {
   useLayoutEffect(() => {
     // A preloaded image is complete at once, two frames before its load event and decode().
     const image = imageRef.current;
-    if (image?.complete && image.naturalWidth > 0) reportDecode();
+    if (!image?.complete || image.naturalWidth === 0) return;
+    image.decoding = "sync";
+    reportDecode();
   }, [uri]);
   return (
     <img
       ref={imageRef}
-      decoding="sync"
+      decoding="async"
       alt=""
       src={uri}
       draggable={false}

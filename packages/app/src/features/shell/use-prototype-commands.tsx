@@ -2,11 +2,12 @@ import { router } from "expo-router";
 import Download from "lucide-react-native/icons/download";
 import Link from "lucide-react-native/icons/link";
 import Play from "lucide-react-native/icons/play";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { usePermission, useProject } from "@/data/page-scope";
 import { paths } from "@/data/paths";
+import { ExportSheet } from "@/features/export/export-sheet";
+import { ShareSheet } from "@/features/share/share-sheet";
 import type { Command } from "@/ui/command";
-import { useLazySheet } from "./use-lazy-sheet";
 
 interface PrototypeCommands {
   playCommand: Command;
@@ -19,7 +20,8 @@ interface PrototypeCommands {
 
 export function usePrototypeCommands(): PrototypeCommands {
   const { project, screens } = useProject();
-  const [sheet, openSheet] = useLazySheet();
+  const [sheet, setSheet] = useState<ReactNode>(null);
+  const closeSheet = (): void => setSheet(null);
   const canShare = usePermission("share-links.manage");
   const canExport = usePermission("project.export");
   const isEmpty = screens.length === 0;
@@ -38,8 +40,7 @@ export function usePrototypeCommands(): PrototypeCommands {
       label: "Share",
       icon: Link,
       shortcuts: ["s"],
-      run: () =>
-        openSheet(import("@/features/share/share-sheet").then(({ ShareSheet }) => ShareSheet)),
+      run: () => setSheet(<ShareSheet onClose={closeSheet} />),
     },
     exportCommand: canExport && {
       id: "export",
@@ -47,8 +48,7 @@ export function usePrototypeCommands(): PrototypeCommands {
       icon: Download,
       shortcuts: ["mod+e"],
       isDisabled: isEmpty,
-      run: () =>
-        openSheet(import("@/features/export/export-sheet").then(({ ExportSheet }) => ExportSheet)),
+      run: () => setSheet(<ExportSheet onClose={closeSheet} />),
     },
   };
 }
