@@ -23,7 +23,7 @@ function animateEntrance(panel: HTMLElement | null): void {
   );
 }
 
-/** Every page has sheets, and BottomPanel would add Reanimated's 190 kB to the first load. */
+/** Every page has sheets, and BottomPanel would add Reanimated to the first load. */
 export function ModalPanel({
   onClose,
   children,
