@@ -48,4 +48,9 @@ function defineProject(platform) {
   };
 }
 
-module.exports = { rootDir, testTimeout: 120_000, projects: ["ios", "android"].map(defineProject) };
+module.exports = {
+  rootDir,
+  maxWorkers: 2,
+  testTimeout: 120_000,
+  projects: ["ios", "android"].map(defineProject),
+};
