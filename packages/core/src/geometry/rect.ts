@@ -14,6 +14,10 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
+export function getCenter({ x, y, w, h }: Rect): Point {
+  return { x: x + w / 2, y: y + h / 2 };
+}
+
 export function containsPoint(rect: Rect, point: Point): boolean {
   return (
     point.x >= rect.x &&

@@ -7,10 +7,6 @@ export function getIntersectionOverUnion(first: Rect, second: Rect): number {
   return intersection / (getArea(first) + getArea(second) - intersection);
 }
 
-export function getCenter({ x, y, w, h }: Rect): Point {
-  return { x: x + w / 2, y: y + h / 2 };
-}
-
 /** True when nine tenths of `inner` lie in the larger `outer`. */
 export function isInside(inner: Rect, outer: Rect): boolean {
   return (

@@ -1,8 +1,8 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getArea, getOverlap } from "../geometry/rect-math";
-import { clampRect, type Size } from "../geometry/rect";
+import { clampRect, getCenter, type Size } from "../geometry/rect";
 import { resolveViewport } from "../play/viewport";
-import { getCenter, removeDuplicateRects, scaleRect } from "./box-math";
+import { removeDuplicateRects, scaleRect } from "./box-math";
 import { computeGradientMap, type RgbImage } from "./gradient-map";
 import { findLabels, hasPlainBackground, MAX_ICON_SIZE } from "./labels";
 import { selectElements } from "./layout";

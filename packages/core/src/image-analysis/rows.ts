@@ -1,13 +1,6 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import {
-  clusterRects,
-  getCenter,
-  getGap,
-  growToSize,
-  inflateRect,
-  isInside,
-  scaleRect,
-} from "./box-math";
+import { getCenter } from "../geometry/rect";
+import { clusterRects, getGap, growToSize, inflateRect, isInside, scaleRect } from "./box-math";
 import { listRowRuns } from "./components";
 import type { GradientMap } from "./gradient-map";
 import { isIcon } from "./labels";

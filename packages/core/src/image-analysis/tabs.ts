@@ -1,5 +1,6 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import { clusterRects, getCenter, getGap, growToSize, inflateRect, isInside } from "./box-math";
+import { getCenter } from "../geometry/rect";
+import { clusterRects, getGap, growToSize, inflateRect, isInside } from "./box-math";
 
 const MIN_TAB_HEIGHT = 48;
 const MAX_TAB_CONTENT_HEIGHT = 60;

@@ -1,5 +1,5 @@
 import { normalizeLinkUrl } from "@taptrail/protocol/link-url";
-import { clamp, type Point, type Size } from "../geometry/rect";
+import { clamp, getCenter, type Point, type Size } from "../geometry/rect";
 import type { PlayListener } from "./events";
 import {
   createHistory,
@@ -186,7 +186,7 @@ export function createPlayEngine(prototype: Prototype, options: PlayOptions = {}
     setOverlayPixels: (layerKey, pixels) => void pixelsByLayerKey.set(layerKey, pixels),
     handleHotspotPress(hotspot) {
       const active = getInteractiveScreen();
-      const center = { x: hotspot.x + hotspot.w / 2, y: hotspot.y + hotspot.h / 2 };
+      const center = getCenter(hotspot);
       if (active) activateHotspot(active, hotspot, center);
     },
     handleScroll,
