@@ -1,38 +1,39 @@
 import { execFileSync } from "node:child_process";
+import { randomUUID } from "node:crypto";
 import { readdir, readFile, writeFile } from "node:fs/promises";
 import { join, relative } from "node:path";
 import { createDownloader } from "@taptrail/client/images/download-rendition";
+import { captureReplacedImage } from "@taptrail/core/images/replaced-image";
 import manifest from "../../../package.json" with { type: "json" };
 import { createFaultSwitch } from "../../in-memory/fault-switch";
 import { createInMemoryFileStore } from "../../in-memory/file-store";
 import { createInMemoryStorage } from "../../in-memory/key-value-store";
 import { createAdmin } from "../../support/accounts";
-import { importFile, SHOP_API } from "../../support/api-files";
-import { buildScreen, buildUpdate } from "../../support/edits";
+import { buildHotspot, buildScreen, buildUpdate } from "../../support/edits";
 import { renderImage } from "../../support/images";
 import { startTestServer } from "../../support/test-server";
-import { buildNavigation, buildTap, createStudy, startTester } from "../../support/usability";
 import { openDevice } from "./open-device";
+import { storeContent } from "./stored-content";
 
 // Writes what this release stores to test/fixtures/releases, for every later release to open.
 
 const server = await startTestServer();
 const admin = await createAdmin(server);
-const study = await createStudy(admin);
-const { projectId, testId, home } = study;
-await importFile(admin, projectId, SHOP_API);
-const tester = await startTester(study, true);
-await tester.sendEvents([buildNavigation(home, 0), buildTap(home, 50)]);
-await tester.sendPcm(0, new Int16Array(160).fill(1000));
-await tester.finish();
+const content = await storeContent(server, admin);
+const { projectId, testId, home, basket, help, browserSessionId, phoneSessionId } = content;
 
 const responses = {};
 for (const path of [
   `/projects/${projectId}`,
+  `/orgs/${admin.orgId}/folders`,
   `/projects/${projectId}/endpoints`,
+  `/projects/${projectId}/pins`,
+  `/projects/${projectId}/environments`,
+  `/projects/${projectId}/tests`,
   `/tests/${testId}/prototype`,
   `/tests/${testId}/sessions`,
-  `/sessions/${tester.id}/events`,
+  `/sessions/${browserSessionId}/events`,
+  `/sessions/${phoneSessionId}/events`,
 ]) {
   responses[path] = (await admin.request("GET", path)).body;
 }
@@ -59,10 +60,33 @@ faults.fault = "unreachable";
 const screen = buildScreen(projectId, { name: "Added offline" });
 const upload = { ...screen.payload, orgId: admin.orgId, fileName: "added.png", imageFormat: "png" };
 const uploadBytes = await renderImage();
+const view = device.client.getView();
+const replacement = {
+  ...upload,
+  imageKey: randomUUID(),
+  replacedImage: captureReplacedImage(view, view.screensById.get(help.id)),
+};
 await device.uploads.storeFile(upload, uploadBytes);
-await device.uploads.enqueue([upload]);
+await device.uploads.storeFile(replacement, uploadBytes);
+await device.uploads.enqueue([upload, replacement]);
 device.client.applyEdits(screen);
 device.client.applyEdits(buildUpdate("screen", home.id, { name: "Renamed offline" }));
+device.client.applyEdits(buildUpdate("screen", help.id, { imageKey: replacement.imageKey }));
+device.client.applyEdits(
+  buildHotspot(screen.id, { targetId: help.id, isOverlay: true }),
+  buildUpdate("hotspot", content.hotspots.pay.id, { h: 0.25 }),
+);
+device.client.applyEdits(
+  buildUpdate("environment", content.environmentId, { variables: { page: "offline" } }),
+);
+device.client.applyEdits({ op: "delete", entity: "screen", id: basket.id });
+device.client.history.undo(device.client.scope);
+const { screens, hotspotsByScreenId } = device.client.getView();
+const omitServerFields = ({ version: _v, placeholder: _p, imageHash: _h, ...fields }) => fields;
+const queuedProject = {
+  screens: screens.map(omitServerFields),
+  hotspots: [...hotspotsByScreenId.values()].flat().map(omitServerFields),
+};
 device.close();
 
 const dump = execFileSync(
@@ -74,7 +98,16 @@ const release = {
   projectId,
   user: admin.user,
   responses,
-  mediaPaths: [`/media/${home.imageKey}/renditions/tile-0`, `/sessions/${tester.id}/audio`],
+  viewer: content.viewer,
+  testLinkToken: content.linkToken,
+  openLinkToken: content.openLink.token,
+  protectedLinkToken: content.protectedLink.token,
+  queuedProject,
+  mediaPaths: [
+    `/media/${home.imageKey}/renditions/tile-0`,
+    `/sessions/${browserSessionId}/audio`,
+    `/sessions/${phoneSessionId}/audio`,
+  ],
   mediaFiles,
   deviceStorage: Object.fromEntries(storage.entries),
   deviceFiles: Object.fromEntries(

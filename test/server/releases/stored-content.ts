@@ -1,0 +1,111 @@
+import { randomUUID } from "node:crypto";
+import { createMember } from "../../support/accounts";
+import { importFile, SHOP_API } from "../../support/api-files";
+import { sendEdits } from "../../support/content";
+import { buildCreate, buildHotspot, buildUpdate } from "../../support/edits";
+import { addScreen, buildUploadForm } from "../../support/images";
+import { createShareLink } from "../../support/play-project";
+import {
+  buildNavigation,
+  buildTap,
+  createDraft,
+  createStudyProject,
+  publishTest,
+  startTester,
+} from "../../support/usability";
+
+export const STORED_LINK_PASSWORD = "open sesame ";
+
+const M4A_BYTES = Buffer.from("\0\0\0\x1cftypM4A \0\0\0\0M4A mp42isom", "latin1");
+
+async function storePrototype(admin) {
+  const project = await createStudyProject(admin);
+  const { projectId, home, basket, paid, hotspots } = project;
+  const folderId = randomUUID();
+  await admin.request("POST", "/folders", { id: folderId, orgId: admin.orgId, name: "Clients" });
+  const section = buildCreate("section", { projectId, name: "Checkout" });
+  const deletedScreen = await addScreen(admin, projectId, { name: "Deleted" });
+  const sharedTab = { x: 0, y: 0.9, w: 0.2, h: 0.1, sharedId: randomUUID(), anchor: "bottom" };
+  await sendEdits(admin, projectId, [
+    buildUpdate("project", projectId, { folderId, viewport: "phone" }),
+    section,
+    buildUpdate("screen", basket.id, { sectionId: section.id, headerPx: 60 }),
+    buildUpdate("screen", paid.id, { timerMs: 5000, timerTargetId: home.id, isLoading: true }),
+    buildUpdate("hotspot", hotspots.openHelp.id, { isOverlay: true, transition: "slide-up" }),
+    ...[basket, paid].map(({ id }) => buildHotspot(id, { ...sharedTab, targetId: home.id })),
+    buildHotspot(paid.id, { url: "https://example.com/receipt" }),
+    buildHotspot(paid.id, { y: 0.4, targetId: deletedScreen.id, keepScroll: true }),
+    { op: "delete", entity: "screen", id: deletedScreen.id },
+  ]);
+  return project;
+}
+
+async function storeApiDocs(admin, { projectId, basket, hotspots }) {
+  await importFile(admin, projectId, SHOP_API);
+  const endpoint = buildCreate("endpoint", { projectId, method: "POST", path: "/payments" });
+  const variables = { base: "https://api.example.test", STRIPE_KEY: "stored-key", page: "1" };
+  const environment = buildCreate("environment", { projectId, name: "Sandbox", variables });
+  const pin = { endpointId: endpoint.id, screenId: basket.id };
+  const { version } = await sendEdits(admin, projectId, [
+    endpoint,
+    environment,
+    buildCreate("pin", pin),
+    buildCreate("pin", { ...pin, hotspotId: hotspots.pay.id }),
+  ]);
+  // Two clients write from one version, so that Activity stores a conflict.
+  for (const page of ["2", "3"]) {
+    const patch = { version, variables: { ...variables, page } };
+    await admin.request("PATCH", `/environments/${environment.id}`, patch, { "Client-Id": page });
+  }
+  return environment.id;
+}
+
+async function storeSessions(test, { home, basket, paid, help, hotspots }) {
+  const browserTester = await startTester(test, true);
+  await browserTester.sendEvents(
+    [
+      buildNavigation(home, 0),
+      buildTap(home, 50),
+      buildTap(home, 100, { hotspotId: hotspots.openHelp.id }),
+      buildNavigation(help, 100, { cause: "hotspot", hotspotId: hotspots.openHelp.id }),
+      buildTap(help, 200, { hotspotId: hotspots.closeHelp.id }),
+      buildNavigation(home, 200, { cause: "back" }),
+      { type: "scroll", screenId: home.id, t: 250, y: 0.2 },
+      buildTap(home, 300, { hotspotId: hotspots.openBasket.id }),
+      buildNavigation(basket, 300, { cause: "hotspot", hotspotId: hotspots.openBasket.id }),
+      buildTap(basket, 400, { hotspotId: hotspots.pay.id }),
+      buildNavigation(paid, 400, { cause: "hotspot", hotspotId: hotspots.pay.id }),
+    ],
+    { viewport: { width: 390, height: 718 } },
+  );
+  await browserTester.sendPcm(0, new Int16Array(160).fill(1000));
+  await browserTester.finish();
+
+  const phoneTester = await startTester(test, true);
+  await phoneTester.sendEvents([buildNavigation(home, 0), buildTap(home, 50)]);
+  const recording = buildUploadForm({ t: 0, durationMs: 50 }, M4A_BYTES, "voice.m4a");
+  await phoneTester.request("POST", "/media", recording);
+  await phoneTester.finish();
+  return { browserSessionId: browserTester.id, phoneSessionId: phoneTester.id };
+}
+
+/** Stores at least one of every kind of server data. */
+export async function storeContent(server, admin) {
+  const project = await storePrototype(admin);
+  const { projectId, paid } = project;
+  const environmentId = await storeApiDocs(admin, project);
+  const test = await publishTest(admin, projectId, { goalScreenId: paid.id, voiceEnabled: true });
+  await createDraft(admin, projectId, { title: "Unpublished" });
+  const viewer = await createMember(server, admin.orgId, "viewer");
+  const invitation = { orgId: admin.orgId, invitedEmail: "invited@taptrail.test", role: "editor" };
+  await admin.request("POST", "/memberships", invitation);
+  return {
+    ...project,
+    ...test,
+    ...(await storeSessions(test, project)),
+    environmentId,
+    viewer: viewer.user,
+    openLink: await createShareLink(admin, projectId),
+    protectedLink: await createShareLink(admin, projectId, STORED_LINK_PASSWORD),
+  };
+}
