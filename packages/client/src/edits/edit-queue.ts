@@ -1,8 +1,12 @@
-import { ApiError, isRefusal, isUnauthorized } from "@taptrail/protocol/errors";
+import {
+  createDurableQueue,
+  type DeliveryOptions,
+  type DurableQueue,
+} from "@taptrail/core/queue/durable-queue";
+import { ApiError, isRefusal } from "@taptrail/protocol/errors";
 import type { DocumentStore } from "../documents/document-store";
 import type { TabChannel } from "../storage/tab-channel";
 import type { Backend } from "../transport/backend";
-import { getRetryDelay } from "../transport/backoff";
 import { EDIT_QUEUE_NAME, type OpStore } from "./op-store";
 import type { PendingOp } from "./pending-op";
 import { sendOp } from "./send-op";
@@ -15,11 +19,8 @@ interface EditQueueDependencies {
   tabs: TabChannel;
 }
 
-export interface EditQueue {
+export interface EditQueue extends DurableQueue {
   enqueue(op: PendingOp): void;
-  /** Cancels any backoff and sends now. */
-  retryNow(): void;
-  stop(): void;
 }
 
 /** Sends stored ops one at a time, in order. */
@@ -30,20 +31,12 @@ export function createEditQueue({
   opStore,
   tabs,
 }: EditQueueDependencies): EditQueue {
-  let status: "idle" | "sending" | "backoff" | "stopped" = "idle";
-  let failureCount = 0;
-  let backoffTimer: ReturnType<typeof setTimeout> | undefined;
-
-  function getNextOp(): PendingOp | undefined {
-    return status === "stopped" ? undefined : opStore.state.getState().pendingOps[0];
-  }
-
-  async function deliverOp(op: PendingOp): Promise<void> {
+  async function deliverOp(op: PendingOp, { signal }: DeliveryOptions): Promise<void> {
     const outcome = await sendOp(backend, op, clientId).catch((error: unknown) => {
       if (isRefusal(error)) return error;
       throw error;
     });
-    if (status === "stopped") return;
+    if (signal.aborted) return;
     if (outcome instanceof ApiError) return opStore.saveOp({ ...op, refusal: outcome.message });
     // Until the change is on disk the op stays queued; resending it only replays its receipt.
     await documents.storeChange(outcome);
@@ -51,49 +44,13 @@ export function createEditQueue({
     await opStore.deleteOp(op);
   }
 
-  async function drainQueue(): Promise<void> {
-    // When storage cannot be read, the ops in memory are still sent.
-    await opStore.reload().catch(() => {});
-    for (let op = getNextOp(); op; op = getNextOp()) {
-      await deliverOp(op);
-      failureCount = 0;
-    }
-  }
-
-  function handleDrained(): void {
-    if (status === "stopped") return;
-    status = "idle";
-    startSending();
-  }
-
-  function handleFailure(error: unknown): void {
-    if (isUnauthorized(error)) status = "stopped";
-    if (status === "stopped") return;
-    status = "backoff";
-    failureCount += 1;
-    backoffTimer = setTimeout(retryNow, getRetryDelay(error, failureCount));
-  }
-
-  function startSending(): void {
-    if (status !== "idle" || !getNextOp()) return;
-    status = "sending";
-    tabs.runExclusive(EDIT_QUEUE_NAME, drainQueue).then(handleDrained, handleFailure);
-  }
-
-  function retryNow(): void {
-    clearTimeout(backoffTimer);
-    if (status === "backoff") status = "idle";
-    startSending();
-  }
-
-  return {
-    retryNow,
-    enqueue(op) {
-      void opStore.saveOp(op).then(startSending);
-    },
-    stop() {
-      clearTimeout(backoffTimer);
-      status = "stopped";
-    },
-  };
+  const queue = createDurableQueue({
+    listItems: () => opStore.state.getState().pendingOps.slice(0, 1),
+    getKey: (op) => op.id,
+    deliverItem: deliverOp,
+    runExclusive: (drain) =>
+      // When storage cannot be read, the ops in memory are still sent.
+      tabs.runExclusive(EDIT_QUEUE_NAME, () => opStore.reload().then(drain, drain)),
+  });
+  return { ...queue, enqueue: (op) => void opStore.saveOp(op).then(queue.startSending) };
 }

@@ -1,9 +1,9 @@
+import { getBackoffDelay } from "@taptrail/core/queue/backoff";
 import {
   HEARTBEAT_INTERVAL_MS,
   SOCKET_CLOSE_CODES,
   type SocketEvent,
 } from "@taptrail/protocol/socket-events";
-import { getBackoffDelay } from "./backoff";
 import type { Socket } from "./socket";
 
 const IDLE_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;

@@ -1,9 +1,11 @@
 import { ApiError } from "@taptrail/protocol/errors";
 import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
+import { createDurableQueue, type DurableQueue } from "../queue/durable-queue";
 import type { SessionTransport, TextStorage } from "./ports";
 import { listStoredSessions, writeStoredSession, type StoredSession } from "./stored-sessions";
 
-const RETRY_DELAY_MS = 2000;
+/** A tester leaves soon after finishing, so retries stay frequent. */
+const MAX_BACKOFF_MS = 2000;
 
 /** `refused` is final: the session or its test was deleted. */
 export type OutboxStatus = "saved" | "sending" | "offline" | "refused";
@@ -43,10 +45,8 @@ export function createOutbox(
   { storage, transport }: OutboxPorts,
   listener?: OutboxListener,
 ): Outbox {
-  const runningQueues = new Set<() => Promise<void>>();
   let session = initialSession;
   let isRefused = false;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function updateSession(changes: Partial<StoredSession>): void {
     session = { ...session, ...changes };
@@ -88,39 +88,37 @@ export function createOutbox(
   }
 
   function handleFailure(error: unknown): void {
-    clearTimeout(retryTimer);
     isRefused ||= isPermanent(error);
     if (isRefused) {
       session.unsentClips.forEach((clip) => transport.discardClip(clip));
       updateSession({ unsentEvents: [], unsentClips: [], unsentEnding: null });
-    } else retryTimer = setTimeout(flush, RETRY_DELAY_MS);
+    }
     listener?.onStatus(isRefused ? "refused" : "offline");
   }
 
-  async function runQueue(send: () => Promise<void>): Promise<void> {
-    if (runningQueues.has(send)) return;
-    runningQueues.add(send);
-    try {
-      await send();
-    } catch (error) {
-      return handleFailure(error);
-    } finally {
-      runningQueues.delete(send);
-    }
-    handleSuccess();
-    flush();
+  function createQueue(hasUnsent: () => boolean, send: () => Promise<void>): DurableQueue {
+    return createDurableQueue({
+      listItems: () => (hasUnsent() && !isRefused ? [session] : []),
+      getKey: ({ id }) => id,
+      maxBackoffMs: MAX_BACKOFF_MS,
+      deliverItem: () =>
+        send().then(handleSuccess, (error: unknown) => {
+          handleFailure(error);
+          if (!isRefused) throw error;
+        }),
+    });
   }
 
-  function flush(): void {
-    if (session.unsentEvents.length > 0 || session.unsentEnding) void runQueue(sendEvents);
-    if (session.unsentClips.length > 0) void runQueue(sendClips);
-  }
+  const queues = [
+    createQueue(() => session.unsentEvents.length > 0 || session.unsentEnding !== null, sendEvents),
+    createQueue(() => session.unsentClips.length > 0, sendClips),
+  ];
 
   updateSession({});
   return {
     getSession: () => session,
     updateSession,
-    flush,
+    flush: () => queues.forEach((queue) => queue.startSending()),
     reportPresence: () => void sendBatch().then(handleSuccess, handleFailure),
   };
 }

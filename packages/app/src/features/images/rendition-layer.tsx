@@ -1,4 +1,4 @@
-import { getBackoffDelay } from "@taptrail/client/transport/backoff";
+import { getBackoffDelay } from "@taptrail/core/queue/backoff";
 import type { Tile } from "@taptrail/core/images/renditions";
 import type { ScreenImage } from "@taptrail/protocol/entities/screen";
 import { use, useEffect, useEffectEvent, useState, type ReactNode } from "react";
