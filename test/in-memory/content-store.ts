@@ -7,7 +7,7 @@ import { commitEdits } from "@taptrail/core/edits/commit";
 import { getNewProjectOrgId, getScopeSource } from "@taptrail/core/edits/edit-scope";
 import type { StoredImage } from "@taptrail/core/edits/images";
 import type { Change, Scope } from "@taptrail/protocol/changes";
-import type { Edit } from "@taptrail/protocol/edits";
+import { listWritePermissions, type Edit } from "@taptrail/protocol/edits";
 import { ApiError, isRefusal } from "@taptrail/protocol/errors";
 
 /** Maps over the rules in `core`. `authorize(orgId, userId, permission)` throws to refuse. */
@@ -40,7 +40,7 @@ export function createContentStore({ authorize, onCommit }) {
       const document = documents.get(scope.id);
       const orgId = document ? getOrgId(document) : getNewProjectOrgId(edits);
       if (!orgId) throw new ApiError("invalid", "This project no longer exists");
-      authorize(orgId, userId, "content.write");
+      for (const permission of listWritePermissions(edits)) authorize(orgId, userId, permission);
       return commit(scope, edits);
     } catch (error) {
       if (isRefusal(error)) return error;

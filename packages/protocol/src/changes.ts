@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { ENTITY_SCHEMAS, type EntityName, type Row } from "./entities/registry";
+import { ENTITIES, ENTITY_NAMES, type EntityName, type Row } from "./entities/registry";
 import { idSchema, versionSchema } from "./fields";
 
 /**
@@ -12,19 +12,13 @@ export type Scope = z.infer<typeof scopeSchema>;
 
 export type Rows = { [E in EntityName]?: Row<E>[] };
 
-export const rowsSchema: z.ZodType<Rows> = z
-  .object({
-    folder: z.array(ENTITY_SCHEMAS.folder.row),
-    project: z.array(ENTITY_SCHEMAS.project.row),
-    section: z.array(ENTITY_SCHEMAS.section.row),
-    screen: z.array(ENTITY_SCHEMAS.screen.row),
-    hotspot: z.array(ENTITY_SCHEMAS.hotspot.row),
-    test: z.array(ENTITY_SCHEMAS.test.row),
-    endpoint: z.array(ENTITY_SCHEMAS.endpoint.row),
-    pin: z.array(ENTITY_SCHEMAS.pin.row),
-    environment: z.array(ENTITY_SCHEMAS.environment.row),
-  })
-  .partial();
+function createRowsSchema(): z.ZodType<Rows>;
+function createRowsSchema(): z.ZodType {
+  const entries = ENTITY_NAMES.map((entity) => [entity, z.array(ENTITIES[entity].schemas.row)]);
+  return z.object(Object.fromEntries(entries)).partial();
+}
+
+export const rowsSchema = createRowsSchema();
 
 /** The rows that one commit wrote. A snapshot has the same shape and lists every row. */
 export const changeSchema = z.object({

@@ -1,11 +1,13 @@
 import { z } from "zod";
 import {
-  ENTITY_SCHEMAS,
+  ENTITIES,
+  ENTITY_NAMES,
   type CreatePayload,
   type EntityName,
   type Patch,
 } from "./entities/registry";
 import { idSchema, versionSchema } from "./fields";
+import type { Permission } from "./roles";
 
 export interface CreateEdit<E extends EntityName> {
   op: "create";
@@ -36,7 +38,7 @@ export type EntityEdit<E extends EntityName> = CreateEdit<E> | UpdateEdit<E> | T
 export type Edit<E extends EntityName = EntityName> = { [K in E]: EntityEdit<K> }[E];
 
 function createEditSchema<E extends EntityName>(entity: E) {
-  const { create, patch } = ENTITY_SCHEMAS[entity];
+  const { create, patch } = ENTITIES[entity].schemas;
   const identity = { entity: z.literal(entity), id: idSchema };
   return z.discriminatedUnion("op", [
     z.object({ ...identity, op: z.literal("create"), payload: create }),
@@ -51,14 +53,18 @@ function createEditSchema<E extends EntityName>(entity: E) {
   ]);
 }
 
-export const editSchema: z.ZodType<Edit, Edit> = z.discriminatedUnion("entity", [
-  createEditSchema("folder"),
-  createEditSchema("project"),
-  createEditSchema("section"),
-  createEditSchema("screen"),
-  createEditSchema("hotspot"),
-  createEditSchema("test"),
-  createEditSchema("endpoint"),
-  createEditSchema("pin"),
-  createEditSchema("environment"),
-]);
+function createEditUnionSchema(): z.ZodType<Edit, Edit>;
+function createEditUnionSchema(): z.ZodType {
+  const [firstEntity, ...otherEntities] = ENTITY_NAMES;
+  return z.discriminatedUnion("entity", [
+    createEditSchema(firstEntity),
+    ...otherEntities.map(createEditSchema),
+  ]);
+}
+
+export const editSchema = createEditUnionSchema();
+
+/** The distinct permissions that applying `edits` requires. */
+export function listWritePermissions(edits: readonly Edit[]): Permission[] {
+  return [...new Set(edits.map(({ entity }) => ENTITIES[entity].writePermission))];
+}

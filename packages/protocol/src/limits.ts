@@ -17,15 +17,4 @@ export const LIMITS = {
   editsPerBatch: 50_000,
   jsonBodyBytes: 2 * MEGABYTE,
   batchBodyBytes: 32 * MEGABYTE,
-  /** Live rows per org (folders) or per project (all others). */
-  rowCount: {
-    folder: 1000,
-    section: 200,
-    screen: 2000,
-    hotspot: 30_000,
-    test: 500,
-    endpoint: 10_000,
-    pin: 20_000,
-    environment: 100,
-  },
 } as const;

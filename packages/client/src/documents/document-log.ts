@@ -6,7 +6,8 @@ import {
   type ContentDocument,
 } from "@taptrail/core/documents/document";
 import { changeSchema, scopeSchema, type Change, type Scope } from "@taptrail/protocol/changes";
-import { projectSchema, type Project } from "@taptrail/protocol/entities/project";
+import type { Project } from "@taptrail/protocol/entities/project";
+import { ENTITIES } from "@taptrail/protocol/entities/registry";
 import { parseJson } from "@taptrail/protocol/parse-json";
 import type { KeyValueStore, StorageWrite } from "../storage/key-value-store";
 
@@ -77,7 +78,9 @@ export function createDocumentLog(storage: KeyValueStore): DocumentLog {
     for (const change of changes) {
       if (change.version === document.version + 1) document = applyChange(document, change);
     }
-    const project = projectEntries.flatMap(({ value }) => parseJson(projectSchema, value) ?? []);
+    const project = projectEntries.flatMap(
+      ({ value }) => parseJson(ENTITIES.project.schemas.row, value) ?? [],
+    );
     document = { ...document, tables: mergeRows(document.tables, { project }) };
     if (changeEntries.length > COMPACTION_THRESHOLD) writeSnapshot(document);
     return document;

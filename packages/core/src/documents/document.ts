@@ -1,5 +1,6 @@
 import type { Change, Rows, Scope } from "@taptrail/protocol/changes";
 import { ENTITY_NAMES, type EntityName, type Row } from "@taptrail/protocol/entities/registry";
+import { forkMap } from "./layered-map";
 
 export type Table<E extends EntityName> = ReadonlyMap<string, Row<E>>;
 
@@ -42,7 +43,7 @@ export function mergeRows(tables: Tables, rows: Rows): Tables {
   return createTables(<E extends EntityName>(entity: E): Table<E> => {
     const incomingRows: Row<E>[] | undefined = rows[entity];
     if (!incomingRows) return tables[entity];
-    const table = new Map<string, Row<E>>(tables[entity]);
+    const table = forkMap<Row<E>>(tables[entity], incomingRows.length);
     for (const row of incomingRows) {
       if (row.version >= (table.get(row.id)?.version ?? 0)) table.set(row.id, row);
     }

@@ -7,8 +7,11 @@ import {
   listLiveRows,
   sortByOrder,
   type ContentDocument,
+  type Table,
   type Tables,
 } from "./document";
+import { getLayers, LayeredMap } from "./layered-map";
+import { createRowIndexer, memoizeByIdentity } from "./row-index";
 
 export interface ScreenGroup {
   /** Null for the last group, which holds the screens that are in no section. */
@@ -39,22 +42,47 @@ function groupScreens(sections: Section[], screens: Screen[]): ScreenGroup[] {
   return [...groups.values(), defaultGroup];
 }
 
-/** The live sections and screens in project order. */
-export function arrangeScreens(
-  tables: Tables,
-): Pick<ProjectView, "sections" | "screenGroups" | "screens"> {
-  const sections = sortByOrder(listLiveRows(tables.section));
-  const screenGroups = groupScreens(sections, sortByOrder(listLiveRows(tables.screen)));
-  return { sections, screenGroups, screens: screenGroups.flatMap((group) => group.screens) };
+type Arrangement = Pick<ProjectView, "sections" | "screenGroups" | "screens" | "screensById">;
+
+const getScreenArranger = memoizeByIdentity((sectionTable: Table<"section">) => {
+  const sections = sortByOrder(listLiveRows(sectionTable));
+  return memoizeByIdentity((screenTable: Table<"screen">): Arrangement => {
+    const screenGroups = groupScreens(sections, sortByOrder(listLiveRows(screenTable)));
+    const screens = screenGroups.flatMap((group) => group.screens);
+    const screensById = new Map(screens.map((screen) => [screen.id, screen]));
+    return { sections, screenGroups, screens, screensById };
+  });
+});
+
+/** The live sections and screens in project order. Memoized, so neither table may change later. */
+export function arrangeScreens(tables: Tables): Arrangement {
+  return getScreenArranger(tables.section)(tables.screen);
+}
+
+type HotspotIndex = ProjectView["hotspotsByScreenId"];
+
+const indexByScreenId = createRowIndexer((hotspot: Hotspot) => hotspot.screenId);
+
+const getIndexAligner = memoizeByIdentity((screens: Screen[]) =>
+  memoizeByIdentity(
+    (index: HotspotIndex) => new Map(screens.map(({ id }) => [id, index.get(id) ?? []])),
+  ),
+);
+
+/** One entry per live screen, in project order. A hotspot edit reuses the aligned base layer. */
+function indexHotspots(
+  table: Table<"hotspot">,
+  { screens, screensById }: Arrangement,
+): HotspotIndex {
+  const { base, overlay } = getLayers(indexByScreenId(table));
+  const liveEntries = [...overlay].filter(([screenId]) => screensById.has(screenId));
+  return new LayeredMap(getIndexAligner(screens)(base), liveEntries);
 }
 
 function createProjectView(project: Project, tables: Tables): ProjectView {
-  const { sections, screenGroups, screens } = arrangeScreens(tables);
-  const screensById = new Map(screens.map((screen) => [screen.id, screen]));
-  const hotspotsByScreenId = new Map<string, Hotspot[]>(screens.map((screen) => [screen.id, []]));
-  for (const hotspot of listLiveRows(tables.hotspot))
-    hotspotsByScreenId.get(hotspot.screenId)?.push(hotspot);
-  return { project, sections, screenGroups, screens, screensById, hotspotsByScreenId, tables };
+  const arrangement = arrangeScreens(tables);
+  const hotspotsByScreenId = indexHotspots(tables.hotspot, arrangement);
+  return { ...arrangement, project, hotspotsByScreenId, tables };
 }
 
 const viewCache = new WeakMap<Tables, ProjectView>();

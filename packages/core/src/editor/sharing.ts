@@ -1,34 +1,19 @@
 import type { Edit } from "@taptrail/protocol/edits";
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
-import { listLiveRows, type Table } from "../documents/document";
 import type { ProjectView } from "../documents/project-view";
+import { createRowIndexer } from "../documents/row-index";
 import { transferRect } from "../geometry/anchor";
 import { buildBarEdits, type BarHeights } from "./bars";
 import { buildCreateEdit, buildDeleteEdits, buildUpdateEdits } from "./hotspot-edits";
 import { pickRect } from "../geometry/rect-math";
 
-type SharedRowIndex = Map<string, Hotspot[]>;
-
-const indexCache = new WeakMap<Table<"hotspot">, SharedRowIndex>();
-
-function createSharedRowIndex(table: Table<"hotspot">): SharedRowIndex {
-  const index: SharedRowIndex = new Map();
-  for (const hotspot of listLiveRows(table)) {
-    if (hotspot.sharedId === null) continue;
-    const rows = index.get(hotspot.sharedId) ?? [];
-    rows.push(hotspot);
-    index.set(hotspot.sharedId, rows);
-  }
-  return index;
-}
+const indexBySharedId = createRowIndexer((hotspot: Hotspot) => hotspot.sharedId);
 
 /** Every row of `hotspot`, itself and those on deleted screens included. */
 export function listSharedRows({ tables }: ProjectView, hotspot: Hotspot): Hotspot[] {
   if (hotspot.sharedId === null) return [hotspot];
-  const index = indexCache.get(tables.hotspot) ?? createSharedRowIndex(tables.hotspot);
-  indexCache.set(tables.hotspot, index);
-  return index.get(hotspot.sharedId) ?? [hotspot];
+  return indexBySharedId(tables.hotspot).get(hotspot.sharedId) ?? [hotspot];
 }
 
 /** The live screens on which any of `hotspots` appears. */

@@ -1,5 +1,5 @@
 import type { Edit, EntityEdit } from "@taptrail/protocol/edits";
-import { ENTITY_NAMES, type EntityName, type Row } from "@taptrail/protocol/entities/registry";
+import { ENTITIES, type EntityName, type Row } from "@taptrail/protocol/entities/registry";
 import { ApiError } from "@taptrail/protocol/errors";
 import { LIMITS } from "@taptrail/protocol/limits";
 import { listLiveRows, type ContentDocument, type Tables } from "../documents/document";
@@ -29,11 +29,12 @@ export function isRestorable(row: Row, nowMs: number): boolean {
 }
 
 function checkScope(draft: Draft, { entity, op }: Edit): void {
-  if ((entity === "folder") !== (draft.scope.kind === "org")) {
+  if (ENTITIES[entity].scopeKind !== draft.scope.kind) {
     throw new ApiError("invalid", `This ${entity} belongs to another document`);
   }
   const managesProject = entity === "project" && op !== "update";
-  if (entity !== "folder" && !managesProject) draft.requireRow("project", draft.scope.id);
+  if (draft.scope.kind === "project" && !managesProject)
+    draft.requireRow("project", draft.scope.id);
 }
 
 function applyEdit<E extends EntityName>(draft: Draft, edit: EntityEdit<E>): void {
@@ -41,7 +42,8 @@ function applyEdit<E extends EntityName>(draft: Draft, edit: EntityEdit<E>): voi
   const row: Row<E> | undefined = draft.tables[entity].get(id);
   if (edit.op === "create") {
     if (row) throw new ApiError("invalid", `This ${entity} already exists`, { field: "id" });
-    ENTITY_RULES[entity].createRow(draft, { id, version: 0, deletedAt: null }, edit.payload);
+    const baseRow = { ...ENTITIES[entity].defaults, id, version: 0, deletedAt: null };
+    ENTITY_RULES[entity].createRow(draft, baseRow, edit.payload);
   } else if (edit.op === "update") {
     ENTITY_RULES[entity].updateRow(draft, draft.requireRow(entity, id), edit.payload);
   } else if (!row) {
@@ -62,10 +64,12 @@ function validateWrite<E extends EntityName>(draft: Draft, { entity, after }: Ro
   if (after.deletedAt === null) ENTITY_RULES[entity].validateRow?.(draft, after);
 }
 
-function checkRowCounts(tables: Tables): void {
-  for (const entity of ENTITY_NAMES) {
-    if (entity === "project") continue;
-    const limit = LIMITS.rowCount[entity];
+function checkRowCounts(tables: Tables, writes: RowWrite[]): void {
+  const additions = writes.filter(
+    ({ before, after }) => after.deletedAt === null && before?.deletedAt !== null,
+  );
+  for (const entity of new Set(additions.map((write) => write.entity))) {
+    const limit = ENTITIES[entity].maxRowCount;
     if (tables[entity].size > limit && listLiveRows<Row>(tables[entity]).length > limit) {
       throw new ApiError("invalid", `This would pass the limit of ${limit} ${entity}s`);
     }
@@ -91,6 +95,6 @@ export function applyEdits(
 
   const writes = draft.listWrites();
   for (const write of writes) validateWrite(draft, write);
-  checkRowCounts(draft.tables);
+  checkRowCounts(draft.tables, writes);
   return { tables: draft.tables, writes };
 }

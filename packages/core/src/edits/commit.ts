@@ -1,6 +1,11 @@
 import type { Change } from "@taptrail/protocol/changes";
 import type { Edit } from "@taptrail/protocol/edits";
-import type { EntityName, Row } from "@taptrail/protocol/entities/registry";
+import {
+  getReferencedId,
+  listReferences,
+  type EntityName,
+  type Row,
+} from "@taptrail/protocol/entities/registry";
 import { ApiError } from "@taptrail/protocol/errors";
 import {
   applyChange,
@@ -11,7 +16,6 @@ import {
 } from "../documents/document";
 import { applyEdits, type EditOptions } from "./apply-edits";
 import { isWriteOf, type RowWrite } from "./draft";
-import { ENTITY_RULES } from "./rules/registry";
 
 interface CommitOptions extends EditOptions {
   /** The org's folders, to which a project's `folderId` refers. */
@@ -24,20 +28,14 @@ export interface Commit {
   writes: RowWrite[];
 }
 
-function checkReferences<E extends EntityName>(
-  tables: Tables,
-  { entity, before, after }: RowWrite<E>,
-): void {
-  const rules = ENTITY_RULES[entity];
-  const previousReferences = before && rules.listReferences?.(before);
-  rules.listReferences?.(after).forEach((reference, index) => {
-    if (reference.id === null || reference.id === previousReferences?.[index]?.id) return;
-    if (tables[reference.entity].has(reference.id)) return;
-    const container = reference.entity === "folder" ? "organisation" : "project";
-    throw new ApiError("invalid", `That ${reference.entity} isn't in this ${container}`, {
-      field: reference.field,
-    });
-  });
+function checkReferences(tables: Tables, { entity, before, after }: RowWrite): void {
+  for (const { field, entity: referencedEntity } of listReferences(entity)) {
+    const id = getReferencedId(after, field);
+    if (id === null || tables[referencedEntity].has(id)) continue;
+    if (before && getReferencedId(before, field) === id) continue;
+    const container = referencedEntity === "folder" ? "organisation" : "project";
+    throw new ApiError("invalid", `That ${referencedEntity} isn't in this ${container}`, { field });
+  }
 }
 
 /** The authoritative form of `applyEdits`: it also checks references and raises the version. */

@@ -3,6 +3,7 @@ import type { Edit } from "@taptrail/protocol/edits";
 import type { EntityName, Row } from "@taptrail/protocol/entities/registry";
 import { ApiError } from "@taptrail/protocol/errors";
 import { findLiveRow, type ContentDocument, type Tables } from "../documents/document";
+import { forkMap, type ForkedMap } from "../documents/layered-map";
 
 /** The net effect of a batch of edits on one row. */
 export interface RowWrite<E extends EntityName = EntityName> {
@@ -15,7 +16,7 @@ export interface RowWrite<E extends EntityName = EntityName> {
 }
 
 type MutableTables<Entities extends EntityName = EntityName> = {
-  [E in Entities]?: Map<string, Row<E>>;
+  [E in Entities]?: ForkedMap<Row<E>>;
 };
 
 /** A copy-on-write view of a document that journals what one batch of edits writes. */
@@ -23,6 +24,7 @@ export class Draft {
   readonly scope: Scope;
   readonly tables: Tables;
   readonly timestamp: string;
+  private readonly editCount: number;
   private readonly copiedTables: MutableTables = {};
   private readonly writes = new Map<string, RowWrite>();
   private readonly explicitFields = new Set<string>();
@@ -31,6 +33,7 @@ export class Draft {
     this.scope = document.scope;
     this.tables = { ...document.tables };
     this.timestamp = timestamp;
+    this.editCount = edits.length;
     for (const edit of edits) {
       if (edit.op !== "update") continue;
       for (const field of Object.keys(edit.payload)) this.explicitFields.add(`${edit.id}.${field}`);
@@ -76,10 +79,10 @@ export class Draft {
     return [...this.writes.values()];
   }
 
-  private getMutableTable<E extends EntityName>(entity: E): Map<string, Row<E>> {
+  private getMutableTable<E extends EntityName>(entity: E): ForkedMap<Row<E>> {
     const copiedTables: MutableTables<E> = this.copiedTables;
     const tables: Tables<E> = this.tables;
-    const table = copiedTables[entity] ?? new Map<string, Row<E>>(tables[entity]);
+    const table = copiedTables[entity] ?? forkMap<Row<E>>(tables[entity], this.editCount);
     copiedTables[entity] = table;
     tables[entity] = table;
     return table;

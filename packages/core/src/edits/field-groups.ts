@@ -1,10 +1,4 @@
-import type { EntityName } from "@taptrail/protocol/entities/registry";
-
-/** Fields that merge, conflict and undo as one value. Any other field is a group of its own. */
-const FIELD_GROUPS: Partial<Record<EntityName, Record<string, readonly string[]>>> = {
-  hotspot: { rect: ["x", "y", "w", "h"], target: ["targetType", "targetId", "url"] },
-  screen: { timer: ["timerMs", "timerTargetId"], image: ["imageKey", "width", "height"] },
-};
+import { ENTITIES, type EntityName } from "@taptrail/protocol/entities/registry";
 
 export interface FieldGroup {
   name: string;
@@ -13,7 +7,7 @@ export interface FieldGroup {
 
 /** The distinct groups that `fields` belong to. */
 export function listFieldGroups(entity: EntityName, fields: Iterable<string>): FieldGroup[] {
-  const namedGroups = Object.entries(FIELD_GROUPS[entity] ?? {});
+  const namedGroups = Object.entries<readonly string[]>(ENTITIES[entity].mergeGroups);
   const groups = new Map<string, FieldGroup>();
   for (const field of fields) {
     const [name, groupFields] = namedGroups.find(([, members]) => members.includes(field)) ?? [

@@ -1,11 +1,16 @@
 import { editSchema, type Edit } from "@taptrail/protocol/edits";
-import { ENTITY_NAMES, type Row } from "@taptrail/protocol/entities/registry";
+import {
+  ENTITY_NAMES,
+  getReferencedId,
+  listReferences,
+  type Row,
+} from "@taptrail/protocol/entities/registry";
 import { dequal } from "dequal";
 import { listLiveRows, sortByOrder, type Tables } from "../documents/document";
 import type { EditResult } from "./apply-edits";
 import type { RowWrite } from "./draft";
 import { listFieldGroups, pickFields } from "./field-groups";
-import type { OrderedEntity } from "./ordering";
+import { ORDERED_ENTITIES, type OrderedEntity } from "./ordering";
 
 /** Fields that the rules or the server maintain. A difference in one is not a teammate's edit. */
 const DERIVED_FIELDS = new Set([
@@ -42,7 +47,7 @@ function mapPredecessors(ids: string[]): Map<string, string | null> {
 }
 
 export function createUndoStep(before: Tables, { tables, writes }: EditResult): UndoStep {
-  const reorderings = (["section", "screen"] as const).flatMap((entity): Reordering[] => {
+  const reorderings = ORDERED_ENTITIES.flatMap((entity): Reordering[] => {
     const moves = writes.filter(
       (write) => write.entity === entity && write.before && write.fields.has("afterId"),
     );
@@ -84,21 +89,20 @@ function invertFields({ entity, after, fields }: RowWrite, before: Row, current:
   return [editSchema.parse({ op: "update", entity, id: after.id, payload, propagate: false })];
 }
 
-/** Ids of rows that hold live children which `step` did not write. */
+/** Ids of rows that hold live children which `step` did not write. Only a create needs them. */
 function findOccupiedIds({ writes }: UndoStep, tables: Tables): Set<string | null> {
+  if (writes.every((write) => write.before)) return new Set();
   const writtenIds = new Set(writes.map((write) => write.after.id));
-  const isForeign = (row: Row): boolean => !writtenIds.has(row.id);
-  return new Set([
-    ...listLiveRows(tables.screen)
-      .filter(isForeign)
-      .map((screen) => screen.sectionId),
-    ...listLiveRows(tables.hotspot)
-      .filter(isForeign)
-      .map((hotspot) => hotspot.screenId),
-    ...listLiveRows(tables.pin)
-      .filter(isForeign)
-      .flatMap((pin) => [pin.endpointId, pin.screenId, pin.hotspotId]),
-  ]);
+  const containerIds = ENTITY_NAMES.flatMap((entity) =>
+    listReferences(entity)
+      .filter((reference) => reference.isContainer)
+      .flatMap(({ field }) =>
+        listLiveRows<Row>(tables[entity])
+          .filter((row) => !writtenIds.has(row.id))
+          .map((row) => getReferencedId(row, field)),
+      ),
+  );
+  return new Set(containerIds);
 }
 
 function sortParentsFirst(edits: Edit[]): Edit[] {

@@ -3,7 +3,9 @@ import { ApiError } from "@taptrail/protocol/errors";
 import { sortByOrder } from "../documents/document";
 import type { Draft } from "./draft";
 
-export type OrderedEntity = "section" | "screen";
+export const ORDERED_ENTITIES = ["section", "screen"] as const;
+
+export type OrderedEntity = (typeof ORDERED_ENTITIES)[number];
 
 // Sparse values let a move write one row. Siblings are renumbered only when a gap is exhausted.
 const ORDER_GAP = 1024;

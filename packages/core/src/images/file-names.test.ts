@@ -1,4 +1,4 @@
-import { screenPatchSchema } from "@taptrail/protocol/entities/screen";
+import { screenEntity } from "@taptrail/protocol/entities/screen";
 import { expect, test } from "vitest";
 import { compareFileNames, getMatchKey, getScreenName, getSourceName } from "./file-names";
 
@@ -17,7 +17,7 @@ test.each(["🙂".repeat(400), "a\0b.png", "\ud83d.png", "   "])(
   "unusual file name %# gives valid screen fields",
   (fileName) => {
     const fields = { name: getScreenName(fileName), sourceName: getSourceName(fileName) };
-    expect(screenPatchSchema.parse(fields)).toEqual(fields);
+    expect(screenEntity.schemas.patch.parse(fields)).toEqual(fields);
   },
 );
 

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { createRequiredTextSchema, createTextSchema, idSchema } from "../fields";
 import { LIMITS } from "../limits";
+import { defineEntity } from "./descriptor";
 import { projectRowSchema } from "./row";
 
 export const HTTP_METHODS = ["GET", "POST", "PUT", "PATCH", "DELETE"] as const;
@@ -64,7 +65,7 @@ export const endpointPatchSchema = endpointFieldsSchema
     params: createEntriesSchema(paramSchema.extend({ in: paramSchema.shape.in.default("query") })),
   })
   .partial();
-export const endpointCreateSchema = endpointPatchSchema.extend({
+const endpointCreateSchema = endpointPatchSchema.extend({
   projectId: idSchema,
   method: editableFields.method,
   path: editableFields.path,
@@ -87,3 +88,14 @@ export const DEFAULT_ENDPOINT_FIELDS: EndpointFields = {
   bodyExample: "",
   responseExample: "",
 };
+
+export const endpointEntity = defineEntity({
+  schemas: { row: endpointSchema, create: endpointCreateSchema, patch: endpointPatchSchema },
+  defaults: DEFAULT_ENDPOINT_FIELDS,
+  references: {},
+  mergeGroups: {},
+  scopeKind: "project",
+  writePermission: "content.write",
+  retention: "restore-window",
+  maxRowCount: 10_000,
+});

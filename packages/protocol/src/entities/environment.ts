@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { idSchema, nameSchema } from "../fields";
+import { defineEntity } from "./descriptor";
 import { keyValueSchema } from "./endpoint";
 import { projectRowSchema } from "./row";
 
@@ -23,8 +24,8 @@ const editableFields = {
 };
 
 export const environmentSchema = projectRowSchema.extend(editableFields);
-export const environmentPatchSchema = z.object(editableFields).partial();
-export const environmentCreateSchema = environmentPatchSchema.extend({
+const environmentPatchSchema = z.object(editableFields).partial();
+const environmentCreateSchema = environmentPatchSchema.extend({
   projectId: idSchema,
   name: nameSchema,
 });
@@ -32,3 +33,18 @@ export const environmentCreateSchema = environmentPatchSchema.extend({
 export type Environment = z.infer<typeof environmentSchema>;
 export type EnvironmentFields = Pick<Environment, keyof typeof editableFields>;
 export type Variables = Environment["variables"];
+
+export const environmentEntity = defineEntity({
+  schemas: {
+    row: environmentSchema,
+    create: environmentCreateSchema,
+    patch: environmentPatchSchema,
+  },
+  defaults: { variables: {} },
+  references: {},
+  mergeGroups: {},
+  scopeKind: "project",
+  writePermission: "content.write",
+  retention: "restore-window",
+  maxRowCount: 100,
+});

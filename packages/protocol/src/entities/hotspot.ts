@@ -3,6 +3,7 @@ import { createRequiredTextSchema, idSchema } from "../fields";
 import { LIMITS } from "../limits";
 import { normalizeLinkUrl } from "../link-url";
 import { TRANSITIONS } from "../transitions";
+import { defineEntity } from "./descriptor";
 import { projectRowSchema } from "./row";
 
 const RECT_MESSAGE = "Keep the hotspot inside the screen";
@@ -44,7 +45,7 @@ const editableFields = {
 };
 
 export const hotspotSchema = projectRowSchema.extend({ ...editableFields, screenId: idSchema });
-export const hotspotPatchSchema = z.object(editableFields).partial();
+const hotspotPatchSchema = z.object(editableFields).partial();
 export const hotspotCreateSchema = hotspotPatchSchema.extend({
   ...rectSchema.shape,
   screenId: idSchema,
@@ -52,3 +53,27 @@ export const hotspotCreateSchema = hotspotPatchSchema.extend({
 
 export type Hotspot = z.infer<typeof hotspotSchema>;
 export type Rect = z.infer<typeof rectSchema>;
+
+export const hotspotEntity = defineEntity({
+  schemas: { row: hotspotSchema, create: hotspotCreateSchema, patch: hotspotPatchSchema },
+  defaults: {
+    targetType: "screen",
+    targetId: null,
+    url: null,
+    transition: "push",
+    durationMs: LIMITS.transitionMs.default,
+    keepScroll: false,
+    isOverlay: false,
+    sharedId: null,
+    anchor: "top",
+  },
+  references: {
+    screenId: { entity: "screen", onPurge: "delete", isContainer: true },
+    targetId: { entity: "screen", onPurge: "clear" },
+  },
+  mergeGroups: { rect: ["x", "y", "w", "h"], target: ["targetType", "targetId", "url"] },
+  scopeKind: "project",
+  writePermission: "content.write",
+  retention: "restore-window",
+  maxRowCount: 30_000,
+});

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { idSchema } from "../fields";
+import { defineEntity } from "./descriptor";
 import { projectRowSchema } from "./row";
 
 const editableFields = {
@@ -10,7 +11,22 @@ const editableFields = {
 const parentFields = { endpointId: idSchema, screenId: idSchema };
 
 export const pinSchema = projectRowSchema.extend({ ...editableFields, ...parentFields });
-export const pinPatchSchema = z.object(editableFields).partial();
-export const pinCreateSchema = pinPatchSchema.extend(parentFields);
+const pinPatchSchema = z.object(editableFields).partial();
+const pinCreateSchema = pinPatchSchema.extend(parentFields);
 
 export type Pin = z.infer<typeof pinSchema>;
+
+export const pinEntity = defineEntity({
+  schemas: { row: pinSchema, create: pinCreateSchema, patch: pinPatchSchema },
+  defaults: { hotspotId: null },
+  references: {
+    endpointId: { entity: "endpoint", onPurge: "delete", isContainer: true },
+    screenId: { entity: "screen", onPurge: "delete", isContainer: true },
+    hotspotId: { entity: "hotspot", onPurge: "delete", isContainer: true },
+  },
+  mergeGroups: {},
+  scopeKind: "project",
+  writePermission: "content.write",
+  retention: "restore-window",
+  maxRowCount: 20_000,
+});

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { idSchema, nameSchema, timestampSchema } from "../fields";
 import { VIEWPORT_KINDS } from "../viewports";
+import { defineEntity } from "./descriptor";
 import { rowSchema } from "./row";
 import { screenImageSchema } from "./screen";
 
@@ -20,7 +21,27 @@ export const projectSchema = rowSchema.extend({
   /** Up to three images for the project card, the start screen's first. */
   coverImages: z.array(screenImageSchema),
 });
-export const projectPatchSchema = z.object(editableFields).partial();
-export const projectCreateSchema = projectPatchSchema.extend({ orgId: idSchema, name: nameSchema });
+const projectPatchSchema = z.object(editableFields).partial();
+const projectCreateSchema = projectPatchSchema.extend({ orgId: idSchema, name: nameSchema });
 
 export type Project = z.infer<typeof projectSchema>;
+
+export const projectEntity = defineEntity({
+  schemas: { row: projectSchema, create: projectCreateSchema, patch: projectPatchSchema },
+  defaults: {
+    folderId: null,
+    startScreenId: null,
+    viewport: null,
+    screenCount: 0,
+    coverImages: [],
+  },
+  references: {
+    folderId: { entity: "folder", onPurge: "keep" },
+    startScreenId: { entity: "screen", onPurge: "clear" },
+  },
+  mergeGroups: {},
+  scopeKind: "project",
+  writePermission: "content.write",
+  retention: "restore-window",
+  maxRowCount: 1,
+});

@@ -1,57 +1,53 @@
 import type { z } from "zod";
-import { endpointCreateSchema, endpointPatchSchema, endpointSchema } from "./endpoint";
-import { environmentCreateSchema, environmentPatchSchema, environmentSchema } from "./environment";
-import { folderCreateSchema, folderPatchSchema, folderSchema } from "./folder";
-import { hotspotCreateSchema, hotspotPatchSchema, hotspotSchema } from "./hotspot";
-import { pinCreateSchema, pinPatchSchema, pinSchema } from "./pin";
-import { projectCreateSchema, projectPatchSchema, projectSchema } from "./project";
-import { screenCreateSchema, screenPatchSchema, screenSchema } from "./screen";
-import { sectionCreateSchema, sectionPatchSchema, sectionSchema } from "./section";
-import { testCreateSchema, testPatchSchema, testSchema } from "./test";
+import { ENTITY_NAMES, type EntityDescriptor, type EntityName, type Reference } from "./descriptor";
+import { endpointEntity } from "./endpoint";
+import { environmentEntity } from "./environment";
+import { folderEntity } from "./folder";
+import { hotspotEntity } from "./hotspot";
+import { pinEntity } from "./pin";
+import { projectEntity } from "./project";
+import { screenEntity } from "./screen";
+import { sectionEntity } from "./section";
+import { testEntity } from "./test";
 
-/** Parents precede children, so this is also a valid insertion order. */
-export const ENTITY_NAMES = [
-  "folder",
-  "project",
-  "section",
-  "screen",
-  "hotspot",
-  "test",
-  "endpoint",
-  "pin",
-  "environment",
-] as const;
+export { ENTITY_NAMES, type EntityName };
 
-export type EntityName = (typeof ENTITY_NAMES)[number];
-
-const schemasByEntity = {
-  folder: { row: folderSchema, create: folderCreateSchema, patch: folderPatchSchema },
-  project: { row: projectSchema, create: projectCreateSchema, patch: projectPatchSchema },
-  section: { row: sectionSchema, create: sectionCreateSchema, patch: sectionPatchSchema },
-  screen: { row: screenSchema, create: screenCreateSchema, patch: screenPatchSchema },
-  hotspot: { row: hotspotSchema, create: hotspotCreateSchema, patch: hotspotPatchSchema },
-  test: { row: testSchema, create: testCreateSchema, patch: testPatchSchema },
-  endpoint: { row: endpointSchema, create: endpointCreateSchema, patch: endpointPatchSchema },
-  pin: { row: pinSchema, create: pinCreateSchema, patch: pinPatchSchema },
-  environment: {
-    row: environmentSchema,
-    create: environmentCreateSchema,
-    patch: environmentPatchSchema,
-  },
+const descriptors = {
+  folder: folderEntity,
+  project: projectEntity,
+  section: sectionEntity,
+  screen: screenEntity,
+  hotspot: hotspotEntity,
+  test: testEntity,
+  endpoint: endpointEntity,
+  pin: pinEntity,
+  environment: environmentEntity,
 };
 
 type InferByEntity<Kind extends "row" | "create" | "patch"> = {
-  [E in EntityName]: z.infer<(typeof schemasByEntity)[E][Kind]>;
+  [E in EntityName]: z.infer<(typeof descriptors)[E]["schemas"][Kind]>;
 };
 
 export type Row<E extends EntityName = EntityName> = InferByEntity<"row">[E];
 export type CreatePayload<E extends EntityName> = InferByEntity<"create">[E];
 export type Patch<E extends EntityName> = InferByEntity<"patch">[E];
+export type Defaults<E extends EntityName> = (typeof descriptors)[E]["defaults"];
 
-interface EntitySchemas<E extends EntityName> {
-  row: z.ZodType<Row<E>>;
-  create: z.ZodType<CreatePayload<E>, CreatePayload<E>>;
-  patch: z.ZodType<Patch<E>, Patch<E>>;
+export const ENTITIES: {
+  [E in EntityName]: EntityDescriptor<Row<E>, CreatePayload<E>, Patch<E>, Defaults<E>>;
+} = descriptors;
+
+export interface FieldReference extends Reference {
+  field: string;
 }
 
-export const ENTITY_SCHEMAS: { [E in EntityName]: EntitySchemas<E> } = schemasByEntity;
+export function listReferences(entity: EntityName): FieldReference[] {
+  const references: Record<string, Reference> = ENTITIES[entity].references;
+  return Object.entries(references).map(([field, reference]) => ({ ...reference, field }));
+}
+
+/** The id in the `field` of a row or a create's payload, or null when it has none. */
+export function getReferencedId(values: Record<string, unknown>, field: string): string | null {
+  const id = values[field];
+  return typeof id === "string" ? id : null;
+}

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { createTextSchema, idSchema, nameSchema } from "../fields";
 import { LIMITS } from "../limits";
+import { defineEntity } from "./descriptor";
 import { moveFields, projectRowSchema } from "./row";
 
 const TIMER_MESSAGE = "Use a time from 0.5 to 30 seconds";
@@ -47,11 +48,37 @@ export const screenSchema = projectRowSchema.extend({
   /** Hex SHA-256 of the uploaded file, set by the server together with `placeholder`. */
   imageHash: z.string().nullable(),
 });
-export const screenPatchSchema = z.object({ ...editableFields, ...moveFields }).partial();
-export const screenCreateSchema = screenPatchSchema.extend({
+const screenPatchSchema = z.object({ ...editableFields, ...moveFields }).partial();
+const screenCreateSchema = screenPatchSchema.extend({
   projectId: idSchema,
   imageKey: mediaKeySchema,
 });
 
 export type Screen = z.infer<typeof screenSchema>;
 export type ScreenImage = z.infer<typeof screenImageSchema>;
+
+export const screenEntity = defineEntity({
+  schemas: { row: screenSchema, create: screenCreateSchema, patch: screenPatchSchema },
+  defaults: {
+    name: "Untitled",
+    sourceName: null,
+    sectionId: null,
+    placeholder: null,
+    imageHash: null,
+    headerPx: 0,
+    footerPx: 0,
+    timerMs: null,
+    timerTargetId: null,
+    isLoading: false,
+    isResized: false,
+  },
+  references: {
+    sectionId: { entity: "section", onPurge: "clear", isContainer: true },
+    timerTargetId: { entity: "screen", onPurge: "clear" },
+  },
+  mergeGroups: { timer: ["timerMs", "timerTargetId"], image: ["imageKey", "width", "height"] },
+  scopeKind: "project",
+  writePermission: "content.write",
+  retention: "restore-window",
+  maxRowCount: 2000,
+});

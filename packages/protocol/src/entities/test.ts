@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { createRequiredTextSchema, idSchema, timestampSchema } from "../fields";
 import { LIMITS } from "../limits";
+import { defineEntity } from "./descriptor";
 import { projectRowSchema } from "./row";
 
 export const testFormSchema = z.object({
@@ -19,10 +20,31 @@ export const testSchema = projectRowSchema.extend({
   createdAt: timestampSchema,
 });
 export const testPatchSchema = testFormSchema.partial();
-export const testCreateSchema = testPatchSchema.extend({
+const testCreateSchema = testPatchSchema.extend({
   projectId: idSchema,
   title: testFormSchema.shape.title,
   task: testFormSchema.shape.task,
 });
 
 export type Test = z.infer<typeof testSchema>;
+
+export const testEntity = defineEntity({
+  schemas: { row: testSchema, create: testCreateSchema, patch: testPatchSchema },
+  defaults: {
+    goalScreenId: null,
+    voiceEnabled: false,
+    showHints: true,
+    status: "draft",
+    linkToken: null,
+  },
+  references: {
+    // A published test finds these screens in its own copy of the prototype.
+    startScreenId: { entity: "screen", onPurge: "keep" },
+    goalScreenId: { entity: "screen", onPurge: "keep" },
+  },
+  mergeGroups: {},
+  scopeKind: "project",
+  writePermission: "content.write",
+  retention: "restore-window",
+  maxRowCount: 500,
+});

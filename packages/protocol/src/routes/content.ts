@@ -2,7 +2,7 @@ import { z } from "zod";
 import { changeSchema, scopeSchema, type Change, type Scope } from "../changes";
 import { editSchema } from "../edits";
 import {
-  ENTITY_SCHEMAS,
+  ENTITIES,
   type CreatePayload,
   type EntityName,
   type Patch,
@@ -48,10 +48,10 @@ export const getProjectRoute = defineRoute({
   summary: "Get a project with its sections, screens and hotspots",
   params: idParamsSchema,
   response: z.object({
-    project: ENTITY_SCHEMAS.project.row,
-    sections: z.array(ENTITY_SCHEMAS.section.row),
-    screens: z.array(ENTITY_SCHEMAS.screen.row),
-    hotspots: z.array(ENTITY_SCHEMAS.hotspot.row),
+    project: ENTITIES.project.schemas.row,
+    sections: z.array(ENTITIES.section.schemas.row),
+    screens: z.array(ENTITIES.screen.schemas.row),
+    hotspots: z.array(ENTITIES.hotspot.schemas.row),
   }),
 });
 
@@ -69,12 +69,12 @@ export interface EntityRoutes<E extends EntityName> {
 
 /** The kind of document that lists `entity`. */
 export function getListScopeKind(entity: EntityName): Scope["kind"] {
-  return entity === "folder" || entity === "project" ? "org" : "project";
+  return entity === "project" ? "org" : ENTITIES[entity].scopeKind;
 }
 
 /** Defines the REST resource of a content entity. */
 export function defineEntityRoutes<E extends EntityName>(entity: E): EntityRoutes<E> {
-  const schemas = ENTITY_SCHEMAS[entity];
+  const schemas = ENTITIES[entity].schemas;
   const collectionPath = `/${entity}s`;
   const response = z.intersection(schemas.row, z.object({ change: changeSchema }));
   const item = { path: `${collectionPath}/:id`, params: idParamsSchema, response };

@@ -1,9 +1,14 @@
 import { isWriteOf, type RowWrite } from "@taptrail/core/edits/draft";
 import type { Rows, Scope } from "@taptrail/protocol/changes";
-import { ENTITY_NAMES, type Row } from "@taptrail/protocol/entities/registry";
+import {
+  ENTITIES,
+  ENTITY_NAMES,
+  type EntityName,
+  type Row,
+} from "@taptrail/protocol/entities/registry";
 import { eq, getTableColumns, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
-import type { PgTable } from "drizzle-orm/pg-core";
+import type { AnyPgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { Transaction } from "../database/connection";
 import {
   endpoints,
@@ -27,24 +32,22 @@ export const ENTITY_TABLES = {
   endpoint: endpoints,
   pin: pins,
   environment: environments,
-};
+} satisfies { [E in EntityName]: { $inferSelect: Row<E> } };
+
+/** The column that holds the id of the document to which a row of `entity` belongs. */
+export function getScopeColumn(entity: EntityName): AnyPgColumn<{ data: string; notNull: true }> {
+  if (entity === "project") return projects.id;
+  const table = ENTITY_TABLES[entity];
+  return "projectId" in table ? table.projectId : table.orgId;
+}
 
 export async function readRows(transaction: Transaction, { kind, id }: Scope): Promise<Rows> {
-  if (kind === "org")
-    return { folder: await transaction.select().from(folders).where(eq(folders.orgId, id)) };
-  return {
-    project: await transaction.select().from(projects).where(eq(projects.id, id)),
-    section: await transaction.select().from(sections).where(eq(sections.projectId, id)),
-    screen: await transaction.select().from(screens).where(eq(screens.projectId, id)),
-    hotspot: await transaction.select().from(hotspots).where(eq(hotspots.projectId, id)),
-    test: await transaction.select().from(tests).where(eq(tests.projectId, id)),
-    endpoint: await transaction.select().from(endpoints).where(eq(endpoints.projectId, id)),
-    pin: await transaction.select().from(pins).where(eq(pins.projectId, id)),
-    environment: await transaction
-      .select()
-      .from(environments)
-      .where(eq(environments.projectId, id)),
-  };
+  const entries = [];
+  for (const entity of ENTITY_NAMES.filter((name) => ENTITIES[name].scopeKind === kind)) {
+    const isInScope = eq(getScopeColumn(entity), id);
+    entries.push([entity, await transaction.select().from(ENTITY_TABLES[entity]).where(isInScope)]);
+  }
+  return Object.fromEntries(entries);
 }
 
 /** Passes `rows` as one JSON parameter, since a statement takes at most 65,535 parameters. */

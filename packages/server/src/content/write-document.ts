@@ -6,6 +6,7 @@ import {
 import type { Commit } from "@taptrail/core/edits/commit";
 import type { Change, Scope } from "@taptrail/protocol/changes";
 import { ApiError, isRefusal } from "@taptrail/protocol/errors";
+import type { Permission } from "@taptrail/protocol/roles";
 import { createDocumentEvent } from "@taptrail/protocol/socket-events";
 import { getTimestamp, type ServerContext } from "../context";
 import { acquireLock, runTransaction, type Transaction } from "../database/connection";
@@ -21,6 +22,8 @@ export interface WriteRequest {
   scope: Scope;
   /** Null for the server's own writes, which skip the role check and leave no activity. */
   author: Author | null;
+  /** What the role of `author` must allow. Defaults to `content.write`. */
+  permissions?: Permission[];
   /** The org of the project that this request creates. */
   newProjectOrgId?: string;
   /** Runs under the document's lock, after the role check. May write other tables, or throw. */
@@ -51,10 +54,12 @@ async function commitRequest(
   transaction: Transaction,
   request: WriteRequest,
 ): Promise<Outcome> {
-  const { scope, author } = request;
+  const { scope, author, permissions = ["content.write"] } = request;
   const head = await requireHead(transaction, request);
-  if (author)
-    checkPermission(await findRole(transaction, head.orgId, author.userId), "content.write");
+  if (author) {
+    const role = await findRole(transaction, head.orgId, author.userId);
+    for (const permission of permissions) checkPermission(role, permission);
+  }
   const document =
     head.version === 0
       ? createEmptyDocument(scope)

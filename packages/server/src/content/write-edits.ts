@@ -1,12 +1,13 @@
 import { getNewProjectOrgId, getScopeSource } from "@taptrail/core/edits/edit-scope";
 import type { Change, Scope } from "@taptrail/protocol/changes";
-import type { Edit } from "@taptrail/protocol/edits";
+import { listWritePermissions, type Edit } from "@taptrail/protocol/edits";
+import { ENTITIES } from "@taptrail/protocol/entities/registry";
 import { ApiError } from "@taptrail/protocol/errors";
 import { eq } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
 import type { Author } from "./author";
-import { ENTITY_TABLES } from "./row-store";
+import { ENTITY_TABLES, getScopeColumn } from "./row-store";
 import { writeDocument } from "./write-document";
 
 export function writeEdits(
@@ -18,6 +19,7 @@ export function writeEdits(
   return writeDocument(context, {
     scope,
     author,
+    permissions: listWritePermissions(edits),
     newProjectOrgId: getNewProjectOrgId(edits),
     plan: () => ({ edits }),
   });
@@ -27,11 +29,10 @@ export async function resolveEditScope(database: Database, edit: Edit): Promise<
   const source = getScopeSource(edit);
   if ("scope" in source) return source.scope;
   const table = ENTITY_TABLES[source.entity];
-  const scopeColumn = "projectId" in table ? table.projectId : table.orgId;
   const [row] = await database
-    .select({ id: scopeColumn })
+    .select({ id: getScopeColumn(source.entity) })
     .from(table)
     .where(eq(table.id, source.id));
   if (!row) throw new ApiError("invalid", `This ${source.entity} no longer exists`);
-  return { kind: source.entity === "folder" ? "org" : "project", id: row.id };
+  return { kind: ENTITIES[source.entity].scopeKind, id: row.id };
 }

@@ -1,79 +1,65 @@
 import { RESTORE_WINDOW_MS } from "@taptrail/core/edits/apply-edits";
-import { and, eq, inArray, lt, type Column, type SQL } from "drizzle-orm";
 import {
-  changes,
-  endpoints,
-  environments,
-  hotspots,
-  pins,
-  projects,
-  screens,
-  sections,
-  tests,
-} from "../content/tables";
+  ENTITIES,
+  ENTITY_NAMES,
+  listReferences,
+  type EntityName,
+} from "@taptrail/protocol/entities/registry";
+import { and, eq, inArray, lt, sql, type SQL } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+import { ENTITY_TABLES, getScopeColumn } from "../content/row-store";
+import { changes, projects, tests } from "../content/tables";
 import { getTimestamp, type ServerContext } from "../context";
 import { acquireLock, runTransaction, type Transaction } from "../database/connection";
 import { enqueueTestAudioDeletion } from "../usability/deletion";
 
-/** Folder tombstones stay, since their former contents are found through them. */
-const PROJECT_CONTENT_TABLES = [sections, screens, hotspots, tests, endpoints, pins, environments];
+const PURGED_ENTITIES = ENTITY_NAMES.filter(
+  (entity) => ENTITIES[entity].retention === "restore-window",
+);
 
-type ProjectContentTable = (typeof PROJECT_CONTENT_TABLES)[number];
-
-function matchExpiredRows(
-  table: ProjectContentTable,
-  projectId: string,
-  cutoff: string,
-): SQL | undefined {
-  return and(eq(table.projectId, projectId), lt(table.deletedAt, cutoff));
+function matchExpiredRows(entity: EntityName, projectId: string, cutoff: string): SQL | undefined {
+  return and(eq(getScopeColumn(entity), projectId), lt(ENTITY_TABLES[entity].deletedAt, cutoff));
 }
 
 async function listAffectedProjectIds(
   { database }: ServerContext,
   cutoff: string,
 ): Promise<Set<string>> {
-  const rows = await database
-    .select({ id: projects.id })
-    .from(projects)
-    .where(lt(projects.deletedAt, cutoff));
-  for (const table of PROJECT_CONTENT_TABLES) {
-    rows.push(
-      ...(await database
-        .selectDistinct({ id: table.projectId })
-        .from(table)
-        .where(lt(table.deletedAt, cutoff))),
-    );
+  const projectIds = new Set<string>();
+  for (const entity of PURGED_ENTITIES) {
+    const table = ENTITY_TABLES[entity];
+    const rows = await database
+      .selectDistinct({ id: getScopeColumn(entity) })
+      .from(table)
+      .where(lt(table.deletedAt, cutoff));
+    for (const { id } of rows) projectIds.add(id);
   }
-  return new Set(rows.map(({ id }) => id));
+  return projectIds;
 }
 
 /** A reference may name a tombstone, but a copy of a row that names a missing one is refused. */
-async function clearExpiredReferences(
+async function resolveExpiredReferences(
   transaction: Transaction,
+  entity: EntityName,
   projectId: string,
   cutoff: string,
 ): Promise<void> {
-  const refersToExpired = (column: Column, table: ProjectContentTable): SQL =>
-    inArray(
-      column,
-      transaction
-        .select({ id: table.id })
-        .from(table)
-        .where(matchExpiredRows(table, projectId, cutoff)),
-    );
-  const isProjectScreen = eq(screens.projectId, projectId);
-  await transaction
-    .update(screens)
-    .set({ sectionId: null })
-    .where(and(isProjectScreen, refersToExpired(screens.sectionId, sections)));
-  await transaction
-    .update(screens)
-    .set({ timerTargetId: null })
-    .where(and(isProjectScreen, refersToExpired(screens.timerTargetId, screens)));
-  await transaction
-    .update(hotspots)
-    .set({ targetId: null })
-    .where(and(eq(hotspots.projectId, projectId), refersToExpired(hotspots.targetId, screens)));
+  const table = ENTITY_TABLES[entity];
+  for (const { field, onPurge, entity: referencedEntity } of listReferences(entity)) {
+    const referencedTable = ENTITY_TABLES[referencedEntity];
+    const expiredIds = transaction
+      .select({ id: referencedTable.id })
+      .from(referencedTable)
+      .where(matchExpiredRows(referencedEntity, projectId, cutoff));
+    const column = sql`${sql.identifier(toSnakeCase(field))}`;
+    const isAffected = and(eq(getScopeColumn(entity), projectId), inArray(column, expiredIds));
+    if (onPurge === "delete") await transaction.delete(table).where(isAffected);
+    if (onPurge === "clear")
+      await transaction
+        .update(table)
+        .set({ [field]: null })
+        .where(isAffected);
+  }
 }
 
 async function purgeProject(
@@ -104,9 +90,12 @@ async function purgeProject(
     await transaction.delete(projects).where(eq(projects.id, projectId));
     return;
   }
-  await clearExpiredReferences(transaction, projectId, cutoff);
-  for (const table of PROJECT_CONTENT_TABLES)
-    await transaction.delete(table).where(matchExpiredRows(table, projectId, cutoff));
+  for (const entity of PURGED_ENTITIES)
+    await resolveExpiredReferences(transaction, entity, projectId, cutoff);
+  for (const entity of PURGED_ENTITIES)
+    await transaction
+      .delete(ENTITY_TABLES[entity])
+      .where(matchExpiredRows(entity, projectId, cutoff));
   // A version with no logged change makes every cache and client load the document again.
   await transaction
     .update(projects)

@@ -4,8 +4,8 @@ import { describeImageProblem, type ImageProblem } from "@taptrail/core/images/i
 import { countMatches } from "@taptrail/core/images/import-plan";
 import { captureReplacedImage } from "@taptrail/core/images/replaced-image";
 import { formatCount } from "@taptrail/core/text/format";
+import { ENTITIES } from "@taptrail/protocol/entities/registry";
 import { ApiError } from "@taptrail/protocol/errors";
-import { LIMITS } from "@taptrail/protocol/limits";
 import type { Account } from "@/data/open-account";
 import { runWithProgress } from "./import-progress";
 import { getCurrentView, type ImportTarget } from "./import-target";
@@ -27,11 +27,11 @@ function refreshMatch(view: ProjectView, match: PickedMatch): PickedMatch {
 }
 
 function checkScreenLimit(view: ProjectView, matches: PickedMatch[]): void {
-  const remainingCount = LIMITS.rowCount.screen - view.screens.length;
+  const remainingCount = ENTITIES.screen.maxRowCount - view.screens.length;
   if (countMatches(matches).new <= remainingCount) return;
   throw new ApiError(
     "invalid",
-    `A project holds ${formatCount(LIMITS.rowCount.screen, "screen")}, so this one has room for ${remainingCount} more.`,
+    `A project holds ${formatCount(ENTITIES.screen.maxRowCount, "screen")}, so this one has room for ${remainingCount} more.`,
   );
 }
 

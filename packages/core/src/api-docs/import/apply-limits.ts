@@ -11,6 +11,7 @@ import {
   variableSchema,
   type EnvironmentFields,
 } from "@taptrail/protocol/entities/environment";
+import { ENTITIES } from "@taptrail/protocol/entities/registry";
 import { LIMITS } from "@taptrail/protocol/limits";
 import type { SkippedOperation } from "@taptrail/protocol/routes/api-docs";
 import type { z } from "zod";
@@ -21,7 +22,7 @@ import type { ApiDescription, Operation } from "./api-description";
 import { UnreadableFileError } from "./unreadable-file";
 
 /** Twice the project's limit, since duplicates and other methods count here too. */
-const MAX_OPERATION_COUNT = 2 * LIMITS.rowCount.endpoint;
+const MAX_OPERATION_COUNT = 2 * ENTITIES.endpoint.maxRowCount;
 /** References let a small file repeat one example for every operation. */
 const MAX_IMPORTED_LENGTH = 24_000_000;
 const MAX_LABEL_LENGTH = 200;
@@ -42,7 +43,7 @@ type ReportOmission = (omittedPart: string) => void;
 export function checkOperationCount(operationCount: number): void {
   if (operationCount <= MAX_OPERATION_COUNT) return;
   throw new UnreadableFileError(
-    `It has more than the ${formatCount(LIMITS.rowCount.endpoint, "endpoint")} that a project can hold.`,
+    `It has more than the ${formatCount(ENTITIES.endpoint.maxRowCount, "endpoint")} that a project can hold.`,
   );
 }
 

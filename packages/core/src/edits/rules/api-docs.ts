@@ -1,11 +1,10 @@
-import { DEFAULT_ENDPOINT_FIELDS } from "@taptrail/protocol/entities/endpoint";
 import { ApiError } from "@taptrail/protocol/errors";
 import type { EntityRules } from "./entity-rules";
 
 export const endpointRules: EntityRules<"endpoint"> = {
-  createRow(draft, identity, payload) {
+  createRow(draft, baseRow, payload) {
     draft.requireRow("project", payload.projectId);
-    draft.insertRow("endpoint", { ...identity, ...DEFAULT_ENDPOINT_FIELDS, ...payload });
+    draft.insertRow("endpoint", { ...baseRow, ...payload });
   },
   updateRow(draft, endpoint, patch) {
     draft.updateRow("endpoint", endpoint, patch);
@@ -13,11 +12,11 @@ export const endpointRules: EntityRules<"endpoint"> = {
 };
 
 export const pinRules: EntityRules<"pin"> = {
-  createRow(draft, identity, payload) {
+  createRow(draft, baseRow, payload) {
     const { projectId } = draft.requireRow("endpoint", payload.endpointId);
     draft.requireRow("screen", payload.screenId);
     const sequence = draft.tables.pin.size;
-    draft.insertRow("pin", { ...identity, projectId, hotspotId: null, sequence, ...payload });
+    draft.insertRow("pin", { ...baseRow, projectId, sequence, ...payload });
   },
   updateRow(draft, pin, patch) {
     draft.updateRow("pin", pin, patch);
@@ -33,9 +32,9 @@ export const pinRules: EntityRules<"pin"> = {
 };
 
 export const environmentRules: EntityRules<"environment"> = {
-  createRow(draft, identity, payload) {
+  createRow(draft, baseRow, payload) {
     draft.requireRow("project", payload.projectId);
-    draft.insertRow("environment", { ...identity, variables: {}, ...payload });
+    draft.insertRow("environment", { ...baseRow, ...payload });
   },
   updateRow(draft, environment, patch) {
     draft.updateRow("environment", environment, patch);

@@ -4,13 +4,13 @@ import { listFolderAncestry } from "../../documents/folder-tree";
 import type { EntityRules } from "./entity-rules";
 
 export const folderRules: EntityRules<"folder"> = {
-  createRow(draft, identity, payload) {
+  createRow(draft, baseRow, payload) {
     if (draft.scope.kind !== "org" || draft.scope.id !== payload.orgId) {
       throw new ApiError("invalid", "This folder belongs to another organisation", {
         field: "orgId",
       });
     }
-    draft.insertRow("folder", { ...identity, parentId: null, ...payload });
+    draft.insertRow("folder", { ...baseRow, ...payload });
   },
   updateRow(draft, folder, patch) {
     draft.updateRow("folder", folder, patch);
@@ -26,5 +26,4 @@ export const folderRules: EntityRules<"folder"> = {
       });
     }
   },
-  listReferences: (folder) => [{ field: "parentId", entity: "folder", id: folder.parentId }],
 };

@@ -1,13 +1,12 @@
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import { ApiError } from "@taptrail/protocol/errors";
-import { LIMITS } from "@taptrail/protocol/limits";
 import type { EntityRules } from "./entity-rules";
 
 const EDGE_TOLERANCE = 1e-6;
 
-type Target = Pick<Hotspot, "targetType" | "targetId" | "url">;
+const TARGET_FIELDS = ["targetType", "targetId", "url"] as const;
 
-const EMPTY_TARGET: Target = { targetType: "screen", targetId: null, url: null };
+type Target = Pick<Hotspot, (typeof TARGET_FIELDS)[number]>;
 
 function inferTargetType(current: Target, patch: Partial<Target>): Target["targetType"] {
   if (patch.targetType) return patch.targetType;
@@ -27,22 +26,16 @@ function mergeTarget(current: Target, patch: Partial<Target>): Target {
 }
 
 export const hotspotRules: EntityRules<"hotspot"> = {
-  createRow(draft, identity, payload) {
+  createRow(draft, baseRow, payload) {
     draft.insertRow("hotspot", {
-      ...identity,
+      ...baseRow,
       projectId: draft.requireRow("screen", payload.screenId).projectId,
-      transition: "push",
-      durationMs: LIMITS.transitionMs.default,
-      keepScroll: false,
-      isOverlay: false,
-      sharedId: null,
-      anchor: "top",
       ...payload,
-      ...mergeTarget(EMPTY_TARGET, payload),
+      ...mergeTarget(baseRow, payload),
     });
   },
   updateRow(draft, hotspot, patch) {
-    const changesTarget = Object.keys(EMPTY_TARGET).some((field) => field in patch);
+    const changesTarget = TARGET_FIELDS.some((field) => field in patch);
     draft.updateRow("hotspot", hotspot, {
       ...patch,
       ...(changesTarget && mergeTarget(hotspot, patch)),
@@ -55,5 +48,4 @@ export const hotspotRules: EntityRules<"hotspot"> = {
       });
     }
   },
-  listReferences: (hotspot) => [{ field: "targetId", entity: "screen", id: hotspot.targetId }],
 };

@@ -7,28 +7,15 @@ import type { EntityRules } from "./entity-rules";
 const COVER_IMAGE_COUNT = 3;
 
 export const projectRules: EntityRules<"project"> = {
-  createRow(draft, identity, payload) {
-    if (draft.scope.kind !== "project" || draft.scope.id !== identity.id) {
+  createRow(draft, baseRow, payload) {
+    if (draft.scope.kind !== "project" || draft.scope.id !== baseRow.id) {
       throw new ApiError("invalid", "A project can't be created inside another document");
     }
-    draft.insertRow("project", {
-      ...identity,
-      folderId: null,
-      startScreenId: null,
-      viewport: null,
-      updatedAt: draft.timestamp,
-      screenCount: 0,
-      coverImages: [],
-      ...payload,
-    });
+    draft.insertRow("project", { ...baseRow, updatedAt: draft.timestamp, ...payload });
   },
   updateRow(draft, project, patch) {
     draft.updateRow("project", project, patch);
   },
-  listReferences: (project) => [
-    { field: "folderId", entity: "folder", id: project.folderId },
-    { field: "startScreenId", entity: "screen", id: project.startScreenId },
-  ],
 };
 
 /** Recomputes the project's derived fields, and replaces a start screen that no longer exists. */

@@ -5,32 +5,16 @@ import type { EntityRules } from "./entity-rules";
 import { reanchorScreen } from "./reanchor";
 
 export const screenRules: EntityRules<"screen"> = {
-  createRow(draft, identity, { afterId, width, height, ...fields }) {
+  createRow(draft, baseRow, { afterId, width, height, ...fields }) {
     draft.requireRow("project", fields.projectId);
     if (width === undefined || height === undefined) {
       throw new ApiError("invalid", "Give the width and height, or upload the image first", {
         field: "width",
       });
     }
-    draft.insertRow("screen", {
-      ...identity,
-      name: "Untitled",
-      sourceName: null,
-      sectionId: null,
-      width,
-      height,
-      placeholder: null,
-      imageHash: null,
-      order: getNextOrder(draft, "screen"),
-      headerPx: 0,
-      footerPx: 0,
-      timerMs: null,
-      timerTargetId: null,
-      isLoading: false,
-      isResized: false,
-      ...fields,
-    });
-    if (afterId !== undefined) moveRow(draft, "screen", identity.id, afterId);
+    const order = getNextOrder(draft, "screen");
+    draft.insertRow("screen", { ...baseRow, width, height, order, ...fields });
+    if (afterId !== undefined) moveRow(draft, "screen", baseRow.id, afterId);
   },
   updateRow(draft, screen, { afterId, ...fields }) {
     const isNewImage = fields.imageKey !== undefined && fields.imageKey !== screen.imageKey;
@@ -53,8 +37,4 @@ export const screenRules: EntityRules<"screen"> = {
       throw new ApiError("invalid", "Leave some room between the header and the footer", { field });
     }
   },
-  listReferences: (screen) => [
-    { field: "sectionId", entity: "section", id: screen.sectionId },
-    { field: "timerTargetId", entity: "screen", id: screen.timerTargetId },
-  ],
 };

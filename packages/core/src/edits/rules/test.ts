@@ -2,15 +2,10 @@ import { ApiError } from "@taptrail/protocol/errors";
 import type { EntityRules } from "./entity-rules";
 
 export const testRules: EntityRules<"test"> = {
-  createRow(draft, identity, payload) {
+  createRow(draft, baseRow, payload) {
     draft.insertRow("test", {
-      ...identity,
+      ...baseRow,
       startScreenId: draft.requireRow("project", payload.projectId).startScreenId,
-      goalScreenId: null,
-      voiceEnabled: false,
-      showHints: true,
-      status: "draft",
-      linkToken: null,
       createdAt: draft.timestamp,
       ...payload,
     });
@@ -24,8 +19,4 @@ export const testRules: EntityRules<"test"> = {
     }
     draft.updateRow("test", test, patch);
   },
-  listReferences: (test) => [
-    { field: "startScreenId", entity: "screen", id: test.startScreenId },
-    { field: "goalScreenId", entity: "screen", id: test.goalScreenId },
-  ],
 };
