@@ -1,7 +1,7 @@
 import { join } from "node:path";
 import { renderRouter } from "expo-router/testing-library";
-import { AppRoot } from "@/features/shell/app-root";
 import { deviceServices } from "@/platform/device-services";
+import { AppRoot } from "@/shell/app-root";
 import type { InMemoryServer } from "../../in-memory/in-memory-server";
 import { createInMemoryDownloader } from "../../in-memory/media-routes";
 import { sqliteReady } from "../doubles/expo-sqlite";

@@ -1,1 +1,1 @@
-export { NotFoundPage as default } from "@/features/shell/fallback-pages";
+export { NotFoundPage as default } from "@/layout/fallback-pages";

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { AppRoot } from "@/features/shell/app-root";
 import { deviceServices } from "@/platform/device-services";
+import { AppRoot } from "@/shell/app-root";
 
-export { AppErrorBoundary as ErrorBoundary } from "@/features/shell/fallback-pages";
+export { AppErrorBoundary as ErrorBoundary } from "@/layout/fallback-pages";
 
 export default function RootLayout(): ReactNode {
   return <AppRoot services={deviceServices} />;

@@ -21,6 +21,13 @@ export class DocumentStore {
     return replica;
   }
 
+  /** Calls `onChange` whenever any confirmed document may have changed. */
+  subscribe(onChange: () => void): () => void {
+    return this.dependencies.queryClient.getQueryCache().subscribe(({ type, query }) => {
+      if (type === "updated" && query.queryKey[0] === "document") onChange();
+    });
+  }
+
   listOrgScopes(): Scope[] {
     return [...this.replicas.values()]
       .map((replica) => replica.scope)

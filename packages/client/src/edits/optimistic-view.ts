@@ -47,6 +47,15 @@ export class OptimisticViews {
     this.opStore = opStore;
   }
 
+  /** Calls `onChange` whenever any view may have changed. */
+  subscribe(onChange: () => void): () => void {
+    const unsubscribers = [
+      this.documents.subscribe(onChange),
+      this.opStore.state.subscribe(onChange),
+    ];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }
+
   getView(scope: Scope): ContentDocument | null {
     const confirmed = this.documents.getReplica(scope).document;
     const { pendingOps } = this.opStore.state.getState();

@@ -1,1 +1,1 @@
-export { AccountLayout as default } from "@/features/shell/account-layout";
+export { AccountLayout as default } from "@/shell/account-layout";

@@ -1,1 +1,1 @@
-export { PageStack as default } from "@/features/shell/page-stack";
+export { PageStack as default } from "@/shell/page-stack";

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useOrg } from "@/data/page-scope";
-import { Page } from "@/features/shell/page";
+import { Page } from "@/layout/page";
 import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { getErrorMessage } from "@/ui/error-message";

@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { countMatches, MATCH_STATUSES, summarizeMatches } from "@taptrail/core/images/import-plan";
 import { useMemo, useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { openAccountDialog } from "@/features/shell/open-account-dialog";
+import { openAccountDialog } from "@/layout/open-account-dialog";
 import { Divider } from "@/ui/card";
 import { Sheet, SheetActions } from "@/ui/overlays/sheet";
 import { PlainView } from "@/ui/plain-view";

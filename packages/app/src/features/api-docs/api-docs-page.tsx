@@ -3,9 +3,9 @@ import { DEFAULT_ENDPOINT_FIELDS } from "@taptrail/protocol/entities/endpoint";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
-import { usePermission, useProject } from "@/data/page-scope";
+import { usePermission, useProject, useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
-import { goBack } from "@/features/shell/go-back";
+import { goBack } from "@/layout/go-back";
 import { generateId } from "@/platform/generate-id";
 import { EndpointActions } from "./endpoint/endpoint-actions";
 import { EndpointDetail } from "./endpoint/endpoint-detail";
@@ -21,16 +21,15 @@ const MIN_SPLIT_WIDTH = 1080;
 
 /** The API tab. The `endpoint` query parameter selects an endpoint: beside the list, or as its own page. */
 export function ApiDocsPage(): ReactNode {
-  const { project, tables } = useProject();
+  const project = useProjectSettings();
+  const endpointTable = useProject((view) => view.tables.endpoint);
   const { endpoint: requestedId } = useLocalSearchParams<{ endpoint?: string }>();
   const canEdit = usePermission("content.write");
   const isSplit = useWindowDimensions().width >= MIN_SPLIT_WIDTH;
   const groups = useEndpointGroups();
   const fileImport = useImport();
   const openEditor = useEndpointEditor();
-  const endpoint = requestedId
-    ? findLiveRow(tables.endpoint, requestedId)
-    : groups[0]?.endpoints[0];
+  const endpoint = requestedId ? findLiveRow(endpointTable, requestedId) : groups[0]?.endpoints[0];
 
   function openEndpoint(endpointId: string): void {
     if (isSplit || requestedId) router.setParams({ endpoint: endpointId });

@@ -9,7 +9,7 @@ import Braces from "lucide-react-native/icons/braces";
 import { useMemo, useRef, useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { usePermission, useProject } from "@/data/page-scope";
+import { usePermission, useProjectView } from "@/data/page-scope";
 import { Divider, LabeledGroup } from "@/ui/card";
 import { Touchable } from "@/ui/controls/touchable";
 import { useIsCompact } from "@/ui/density";
@@ -29,7 +29,7 @@ interface ScreenCallsProps {
 }
 
 function ScreenCalls({ screenId, onOpen }: ScreenCallsProps): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const calls = listScreenTargets(view, screenId).flatMap((target) => listCalls(view, target));
   const callsByEndpointId = new Map(calls.map((call) => [call.endpoint.id, call]));
   return (
@@ -110,7 +110,7 @@ interface PlayApiPanelProps {
 
 /** A full-height column when wide. On a phone, a tab on the right edge of its parent. */
 export function PlayApiPanel({ screenId, tappedHotspotIds }: PlayApiPanelProps): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const isCompact = useIsCompact();
   const canRead = usePermission("api-panel.read");
   const hasPins = useMemo(() => collectPinnedEndpointIds(view).size > 0, [view]);

@@ -1,6 +1,6 @@
 import { describeTarget, listScreenTargets } from "@taptrail/core/api-docs/pins";
 import type { ReactNode } from "react";
-import { usePermission, useProject } from "@/data/page-scope";
+import { usePermission, useProjectView } from "@/data/page-scope";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { MarkedThumbnail } from "./pins/marked-thumbnail";
@@ -8,7 +8,7 @@ import { TargetCalls } from "./pins/target-calls";
 
 /** The endpoints pinned to a screen and to each of its hotspots. The caller pads and scrolls it. */
 export function ScreenApiPanel({ screenId }: { screenId: string }): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const screen = view.screensById.get(screenId);
   if (!usePermission("api-panel.read") || !screen) return null;
   return (

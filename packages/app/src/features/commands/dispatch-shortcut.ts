@@ -1,6 +1,6 @@
+import { listCommandGroups } from "@/layout/command-registry";
 import { HAS_APPLE_KEYS } from "@/platform/shortcut-keys";
 import { matchesShortcut, type KeyPress } from "@/ui/shortcut";
-import { listCommandGroups } from "./command-registry";
 
 /** The only shortcut that also works inside a text field. */
 export const PALETTE_SHORTCUT = "mod+k";

@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import type { CommandGroup } from "@/layout/command-registry";
 import { HAS_APPLE_KEYS } from "@/platform/shortcut-keys";
 import { LabeledGroup } from "@/ui/card";
 import type { Command } from "@/ui/command";
@@ -8,7 +9,6 @@ import { Sheet } from "@/ui/overlays/sheet";
 import { listAlternativeKeyLabels } from "@/ui/shortcut";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
-import type { CommandGroup } from "./command-registry";
 
 function ShortcutRow({ command: { label, shortcuts = [] } }: { command: Command }): ReactNode {
   return (

@@ -1,11 +1,11 @@
 import { router, Stack, useLocalSearchParams } from "expo-router";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { useEffect, type ReactNode } from "react";
-import { usePermission, useProject } from "@/data/page-scope";
+import { usePermission, useProject, useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { ScreenDropZone } from "@/features/add-screens/screen-drop-zone";
 import { UploadStatus } from "@/features/add-screens/upload-status";
-import { Page } from "@/features/shell/page";
+import { Page } from "@/layout/page";
 import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { dismissStatusToasts } from "@/ui/overlays/toast";
@@ -42,7 +42,8 @@ function MissingScreenPage({ projectHref }: { projectHref: string }): ReactNode 
 
 export function EditorPage(): ReactNode {
   const { screenId, hotspot } = useLocalSearchParams<{ screenId: string; hotspot?: string }>();
-  const { project, screensById } = useProject();
+  const project = useProjectSettings();
+  const screensById = useProject((view) => view.screensById);
   const canEdit = usePermission("content.write");
   const isCompact = useIsCompact();
   const screen = screensById.get(screenId);

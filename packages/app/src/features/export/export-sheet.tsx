@@ -4,7 +4,7 @@ import FileText from "lucide-react-native/icons/file-text";
 import { useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { useClient, useIsOnline } from "@/data/account";
-import { useProject } from "@/data/page-scope";
+import { useProject, useProjectSettings } from "@/data/page-scope";
 import { getErrorMessage } from "@/ui/error-message";
 import { Sheet, SheetActions } from "@/ui/overlays/sheet";
 import { showToast } from "@/ui/overlays/toast";
@@ -32,7 +32,7 @@ const FORMAT_OPTIONS = [
 
 /** Why the server cannot build an up-to-date ZIP right now, or null if it can. */
 function useZipBlocker(): string | null {
-  const { project } = useProject();
+  const project = useProjectSettings();
   const isOnline = useIsOnline();
   const hasUnsentEdits = useStore(useClient().opStore.state, ({ pendingOps }) =>
     pendingOps.some((op) => op.scope.id === project.id),
@@ -42,7 +42,7 @@ function useZipBlocker(): string | null {
 }
 
 function ExportForm({ onClose }: { onClose(): void }): ReactNode {
-  const { screens } = useProject();
+  const screens = useProject((view) => view.screens);
   const [format, setFormat] = useState<ExportFormat>("zip");
   const zipBlocker = useZipBlocker();
   const { state, startExport, cancelExport } = useExport((fileName) => {

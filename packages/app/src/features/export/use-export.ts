@@ -1,7 +1,7 @@
 import { getExportFileName } from "@taptrail/core/export/file-name";
 import { useEffect, useRef, useState } from "react";
 import { useAccount } from "@/data/account";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { exportPdf } from "./export-pdf";
 import { exportZip } from "./export-zip";
 
@@ -23,7 +23,7 @@ interface ExportControls {
 /** Exports the page's project. Unmounting cancels the export. */
 export function useExport(onExported: (fileName: string) => void): ExportControls {
   const account = useAccount();
-  const view = useProject();
+  const view = useProjectView();
   const [state, setState] = useState<ExportState>({ status: "idle" });
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);

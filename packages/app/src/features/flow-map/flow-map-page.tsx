@@ -3,11 +3,11 @@ import type { Size } from "@taptrail/core/geometry/rect";
 import { router } from "expo-router";
 import Workflow from "lucide-react-native/icons/workflow";
 import { useMemo, useState, type ReactNode } from "react";
-import { usePermission, useProject } from "@/data/page-scope";
+import { usePermission, useProject, useProjectSettings, useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { CheckButton } from "@/features/prototype-check/check-button";
 import { useThumbnailRatio } from "@/features/screen-picker/use-thumbnail-ratio";
-import { ProjectPage } from "@/features/shell/project-page";
+import { ProjectPage } from "@/layout/project-page";
 import { Button } from "@/ui/controls/button";
 import { DotGrid } from "@/ui/dot-grid";
 import { Column } from "@/ui/stack";
@@ -15,7 +15,7 @@ import { EmptyState } from "@/ui/states";
 import { MapCanvas } from "./map-canvas";
 
 function FlowMap(): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const thumbnailRatio = useThumbnailRatio();
   const layout = useMemo(() => layOutFlow(view, thumbnailRatio), [view, thumbnailRatio]);
   const [viewport, setViewport] = useState<Size | null>(null);
@@ -38,7 +38,7 @@ function FlowMap(): ReactNode {
 }
 
 function EmptyMap(): ReactNode {
-  const { project } = useProject();
+  const project = useProjectSettings();
   const canEdit = usePermission("content.write");
   return (
     <EmptyState
@@ -54,7 +54,7 @@ function EmptyMap(): ReactNode {
 }
 
 export function FlowMapPage(): ReactNode {
-  const hasScreens = useProject().screens.length > 0;
+  const hasScreens = useProject(({ screens }) => screens.length > 0);
   return (
     <ProjectPage tab="flow" actions={hasScreens && <CheckButton />}>
       {hasScreens ? <FlowMap /> : <EmptyMap />}

@@ -8,7 +8,7 @@ import { useState, type ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { scheduleOnUI } from "react-native-worklets";
-import { useCommands } from "@/features/commands/command-registry";
+import { useCommands } from "@/layout/command-registry";
 import { Button, IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { Row } from "@/ui/stack";

@@ -7,7 +7,7 @@ import { router } from "expo-router";
 import { useCallback, useMemo, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { paths } from "@/data/paths";
-import { useCommands } from "@/features/commands/command-registry";
+import { useCommands } from "@/layout/command-registry";
 import type { CameraControls } from "./use-map-camera";
 
 const PAN_STEP = 80;

@@ -2,7 +2,7 @@ import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
 import { paths } from "@/data/paths";
 import { useOrgs } from "@/data/use-orgs";
-import { readLastOrgId } from "@/features/shell/last-org";
+import { readLastOrgId } from "@/layout/last-org";
 import { LoadingState } from "@/ui/states";
 
 /** Opens the user's only or last org, or else the picker, which also shows a load error. */

@@ -16,13 +16,13 @@ import {
 import { View } from "react-native";
 import { SystemBars } from "react-native-edge-to-edge";
 import { StyleSheet } from "react-native-unistyles";
-import { usePermission, useProject } from "@/data/page-scope";
+import { usePermission, useProject, useProjectSettings, useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { PlayApiPanel } from "@/features/api-docs/play-api-panel";
-import { useCommands } from "@/features/commands/command-registry";
-import { goBack } from "@/features/shell/go-back";
-import { Page } from "@/features/shell/page";
-import { useDocumentTitle } from "@/features/shell/use-document-title";
+import { useCommands } from "@/layout/command-registry";
+import { goBack } from "@/layout/go-back";
+import { Page } from "@/layout/page";
+import { useDocumentTitle } from "@/layout/use-document-title";
 import { compactCommands } from "@/ui/command";
 import { Button } from "@/ui/controls/button";
 import { dismissStatusToasts } from "@/ui/overlays/toast";
@@ -44,7 +44,7 @@ const STACK_OPTIONS = {
 
 /** An engine that follows the project as it is edited. */
 function useProjectEngine(startScreenId?: string): PlayEngine {
-  const view = useProject();
+  const view = useProjectView();
   const prototype = useMemo(() => createPrototype(view), [view]);
   const [engine] = useState(() => createPlayEngine(prototype, { startScreenId }));
   useEffect(() => engine.updatePrototype(prototype), [engine, prototype]);
@@ -52,7 +52,7 @@ function useProjectEngine(startScreenId?: string): PlayEngine {
 }
 
 function Player({ startScreenId }: { startScreenId?: string }): ReactNode {
-  const { project } = useProject();
+  const project = useProjectSettings();
   const isFramed = useIsFramed();
   const isFocused = useIsFocused();
   const canEdit = usePermission("content.write");
@@ -105,7 +105,8 @@ function Player({ startScreenId }: { startScreenId?: string }): ReactNode {
 
 export function PlayPage(): ReactNode {
   const { from } = useLocalSearchParams<{ from?: string }>();
-  const { project, screens } = useProject();
+  const project = useProjectSettings();
+  const screens = useProject((projectView) => projectView.screens);
   if (screens.length > 0) return <Player key={from} startScreenId={from} />;
   const projectHref = paths.project(project.id);
   return (

@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets, type EdgeInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
-import { useProject } from "@/data/page-scope";
+import { useProjectSettings } from "@/data/page-scope";
 import type { Command } from "@/ui/command";
 import { Touchable, type TouchableProps } from "@/ui/controls/touchable";
 import { useDensity } from "@/ui/density";
@@ -29,7 +29,7 @@ interface PlayToolbarProps {
 
 /** The controls above the device frame. */
 export function PlayToolbar({ screenName, commands }: PlayToolbarProps): ReactNode {
-  const { project } = useProject();
+  const project = useProjectSettings();
   return (
     <Row gap={4} style={styles.toolbar(useSafeAreaInsets())}>
       <Row fill>

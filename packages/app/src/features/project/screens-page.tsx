@@ -1,11 +1,11 @@
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import { useMemo, type ReactNode } from "react";
-import { usePermission, useProject } from "@/data/page-scope";
+import { usePermission, useProject, useProjectScope } from "@/data/page-scope";
 import { ScreenDropZone } from "@/features/add-screens/screen-drop-zone";
 import { useAddScreens } from "@/features/add-screens/use-add-screens";
 import { CheckButton } from "@/features/prototype-check/check-button";
-import { ProjectPage } from "@/features/shell/project-page";
-import { useIsNarrow } from "@/features/shell/use-is-narrow";
+import { ProjectPage } from "@/layout/project-page";
+import { useIsNarrow } from "@/layout/use-is-narrow";
 import { Button, IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { Menu } from "@/ui/overlays/menu";
@@ -40,7 +40,8 @@ function AddScreensButton(): ReactNode {
 function ScreensFrame(): ReactNode {
   const isCompact = useIsCompact();
   const canEdit = usePermission("content.write");
-  const { screens, sections } = useProject();
+  const screens = useProject((view) => view.screens);
+  const sections = useProject((view) => view.sections);
   const hasScreens = screens.length > 0;
   const { resetMode } = useGridStore();
   const mode = useGridState((state) => (canEdit && hasScreens ? state.mode : "browsing"));
@@ -73,7 +74,7 @@ function ScreensFrame(): ReactNode {
 }
 
 export function ScreensPage(): ReactNode {
-  const projectId = useProject().project.id;
+  const projectId = useProjectScope().id;
   const store = useMemo(() => createGridStore(projectId), [projectId]);
   return (
     <GridStoreContext value={store}>

@@ -15,7 +15,7 @@ const MIN_LABELLED_WIDTH = 900;
 export function SelectionBar(): ReactNode {
   const { resetMode } = useGridStore();
   const selectedIds = useGridState((state) => state.selectedIds);
-  const screens = useProject().screens.filter((screen) => selectedIds.has(screen.id));
+  const screens = useProject((view) => view.screens).filter((screen) => selectedIds.has(screen.id));
   const commands = useScreenCommands(screens);
   const [hasLabels, setHasLabels] = useState(false);
   useHardwareBack(resetMode);

@@ -9,7 +9,7 @@ import { useClient } from "@/data/account";
 import { useOrg, usePermission } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { useDocument } from "@/data/use-document";
-import { Page } from "@/features/shell/page";
+import { Page } from "@/layout/page";
 import { Card, CardRow } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
 import { ScrollColumn } from "@/ui/scroll-column";

@@ -4,7 +4,7 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import FolderIcon from "lucide-react-native/icons/folder";
 import { useState, type ReactNode } from "react";
 import { useDocument } from "@/data/use-document";
-import { openAccountDialog } from "@/features/shell/open-account-dialog";
+import { openAccountDialog } from "@/layout/open-account-dialog";
 import { Card, CardRow } from "@/ui/card";
 import { IconButton } from "@/ui/controls/button";
 import { Sheet, SheetActions } from "@/ui/overlays/sheet";

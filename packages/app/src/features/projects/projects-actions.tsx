@@ -1,7 +1,7 @@
 import type { Folder } from "@taptrail/protocol/entities/folder";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
-import { HeaderButton } from "@/features/shell/header-button";
+import { HeaderButton } from "@/layout/header-button";
 import { useIsCompact } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
 import type { CreateCommands } from "./use-create-commands";

@@ -2,9 +2,9 @@ import { checkPrototype } from "@taptrail/core/flow/check";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
-import { useProject } from "@/data/page-scope";
-import { useCommands } from "@/features/commands/command-registry";
-import { useIsNarrow } from "@/features/shell/use-is-narrow";
+import { useProjectView } from "@/data/page-scope";
+import { useCommands } from "@/layout/command-registry";
+import { useIsNarrow } from "@/layout/use-is-narrow";
 import { Button, IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { CheckSheet } from "./check-sheet";
@@ -14,7 +14,7 @@ export function CheckButton(): ReactNode {
   const isCompact = useIsCompact();
   const isNarrow = useIsNarrow();
   // The check reads the whole project, so it runs after the edit itself has been rendered.
-  const view = useDeferredValue(useProject());
+  const view = useDeferredValue(useProjectView());
   const findings = useMemo(() => checkPrototype(view), [view]);
   const [isOpen, setIsOpen] = useState(false);
   const openSheet = (): void => setIsOpen(true);

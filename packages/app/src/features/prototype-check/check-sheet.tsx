@@ -4,7 +4,7 @@ import type { Screen } from "@taptrail/protocol/entities/screen";
 import { router } from "expo-router";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useState, type ReactNode } from "react";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { ScreenPickerSheet } from "@/features/screen-picker/screen-picker-sheet";
 import { ScreenRowList } from "@/features/screen-picker/screen-row-list";
@@ -20,7 +20,7 @@ interface CheckSheetProps {
 }
 
 export function CheckSheet({ findings, onClose }: CheckSheetProps): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const [orphan, setOrphan] = useState<Screen | null>(null);
   const kinds = [...new Set(findings.map((finding) => finding.kind))];
 

@@ -3,7 +3,7 @@ import type { ReplayPlayer } from "@taptrail/core/results/replay-player";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import type { ReactNode } from "react";
-import { useCommands } from "@/features/commands/command-registry";
+import { useCommands } from "@/layout/command-registry";
 import type { Command } from "@/ui/command";
 import { Button, IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";

@@ -4,14 +4,14 @@ import type { RouteResponse } from "@taptrail/protocol/route";
 import { getSessionRoute, listEventsRoute } from "@taptrail/protocol/routes/results";
 import type { SessionEvent } from "@taptrail/protocol/sessions";
 import { useBackend } from "@/data/account";
-import { useProject } from "@/data/page-scope";
+import { useProjectScope } from "@/data/page-scope";
 
 export type SessionDetails = RouteResponse<typeof getSessionRoute>;
 
 export function useSessionDetails(id: string): UseQueryResult<SessionDetails> {
   const backend = useBackend();
   return useQuery({
-    queryKey: [...getResultsQueryKey(useProject().project.id), "session", id],
+    queryKey: [...getResultsQueryKey(useProjectScope().id), "session", id],
     queryFn: () => backend.call(getSessionRoute, { params: { id } }),
     gcTime: 0,
   });

@@ -4,7 +4,7 @@ import { OUTCOMES, type Outcome, type Session } from "@taptrail/protocol/session
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useIsNarrow } from "@/features/shell/use-is-narrow";
+import { useIsNarrow } from "@/layout/use-is-narrow";
 import { Pill, type PillTone } from "@/ui/pill";
 import { PlainView } from "@/ui/plain-view";
 import { Row } from "@/ui/stack";

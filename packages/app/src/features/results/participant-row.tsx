@@ -9,7 +9,7 @@ import MicOff from "lucide-react-native/icons/mic-off";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useProject } from "@/data/page-scope";
+import { useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { Touchable } from "@/ui/controls/touchable";
 import { useIsCompact } from "@/ui/density";
@@ -49,7 +49,7 @@ export const ParticipantRow = memo(function ParticipantRow({
   isFirst,
   isLast,
 }: ParticipantRowProps): ReactNode {
-  const { project } = useProject();
+  const project = useProjectSettings();
   const isCompact = useIsCompact();
   const commands = useSessionCommands(session);
   const name = <Text numberOfLines={1}>{session.testerLabel}</Text>;

@@ -3,7 +3,7 @@ import type { Test } from "@taptrail/protocol/entities/test";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { paths } from "@/data/paths";
-import { Page } from "@/features/shell/page";
+import { Page } from "@/layout/page";
 import { ScrollColumn } from "@/ui/scroll-column";
 import { Column } from "@/ui/stack";
 import { EmptyState, ErrorState, Skeleton } from "@/ui/states";

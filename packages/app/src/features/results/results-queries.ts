@@ -22,14 +22,14 @@ import {
 } from "@taptrail/protocol/routes/results";
 import type { Session } from "@taptrail/protocol/sessions";
 import { useBackend } from "@/data/account";
-import { useProject } from "@/data/page-scope";
+import { useProjectScope } from "@/data/page-scope";
 
 /** A tester who vanishes sends nothing, so no socket event says that they have left. */
 const ACTIVE_POLL_INTERVAL_MS = 10_000;
 
 export function useTestOutcomes(): UseQueryResult<Record<string, OutcomeCounts>> {
   const backend = useBackend();
-  const { id } = useProject().project;
+  const { id } = useProjectScope();
   return useQuery({
     queryKey: [...getResultsQueryKey(id), "outcomes"],
     queryFn: async () => (await backend.call(listTestOutcomesRoute, { params: { id } })).items,

@@ -11,7 +11,7 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import MicOff from "lucide-react-native/icons/mic-off";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useBackend } from "@/data/account";
-import { usePermission, useProject } from "@/data/page-scope";
+import { usePermission, useProjectScope } from "@/data/page-scope";
 import { compactCommands, type Command } from "@/ui/command";
 import { confirmAction } from "@/ui/overlays/confirm";
 import { showErrorToast, showToast } from "@/ui/overlays/toast";
@@ -26,7 +26,7 @@ export function useSessionCommands(session: Session, onDeleted?: () => void): Co
   const params = { id: session.id };
   const backend = useBackend();
   const queryClient = useQueryClient();
-  const queryKey = getResultsQueryKey(useProject().project.id);
+  const queryKey = getResultsQueryKey(useProjectScope().id);
   const canManage = usePermission("results.manage");
   const { mutate, isPending } = useMutation({
     mutationFn: (sendChange: () => Promise<void>) => sendChange(),

@@ -33,7 +33,7 @@ export function ScreenField({
   screens,
   ...fieldProps
 }: ScreenFieldProps): ReactNode {
-  const { screensById } = useProject();
+  const screensById = useProject((view) => view.screensById);
   const { controlHeight } = useDensity();
   const [isOpen, setIsOpen] = useState(false);
   const screen = value === null ? undefined : screensById.get(value);

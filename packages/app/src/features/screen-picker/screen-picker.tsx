@@ -1,7 +1,7 @@
 import { createTextMatcher } from "@taptrail/core/text/search";
 import { useState, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { SearchField } from "@/ui/controls/search-field";
 import { PlainView } from "@/ui/plain-view";
 import { Column } from "@/ui/stack";
@@ -42,7 +42,7 @@ export function ScreenPicker({
   autoFocus,
   describeScreen,
 }: ScreenPickerProps): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const { fontScale } = useWindowDimensions();
   const selectedId = isMultiple ? undefined : selectedIds[0];
   // A search ends when the selection that it was typed for changes.

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { useBackend } from "@/data/account";
 import { paths } from "@/data/paths";
 import { useOrgs } from "@/data/use-orgs";
-import { Page } from "@/features/shell/page";
+import { Page } from "@/layout/page";
 import { Avatar } from "@/ui/avatar";
 import { Card, CardRow, LabeledGroup } from "@/ui/card";
 import { ScrollColumn } from "@/ui/scroll-column";

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useAccount } from "@/data/account";
 import { paths } from "@/data/paths";
-import { Page } from "@/features/shell/page";
+import { Page } from "@/layout/page";
 import { Card, CardRow, LabeledGroup } from "@/ui/card";
 import { SegmentedControl } from "@/ui/controls/segmented-control";
 import { ScrollColumn } from "@/ui/scroll-column";

@@ -1,6 +1,6 @@
 import { revokeShareLinkRoute, type ShareLink } from "@taptrail/protocol/routes/sharing";
 import type { ReactNode } from "react";
-import { useProject } from "@/data/page-scope";
+import { useProjectSettings } from "@/data/page-scope";
 import { Divider } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
 import { getErrorMessage } from "@/ui/error-message";
@@ -20,7 +20,7 @@ interface LinkSettingsProps {
 
 /** One active link, with its password and Revoke. */
 export function LinkSettings({ link, isDisabled, onRevoked }: LinkSettingsProps): ReactNode {
-  const { project } = useProject();
+  const project = useProjectSettings();
   const { mutate, isPending, error } = useLinkMutation(async (backend) => {
     const revokedLink = await backend.call(revokeShareLinkRoute, { params: { id: link.id } });
     onRevoked();

@@ -5,7 +5,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import Link from "lucide-react-native/icons/link";
 import { useState, type ReactNode } from "react";
 import { useIsOnline } from "@/data/account";
-import { useProject } from "@/data/page-scope";
+import { useProjectScope } from "@/data/page-scope";
 import { generateId } from "@/platform/generate-id";
 import { getErrorMessage } from "@/ui/error-message";
 import { Sheet, SheetActions } from "@/ui/overlays/sheet";
@@ -21,7 +21,7 @@ interface CreateLinkActionProps {
 }
 
 function CreateLinkAction({ isDisabled, onCreated }: CreateLinkActionProps): ReactNode {
-  const projectId = useProject().project.id;
+  const projectId = useProjectScope().id;
   // A retry sends the same id, so a lost reply cannot leave a second link behind.
   const [id] = useState(generateId);
   const { mutate, isPending, error } = useLinkMutation(async (backend) => {

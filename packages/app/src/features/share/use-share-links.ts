@@ -12,12 +12,12 @@ import {
   type ShareLink,
 } from "@taptrail/protocol/routes/sharing";
 import { useBackend } from "@/data/account";
-import { useProject } from "@/data/page-scope";
+import { useProjectScope } from "@/data/page-scope";
 
 /** The current project's active links, oldest first. */
 export function useShareLinks(): UseQueryResult<ShareLink[]> {
   const backend = useBackend();
-  const { id } = useProject().project;
+  const { id } = useProjectScope();
   return useQuery({
     queryKey: getShareLinksQueryKey(id),
     queryFn: async () => (await backend.call(listShareLinksRoute, { params: { id } })).items,
@@ -35,7 +35,7 @@ export function useLinkMutation<Input = void>(
 ): UseMutationResult<ShareLink, Error, Input> {
   const backend = useBackend();
   const queryClient = useQueryClient();
-  const queryKey = getShareLinksQueryKey(useProject().project.id);
+  const queryKey = getShareLinksQueryKey(useProjectScope().id);
   return useMutation({
     mutationFn: (input: Input) => sendChange(backend, input),
     onSuccess: (link) =>

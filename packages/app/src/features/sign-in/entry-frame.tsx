@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SvgXml } from "react-native-svg";
 import { StyleSheet } from "react-native-unistyles";
-import { useDocumentTitle } from "@/features/shell/use-document-title";
+import { useDocumentTitle } from "@/layout/use-document-title";
 import { FormScrollView } from "@/platform/keyboard";
 import { useHardwareBack } from "@/platform/use-hardware-back";
 import { IconButton } from "@/ui/controls/button";

@@ -3,7 +3,7 @@ import { listProvidersRoute, startSocialSignInRoute } from "@taptrail/protocol/r
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { useServices } from "@/data/services";
-import { useReturnHref } from "@/features/shell/return-href";
+import { useReturnHref } from "@/layout/return-href";
 import { Divider } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
 import { getErrorMessage } from "@/ui/error-message";

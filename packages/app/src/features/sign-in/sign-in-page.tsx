@@ -2,7 +2,7 @@ import { Redirect } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { useAuthStore } from "@/data/auth-store";
-import { useReturnHref } from "@/features/shell/return-href";
+import { useReturnHref } from "@/layout/return-href";
 import { CodeForm } from "./code-form";
 import { EmailStep } from "./email-step";
 import { EntryFrame } from "./entry-frame";

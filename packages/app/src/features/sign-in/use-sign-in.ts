@@ -5,7 +5,7 @@ import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useAuthStore } from "@/data/auth-store";
 import { useServices } from "@/data/services";
-import { clearLastOrgId } from "@/features/shell/last-org";
+import { clearLastOrgId } from "@/layout/last-org";
 import { DEVICE_NAME } from "./device-name";
 
 interface SignIn {

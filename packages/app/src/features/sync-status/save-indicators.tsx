@@ -7,7 +7,7 @@ import { use, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { useIsOnline } from "@/data/account";
 import { OrgContext } from "@/data/page-scope";
-import { useIsNarrow } from "@/features/shell/use-is-narrow";
+import { useIsNarrow } from "@/layout/use-is-narrow";
 import { Touchable } from "@/ui/controls/touchable";
 import { useDensity, useIsCompact } from "@/ui/density";
 import { Icon } from "@/ui/icon";

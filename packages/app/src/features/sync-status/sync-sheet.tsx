@@ -7,7 +7,7 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { useClient, useIsOnline } from "@/data/account";
 import { useUploadSummary } from "@/features/images/use-uploads";
-import { openAccountDialog } from "@/features/shell/open-account-dialog";
+import { openAccountDialog } from "@/layout/open-account-dialog";
 import { Card, CardRow, LabeledGroup } from "@/ui/card";
 import { Button, IconButton } from "@/ui/controls/button";
 import { Sheet } from "@/ui/overlays/sheet";

@@ -6,7 +6,7 @@ import type { Test } from "@taptrail/protocol/entities/test";
 import { Redirect, router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { useOrg, useProject } from "@/data/page-scope";
+import { useOrg, useProjectSettings, useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { useRouteTest } from "@/features/tests/use-route-test";
 import { generateId } from "@/platform/generate-id";
@@ -39,7 +39,7 @@ const PREVIEW_THANKS: StepContent = {
 };
 
 function Preview({ draft }: { draft: Test }): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const org = useOrg();
   const [test] = useState(() =>
     createTesterTest(draft, createTestPrototype(view, draft.startScreenId), org.name),
@@ -60,7 +60,7 @@ function Preview({ draft }: { draft: Test }): ReactNode {
 }
 
 export function PreviewPage(): ReactNode {
-  const { project } = useProject();
+  const project = useProjectSettings();
   const test = useRouteTest();
   return test ? <Preview draft={test} /> : <Redirect href={paths.tests(project.id)} />;
 }

@@ -17,7 +17,7 @@ import { useStore } from "zustand";
 import { useAuthStore } from "@/data/auth-store";
 import { useServices } from "@/data/services";
 import { RemoteImageProvider } from "@/features/images/image-source";
-import { goBack } from "@/features/shell/go-back";
+import { goBack } from "@/layout/go-back";
 import { generateId } from "@/platform/generate-id";
 import { Button } from "@/ui/controls/button";
 import { getErrorMessage } from "@/ui/error-message";

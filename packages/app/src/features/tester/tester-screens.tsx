@@ -14,7 +14,7 @@ import { Stack } from "expo-router";
 import { useEffect, useLayoutEffect, useState, type ReactNode } from "react";
 import { usePreloadImages } from "@/features/images/image-source";
 import { useIsForeground } from "@/features/play/use-is-foreground";
-import { useDocumentTitle } from "@/features/shell/use-document-title";
+import { useDocumentTitle } from "@/layout/use-document-title";
 import { Button } from "@/ui/controls/button";
 import { StepScreen } from "./step-screen";
 import { TaskScreen } from "./task-screen";

@@ -1,14 +1,14 @@
 import { router } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
-import { useProject } from "@/data/page-scope";
+import { useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
-import { Page } from "@/features/shell/page";
+import { Page } from "@/layout/page";
 import { Button } from "@/ui/controls/button";
 import { EmptyState } from "@/ui/states";
 
 export function MissingTestPage(): ReactNode {
-  const { project } = useProject();
+  const project = useProjectSettings();
   const testsHref = paths.tests(project.id);
   return (
     <Page title="Test" subtitle={project.name} backHref={testsHref}>

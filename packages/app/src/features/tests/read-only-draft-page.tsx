@@ -1,15 +1,16 @@
 import type { Test } from "@taptrail/protocol/entities/test";
 import Info from "lucide-react-native/icons/info";
 import type { ReactNode } from "react";
-import { useProject } from "@/data/page-scope";
+import { useProject, useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { TaskCard } from "@/features/results/test-details";
-import { Page } from "@/features/shell/page";
+import { Page } from "@/layout/page";
 import { ScrollColumn } from "@/ui/scroll-column";
 import { Notice } from "@/ui/states";
 
 export function ReadOnlyDraftPage({ test }: { test: Test }): ReactNode {
-  const { project, screens } = useProject();
+  const project = useProjectSettings();
+  const screens = useProject((view) => view.screens);
   return (
     <Page title={test.title} subtitle={project.name} backHref={paths.tests(project.id)}>
       <ScrollColumn>

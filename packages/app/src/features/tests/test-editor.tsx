@@ -8,9 +8,9 @@ import Info from "lucide-react-native/icons/info";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useIsOnline } from "@/data/account";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
-import { Page } from "@/features/shell/page";
+import { Page } from "@/layout/page";
 import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
@@ -54,7 +54,7 @@ function PublishNotice(): ReactNode {
 
 /** `test` is undefined until a new test has been saved. */
 export function TestEditor({ testId, test }: { testId: string; test?: Test }): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const { project } = view;
   const isCompact = useIsCompact();
   const publishing = useStatusChange(publishTestRoute, testId);

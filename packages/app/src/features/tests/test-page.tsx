@@ -11,10 +11,10 @@ import { useRouteTest } from "./use-route-test";
 export function TestPage(): ReactNode {
   const params = useLocalSearchParams<{ testId: string; new?: string }>();
   const { testId } = params;
-  const { tables } = useProject();
+  const testTable = useProject((view) => view.tables.test);
   const canEdit = usePermission("content.write");
   const test = useRouteTest();
-  const isNew = canEdit && params.new !== undefined && !tables.test.has(testId);
+  const isNew = canEdit && params.new !== undefined && !testTable.has(testId);
   if (test?.status === "draft" && !canEdit) return <ReadOnlyDraftPage test={test} />;
   if (isNew || test?.status === "draft")
     return <TestEditor key={testId} testId={testId} test={test} />;

@@ -11,12 +11,12 @@ import { router } from "expo-router";
 import FlaskConical from "lucide-react-native/icons/flask-conical";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
-import { usePermission, useProject } from "@/data/page-scope";
+import { usePermission, useProject, useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { OutcomeBar } from "@/features/results/outcome-marks";
 import { useTestOutcomes } from "@/features/results/results-queries";
 import { SmallThumbnail } from "@/features/screen-picker/small-thumbnail";
-import { ProjectPage } from "@/features/shell/project-page";
+import { ProjectPage } from "@/layout/project-page";
 import { generateId } from "@/platform/generate-id";
 import { Card, CardRow } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
@@ -43,7 +43,7 @@ function describeTest(test: Test, counts?: OutcomeCounts): string {
 
 function TestRow({ test, counts }: { test: Test; counts?: OutcomeCounts }): ReactNode {
   const isCompact = useIsCompact();
-  const startScreen = useProject().screensById.get(test.startScreenId ?? "");
+  const startScreen = useProject((view) => view.screensById.get(test.startScreenId ?? ""));
   const commands = Object.values(useTestCommands(test));
   return (
     <CardRow
@@ -93,10 +93,11 @@ function TestList({ tests }: { tests: Test[] }): ReactNode {
 }
 
 export function TestsPage(): ReactNode {
-  const { project, tables } = useProject();
+  const project = useProjectSettings();
+  const testTable = useProject((view) => view.tables.test);
   const isCompact = useIsCompact();
   const canEdit = usePermission("content.write");
-  const tests = listLiveRows(tables.test).sort((first, second) =>
+  const tests = listLiveRows(testTable).sort((first, second) =>
     second.createdAt.localeCompare(first.createdAt),
   );
   const openNewTest = (): void => router.push(paths.newTest(project.id, generateId()));

@@ -6,5 +6,5 @@ import { useProject } from "@/data/page-scope";
 /** The test that the route's `testId` names, unless it is missing or deleted. */
 export function useRouteTest(): Test | undefined {
   const { testId } = useLocalSearchParams<{ testId: string }>();
-  return findLiveRow(useProject().tables.test, testId);
+  return useProject((view) => findLiveRow(view.tables.test, testId));
 }

@@ -20,7 +20,7 @@ type TestCommands = Partial<Record<"rename" | "runAgain" | "close" | "delete", C
 /** The commands that the user's role and the test's status allow, in menu order. */
 export function useTestCommands(test: Test, onDeleted?: () => void): TestCommands {
   const { id, projectId, title, status } = test;
-  const { tables } = useProject();
+  const screenTable = useProject((view) => view.tables.screen);
   const canEdit = usePermission("content.write");
   const isOnline = useIsOnline();
   const applyEdits = useApplyEdits();
@@ -42,7 +42,7 @@ export function useTestCommands(test: Test, onDeleted?: () => void): TestCommand
     const draftId = generateId();
     // A purged screen can no longer be referred to.
     const findScreenId = (screenId: string | null): string | null =>
-      tables.screen.get(screenId ?? "")?.id ?? null;
+      screenTable.get(screenId ?? "")?.id ?? null;
     const payload = {
       ...testFormSchema.parse(test),
       projectId,

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
 import { useClient } from "@/data/account";
-import { useProject, useProjectScope } from "@/data/page-scope";
+import { useProjectScope, useProjectSettings } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { showErrorToast } from "@/ui/overlays/toast";
 
@@ -20,7 +20,7 @@ export interface TestForm {
 
 /** A form with no Save button. A colleague's edits show in the fields that are not being edited. */
 export function useTestForm(id: string, test: Test | undefined): TestForm {
-  const { project } = useProject();
+  const project = useProjectSettings();
   const { views } = useClient();
   const scope = useProjectScope();
   const applyEdits = useApplyEdits();

@@ -5,7 +5,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
 import { useApplyEdits } from "@/data/use-apply-edits";
-import { useCommands } from "@/features/commands/command-registry";
+import { useCommands } from "@/layout/command-registry";
 import { generateId } from "@/platform/generate-id";
 import type { Command } from "@/ui/command";
 import { Button } from "@/ui/controls/button";

@@ -6,7 +6,7 @@ import type { EndpointFields } from "@taptrail/protocol/entities/endpoint";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { AccountContext } from "@/data/account";
-import { ProjectContext, useProject } from "@/data/page-scope";
+import { ProjectContext, useProject, useProjectSettings, useProjectStore } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { openDialog } from "@/ui/overlays/dialog-host";
 import { FormSheet } from "../forms/form-sheet";
@@ -43,7 +43,8 @@ function buildSaveEdits(
 }
 
 function EndpointEditor({ draft, onClose }: EndpointEditorProps): ReactNode {
-  const { project, tables } = useProject();
+  const project = useProjectSettings();
+  const endpointTable = useProject((projectView) => projectView.tables.endpoint);
   const applyEdits = useApplyEdits();
   const { control, getValues, setValue, setError, handleSubmit } = useForm({
     resolver: zodResolver(endpointFormSchema),
@@ -55,7 +56,7 @@ function EndpointEditor({ draft, onClose }: EndpointEditorProps): ReactNode {
     const isNewLabel = draft.isNew || label !== formatEndpoint(draft.fields);
     if (
       isNewLabel &&
-      listLiveRows(tables.endpoint).some((other) => formatEndpoint(other) === label)
+      listLiveRows(endpointTable).some((other) => formatEndpoint(other) === label)
     ) {
       setError("path", { message: `${label} is already documented` });
     } else if (applyEdits(buildSaveEdits(draft, convertToFields(values), project.id))) {
@@ -87,10 +88,10 @@ function EndpointEditor({ draft, onClose }: EndpointEditorProps): ReactNode {
  * mounts at the app's root, so it outlasts a page that the browser's Back button removes.
  */
 export function useEndpointEditor(): (draft: EndpointDraft) => Promise<boolean> {
-  const view = useProject();
+  const projectStore = useProjectStore();
   return (draft) =>
     openDialog<boolean>((close) => (
-      <ProjectContext value={view}>
+      <ProjectContext value={projectStore}>
         <AccountContext.Consumer>
           {(account) => account && <EndpointEditor draft={draft} onClose={close} />}
         </AccountContext.Consumer>

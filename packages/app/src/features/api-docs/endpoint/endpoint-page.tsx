@@ -2,10 +2,10 @@ import type { Endpoint } from "@taptrail/protocol/entities/endpoint";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
-import { useProject } from "@/data/page-scope";
+import { useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
-import { goBack } from "@/features/shell/go-back";
-import { Page } from "@/features/shell/page";
+import { goBack } from "@/layout/go-back";
+import { Page } from "@/layout/page";
 import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { EmptyState } from "@/ui/states";
@@ -29,7 +29,7 @@ export function EndpointPage({
   endpoint: Endpoint | undefined;
   actions: ReactNode;
 }): ReactNode {
-  const { project } = useProject();
+  const project = useProjectSettings();
   const isCompact = useIsCompact();
   const listHref = paths.apiDocs(project.id);
   return (

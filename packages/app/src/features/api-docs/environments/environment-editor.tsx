@@ -6,7 +6,7 @@ import { nameSchema } from "@taptrail/protocol/fields";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
-import { useProject } from "@/data/page-scope";
+import { useProjectScope } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { generateId } from "@/platform/generate-id";
 import { FormField } from "@/ui/controls/form-field";
@@ -41,7 +41,7 @@ interface EnvironmentEditorProps {
 }
 
 export function EnvironmentEditor({ draft, onClose }: EnvironmentEditorProps): ReactNode {
-  const projectId = useProject().project.id;
+  const projectId = useProjectScope().id;
   const applyEdits = useApplyEdits();
   const { suggestedKeys = [] } = draft;
   const newKeys = suggestedKeys.filter((key) => !Object.hasOwn(draft.variables, key));

@@ -4,7 +4,7 @@ import type { Environment, Variables } from "@taptrail/protocol/entities/environ
 import { useMemo } from "react";
 import { createStore, useStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
-import { useProject } from "@/data/page-scope";
+import { useProject, useProjectSettings } from "@/data/page-scope";
 import { preferenceStore } from "@/platform/preference-store";
 
 const NO_VARIABLES: Variables = {};
@@ -29,14 +29,13 @@ export function selectEnvironment(projectId: string, environmentId: string): voi
 }
 
 export function useEnvironments(): Environments {
-  const { project, tables } = useProject();
+  const project = useProjectSettings();
+  const environmentTable = useProject((view) => view.tables.environment);
   const selectedId = useStore(selectionStore, (selection) => selection[project.id]);
   const environments = useMemo(
     () =>
-      listLiveRows(tables.environment).sort((first, second) =>
-        first.name.localeCompare(second.name),
-      ),
-    [tables.environment],
+      listLiveRows(environmentTable).sort((first, second) => first.name.localeCompare(second.name)),
+    [environmentTable],
   );
   const selectedEnvironment =
     environments.find(({ id }) => id === selectedId) ?? environments[0] ?? null;

@@ -18,10 +18,10 @@ const FIELD_LABELS: Record<string, string> = { bodyExample: "body", responseExam
 
 /** Offers to update the endpoints that an imported file describes differently, as one undo step. */
 export function ChangedEndpoints({ changed }: Pick<ImportSummary, "changed">): ReactNode {
-  const { tables } = useProject();
+  const endpointTable = useProject((view) => view.tables.endpoint);
   const applyEdits = useApplyEdits();
   const pendingUpdates = changed.flatMap(({ id, patch }) => {
-    const endpoint = findLiveRow(tables.endpoint, id);
+    const endpoint = findLiveRow(endpointTable, id);
     const fields = endpoint ? Object.keys(diffEndpoints(endpoint, { ...endpoint, ...patch })) : [];
     if (!endpoint || fields.length === 0) return [];
     const edit: Edit = { op: "update", entity: "endpoint", id, payload: patch };

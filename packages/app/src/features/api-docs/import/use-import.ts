@@ -1,7 +1,7 @@
 import type { ImportSummary } from "@taptrail/protocol/routes/api-docs";
 import { useRef, useState } from "react";
 import { useClient } from "@/data/account";
-import { useProject } from "@/data/page-scope";
+import { useProjectScope } from "@/data/page-scope";
 import { pickDocuments } from "@/features/add-screens/pick-files";
 import type { PickedFile } from "@/features/add-screens/picked-file";
 import { showErrorToast } from "@/ui/overlays/toast";
@@ -25,7 +25,7 @@ export interface FileImport {
 
 export function useImport(): FileImport {
   const client = useClient();
-  const projectId = useProject().project.id;
+  const projectId = useProjectScope().id;
   const [jobs, setJobs] = useState<ImportJob[]>([]);
   const batchController = useRef<AbortController | null>(null);
 

@@ -4,8 +4,8 @@ import Pin from "lucide-react-native/icons/pin";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { useProject } from "@/data/page-scope";
-import { useCommands } from "@/features/commands/command-registry";
+import { useProjectView } from "@/data/page-scope";
+import { useCommands } from "@/layout/command-registry";
 import { SearchField } from "@/ui/controls/search-field";
 import { SegmentedControl } from "@/ui/controls/segmented-control";
 import { useIsCompact } from "@/ui/density";
@@ -49,7 +49,7 @@ export function EndpointBrowser({
   actions,
   onSelect,
 }: EndpointBrowserProps): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const isCompact = useIsCompact();
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState<Filter>("all");

@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { usePermission } from "@/data/page-scope";
 import { FileDrop } from "@/features/add-screens/file-drop";
-import { ProjectPage } from "@/features/shell/project-page";
+import { ProjectPage } from "@/layout/project-page";
 import type { Command } from "@/ui/command";
 import { Button, IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";

@@ -4,6 +4,6 @@ import { useMemo } from "react";
 import { useProject } from "@/data/page-scope";
 
 export function useEndpointGroups(): EndpointGroup[] {
-  const table = useProject().tables.endpoint;
+  const table = useProject((view) => view.tables.endpoint);
   return useMemo(() => groupEndpoints(listLiveRows(table)), [table]);
 }

@@ -7,7 +7,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { Button } from "@/ui/controls/button";
 import { CheckMark } from "@/ui/controls/check-mark";
@@ -25,7 +25,7 @@ interface EndpointPickerProps {
 }
 
 function EndpointChecklist({ target, onClose }: EndpointPickerProps): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const togglePin = useTogglePin();
   const allGroups = useEndpointGroups();
   const [query, setQuery] = useState("");

@@ -3,7 +3,7 @@ import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { useThumbnailRatio } from "@/features/screen-picker/use-thumbnail-ratio";
 import { CheckMark } from "@/ui/controls/check-mark";
 import { Touchable } from "@/ui/controls/touchable";
@@ -28,7 +28,7 @@ export function ScreenTargets({
   screen: Screen;
   endpointId: string;
 }): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const togglePin = useTogglePin();
   const isPortrait = useThumbnailRatio() > 1;
   const pictureWidth =

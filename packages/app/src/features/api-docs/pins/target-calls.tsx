@@ -7,7 +7,7 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Pin from "lucide-react-native/icons/pin";
 import PinOff from "lucide-react-native/icons/pin-off";
 import { useState, type ReactNode } from "react";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import type { CommandList } from "@/ui/command";
 import { Button } from "@/ui/controls/button";
@@ -25,7 +25,7 @@ interface TargetCallsProps {
 
 /** The calls of one screen or hotspot, with controls that pin, reorder and unpin them. */
 export function TargetCalls({ target, heading, pinLabel }: TargetCallsProps): ReactNode {
-  const calls = listCalls(useProject(), target);
+  const calls = listCalls(useProjectView(), target);
   const applyEdits = useApplyEdits();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [openEndpoint, setOpenEndpoint] = useState<Endpoint | null>(null);

@@ -18,7 +18,7 @@ interface TargetPickerProps {
 
 /** Pins `endpoint` in two steps: a screen by its thumbnail, then that screen or its hotspots. */
 export function TargetPicker({ endpoint, usages, onClose }: TargetPickerProps): ReactNode {
-  const { screensById } = useProject();
+  const screensById = useProject((view) => view.screensById);
   const [screenId, setScreenId] = useState<string | null>(null);
   const screen = screenId === null ? undefined : screensById.get(screenId);
   const captions = new Map(

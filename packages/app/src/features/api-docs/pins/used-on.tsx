@@ -6,7 +6,7 @@ import Pin from "lucide-react-native/icons/pin";
 import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { usePermission, useProject } from "@/data/page-scope";
+import { usePermission, useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { useThumbnailRatio } from "@/features/screen-picker/use-thumbnail-ratio";
 import { LabeledGroup } from "@/ui/card";
@@ -25,7 +25,7 @@ const TILE_PAGE_SIZE = 24;
 const TILE_SIZE = 156;
 
 function UsageTile({ usage: { screen, targets } }: { usage: ScreenUsage }): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const height = Math.floor(TILE_SIZE * Math.min(useThumbnailRatio(), 1));
   const hotspots = targets.flatMap(({ hotspot }) => hotspot ?? []);
   const caption = targets.map((target) => describeTarget(view, target)).join(", ");
@@ -52,7 +52,7 @@ function UsageTile({ usage: { screen, targets } }: { usage: ScreenUsage }): Reac
 
 /** The screens that `endpoint` is pinned to, with its hotspots marked. */
 export function UsedOn({ endpoint }: { endpoint: Endpoint }): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const canPin = usePermission("content.write") && view.screens.length > 0;
   const usages = useMemo(() => listUsages(view, endpoint.id), [view, endpoint.id]);
   const [isPickerOpen, setIsPickerOpen] = useState(false);

@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { ScreenPicture } from "@/features/images/screen-picture";
 import { Spinner } from "@/ui/icon";
 import { PlainView } from "@/ui/plain-view";
@@ -40,7 +40,7 @@ function Picture({ frame, layout }: CameraView): ReactNode {
 }
 
 function Marks(cameraView: CameraView): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const { gesture, hoveredRect, pendingTap } = useStore(useEditor().store);
   const scene = previewGesture({ ...useSceneContent(), ...cameraView }, gesture);
   return (

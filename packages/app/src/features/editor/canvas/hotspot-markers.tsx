@@ -7,7 +7,7 @@ import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { Touchable } from "@/ui/controls/touchable";
 import { PlainView } from "@/ui/plain-view";
 import { Text } from "@/ui/text";
@@ -111,7 +111,7 @@ interface HotspotMarkersProps {
 
 /** Each hotspot's label, and a control that makes it reachable by keyboard and screen reader. */
 export function HotspotMarkers({ scene, hoveredRect }: HotspotMarkersProps): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const { store, camera } = useEditor();
   const { frame, hotspots, selection } = scene;
   return (

@@ -10,7 +10,7 @@ import Timer from "lucide-react-native/icons/timer";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { Pill } from "@/ui/pill";
 import { PlainView } from "@/ui/plain-view";
 import { Text } from "@/ui/text";
@@ -23,7 +23,7 @@ const MemoizedPill = memo(Pill);
 
 /** What surrounds the image: notes on its timer, fold and shared rows, and the scroll thumb. */
 export function MarginNotes({ scene }: { scene: Scene }): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const { screen, frame, layout, hotspots } = scene;
   const imageRight = frame.left + frame.width;
   const isWideMargin = layout.canvas.width - imageRight >= SHARING_NOTE_WIDTH;

@@ -3,7 +3,7 @@ import type { Size } from "@taptrail/core/geometry/rect";
 import { resolveViewport } from "@taptrail/core/play/viewport";
 import { useEffect, useEffectEvent, useLayoutEffect } from "react";
 import { useStore } from "zustand";
-import { useProject } from "@/data/page-scope";
+import { useProject, useProjectSettings } from "@/data/page-scope";
 import { useEditor } from "../state/editor-context";
 
 /**
@@ -11,7 +11,8 @@ import { useEditor } from "../state/editor-context";
  * distance from the canvas to the bottom of the window, where a sheet starts.
  */
 export function useCameraLayout(canvas: Size | null, bottomGap: number): void {
-  const { project, screens } = useProject();
+  const project = useProjectSettings();
+  const screens = useProject((view) => view.screens);
   const { screen, selection, store, camera } = useEditor();
   const selectedIds = useStore(store, (state) => state.selectedIds);
   const obscuredHeight = useStore(store, (state) => Math.max(state.sheetHeight - bottomGap, 0));

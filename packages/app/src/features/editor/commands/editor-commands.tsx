@@ -1,4 +1,4 @@
-import { useCommands } from "@/features/commands/command-registry";
+import { useCommands } from "@/layout/command-registry";
 import { useEditor } from "../state/editor-context";
 import { useClipboardCommands } from "./use-clipboard-commands";
 import { useGeometryCommands } from "./use-geometry-commands";

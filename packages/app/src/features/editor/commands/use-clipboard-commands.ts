@@ -6,7 +6,7 @@ import Copy from "lucide-react-native/icons/copy";
 import CopyPlus from "lucide-react-native/icons/copy-plus";
 import Scissors from "lucide-react-native/icons/scissors";
 import { createStore, useStore } from "zustand";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import type { Command } from "@/ui/command";
 import { useIsCompact } from "@/ui/density";
@@ -18,7 +18,7 @@ import { useEditorEdits } from "../state/use-editor-edits";
 const clipboardStore = createStore<Record<string, CopiedHotspots>>(() => ({}));
 
 export function useClipboardCommands(): Record<"copy" | "cut" | "paste" | "duplicate", Command> {
-  const view = useProject();
+  const view = useProjectView();
   const { orgId } = view.project;
   const { screen, selection, store } = useEditor();
   const { createCopies } = useEditorEdits();

@@ -9,7 +9,7 @@ import SquareMinus from "lucide-react-native/icons/square-minus";
 import SquarePlus from "lucide-react-native/icons/square-plus";
 import Trash from "lucide-react-native/icons/trash-2";
 import Unlink from "lucide-react-native/icons/unlink";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import type { Command } from "@/ui/command";
 import { useEditor } from "../state/editor-context";
@@ -18,7 +18,7 @@ import { useEditorEdits } from "../state/use-editor-edits";
 type CommandName = "add" | "link" | "linkBack" | "share" | "detach" | "removeHere" | "remove";
 
 export function useHotspotCommands(): Record<CommandName, Command> {
-  const view = useProject();
+  const view = useProjectView();
   const { selection, store, camera } = useEditor();
   const { createHotspot, updateSelection } = useEditorEdits();
   const applyEdits = useApplyEdits();

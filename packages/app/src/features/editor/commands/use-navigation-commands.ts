@@ -5,7 +5,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Play from "lucide-react-native/icons/play";
 import { getCommonValue } from "@taptrail/core/editor/descriptions";
 import type { Screen } from "@taptrail/protocol/entities/screen";
-import { useProject } from "@/data/page-scope";
+import { useProject, useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import type { Command } from "@/ui/command";
 import { openScreen } from "../navigation/open-screen";
@@ -19,7 +19,9 @@ export function useNavigationCommands(): Record<
   "previous" | "next" | "openTarget" | "play",
   Command
 > {
-  const { project, screens, screensById } = useProject();
+  const project = useProjectSettings();
+  const screens = useProject((view) => view.screens);
+  const screensById = useProject((view) => view.screensById);
   const { screen, selection } = useEditor();
   const index = screens.indexOf(screen);
   const hasSelection = selection.length > 0;

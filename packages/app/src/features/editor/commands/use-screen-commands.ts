@@ -3,7 +3,7 @@ import Flag from "lucide-react-native/icons/flag";
 import Rows from "lucide-react-native/icons/rows-3";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash-2";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { useAddScreens } from "@/features/add-screens/use-add-screens";
@@ -18,7 +18,7 @@ interface ScreenCommands extends Record<"rename" | "setAsStart" | "applyBars" | 
 }
 
 export function useScreenCommands(): ScreenCommands {
-  const view = useProject();
+  const view = useProjectView();
   const { project, screens } = view;
   const { screen, store } = useEditor();
   const { listReplaceCommands } = useAddScreens();

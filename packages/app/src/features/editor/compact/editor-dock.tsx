@@ -15,7 +15,7 @@ import { useNavigationCommands } from "../commands/use-navigation-commands";
 import { useEditor } from "../state/editor-context";
 
 export function EditorDock(): ReactNode {
-  const { screens } = useProject();
+  const screens = useProject((view) => view.screens);
   const { screen, canEdit, store, camera } = useEditor();
   const { previous, next } = useNavigationCommands();
   const { redo } = useHistoryCommands();

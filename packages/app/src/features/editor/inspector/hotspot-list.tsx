@@ -10,7 +10,7 @@ import Globe from "lucide-react-native/icons/globe";
 import Layers from "lucide-react-native/icons/layers";
 import SquareDashedMousePointer from "lucide-react-native/icons/square-dashed-mouse-pointer";
 import type { ReactNode } from "react";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { Card, CardRow, LabeledGroup } from "@/ui/card";
 import { Icon } from "@/ui/icon";
 import { EmptyState } from "@/ui/states";
@@ -27,7 +27,7 @@ export function HotspotRow({
   hotspot: Hotspot;
   onPress?(): void;
 }): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const kind = getMarkKind(view, hotspot);
   const icons = {
     hotspot: <Icon icon={TARGET_ICONS[hotspot.targetType]} tone="accent" />,

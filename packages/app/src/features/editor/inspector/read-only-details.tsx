@@ -1,7 +1,7 @@
 import { BAR_LABELS, BARS } from "@taptrail/core/editor/bars";
 import { describeTimer } from "@taptrail/core/editor/descriptions";
 import type { ReactNode } from "react";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { Card, CardRow, LabeledGroup } from "@/ui/card";
 import { CommandButton } from "../commands/command-button";
 import { useNavigationCommands } from "../commands/use-navigation-commands";
@@ -24,7 +24,7 @@ export function HotspotDetails(): ReactNode {
 }
 
 export function ScreenDetails(): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const { screen } = useEditor();
   return (
     <Card>

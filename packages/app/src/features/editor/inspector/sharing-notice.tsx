@@ -2,7 +2,7 @@ import { describeSharing } from "@taptrail/core/editor/descriptions";
 import Layers from "lucide-react-native/icons/layers";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { Button } from "@/ui/controls/button";
 import { Notice } from "@/ui/states";
 import { useHotspotCommands } from "../commands/use-hotspot-commands";
@@ -10,7 +10,7 @@ import { useEditor } from "../state/editor-context";
 
 /** Says that edits to the selection reach other screens. Renders nothing when they do not. */
 export function SharingNotice(): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const { selection } = useEditor();
   const { detach } = useHotspotCommands();
   if (detach.isDisabled) return null;

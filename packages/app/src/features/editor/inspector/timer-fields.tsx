@@ -13,7 +13,8 @@ import { useEditorEdits } from "../state/use-editor-edits";
 const DEFAULT_TIMER_MS = 2000;
 
 export function TimerFields(): ReactNode {
-  const { screens, screensById } = useProject();
+  const screens = useProject((view) => view.screens);
+  const screensById = useProject((view) => view.screensById);
   const { screen } = useEditor();
   const { updateScreen, commitScreen } = useEditorEdits();
   const [isAskingForTarget, setIsAskingForTarget] = useState(false);

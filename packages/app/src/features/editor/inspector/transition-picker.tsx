@@ -37,7 +37,7 @@ const TRANSITION_OPTIONS: Record<Transition, { shortLabel: string; icon: LucideI
 
 /** The six transitions, beside a preview of the one that is hovered, focused or chosen. */
 export function TransitionPicker(): ReactNode {
-  const { screensById } = useProject();
+  const screensById = useProject((view) => view.screensById);
   const { screen, selection } = useEditor();
   const { updateSelection } = useEditorEdits();
   const { controlHeight } = useDensity();

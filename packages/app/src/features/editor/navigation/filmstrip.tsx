@@ -6,7 +6,7 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { memo, useCallback, useEffect, useRef, type ReactNode } from "react";
 import { FlatList, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useProject } from "@/data/page-scope";
+import { useProject, useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { FramedThumbnail } from "@/features/screen-picker/framed-thumbnail";
 import { Button } from "@/ui/controls/button";
@@ -53,7 +53,8 @@ const FilmstripItem = memo(function FilmstripItem({
 
 /** The wide layout's left column: every screen of the project. */
 export function Filmstrip(): ReactNode {
-  const { project, screens } = useProject();
+  const project = useProjectSettings();
+  const screens = useProject((view) => view.screens);
   const { screen } = useEditor();
   const { previous, next } = useNavigationCommands();
   const listRef = useRef<FlatList<Screen>>(null);

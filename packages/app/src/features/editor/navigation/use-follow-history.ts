@@ -2,13 +2,14 @@ import { findEditedScreenId } from "@taptrail/core/editor/edited-screen";
 import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 import { useClient } from "@/data/account";
-import { useProject } from "@/data/page-scope";
+import { useProject, useProjectSettings } from "@/data/page-scope";
 import { openScreen } from "./open-screen";
 
 /** Opens the screen whose hotspots an undo or redo has changed, so that none happens unseen. */
 export function useFollowHistory(screenId: string): void {
   const { history } = useClient();
-  const { project, screensById } = useProject();
+  const project = useProjectSettings();
+  const screensById = useProject((view) => view.screensById);
   const isFocused = useIsFocused();
 
   useEffect(() => {

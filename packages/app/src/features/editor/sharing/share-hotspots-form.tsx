@@ -11,7 +11,7 @@ import { formatCount } from "@taptrail/core/text/format";
 import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { useState, type ReactNode } from "react";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { generateId } from "@/platform/generate-id";
 import { SegmentedControl, type Option } from "@/ui/controls/segmented-control";
@@ -45,7 +45,7 @@ export function ShareHotspotsForm({
   onCancel,
   onShared,
 }: ShareHotspotsFormProps): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const applyEdits = useApplyEdits();
   const neighbors = listRowNeighbors(view, selection);
   const [includesRow, setIncludesRow] = useState(true);

@@ -5,7 +5,7 @@ import type { Screen } from "@taptrail/protocol/entities/screen";
 import { findMatchingScreensRoute } from "@taptrail/protocol/routes/image-analysis";
 import { useState } from "react";
 import { useBackend } from "@/data/account";
-import { useProject } from "@/data/page-scope";
+import { useProject, useProjectSettings } from "@/data/page-scope";
 
 const MATCH_TIMEOUT_MS = 120_000;
 
@@ -36,7 +36,8 @@ export function useScreenChoice(
   currentIds?: readonly string[],
 ): ScreenChoice {
   const backend = useBackend();
-  const { project, screens: allScreens } = useProject();
+  const project = useProjectSettings();
+  const allScreens = useProject((view) => view.screens);
   const [userChoices, setUserChoices] = useState<ReadonlyMap<string, boolean>>(new Map());
   const queries = useQueries({
     queries: regions.map((region) => ({

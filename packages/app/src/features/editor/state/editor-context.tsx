@@ -5,6 +5,7 @@ import type { Screen } from "@taptrail/protocol/entities/screen";
 import { createContext, useLayoutEffect, useState, type ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { usePermission, useProject } from "@/data/page-scope";
 import { useRequiredContext } from "@/data/required-context";
 import { createCamera, type Camera } from "./camera";
@@ -47,7 +48,9 @@ export function EditorProvider({
   const [store] = useState(() => createEditorStore(isTimed ? "screen" : "hotspot"));
   const [camera] = useState(() => createCamera(isMotionReduced));
   const selectedIds = useStore(store, (state) => state.selectedIds);
-  const hotspots = sortInReadingOrder(useProject().hotspotsByScreenId.get(screen.id) ?? []);
+  const hotspots = sortInReadingOrder(
+    useProject(useShallow((view) => view.hotspotsByScreenId.get(screen.id) ?? [])),
+  );
   const selection = hotspots.filter((hotspot) => selectedIds.includes(hotspot.id));
 
   useLayoutEffect(() => {

@@ -8,7 +8,7 @@ import { listIds } from "@taptrail/core/editor/scene";
 import type { Edit } from "@taptrail/protocol/edits";
 import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Patch } from "@taptrail/protocol/entities/registry";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { generateId } from "@/platform/generate-id";
 import { useEditor } from "./editor-context";
@@ -25,7 +25,7 @@ interface EditorEdits {
 }
 
 export function useEditorEdits(): EditorEdits {
-  const view = useProject();
+  const view = useProjectView();
   const { screen, selection, store } = useEditor();
   const applyEdits = useApplyEdits();
 

@@ -1,7 +1,7 @@
 import { getPasteTarget } from "@taptrail/core/screens/duplicate";
 import { useProject } from "@/data/page-scope";
 import { useAddScreens } from "@/features/add-screens/use-add-screens";
-import { useCommands } from "@/features/commands/command-registry";
+import { useCommands } from "@/layout/command-registry";
 import { useGridState, useGridStore } from "../grid-store";
 import { usePasteCommand } from "./screen-clipboard";
 import { usePasteEvent } from "./use-paste-event";
@@ -14,7 +14,7 @@ export function GridCommands(): null {
   const isBrowsing = useGridState((state) => state.mode === "browsing");
   const selectedIds = useGridState((state) => state.selectedIds);
   const focusedId = useGridState((state) => state.focusedId);
-  const screens = useProject().screens.filter(({ id }) =>
+  const screens = useProject((view) => view.screens).filter(({ id }) =>
     selectedIds.size > 0 ? selectedIds.has(id) : id === focusedId,
   );
   const paste = usePasteCommand(getPasteTarget(screens));

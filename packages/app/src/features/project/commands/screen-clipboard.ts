@@ -11,7 +11,7 @@ import type { Screen } from "@taptrail/protocol/entities/screen";
 import { setStringAsync } from "expo-clipboard";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import { createStore, useStore } from "zustand";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { generateId } from "@/platform/generate-id";
 import type { Command } from "@/ui/command";
@@ -28,7 +28,7 @@ export function copyToClipboard(view: ProjectView, screens: Screen[]): void {
 
 /** Disabled unless the clipboard holds screens of this org, since images belong to one org. */
 export function usePasteCommand(target: PasteTarget): Command {
-  const view = useProject();
+  const view = useProjectView();
   const applyEdits = useApplyEdits();
   const copied = useStore(clipboardStore, (state) =>
     state.copied?.orgId === view.project.orgId ? state.copied : null,

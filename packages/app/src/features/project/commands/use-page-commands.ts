@@ -3,7 +3,7 @@ import History from "lucide-react-native/icons/history";
 import ListPlus from "lucide-react-native/icons/list-plus";
 import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import SquareCheck from "lucide-react-native/icons/square-check";
-import { usePermission, useProject } from "@/data/page-scope";
+import { usePermission, useProject, useProjectSettings } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import type { CommandList } from "@/ui/command";
 import { useGridStore } from "../grid-store";
@@ -12,7 +12,8 @@ import { usePasteCommand } from "./screen-clipboard";
 
 /** The entries that this page adds to the project's three-dot menu. */
 export function usePageCommands(): CommandList {
-  const { project, screens } = useProject();
+  const project = useProjectSettings();
+  const screens = useProject((view) => view.screens);
   const store = useGridStore();
   const applyEdits = useApplyEdits();
   const paste = usePasteCommand({ sectionId: null });

@@ -15,7 +15,7 @@ import Play from "lucide-react-native/icons/play";
 import Rows from "lucide-react-native/icons/rows-3";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import Trash from "lucide-react-native/icons/trash-2";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { generateId } from "@/platform/generate-id";
@@ -43,7 +43,7 @@ type ScreenCommands = Record<ScreenCommandName, Command & { icon: LucideIcon }>;
 
 /** The commands that act on `screens`, which are in project order. */
 export function useScreenCommands(screens: Screen[]): ScreenCommands {
-  const view = useProject();
+  const view = useProjectView();
   const store = useGridStore();
   const applyEdits = useApplyEdits();
   const { id: projectId, startScreenId } = view.project;

@@ -60,7 +60,7 @@ function listSectionCommands(
 }
 
 export function useSectionCommands(group: ScreenGroup): CommandList {
-  const { sections } = useProject();
+  const sections = useProject((view) => view.sections);
   const { selectScreens } = useGridStore();
   const { listAddCommands } = useAddScreens();
   const applyEdits = useApplyEdits();

@@ -12,7 +12,7 @@ function hideCtrlPress(event: MouseEvent): void {
 }
 
 function DraggableCard({ screenId, children }: CardMouseAreaProps): ReactNode {
-  const { screenGroups } = useProject();
+  const screenGroups = useProject((view) => view.screenGroups);
   const store = useGridStore();
   const { listeners, setNodeRef } = useDraggable({ id: screenId });
 

@@ -14,7 +14,7 @@ import {
 import { clamp } from "@taptrail/core/geometry/rect";
 import { buildMoveEdits, getDestinationAt } from "@taptrail/core/screens/move";
 import type { ReactNode } from "react";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { useGridStore } from "../grid-store";
 import type { DragProviderProps, DropRowProps } from "./drag-and-drop";
@@ -39,7 +39,7 @@ const findRowUnderPointer: CollisionDetection = (input) =>
   });
 
 export function DragProvider({ rows, metrics, children }: DragProviderProps): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const store = useGridStore();
   const applyEdits = useApplyEdits();
   const sensors = useSensors(useSensor(MouseSensor, SENSOR_OPTIONS));

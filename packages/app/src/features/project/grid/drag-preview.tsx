@@ -12,7 +12,7 @@ import { useGridState } from "../grid-store";
 /** The first dragged screen, reduced so that the drop indicator stays visible. */
 export function DragPreview({ width, height }: Size): ReactNode {
   const draggedIds = useGridState((state) => state.draggedIds);
-  const screen = useProject().screensById.get(draggedIds[0] ?? "");
+  const screen = useProject((view) => view.screensById.get(draggedIds[0] ?? ""));
   if (!screen) return null;
   return (
     <View style={styles.preview}>

@@ -2,7 +2,7 @@ import Info from "lucide-react-native/icons/info";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { usePermission, useProject } from "@/data/page-scope";
+import { usePermission, useProject, useProjectSettings } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { Button } from "@/ui/controls/button";
 import { PlainView } from "@/ui/plain-view";
@@ -11,7 +11,7 @@ import { promptNewSection } from "../commands/prompt-name";
 
 /** Tells an editor the next step, until the project has a hotspot. */
 function FirstHotspotHint(): ReactNode {
-  const { hotspotsByScreenId } = useProject();
+  const hotspotsByScreenId = useProject((view) => view.hotspotsByScreenId);
   if ([...hotspotsByScreenId.values()].some((hotspots) => hotspots.length > 0)) return null;
   return (
     <Notice
@@ -23,7 +23,7 @@ function FirstHotspotHint(): ReactNode {
 }
 
 export function GridFooter({ padding }: { padding: number }): ReactNode {
-  const { project } = useProject();
+  const project = useProjectSettings();
   const applyEdits = useApplyEdits();
   const canEdit = usePermission("content.write");
   const { bottom } = useSafeAreaInsets();

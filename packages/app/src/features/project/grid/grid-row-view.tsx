@@ -3,7 +3,7 @@ import type { GridRow } from "@taptrail/core/screens/grid-rows";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { usePermission, useProject } from "@/data/page-scope";
+import { usePermission, useProject, useProjectSettings } from "@/data/page-scope";
 import { PlainView } from "@/ui/plain-view";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
@@ -46,7 +46,9 @@ function EmptyRow({ row }: RowProps): ReactNode {
 }
 
 function ScreensRow({ row, metrics }: RowProps): ReactNode {
-  const { project, screensById, hotspotsByScreenId } = useProject();
+  const project = useProjectSettings();
+  const screensById = useProject((view) => view.screensById);
+  const hotspotsByScreenId = useProject((view) => view.hotspotsByScreenId);
   const dropColumn = useDropColumn(row);
   const { gap, cardWidth, thumbnailHeight } = metrics;
   return (

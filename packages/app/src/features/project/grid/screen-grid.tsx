@@ -13,7 +13,7 @@ import { useRevealRequests } from "./use-reveal-requests";
 
 /** The screens by section. Only the rows near the viewport are mounted. */
 export function ScreenGrid(): ReactNode {
-  const { screenGroups } = useProject();
+  const screenGroups = useProject((view) => view.screenGroups);
   const paddingTop = useIsCompact() ? 6 : 14;
   const windowHeight = useWindowDimensions().height;
   const collapsedKeys = useGridState((state) => state.collapsedKeys);

@@ -1,7 +1,7 @@
 import { findVerticalNeighbour, type GridRow } from "@taptrail/core/screens/grid-rows";
 import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
-import { useCommands } from "@/features/commands/command-registry";
+import { useCommands } from "@/layout/command-registry";
 import { useGridState, useGridStore } from "../grid-store";
 
 /** Moves keyboard focus between the cards. Without a focused card, the arrows scroll as usual. */

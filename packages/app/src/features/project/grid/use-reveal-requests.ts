@@ -2,7 +2,7 @@ import type { ProjectView } from "@taptrail/core/documents/project-view";
 import { getGroupKey, type GridRow } from "@taptrail/core/screens/grid-rows";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { useEffect, useEffectEvent, useRef } from "react";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { useGridState, useGridStore } from "../grid-store";
 
 /** A row with version 0 was created on this device, so a teammate's edit never scrolls the grid. */
@@ -14,7 +14,7 @@ function findCreatedId(view: ProjectView, { tables }: ProjectView): string | und
 
 /** Calls `scrollToRow` for each reveal request, and for each screen or section that the user adds. */
 export function useRevealRequests(rows: GridRow[], scrollToRow: (row: GridRow) => void): void {
-  const view = useProject();
+  const view = useProjectView();
   const store = useGridStore();
   const requestId = useGridState((state) => state.revealRequestId);
   const previousViewRef = useRef(view);

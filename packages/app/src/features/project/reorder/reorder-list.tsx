@@ -7,7 +7,7 @@ import {
 import { useCallback, useMemo, useState, type ReactNode } from "react";
 import ReorderableList, { type ReorderableListReorderEvent } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { LAYOUT } from "@/ui/theme/tokens";
 import { REORDER_ROW_HEIGHT, ReorderHeader, ReorderRow } from "./reorder-row";
@@ -20,7 +20,7 @@ function getItemLayout(
 }
 
 export function ReorderList(): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const applyEdits = useApplyEdits();
   const currentItems = useMemo(() => listReorderItems(view.screenGroups), [view.screenGroups]);
   // The list reports a drop as indexes, so a teammate's edit must not shift the items during a drag.

@@ -7,7 +7,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useReorderableDrag } from "react-native-reorderable-list";
 import { StyleSheet } from "react-native-unistyles";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { SmallThumbnail } from "@/features/screen-picker/small-thumbnail";
 import { createKeyProps } from "@/ui/controls/key-handler";
@@ -36,7 +36,7 @@ interface ReorderRowProps {
 
 /** The handle is also a slider, which the arrow keys and screen readers step through positions. */
 export function ReorderRow({ screen, onDragStart }: ReorderRowProps): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const applyEdits = useApplyEdits();
   const startDrag = useReorderableDrag();
   const moveScreen = (step: -1 | 1): boolean => applyEdits(buildStepEdits(view, [screen], step));

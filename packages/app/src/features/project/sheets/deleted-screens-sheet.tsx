@@ -19,7 +19,7 @@ import { useNow } from "@/ui/use-now";
 const EXPLANATION = `Deleted screens stay here for ${LIMITS.restoreDays} days, and come back with their hotspots and links.`;
 
 export function DeletedScreensSheet({ onClose }: { onClose(): void }): ReactNode {
-  const { tables } = useProject();
+  const tables = useProject((view) => view.tables);
   const applyEdits = useApplyEdits();
   const now = useNow();
   const deletedScreens = [...tables.screen.values()]

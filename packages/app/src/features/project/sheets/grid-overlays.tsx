@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from "react";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { useGridState, useGridStore } from "../grid-store";
 import { BarsSheet } from "./bars-sheet";
 import { DeletedScreensSheet } from "./deleted-screens-sheet";
@@ -8,7 +8,7 @@ import { ScreenMenu } from "./screen-menu";
 import { ViewportMenu } from "./viewport-menu";
 
 export function GridOverlays(): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const store = useGridStore();
   const overlay = useGridState((state) => state.overlay);
   const screenIds = new Set(overlay && "screenIds" in overlay ? overlay.screenIds : []);

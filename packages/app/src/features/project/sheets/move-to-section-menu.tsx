@@ -5,7 +5,7 @@ import type { Edit } from "@taptrail/protocol/edits";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
-import { useProject } from "@/data/page-scope";
+import { useProjectView } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import type { Command } from "@/ui/command";
 import { MenuOverlay } from "@/ui/overlays/menu";
@@ -22,7 +22,7 @@ export function MoveToSectionMenu({
   onMoved,
   onClose,
 }: MoveToSectionMenuProps): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const applyEdits = useApplyEdits();
   const subject = describeScreens(screens);
 

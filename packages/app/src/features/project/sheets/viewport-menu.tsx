@@ -1,7 +1,7 @@
 import { resolveViewport } from "@taptrail/core/play/viewport";
 import { VIEWPORT_KINDS, type ViewportKind } from "@taptrail/protocol/viewports";
 import type { ReactNode } from "react";
-import { useProject } from "@/data/page-scope";
+import { useProject, useProjectSettings } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { MenuOverlay } from "@/ui/overlays/menu";
 
@@ -12,7 +12,8 @@ const VIEWPORT_LABELS: Record<ViewportKind, string> = {
 };
 
 export function ViewportMenu({ onClose }: { onClose(): void }): ReactNode {
-  const { project, screens } = useProject();
+  const project = useProjectSettings();
+  const screens = useProject((view) => view.screens);
   const applyEdits = useApplyEdits();
   const commands = [null, ...VIEWPORT_KINDS].map((viewport) => {
     const { kind, width, height } = resolveViewport(viewport, screens);

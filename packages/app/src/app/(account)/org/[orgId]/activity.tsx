@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ActivityPage } from "@/features/activity/activity-page";
-import { OrgScope } from "@/features/shell/scopes";
+import { OrgScope } from "@/shell/scopes";
 
 export default function ActivityRoute(): ReactNode {
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { DeletedPage } from "@/features/projects/deleted-page";
-import { OrgScope } from "@/features/shell/scopes";
+import { OrgScope } from "@/shell/scopes";
 
 export default function DeletedRoute(): ReactNode {
   return (

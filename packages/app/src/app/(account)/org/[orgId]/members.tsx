@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { MembersPage } from "@/features/members/members-page";
-import { OrgScope } from "@/features/shell/scopes";
+import { OrgScope } from "@/shell/scopes";
 
 export default function MembersRoute(): ReactNode {
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { DeferredPage } from "@/features/shell/deferred-page";
-import { ProjectScope } from "@/features/shell/scopes";
+import { DeferredPage } from "@/shell/deferred-page";
+import { ProjectScope } from "@/shell/scopes";
 
 export default function ApiDocsRoute(): ReactNode {
   return (

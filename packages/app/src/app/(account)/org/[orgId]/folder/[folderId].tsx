@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ProjectsPage } from "@/features/projects/projects-page";
-import { OrgScope } from "@/features/shell/scopes";
+import { OrgScope } from "@/shell/scopes";
 
 export default function FolderRoute(): ReactNode {
   return (

@@ -1,29 +1,29 @@
 import { UnreachableError } from "@taptrail/client/transport/backend";
-import { createElement, use, useEffect, type ReactNode } from "react";
+import { use, useEffect, type ReactNode } from "react";
 import { createStore, useStore } from "zustand";
 import { ProjectContext } from "@/data/page-scope";
-import type { DEFERRED_PAGES, DeferredPageName } from "./deferred-pages";
-import { PendingPage, PendingState } from "./pending-page";
+import { PendingPage, PendingState } from "@/layout/pending-page";
+import type { DeferredPageProps, LoadedPage } from "./deferred-pages";
 
 // A store and not React.lazy, because Suspense holds its fallback for at least 300 ms.
-const chunkStore = createStore<{ pages?: typeof DEFERRED_PAGES; error?: Error }>(() => ({}));
+const chunkStore = createStore<{ Page?: typeof LoadedPage; error?: Error }>(() => ({}));
 
 /** Starts to download the pages, in parallel with the data that they will show. */
 export function usePreloadDeferredPages(): void {
   useEffect(() => {
-    if (chunkStore.getState().pages) return;
+    if (chunkStore.getState().Page) return;
     import("./deferred-pages").then(
-      (chunk) => chunkStore.setState({ pages: chunk.DEFERRED_PAGES }),
+      (chunk) => chunkStore.setState({ Page: chunk.LoadedPage }),
       (cause: unknown) => chunkStore.setState({ error: new UnreachableError({ cause }) }),
     );
   }, []);
 }
 
-export function DeferredPage({ name }: { name: DeferredPageName }): ReactNode {
+export function DeferredPage({ name }: DeferredPageProps): ReactNode {
   usePreloadDeferredPages();
-  const { pages, error } = useStore(chunkStore);
+  const { Page, error } = useStore(chunkStore);
   // The tester's page has no account, which the page frame requires.
   const Pending = use(ProjectContext) ? PendingPage : PendingState;
-  if (pages) return createElement(pages[name]);
+  if (Page) return <Page name={name} />;
   return <Pending error={error} onRetry={() => location.reload()} />;
 }

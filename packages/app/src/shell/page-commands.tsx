@@ -5,15 +5,15 @@ import Settings from "lucide-react-native/icons/settings";
 import { memo, use, type ReactNode } from "react";
 import { ProjectContext, usePermission } from "@/data/page-scope";
 import { paths } from "@/data/paths";
-import { listCommandGroups, useCommands } from "@/features/commands/command-registry";
 import { ShortcutSheet } from "@/features/commands/shortcut-sheet";
 import { useHistoryCommands } from "@/features/commands/use-history-commands";
 import { usePaletteCommand } from "@/features/commands/use-palette-command";
+import { listCommandGroups, useCommands } from "@/layout/command-registry";
+import { PROJECT_TABS } from "@/layout/project-tabs";
 import { HAS_SHORTCUT_KEYS } from "@/platform/shortcut-keys";
 import type { Command } from "@/ui/command";
 import { openDialog } from "@/ui/overlays/dialog-host";
 import { ORG_PAGES } from "./org-pages";
-import { PROJECT_TABS } from "./project-tabs";
 
 const SHORTCUT_SHEET_COMMAND: Command = {
   id: "show-shortcuts",
@@ -43,7 +43,7 @@ export const PageCommands = memo(function PageCommands({
 }: {
   org: Org | undefined;
 }): ReactNode {
-  const projectId = use(ProjectContext)?.project.id;
+  const projectId = use(ProjectContext)?.scope.id;
   useCommands("General", [usePaletteCommand(org?.id), HAS_SHORTCUT_KEYS && SHORTCUT_SHEET_COMMAND]);
   useCommands("Go to", [
     ...(projectId

@@ -1,3 +1,4 @@
+import { createElement, type ReactNode } from "react";
 import { ApiDocsPage } from "@/features/api-docs/api-docs-page";
 import { EditorPage } from "@/features/editor/editor-page";
 import { FlowMapPage } from "@/features/flow-map/flow-map-page";
@@ -8,12 +9,14 @@ import { PreviewPage } from "@/features/tester/preview-page";
 import { TesterPage } from "@/features/tester/tester-page";
 import { TestPage } from "@/features/tests/test-page";
 import { TestsPage } from "@/features/tests/tests-page";
+import { ProjectPartsContext } from "@/layout/frame-parts";
+import { ProjectCommands } from "./project-commands";
 
 /**
  * The pages that need the gesture and animation libraries. On the web they are one chunk, because
  * Metro moves whatever two chunks share into the first load.
  */
-export const DEFERRED_PAGES = {
+const DEFERRED_PAGES = {
   ApiDocsPage,
   EditorPage,
   FlowMapPage,
@@ -26,4 +29,16 @@ export const DEFERRED_PAGES = {
   TestsPage,
 };
 
-export type DeferredPageName = keyof typeof DEFERRED_PAGES;
+const PROJECT_PARTS = { ProjectCommands };
+
+export interface DeferredPageProps {
+  name: keyof typeof DEFERRED_PAGES;
+}
+
+export function LoadedPage({ name }: DeferredPageProps): ReactNode {
+  return (
+    <ProjectPartsContext value={PROJECT_PARTS}>
+      {createElement(DEFERRED_PAGES[name])}
+    </ProjectPartsContext>
+  );
+}

@@ -1,10 +1,10 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { createContext, use, type ReactNode } from "react";
 import { useStore } from "zustand";
+import { PageErrorBoundary } from "@/layout/fallback-pages";
 import { useIsCompact } from "@/ui/density";
 import { themeStore } from "@/ui/theme/preference";
 import { THEMES } from "@/ui/theme/tokens";
-import { PageErrorBoundary } from "./fallback-pages";
 import { PAGE_PRESENTATION, PageLayer } from "./page-layer";
 
 /** The focused page, and the two that Back leads to. */

@@ -5,21 +5,21 @@ import { router, usePathname } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { Fragment, use, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { ProjectContext, useProject } from "@/data/page-scope";
+import { ProjectContext, useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { useDocument } from "@/data/use-document";
 import { useCreateCommands } from "@/features/projects/use-create-commands";
+import { findProjectTab, PROJECT_TAB_NAMES, PROJECT_TABS } from "@/layout/project-tabs";
 import { Avatar } from "@/ui/avatar";
 import { IconButton } from "@/ui/controls/button";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
-import { findProjectTab, PROJECT_TAB_NAMES, PROJECT_TABS } from "../project-tabs";
 import { SidebarItem, useSidebarAction } from "./sidebar-item";
 
 const RECENT_PROJECT_COUNT = 8;
 
 function ProjectTabItems(): ReactNode {
-  const view = useProject();
+  const view = useProjectView();
   const currentTabName = findProjectTab(view.project.id, usePathname());
   return PROJECT_TAB_NAMES.map((name) => {
     const { label, icon, getHref, countItems } = PROJECT_TABS[name];
@@ -46,7 +46,7 @@ function ProjectTabItems(): ReactNode {
 
 export function RecentProjects({ org }: { org: Org }): ReactNode {
   const { document } = useDocument({ kind: "org", id: org.id });
-  const openProject = use(ProjectContext)?.project;
+  const openProject = use(ProjectContext)?.getView().project;
   const { newProject } = useCreateCommands(org.id, null);
   const runAction = useSidebarAction();
   const recentProjects = document

@@ -1,31 +1,15 @@
 import { selectProjectView, type ProjectView } from "@taptrail/core/documents/project-view";
 import { ApiError } from "@taptrail/protocol/errors";
 import { useLocalSearchParams } from "expo-router";
-import SearchX from "lucide-react-native/icons/search-x";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
+import { useClient } from "@/data/account";
 import { OrgContext, ProjectContext } from "@/data/page-scope";
+import { createProjectStore } from "@/data/project-store";
 import { useDocument } from "@/data/use-document";
 import { useOrgs } from "@/data/use-orgs";
 import { useCacheProjectImages } from "@/features/images/use-image-cache";
-import { EmptyState } from "@/ui/states";
+import { PendingPage, UnavailablePage } from "@/layout/pending-page";
 import { usePreloadDeferredPages } from "./deferred-page";
-import { HomeButton } from "./fallback-pages";
-import { Page } from "./page";
-import { PendingPage } from "./pending-page";
-
-export function UnavailablePage({ noun }: { noun: string }): ReactNode {
-  return (
-    <Page title="Not available" backHref="/">
-      <EmptyState
-        icon={SearchX}
-        title={`This ${noun} isn't available`}
-        description="It may have been deleted, or you may not have access to it."
-      >
-        <HomeButton />
-      </EmptyState>
-    </Page>
-  );
-}
 
 function OrgProvider({ orgId, children }: { orgId: string; children: ReactNode }): ReactNode {
   const { data: orgs, error, isFetching, refetch } = useOrgs();
@@ -45,8 +29,10 @@ function ProjectProvider({
   view: ProjectView;
   children: ReactNode;
 }): ReactNode {
+  const client = useClient();
+  const [store] = useState(() => createProjectStore(client, view));
   useCacheProjectImages(view);
-  return <ProjectContext value={view}>{children}</ProjectContext>;
+  return <ProjectContext value={store}>{children}</ProjectContext>;
 }
 
 /** Renders `children` once the org in the route's `orgId` has loaded. */
@@ -70,7 +56,9 @@ export function ProjectScope({ children }: { children: ReactNode }): ReactNode {
     );
   return (
     <OrgProvider orgId={view.project.orgId}>
-      <ProjectProvider view={view}>{children}</ProjectProvider>
+      <ProjectProvider key={projectId} view={view}>
+        {children}
+      </ProjectProvider>
     </OrgProvider>
   );
 }

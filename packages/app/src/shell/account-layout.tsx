@@ -3,9 +3,22 @@ import { use, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { AccountContext } from "@/data/account";
 import { useAuthStore } from "@/data/auth-store";
+import { OfflineBadge, SaveStateCaption } from "@/features/sync-status/save-indicators";
 import { SyncAlerts } from "@/features/sync-status/sync-alerts";
+import { FramePartsContext, type FrameParts } from "@/layout/frame-parts";
+import { getSignInHref } from "@/layout/return-href";
+import { PageCommands } from "./page-commands";
 import { PageStack } from "./page-stack";
-import { getSignInHref } from "./return-href";
+import { DrawerButton } from "./sidebar/drawer";
+import { Sidebar } from "./sidebar/sidebar";
+
+const FRAME_PARTS: FrameParts = {
+  Sidebar,
+  DrawerButton,
+  PageCommands,
+  OfflineBadge,
+  SaveStateCaption,
+};
 
 function SignInRedirect(): ReactNode {
   // Kept from the first render, because the redirect itself changes the URL.
@@ -19,9 +32,9 @@ export function AccountLayout(): ReactNode {
   if (!hasCredentials) return <SignInRedirect />;
   if (!account) return null;
   return (
-    <>
+    <FramePartsContext value={FRAME_PARTS}>
       <SyncAlerts />
       <PageStack />
-    </>
+    </FramePartsContext>
   );
 }

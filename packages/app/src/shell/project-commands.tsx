@@ -6,27 +6,23 @@ import { useState, type ReactNode } from "react";
 import { usePermission, useProject } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { ExportSheet } from "@/features/export/export-sheet";
+import { useProjectCommands } from "@/features/projects/use-project-commands";
 import { ShareSheet } from "@/features/share/share-sheet";
-import type { Command } from "@/ui/command";
+import type { ProjectCommandSet, ProjectCommandsProps } from "@/layout/frame-parts";
 
-interface PrototypeCommands {
-  playCommand: Command;
-  /** False when the user's role lacks the permission. */
-  shareCommand: Command | false;
-  exportCommand: Command | false;
-  /** The Share or Export sheet, while one is open. */
-  sheet: ReactNode;
-}
-
-export function usePrototypeCommands(): PrototypeCommands {
-  const { project, screens } = useProject();
+/** Gives `children` the commands of the open project, and shows the sheet that one of them opens. */
+export function ProjectCommands({ children }: ProjectCommandsProps): ReactNode {
+  const project = useProject((view) => view.project);
+  const screens = useProject((view) => view.screens);
   const [sheet, setSheet] = useState<ReactNode>(null);
   const closeSheet = (): void => setSheet(null);
   const canShare = usePermission("share-links.manage");
   const canExport = usePermission("project.export");
   const isEmpty = screens.length === 0;
-  return {
-    sheet,
+  const commands: ProjectCommandSet = {
+    menuCommands: useProjectCommands(project, () =>
+      router.dismissTo(paths.projects(project.orgId)),
+    ),
     playCommand: {
       id: "play",
       label: "Play",
@@ -51,4 +47,10 @@ export function usePrototypeCommands(): PrototypeCommands {
       run: () => setSheet(<ExportSheet onClose={closeSheet} />),
     },
   };
+  return (
+    <>
+      {children(commands)}
+      {sheet}
+    </>
+  );
 }

@@ -2,20 +2,20 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useProject } from "@/data/page-scope";
+import { useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
-import { useCommands } from "@/features/commands/command-registry";
-import { useProjectCommands } from "@/features/projects/use-project-commands";
+import { useRequiredContext } from "@/data/required-context";
 import type { CommandList } from "@/ui/command";
 import { Button } from "@/ui/controls/button";
 import { SegmentedControl } from "@/ui/controls/segmented-control";
 import { useIsCompact } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
+import { useCommands } from "./command-registry";
+import { ProjectPartsContext, type ProjectCommandSet } from "./frame-parts";
 import { HeaderButton } from "./header-button";
 import { Page } from "./page";
 import { PROJECT_TAB_NAMES, PROJECT_TABS, type ProjectTabName } from "./project-tabs";
 import { useIsNarrow } from "./use-is-narrow";
-import { usePrototypeCommands } from "./use-prototype-commands";
 
 const TAB_OPTIONS = PROJECT_TAB_NAMES.map((value) => ({ value, label: PROJECT_TABS[value].label }));
 
@@ -33,8 +33,8 @@ interface ProjectPageProps {
   children: ReactNode;
 }
 
-/** The frame of a project's four tabs. */
-export function ProjectPage({
+function ProjectFrame({
+  projectCommands,
   tab,
   actions,
   commands = [],
@@ -42,16 +42,13 @@ export function ProjectPage({
   dockOverride,
   rightPanel,
   children,
-}: ProjectPageProps): ReactNode {
+}: ProjectPageProps & { projectCommands: ProjectCommandSet }): ReactNode {
   const isCompact = useIsCompact();
   const isNarrow = useIsNarrow();
-  const { project } = useProject();
-  const { playCommand, shareCommand, exportCommand, sheet } = usePrototypeCommands();
+  const project = useProjectSettings();
+  const { playCommand, shareCommand, exportCommand } = projectCommands;
   const projectsHref = paths.projects(project.orgId);
-  const menuCommands = [
-    ...commands,
-    ...useProjectCommands(project, () => router.dismissTo(projectsHref)),
-  ];
+  const menuCommands = [...commands, ...projectCommands.menuCommands];
   useCommands("Project", [playCommand, shareCommand, exportCommand, ...menuCommands]);
   // Where the header has no room for these two, they are in the menu.
   const hasShareButton = tab === "screens" && !isNarrow;
@@ -112,8 +109,17 @@ export function ProjectPage({
         </View>
       )}
       {children}
-      {sheet}
     </Page>
+  );
+}
+
+/** The frame of a project's four tabs. */
+export function ProjectPage(props: ProjectPageProps): ReactNode {
+  const { ProjectCommands } = useRequiredContext(ProjectPartsContext, "DeferredPage");
+  return (
+    <ProjectCommands>
+      {(projectCommands) => <ProjectFrame {...props} projectCommands={projectCommands} />}
+    </ProjectCommands>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { OfflineBadge, SaveStateCaption } from "@/features/sync-status/save-indicators";
 import { useDensity, useIsCompact } from "@/ui/density";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
+import { useFrameParts } from "./frame-parts";
 import { useIsNarrow } from "./use-is-narrow";
 
 interface PageHeaderProps {
@@ -22,6 +22,7 @@ export function PageHeader({
   actions,
   hasSaveState,
 }: PageHeaderProps): ReactNode {
+  const { OfflineBadge, SaveStateCaption } = useFrameParts();
   const isCompact = useIsCompact();
   const isNarrow = useIsNarrow();
   const { isTouch } = useDensity();

@@ -7,11 +7,9 @@ import { IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { Column, Row } from "@/ui/stack";
 import { LAYOUT } from "@/ui/theme/tokens";
+import { useFrameParts } from "./frame-parts";
 import { goBack } from "./go-back";
-import { PageCommands } from "./page-commands";
 import { PageHeader } from "./page-header";
-import { DrawerButton } from "./sidebar/drawer";
-import { Sidebar } from "./sidebar/sidebar";
 import { useCurrentOrg } from "./use-current-org";
 import { useDocumentTitle } from "./use-document-title";
 
@@ -42,6 +40,7 @@ export function Page({
   rightPanel,
   children,
 }: PageProps): ReactNode {
+  const { Sidebar, DrawerButton, PageCommands } = useFrameParts();
   const isCompact = useIsCompact();
   const insets = useSafeAreaInsets();
   const org = useCurrentOrg();

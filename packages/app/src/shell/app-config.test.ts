@@ -5,7 +5,7 @@ import { expect, test } from "vitest";
 /** The native files as they are after every config plugin has run. */
 const { ios, android } = JSON.parse(
   execFileSync("npx", ["expo", "config", "--type", "introspect", "--json"], {
-    cwd: join(import.meta.dirname, "../../.."),
+    cwd: join(import.meta.dirname, "../.."),
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     encoding: "utf8",
   }),

@@ -1,0 +1,4 @@
+export { LoadedPage as DeferredPage } from "./deferred-pages";
+
+/** A phone has every page in its bundle. */
+export function usePreloadDeferredPages(): void {}
