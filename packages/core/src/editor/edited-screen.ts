@@ -1,4 +1,4 @@
-import { isWriteOf } from "../edits/draft";
+import { isWriteOf } from "../edits/edit-batch";
 import type { UndoStep } from "../edits/invert";
 
 /** The one screen whose hotspots `step` wrote, or null when there are none or several. */

@@ -3,7 +3,7 @@ import { ENTITIES, type EntityName, type Row } from "@taptrail/protocol/entities
 import { ApiError } from "@taptrail/protocol/errors";
 import { LIMITS } from "@taptrail/protocol/limits";
 import { listLiveRows, type ContentDocument, type Tables } from "../documents/document";
-import { Draft, type RowWrite } from "./draft";
+import { EditBatch, type RowWrite } from "./edit-batch";
 import { attachImages, resolveImageSize, type StoredImages } from "./images";
 import { refreshProject } from "./rules/project";
 import { ENTITY_RULES } from "./rules/registry";
@@ -16,7 +16,7 @@ export interface EditOptions {
   /** Stored images by key. Only the server knows them. */
   images?: StoredImages;
   /** Writes fields that no edit can, such as a test's status. Runs after the edits. */
-  writeRows?: (draft: Draft) => void;
+  writeRows?: (batch: EditBatch) => void;
 }
 
 export interface EditResult {
@@ -28,30 +28,30 @@ export function isRestorable(row: Row, nowMs: number): boolean {
   return row.deletedAt !== null && nowMs - Date.parse(row.deletedAt) < RESTORE_WINDOW_MS;
 }
 
-function checkScope(draft: Draft, { entity, op }: Edit): void {
-  if (ENTITIES[entity].scopeKind !== draft.scope.kind) {
+function checkScope(batch: EditBatch, { entity, op }: Edit): void {
+  if (ENTITIES[entity].scopeKind !== batch.scope.kind) {
     throw new ApiError("invalid", `This ${entity} belongs to another document`);
   }
   const managesProject = entity === "project" && op !== "update";
-  if (draft.scope.kind === "project" && !managesProject)
-    draft.requireRow("project", draft.scope.id);
+  if (batch.scope.kind === "project" && !managesProject)
+    batch.requireRow("project", batch.scope.id);
 }
 
-function applyEdit<E extends EntityName>(draft: Draft, edit: EntityEdit<E>): void {
+function applyEdit<E extends EntityName>(batch: EditBatch, edit: EntityEdit<E>): void {
   const { entity, id } = edit;
-  const row: Row<E> | undefined = draft.tables[entity].get(id);
+  const row: Row<E> | undefined = batch.tables[entity].get(id);
   if (edit.op === "create") {
     if (row) throw new ApiError("invalid", `This ${entity} already exists`, { field: "id" });
     const baseRow = { ...ENTITIES[entity].defaults, id, version: 0, deletedAt: null };
-    ENTITY_RULES[entity].createRow(draft, baseRow, edit.payload);
+    ENTITY_RULES[entity].createRow(batch, baseRow, edit.payload);
   } else if (edit.op === "update") {
-    ENTITY_RULES[entity].updateRow(draft, draft.requireRow(entity, id), edit.payload);
+    ENTITY_RULES[entity].updateRow(batch, batch.requireRow(entity, id), edit.payload);
   } else if (!row) {
     throw new ApiError("invalid", `This ${entity} no longer exists`);
   } else if (edit.op === "delete") {
-    draft.putRow(entity, { ...row, deletedAt: row.deletedAt ?? draft.timestamp }, []);
-  } else if (row.deletedAt === null || isRestorable(row, Date.parse(draft.timestamp))) {
-    draft.putRow(entity, { ...row, deletedAt: null }, []);
+    batch.putRow(entity, { ...row, deletedAt: row.deletedAt ?? batch.timestamp }, []);
+  } else if (row.deletedAt === null || isRestorable(row, Date.parse(batch.timestamp))) {
+    batch.putRow(entity, { ...row, deletedAt: null }, []);
   } else {
     throw new ApiError(
       "invalid",
@@ -60,8 +60,11 @@ function applyEdit<E extends EntityName>(draft: Draft, edit: EntityEdit<E>): voi
   }
 }
 
-function validateWrite<E extends EntityName>(draft: Draft, { entity, after }: RowWrite<E>): void {
-  if (after.deletedAt === null) ENTITY_RULES[entity].validateRow?.(draft, after);
+function validateWrite<E extends EntityName>(
+  batch: EditBatch,
+  { entity, after }: RowWrite<E>,
+): void {
+  if (after.deletedAt === null) ENTITY_RULES[entity].validateRow?.(batch, after);
 }
 
 function checkRowCounts(tables: Tables, writes: RowWrite[]): void {
@@ -83,18 +86,18 @@ export function applyEdits(
   options: EditOptions,
 ): EditResult {
   const images = options.images ?? new Map();
-  const draft = new Draft(document, edits, options.timestamp);
+  const batch = new EditBatch(document, edits, options.timestamp);
   for (const edit of edits) {
-    checkScope(draft, edit);
-    applyEdit(draft, resolveImageSize(edit, images));
+    checkScope(batch, edit);
+    applyEdit(batch, resolveImageSize(edit, images));
   }
-  propagateSharedHotspots(draft, edits);
-  options.writeRows?.(draft);
-  attachImages(draft, images);
-  refreshProject(draft);
+  propagateSharedHotspots(batch, edits);
+  options.writeRows?.(batch);
+  attachImages(batch, images);
+  refreshProject(batch);
 
-  const writes = draft.listWrites();
-  for (const write of writes) validateWrite(draft, write);
-  checkRowCounts(draft.tables, writes);
-  return { tables: draft.tables, writes };
+  const writes = batch.listWrites();
+  for (const write of writes) validateWrite(batch, write);
+  checkRowCounts(batch.tables, writes);
+  return { tables: batch.tables, writes };
 }

@@ -15,7 +15,7 @@ import {
   type Tables,
 } from "../documents/document";
 import { applyEdits, type EditOptions } from "./apply-edits";
-import { isWriteOf, type RowWrite } from "./draft";
+import { isWriteOf, type RowWrite } from "./edit-batch";
 
 interface CommitOptions extends EditOptions {
   /** The org's folders, to which a project's `folderId` refers. */

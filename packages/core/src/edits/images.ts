@@ -1,5 +1,5 @@
 import type { Edit } from "@taptrail/protocol/edits";
-import type { Draft } from "./draft";
+import type { EditBatch } from "./edit-batch";
 
 /** What the server measured when it stored an image. */
 export interface StoredImage {
@@ -26,16 +26,16 @@ export function resolveImageSize(edit: Edit, images: StoredImages): Edit {
 }
 
 /** Completes each screen that is waiting for one of `images`. */
-export function attachImages(draft: Draft, images: StoredImages): void {
+export function attachImages(batch: EditBatch, images: StoredImages): void {
   if (images.size === 0) return;
-  const waitingScreens = [...draft.tables.screen.values()].filter(
+  const waitingScreens = [...batch.tables.screen.values()].filter(
     (screen) => screen.placeholder === null,
   );
   for (const screen of waitingScreens) {
     const image = images.get(screen.imageKey);
     if (!image) continue;
     const barsFit = screen.headerPx + screen.footerPx < image.height;
-    draft.putRow(
+    batch.putRow(
       "screen",
       { ...screen, ...image, ...(!barsFit && { headerPx: 0, footerPx: 0 }) },
       [],

@@ -8,7 +8,7 @@ import {
 import { dequal } from "dequal";
 import { listLiveRows, sortByOrder, type Tables } from "../documents/document";
 import type { EditResult } from "./apply-edits";
-import type { RowWrite } from "./draft";
+import type { RowWrite } from "./edit-batch";
 import { listFieldGroups, pickFields } from "./field-groups";
 import { ORDERED_ENTITIES, type OrderedEntity } from "./ordering";
 

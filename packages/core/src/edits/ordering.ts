@@ -1,7 +1,7 @@
 import type { Row } from "@taptrail/protocol/entities/registry";
 import { ApiError } from "@taptrail/protocol/errors";
 import { sortByOrder } from "../documents/document";
-import type { Draft } from "./draft";
+import type { EditBatch } from "./edit-batch";
 
 export const ORDERED_ENTITIES = ["section", "screen"] as const;
 
@@ -10,21 +10,25 @@ export type OrderedEntity = (typeof ORDERED_ENTITIES)[number];
 // Sparse values let a move write one row. Siblings are renumbered only when a gap is exhausted.
 const ORDER_GAP = 1024;
 
-function renumberRows<E extends OrderedEntity>(draft: Draft, entity: E): void {
-  sortByOrder<Row<E>>(draft.tables[entity].values()).forEach((row, index) =>
-    draft.putRow(entity, { ...row, order: (index + 1) * ORDER_GAP }, []),
+function renumberRows<E extends OrderedEntity>(batch: EditBatch, entity: E): void {
+  sortByOrder<Row<E>>(batch.tables[entity].values()).forEach((row, index) =>
+    batch.putRow(entity, { ...row, order: (index + 1) * ORDER_GAP }, []),
   );
 }
 
-export function getNextOrder(draft: Draft, entity: OrderedEntity): number {
+export function getNextOrder(batch: EditBatch, entity: OrderedEntity): number {
   let maxOrder = 0;
-  for (const row of draft.tables[entity].values()) maxOrder = Math.max(maxOrder, row.order);
+  for (const row of batch.tables[entity].values()) maxOrder = Math.max(maxOrder, row.order);
   return maxOrder + ORDER_GAP;
 }
 
 /** An unused `order` directly after `afterId`, or null when the gap there is exhausted. */
-function findFreeOrder(draft: Draft, entity: OrderedEntity, afterId: string | null): number | null {
-  const rows = draft.tables[entity];
+function findFreeOrder(
+  batch: EditBatch,
+  entity: OrderedEntity,
+  afterId: string | null,
+): number | null {
+  const rows = batch.tables[entity];
   const lowerBound = afterId === null ? 0 : rows.get(afterId)?.order;
   if (lowerBound === undefined)
     throw new ApiError("invalid", `That ${entity} isn't in this project`, { field: "afterId" });
@@ -36,17 +40,17 @@ function findFreeOrder(draft: Draft, entity: OrderedEntity, afterId: string | nu
 
 /** Tombstones keep their position, so a restored row returns to where it was. */
 export function moveRow<E extends OrderedEntity>(
-  draft: Draft,
+  batch: EditBatch,
   entity: E,
   id: string,
   afterId: string | null,
 ): void {
   if (afterId === id) return;
-  const order = findFreeOrder(draft, entity, afterId);
+  const order = findFreeOrder(batch, entity, afterId);
   if (order === null) {
-    renumberRows(draft, entity);
-    moveRow(draft, entity, id, afterId);
+    renumberRows(batch, entity);
+    moveRow(batch, entity, id, afterId);
   } else {
-    draft.putRow(entity, { ...draft.requireRow(entity, id), order }, ["afterId"]);
+    batch.putRow(entity, { ...batch.requireRow(entity, id), order }, ["afterId"]);
   }
 }

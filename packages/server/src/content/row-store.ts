@@ -1,4 +1,4 @@
-import { isWriteOf, type RowWrite } from "@taptrail/core/edits/draft";
+import { isWriteOf, type RowWrite } from "@taptrail/core/edits/edit-batch";
 import type { Rows, Scope } from "@taptrail/protocol/changes";
 import {
   ENTITIES,

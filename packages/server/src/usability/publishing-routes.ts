@@ -60,7 +60,7 @@ async function writeStatus(
       const object = { objectType: "test", objectId: id, objectName: test.title } as const;
       return {
         edits: [],
-        writeRows: (draft) => draft.putRow("test", { ...test, status, linkToken }, []),
+        writeRows: (batch) => batch.putRow("test", { ...test, status, linkToken }, []),
         activity: status === test.status ? [] : [{ verb, projectId, ...object }],
       };
     },

@@ -2,29 +2,29 @@ import { ApiError } from "@taptrail/protocol/errors";
 import type { EntityRules } from "./entity-rules";
 
 export const endpointRules: EntityRules<"endpoint"> = {
-  createRow(draft, baseRow, payload) {
-    draft.requireRow("project", payload.projectId);
-    draft.insertRow("endpoint", { ...baseRow, ...payload });
+  createRow(batch, baseRow, payload) {
+    batch.requireRow("project", payload.projectId);
+    batch.insertRow("endpoint", { ...baseRow, ...payload });
   },
-  updateRow(draft, endpoint, patch) {
-    draft.updateRow("endpoint", endpoint, patch);
+  updateRow(batch, endpoint, patch) {
+    batch.updateRow("endpoint", endpoint, patch);
   },
 };
 
 export const pinRules: EntityRules<"pin"> = {
-  createRow(draft, baseRow, payload) {
-    const { projectId } = draft.requireRow("endpoint", payload.endpointId);
-    draft.requireRow("screen", payload.screenId);
-    const sequence = draft.tables.pin.size;
-    draft.insertRow("pin", { ...baseRow, projectId, sequence, ...payload });
+  createRow(batch, baseRow, payload) {
+    const { projectId } = batch.requireRow("endpoint", payload.endpointId);
+    batch.requireRow("screen", payload.screenId);
+    const sequence = batch.tables.pin.size;
+    batch.insertRow("pin", { ...baseRow, projectId, sequence, ...payload });
   },
-  updateRow(draft, pin, patch) {
-    draft.updateRow("pin", pin, patch);
+  updateRow(batch, pin, patch) {
+    batch.updateRow("pin", pin, patch);
   },
-  validateRow(draft, pin) {
+  validateRow(batch, pin) {
     if (
       pin.hotspotId !== null &&
-      draft.tables.hotspot.get(pin.hotspotId)?.screenId !== pin.screenId
+      batch.tables.hotspot.get(pin.hotspotId)?.screenId !== pin.screenId
     ) {
       throw new ApiError("invalid", "That hotspot isn't on this screen", { field: "hotspotId" });
     }
@@ -32,11 +32,11 @@ export const pinRules: EntityRules<"pin"> = {
 };
 
 export const environmentRules: EntityRules<"environment"> = {
-  createRow(draft, baseRow, payload) {
-    draft.requireRow("project", payload.projectId);
-    draft.insertRow("environment", { ...baseRow, ...payload });
+  createRow(batch, baseRow, payload) {
+    batch.requireRow("project", payload.projectId);
+    batch.insertRow("environment", { ...baseRow, ...payload });
   },
-  updateRow(draft, environment, patch) {
-    draft.updateRow("environment", environment, patch);
+  updateRow(batch, environment, patch) {
+    batch.updateRow("environment", environment, patch);
   },
 };

@@ -26,22 +26,22 @@ function mergeTarget(current: Target, patch: Partial<Target>): Target {
 }
 
 export const hotspotRules: EntityRules<"hotspot"> = {
-  createRow(draft, baseRow, payload) {
-    draft.insertRow("hotspot", {
+  createRow(batch, baseRow, payload) {
+    batch.insertRow("hotspot", {
       ...baseRow,
-      projectId: draft.requireRow("screen", payload.screenId).projectId,
+      projectId: batch.requireRow("screen", payload.screenId).projectId,
       ...payload,
       ...mergeTarget(baseRow, payload),
     });
   },
-  updateRow(draft, hotspot, patch) {
+  updateRow(batch, hotspot, patch) {
     const changesTarget = TARGET_FIELDS.some((field) => field in patch);
-    draft.updateRow("hotspot", hotspot, {
+    batch.updateRow("hotspot", hotspot, {
       ...patch,
       ...(changesTarget && mergeTarget(hotspot, patch)),
     });
   },
-  validateRow(_draft, { x, y, w, h }) {
+  validateRow(_batch, { x, y, w, h }) {
     if (Math.max(x + w, y + h) > 1 + EDGE_TOLERANCE) {
       throw new ApiError("invalid", "Keep the hotspot inside the screen", {
         field: x + w > y + h ? "w" : "h",

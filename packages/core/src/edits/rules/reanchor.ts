@@ -1,23 +1,23 @@
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { getRectRegion, transferRect } from "../../geometry/anchor";
-import type { Draft } from "../draft";
+import type { EditBatch } from "../edit-batch";
 import { pickFields } from "../field-groups";
 
 // Exports of one design at two scales can differ by a rounded pixel.
 const HEIGHT_TOLERANCE_PX = 2;
 
 /** Keeps bars and hotspots at their distance from the top, or from the bottom in the footer. */
-export function reanchorScreen(draft: Draft, source: Screen, target: Screen): void {
-  const hotspots = [...draft.tables.hotspot.values()].filter(
+export function reanchorScreen(batch: EditBatch, source: Screen, target: Screen): void {
+  const hotspots = [...batch.tables.hotspot.values()].filter(
     (hotspot) => hotspot.screenId === source.id && hotspot.deletedAt === null,
   );
   for (const hotspot of hotspots) {
-    if (draft.isExplicit(hotspot.id, "y")) continue;
+    if (batch.isExplicit(hotspot.id, "y")) continue;
     const isBottomAnchored =
       getRectRegion(hotspot, source) === "footer" ||
       (hotspot.sharedId !== null && hotspot.anchor === "bottom");
     const anchor = isBottomAnchored ? "bottom" : "top";
-    draft.updateRow("hotspot", hotspot, transferRect(hotspot, { source, target, anchor }));
+    batch.updateRow("hotspot", hotspot, transferRect(hotspot, { source, target, anchor }));
   }
 
   const scale = target.width / source.width;
@@ -31,7 +31,7 @@ export function reanchorScreen(draft: Draft, source: Screen, target: Screen): vo
     isResized: source.isResized || (hasNewAspectRatio && hotspots.length > 0),
   };
   const derivedFields = Object.keys(derivedValues).filter(
-    (field) => !draft.isExplicit(source.id, field),
+    (field) => !batch.isExplicit(source.id, field),
   );
-  draft.updateRow("screen", target, pickFields(derivedValues, derivedFields));
+  batch.updateRow("screen", target, pickFields(derivedValues, derivedFields));
 }

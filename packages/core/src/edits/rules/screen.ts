@@ -5,30 +5,30 @@ import type { EntityRules } from "./entity-rules";
 import { reanchorScreen } from "./reanchor";
 
 export const screenRules: EntityRules<"screen"> = {
-  createRow(draft, baseRow, { afterId, width, height, ...fields }) {
-    draft.requireRow("project", fields.projectId);
+  createRow(batch, baseRow, { afterId, width, height, ...fields }) {
+    batch.requireRow("project", fields.projectId);
     if (width === undefined || height === undefined) {
       throw new ApiError("invalid", "Give the width and height, or upload the image first", {
         field: "width",
       });
     }
-    const order = getNextOrder(draft, "screen");
-    draft.insertRow("screen", { ...baseRow, width, height, order, ...fields });
-    if (afterId !== undefined) moveRow(draft, "screen", baseRow.id, afterId);
+    const order = getNextOrder(batch, "screen");
+    batch.insertRow("screen", { ...baseRow, width, height, order, ...fields });
+    if (afterId !== undefined) moveRow(batch, "screen", baseRow.id, afterId);
   },
-  updateRow(draft, screen, { afterId, ...fields }) {
+  updateRow(batch, screen, { afterId, ...fields }) {
     const isNewImage = fields.imageKey !== undefined && fields.imageKey !== screen.imageKey;
     const baseScreen = isNewImage ? { ...screen, placeholder: null, imageHash: null } : screen;
-    const updatedScreen = draft.updateRow("screen", baseScreen, fields);
+    const updatedScreen = batch.updateRow("screen", baseScreen, fields);
     if (updatedScreen.width !== screen.width || updatedScreen.height !== screen.height) {
       if (updatedScreen.placeholder !== null) {
         throw new ApiError("invalid", "A screen takes its size from its image", { field: "width" });
       }
-      reanchorScreen(draft, screen, updatedScreen);
+      reanchorScreen(batch, screen, updatedScreen);
     }
-    if (afterId !== undefined) moveRow(draft, "screen", screen.id, afterId);
+    if (afterId !== undefined) moveRow(batch, "screen", screen.id, afterId);
   },
-  validateRow(_draft, screen) {
+  validateRow(_batch, screen) {
     if (screen.width * screen.height > LIMITS.imagePixels) {
       throw new ApiError("invalid", "A screen can have 64 megapixels at most", { field: "height" });
     }

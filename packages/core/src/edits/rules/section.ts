@@ -2,13 +2,13 @@ import { getNextOrder, moveRow } from "../ordering";
 import type { EntityRules } from "./entity-rules";
 
 export const sectionRules: EntityRules<"section"> = {
-  createRow(draft, baseRow, { afterId, ...fields }) {
-    draft.requireRow("project", fields.projectId);
-    draft.insertRow("section", { ...baseRow, order: getNextOrder(draft, "section"), ...fields });
-    if (afterId !== undefined) moveRow(draft, "section", baseRow.id, afterId);
+  createRow(batch, baseRow, { afterId, ...fields }) {
+    batch.requireRow("project", fields.projectId);
+    batch.insertRow("section", { ...baseRow, order: getNextOrder(batch, "section"), ...fields });
+    if (afterId !== undefined) moveRow(batch, "section", baseRow.id, afterId);
   },
-  updateRow(draft, section, { afterId, ...fields }) {
-    draft.updateRow("section", section, fields);
-    if (afterId !== undefined) moveRow(draft, "section", section.id, afterId);
+  updateRow(batch, section, { afterId, ...fields }) {
+    batch.updateRow("section", section, fields);
+    if (afterId !== undefined) moveRow(batch, "section", section.id, afterId);
   },
 };

@@ -20,7 +20,7 @@ type MutableTables<Entities extends EntityName = EntityName> = {
 };
 
 /** A copy-on-write view of a document that journals what one batch of edits writes. */
-export class Draft {
+export class EditBatch {
   readonly scope: Scope;
   readonly tables: Tables;
   readonly timestamp: string;
