@@ -1,3 +1,4 @@
+import { PROTOCOL_NUMBER } from "@taptrail/protocol/protocol-number";
 import type { Route, RouteInput, RouteResponse } from "@taptrail/protocol/route";
 
 export interface CallOptions {
@@ -12,7 +13,7 @@ export interface CallOptions {
 }
 
 export interface Backend {
-  /** Rejects with ApiError when our server answers with one, and with UnreachableError otherwise. */
+  /** Rejects with ApiError or UnreadableReplyError when our server answers, or else UnreachableError. */
   call<R extends Route>(
     route: R,
     input: RouteInput<R>,
@@ -31,5 +32,23 @@ export class UnreachableError extends Error {
 
   constructor(options?: ErrorOptions) {
     super("Can't reach the server. Check your connection and try again.", options);
+  }
+}
+
+function describeUnreadableReply(serverProtocol: number): string {
+  if (serverProtocol > PROTOCOL_NUMBER) return "The server is newer than this app. Update the app.";
+  if (serverProtocol < PROTOCOL_NUMBER)
+    return "This app is newer than the server. Ask whoever runs the server to update it.";
+  return "The server's reply couldn't be read. Update the app and the server.";
+}
+
+/** A reply from a Taptrail server that this release's schemas reject. */
+export class UnreadableReplyError extends Error {
+  override readonly name = "UnreadableReplyError";
+  readonly serverProtocol: number;
+
+  constructor(serverProtocol: number, options?: ErrorOptions) {
+    super(describeUnreadableReply(serverProtocol), options);
+    this.serverProtocol = serverProtocol;
   }
 }

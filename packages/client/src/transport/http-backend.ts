@@ -1,4 +1,5 @@
 import { ApiError, ERROR_STATUS } from "@taptrail/protocol/errors";
+import { PROTOCOL_HEADER } from "@taptrail/protocol/protocol-number";
 import {
   errorBodySchema,
   isAbsentSchema,
@@ -7,7 +8,13 @@ import {
 } from "@taptrail/protocol/route";
 import axios, { type AxiosResponse } from "axios";
 import { z } from "zod";
-import { UnreachableError, type Backend, type CallOptions, type ServerAccess } from "./backend";
+import {
+  UnreachableError,
+  UnreadableReplyError,
+  type Backend,
+  type CallOptions,
+  type ServerAccess,
+} from "./backend";
 import { buildRoutePath } from "./route-path";
 
 const DEFAULT_TIMEOUT_MS = 30_000;
@@ -18,21 +25,29 @@ interface CallInput {
   body?: unknown;
 }
 
+function createReplyError({ headers }: AxiosResponse<unknown>, cause?: unknown): Error {
+  const serverProtocol = Number(headers[PROTOCOL_HEADER.toLowerCase()]);
+  return serverProtocol > 0
+    ? new UnreadableReplyError(serverProtocol, { cause })
+    : new UnreachableError({ cause });
+}
+
 function parseResponse<R extends Route>(
   route: R,
-  { status, data }: AxiosResponse<unknown>,
+  response: AxiosResponse<unknown>,
 ): RouteResponse<R> {
+  const { status, data } = response;
   const isSuccess = isAbsentSchema(route.response)
     ? status === (route.status ?? 204)
     : status < 300;
   if (isSuccess) {
     const result = z.safeParse<R["response"]>(route.response, data);
     if (result.success) return result.data;
-    throw new UnreachableError({ cause: result.error });
+    throw createReplyError(response, result.error);
   }
   const body = errorBodySchema.safeParse(data).data;
   if (body && ERROR_STATUS[body.code] === status) throw new ApiError(body.code, body.message, body);
-  throw new UnreachableError();
+  throw createReplyError(response);
 }
 
 export function createHttpBackend({ serverUrl, token }: ServerAccess): Backend {

@@ -1,3 +1,4 @@
+import { PROTOCOL_HEADER, PROTOCOL_NUMBER } from "@taptrail/protocol/protocol-number";
 import compression from "compression";
 import express, { type Express } from "express";
 import type { ServerContext } from "../context";
@@ -18,6 +19,10 @@ export function createApp(context: ServerContext, routeHandlers: RouteHandler[])
   const app = express();
   app.set("trust proxy", context.trustProxy);
   app.set("etag", false);
+  app.use((_request, response, next) => {
+    response.set(PROTOCOL_HEADER, String(PROTOCOL_NUMBER));
+    next();
+  });
   app.use(
     createRequestLog(context.logger),
     createSecurityHeaders(context.publicUrl),
