@@ -1,6 +1,7 @@
 import type { QueryClient } from "@tanstack/query-core";
 import { createDocumentLog } from "./documents/document-log";
 import { DocumentStore } from "./documents/document-store";
+import { openDraftStore, type DraftStore } from "./drafts/draft-store";
 import { createDispatch, type Dispatch } from "./edits/dispatch";
 import { createEditHistory, type EditHistory } from "./edits/edit-history";
 import { createEditQueue } from "./edits/edit-queue";
@@ -37,6 +38,7 @@ export interface SyncClient extends Pick<SyncClientDependencies, "backend" | "st
   opStore: OpStore;
   views: OptimisticViews;
   history: EditHistory;
+  drafts: DraftStore;
   /** Queues edits without an undo step. Gestures use `history.applyEdits`. */
   dispatch: Dispatch;
   connected: Emitter;
@@ -65,9 +67,10 @@ export async function openSyncClient(dependencies: SyncClientDependencies): Prom
   const connected = createEmitter();
   const orgRemoved = createEmitter<string>();
 
-  const [clientId, stopPersistence] = await Promise.all([
+  const [clientId, stopPersistence, drafts] = await Promise.all([
     loadClientId(dependencies),
     persistQueries(queryClient, storage),
+    openDraftStore(storage),
     opStore.reload(),
   ]);
   await Promise.all(
@@ -122,6 +125,7 @@ export async function openSyncClient(dependencies: SyncClientDependencies): Prom
     documents,
     opStore,
     views,
+    drafts,
     dispatch,
     connected,
     orgRemoved,

@@ -24,7 +24,7 @@ function normalizeEdit(edit: Edit): Edit {
   return parseInput(editSchema, JSON.parse(JSON.stringify(edit)));
 }
 
-/** Adds the version that the author saw, and the rest of each field group that the edit touches. */
+/** Defaults `version` to the one on screen, and adds the rest of each field group that is touched. */
 function completeEdit(edit: Edit, tables: Tables): Edit {
   const row = tables[edit.entity].get(edit.id);
   if (edit.op !== "update" || !row) return edit;
@@ -33,7 +33,7 @@ function completeEdit(edit: Edit, tables: Tables): Edit {
   );
   return editSchema.parse({
     ...edit,
-    version: row.version,
+    version: edit.version ?? row.version,
     payload: { ...pickFields(row, fields), ...edit.payload },
   });
 }

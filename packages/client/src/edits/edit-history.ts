@@ -1,4 +1,4 @@
-import { invertStep, type UndoStep } from "@taptrail/core/edits/invert";
+import { invertStep, mergeUndoSteps, type UndoStep } from "@taptrail/core/edits/invert";
 import type { Scope } from "@taptrail/protocol/changes";
 import type { Edit } from "@taptrail/protocol/edits";
 import { createStore, type StoreApi } from "zustand/vanilla";
@@ -20,7 +20,8 @@ export type RevertResult = "reverted" | "superseded" | "empty";
 /** Applies gestures and keeps undo and redo stacks per document. An undo is an ordinary op. */
 export interface EditHistory {
   state: StoreApi<Record<string, Stacks>>;
-  applyEdits(scope: Scope, edits: readonly Edit[]): UndoStep;
+  /** While `openStep` is still the latest step, `edits` become part of it. */
+  applyEdits(scope: Scope, edits: readonly Edit[], openStep?: UndoStep): UndoStep;
   /** Reverts `step`, by default the latest. */
   undo(scope: Scope, step?: UndoStep): RevertResult;
   redo(scope: Scope): RevertResult;
@@ -54,9 +55,12 @@ export function createEditHistory(dispatch: Dispatch, views: OptimisticViews): E
 
   return {
     state,
-    applyEdits(scope, edits) {
-      const step = dispatch(scope, edits);
-      setStack(scope, "undo", [...getStacks(scope).undo, step]);
+    applyEdits(scope, edits, openStep) {
+      const newStep = dispatch(scope, edits);
+      const { undo } = getStacks(scope);
+      const isMerged = openStep !== undefined && openStep === undo.at(-1);
+      const step = isMerged ? mergeUndoSteps(openStep, newStep) : newStep;
+      setStack(scope, "undo", [...(isMerged ? undo.slice(0, -1) : undo), step]);
       setStack(scope, "redo", []);
       return step;
     },

@@ -59,6 +59,20 @@ export function createUndoStep(before: Tables, { tables, writes }: EditResult): 
   return { writes, reorderings };
 }
 
+/** One step that reverts both `first` and `second`, which directly followed it. */
+export function mergeUndoSteps(first: UndoStep, second: UndoStep): UndoStep {
+  const writes = new Map<string, RowWrite>();
+  for (const write of [...first.writes, ...second.writes]) {
+    const key = `${write.entity}.${write.after.id}`;
+    const { before, fields } = writes.get(key) ?? write;
+    writes.set(key, { ...write, before, fields: new Set([...fields, ...write.fields]) });
+  }
+  return {
+    writes: [...writes.values()],
+    reorderings: [...second.reorderings, ...first.reorderings],
+  };
+}
+
 function invertReordering(
   { entity, movedIds, idsBefore, idsAfter }: Reordering,
   tables: Tables,
@@ -86,7 +100,15 @@ function invertFields({ entity, after, fields }: RowWrite, before: Row, current:
     groups.flatMap((group) => group.fields),
   );
   if (Object.keys(payload).length === 0) return [];
-  return [editSchema.parse({ op: "update", entity, id: after.id, payload, propagate: false })];
+  // A default that no update can write, such as a test's empty task, is not restored.
+  const edit = editSchema.safeParse({
+    op: "update",
+    entity,
+    id: after.id,
+    payload,
+    propagate: false,
+  });
+  return edit.success ? [edit.data] : [];
 }
 
 /** Ids of rows that hold live children which `step` did not write. Only a create needs them. */

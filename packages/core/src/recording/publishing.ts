@@ -6,7 +6,7 @@ import { createPrototype, type Prototype } from "../play/prototype";
 type TestScreens = Pick<Test, "startScreenId" | "goalScreenId">;
 
 export interface PublishProblem {
-  field: keyof TestScreens;
+  field: keyof TestScreens | "task";
   /** User-facing text. */
   message: string;
 }
@@ -29,7 +29,7 @@ function describeGoalProblem(view: ProjectView, test: TestScreens): string | nul
   return `“${goal.name}” can't be reached from the start screen. Link to it with a hotspot or a timer, or choose another goal.`;
 }
 
-export function findPublishProblem(view: ProjectView, test: TestScreens): PublishProblem | null {
+function findScreenProblem(view: ProjectView, test: TestScreens): PublishProblem | null {
   const field = "startScreenId";
   if (view.screens.length === 0) return { field, message: "Add a screen to the project first." };
   const screenIds = [...findReachableScreens(view, test.startScreenId).keys()];
@@ -44,4 +44,12 @@ export function findPublishProblem(view: ProjectView, test: TestScreens): Publis
     field,
     message: `The image of “${uploadingScreen.name}” is still uploading. Publish once it has arrived.`,
   };
+}
+
+export function findPublishProblem(
+  view: ProjectView,
+  test: TestScreens & Pick<Test, "task">,
+): PublishProblem | null {
+  const taskProblem = { field: "task", message: "Describe the task" } as const;
+  return findScreenProblem(view, test) ?? (test.task.trim() === "" ? taskProblem : null);
 }

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { createRequiredTextSchema, idSchema, timestampSchema } from "../fields";
+import { createRequiredTextSchema, createTextSchema, idSchema, timestampSchema } from "../fields";
 import { LIMITS } from "../limits";
 import { defineEntity } from "./descriptor";
 import { projectRowSchema } from "./row";
@@ -15,15 +15,16 @@ export const testFormSchema = z.object({
 
 export const testSchema = projectRowSchema.extend({
   ...testFormSchema.shape,
+  /** Empty until one is written. Publishing requires it. */
+  task: createTextSchema(LIMITS.taskLength),
   status: z.enum(["draft", "live", "closed"]),
   linkToken: z.string().nullable(),
   createdAt: timestampSchema,
 });
-export const testPatchSchema = testFormSchema.partial();
+const testPatchSchema = testFormSchema.partial();
 const testCreateSchema = testPatchSchema.extend({
   projectId: idSchema,
   title: testFormSchema.shape.title,
-  task: testFormSchema.shape.task,
 });
 
 export type Test = z.infer<typeof testSchema>;
@@ -31,6 +32,7 @@ export type Test = z.infer<typeof testSchema>;
 export const testEntity = defineEntity({
   schemas: { row: testSchema, create: testCreateSchema, patch: testPatchSchema },
   defaults: {
+    task: "",
     goalScreenId: null,
     voiceEnabled: false,
     showHints: true,

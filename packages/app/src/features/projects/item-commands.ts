@@ -1,16 +1,16 @@
-import { nameSchema } from "@taptrail/protocol/fields";
+import type { Scope } from "@taptrail/protocol/changes";
 import FolderInput from "lucide-react-native/icons/folder-input";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash-2";
+import { promptRename } from "@/features/drafts/prompt-rename";
 import type { Command } from "@/ui/command";
-import { promptText } from "@/ui/overlays/prompt";
 import { openMoveSheet } from "./move-sheet";
 
 interface ItemActions {
   noun: "project" | "folder";
   row: { id: string; orgId: string; name: string };
   parentId: string | null;
-  renameItem(name: string): void;
+  scope: Scope;
   /** Returns false when the move was refused. */
   moveItem(folderId: string | null, undoMessage: string): boolean;
   deleteItem(): void;
@@ -21,7 +21,7 @@ export function createItemCommands({
   noun,
   row,
   parentId,
-  renameItem,
+  scope,
   moveItem,
   deleteItem,
 }: ItemActions): Record<"rename" | "move" | "remove", Command> {
@@ -30,15 +30,7 @@ export function createItemCommands({
       id: `rename-${noun}`,
       label: `Rename ${noun}`,
       icon: Pencil,
-      run: () =>
-        promptText({
-          title: `Rename ${noun}`,
-          label: "Name",
-          submitLabel: "Rename",
-          initialValue: row.name,
-          schema: nameSchema,
-          onSubmit: (name) => name !== row.name && renameItem(name),
-        }),
+      run: () => promptRename(scope, noun, row.id),
     },
     move: {
       id: `move-${noun}`,

@@ -19,7 +19,7 @@ export function useFolderCommands(folder: Folder): Command[] {
     noun: "folder",
     row: folder,
     parentId: folder.parentId,
-    renameItem: (name) => updateFolder({ name }),
+    scope,
     moveItem: (parentId, undoMessage) => updateFolder({ parentId }, undoMessage),
     deleteItem: () =>
       applyEdits(scope, [{ op: "delete", entity: "folder", id }], {

@@ -54,7 +54,7 @@ export function useProjectCommands(project: Project, onDeleted?: () => void): Co
     noun: "project",
     row: project,
     parentId: project.folderId,
-    renameItem: (newName) => updateProject({ name: newName }),
+    scope,
     moveItem: (folderId, undoMessage) => updateProject({ folderId }, undoMessage),
     deleteItem: () => deleteProject().catch(showErrorToast),
   });

@@ -5,6 +5,7 @@ const EMPTY_QUEUE = {
   editCount: 0,
   uploadCount: 0,
   refusedCount: 0,
+  invalidDraftCount: 0,
   isStalled: false,
   hasStorageFailure: false,
 };
@@ -15,6 +16,7 @@ test.each([
   [{ editCount: 2 }, "Saving…"],
   [{ editCount: 1, uploadCount: 3 }, "Saving 3 images…"],
   [{ editCount: 2, uploadCount: 1, isStalled: true }, "3 changes waiting"],
+  [{ invalidDraftCount: 1 }, "1 change not saved"],
   [{ refusedCount: 1 }, "1 change refused"],
   [{ editCount: 1, isStalled: true, hasStorageFailure: true }, "1 change not saved"],
 ])("%j reads %j", (summary, expected) => {

@@ -4,6 +4,8 @@ export interface QueueSummary {
   editCount: number;
   uploadCount: number;
   refusedCount: number;
+  /** Open fields whose text a rule has refused. */
+  invalidDraftCount: number;
   /** True while offline, or while a queue waits to retry. */
   isStalled: boolean;
   hasStorageFailure: boolean;
@@ -28,6 +30,8 @@ export function getSaveState(summary: QueueSummary): SaveState {
   const { editCount, uploadCount, refusedCount, isStalled, hasStorageFailure } = summary;
   const pendingCount = editCount + uploadCount;
   if (hasStorageFailure && isStalled) return describeChanges("failed", pendingCount, "not saved");
+  if (summary.invalidDraftCount > 0)
+    return describeChanges("failed", summary.invalidDraftCount, "not saved");
   if (refusedCount > 0) return describeChanges("failed", refusedCount, "refused");
   if (pendingCount === 0) return { kind: "saved", label: "All changes saved", shortLabel: "Saved" };
   if (isStalled) return describeChanges("waiting", pendingCount, "waiting");

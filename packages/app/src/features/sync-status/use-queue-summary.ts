@@ -1,3 +1,4 @@
+import type { DraftStatus } from "@taptrail/client/drafts/draft-store";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { useClient, useIsOnline } from "@/data/account";
@@ -17,13 +18,21 @@ function useIsOpOverdue(opId: string | undefined): boolean {
   return opId === overdueOpId;
 }
 
+function useDraftCount(status: DraftStatus): number {
+  return useStore(
+    useClient().drafts.statuses,
+    (statuses) => Object.values(statuses).filter((other) => other === status).length,
+  );
+}
+
 export function useQueueSummary(): QueueSummary {
   const { pendingOps, refusedOps, hasStorageFailure } = useStore(useClient().opStore.state);
   const uploads = useUploadSummary();
   const isOnline = useIsOnline();
   const isOverdue = useIsOpOverdue(pendingOps[0]?.id);
   return {
-    editCount: pendingOps.length,
+    editCount: pendingOps.length + useDraftCount("saving"),
+    invalidDraftCount: useDraftCount("refused"),
     uploadCount: uploads.pendingCount,
     refusedCount: refusedOps.length + uploads.refusals.length,
     isStalled: !isOnline || isOverdue || uploads.stalledCount > 0,

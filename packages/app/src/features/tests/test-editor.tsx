@@ -5,8 +5,8 @@ import { router } from "expo-router";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Eye from "lucide-react-native/icons/eye";
 import Info from "lucide-react-native/icons/info";
-import type { ReactNode } from "react";
-import { useWatch } from "react-hook-form";
+import { useState, type ReactNode } from "react";
+import { useStore } from "zustand";
 import { useIsOnline } from "@/data/account";
 import { useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
@@ -22,7 +22,7 @@ import { StatusPill } from "./status-pill";
 import { TestFields } from "./test-fields";
 import { useStatusChange } from "./use-status-change";
 import { useTestCommands } from "./use-test-commands";
-import { useTestForm } from "./use-test-form";
+import { useTestDraft } from "./use-test-draft";
 
 function DraftActions({ test }: { test: Test }): ReactNode {
   const commands = useTestCommands(test, () => router.dismissTo(paths.tests(test.projectId)));
@@ -58,25 +58,32 @@ export function TestEditor({ testId, test }: { testId: string; test?: Test }): R
   const { project } = view;
   const isCompact = useIsCompact();
   const publishing = useStatusChange(publishTestRoute, testId);
-  const testForm = useTestForm(testId, test);
-  const { control, handleSubmit } = testForm.form;
-  const [startScreenId, goalScreenId] = useWatch({
-    control,
-    name: ["startScreenId", "goalScreenId"],
-  });
-  const problem = findPublishProblem(view, { startScreenId, goalScreenId });
+  const draft = useTestDraft(testId);
+  const { values } = useStore(draft.state);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const problem = findPublishProblem(view, values);
+  // An empty task is no fault while the test is being written.
+  const visibleProblem = problem?.field === "task" && !isSubmitted ? null : problem;
 
-  const previewTest = handleSubmit(() => {
-    testForm.saveChanges();
-    if (view.screensById.has(startScreenId ?? ""))
+  /** Returns false when a field shows why the test cannot be used. */
+  function submitFields(): boolean {
+    setIsSubmitted(true);
+    const refusal = draft.finishEditing();
+    return !refusal && problem?.field !== "task";
+  }
+
+  function previewTest(): void {
+    if (!submitFields()) return;
+    if (values.task && view.screensById.has(values.startScreenId ?? ""))
       router.push(paths.testPreview(project.id, testId));
     else showErrorToast(problem?.message);
-  });
-  const publishTest = handleSubmit(() => {
-    testForm.saveChanges();
+  }
+
+  function publishTest(): void {
+    if (!submitFields()) return;
     if (problem) showErrorToast(problem.message);
     else publishing.mutate();
-  });
+  }
 
   const buttons = (
     <>
@@ -104,7 +111,7 @@ export function TestEditor({ testId, test }: { testId: string; test?: Test }): R
       }
     >
       <ScrollColumn>
-        <TestFields testForm={testForm} problem={problem} />
+        <TestFields draft={draft} problem={visibleProblem} />
         <PublishNotice />
       </ScrollColumn>
     </Page>

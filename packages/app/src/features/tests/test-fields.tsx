@@ -1,64 +1,65 @@
+import type { Draft } from "@taptrail/client/drafts/draft";
 import type { PublishProblem } from "@taptrail/core/recording/publishing";
 import { LIMITS } from "@taptrail/protocol/limits";
 import type { ReactNode } from "react";
-import { useController, type FieldPathByValue } from "react-hook-form";
+import { useStore } from "zustand";
+import { RemoteChangeNotice } from "@/features/drafts/remote-change-notice";
 import { ScreenField } from "@/features/screen-picker/screen-field";
 import { Card, CardBody } from "@/ui/card";
 import { Switch } from "@/ui/controls/switch";
 import { TextField } from "@/ui/controls/text-field";
-import type { TestForm, TestValues } from "./use-test-form";
+import type { TestValues } from "./use-test-draft";
 
-function useTextProps({ form, saveChanges }: TestForm, name: FieldPathByValue<TestValues, string>) {
-  const { field, fieldState } = useController({ control: form.control, name });
+function useTextProps(draft: Draft<TestValues>, name: "title" | "task") {
+  const { values, errors } = useStore(draft.state);
   return {
-    value: field.value,
-    error: fieldState.error?.message,
-    onChangeText: field.onChange,
-    onBlur() {
-      field.onBlur();
-      saveChanges();
-    },
+    value: values[name],
+    error: errors[name],
+    onFocus: () => draft.beginEditing(),
+    onChangeText: (text: string) => draft.setValues({ [name]: text }),
+    onBlur: () => draft.finishEditing(),
   };
 }
 
-function useChoiceProps<Name extends keyof TestValues>(
-  { form, saveChanges }: TestForm,
-  name: Name,
-) {
-  const { field } = useController({ control: form.control, name });
+function useChoiceProps<Name extends keyof TestValues>(draft: Draft<TestValues>, name: Name) {
   return {
-    value: field.value,
+    value: useStore(draft.state, ({ values }) => values[name]),
     onChange(value: TestValues[Name]) {
-      field.onChange(value);
-      saveChanges();
+      draft.beginEditing();
+      draft.setValues({ [name]: value });
+      draft.finishEditing();
     },
   };
 }
 
 interface TestFieldsProps {
-  testForm: TestForm;
+  draft: Draft<TestValues>;
   problem: PublishProblem | null;
 }
 
-export function TestFields({ testForm, problem }: TestFieldsProps): ReactNode {
-  const title = useTextProps(testForm, "title");
-  const task = useTextProps(testForm, "task");
-  const startScreen = useChoiceProps(testForm, "startScreenId");
-  const goalScreen = useChoiceProps(testForm, "goalScreenId");
-  const voice = useChoiceProps(testForm, "voiceEnabled");
-  const hints = useChoiceProps(testForm, "showHints");
+export function TestFields({ draft, problem }: TestFieldsProps): ReactNode {
+  const { remoteValues } = useStore(draft.state);
+  const title = useTextProps(draft, "title");
+  const task = useTextProps(draft, "task");
+  const startScreen = useChoiceProps(draft, "startScreenId");
+  const goalScreen = useChoiceProps(draft, "goalScreenId");
+  const voice = useChoiceProps(draft, "voiceEnabled");
+  const hints = useChoiceProps(draft, "showHints");
   const getProblem = (field: PublishProblem["field"]): string | undefined =>
     problem?.field === field ? problem.message : undefined;
   return (
     <>
       <TextField {...title} label="Title" hint="Testers see this too." />
+      <RemoteChangeNotice text={remoteValues.title} />
       <TextField
         {...task}
         label="Task"
         placeholder="You want a weekend away in May. Find a place you like and book it."
         hint={`Say what to achieve, not what to tap. ${[...task.value].length} of ${LIMITS.taskLength} characters.`}
+        error={task.error ?? getProblem("task")}
         lineCount={4}
       />
+      <RemoteChangeNotice text={remoteValues.task} />
       <ScreenField {...startScreen} label="Start screen" error={getProblem("startScreenId")} />
       <ScreenField
         {...goalScreen}

@@ -9,10 +9,10 @@ import { useIsOnline } from "@/data/account";
 import { usePermission, useProject } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { useApplyEdits } from "@/data/use-apply-edits";
+import { promptRename } from "@/features/drafts/prompt-rename";
 import { generateId } from "@/platform/generate-id";
 import type { Command } from "@/ui/command";
 import { confirmAction } from "@/ui/overlays/confirm";
-import { promptText } from "@/ui/overlays/prompt";
 import { useStatusChange } from "./use-status-change";
 
 type TestCommands = Partial<Record<"rename" | "runAgain" | "close" | "delete", Command>>;
@@ -25,18 +25,6 @@ export function useTestCommands(test: Test, onDeleted?: () => void): TestCommand
   const isOnline = useIsOnline();
   const applyEdits = useApplyEdits();
   const closing = useStatusChange(closeTestRoute, id);
-
-  function promptForTitle(): void {
-    promptText({
-      title: "Rename test",
-      label: "Title",
-      submitLabel: "Rename",
-      initialValue: title,
-      schema: testFormSchema.shape.title,
-      onSubmit: (text) =>
-        applyEdits([{ op: "update", entity: "test", id, payload: { title: text } }]),
-    });
-  }
 
   function runAgain(): void {
     const draftId = generateId();
@@ -78,7 +66,12 @@ export function useTestCommands(test: Test, onDeleted?: () => void): TestCommand
 
   if (!canEdit) return {};
   return {
-    rename: { id: "rename", label: "Rename", icon: Pencil, run: promptForTitle },
+    rename: {
+      id: "rename",
+      label: "Rename",
+      icon: Pencil,
+      run: () => promptRename({ kind: "project", id: projectId }, "test", id),
+    },
     ...(status !== "draft" && {
       runAgain: {
         id: "run-again",

@@ -7,8 +7,8 @@ import { useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { useAddScreens } from "@/features/add-screens/use-add-screens";
+import { promptRename } from "@/features/drafts/prompt-rename";
 import { deleteScreens } from "@/features/project/commands/delete-screens";
-import { promptRename } from "@/features/project/commands/prompt-name";
 import type { Command } from "@/ui/command";
 import { openScreen } from "../navigation/open-screen";
 import { useEditor } from "../state/editor-context";
@@ -38,7 +38,7 @@ export function useScreenCommands(): ScreenCommands {
       label: "Rename screen",
       icon: Pencil,
       shortcuts: ["f2"],
-      run: () => promptRename("screen", screen, applyEdits),
+      run: () => promptRename({ kind: "project", id: screen.projectId }, "screen", screen.id),
     },
     setAsStart: {
       id: "set-start-screen",

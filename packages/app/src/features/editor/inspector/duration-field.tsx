@@ -1,16 +1,19 @@
 import { LIMITS } from "@taptrail/protocol/limits";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
+import { NumberField } from "@/features/drafts/number-field";
 import { Field } from "@/ui/controls/field";
-import { NumberField } from "@/ui/controls/number-field";
 import { Slider } from "@/ui/controls/slider";
 import { Column, Row } from "@/ui/stack";
+import { useEditor } from "../state/editor-context";
 import { useEditorEdits } from "../state/use-editor-edits";
+import { createHotspotSource } from "./field-sources";
 
 const STEP_MS = 50;
 
 export function DurationField({ value }: { value: number }): ReactNode {
-  const { updateSelection, commitSelection } = useEditorEdits();
+  const { selection } = useEditor();
+  const { updateSelection } = useEditorEdits();
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
   return (
     <Field label="Duration">
@@ -31,8 +34,13 @@ export function DurationField({ value }: { value: number }): ReactNode {
             label="Duration"
             isLabelHidden
             unit="ms"
-            value={draggedValue ?? value}
-            onCommit={(durationMs) => commitSelection({ durationMs })}
+            previewValue={draggedValue}
+            source={createHotspotSource(
+              selection,
+              "durationMs",
+              (hotspot) => hotspot.durationMs,
+              (durationMs) => ({ durationMs }),
+            )}
           />
         </Column>
       </Row>

@@ -1,10 +1,10 @@
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { NumberField } from "@/ui/controls/number-field";
+import { NumberField } from "@/features/drafts/number-field";
 import { Row } from "@/ui/stack";
 import { useEditor } from "../state/editor-context";
-import { useEditorEdits } from "../state/use-editor-edits";
+import { createHotspotSource } from "./field-sources";
 
 const FIELD_ROWS = [
   [
@@ -20,17 +20,20 @@ const FIELD_ROWS = [
 /** The hotspot's rectangle in image pixels, for exact values and for use without a pointer. */
 export function PositionFields({ hotspot }: { hotspot: Hotspot }): ReactNode {
   const { screen } = useEditor();
-  const { commitSelection } = useEditorEdits();
   return FIELD_ROWS.map((fields) => (
     <Row key={fields[0].field} gap={12} style={styles.row}>
       {fields.map(({ field, label, dimension }) => (
         <NumberField
-          key={field}
+          key={`${field}/${screen[dimension]}`}
           fill
           label={label}
           unit="px"
-          value={Math.round(hotspot[field] * screen[dimension])}
-          onCommit={(valuePx) => commitSelection({ [field]: valuePx / screen[dimension] })}
+          source={createHotspotSource(
+            [hotspot],
+            field,
+            (row) => Math.round(row[field] * screen[dimension]),
+            (valuePx) => ({ [field]: valuePx / screen[dimension] }),
+          )}
         />
       ))}
     </Row>

@@ -3,11 +3,12 @@ import Flag from "lucide-react-native/icons/flag";
 import ImageUp from "lucide-react-native/icons/image-up";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
+import { DraftField } from "@/features/drafts/draft-field";
+import { NumberField } from "@/features/drafts/number-field";
+import { createNameSource } from "@/features/drafts/prompt-rename";
 import { Divider } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
-import { DraftField } from "@/ui/controls/draft-field";
 import { Field } from "@/ui/controls/field";
-import { NumberField } from "@/ui/controls/number-field";
 import { Menu } from "@/ui/overlays/menu";
 import { Pill } from "@/ui/pill";
 import { Column, Row } from "@/ui/stack";
@@ -15,17 +16,16 @@ import { Text } from "@/ui/text";
 import { CommandButton } from "../commands/command-button";
 import { useScreenCommands } from "../commands/use-screen-commands";
 import { useEditor } from "../state/editor-context";
-import { useEditorEdits } from "../state/use-editor-edits";
+import { createScreenSource } from "./field-sources";
 import { TimerFields } from "./timer-fields";
 
 export function ScreenSettings(): ReactNode {
   const { screen } = useEditor();
-  const { commitScreen } = useEditorEdits();
   const { setAsStart, applyBars, replaceCommands } = useScreenCommands();
   return (
     <Column gap={16}>
       <Column>
-        <DraftField label="Name" value={screen.name} onCommit={(name) => commitScreen({ name })} />
+        <DraftField label="Name" source={createNameSource("screen", screen.id)} />
         {setAsStart.isDisabled ? (
           <Pill tone="accent" icon={Flag} label="Start screen" />
         ) : (
@@ -41,8 +41,12 @@ export function ScreenSettings(): ReactNode {
               fill
               label={`${BAR_LABELS[bar]} height`}
               unit="px"
-              value={screen[bar]}
-              onCommit={(heightPx) => commitScreen({ [bar]: heightPx })}
+              source={createScreenSource(
+                screen,
+                bar,
+                (row) => row[bar],
+                (heightPx) => ({ [bar]: heightPx }),
+              )}
             />
           ))}
         </Row>

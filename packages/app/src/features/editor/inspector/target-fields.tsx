@@ -1,14 +1,15 @@
 import { getCommonValue } from "@taptrail/core/editor/descriptions";
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import { useState, type ReactNode } from "react";
+import { DraftField } from "@/features/drafts/draft-field";
 import { ScreenPicker } from "@/features/screen-picker/screen-picker";
-import { DraftField } from "@/ui/controls/draft-field";
 import { SegmentedControl, type Option } from "@/ui/controls/segmented-control";
 import { useIsCompact } from "@/ui/density";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { useEditor } from "../state/editor-context";
 import { useEditorEdits } from "../state/use-editor-edits";
+import { createHotspotSource } from "./field-sources";
 
 type TargetType = Hotspot["targetType"];
 
@@ -24,7 +25,7 @@ const GRID_MAX_HEIGHT = 380;
 export function TargetFields(): ReactNode {
   const isCompact = useIsCompact();
   const { selection } = useEditor();
-  const { updateSelection, commitSelection } = useEditorEdits();
+  const { updateSelection } = useEditorEdits();
   const [pendingType, setPendingType] = useState<TargetType | null>(null);
   const targetType = pendingType ?? getCommonValue(selection, "targetType") ?? "screen";
   const targetId = getCommonValue(selection, "targetId");
@@ -70,14 +71,14 @@ export function TargetFields(): ReactNode {
           autoCapitalize="none"
           autoCorrect={false}
           autoFocus={pendingType === "url"}
-          value={getCommonValue(selection, "url") ?? ""}
+          source={createHotspotSource(
+            selection,
+            "url",
+            (hotspot) => hotspot.url ?? "",
+            (text) => ({ targetType: "url", url: text.trim() || null }),
+          )}
           // Keeps the field on show if a teammate changes the target during the typing.
           onFocus={() => setPendingType("url")}
-          onCommit={(text) => {
-            const message = commitSelection({ targetType: "url", url: text.trim() || null });
-            if (!message) setPendingType(null);
-            return message;
-          }}
         />
       )}
     </Column>

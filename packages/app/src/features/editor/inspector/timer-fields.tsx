@@ -2,13 +2,14 @@ import type { Patch } from "@taptrail/protocol/entities/registry";
 import { LIMITS } from "@taptrail/protocol/limits";
 import { useState, type ReactNode } from "react";
 import { useProject } from "@/data/page-scope";
+import { NumberField } from "@/features/drafts/number-field";
 import { ScreenField } from "@/features/screen-picker/screen-field";
 import { ScreenPickerSheet } from "@/features/screen-picker/screen-picker-sheet";
-import { NumberField } from "@/ui/controls/number-field";
 import { Switch } from "@/ui/controls/switch";
 import { Column } from "@/ui/stack";
 import { useEditor } from "../state/editor-context";
 import { useEditorEdits } from "../state/use-editor-edits";
+import { createScreenSource } from "./field-sources";
 
 const DEFAULT_TIMER_MS = 2000;
 
@@ -16,7 +17,7 @@ export function TimerFields(): ReactNode {
   const screens = useProject((view) => view.screens);
   const screensById = useProject((view) => view.screensById);
   const { screen } = useEditor();
-  const { updateScreen, commitScreen } = useEditorEdits();
+  const { updateScreen } = useEditorEdits();
   const [isAskingForTarget, setIsAskingForTarget] = useState(false);
   const otherScreens = screens.filter(({ id }) => id !== screen.id);
   const target = screensById.get(screen.timerTargetId ?? "");
@@ -55,8 +56,12 @@ export function TimerFields(): ReactNode {
           <NumberField
             label="Moves on after"
             unit="s"
-            value={screen.timerMs / 1000}
-            onCommit={(seconds) => commitScreen({ timerMs: Math.round(seconds * 1000) })}
+            source={createScreenSource(
+              screen,
+              "timerMs",
+              ({ timerMs }) => (timerMs ?? DEFAULT_TIMER_MS) / 1000,
+              (seconds) => ({ timerMs: Math.round(seconds * 1000) }),
+            )}
           />
           <ScreenField
             label="Moves on to"

@@ -13,15 +13,13 @@ import { useApplyEdits } from "@/data/use-apply-edits";
 import { generateId } from "@/platform/generate-id";
 import { useEditor } from "./editor-context";
 
-/** Each call is one undo step. The `commit` forms return a refusal's message for a field to show. */
+/** Each call is one undo step. */
 interface EditorEdits {
   createHotspot(rect: Rect): void;
   createCopies(hotspots: readonly Hotspot[]): void;
   updateRects(hotspots: readonly Hotspot[]): void;
   updateSelection(patch: Patch<"hotspot">): void;
-  commitSelection(patch: Patch<"hotspot">): string | undefined;
   updateScreen(patch: Patch<"screen">): void;
-  commitScreen(patch: Patch<"screen">): string | undefined;
 }
 
 export function useEditorEdits(): EditorEdits {
@@ -33,16 +31,6 @@ export function useEditorEdits(): EditorEdits {
     if (applyEdits(edits)) store.selectHotspots(listIds(edits));
   }
 
-  function commitEdits(edits: Edit[]): string | undefined {
-    let message: string | undefined;
-    applyEdits(edits, { onRefused: (error) => (message = error.message) });
-    return message;
-  }
-
-  function buildScreenEdits(payload: Patch<"screen">): Edit[] {
-    return [{ op: "update", entity: "screen", id: screen.id, payload }];
-  }
-
   return {
     createHotspot: (rect) =>
       applyAndSelect([buildCreateEdit(generateId(), { ...rect, screenId: screen.id })]),
@@ -50,8 +38,7 @@ export function useEditorEdits(): EditorEdits {
       applyAndSelect(buildCopyEdits(view, hotspots, screen.id, generateId)),
     updateRects: (hotspots) => applyAndSelect(buildRectEdits(hotspots)),
     updateSelection: (patch) => applyEdits(buildUpdateEdits(selection, patch)),
-    commitSelection: (patch) => commitEdits(buildUpdateEdits(selection, patch)),
-    updateScreen: (patch) => applyEdits(buildScreenEdits(patch)),
-    commitScreen: (patch) => commitEdits(buildScreenEdits(patch)),
+    updateScreen: (payload) =>
+      applyEdits([{ op: "update", entity: "screen", id: screen.id, payload }]),
   };
 }

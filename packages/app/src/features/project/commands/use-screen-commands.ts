@@ -18,11 +18,11 @@ import Trash from "lucide-react-native/icons/trash-2";
 import { useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { useApplyEdits } from "@/data/use-apply-edits";
+import { promptRename } from "@/features/drafts/prompt-rename";
 import { generateId } from "@/platform/generate-id";
 import type { Command } from "@/ui/command";
 import { useGridStore } from "../grid-store";
 import { deleteScreens } from "./delete-screens";
-import { promptRename } from "./prompt-name";
 import { copyToClipboard } from "./screen-clipboard";
 
 type ScreenCommandName =
@@ -97,7 +97,8 @@ export function useScreenCommands(screens: Screen[]): ScreenCommands {
       icon: Pencil,
       shortcuts: ["f2"],
       isDisabled: !screen,
-      run: () => screen && promptRename("screen", screen, applyEdits),
+      run: () =>
+        screen && promptRename({ kind: "project", id: screen.projectId }, "screen", screen.id),
     },
     setAsStart: {
       id: "set-start-screen",

@@ -9,9 +9,9 @@ import Trash from "lucide-react-native/icons/trash-2";
 import { usePermission, useProject } from "@/data/page-scope";
 import { useApplyEdits, type ApplyEdits } from "@/data/use-apply-edits";
 import { useAddScreens } from "@/features/add-screens/use-add-screens";
+import { promptRename } from "@/features/drafts/prompt-rename";
 import type { CommandList } from "@/ui/command";
 import { useGridStore } from "../grid-store";
-import { promptRename } from "./prompt-name";
 import { usePasteCommand } from "./screen-clipboard";
 
 function listSectionCommands(
@@ -31,7 +31,7 @@ function listSectionCommands(
       id: "rename-section",
       label: "Rename",
       icon: Pencil,
-      run: () => promptRename("section", section, applyEdits),
+      run: () => promptRename({ kind: "project", id: section.projectId }, "section", section.id),
     },
     index > 0 && {
       id: "move-section-up",

@@ -1,0 +1,50 @@
+import { parseJson } from "@taptrail/protocol/parse-json";
+import { z } from "zod";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { KeyValueStore, StorageWrite } from "../storage/key-value-store";
+
+const DRAFT_KEY_PREFIX = "draft/";
+
+const draftFieldSchema = z.object({
+  name: z.string(),
+  valueJson: z.string(),
+  /** The saved value and the document version that editing began from. */
+  baseJson: z.string(),
+  baseVersion: z.int(),
+});
+
+/** Changing the stored form needs a new `format` and a migration from this one. */
+const storedDraftSchema = z.object({ format: z.literal(1), fields: z.array(draftFieldSchema) });
+
+export type DraftField = z.infer<typeof draftFieldSchema>;
+
+export type DraftStatus = "saved" | "saving" | "refused";
+
+/** Typed values that are not in the edit queue yet. They survive a reload. */
+export interface DraftStore {
+  /** The status of each open draft that saves by itself, by key. */
+  statuses: StoreApi<Record<string, DraftStatus>>;
+  readFields(key: string): DraftField[];
+  writeFields(key: string, fields: DraftField[]): void;
+}
+
+export async function openDraftStore(storage: KeyValueStore): Promise<DraftStore> {
+  const entries = await storage.list(DRAFT_KEY_PREFIX);
+  const textsByKey = new Map(entries.map(({ key, value }) => [key, value]));
+  return {
+    statuses: createStore(() => ({})),
+    readFields: (key) =>
+      parseJson(storedDraftSchema, textsByKey.get(DRAFT_KEY_PREFIX + key) ?? "")?.fields ?? [],
+    writeFields(draftKey, fields) {
+      const key = DRAFT_KEY_PREFIX + draftKey;
+      const value = JSON.stringify(storedDraftSchema.parse({ format: 1, fields }));
+      const isEmpty = fields.length === 0;
+      if (isEmpty && !textsByKey.has(key)) return;
+      if (isEmpty) textsByKey.delete(key);
+      else textsByKey.set(key, value);
+      const write: StorageWrite = isEmpty ? { type: "delete", key } : { type: "put", key, value };
+      // The fields stay in memory, and the edit queue reports failing storage once they are saved.
+      storage.write([write]).catch(() => {});
+    },
+  };
+}
