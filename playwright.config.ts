@@ -3,8 +3,10 @@ import { LAUNCH_OPTIONS, MOUSE_DEVICE, TOUCH_DEVICE } from "./test/browser/suppo
 import { WORKER_COUNT } from "./test/support/worker-count";
 
 // A test runs with both input devices unless its title has the tag @touch or @mouse.
+// `npm test` runs those tagged @journey: the acceptance checks, and one journey per feature.
 export default defineConfig({
   testMatch: "**/*.spec.ts",
+  globalSetup: "./test/support/template-database.ts",
   fullyParallel: true,
   forbidOnly: true,
   workers: WORKER_COUNT,

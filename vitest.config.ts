@@ -15,6 +15,7 @@ function defineProject(name: string, include: string[], timeoutMs: number) {
 
 export default defineConfig({
   test: {
+    globalSetup: "test/support/template-database.ts",
     maxWorkers: WORKER_COUNT,
     projects: [
       defineProject("unit", ["packages/*/src/**/*.test.ts", "test/client/**/*.test.ts"], 60_000),

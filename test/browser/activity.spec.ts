@@ -3,7 +3,7 @@ import { buildCreate, buildScreen } from "../support/edits";
 import { findAccessibilityViolations } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
 
-test("a new event appears live and links to its screen @touch", async ({
+test("a new event appears live and links to its screen @touch @journey", async ({
   page,
   server,
   admin,

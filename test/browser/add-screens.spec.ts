@@ -31,7 +31,7 @@ async function renderCorruptPng() {
   return bytes.fill(7, 200, 400);
 }
 
-test("three gallery images become three screens, and the first is the start screen", async ({
+test("three gallery images become three screens, and the first is the start screen @journey", async ({
   page,
   admin,
   press,

@@ -7,7 +7,7 @@ import { expect, test } from "./support/fixtures";
 const buildEnvironment = (projectId: string, name: string, base: string) =>
   buildCreate("environment", { projectId, name, variables: { base } });
 
-test("acceptance check 10: the curl snippet has the substituted URL", async ({
+test("acceptance check 10: the curl snippet has the substituted URL @journey", async ({
   page,
   admin,
   press,

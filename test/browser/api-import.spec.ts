@@ -30,7 +30,7 @@ async function pickFile(page: Page, content: unknown) {
   });
 }
 
-test("acceptance check 9: an OpenAPI file with 4 paths gives 4 endpoints", async ({
+test("acceptance check 9: an OpenAPI file with 4 paths gives 4 endpoints @journey", async ({
   page,
   admin,
   press,

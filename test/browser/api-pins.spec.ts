@@ -55,7 +55,10 @@ test("an endpoint is pinned by pressing a hotspot in the picture", async ({
     .toMatchObject([{ ...targets.Basket, endpointId: endpointIds["/orders"] }]);
 });
 
-test("an endpoint is pinned from the editor's API panel @mouse", async ({ page, admin }) => {
+test("an endpoint is pinned from the editor's API panel @mouse @journey", async ({
+  page,
+  admin,
+}) => {
   const { projectId, targets, endpointIds } = await createShop(admin);
   await openEditor(page, admin, projectId, targets.Shop.screenId);
 

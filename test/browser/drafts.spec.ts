@@ -47,7 +47,7 @@ test("Activity keeps a task that a colleague saved during typing", async ({
   await expect.poll(() => listOverwrittenValues(admin)).toEqual([{ task: "Theirs" }]);
 });
 
-test("a rename prompt shows a colleague's name, and Activity keeps it @mouse", async ({
+test("a rename prompt shows a colleague's name, and Activity keeps it @mouse @journey", async ({
   page,
   server,
   admin,

@@ -72,7 +72,7 @@ function buildSharedScreens() {
   return { First: screen, Second: screen, Third: screen };
 }
 
-test("an edit reaches every screen until Detach @mouse", async ({ page, admin }) => {
+test("an edit reaches every screen until Detach @mouse @journey", async ({ page, admin }) => {
   const { projectId, screenIds } = await openNewProject(page, admin, buildSharedScreens());
   await pressPicture(page, [100, 90]);
   await expect(page.getByRole("complementary").getByText("Shared on 3 screens")).toBeVisible();

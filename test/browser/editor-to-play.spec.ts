@@ -12,7 +12,12 @@ import { freezeTime, getPlaySurface } from "./support/play-surface";
 
 const RED_AND_BLUE = { Red: { image: { color: "red" } }, Blue: { image: { color: "blue" } } };
 
-test("a hotspot drawn with fade fades its target in", async ({ page, admin, press, hasTouch }) => {
+test("a hotspot drawn with fade fades its target in @journey", async ({
+  page,
+  admin,
+  press,
+  hasTouch,
+}) => {
   const surface = getPlaySurface(page);
   await page.clock.install();
   await openNewProject(page, admin, RED_AND_BLUE);
@@ -34,7 +39,11 @@ test("a hotspot drawn with fade fades its target in", async ({ page, admin, pres
   expect(await surface.readColors(ON_NOTHING)).toEqual(["blue"]);
 });
 
-test("a dragged header and a typed footer stay fixed in Play", async ({ page, admin, press }) => {
+test("a dragged header and a typed footer stay fixed in Play @journey", async ({
+  page,
+  admin,
+  press,
+}) => {
   const surface = getPlaySurface(page);
   const points = [
     [0.05, 0.085],
@@ -54,7 +63,11 @@ test("a dragged header and a typed footer stay fixed in Play", async ({ page, ad
   await expect.poll(() => surface.readColors(...points)).toEqual(["yellow", "white", "cyan"]);
 });
 
-test("a loading screen given a 2 s timer advances after 2 s", async ({ page, admin, press }) => {
+test("a loading screen given a 2 s timer advances after 2 s @journey", async ({
+  page,
+  admin,
+  press,
+}) => {
   const surface = getPlaySurface(page);
   const hotspots = [{ x: 0, y: 0, w: 1, h: 1, to: "Red", transition: "none" }];
   await page.clock.install();

@@ -73,7 +73,7 @@ async function readLinkTargets(pdfPath) {
   return pdf.getPages().map((page) => page.node.Annots()?.asArray().map(readTarget) ?? []);
 }
 
-test("a project with 3 screens exports as a 3-page PDF", async ({
+test("a project with 3 screens exports as a 3-page PDF @journey", async ({
   page,
   admin,
   press,
@@ -104,7 +104,7 @@ test("the phone's HTML prints as one page a screen @mouse", async ({ page, admin
   await expectOnePagePerScreen(pdfPath);
 });
 
-test("the sheet downloads a ZIP that opens from disk @touch", async ({
+test("the sheet downloads a ZIP that opens from disk @touch @journey", async ({
   page,
   admin,
   press,

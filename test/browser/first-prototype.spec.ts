@@ -14,7 +14,7 @@ async function playFromHomeToProfile(page) {
   await expect.poll(() => surface.readColors(ON_NOTHING)).toEqual(["blue"]);
 }
 
-test("a new user builds a prototype that a visitor plays", async ({
+test("a new user builds a prototype that a visitor plays @journey", async ({
   page,
   browser,
   server,

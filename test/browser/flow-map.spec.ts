@@ -61,7 +61,7 @@ test("hovering highlights a screen's ways in and out @mouse", async ({ page, adm
   await expect.poll(() => countEdges(page, "highlighted-flow-edges")).toBe(2);
 });
 
-test("a tap on a node opens its editor @touch", async ({ page, admin }) => {
+test("a tap on a node opens its editor @touch @journey", async ({ page, admin }) => {
   const { url, ids } = await openFlowMap(page, admin);
 
   await getNode(page, "Cart").tap();

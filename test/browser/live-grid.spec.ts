@@ -12,7 +12,7 @@ import {
   sendOutline,
 } from "./support/project-pages";
 
-test("a rename made offline appears on a second device after reconnecting", async ({
+test("a rename made offline appears on a second device after reconnecting @journey", async ({
   page,
   context,
   browser,

@@ -5,7 +5,7 @@ import { findAccessibilityViolations } from "./support/accessibility";
 import { expect, signIn, test } from "./support/fixtures";
 import { readStoredRecords } from "./support/stored-records";
 
-test("an admin invites someone and withdraws the invitation @touch", async ({
+test("an admin invites someone and withdraws the invitation @touch @journey", async ({
   page,
   server,
   admin,

@@ -80,7 +80,7 @@ test.describe("with the service worker @mouse", () => {
       .toBe("activated");
   }
 
-  test("the app reloads offline and opens a page that it had not loaded", async ({
+  test("the app reloads offline and opens a page that it had not loaded @journey", async ({
     page,
     admin,
     context,

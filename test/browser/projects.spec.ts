@@ -127,7 +127,7 @@ test("a project that was never opened is duplicated with its screens @mouse", as
   await pollServerRows(admin, "projects").toMatchObject([{ screenCount: 2 }, { screenCount: 2 }]);
 });
 
-test("a deleted project is restored from Recently deleted @touch", async ({
+test("a deleted project is restored from Recently deleted @touch @journey", async ({
   page,
   admin,
   press,

@@ -47,7 +47,7 @@ test("a deleted screen can be restored after a reload @mouse", async ({ page, ad
   await expect.poll(() => readGrid(page)).toEqual(["Home", "Cart", "Done"]);
 });
 
-test("selected screens move to a new section @touch", async ({ page, admin }) => {
+test("selected screens move to a new section @touch @journey", async ({ page, admin }) => {
   await page.goto((await sendOutline(admin, SHOP)).url);
   const touchScreen = await openTouchScreen(page);
   await touchScreen.start(await getPoint(getCard(page, "Cart")));

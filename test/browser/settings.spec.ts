@@ -87,7 +87,7 @@ test("making someone else an admin keeps the org @touch", async ({
   await expect(page.getByRole("heading", { name: "Deleted with your account" })).toBeHidden();
 });
 
-test("data deletion needs the typed address, and wipes the device @mouse", async ({
+test("data deletion needs the typed address, and wipes the device @mouse @journey", async ({
   page,
   admin,
 }) => {

@@ -30,7 +30,7 @@ test.describe("a share link", () => {
   defineLivePlayScenarios(test);
 });
 
-test("five wrong passwords lock a visitor out for 60 s, and nobody else", async ({
+test("five wrong passwords lock a visitor out for 60 s, and nobody else @journey", async ({
   page,
   browser,
   admin,

@@ -148,7 +148,7 @@ test("a chosen dark theme applies before the app's code runs @mouse", async ({ p
   await expect(page.locator("body")).toHaveCSS("background-color", "rgb(30, 30, 35)");
 });
 
-test("the palette opens a screen by keyboard @mouse", async ({ page, admin }) => {
+test("the palette opens a screen by keyboard @mouse @journey", async ({ page, admin }) => {
   const projectId = await createProject(admin);
   const screens = ["Home", "Basket", "Basket empty"].map((name) =>
     buildScreen(projectId, { name }),

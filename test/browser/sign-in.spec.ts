@@ -13,7 +13,11 @@ async function requestCode(page, email) {
 
 const enterCode = (page, code) => page.getByRole("textbox", { name: "8-digit code" }).fill(code);
 
-test("a new user signs in by code and creates an org @touch", async ({ page, server, press }) => {
+test("a new user signs in by code and creates an org @touch @journey", async ({
+  page,
+  server,
+  press,
+}) => {
   const email = generateEmail();
   await page.goto(server.url);
   await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();

@@ -21,7 +21,7 @@ const test = base.extend({
   study: async ({ owner }, use) => use(await createStudy(owner)),
 });
 
-test("declining voice never asks for the microphone and saves no audio", async ({
+test("declining voice never asks for the microphone and saves no audio @journey", async ({
   page,
   owner,
   study,

@@ -143,7 +143,7 @@ test.describe("with voice @mouse", () => {
     expect(await listSessions(admin, study)).toMatchObject([{ audioKey: expect.any(String) }]);
   });
 
-  test("two sessions give two participants, a heatmap and a replay in sync", async ({
+  test("two sessions give two participants, a heatmap and a replay in sync @journey", async ({
     page,
     testerPage,
     admin,

@@ -35,7 +35,12 @@ async function createAnsweredStudy(member) {
   return study;
 }
 
-test("an editor writes a test and publishes it", async ({ page, admin, server, press }) => {
+test("an editor writes a test and publishes it @journey", async ({
+  page,
+  admin,
+  server,
+  press,
+}) => {
   const { projectId, paid } = await createStudyProject(admin);
   await page.goto(`${server.url}/project/${projectId}/tests`);
   await press(getButton(page, "New test"));

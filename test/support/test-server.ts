@@ -34,7 +34,9 @@ export async function startTestServer({
   databaseDump,
   ...overrides
 }: Partial<ServerDependencies> & { databaseDump?: string } = {}) {
-  const database = await createThrowawayDatabase();
+  const database = await createThrowawayDatabase(
+    databaseDump ? undefined : process.env.TEST_TEMPLATE_DATABASE,
+  );
   if (databaseDump) await runStatement(database.url, databaseDump);
   const mediaDirectory = await mkdtemp(join(tmpdir(), "taptrail-media-"));
   const mailCatcher = await startMailCatcher();

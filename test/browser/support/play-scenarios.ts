@@ -58,7 +58,7 @@ export function definePlayScenarios(openProject: OpenProject) {
     expect(await surface.readColors(ON_NOTHING)).toEqual(["blue"]);
   });
 
-  test("a tap on an empty area flashes the live hotspots for 600 ms", async ({
+  test("a tap on an empty area flashes the live hotspots for 600 ms @journey", async ({
     page,
     play,
     surface,
