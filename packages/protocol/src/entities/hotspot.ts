@@ -5,6 +5,7 @@ import { normalizeLinkUrl } from "../link-url";
 import { TRANSITIONS } from "../transitions";
 import { defineEntity } from "./descriptor";
 import { projectRowSchema } from "./row";
+import { mediaKeySchema } from "./screen";
 
 const RECT_MESSAGE = "Keep the hotspot inside the screen";
 const URL_MESSAGE = "Enter a web address, or a mailto: or tel: link";
@@ -42,6 +43,13 @@ const editableFields = {
   sharedId: idSchema.nullable(),
   /** The image edge from which the rows of a shared hotspot keep their distance. */
   anchor: z.enum(["top", "bottom"]),
+  /** True when the hotspot's control was not found in a replacement image. */
+  needsCheck: z.boolean(),
+  /**
+   * The rectangle on an earlier image from which the server derives the current one. Null once a
+   * user has positioned or kept the hotspot on the current image.
+   */
+  origin: rectSchema.extend({ imageKey: mediaKeySchema }).nullable(),
 };
 
 export const hotspotSchema = projectRowSchema.extend({ ...editableFields, screenId: idSchema });
@@ -66,6 +74,8 @@ export const hotspotEntity = defineEntity({
     isOverlay: false,
     sharedId: null,
     anchor: "top",
+    needsCheck: false,
+    origin: null,
   },
   references: {
     screenId: { entity: "screen", onPurge: "delete", isContainer: true },

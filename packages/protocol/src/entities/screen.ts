@@ -7,6 +7,9 @@ import { moveFields, projectRowSchema } from "./row";
 const TIMER_MESSAGE = "Use a time from 0.5 to 30 seconds";
 const BAR_MESSAGE = "Use a whole number of pixels, 0 or more";
 
+export const MAX_SOURCE_PATH_COUNT = 8;
+export const MAX_SOURCE_PATH_LENGTH = 1024;
+
 const dimensionSchema = z.int("Use a whole number of pixels").min(1).max(LIMITS.imagePixels);
 
 export const mediaKeySchema = z.string().regex(/^[\w-]{16,64}$/, "This isn't a valid media key");
@@ -29,11 +32,17 @@ export const screenImageSchema = z.object({
 const editableFields = {
   ...imageFields,
   name: nameSchema,
-  /** The imported file's name, which matches a later export to this screen. */
+  /** The name of the file that was imported last. */
   sourceName: createTextSchema(LIMITS.fileNameLength).nullable(),
+  /** The paths of the imported files, such as "Cart/Empty.png". Each matches a later export. */
+  sourcePaths: z.array(createTextSchema(MAX_SOURCE_PATH_LENGTH)).max(MAX_SOURCE_PATH_COUNT),
   sectionId: idSchema.nullable(),
   headerPx: barHeightSchema,
   footerPx: barHeightSchema,
+  /** The bar heights on an earlier image, from which the server derives the current ones. */
+  barOrigin: z
+    .object({ imageKey: mediaKeySchema, headerPx: barHeightSchema, footerPx: barHeightSchema })
+    .nullable(),
   timerMs: timerMsSchema.nullable(),
   timerTargetId: idSchema.nullable(),
   isLoading: z.boolean(),
@@ -47,11 +56,15 @@ export const screenSchema = projectRowSchema.extend({
   order: z.int(),
   /** Hex SHA-256 of the uploaded file, set by the server together with `placeholder`. */
   imageHash: z.string().nullable(),
+  /** True from a change of `imageKey` until the hotspots and bars have followed their controls. */
+  isAnalyzing: z.boolean(),
 });
 const screenPatchSchema = z.object({ ...editableFields, ...moveFields }).partial();
 const screenCreateSchema = screenPatchSchema.extend({
   projectId: idSchema,
   imageKey: mediaKeySchema,
+  /** Lets the copy of a screen complete the analysis that its original is waiting for. */
+  isAnalyzing: z.boolean().optional(),
 });
 
 export type Screen = z.infer<typeof screenSchema>;
@@ -62,15 +75,18 @@ export const screenEntity = defineEntity({
   defaults: {
     name: "Untitled",
     sourceName: null,
+    sourcePaths: [],
     sectionId: null,
     placeholder: null,
     imageHash: null,
     headerPx: 0,
     footerPx: 0,
+    barOrigin: null,
     timerMs: null,
     timerTargetId: null,
     isLoading: false,
     isResized: false,
+    isAnalyzing: false,
   },
   references: {
     sectionId: { entity: "section", onPurge: "clear", isContainer: true },

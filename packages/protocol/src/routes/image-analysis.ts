@@ -12,6 +12,23 @@ export const listElementsRoute = defineRoute({
   response: createPageSchema(rectSchema),
 });
 
+export const changedRegionsSchema = z.object({
+  /** New or changed content, in fractions of the image `key`. */
+  regions: z.array(rectSchema),
+  /** Removed or changed content, in fractions of the image `previousKey`. */
+  previousRegions: z.array(rectSchema),
+});
+
+export type ChangedRegions = z.infer<typeof changedRegionsSchema>;
+
+export const listChangedRegionsRoute = defineRoute({
+  method: "GET",
+  path: "/media/:key/changes/:previousKey",
+  summary: "List the regions in which two images differ. Content that only moved is left out.",
+  params: z.object({ key: mediaKeySchema, previousKey: mediaKeySchema }),
+  response: changedRegionsSchema,
+});
+
 export const findMatchingScreensRoute = defineRoute({
   method: "POST",
   path: "/projects/:id/region-matches",

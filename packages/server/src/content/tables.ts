@@ -1,9 +1,11 @@
 import type { Rows } from "@taptrail/protocol/changes";
 import { HTTP_METHODS, type Endpoint } from "@taptrail/protocol/entities/endpoint";
-import type { ScreenImage } from "@taptrail/protocol/entities/screen";
+import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
+import type { Screen, ScreenImage } from "@taptrail/protocol/entities/screen";
 import type { ErrorBody } from "@taptrail/protocol/errors";
 import { TRANSITIONS } from "@taptrail/protocol/transitions";
 import { VIEWPORT_KINDS } from "@taptrail/protocol/viewports";
+import { sql } from "drizzle-orm";
 import {
   boolean,
   doublePrecision,
@@ -74,6 +76,7 @@ export const screens = pgTable(
     sectionId: uuid(),
     name: text().notNull(),
     sourceName: text(),
+    sourcePaths: jsonb().$type<string[]>().notNull().default([]),
     imageKey: text().notNull(),
     width: integer().notNull(),
     height: integer().notNull(),
@@ -82,10 +85,12 @@ export const screens = pgTable(
     order: integer().notNull(),
     headerPx: integer().notNull(),
     footerPx: integer().notNull(),
+    barOrigin: jsonb().$type<Screen["barOrigin"]>(),
     timerMs: integer(),
     timerTargetId: uuid(),
     isLoading: boolean().notNull(),
     isResized: boolean().notNull(),
+    isAnalyzing: boolean().notNull().default(false),
   },
   (table) => [index().on(table.projectId), index().on(table.imageKey)],
 );
@@ -112,8 +117,14 @@ export const hotspots = pgTable(
     isOverlay: boolean().notNull(),
     sharedId: uuid(),
     anchor: text({ enum: ["top", "bottom"] }).notNull(),
+    needsCheck: boolean().notNull().default(false),
+    origin: jsonb().$type<Hotspot["origin"]>(),
   },
-  (table) => [index().on(table.projectId), index().on(table.screenId)],
+  (table) => [
+    index().on(table.projectId),
+    index().on(table.screenId),
+    index("hotspots_origin_image_key_index").on(sql`(${table.origin} ->> 'imageKey')`),
+  ],
 );
 
 export const tests = pgTable(
