@@ -18,11 +18,24 @@ function subscribeToWindow(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-function getIsCompact(): boolean {
-  return Dimensions.get("window").width <= LAYOUT.compactMaxWidth;
+function getIsLandscapePhone(): boolean {
+  const window = Dimensions.get("window");
+  const screen = Dimensions.get("screen");
+  // An on-screen keyboard shortens a browser's window, which must not change a tablet's layout.
+  const height = HAS_COARSE_POINTER ? Math.min(screen.width, screen.height) : window.height;
+  return window.width >= LAYOUT.landscapeMinWidth && height <= LAYOUT.landscapeMaxHeight;
 }
 
-/** The one width check: true for the phone layout. */
+function getIsCompact(): boolean {
+  return Dimensions.get("window").width <= LAYOUT.compactMaxWidth || getIsLandscapePhone();
+}
+
+/** True for the short, wide form of the phone layout. */
+export function useIsLandscapePhone(): boolean {
+  return useSyncExternalStore(subscribeToWindow, getIsLandscapePhone);
+}
+
+/** True for the phone layout, in either orientation, so that a rotation remounts nothing. */
 export function useIsCompact(): boolean {
   return useSyncExternalStore(subscribeToWindow, getIsCompact);
 }

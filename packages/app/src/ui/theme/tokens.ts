@@ -9,6 +9,9 @@ export const RADIUS = { control: 6, card: 8, dialog: 12, sheet: 16, full: 999 } 
 
 export const LAYOUT = {
   compactMaxWidth: 719,
+  landscapeMinWidth: 560,
+  landscapeMaxHeight: 480,
+  landscapeSheetWidth: 560,
   sidebarWidth: 264,
   inspectorWidth: 336,
   columnWidth: 720,
