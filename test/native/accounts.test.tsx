@@ -3,30 +3,13 @@ import { listActivityRoute } from "@taptrail/protocol/routes/activity";
 import { deleteMeRoute } from "@taptrail/protocol/routes/me";
 import { inviteMemberRoute, listMembershipsRoute } from "@taptrail/protocol/routes/memberships";
 import { fireEventAsync, screen } from "@testing-library/react-native";
-import { router } from "expo-router";
-import { getItem } from "expo-secure-store";
-import { openAuthSessionAsync } from "expo-web-browser";
-import { Platform } from "react-native";
-import { addAccountRoutes, PROVIDER_RESPONSE, SIGN_IN_CODE } from "../in-memory/account-routes";
-import { createInMemoryServer } from "../in-memory/in-memory-server";
+import { SIGN_IN_CODE } from "../in-memory/account-routes";
+import { createFixture, pressButton, readStoredAuth } from "./support/accounts";
 import { renderApp } from "./support/render-app";
-
-function createFixture() {
-  const server = createInMemoryServer();
-  const member = server.createAdmin();
-  addAccountRoutes(server, member);
-  return { server, member };
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }));
-}
 
 async function enterText(label, text) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
-
-const readStoredAuth = () => JSON.parse(getItem("taptrail.auth"));
 
 test("a new install connects to a server and signs in by code", async () => {
   const { server, member } = createFixture();
@@ -43,31 +26,6 @@ test("a new install connects to a server and signs in by code", async () => {
     serverUrl: "https://team.example.test",
     credentials: { token: member.token, user: member.user },
   });
-});
-
-test("a provider's redirect signs in", async () => {
-  const { server, member } = createFixture();
-  const returnPath = `/sign-in/social?providerResponse=${PROVIDER_RESPONSE}`;
-  openAuthSessionAsync.mockImplementation(async () => {
-    // Android also hands the redirect to the router, as a deep link.
-    if (Platform.OS === "android") router.navigate(returnPath);
-    return { type: "success", url: `taptrail:/${returnPath}` };
-  });
-  await renderApp(server);
-
-  await pressButton("Continue with SSO");
-
-  await screen.findByText("No projects yet");
-  expect([readStoredAuth().credentials.token, router.canGoBack()]).toEqual([member.token, false]);
-});
-
-test("closing the provider's sheet shows a message", async () => {
-  openAuthSessionAsync.mockResolvedValue({ type: "cancel" });
-  await renderApp(createFixture().server);
-
-  await pressButton("Continue with SSO");
-
-  expect(await screen.findByText("Sign-in with SSO was cancelled.")).toBeOnTheScreen();
 });
 
 test("an invitation appears in Members", async () => {

@@ -13,6 +13,9 @@ const moduleDoubles = readdirSync(doublesDirectory).map((fileName) => [
 const UNTRANSPILED_PACKAGES =
   "react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|lucide|yaml|d3-|uqr|p-limit|yocto-queue|@noble|image-meta";
 
+/** Only the files whose behaviour depends on the platform run twice. */
+const TEST_FILE_PATTERNS = { ios: "*.test.{ts,tsx}", android: "*platform.test.{ts,tsx}" };
+
 function defineProject(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const babelOptions = {
@@ -25,7 +28,7 @@ function defineProject(platform) {
     ...preset,
     rootDir,
     roots: ["<rootDir>/test/native"],
-    testMatch: ["<rootDir>/test/native/**/*.test.{ts,tsx}"],
+    testMatch: [`<rootDir>/test/native/**/${TEST_FILE_PATTERNS[platform]}`],
     transform: {
       ...preset.transform,
       "\\.[jt]sx?$": ["babel-jest", babelOptions],

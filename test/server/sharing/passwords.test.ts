@@ -11,6 +11,8 @@ import { createVisitor, PASSWORD, shareProject } from "./visitor";
 
 // The real argon2, with its calls counted.
 vi.mock("@node-rs/argon2", { spy: true });
+// Earlier files may have loaded the server with the unmocked module.
+vi.hoisted(() => vi.resetModules());
 
 const server = await useTestServer();
 
