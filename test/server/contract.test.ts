@@ -52,6 +52,11 @@ describe.each([
       durationMs: 300,
       keepScroll: false,
       isOverlay: false,
+      trigger: "tap",
+      overlayKind: "full",
+      overlayOffsetX: 0,
+      overlayOffsetY: 0,
+      keepInView: false,
       sharedId: null,
       anchor: "top",
     });

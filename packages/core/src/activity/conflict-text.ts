@@ -43,6 +43,9 @@ export function formatConflictValue(
       return formatRect(values);
     case "target":
       if (values.targetType === "back") return "Back";
+      if (values.targetType === "toggle") return `Toggle with ${getName(values.targetId)}`;
+      if (values.targetType === "input")
+        return values.targetId ? `Text field, then ${getName(values.targetId)}` : "Text field";
       return values.targetType === "url" ? String(values.url) : getName(values.targetId);
     case "timer":
       if (values.timerMs === null) return NO_VALUE;
@@ -54,6 +57,13 @@ export function formatConflictValue(
       return `${value} px`;
     case "durationMs":
       return `${value} ms`;
+    case "overlayOffset":
+      return [values.overlayOffsetX, values.overlayOffsetY]
+        .map(Number)
+        .map(formatPercent)
+        .join(", ");
+    case "trigger":
+    case "overlayKind":
     case "transition":
       return String(value).replace("-", " ");
     case "sharedId":

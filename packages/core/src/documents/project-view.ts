@@ -96,15 +96,17 @@ export function selectProjectView({ scope, tables }: ContentDocument): ProjectVi
   return view;
 }
 
-/** True when `hotspot` has no target, or its target screen is not in `screensById`. */
+/** True when `hotspot` needs a target and has none, or its target screen is not in `screensById`. */
 export function isUnlinked(hotspot: Hotspot, screensById: ProjectView["screensById"]): boolean {
   if (hotspot.targetType === "back") return false;
   if (hotspot.targetType === "url") return hotspot.url === null;
-  return hotspot.targetId === null || !screensById.has(hotspot.targetId);
+  if (hotspot.targetId === null) return hotspot.targetType !== "input";
+  return !screensById.has(hotspot.targetId);
 }
 
-/** The target screen's name, "Back", the URL or "Unlinked". */
+/** The target screen's name, "Back", the URL, "Text field" or "Unlinked". */
 export function getHotspotTargetName({ screensById }: ProjectView, hotspot: Hotspot): string {
   if (hotspot.targetType === "back") return "Back";
+  if (hotspot.targetType === "input" && hotspot.targetId === null) return "Text field";
   return hotspot.url ?? screensById.get(hotspot.targetId ?? "")?.name ?? "Unlinked";
 }

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { createRequiredTextSchema, idSchema } from "../fields";
+import { OVERLAY_KINDS, TARGET_TYPES, TRIGGERS } from "../interactions";
 import { LIMITS } from "../limits";
 import { normalizeLinkUrl } from "../link-url";
 import { TRANSITIONS } from "../transitions";
@@ -9,8 +10,13 @@ import { mediaKeySchema } from "./screen";
 
 const RECT_MESSAGE = "Keep the hotspot inside the screen";
 const URL_MESSAGE = "Enter a web address, or a mailto: or tel: link";
+const OVERLAY_MESSAGE = "Keep the overlay inside the screen";
 const DURATION_MESSAGE = "Use a duration from 100 to 1000 ms";
 
+const overlayOffsetSchema = z
+  .number(OVERLAY_MESSAGE)
+  .min(-1, OVERLAY_MESSAGE)
+  .max(1, OVERLAY_MESSAGE);
 const offsetSchema = z.number(RECT_MESSAGE).min(0, RECT_MESSAGE).max(1, RECT_MESSAGE);
 const extentSchema = offsetSchema.positive("A hotspot needs a width and a height");
 
@@ -32,13 +38,21 @@ const durationMsSchema = z
 
 const editableFields = {
   ...rectSchema.shape,
-  targetType: z.enum(["screen", "back", "url"], "Choose a screen, Back or a URL"),
+  trigger: z.enum(TRIGGERS, "Choose a tap, a swipe or hover"),
+  targetType: z.enum(TARGET_TYPES, "Choose a screen, Back, a URL, a toggle or a text field"),
+  /** For a toggle, the screen that shows the other state. For an input, the one that Enter opens. */
   targetId: idSchema.nullable(),
   url: linkUrlSchema.nullable(),
   transition: z.enum(TRANSITIONS, "Choose one of the six transitions"),
   durationMs: durationMsSchema,
   keepScroll: z.boolean(),
   isOverlay: z.boolean(),
+  overlayKind: z.enum(OVERLAY_KINDS, "Choose a kind of overlay"),
+  /** Moves a dialog, menu or toast from its natural position, in fractions of the viewport. */
+  overlayOffsetX: overlayOffsetSchema,
+  overlayOffsetY: overlayOffsetSchema,
+  /** The element under the hotspot stays in the viewport while the body scrolls. */
+  keepInView: z.boolean(),
   /** A shared hotspot is one row per screen, all with this id. An update reaches every row. */
   sharedId: idSchema.nullable(),
   /** The image edge from which the rows of a shared hotspot keep their distance. */
@@ -65,6 +79,7 @@ export type Rect = z.infer<typeof rectSchema>;
 export const hotspotEntity = defineEntity({
   schemas: { row: hotspotSchema, create: hotspotCreateSchema, patch: hotspotPatchSchema },
   defaults: {
+    trigger: "tap",
     targetType: "screen",
     targetId: null,
     url: null,
@@ -72,6 +87,10 @@ export const hotspotEntity = defineEntity({
     durationMs: LIMITS.transitionMs.default,
     keepScroll: false,
     isOverlay: false,
+    overlayKind: "full",
+    overlayOffsetX: 0,
+    overlayOffsetY: 0,
+    keepInView: false,
     sharedId: null,
     anchor: "top",
     needsCheck: false,
@@ -81,7 +100,11 @@ export const hotspotEntity = defineEntity({
     screenId: { entity: "screen", onPurge: "delete", isContainer: true },
     targetId: { entity: "screen", onPurge: "clear" },
   },
-  mergeGroups: { rect: ["x", "y", "w", "h"], target: ["targetType", "targetId", "url"] },
+  mergeGroups: {
+    rect: ["x", "y", "w", "h"],
+    target: ["targetType", "targetId", "url"],
+    overlayOffset: ["overlayOffsetX", "overlayOffsetY"],
+  },
   scopeKind: "project",
   writePermission: "content.write",
   retention: "restore-window",

@@ -3,6 +3,7 @@ import { HTTP_METHODS, type Endpoint } from "@taptrail/protocol/entities/endpoin
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { Screen, ScreenImage } from "@taptrail/protocol/entities/screen";
 import type { ErrorBody } from "@taptrail/protocol/errors";
+import { OVERLAY_KINDS, TARGET_TYPES, TRIGGERS } from "@taptrail/protocol/interactions";
 import { TRANSITIONS } from "@taptrail/protocol/transitions";
 import { VIEWPORT_KINDS } from "@taptrail/protocol/viewports";
 import { sql } from "drizzle-orm";
@@ -108,13 +109,18 @@ export const hotspots = pgTable(
     y: doublePrecision().notNull(),
     w: doublePrecision().notNull(),
     h: doublePrecision().notNull(),
-    targetType: text({ enum: ["screen", "back", "url"] }).notNull(),
+    trigger: text({ enum: TRIGGERS }).notNull().default("tap"),
+    targetType: text({ enum: TARGET_TYPES }).notNull(),
     targetId: uuid(),
     url: text(),
     transition: text({ enum: TRANSITIONS }).notNull(),
     durationMs: integer().notNull(),
     keepScroll: boolean().notNull(),
     isOverlay: boolean().notNull(),
+    overlayKind: text({ enum: OVERLAY_KINDS }).notNull().default("full"),
+    overlayOffsetX: doublePrecision().notNull().default(0),
+    overlayOffsetY: doublePrecision().notNull().default(0),
+    keepInView: boolean().notNull().default(false),
     sharedId: uuid(),
     anchor: text({ enum: ["top", "bottom"] }).notNull(),
     needsCheck: boolean().notNull().default(false),

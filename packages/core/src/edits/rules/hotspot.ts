@@ -8,9 +8,13 @@ const TARGET_FIELDS = ["targetType", "targetId", "url"] as const;
 
 type Target = Pick<Hotspot, (typeof TARGET_FIELDS)[number]>;
 
+function usesTargetId(targetType: Target["targetType"]): boolean {
+  return targetType !== "back" && targetType !== "url";
+}
+
 function inferTargetType(current: Target, patch: Partial<Target>): Target["targetType"] {
   if (patch.targetType) return patch.targetType;
-  if (patch.targetId) return "screen";
+  if (patch.targetId) return usesTargetId(current.targetType) ? current.targetType : "screen";
   return patch.url ? "url" : current.targetType;
 }
 
@@ -20,7 +24,7 @@ function mergeTarget(current: Target, patch: Partial<Target>): Target {
   const { targetId, url } = { ...current, ...patch };
   return {
     targetType,
-    targetId: targetType === "screen" ? targetId : null,
+    targetId: usesTargetId(targetType) ? targetId : null,
     url: targetType === "url" ? url : null,
   };
 }

@@ -9,6 +9,8 @@ import CornerUpLeft from "lucide-react-native/icons/corner-up-left";
 import Globe from "lucide-react-native/icons/globe";
 import Layers from "lucide-react-native/icons/layers";
 import SquareDashedMousePointer from "lucide-react-native/icons/square-dashed-mouse-pointer";
+import TextCursorInput from "lucide-react-native/icons/text-cursor-input";
+import ToggleRight from "lucide-react-native/icons/toggle-right";
 import type { ReactNode } from "react";
 import { useProjectView } from "@/data/page-scope";
 import { Card, CardRow, LabeledGroup } from "@/ui/card";
@@ -18,7 +20,13 @@ import { CommandButton } from "../commands/command-button";
 import { useHotspotCommands } from "../commands/use-hotspot-commands";
 import { useEditor } from "../state/editor-context";
 
-const TARGET_ICONS = { screen: ArrowRight, back: CornerUpLeft, url: Globe };
+const TARGET_ICONS = {
+  screen: ArrowRight,
+  back: CornerUpLeft,
+  url: Globe,
+  toggle: ToggleRight,
+  input: TextCursorInput,
+};
 
 export function HotspotRow({
   hotspot,
