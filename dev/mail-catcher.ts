@@ -1,5 +1,5 @@
 import { simpleParser } from "mailparser";
-import { SMTPServer } from "smtp-server";
+import { SMTPServer, type SMTPServerOptions } from "smtp-server";
 import type { Mail } from "@taptrail/server/mail/mailer";
 import { listenOnLoopback, LOOPBACK_HOST } from "./listen";
 
@@ -10,17 +10,22 @@ export interface MailCatcher {
   close(): Promise<void>;
 }
 
+interface MailCatcherOptions {
+  port?: number;
+  /** The message is acknowledged when the returned promise resolves. */
+  onMail?(mail: Mail): void | Promise<void>;
+  serverOptions?: SMTPServerOptions;
+}
+
 /** A local SMTP server, so that the real mailer runs and no mail leaves the machine. */
-export async function startMailCatcher(
-  options: { port?: number; onMail?(mail: Mail): void } = {},
-): Promise<MailCatcher> {
+export async function startMailCatcher(options: MailCatcherOptions = {}): Promise<MailCatcher> {
   const mails: Mail[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, session, done) {
-      simpleParser(stream).then(({ subject = "", text = "", html }) => {
+      simpleParser(stream).then(async ({ subject = "", text = "", html }) => {
         const mail = {
           to: session.envelope.rcptTo.map(({ address }) => address).join(),
           subject,
@@ -28,10 +33,11 @@ export async function startMailCatcher(
           html: html || "",
         };
         mails.push(mail);
-        options.onMail?.(mail);
+        await options.onMail?.(mail);
         done();
       }, done);
     },
+    ...options.serverOptions,
   });
   // A client that disconnects mid-message raises an error event.
   smtpServer.on("error", () => {});

@@ -14,6 +14,7 @@ export const ACCOUNT_LIMITS = {
   codeLifetimeMinutes: 10,
   codeAttemptCount: 5,
   invitationLifetimeDays: 7,
+  invitationsPerDay: { perUser: 100, perNetwork: 300 },
   orgsPerUser: 100,
   /** Invitations included. */
   membershipsPerOrg: 1000,

@@ -6,7 +6,7 @@ import { connectDatabase } from "./database/connection";
 import { createWebAppHandler } from "./http/web-app";
 import { createLogger } from "./logger";
 import { createSmtpMailer } from "./mail/mailer";
-import { createMediaStore } from "./media/create-store";
+import { openMediaStore } from "./media/create-store";
 import { WEB_APP_DIRECTORY } from "./paths";
 import { startServer } from "./server";
 import { parseSettings, serverSettingsSchema, SettingsError } from "./settings";
@@ -18,7 +18,7 @@ async function runServer(): Promise<void> {
   const settings = parseSettings(serverSettingsSchema, process.env);
   const httpServer = createServer();
   const server = await startServer(httpServer, {
-    mediaStore: await createMediaStore(process.env),
+    mediaStore: await openMediaStore(process.env),
     identityProviders: readIdentityProviders(process.env),
     database: connectDatabase(settings.DATABASE_URL, logger),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),

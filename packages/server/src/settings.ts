@@ -36,5 +36,6 @@ export const serverSettingsSchema = z.object({
   SECRET_KEY: z.string().min(32, "must have at least 32 characters"),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
-  TRUST_PROXY: trustProxySchema.default(false),
+  // The default HOST is reachable only through a proxy on the same machine.
+  TRUST_PROXY: trustProxySchema.default("loopback"),
 });

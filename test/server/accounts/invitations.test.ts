@@ -1,3 +1,4 @@
+import { MailError } from "@taptrail/server/mail/mail-error";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { createAdmin, createMember, createUser } from "../../support/accounts";
 import { generateEmail, inviteMember, listMails } from "../../support/mail";
@@ -20,7 +21,7 @@ test("the mail names the org as text and links to the invitation", async () => {
 
   await expect.poll(() => listMails(server, invitedEmail)).toHaveLength(1);
   const [{ subject, html }] = listMails(server, invitedEmail);
-  expect(subject).toBe("Test Admin invited you to <b>R&D</b> on Taptrail");
+  expect(subject).toBe("You're invited to an organisation on Taptrail");
   expect(html).toContain("Join &lt;b&gt;R&amp;D&lt;/b&gt;");
   expect(html).toContain(`href="${server.url}/org?join=${admin.orgId}"`);
 });
@@ -39,6 +40,35 @@ test("a refused mail is reported and retried", async () => {
 
   await expect.poll(readFailure, { timeout: 30_000 }).toBe(false);
   expect(listMails(server, invitedEmail)).toHaveLength(1);
+});
+
+test("a web address in a name cannot become a link", async () => {
+  const admin = await createAdmin(server, "prize.example/claim");
+  await admin.request("PATCH", "/me", { displayName: "https://prize.example" });
+  const { invitedEmail } = await inviteMember(admin);
+
+  await expect.poll(() => listMails(server, invitedEmail)).toHaveLength(1);
+  expect(JSON.stringify(listMails(server, invitedEmail))).not.toMatch(/prize\.example|:\/\/prize/);
+});
+
+test.each([
+  ["rejected", true],
+  ["unconfirmed", false],
+])("a mail that is %s is not retried", async (failure, hasDeliveryFailed) => {
+  const admin = await createAdmin(server);
+  const sendMail = vi.spyOn(server.context.mailer, "sendMail");
+  sendMail.mockRejectedValue(new MailError(failure, "SMTP"));
+  onTestFinished(() => sendMail.mockRestore());
+
+  const { id } = await inviteMember(admin);
+
+  const jobQuery = "select state from pgboss.job where data ->> 'membershipId' = $1";
+  await expect
+    .poll(async () => (await server.context.database.$client.query(jobQuery, [id])).rows)
+    .toEqual([{ state: "completed" }]);
+  expect(await listItems(admin, `/orgs/${admin.orgId}/memberships`)).toContainEqual(
+    expect.objectContaining({ id, hasDeliveryFailed }),
+  );
 });
 
 test("resending mails the invitation again", async () => {

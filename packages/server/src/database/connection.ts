@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import type { Logger } from "pino";
+import { enableLibpqSslModes } from "./connection-url";
 
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 15_000;
@@ -13,7 +14,7 @@ export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 
 export function connectDatabase(connectionString: string, logger: Logger): Database {
   const pool = new pg.Pool({
-    connectionString,
+    connectionString: enableLibpqSslModes(connectionString),
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });

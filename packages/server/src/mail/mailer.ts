@@ -1,6 +1,12 @@
 import { createTransport } from "nodemailer";
+import { translateSmtpError } from "./mail-error";
 
-const SMTP_TIMEOUT_MS = 10_000;
+const TIMEOUTS = {
+  connectionTimeout: 10_000,
+  greetingTimeout: 15_000,
+  // A server may scan a message for a long time before it acknowledges it.
+  socketTimeout: 120_000,
+};
 
 export interface Mail {
   to: string;
@@ -11,22 +17,29 @@ export interface Mail {
 
 /** The delivery interface for sign-in codes and invitations. */
 export interface Mailer {
+  /** Rejects with a `MailError`. */
   sendMail(mail: Mail): Promise<void>;
 }
 
 export function createSmtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport(
-    {
-      url,
-      connectionTimeout: SMTP_TIMEOUT_MS,
-      greetingTimeout: SMTP_TIMEOUT_MS,
-      socketTimeout: SMTP_TIMEOUT_MS,
-    },
-    { from },
-  );
+  // Without it, a server that offers no STARTTLS would receive the password in clear text.
+  const requireTLS = new URL(url).username !== "";
   return {
     async sendMail(mail) {
-      await transport.sendMail(mail);
+      const transport = createTransport({ url, requireTLS, ...TIMEOUTS }, { from });
+      let isTransmitted = false;
+      // The message stream is read only once the server has accepted the DATA command.
+      transport.use("stream", ({ message }, done) => {
+        message.processFunc((stream) => stream.once("end", () => (isTransmitted = true)));
+        done();
+      });
+      try {
+        await transport.sendMail(mail);
+      } catch (error) {
+        throw translateSmtpError(error, isTransmitted);
+      } finally {
+        transport.close();
+      }
     },
   };
 }

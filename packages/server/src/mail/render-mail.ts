@@ -7,12 +7,20 @@ const FONT_STACK = "Inter,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-s
 /** Plain text. `renderMail` escapes every value. */
 export interface MailContent {
   to: string;
+  /** Never holds users' text. */
   subject: string;
   heading: string;
   body: string;
   code?: string;
   button?: { label: string; url: string };
   footnote: string;
+}
+
+const HAIR_SPACE = "\u200a";
+
+/** Mail clients link whatever looks like an address, so users' text gets a space after each separator. */
+export function preventAutolinks(text: string): string {
+  return text.replace(/[.:@。．｡](?![ ]|$)/g, `$&${HAIR_SPACE}`);
 }
 
 function renderCode(code: string): string {
@@ -29,7 +37,7 @@ function renderButton({ label, url }: NonNullable<MailContent["button"]>): strin
 function renderHtml(publicUrl: string, content: MailContent): string {
   return `<!doctype html>
 <html lang="en">
-<head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${escapeHtml(content.subject)}</title></head>
+<head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><meta name="format-detection" content="telephone=no,address=no"><title>${escapeHtml(content.subject)}</title></head>
 <body style="margin:0;background:#f2f1ec">
 <table role="presentation" width="100%" cellpadding="0" cellspacing="0" bgcolor="#f2f1ec"><tr><td align="center" style="padding:32px 16px">
 <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="max-width:480px;color:#26262b;font-family:${FONT_STACK};word-break:break-word">

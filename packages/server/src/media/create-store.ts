@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { parseSettings, type Environment } from "../settings";
+import { checkMediaStore } from "./check-store";
 import { createDirectoryStore } from "./directory-store";
 import { createS3Store } from "./s3-store";
 import type { MediaStore } from "./store";
@@ -27,4 +28,11 @@ export function createMediaStore(environment: Environment): MediaStore {
     accessKeyId: settings.S3_ACCESS_KEY_ID,
     secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
   });
+}
+
+/** Creates the store, and throws a `SettingsError` unless it is usable. */
+export async function openMediaStore(environment: Environment): Promise<MediaStore> {
+  const store = createMediaStore(environment);
+  await checkMediaStore(store, environment.S3_BUCKET ? "S3_BUCKET" : "MEDIA_DIR");
+  return store;
 }

@@ -18,6 +18,7 @@ import { handleUserRoute } from "../http/route-handler";
 import { createRateLimiter } from "../rate-limits/rate-limiter";
 import { authorizeOrg } from "./access";
 import { createInvitationMailHandler } from "./invitation-job";
+import { createInvitationLimit } from "./invitation-limit";
 import { acceptInvitation, inviteMember, resendInvitation } from "./invitations";
 import { changeRole, deleteMembership } from "./members";
 import { listInvitations, listMemberships } from "./membership-rows";
@@ -27,12 +28,7 @@ import { listUserOrgs } from "./org-rows";
 
 export function createOrgsFeature(context: ServerContext): Feature {
   const { database } = context;
-  const senderLimiter = createRateLimiter(context, {
-    name: "invitations-by-user",
-    maxCount: 300,
-    windowSeconds: 3600,
-    message: "You've sent too many invitations in the past hour. Try again later.",
-  });
+  const limitInvitations = createInvitationLimit(context);
   const resendLimiter = createRateLimiter(context, {
     name: "resends-by-invitation",
     maxCount: 5,
@@ -69,15 +65,15 @@ export function createOrgsFeature(context: ServerContext): Feature {
         nextCursor: null,
       })),
 
-      handleUserRoute(inviteMemberRoute, async ({ user, body }) => {
-        await senderLimiter.consumeAttempt(user.id);
-        return inviteMember(context, user.id, body);
-      }),
+      handleUserRoute(inviteMemberRoute, ({ user, body, request }) =>
+        limitInvitations(user.id, request, () => inviteMember(context, user.id, body)),
+      ),
 
-      handleUserRoute(resendInvitationRoute, async ({ user, params }) => {
-        await senderLimiter.consumeAttempt(user.id);
+      handleUserRoute(resendInvitationRoute, async ({ user, params, request }) => {
         await resendLimiter.consumeAttempt(`${user.id}/${params.id}`);
-        return resendInvitation(context, { membershipId: params.id, actor: user });
+        return limitInvitations(user.id, request, () =>
+          resendInvitation(context, { membershipId: params.id, actor: user }),
+        );
       }),
 
       handleUserRoute(acceptInvitationRoute, ({ user, params }) =>

@@ -5,7 +5,8 @@ import { and, eq, ne } from "drizzle-orm";
 import { z } from "zod";
 import type { ServerContext } from "../context";
 import { handleJob, type Job, type JobHandler } from "../jobs/queue";
-import { renderMail, type MailContent } from "../mail/render-mail";
+import { getMailFailure } from "../mail/mail-error";
+import { preventAutolinks, renderMail, type MailContent } from "../mail/render-mail";
 import { listInvitations } from "./membership-rows";
 import { memberships } from "./tables";
 
@@ -21,11 +22,11 @@ function composeInvitationMail(
 ): MailContent {
   const { orgId, orgName, inviterName } = invitation;
   const role = ROLE_TEXT[invitation.role];
-  const opening = inviterName ? `${inviterName} invited you` : "You're invited";
+  const opening = inviterName ? `${preventAutolinks(inviterName)} invited you` : "You're invited";
   return {
     to: email,
-    subject: `${opening} to ${orgName} on Taptrail`,
-    heading: `Join ${orgName}`,
+    subject: "You're invited to an organisation on Taptrail",
+    heading: `Join ${preventAutolinks(orgName)}`,
     body: `${opening} to join as ${role.phrase} on Taptrail, where design screens become clickable prototypes. ${role.description}`,
     button: { label: "View invitation", url: `${publicUrl}/org?join=${orgId}` },
     footnote: `Sign in as ${email} to accept. The invitation expires in ${ACCOUNT_LIMITS.invitationLifetimeDays} days. If you weren't expecting it, you can ignore this email.`,
@@ -65,9 +66,10 @@ export function createInvitationMailHandler(context: ServerContext): JobHandler 
       );
     } catch (error) {
       logger.warn({ err: error, membershipId }, "invitation mail failed");
-      await recordDelivery(context, invitation, true);
-      // pg-boss stores the thrown error, and an SMTP error can quote the recipient's address.
-      throw new Error(`Mail for membership ${membershipId} was not accepted`);
+      const failure = getMailFailure(error);
+      await recordDelivery(context, invitation, failure !== "unconfirmed");
+      if (failure === "unsent") throw error;
+      return;
     }
     await recordDelivery(context, invitation, false);
   });

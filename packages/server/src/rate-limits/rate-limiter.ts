@@ -20,6 +20,8 @@ export interface RateLimiter {
   /** Counts one attempt atomically and returns how many remain. Past the limit it throws a 429. */
   consumeAttempt(key: string): Promise<number>;
   refundAttempt(key: string): Promise<void>;
+  /** Consumes an attempt for `run`, and refunds it when `run` throws. */
+  runAttempt<Result>(key: string, run: () => Promise<Result>): Promise<Result>;
   resetKey(key: string): Promise<void>;
 }
 
@@ -39,18 +41,31 @@ export function createRateLimiter(
   });
   const hashKey = (key: string): string => computeKeyedHash(secretKey, "rate-limit", key);
 
+  async function consumeAttempt(key: string): Promise<number> {
+    try {
+      return (await limiter.consume(hashKey(key))).remainingPoints;
+    } catch (rejection) {
+      if (!(rejection instanceof RateLimiterRes)) throw rejection;
+      const retryAfter = Math.max(Math.ceil(rejection.msBeforeNext / 1000), 1);
+      throw new ApiError("rate_limited", message, { retryAfter });
+    }
+  }
+
+  async function refundAttempt(key: string): Promise<void> {
+    await limiter.reward(hashKey(key));
+  }
+
   return {
-    async consumeAttempt(key) {
+    consumeAttempt,
+    refundAttempt,
+    async runAttempt(key, run) {
+      await consumeAttempt(key);
       try {
-        return (await limiter.consume(hashKey(key))).remainingPoints;
-      } catch (rejection) {
-        if (!(rejection instanceof RateLimiterRes)) throw rejection;
-        const retryAfter = Math.max(Math.ceil(rejection.msBeforeNext / 1000), 1);
-        throw new ApiError("rate_limited", message, { retryAfter });
+        return await run();
+      } catch (error) {
+        await refundAttempt(key);
+        throw error;
       }
-    },
-    async refundAttempt(key) {
-      await limiter.reward(hashKey(key));
     },
     async resetKey(key) {
       await limiter.delete(hashKey(key));

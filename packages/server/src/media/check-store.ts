@@ -1,0 +1,28 @@
+import { randomUUID } from "node:crypto";
+import { buffer } from "node:stream/consumers";
+import { SettingsError } from "../settings";
+import type { MediaStore } from "./store";
+
+async function readProbe(store: MediaStore, path: string): Promise<void> {
+  const object = await store.readObject(path);
+  if (!object) throw new Error(`${path} is missing after its write`);
+  await buffer(object.stream);
+}
+
+/** Runs each operation that the server needs. A failure names `settingName` and the cause. */
+export async function checkMediaStore(store: MediaStore, settingName: string): Promise<void> {
+  const prefix = `startup-check-${randomUUID()}`;
+  const path = `${prefix}/probe`;
+
+  async function checkOperation(description: string, operation: Promise<void>): Promise<void> {
+    await operation.catch((error: unknown) => {
+      throw new SettingsError(
+        `Invalid settings:\n  ${settingName}: cannot ${description} (${String(error)})`,
+      );
+    });
+  }
+
+  await checkOperation("write a file", store.writeObject(path, Buffer.from("probe")));
+  await checkOperation("read a file", readProbe(store, path));
+  await checkOperation("list and delete files", store.deletePrefix(prefix));
+}
