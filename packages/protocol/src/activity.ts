@@ -22,6 +22,7 @@ const verbSchema = z.enum([
   // A membership.
   "invited",
   "withdrawn",
+  "declined",
   "joined",
   "role-changed",
   "removed",
@@ -66,7 +67,7 @@ const detailsSchema = z
 export const activityEventSchema = z.object({
   id: idSchema,
   orgId: idSchema,
-  /** Null, like `actorName`, once the actor's data has been deleted. */
+  /** Null, like `actorName`, once the actor's data has been deleted, and for `declined`. */
   actorId: idSchema.nullable(),
   actorName: z.string().nullable(),
   verb: verbSchema,

@@ -69,6 +69,48 @@ describe("a burst", () => {
     ]);
   });
 
+  test("ends at another person's edit of the same screen", async () => {
+    const { admin, projectId, home, applyEdits } = await createFixture();
+    const editor = await createMember(server, admin.orgId, "editor");
+    await applyEdits(buildUpdate("screen", home.id, { name: "Start" }));
+    await sendEdits(editor, projectId, [buildUpdate("screen", home.id, { name: "Landing" })]);
+    await applyEdits(buildUpdate("screen", home.id, { name: "Hello" }));
+    await applyEdits(buildUpdate("screen", home.id, { name: "Welcome" }));
+
+    expect(await readLines(admin, 3)).toEqual([
+      "Test Admin renamed the screen Landing to Welcome in Shop",
+      "Test editor renamed the screen Start to Landing in Shop",
+      "Test Admin renamed the screen Home to Start in Shop",
+    ]);
+  });
+
+  test("ends at another person's edit of several screens", async () => {
+    const { admin, projectId, home, cart, applyEdits } = await createFixture();
+    await applyEdits(buildUpdate("screen", home.id, { name: "Start" }));
+    await sendEdits(await createMember(server, admin.orgId, "editor"), projectId, [
+      buildUpdate("screen", cart.id, { name: "Basket" }),
+      buildUpdate("screen", home.id, { name: "Landing" }),
+    ]);
+    await applyEdits(buildUpdate("screen", home.id, { name: "Welcome" }));
+
+    expect(await readLines(admin)).toEqual([
+      "Test Admin renamed the screen Landing to Welcome in Shop",
+    ]);
+  });
+
+  test("outlasts another person's edit of another screen", async () => {
+    const { admin, projectId, home, cart, applyEdits } = await createFixture();
+    await applyEdits(buildUpdate("screen", home.id, { name: "Start" }));
+    await sendEdits(await createMember(server, admin.orgId, "editor"), projectId, [
+      buildHotspot(cart.id),
+    ]);
+    await applyEdits(buildUpdate("screen", home.id, { name: "Welcome" }));
+
+    expect(await readLines(admin)).toEqual([
+      "Test Admin renamed the screen Home to Welcome in Shop",
+    ]);
+  });
+
   test("does not merge two people's edits", async () => {
     const { admin, projectId, home, applyEdits } = await createFixture();
     await applyEdits(buildHotspot(home.id));
@@ -147,6 +189,14 @@ test("a membership's events name the member", async () => {
     "Guest joined as an editor",
     "Test Admin invited Guest as an editor",
   ]);
+});
+
+test("a declined invitation reads as declined, without the person's name", async () => {
+  const [admin, guest] = [await createAdmin(server), await createUser(server, "Guest")];
+  const { id } = await inviteMember(admin, guest.user.email);
+  await guest.request("DELETE", `/memberships/${id}`);
+
+  expect(await readLines(admin)).toEqual(["Someone declined an invitation to join as an editor"]);
 });
 
 test("paging neither repeats nor skips an event while new ones arrive", async () => {

@@ -121,6 +121,7 @@ const PREDICATES: Record<ActivityVerb, (event: ActivityEvent) => ActivitySentenc
   }),
   invited: (event) => ({ parts: ["invited", nameMember(event), `as ${nameRole(event)}`] }),
   withdrawn: () => ({ parts: ["withdrew an invitation"] }),
+  declined: (event) => ({ parts: [`declined an invitation to join as ${nameRole(event)}`] }),
   joined: (event) => ({ parts: [`joined as ${nameRole(event)}`] }),
   "role-changed": (event) => ({ parts: ["made", nameMember(event), nameRole(event)] }),
   removed: (event) => ({ parts: ["removed", nameMember(event), "from the organisation"] }),
@@ -129,9 +130,10 @@ const PREDICATES: Record<ActivityVerb, (event: ActivityEvent) => ActivitySentenc
 
 export function describeActivity(event: ActivityEvent): ActivitySentence {
   const predicate = PREDICATES[event.verb](event);
+  const unnamedActor = event.verb === "declined" ? "Someone" : "A former member";
   return {
     ...predicate,
-    parts: [{ name: event.actorName ?? "A former member" }, ...predicate.parts],
+    parts: [{ name: event.actorName ?? unnamedActor }, ...predicate.parts],
   };
 }
 

@@ -3,7 +3,8 @@ import type {
   ActivityObjectType,
   ActivityVerb,
 } from "@taptrail/protocol/activity";
-import { and, eq, gt, sql } from "drizzle-orm";
+import { and, eq, gt, notExists, or, sql, type SQL } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import type { Transaction } from "../database/connection";
 import { activityEvents } from "./tables";
 
@@ -30,8 +31,31 @@ export interface ActivityEntry {
 
 interface ActivityOrigin {
   orgId: string;
-  actorId: string;
+  /** Null for an actor whom the org must not learn. */
+  actorId: string | null;
   at: string;
+}
+
+/** Matches an event unless someone else has since acted on its object, or may have. */
+function buildUninterruptedFilter(transaction: Transaction, orgId: string, cutoff: string): SQL {
+  const laterEvents = alias(activityEvents, "later_events");
+  // An update of several objects stores the id of only one.
+  const isBulkUpdate = and(
+    eq(laterEvents.verb, "updated"),
+    gt(laterEvents.objectCount, 1),
+    eq(laterEvents.objectType, activityEvents.objectType),
+    sql`${laterEvents.projectId} is not distinct from ${activityEvents.projectId}`,
+  );
+  const isInterruption = and(
+    eq(laterEvents.orgId, orgId),
+    gt(laterEvents.at, cutoff),
+    gt(laterEvents.sequence, activityEvents.sequence),
+    sql`${laterEvents.actorId} is distinct from ${activityEvents.actorId}`,
+    or(eq(laterEvents.objectId, activityEvents.objectId), isBulkUpdate),
+  );
+  return notExists(
+    transaction.select({ id: laterEvents.id }).from(laterEvents).where(isInterruption),
+  );
 }
 
 /** Returns false when no burst is open for `entry`. */
@@ -48,7 +72,8 @@ async function extendBurst(
     details = {},
   }: ActivityEntry,
 ): Promise<boolean> {
-  if (burstKey === undefined) return false;
+  if (burstKey === undefined || actorId === null) return false;
+  const cutoff = new Date(Date.parse(at) - BURST_TIMEOUT_MS).toISOString();
   const addedObjectCount = verb === "created" ? objectCount : 0;
   const { rowCount } = await transaction
     .update(activityEvents)
@@ -67,7 +92,8 @@ async function extendBurst(
         eq(activityEvents.actorId, actorId),
         eq(activityEvents.burstKey, burstKey),
         eq(activityEvents.orgId, orgId),
-        gt(activityEvents.at, new Date(Date.parse(at) - BURST_TIMEOUT_MS).toISOString()),
+        gt(activityEvents.at, cutoff),
+        buildUninterruptedFilter(transaction, orgId, cutoff),
       ),
     );
   return Boolean(rowCount);

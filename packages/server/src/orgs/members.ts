@@ -46,7 +46,6 @@ export async function deleteMembership(
     await checkNotLastAdmin(transaction, membership);
     await transaction.delete(memberships).where(eq(memberships.id, membership.id));
     if (membership.status === "active") return { membership, verb: isOwn ? "left" : "removed" };
-    // Someone who declines never joined, so the org does not learn their name.
-    return { membership, verb: isOwn ? undefined : "withdrawn" };
+    return { membership, verb: isOwn ? "declined" : "withdrawn" };
   });
 }

@@ -48,7 +48,13 @@ export async function commitMembershipChange(
     await lockMembers(transaction, orgId);
     const { membership, verb } = await applyChange(transaction);
     if (verb) {
-      await recordActivity(transaction, { orgId, actorId, at: getTimestamp(clock) }, [
+      // Someone who declines never joined, so the org does not learn their name.
+      const origin = {
+        orgId,
+        actorId: verb === "declined" ? null : actorId,
+        at: getTimestamp(clock),
+      };
+      await recordActivity(transaction, origin, [
         {
           verb,
           objectType: "membership",
