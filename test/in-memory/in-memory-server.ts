@@ -2,9 +2,11 @@ import { randomUUID } from "node:crypto";
 import type { Backend, ServerAccess } from "@taptrail/client/transport/backend";
 import { ApiError } from "@taptrail/protocol/errors";
 import { parseInput } from "@taptrail/protocol/parse-input";
+import { PROTOCOL_NUMBER } from "@taptrail/protocol/protocol-number";
 import { hasPermission, type Role } from "@taptrail/protocol/roles";
 import type { Route } from "@taptrail/protocol/route";
 import { getHealthRoute } from "@taptrail/protocol/routes/health";
+import { getAccountStatusRoute } from "@taptrail/protocol/routes/me";
 import { createOrgRoute, listOrgsRoute } from "@taptrail/protocol/routes/orgs";
 import { createDocumentEvent, SOCKET_CLOSE_CODES } from "@taptrail/protocol/socket-events";
 import { addContentRoutes } from "./content-routes";
@@ -52,7 +54,7 @@ export function createInMemoryServer() {
       const orgId = tables.project.get(scope.id)?.orgId ?? scope.id;
       if (getRole(orgId, sockets.get(socket)!)) (versions[orgId] ??= {})[scope.id] = version;
     }
-    socket.emit({ type: "heartbeat", versions });
+    socket.emit({ type: "heartbeat", protocol: server.protocol, versions });
   }
 
   function createDirectBackend({ token }: Partial<ServerAccess>): Backend {
@@ -73,6 +75,8 @@ export function createInMemoryServer() {
 
   const server = {
     url: SERVER_URL,
+    protocol: PROTOCOL_NUMBER,
+    deletedUserIds: new Set<string>(),
     content,
     faults,
     emit,
@@ -127,7 +131,14 @@ export function createInMemoryServer() {
     },
   };
 
-  server.handlePublicRoute(getHealthRoute, () => ({ status: "ok", service: "taptrail" }));
+  server.handlePublicRoute(getHealthRoute, () => ({
+    status: "ok",
+    service: "taptrail",
+    protocol: server.protocol,
+  }));
+  server.handlePublicRoute(getAccountStatusRoute, ({ body }) => ({
+    isDeleted: server.deletedUserIds.has(body.userId),
+  }));
   server.handleUserRoute(createOrgRoute, ({ user, body }) =>
     server.createOrg(user.id, body.name, body.id),
   );

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { rowsSchema, scopeSchema, type Change } from "./changes";
 import { idSchema, versionSchema } from "./fields";
+import { protocolNumberSchema } from "./routes/health";
 
 export const SOCKET_PATH = "/ws";
 
@@ -32,6 +33,7 @@ export const socketEventSchema = z.discriminatedUnion("type", [
   /** Sent after authentication and periodically: document versions by org id, then by scope id. */
   z.object({
     type: z.literal("heartbeat"),
+    protocol: protocolNumberSchema,
     versions: z.record(idSchema, z.record(idSchema, versionSchema)),
   }),
 ]);

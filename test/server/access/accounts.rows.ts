@@ -36,6 +36,14 @@ export const rows: AccessRow[] = [
     buildRequest: () => ({ path, body: {} }),
   })),
   {
+    route: "POST /auth/account-status",
+    allowed: EVERYONE,
+    buildRequest: ({ owner }) => ({
+      path: "/auth/account-status",
+      body: { userId: owner.user.id },
+    }),
+  },
+  {
     route: "POST /auth/sign-out",
     allowed: SIGNED_IN,
     buildRequest: () => ({ path: "/auth/sign-out" }),

@@ -172,6 +172,37 @@ test("an org that the user was not shown stops the whole deletion", async () => 
   expect((await admin.request("GET", "/orgs")).body.items).toHaveLength(2);
 });
 
+test("an org that was shown as going, and would now stay, stops the deletion", async () => {
+  const admin = await createAdmin(server);
+  await createMember(server, admin.orgId, "admin");
+  expect((await deleteAccount(admin, { confirmedOrgIds: [admin.orgId] })).status).toBe(422);
+});
+
+test.each([
+  ["a new project", (admin) => createProject(admin, "Unseen"), 422],
+  ["a new member", (admin) => createMember(server, admin.orgId, "editor"), 422],
+  ["an edit", (admin, projectId) => sendEdits(admin, projectId, [buildScreen(projectId)]), 204],
+])("confirming a preview from before %s", async (_name, applyChange, expectedStatus) => {
+  const admin = await createAdmin(server);
+  const projectId = await createProject(admin, "Shop");
+  await createProject(admin, "Blog");
+  const { items } = (await admin.request("GET", "/me/deletion-preview")).body;
+  await applyChange(admin, projectId);
+
+  const confirmedFingerprints = items.map((org) => org.fingerprint);
+  expect((await deleteAccount(admin, { confirmedFingerprints })).status).toBe(expectedStatus);
+});
+
+test.each([
+  ["signed out", (member) => member.request("POST", "/auth/sign-out"), false],
+  ["deleted", deleteAccount, true],
+])("the status of an account that was %s", async (_name, endAccess, isDeleted) => {
+  const member = await createUser(server);
+  await endAccess(member);
+  const { body } = await member.request("POST", "/auth/account-status", { userId: member.user.id });
+  expect(body).toEqual({ isDeleted });
+});
+
 test("an org with a second admin stays", async () => {
   const admin = await createAdmin(server);
   await createMember(server, admin.orgId, "admin");

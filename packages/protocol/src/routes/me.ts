@@ -46,6 +46,8 @@ const soleAdminOrgSchema = z.object({
   name: z.string(),
   projectNames: z.array(z.string()),
   otherMembers: z.array(membershipSchema),
+  /** Changes with the name, the projects and the members. Release 1.0.0 sends none. */
+  fingerprint: z.string().default(""),
 });
 
 export type SoleAdminOrg = z.infer<typeof soleAdminOrgSchema>;
@@ -63,7 +65,17 @@ export const deleteMeRoute = defineRoute({
   summary: "Delete the user's data. `confirmation` is the account's email address",
   body: z.object({
     confirmation: z.string("Type your email address").trim().toLowerCase(),
-    /** When given, the request is refused if it would delete any other org. */
+    /** When given, the request is refused unless it would delete exactly these orgs. */
     confirmedOrgIds: z.array(idSchema).optional(),
+    /** When given, the request is refused unless these are the preview's current fingerprints. */
+    confirmedFingerprints: z.array(z.string().max(100)).optional(),
   }),
+});
+
+export const getAccountStatusRoute = defineRoute({
+  method: "POST",
+  path: "/auth/account-status",
+  summary: "Tell a signed-out device whether the account whose unsent work it holds was deleted",
+  body: z.object({ userId: idSchema }),
+  response: z.object({ isDeleted: z.boolean() }),
 });

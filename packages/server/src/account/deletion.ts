@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import type { Org, User } from "@taptrail/protocol/accounts";
 import { ApiError } from "@taptrail/protocol/errors";
 import type { SoleAdminOrg } from "@taptrail/protocol/routes/me";
@@ -20,6 +21,12 @@ async function isSoleAdmin(executor: Executor, org: Org): Promise<boolean> {
   return org.role === "admin" && (await countAdmins(executor, org.id)) === 1;
 }
 
+function computeFingerprint(org: Omit<SoleAdminOrg, "fingerprint">): string {
+  const memberIds = org.otherMembers.map((member) => member.id);
+  const listedValues = [org.id, org.name, [...org.projectNames].sort(), memberIds.sort()];
+  return createHash("sha256").update(JSON.stringify(listedValues)).digest("base64url");
+}
+
 export async function listSoleAdminOrgs(
   executor: Executor,
   userId: string,
@@ -33,16 +40,41 @@ export async function listSoleAdminOrgs(
       .from(projects)
       .where(and(eq(projects.orgId, org.id), isNull(projects.deletedAt)))
       .orderBy(desc(projects.updatedAt));
-    soleAdminOrgs.push({
+    const listing = {
       id: org.id,
       name: org.name,
       projectNames: liveProjects.map((project) => project.name),
       otherMembers: orgMemberships.filter(
         (row) => row.status === "active" && row.userId !== userId,
       ),
-    });
+    };
+    soleAdminOrgs.push({ ...listing, fingerprint: computeFingerprint(listing) });
   }
   return soleAdminOrgs;
+}
+
+interface ConfirmedPreview {
+  confirmedOrgIds?: string[];
+  confirmedFingerprints?: string[];
+}
+
+function isConfirmed(values: string[], confirmedValues = values): boolean {
+  const confirmedSet = new Set(confirmedValues);
+  return confirmedSet.size === values.length && values.every((value) => confirmedSet.has(value));
+}
+
+function checkPreview(soleAdminOrgs: SoleAdminOrg[], preview: ConfirmedPreview): void {
+  const orgIds = soleAdminOrgs.map((org) => org.id);
+  const fingerprints = soleAdminOrgs.map((org) => org.fingerprint);
+  if (
+    isConfirmed(orgIds, preview.confirmedOrgIds) &&
+    isConfirmed(fingerprints, preview.confirmedFingerprints)
+  )
+    return;
+  throw new ApiError(
+    "invalid",
+    "The list of what goes with your account has changed, so nothing was deleted. Check it and confirm again.",
+  );
 }
 
 /** Returns the ids of the orgs that had invited the user's address. */
@@ -70,7 +102,7 @@ async function deleteUserRows(
 export async function deleteAccount(
   context: ServerContext,
   user: User,
-  confirmedOrgIds?: string[],
+  preview: ConfirmedPreview,
 ): Promise<void> {
   const affectedUserIds = [user.id];
   const affectedOrgIds: string[] = [];
@@ -80,14 +112,11 @@ export async function deleteAccount(
     for (const org of await listUserOrgs(transaction, user.id))
       await lockMembers(transaction, org.id);
 
+    checkPreview(await listSoleAdminOrgs(transaction, user.id), preview);
+
     // Listed again, because a role may have changed before its lock was granted.
     for (const org of await listUserOrgs(transaction, user.id)) {
       if (await isSoleAdmin(transaction, org)) {
-        if (confirmedOrgIds && !confirmedOrgIds.includes(org.id))
-          throw new ApiError(
-            "invalid",
-            `You're now the only admin of ${org.name}. Check the list again.`,
-          );
         affectedUserIds.push(...(await deleteOrgRows(context, transaction, org.id)));
         continue;
       }

@@ -2,6 +2,7 @@ import { ApiError } from "@taptrail/protocol/errors";
 import {
   changeEmailRoute,
   deleteMeRoute,
+  getAccountStatusRoute,
   getMeRoute,
   listDevicesRoute,
   previewDeletionRoute,
@@ -11,10 +12,10 @@ import {
 import { desc, eq } from "drizzle-orm";
 import { composeConfirmationMail } from "../auth/code-mails";
 import { createEmailVerifier } from "../auth/email-verifier";
-import { authTokens } from "../auth/tables";
+import { authTokens, users } from "../auth/tables";
 import { revokeToken } from "../auth/tokens";
 import type { Feature, ServerContext } from "../context";
-import { handleUserRoute } from "../http/route-handler";
+import { handlePublicRoute, handleUserRoute } from "../http/route-handler";
 import { deleteAccount, listSoleAdminOrgs } from "./deletion";
 import { changeEmail, updateProfile } from "./profile";
 
@@ -76,8 +77,12 @@ export function createAccountFeature(context: ServerContext): Feature {
             field: "confirmation",
           });
         }
-        await deleteAccount(context, user, body.confirmedOrgIds);
+        await deleteAccount(context, user, body);
       }),
+
+      handlePublicRoute(getAccountStatusRoute, async ({ body }) => ({
+        isDeleted: (await database.$count(users, eq(users.id, body.userId))) === 0,
+      })),
     ],
   };
 }

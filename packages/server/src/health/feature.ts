@@ -1,4 +1,5 @@
 import { ApiError } from "@taptrail/protocol/errors";
+import { PROTOCOL_NUMBER } from "@taptrail/protocol/protocol-number";
 import { getHealthRoute } from "@taptrail/protocol/routes/health";
 import type { Feature, ServerContext } from "../context";
 import { handlePublicRoute } from "../http/route-handler";
@@ -10,7 +11,7 @@ export function createHealthFeature({ database }: ServerContext): Feature {
         await database.$client.query("select 1").catch(() => {
           throw new ApiError("unavailable", "The database isn't answering");
         });
-        return { status: "ok", service: "taptrail" } as const;
+        return { status: "ok", service: "taptrail", protocol: PROTOCOL_NUMBER } as const;
       }),
     ],
   };

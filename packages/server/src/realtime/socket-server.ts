@@ -2,6 +2,7 @@ import type { IncomingMessage } from "node:http";
 import type { Duplex } from "node:stream";
 import { ApiError } from "@taptrail/protocol/errors";
 import { parseJson } from "@taptrail/protocol/parse-json";
+import { PROTOCOL_NUMBER } from "@taptrail/protocol/protocol-number";
 import {
   HEARTBEAT_INTERVAL_MS,
   SOCKET_CLOSE_CODES,
@@ -19,6 +20,7 @@ const AUTH_TIMEOUT_MS = 10_000;
 const MAX_INCOMING_BYTES = 4096;
 const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;
 const CLOSE_GOING_AWAY = 1001;
+const CLOSE_POLICY_VIOLATION = 1008;
 const CLOSE_INTERNAL_ERROR = 1011;
 
 interface Connection {
@@ -58,7 +60,11 @@ export function createSocketServer(context: ServerContext): SocketServer {
       if (versions)
         sendText(
           connection.socket,
-          JSON.stringify({ type: "heartbeat", versions } satisfies SocketEvent),
+          JSON.stringify({
+            type: "heartbeat",
+            protocol: PROTOCOL_NUMBER,
+            versions,
+          } satisfies SocketEvent),
         );
       else connection.socket.close(SOCKET_CLOSE_CODES.unauthorized);
     }
@@ -81,10 +87,8 @@ export function createSocketServer(context: ServerContext): SocketServer {
   }
 
   function acceptSocket(socket: WebSocket): void {
-    const authTimer = setTimeout(
-      () => socket.close(SOCKET_CLOSE_CODES.unauthorized),
-      AUTH_TIMEOUT_MS,
-    );
+    // Not `unauthorized`, which would wipe a device whose valid token was only slow to arrive.
+    const authTimer = setTimeout(() => socket.close(CLOSE_POLICY_VIOLATION), AUTH_TIMEOUT_MS);
     socket.on("error", () => socket.terminate()).on("close", () => clearTimeout(authTimer));
     socket.once("message", (message) => {
       clearTimeout(authTimer);
