@@ -11,6 +11,7 @@ import { createOrgsFeature } from "./orgs/feature";
 import { createRetentionFeature } from "./retention/feature";
 import { createSharingFeature } from "./sharing/feature";
 import { createUsabilityFeature } from "./usability/feature";
+import { createVersionsFeature } from "./versions/feature";
 import type { Feature, ServerContext } from "./context";
 
 type FeatureFactory = (context: ServerContext) => Feature | Promise<Feature>;
@@ -30,4 +31,5 @@ export const FEATURE_FACTORIES: FeatureFactory[] = [
   createRetentionFeature,
   createSharingFeature,
   createUsabilityFeature,
+  createVersionsFeature,
 ];

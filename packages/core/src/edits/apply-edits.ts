@@ -28,6 +28,12 @@ export function isRestorable(row: Row, nowMs: number): boolean {
   return row.deletedAt !== null && nowMs - Date.parse(row.deletedAt) < RESTORE_WINDOW_MS;
 }
 
+/** A version outlives the restore window, and an expired tombstone may not be purged yet. */
+function canRestoreRow(batch: EditBatch, row: Row): boolean {
+  const isVersionRestore = batch.isExplicit(batch.scope.id, "restoredVersionId");
+  return isVersionRestore || isRestorable(row, Date.parse(batch.timestamp));
+}
+
 function checkScope(batch: EditBatch, { entity, op }: Edit): void {
   if (ENTITIES[entity].scopeKind !== batch.scope.kind) {
     throw new ApiError("invalid", `This ${entity} belongs to another document`);
@@ -50,7 +56,7 @@ function applyEdit<E extends EntityName>(batch: EditBatch, edit: EntityEdit<E>):
     throw new ApiError("invalid", `This ${entity} no longer exists`);
   } else if (edit.op === "delete") {
     batch.putRow(entity, { ...row, deletedAt: row.deletedAt ?? batch.timestamp }, []);
-  } else if (row.deletedAt === null || isRestorable(row, Date.parse(batch.timestamp))) {
+  } else if (row.deletedAt === null || canRestoreRow(batch, row)) {
     batch.putRow(entity, { ...row, deletedAt: null }, []);
   } else {
     throw new ApiError(
@@ -94,7 +100,7 @@ export function applyEdits(
   propagateSharedHotspots(batch, edits);
   options.writeRows?.(batch);
   attachImages(batch, images);
-  refreshProject(batch);
+  refreshProject(batch, document.tables.project.get(document.scope.id)?.startScreenId ?? null);
 
   const writes = batch.listWrites();
   for (const write of writes) validateWrite(batch, write);

@@ -34,10 +34,11 @@ function createEditor(initialDocument) {
   return editor;
 }
 
-/** Live rows in order, without the numbers that only encode order and history. */
+/** Live rows in order, without the fields that only encode order and history. */
 function describeContent({ tables }) {
+  const ignoredValues = { version: 0, order: 0, deletedStartScreenIds: [] };
   return ENTITY_NAMES.map((entity) =>
-    sortByOrder(listLiveRows(tables[entity])).map((row) => ({ ...row, version: 0, order: 0 })),
+    sortByOrder(listLiveRows(tables[entity])).map((row) => ({ ...row, ...ignoredValues })),
   );
 }
 

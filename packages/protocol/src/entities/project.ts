@@ -16,13 +16,19 @@ const editableFields = {
 export const projectSchema = rowSchema.extend({
   ...editableFields,
   orgId: idSchema,
+  /** Start screens that were deleted, oldest first. Choosing a start screen empties it. */
+  deletedStartScreenIds: z.array(idSchema),
   updatedAt: timestampSchema,
   screenCount: z.int(),
   /** Up to three images for the project card, the start screen's first. */
   coverImages: z.array(screenImageSchema),
 });
-const projectPatchSchema = z.object(editableFields).partial();
-const projectCreateSchema = projectPatchSchema.extend({ orgId: idSchema, name: nameSchema });
+const optionalFieldsSchema = z.object(editableFields).partial();
+const projectPatchSchema = optionalFieldsSchema.extend({
+  /** Marks the edits of its batch as the restore of a version. It is not stored. */
+  restoredVersionId: idSchema.optional(),
+});
+const projectCreateSchema = optionalFieldsSchema.extend({ orgId: idSchema, name: nameSchema });
 
 export type Project = z.infer<typeof projectSchema>;
 
@@ -31,6 +37,7 @@ export const projectEntity = defineEntity({
   defaults: {
     folderId: null,
     startScreenId: null,
+    deletedStartScreenIds: [],
     viewport: null,
     screenCount: 0,
     coverImages: [],

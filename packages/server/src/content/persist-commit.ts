@@ -8,6 +8,7 @@ import { describeCommit } from "../activity/describe-commit";
 import { recordActivity, type ActivityEntry } from "../activity/record-activity";
 import type { Transaction } from "../database/connection";
 import { orgs } from "../orgs/tables";
+import { saveAutomaticVersion } from "../versions/save-version";
 import type { Author } from "./author";
 import { appendChange } from "./change-log";
 import { stampFields } from "./field-stamps";
@@ -20,6 +21,11 @@ export interface WritePlan extends Pick<EditOptions, "writeRows"> {
   imageKeys?: string[];
   /** Replaces the activity that would be derived from `edits`. */
   activity?: ActivityEntry[];
+}
+
+export interface PersistedCommit extends Commit {
+  /** True when the document as it was before the commit has been saved as a version. */
+  hasSavedVersion: boolean;
 }
 
 interface CommitInput {
@@ -41,7 +47,10 @@ async function readReferableFolders(
 }
 
 /** Applies `plan` to the locked `document`, and stores its rows, stamps, log entry and activity. */
-export async function persistCommit(transaction: Transaction, input: CommitInput): Promise<Commit> {
+export async function persistCommit(
+  transaction: Transaction,
+  input: CommitInput,
+): Promise<PersistedCommit> {
   const { orgId, author, document, plan, timestamp } = input;
   const { edits } = plan;
   const imageKeys = [
@@ -60,6 +69,13 @@ export async function persistCommit(transaction: Transaction, input: CommitInput
   if (document.scope.kind === "org")
     await transaction.update(orgs).set({ documentVersion: version }).where(eq(orgs.id, orgId));
   await appendChange(transaction, orgId, commit.change, timestamp);
+  const savedVersion = await saveAutomaticVersion(transaction, {
+    document,
+    edits,
+    commit,
+    authorId: author?.userId ?? null,
+    timestamp,
+  });
   if (author) {
     const conflicts = await stampFields(transaction, {
       orgId,
@@ -71,5 +87,5 @@ export async function persistCommit(transaction: Transaction, input: CommitInput
     const entries = plan.activity ?? describeCommit(commit, edits, conflicts);
     await recordActivity(transaction, { orgId, actorId: author.userId, at: timestamp }, entries);
   }
-  return commit;
+  return { ...commit, hasSavedVersion: savedVersion !== null };
 }

@@ -49,6 +49,7 @@ export const projects = pgTable(
     folderId: uuid(),
     name: text().notNull(),
     startScreenId: uuid(),
+    deletedStartScreenIds: jsonb().$type<string[]>().notNull().default([]),
     viewport: text({ enum: VIEWPORT_KINDS }),
     updatedAt: isoTimestamp().notNull(),
     screenCount: integer().notNull(),

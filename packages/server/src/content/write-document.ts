@@ -3,7 +3,6 @@ import {
   createSnapshot,
   type ContentDocument,
 } from "@taptrail/core/documents/document";
-import type { Commit } from "@taptrail/core/edits/commit";
 import type { Change, Scope } from "@taptrail/protocol/changes";
 import { ApiError, isRefusal } from "@taptrail/protocol/errors";
 import type { Permission } from "@taptrail/protocol/roles";
@@ -12,10 +11,11 @@ import { getTimestamp, type ServerContext } from "../context";
 import { acquireLock, runTransaction, type Transaction } from "../database/connection";
 import { translateDatabaseError } from "../database/errors";
 import { checkPermission, findRole } from "../orgs/access";
+import { createVersionsChangedEvent } from "../versions/version-changes";
 import type { Author } from "./author";
 import { findChange } from "./change-log";
 import { findDocumentHead, type DocumentHead } from "./document-head";
-import { persistCommit, type WritePlan } from "./persist-commit";
+import { persistCommit, type PersistedCommit, type WritePlan } from "./persist-commit";
 import { findReceipt, storeReceipt, type Receipt } from "./receipts";
 
 export interface WriteRequest {
@@ -31,7 +31,7 @@ export interface WriteRequest {
 }
 
 type Outcome =
-  | { type: "committed"; orgId: string; commit: Commit }
+  | { type: "committed"; orgId: string; commit: PersistedCommit }
   | { type: "repeated"; change: Change }
   | { type: "refused"; error: ApiError };
 
@@ -135,5 +135,7 @@ export async function writeDocument(
   context.documentCache.store(orgId, commit.document);
   const activityEvents = request.author ? [{ type: "activity" as const, orgId }] : [];
   context.eventBus.publish(createDocumentEvent(orgId, commit.change), ...activityEvents);
+  if (commit.hasSavedVersion)
+    context.eventBus.publish(createVersionsChangedEvent({ orgId, projectId: request.scope.id }));
   return commit.change;
 }

@@ -6,7 +6,7 @@ import { screens } from "../content/tables";
 import { getTimestamp, type ServerContext } from "../context";
 import { acquireLock, runTransaction } from "../database/connection";
 import { handleJob, type Job, type JobHandler } from "../jobs/queue";
-import { testImages } from "../usability/tables";
+import { snapshotRows } from "../snapshots/tables";
 import { deleteOrphanedImagesJob } from "./deletion-jobs";
 import { images } from "./tables";
 
@@ -19,7 +19,7 @@ const purgeImagesJob: Job<object> = {
 /** `screens` includes tombstones, and duplicates in any project. */
 const isUnreferenced = sql`(
   not exists (select from ${screens} where ${screens.imageKey} = ${images.key})
-  and not exists (select from ${testImages} where ${testImages.imageKey} = ${images.key})
+  and not exists (select from ${snapshotRows} where ${snapshotRows.imageKey} = ${images.key})
 )`;
 
 async function markUnreferencedImages({ database, clock }: ServerContext): Promise<void> {

@@ -11,6 +11,7 @@ import { ENTITY_TABLES, getScopeColumn } from "../content/row-store";
 import { changes, projects, tests } from "../content/tables";
 import { getTimestamp, type ServerContext } from "../context";
 import { acquireLock, runTransaction, type Transaction } from "../database/connection";
+import { pruneSnapshots } from "../snapshots/prune-snapshots";
 import { enqueueTestAudioDeletion } from "../usability/deletion";
 
 const PURGED_ENTITIES = ENTITY_NAMES.filter(
@@ -96,6 +97,7 @@ async function purgeProject(
     await transaction
       .delete(ENTITY_TABLES[entity])
       .where(matchExpiredRows(entity, projectId, cutoff));
+  await pruneSnapshots(transaction, projectId);
   // A version with no logged change makes every cache and client load the document again.
   await transaction
     .update(projects)

@@ -1,9 +1,13 @@
-import type { Prototype } from "@taptrail/core/play/prototype";
+import type { ProjectView } from "@taptrail/core/documents/project-view";
+import { createPrototype, type Prototype } from "@taptrail/core/play/prototype";
+import { createTestPrototype } from "@taptrail/core/recording/publishing";
 import type { Test } from "@taptrail/protocol/entities/test";
 import { ApiError } from "@taptrail/protocol/errors";
 import { eq } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
-import type { Executor } from "../database/connection";
+import type { Executor, Transaction } from "../database/connection";
+import { findSnapshot } from "../snapshots/read-snapshot";
+import { saveSnapshot } from "../snapshots/save-snapshot";
 import { publications } from "./tables";
 
 const MAX_CACHED_SCREEN_COUNT = 20_000;
@@ -14,6 +18,24 @@ const prototypesByLinkToken = new LRUCache<string, Prototype>({
   sizeCalculation: (prototype) => prototype.screens.length,
 });
 
+/** Saves what `test` shows of `view`. `transaction` must hold the project's document lock. */
+export async function freezePrototype(
+  transaction: Transaction,
+  test: Test,
+  view: ProjectView,
+): Promise<void> {
+  const { screens, viewport } = createTestPrototype(view, test.startScreenId);
+  const screenIds = screens.map((screen) => screen.id);
+  const sectionIds = new Set(screenIds.flatMap((id) => view.screensById.get(id)?.sectionId ?? []));
+  await transaction.insert(publications).values({
+    testId: test.id,
+    snapshotId: await saveSnapshot(transaction, view),
+    screenIds,
+    sectionIds: [...sectionIds],
+    viewport,
+  });
+}
+
 export async function readFrozenPrototype(executor: Executor, test: Test): Promise<Prototype> {
   if (test.linkToken === null) throw new ApiError("not_found", "This test isn't published yet");
   const cachedPrototype = prototypesByLinkToken.get(test.linkToken);
@@ -22,9 +44,18 @@ export async function readFrozenPrototype(executor: Executor, test: Test): Promi
     .select()
     .from(publications)
     .where(eq(publications.testId, test.id));
-  if (!publication) throw new ApiError("not_found", "This test no longer exists");
-  prototypesByLinkToken.set(test.linkToken, publication.prototype);
-  return publication.prototype;
+  const snapshot = publication && (await findSnapshot(executor, publication.snapshotId));
+  if (!snapshot) throw new ApiError("not_found", "This test no longer exists");
+  const wholePrototype = createPrototype(snapshot);
+  const screensById = new Map(wholePrototype.screens.map((screen) => [screen.id, screen]));
+  const prototype = {
+    ...wholePrototype,
+    viewport: publication.viewport,
+    startScreenId: test.startScreenId,
+    screens: publication.screenIds.flatMap((id) => screensById.get(id) ?? []),
+  };
+  prototypesByLinkToken.set(test.linkToken, prototype);
+  return prototype;
 }
 
 /** What gives meaning to the screen indexes in a session's visits. */

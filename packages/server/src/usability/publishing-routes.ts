@@ -1,7 +1,7 @@
 import { findLiveRow } from "@taptrail/core/documents/document";
 import { selectProjectView, type ProjectView } from "@taptrail/core/documents/project-view";
 import { createWriteResponse } from "@taptrail/core/documents/responses";
-import { createTestPrototype, findPublishProblem } from "@taptrail/core/recording/publishing";
+import { findPublishProblem } from "@taptrail/core/recording/publishing";
 import type { Test } from "@taptrail/protocol/entities/test";
 import { ApiError } from "@taptrail/protocol/errors";
 import type { RouteResponse } from "@taptrail/protocol/route";
@@ -12,8 +12,8 @@ import { writeDocument } from "../content/write-document";
 import type { ServerContext } from "../context";
 import type { Transaction } from "../database/connection";
 import { handleUserRoute, type RouteHandler, type UserRouteCall } from "../http/route-handler";
+import { freezePrototype } from "./frozen-prototypes";
 import { authorizeTest } from "./member-access";
-import { publications, testImages } from "./tables";
 
 type StatusChange = (
   test: Test,
@@ -27,12 +27,7 @@ const publishTest: StatusChange = async (test, view, transaction) => {
     throw new ApiError("invalid", "This test is closed. Use Run again to publish a new one.");
   const problem = findPublishProblem(view, test);
   if (problem) throw new ApiError("invalid", problem.message, { field: problem.field });
-  const prototype = createTestPrototype(view, test.startScreenId);
-  const imageKeys = new Set(prototype.screens.map((screen) => screen.imageKey));
-  await transaction.insert(publications).values({ testId: test.id, prototype });
-  await transaction
-    .insert(testImages)
-    .values([...imageKeys].map((imageKey) => ({ testId: test.id, imageKey })));
+  await freezePrototype(transaction, test, view);
   return { status: "live", linkToken: generateToken() };
 };
 

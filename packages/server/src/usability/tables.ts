@@ -1,5 +1,5 @@
 import type { Size } from "@taptrail/core/geometry/rect";
-import type { Prototype } from "@taptrail/core/play/prototype";
+import type { Viewport } from "@taptrail/core/play/viewport";
 import type { Visits } from "@taptrail/core/results/visits";
 import {
   END_REASONS,
@@ -21,6 +21,7 @@ import {
 } from "drizzle-orm/pg-core";
 import { tests } from "../content/tables";
 import { isoTimestamp } from "../database/columns";
+import { snapshots } from "../snapshots/tables";
 
 const testId = uuid()
   .notNull()
@@ -30,18 +31,19 @@ export const publications = pgTable(
   "publications",
   {
     testId,
-    prototype: json().$type<Prototype>().notNull(),
+    snapshotId: uuid()
+      .notNull()
+      .references(() => snapshots.id, { onDelete: "cascade" }),
+    /** The snapshot's screens that the test shows. A session's visits index into this list. */
+    screenIds: uuid().array().notNull(),
+    /** The sections of `screenIds`. */
+    sectionIds: uuid().array().notNull(),
+    /** Inferred from screens that the test may not show. */
+    viewport: json().$type<Viewport>().notNull(),
     /** Numbers the participants. Deleting a session does not lower it. */
     startedSessionCount: integer().notNull().default(0),
   },
-  (table) => [primaryKey({ columns: [table.testId] })],
-);
-
-/** The images that a published test has frozen. The media purge spares them. */
-export const testImages = pgTable(
-  "test_images",
-  { testId, imageKey: text().notNull() },
-  (table) => [primaryKey({ columns: [table.testId, table.imageKey] }), index().on(table.imageKey)],
+  (table) => [primaryKey({ columns: [table.testId] }), index().on(table.snapshotId)],
 );
 
 export const sessions = pgTable(

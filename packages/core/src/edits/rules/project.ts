@@ -1,3 +1,4 @@
+import type { Project } from "@taptrail/protocol/entities/project";
 import { ApiError } from "@taptrail/protocol/errors";
 import { findLiveRow } from "../../documents/document";
 import { arrangeScreens } from "../../documents/project-view";
@@ -5,6 +6,7 @@ import type { EditBatch } from "../edit-batch";
 import type { EntityRules } from "./entity-rules";
 
 const COVER_IMAGE_COUNT = 3;
+const MAX_DELETED_START_SCREEN_COUNT = 20;
 
 export const projectRules: EntityRules<"project"> = {
   createRow(batch, baseRow, payload) {
@@ -13,18 +15,42 @@ export const projectRules: EntityRules<"project"> = {
     }
     batch.insertRow("project", { ...baseRow, updatedAt: batch.timestamp, ...payload });
   },
-  updateRow(batch, project, patch) {
+  updateRow(batch, project, { restoredVersionId: _restoredVersionId, ...patch }) {
     batch.updateRow("project", project, patch);
   },
 };
 
-/** Recomputes the project's derived fields, and replaces a start screen that no longer exists. */
-export function refreshProject(batch: EditBatch): void {
+/** A deleted start screen is the start again once restored, unless a user has chosen another. */
+function resolveStartScreen(
+  batch: EditBatch,
+  project: Project,
+  previousStartScreenId: string | null,
+): Pick<Project, "startScreenId" | "deletedStartScreenIds"> {
+  const isLive = (id: string | null): boolean => findLiveRow(batch.tables.screen, id) !== undefined;
+  const isChosen = batch.isExplicit(project.id, "startScreenId") && isLive(project.startScreenId);
+  if (isChosen && isLive(previousStartScreenId))
+    return { startScreenId: project.startScreenId, deletedStartScreenIds: [] };
+
+  const candidateIds = [
+    ...new Set([...project.deletedStartScreenIds, previousStartScreenId, project.startScreenId]),
+  ].filter((id) => id !== null);
+  const liveId = isChosen ? project.startScreenId : candidateIds.find(isLive);
+  const earlierIds = liveId ? candidateIds.slice(0, candidateIds.indexOf(liveId)) : candidateIds;
+  return {
+    startScreenId: liveId ?? arrangeScreens(batch.tables).screens[0]?.id ?? null,
+    deletedStartScreenIds: earlierIds
+      .filter((id) => !isLive(id))
+      .slice(0, MAX_DELETED_START_SCREEN_COUNT),
+  };
+}
+
+/** Recomputes the project's derived fields. `previousStartScreenId` is from before the batch. */
+export function refreshProject(batch: EditBatch, previousStartScreenId: string | null): void {
   const project = batch.tables.project.get(batch.scope.id);
   if (!project) return;
   const { screens } = arrangeScreens(batch.tables);
-  const startScreen = findLiveRow(batch.tables.screen, project.startScreenId) ?? screens[0];
-  const startScreenId = startScreen?.id ?? null;
+  const start = resolveStartScreen(batch, project, previousStartScreenId);
+  const startScreen = findLiveRow(batch.tables.screen, start.startScreenId);
   const coverScreens = startScreen
     ? [...new Set([startScreen, ...screens.slice(0, COVER_IMAGE_COUNT)])]
     : [];
@@ -32,6 +58,6 @@ export function refreshProject(batch: EditBatch): void {
     .slice(0, COVER_IMAGE_COUNT)
     .map(({ imageKey, width, height, placeholder }) => ({ imageKey, width, height, placeholder }));
   const derivedValues = { updatedAt: batch.timestamp, screenCount: screens.length, coverImages };
-  const writtenFields = startScreenId === project.startScreenId ? [] : ["startScreenId"];
-  batch.putRow("project", { ...project, ...derivedValues, startScreenId }, writtenFields);
+  const writtenFields = start.startScreenId === project.startScreenId ? [] : ["startScreenId"];
+  batch.putRow("project", { ...project, ...derivedValues, ...start }, writtenFields);
 }

@@ -1,0 +1,2 @@
+DROP TABLE "test_images" CASCADE;--> statement-breakpoint
+ALTER TABLE "publications" DROP COLUMN "prototype";

@@ -1,0 +1,35 @@
+import type { ProjectView } from "@taptrail/core/documents/project-view";
+import { createSnapshotView, SNAPSHOT_ENTITIES } from "@taptrail/core/versions/snapshot";
+import { ENTITIES } from "@taptrail/protocol/entities/registry";
+import { and, eq } from "drizzle-orm";
+import { projects } from "../content/tables";
+import type { Executor } from "../database/connection";
+import { images } from "../media/tables";
+import { isRowInSnapshot, snapshotRows, snapshots } from "./tables";
+
+/** Reads a snapshot as a project, with no role check. A field added since then has its default. */
+export async function findSnapshot(executor: Executor, id: string): Promise<ProjectView | null> {
+  const entries = await executor
+    .select({
+      entity: snapshotRows.entity,
+      row: snapshotRows.row,
+      // An image may finish uploading after the snapshot is saved.
+      image: { placeholder: images.placeholder, imageHash: images.imageHash },
+    })
+    .from(snapshots)
+    .innerJoin(projects, eq(projects.id, snapshots.projectId))
+    .innerJoin(snapshotRows, isRowInSnapshot)
+    .leftJoin(images, and(eq(images.key, snapshotRows.imageKey), eq(images.orgId, projects.orgId)))
+    .where(eq(snapshots.id, id))
+    .orderBy(snapshotRows.sequence);
+  const projectId = entries.find((entry) => entry.entity === "project")?.row.id;
+  if (!projectId) return null;
+
+  const rowsByEntity = SNAPSHOT_ENTITIES.map((entity) => [
+    entity,
+    entries
+      .filter((entry) => entry.entity === entity)
+      .map(({ row, image }) => ({ ...ENTITIES[entity].defaults, ...row, ...image })),
+  ]);
+  return createSnapshotView(projectId, Object.fromEntries(rowsByEntity));
+}
