@@ -1,6 +1,7 @@
-import { createProject } from "../support/content";
+import { createProject, sendEdits } from "../support/content";
+import { buildUpdate } from "../support/edits";
 import { addScreen } from "../support/images";
-import { createPlayProject } from "../support/play-project";
+import { createPlayProject, createShareLink } from "../support/play-project";
 import { findAccessibilityViolations } from "./support/accessibility";
 import { expect } from "./support/fixtures";
 import { defineLivePlayScenarios } from "./support/live-play-scenarios";
@@ -70,6 +71,31 @@ test("revoking a link closes a page that is open @touch", async ({ page, admin, 
   await admin.request("DELETE", `/share-links/${link.id}`);
 
   await expect(page.getByRole("heading")).toHaveText("This link is no longer active");
+});
+
+test("revoking a link closes a page whose requests hang @touch", async ({ page, admin }) => {
+  const { projectId } = await createPlayProject(admin, buildLinkedScreens());
+  const link = await createShareLink(admin, projectId);
+  await page.route("**/prototype?*", () => {});
+  await page.route("**/events", () => {}, { times: 1 });
+  await Promise.all([page.waitForRequest("**/events"), page.goto(link.url)]);
+
+  await admin.request("DELETE", `/share-links/${link.id}`);
+
+  await expect(page.getByRole("heading")).toHaveText("This link is no longer active");
+});
+
+test("edits reach a page behind a proxy that buffers events @mouse", async ({ page, admin }) => {
+  const { projectId } = await createPlayProject(admin, buildLinkedScreens());
+  await page.route("**/events", () => {});
+  await Promise.all([
+    page.waitForResponse("**/prototype?*"),
+    openShareLink({ page, admin, projectId }),
+  ]);
+
+  await sendEdits(admin, projectId, [buildUpdate("project", projectId, { name: "Renamed" })]);
+
+  await expect(page.getByRole("heading")).toHaveText("Renamed");
 });
 
 test("an unknown link says so @touch", async ({ page, server }) => {

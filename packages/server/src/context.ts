@@ -7,7 +7,9 @@ import type { RouteHandler } from "./http/route-handler";
 import type { JobHandler, JobQueue } from "./jobs/queue";
 import type { Mailer } from "./mail/mailer";
 import type { MediaStore } from "./media/store";
-import type { EventBus } from "./realtime/event-bus";
+import type { PlayDocumentReader } from "./public-prototype/play-documents";
+import type { PublicCache } from "./public-prototype/public-cache";
+import type { BusSubscriber, EventBus } from "./realtime/event-bus";
 
 export interface Clock {
   /** Milliseconds since the Unix epoch. */
@@ -33,11 +35,19 @@ export interface ServerContext extends ServerDependencies {
   eventBus: EventBus;
   jobQueue: JobQueue;
   documentCache: DocumentCache;
+  readPlayDocument: PlayDocumentReader;
+  publicCache: PublicCache;
+}
+
+/** Long-lived connections that relay bus messages. Closed before requests are drained. */
+export interface PushChannel extends BusSubscriber {
+  close(): void;
 }
 
 export interface Feature {
   routes: RouteHandler[];
   jobs?: JobHandler[];
+  pushChannel?: PushChannel;
   close?(): Promise<void>;
 }
 

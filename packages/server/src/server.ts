@@ -10,6 +10,8 @@ import { createApp } from "./http/create-app";
 import type { RouteHandler } from "./http/route-handler";
 import { createJobQueue } from "./jobs/queue";
 import { withOpenApiRoute } from "./openapi/route";
+import { createPlayDocumentReader } from "./public-prototype/play-documents";
+import { createPublicCache } from "./public-prototype/public-cache";
 import { createEventBus } from "./realtime/event-bus";
 import { createSocketServer } from "./realtime/socket-server";
 
@@ -45,6 +47,8 @@ export async function startServer(
     eventBus: createEventBus(database, logger),
     jobQueue: createJobQueue(database, logger),
     documentCache: createDocumentCache(),
+    readPlayDocument: createPlayDocumentReader(database),
+    publicCache: createPublicCache(),
   };
   const features = await Promise.all(
     FEATURE_FACTORIES.map((createFeature) => createFeature(context)),
@@ -54,7 +58,11 @@ export async function startServer(
     context.publicUrl,
   );
   const socketServer = createSocketServer(context);
-  await context.eventBus.start(socketServer);
+  const pushChannels = [socketServer, ...features.flatMap((feature) => feature.pushChannel ?? [])];
+  await context.eventBus.start({
+    onMessage: (message) => pushChannels.forEach((channel) => channel.onMessage(message)),
+    onReconnect: () => pushChannels.forEach((channel) => channel.onReconnect()),
+  });
   await context.jobQueue.start(features.flatMap((feature) => feature.jobs ?? []));
 
   httpServer.requestTimeout = LIMITS.uploadTimeoutMs;
@@ -68,7 +76,7 @@ export async function startServer(
     context,
     routeHandlers,
     async close() {
-      socketServer.close();
+      for (const channel of pushChannels) channel.close();
       await Promise.all([drainConnections(httpServer), context.jobQueue.stop()]);
       await Promise.all([context.eventBus.stop(), ...features.map((feature) => feature.close?.())]);
       await database.$client.end();

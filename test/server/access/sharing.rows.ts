@@ -53,6 +53,11 @@ export const rows: AccessRow[] = [
     buildRequest: withLockedLink(({ token }) => ({ path: `/s/${token}/prototype` })),
   },
   {
+    route: "GET /s/:token/events",
+    allowed: [],
+    buildRequest: withLockedLink(({ token }) => ({ path: `/s/${token}/events` })),
+  },
+  {
     route: "GET /s/:token/media/:key/:name",
     allowed: [],
     buildRequest: withLockedLink(({ token }, { imageKey }) => ({

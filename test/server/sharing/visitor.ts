@@ -1,3 +1,6 @@
+import { once } from "node:events";
+import { get } from "node:http";
+import { createInterface } from "node:readline";
 import { createAdmin, sendRequest } from "../../support/accounts";
 import { createProject } from "../../support/content";
 import { addScreen } from "../../support/images";
@@ -16,7 +19,19 @@ export function createVisitor(serverUrl: string, token: string, address = "192.0
     return response;
   }
 
+  /** Returns the list that collects the link's events until the server ends the stream. */
+  async function followEvents() {
+    const request = get(`${serverUrl}/s/${token}/events`, { headers: { Cookie: cookie } });
+    const [response] = await once(request, "response");
+    const events = [];
+    createInterface(response).on("line", (line) => {
+      if (line.startsWith("data: ")) events.push(JSON.parse(line.slice("data: ".length)));
+    });
+    return events;
+  }
+
   return {
+    followEvents,
     getCookie: () => cookie,
     get: (path = "", headers = {}) => send("GET", path, undefined, headers),
     unlock: (password: string) => send("POST", "/unlock", { password }),

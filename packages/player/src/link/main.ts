@@ -1,5 +1,6 @@
 import { getLinkImageUrl, type LinkPageData } from "@taptrail/core/play/link-page";
 import type { Prototype } from "@taptrail/core/play/prototype";
+import type { ErrorCode } from "@taptrail/protocol/errors";
 import { Link2Off, SearchX } from "lucide";
 import { readPageData, showMessagePage } from "../ui/page";
 import { showViewer } from "../viewer/viewer";
@@ -8,6 +9,21 @@ import { watchPrototype } from "./watch-prototype";
 import "../ui/fonts.css";
 
 const linkPath = location.pathname.replace(/\/$/, "");
+
+function showRevokedPage(): void {
+  showMessagePage({
+    icon: Link2Off,
+    title: "This link is no longer active",
+    description: "Ask the person who shared it for a new one.",
+  });
+}
+
+/** The prototype is removed first, because the reload may hang. */
+function closePage(code: ErrorCode): void {
+  if (code === "gone") showRevokedPage();
+  else document.body.replaceChildren();
+  location.reload();
+}
 
 async function playPrototype(prototype: Prototype): Promise<void> {
   // The first screen has the connection to itself: the web font and the other screens wait.
@@ -18,7 +34,7 @@ async function playPrototype(prototype: Prototype): Promise<void> {
   await viewer?.started;
   document.body.style.fontFamily = "";
   watchPrototype(linkPath, {
-    onAccessEnded: () => location.reload(),
+    onAccessEnded: closePage,
     onChange(nextPrototype) {
       const hasScreens = nextPrototype.screens.length > 0;
       if (viewer && hasScreens) viewer.updatePrototype(nextPrototype);
@@ -36,11 +52,7 @@ switch (page.status) {
     showPasswordPage(linkPath, page.retryAfter);
     break;
   case "revoked":
-    showMessagePage({
-      icon: Link2Off,
-      title: "This link is no longer active",
-      description: "Ask the person who shared it for a new one.",
-    });
+    showRevokedPage();
     break;
   case "unknown":
     showMessagePage({

@@ -103,10 +103,19 @@ export const unlockLinkRoute = defineRoute({
 export const getLinkPrototypeRoute = defineRoute({
   method: "GET",
   path: "/s/:token/prototype",
-  summary: "Read a link's prototype. Answers 204 when it is still at knownVersion.",
+  summary:
+    "Read a link's prototype. Its version identifies its content. Answers 204 when it is still at knownVersion.",
   params: tokenParamsSchema,
   query: z.object({ knownVersion: z.coerce.number().optional() }),
   response: z.object({ version: versionSchema, prototype: z.unknown() }).optional(),
+});
+
+export const getLinkEventsRoute = defineRoute({
+  method: "GET",
+  path: "/s/:token/events",
+  summary: "Follow a link as server-sent events: its prototype's version, and the end of access",
+  params: tokenParamsSchema,
+  responseType: "text/event-stream",
 });
 
 export const getLinkImageRoute = defineRoute({

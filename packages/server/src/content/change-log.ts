@@ -1,8 +1,30 @@
 import type { Change } from "@taptrail/protocol/changes";
-import { and, between, eq } from "drizzle-orm";
+import { and, between, eq, type SQL } from "drizzle-orm";
 import type { Executor, Transaction } from "../database/connection";
 import type { DocumentHead } from "./document-head";
 import { changes } from "./tables";
+
+function matchChanges(
+  { orgId, scope, version }: DocumentHead,
+  firstVersion: number,
+): SQL | undefined {
+  return and(
+    eq(changes.orgId, orgId),
+    eq(changes.scopeKind, scope.kind),
+    eq(changes.scopeId, scope.id),
+    between(changes.version, firstVersion, version),
+  );
+}
+
+/** True when every version from `firstVersion` to `head.version` has a logged change. */
+export async function isLogComplete(
+  executor: Executor,
+  head: DocumentHead,
+  firstVersion: number,
+): Promise<boolean> {
+  const changeCount = await executor.$count(changes, matchChanges(head, firstVersion));
+  return changeCount === head.version - firstVersion + 1;
+}
 
 /** The logged changes from `firstVersion` to `head.version`. Expired ones are missing. */
 export async function listChanges(
@@ -10,18 +32,11 @@ export async function listChanges(
   head: DocumentHead,
   firstVersion: number,
 ): Promise<Change[]> {
-  const { orgId, scope } = head;
+  const { scope } = head;
   const entries = await executor
     .select({ version: changes.version, rows: changes.rows })
     .from(changes)
-    .where(
-      and(
-        eq(changes.orgId, orgId),
-        eq(changes.scopeKind, scope.kind),
-        eq(changes.scopeId, scope.id),
-        between(changes.version, firstVersion, head.version),
-      ),
-    )
+    .where(matchChanges(head, firstVersion))
     .orderBy(changes.version);
   return entries.map(({ version, rows }) => ({ scope, version, rows }));
 }

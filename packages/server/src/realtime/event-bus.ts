@@ -13,11 +13,13 @@ const RECONNECT_DELAY_MS = 500;
 const busMessageSchema = z.union([
   socketEventSchema,
   z.object({ type: z.literal("access.changed"), userId: idSchema }),
+  /** For a link's open pages. Their access is checked again, and they refetch `topic` if it is set. */
+  z.object({ type: z.literal("link.changed"), linkId: idSchema, topic: z.string().optional() }),
 ]);
 
 const notificationSchema = z.object({ processId: z.string(), messages: z.array(busMessageSchema) });
 
-/** A socket event for an org's members, or notice that a user's memberships or tokens changed. */
+/** A socket event for an org's members, or notice that a user's access or a share link changed. */
 export type BusMessage = z.infer<typeof busMessageSchema>;
 
 export interface BusSubscriber {

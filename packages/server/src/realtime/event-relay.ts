@@ -1,6 +1,7 @@
-import type { DocumentEvent, SocketEvent } from "@taptrail/protocol/socket-events";
+import type { DocumentEvent } from "@taptrail/protocol/socket-events";
 import { findChange } from "../content/change-log";
 import type { ServerContext } from "../context";
+import type { BusMessage } from "./event-bus";
 
 const MAX_BROADCAST_LENGTH = 256 * 1024;
 
@@ -10,7 +11,7 @@ type Broadcast = (orgId: string, text: string) => void;
 export function createEventRelay(
   { database, logger }: ServerContext,
   broadcast: Broadcast,
-): (event: SocketEvent) => void {
+): (event: BusMessage) => void {
   const tailsByScopeId = new Map<string, Promise<void>>();
 
   async function serializeEvent(event: DocumentEvent): Promise<string> {
@@ -25,7 +26,7 @@ export function createEventRelay(
   }
 
   return (event) => {
-    if (event.type === "heartbeat") return;
+    if (!("orgId" in event)) return;
     if (!("scope" in event)) return broadcast(event.orgId, JSON.stringify(event));
     const scopeId = event.scope.id;
     const tail = Promise.all([serializeEvent(event), tailsByScopeId.get(scopeId)]).then(

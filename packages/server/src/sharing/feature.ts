@@ -1,6 +1,6 @@
-import { createPrototype } from "@taptrail/core/play/prototype";
 import {
   createShareLinkRoute,
+  getLinkEventsRoute,
   getLinkImageRoute,
   getLinkPageRoute,
   getLinkPrototypeRoute,
@@ -16,8 +16,11 @@ import { handlePublicRoute, handleUserRoute } from "../http/route-handler";
 import { handleJob, type Job } from "../jobs/queue";
 import { createMissingImageError } from "../media/image-access";
 import { sendRendition } from "../media/send-rendition";
-import { readLinkedProject } from "./link-access";
+import { sendSharedBody } from "../public-prototype/shared-body";
+import { authorizeVisitor } from "./link-access";
 import { sendLinkPage } from "./link-page";
+import { readLinkPrototype } from "./link-prototype";
+import { createLinkStreams } from "./link-streams";
 import { purgeOldAttempts } from "./lockout";
 import { createLink, listLinks, revokeLink, setLinkPassword } from "./share-links";
 import { sendPlayerAsset } from "./player-assets";
@@ -30,7 +33,9 @@ const purgeAttemptsJob: Job<object> = {
 };
 
 export function createSharingFeature(context: ServerContext): Feature {
+  const linkStreams = createLinkStreams(context);
   return {
+    pushChannel: linkStreams,
     jobs: [handleJob(purgeAttemptsJob, () => purgeOldAttempts(context))],
     routes: [
       handleUserRoute(listShareLinksRoute, async ({ user, params }) => ({
@@ -50,19 +55,21 @@ export function createSharingFeature(context: ServerContext): Feature {
         await unlockLink(context, call);
         return { unlocked: true as const };
       }),
-      handlePublicRoute(getLinkPrototypeRoute, async ({ params, query, request }) => {
-        const view = await readLinkedProject(context, params.token, request);
-        const { version } = view.project;
-        return version === query.knownVersion
-          ? undefined
-          : { version, prototype: createPrototype(view) };
+      handlePublicRoute(getLinkPrototypeRoute, async ({ params, query, request, response }) => {
+        const record = await authorizeVisitor(context, params.token, request);
+        const { version, body } = await readLinkPrototype(context, record);
+        if (version !== query.knownVersion) sendSharedBody(response, "json", body);
+        return undefined;
       }),
+      handlePublicRoute(getLinkEventsRoute, async ({ params, request, response }) =>
+        linkStreams.openStream(await authorizeVisitor(context, params.token, request), response),
+      ),
       handlePublicRoute(getLinkImageRoute, async ({ params, request, response }) => {
         const { token, key: imageKey, name } = params;
-        const { project, screens } = await readLinkedProject(context, token, request);
-        if (!screens.some((screen) => screen.imageKey === imageKey))
-          throw createMissingImageError();
-        await sendRendition(context, { orgId: project.orgId, imageKey, name }, response);
+        const record = await authorizeVisitor(context, token, request);
+        const { imageKeys } = await readLinkPrototype(context, record);
+        if (!imageKeys.has(imageKey)) throw createMissingImageError();
+        await sendRendition(context, { orgId: record.project.orgId, imageKey, name }, response);
       }),
       handlePublicRoute(getPlayerAssetRoute, ({ request, response }) =>
         sendPlayerAsset(request, response),

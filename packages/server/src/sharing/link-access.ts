@@ -1,19 +1,24 @@
-import type { ProjectView } from "@taptrail/core/documents/project-view";
 import { ApiError } from "@taptrail/protocol/errors";
 import { parse as parseCookies } from "cookie";
-import { eq } from "drizzle-orm";
+import { eq, type SQL } from "drizzle-orm";
 import type { Request, Response } from "express";
 import { computeKeyedHash } from "../auth/keyed-hash";
 import { hashToken } from "../auth/tokens";
-import { findProjectUnchecked } from "../content/read-document";
+import { projects } from "../content/tables";
 import type { ServerContext } from "../context";
 import { shareLinks, type ShareLinkRow } from "./tables";
 
 const GRANT_COOKIE = "taptrail_link";
 const TOKEN_PATTERN = /^[\w-]+$/;
 
+/** A link, with the state of its project at the same instant. */
+export interface LinkRecord {
+  link: ShareLinkRow;
+  project: Pick<typeof projects.$inferSelect, "orgId" | "version" | "deletedAt">;
+}
+
 type LinkAccess =
-  | { status: "open"; link: ShareLinkRow; view: ProjectView }
+  | ({ status: "open" } & LinkRecord)
   | { status: "locked"; link: ShareLinkRow; passwordHash: string }
   | { status: "revoked" }
   | { status: "unknown" };
@@ -42,24 +47,41 @@ export function grantAccess(context: ServerContext, link: ShareLinkRow, response
   });
 }
 
-/** The link of a deleted project counts as revoked until the project is restored. */
+export function listLinkRecords(
+  { database }: ServerContext,
+  condition: SQL,
+): Promise<LinkRecord[]> {
+  const { orgId, version, deletedAt } = projects;
+  return database
+    .select({ link: shareLinks, project: { orgId, version, deletedAt } })
+    .from(shareLinks)
+    .innerJoin(projects, eq(projects.id, shareLinks.projectId))
+    .where(condition);
+}
+
+/** The one rule for requests and open pages. A deleted project's link is revoked until a restore. */
+export function evaluateLinkAccess(
+  context: ServerContext,
+  record: LinkRecord | undefined,
+  request: Request,
+): LinkAccess {
+  if (!record) return { status: "unknown" };
+  const { link, project } = record;
+  if (link.revoked || project.deletedAt !== null) return { status: "revoked" };
+  const { passwordHash } = link;
+  if (passwordHash !== null && !hasGrant(context, link, request))
+    return { status: "locked", link, passwordHash };
+  return { status: "open", link, project };
+}
+
 export async function resolveLinkAccess(
   context: ServerContext,
   token: string,
   request: Request,
 ): Promise<LinkAccess> {
   if (!TOKEN_PATTERN.test(token)) return { status: "unknown" };
-  const [link] = await context.database
-    .select()
-    .from(shareLinks)
-    .where(eq(shareLinks.token, token));
-  if (!link) return { status: "unknown" };
-  if (link.revoked) return { status: "revoked" };
-  const { passwordHash } = link;
-  if (passwordHash !== null && !hasGrant(context, link, request))
-    return { status: "locked", link, passwordHash };
-  const view = await findProjectUnchecked(context, link.projectId);
-  return view ? { status: "open", link, view } : { status: "revoked" };
+  const [record] = await listLinkRecords(context, eq(shareLinks.token, token));
+  return evaluateLinkAccess(context, record, request);
 }
 
 export function createAccessError(status: Exclude<LinkAccess["status"], "open">): ApiError {
@@ -68,12 +90,12 @@ export function createAccessError(status: Exclude<LinkAccess["status"], "open">)
   return new ApiError("not_found", "This link doesn't exist");
 }
 
-export async function readLinkedProject(
+export async function authorizeVisitor(
   context: ServerContext,
   token: string,
   request: Request,
-): Promise<ProjectView> {
+): Promise<LinkRecord> {
   const access = await resolveLinkAccess(context, token, request);
   if (access.status !== "open") throw createAccessError(access.status);
-  return access.view;
+  return access;
 }

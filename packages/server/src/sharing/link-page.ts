@@ -1,8 +1,7 @@
-import type { ProjectView } from "@taptrail/core/documents/project-view";
 import { listTiles } from "@taptrail/core/images/renditions";
 import { getDeviceStyle } from "@taptrail/core/play/device-frame";
-import { getLinkImageUrl, trimPrototype, type LinkPageData } from "@taptrail/core/play/link-page";
-import { createPrototype, findScreen, type PrototypeScreen } from "@taptrail/core/play/prototype";
+import { getLinkImageUrl, type LinkPageData } from "@taptrail/core/play/link-page";
+import { findScreen, type Prototype, type PrototypeScreen } from "@taptrail/core/play/prototype";
 import type { Viewport } from "@taptrail/core/play/viewport";
 import type { getLinkPageRoute } from "@taptrail/protocol/routes/sharing";
 import escapeHtml from "escape-html";
@@ -10,6 +9,7 @@ import type { Response } from "express";
 import type { ServerContext } from "../context";
 import type { RouteCall } from "../http/route-handler";
 import { createAccessError, getLinkPath, resolveLinkAccess } from "./link-access";
+import { readLinkPrototype } from "./link-prototype";
 import { identifyVisitor, readLockoutSeconds } from "./lockout";
 import { sendPlayerPage } from "./player-page";
 
@@ -25,13 +25,9 @@ function renderPoster(linkPath: string, screen: PrototypeScreen, viewport: Viewp
   return `<div class="viewer"><main class="device-area"><div class="device" style="${getDeviceStyle(viewport)}">${image}</div></main></div>`;
 }
 
-function sendOpenPage(response: Response, linkPath: string, view: ProjectView): Promise<void> {
-  const prototype = createPrototype(view);
+function sendOpenPage(response: Response, linkPath: string, prototype: Prototype): Promise<void> {
   const startScreen = findScreen(prototype, prototype.startScreenId);
-  const data: LinkPageData = {
-    status: "open",
-    prototype: startScreen ? trimPrototype(prototype, startScreen) : prototype,
-  };
+  const data: LinkPageData = { status: "open", prototype };
   const bodyHtml = startScreen && renderPoster(linkPath, startScreen, prototype.viewport);
   return sendPlayerPage(response, { entry: ENTRY, title: prototype.name, data, bodyHtml });
 }
@@ -47,7 +43,10 @@ export async function sendLinkPage(
 ): Promise<void> {
   const access = await resolveLinkAccess(context, params.token, request);
   const { status } = access;
-  if (status === "open") return sendOpenPage(response, getLinkPath(access.link), access.view);
+  if (status === "open") {
+    const { preview } = await readLinkPrototype(context, access);
+    return sendOpenPage(response, getLinkPath(access.link), preview);
+  }
   if (status !== "locked")
     return sendClosedPage(response, { status }, createAccessError(status).status);
   const retryAfter = await readLockoutSeconds(

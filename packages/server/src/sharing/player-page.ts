@@ -1,9 +1,11 @@
 import { LOGO_COLOR, renderLogoSvg } from "@taptrail/core/brand/logo";
 import escapeHtml from "escape-html";
 import type { Response } from "express";
+import { sendSharedBody, type SharedBody } from "../public-prototype/shared-body";
 import { readPlayerBundle } from "./player-assets";
 
 const ICON_URL = `data:image/svg+xml,${encodeURIComponent(renderLogoSvg(LOGO_COLOR))}`;
+const ROBOTS_HEADER = { "X-Robots-Tag": "noindex, nofollow" };
 
 interface PlayerPage {
   /** The directory in player/src whose main.ts runs the page. */
@@ -56,5 +58,10 @@ export async function sendPlayerPage(
   status = 200,
 ): Promise<void> {
   const html = await renderPlayerPage(page);
-  response.status(status).set("X-Robots-Tag", "noindex, nofollow").type("html").send(html);
+  response.status(status).set(ROBOTS_HEADER).type("html").send(html);
+}
+
+/** Sends a cached result of `renderPlayerPage`. */
+export function sendSharedPlayerPage(response: Response, body: SharedBody): void {
+  sendSharedBody(response.set(ROBOTS_HEADER), "html", body);
 }

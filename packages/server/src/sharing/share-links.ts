@@ -79,13 +79,15 @@ async function commitLinkChange(
   write: (transaction: Transaction) => Promise<ShareLinkRow[]>,
 ): Promise<void> {
   const { id: projectId, orgId } = view.project;
-  await runTransaction(database, async (transaction) => {
+  const linkId = await runTransaction(database, async (transaction) => {
     const [row] = await write(transaction);
-    if (!row) return;
+    if (!row) return null;
     await recordActivity(transaction, { orgId, actorId: userId, at: getTimestamp(clock) }, [
       { verb, objectType: "share-link", objectId: row.id, objectName: "", projectId },
     ]);
+    return row.id;
   });
+  if (linkId) eventBus.publish({ type: "link.changed", linkId });
   const queryKey = getShareLinksQueryKey(projectId);
   eventBus.publish({ type: "activity", orgId }, { type: "invalidated", orgId, queryKey });
 }

@@ -16,10 +16,13 @@ import { handlePublicRoute, type RouteCall, type RouteHandler } from "../http/ro
 import { createMissingImageError } from "../media/image-access";
 import { sendRendition } from "../media/send-rendition";
 import { orgs } from "../orgs/tables";
+import { sendSharedBody, type SharedBody } from "../public-prototype/shared-body";
 import { readPlayerBundle } from "../sharing/player-assets";
-import { sendPlayerPage } from "../sharing/player-page";
+import { renderPlayerPage, sendPlayerPage, sendSharedPlayerPage } from "../sharing/player-page";
 import { readFrozenPrototype } from "./frozen-prototypes";
 import { authorizeLink } from "./tester-access";
+
+const ENTRY = "tester";
 
 async function readTesterTest(
   context: ServerContext,
@@ -32,21 +35,37 @@ async function readTesterTest(
   return createTesterTest(test, await readFrozenPrototype(database, test), org?.name ?? "");
 }
 
+/** A link token names one immutable prototype, so it stands for that part of `test`. */
+function identifyTest(linkToken: string, test: TesterTest): string {
+  return JSON.stringify({ ...test, prototype: linkToken });
+}
+
+async function readOpenPage(
+  { publicCache }: ServerContext,
+  linkToken: string,
+  test: TesterTest,
+): Promise<SharedBody> {
+  const { scriptUrl } = await readPlayerBundle(ENTRY);
+  const workletUrl = (await readPlayerBundle("capture.worklet")).scriptUrl;
+  const data: TesterPageData = { status: "open", test, linkToken, workletUrl };
+  const sourceKey = `test-page/${scriptUrl}/${workletUrl}/${identifyTest(linkToken, test)}`;
+  return publicCache.readBody(sourceKey, () =>
+    renderPlayerPage({ entry: ENTRY, title: test.title, data }),
+  );
+}
+
 async function sendTesterPage(
   context: ServerContext,
   { request, response, params }: RouteCall<typeof getTesterPageRoute>,
 ): Promise<void> {
-  const sendPage = (title: string, data: TesterPageData, status: number): Promise<void> =>
-    sendPlayerPage(response, { entry: "tester", title, data }, status);
   response.set("Permissions-Policy", "camera=(), microphone=(self)");
   try {
     const test = await readTesterTest(context, request, params.token);
-    const workletUrl = (await readPlayerBundle("capture.worklet")).scriptUrl;
-    await sendPage(test.title, { status: "open", test, linkToken: params.token, workletUrl }, 200);
+    sendSharedPlayerPage(response, await readOpenPage(context, params.token, test));
   } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-    const status = error.code === "gone" ? "closed" : "unknown";
-    await sendPage("Taptrail", { status }, error.status);
+    if (!(error instanceof ApiError) || error.status >= 500) throw error;
+    const data: TesterPageData = { status: error.code === "gone" ? "closed" : "unknown" };
+    await sendPlayerPage(response, { entry: ENTRY, title: "Taptrail", data }, error.status);
   }
 }
 
@@ -54,9 +73,13 @@ async function sendTesterPage(
 export function createLinkRoutes(context: ServerContext): RouteHandler[] {
   return [
     handlePublicRoute(getTesterPageRoute, (call) => sendTesterPage(context, call)),
-    handlePublicRoute(getTesterTestRoute, ({ request, params }) =>
-      readTesterTest(context, request, params.token),
-    ),
+    handlePublicRoute(getTesterTestRoute, async ({ request, response, params }) => {
+      const test = await readTesterTest(context, request, params.token);
+      const sourceKey = `test/${identifyTest(params.token, test)}`;
+      const body = await context.publicCache.readBody(sourceKey, async () => JSON.stringify(test));
+      sendSharedBody(response, "json", body);
+      return test;
+    }),
     handlePublicRoute(getTesterImageRoute, async ({ request, response, params }) => {
       const { test, orgId } = await authorizeLink(context, request, params.token);
       const { screens } = await readFrozenPrototype(context.database, test);
