@@ -41,7 +41,7 @@ test("a deleted screen can be restored after a reload @mouse", async ({ page, ad
   await page.goto(url);
 
   await getButton(page, "Project actions").click();
-  await getMenuItem(page, "Recently deleted screens").click();
+  await getMenuItem(page, "Recently deleted").click();
   await getButton(page, "Restore Cart").click();
 
   await expect.poll(() => readGrid(page)).toEqual(["Home", "Cart", "Done"]);

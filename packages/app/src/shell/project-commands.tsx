@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import Download from "lucide-react-native/icons/download";
 import Link from "lucide-react-native/icons/link";
 import Play from "lucide-react-native/icons/play";
@@ -6,6 +7,7 @@ import { useState, type ReactNode } from "react";
 import { usePermission, useProject } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { ExportSheet } from "@/features/export/export-sheet";
+import { RecentlyDeletedSheet } from "@/features/project/sheets/recently-deleted-sheet";
 import { useProjectCommands } from "@/features/projects/use-project-commands";
 import { ShareSheet } from "@/features/share/share-sheet";
 import type { ProjectCommandSet, ProjectCommandsProps } from "@/layout/frame-parts";
@@ -16,13 +18,23 @@ export function ProjectCommands({ children }: ProjectCommandsProps): ReactNode {
   const screens = useProject((view) => view.screens);
   const [sheet, setSheet] = useState<ReactNode>(null);
   const closeSheet = (): void => setSheet(null);
+  const canEdit = usePermission("content.write");
   const canShare = usePermission("share-links.manage");
   const canExport = usePermission("project.export");
   const isEmpty = screens.length === 0;
+  const itemCommands = useProjectCommands(project, () =>
+    router.dismissTo(paths.projects(project.orgId)),
+  );
   const commands: ProjectCommandSet = {
-    menuCommands: useProjectCommands(project, () =>
-      router.dismissTo(paths.projects(project.orgId)),
-    ),
+    menuCommands: [
+      canEdit && {
+        id: "recently-deleted-in-project",
+        label: "Recently deleted",
+        icon: ArchiveRestore,
+        run: () => setSheet(<RecentlyDeletedSheet onClose={closeSheet} />),
+      },
+      ...itemCommands,
+    ],
     playCommand: {
       id: "play",
       label: "Play",

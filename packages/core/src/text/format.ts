@@ -7,6 +7,12 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count.toLocaleString("en")} ${count === 1 ? singular : plural}`;
 }
 
+/** "3.2 MB" or "20 GB". Rounds up to a tenth, so that only zero bytes read "0 MB". */
+export function formatBytes(byteCount: number): string {
+  const [unitBytes, unit] = byteCount < 1e9 ? [1e6, "MB"] : [1e9, "GB"];
+  return `${(Math.ceil((10 * byteCount) / unitBytes) / 10).toLocaleString("en")} ${unit}`;
+}
+
 /** "1.5 s". */
 export function formatSeconds(durationMs: number): string {
   return `${durationMs / 1000} s`;

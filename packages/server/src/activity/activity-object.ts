@@ -1,6 +1,5 @@
-import { formatEndpoint } from "@taptrail/core/api-docs/endpoint";
 import type { Tables } from "@taptrail/core/documents/document";
-import type { EntityName, Row } from "@taptrail/protocol/entities/registry";
+import type { EntityName } from "@taptrail/protocol/entities/registry";
 
 export interface ActivityObject {
   objectType: Exclude<EntityName, "hotspot" | "pin">;
@@ -14,11 +13,4 @@ export function getActivityObject(tables: Tables, entity: EntityName, id: string
   if (entity === "pin")
     return { objectType: "endpoint", objectId: tables.pin.get(id)?.endpointId ?? id };
   return { objectType: entity, objectId: id };
-}
-
-export function getRowName(row: Row | null | undefined): string {
-  if (!row) return "";
-  if ("name" in row) return row.name;
-  if ("title" in row) return row.title;
-  return "method" in row ? formatEndpoint(row) : "";
 }

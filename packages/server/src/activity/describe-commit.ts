@@ -1,9 +1,10 @@
 import type { Tables } from "@taptrail/core/documents/document";
+import { getRowName } from "@taptrail/core/documents/row-name";
 import type { Commit } from "@taptrail/core/edits/commit";
 import type { Conflict } from "@taptrail/core/edits/conflicts";
 import { listFieldGroups } from "@taptrail/core/edits/field-groups";
 import type { Edit } from "@taptrail/protocol/edits";
-import { getActivityObject, getRowName, type ActivityObject } from "./activity-object";
+import { getActivityObject, type ActivityObject } from "./activity-object";
 import type { ActivityEntry } from "./record-activity";
 
 const VERBS_BY_OP = { create: "created", delete: "deleted", restore: "restored" } as const;

@@ -30,7 +30,7 @@ interface MemberRowProps {
 function describeInvitation({ expiresAt, hasDeliveryFailed }: Membership, now: number): string {
   const expiryTime = Date.parse(expiresAt ?? "");
   if (expiryTime <= now) return "Expired";
-  if (hasDeliveryFailed) return "The email hasn't gone out yet";
+  if (hasDeliveryFailed) return "The email couldn't be sent";
   const dayCount = countCalendarDays(now, expiryTime);
   return dayCount === 0 ? "Expires today" : `Expires in ${formatCount(dayCount, "day")}`;
 }

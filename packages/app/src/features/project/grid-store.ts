@@ -8,7 +8,7 @@ import { preferenceStore } from "@/platform/preference-store";
 type GridOverlay =
   | { kind: "screen-menu"; screenIds: string[]; anchor: LayoutRectangle | null }
   | { kind: "move-to-section" | "bars"; screenIds: string[] }
-  | { kind: "deleted-screens" | "viewport" };
+  | { kind: "viewport" };
 
 export interface GridState {
   mode: "browsing" | "selecting" | "reordering";

@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { formatBytes } from "@taptrail/core/text/format";
 import type { ReactNode } from "react";
 import { useImageCacheUsage } from "@/features/images/use-image-cache";
 import { Card, CardRow, LabeledGroup } from "@/ui/card";
@@ -6,11 +7,6 @@ import { Button } from "@/ui/controls/button";
 import { Spinner } from "@/ui/icon";
 import { showErrorToast, showToast } from "@/ui/overlays/toast";
 import { Text } from "@/ui/text";
-
-/** Rounds up to a tenth, so that only an empty cache reads "0 MB". */
-function formatMegabytes(byteCount: number): string {
-  return `${(Math.ceil(byteCount / 100_000) / 10).toLocaleString("en")} MB`;
-}
 
 export function StorageCard(): ReactNode {
   const { byteCount, clear } = useImageCacheUsage();
@@ -30,7 +26,7 @@ export function StorageCard(): ReactNode {
               <Spinner />
             ) : (
               <Text size="label" tone="muted" isTabular>
-                {formatMegabytes(byteCount)}
+                {formatBytes(byteCount)}
               </Text>
             )
           }

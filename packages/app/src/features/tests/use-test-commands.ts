@@ -1,4 +1,5 @@
 import { testFormSchema, type Test } from "@taptrail/protocol/entities/test";
+import { LIMITS } from "@taptrail/protocol/limits";
 import { closeTestRoute } from "@taptrail/protocol/routes/results";
 import { router } from "expo-router";
 import CircleStop from "lucide-react-native/icons/circle-stop";
@@ -56,7 +57,7 @@ export function useTestCommands(test: Test, onDeleted?: () => void): TestCommand
       status === "draft" ||
       (await confirmAction({
         title: `Delete ${title}?`,
-        message: "Its link stops working, and its results and recordings are deleted with it.",
+        message: `Its link stops working. It stays in Recently deleted for ${LIMITS.restoreDays} days with its results and recordings, and is then erased.`,
         confirmLabel: "Delete",
         isDestructive: true,
       }));

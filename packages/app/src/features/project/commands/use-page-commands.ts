@@ -1,5 +1,4 @@
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
-import History from "lucide-react-native/icons/history";
 import ListPlus from "lucide-react-native/icons/list-plus";
 import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import SquareCheck from "lucide-react-native/icons/square-check";
@@ -49,12 +48,6 @@ export function usePageCommands(): CommandList {
       label: "Change viewport",
       icon: MonitorSmartphone,
       run: () => store.openOverlay({ kind: "viewport" }),
-    },
-    {
-      id: "deleted-screens",
-      label: "Recently deleted screens",
-      icon: History,
-      run: () => store.openOverlay({ kind: "deleted-screens" }),
     },
   ];
 }

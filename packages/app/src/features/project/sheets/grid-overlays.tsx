@@ -2,7 +2,6 @@ import { useEffect, type ReactNode } from "react";
 import { useProjectView } from "@/data/page-scope";
 import { useGridState, useGridStore } from "../grid-store";
 import { BarsSheet } from "./bars-sheet";
-import { DeletedScreensSheet } from "./deleted-screens-sheet";
 import { MoveToSectionMenu } from "./move-to-section-menu";
 import { ScreenMenu } from "./screen-menu";
 import { ViewportMenu } from "./viewport-menu";
@@ -29,8 +28,6 @@ export function GridOverlays(): ReactNode {
       );
     case "bars":
       return <BarsSheet screens={screens} onClose={closeOverlay} />;
-    case "deleted-screens":
-      return <DeletedScreensSheet onClose={closeOverlay} />;
     case "viewport":
       return <ViewportMenu onClose={closeOverlay} />;
   }

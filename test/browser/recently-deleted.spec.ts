@@ -1,0 +1,36 @@
+import { createProject, sendEdits } from "../support/content";
+import { buildCreate } from "../support/edits";
+import { expect, test } from "./support/fixtures";
+
+const CASES = [
+  { entity: "test", name: "Checkout", fields: { title: "Checkout" }, tags: "@touch @journey" },
+  {
+    entity: "endpoint",
+    name: "GET /plants",
+    fields: { method: "GET", path: "/plants" },
+    tags: "@mouse",
+  },
+];
+
+for (const { entity, name, fields, tags } of CASES) {
+  test(`a deleted ${entity} is restored from Recently deleted ${tags}`, async ({
+    page,
+    server,
+    admin,
+    press,
+  }) => {
+    const projectId = await createProject(admin);
+    const create = buildCreate(entity, { projectId, ...fields });
+    await sendEdits(admin, projectId, [create]);
+    await sendEdits(admin, projectId, [{ op: "delete", entity, id: create.id }]);
+    await page.goto(`${server.url}/project/${projectId}/tests`);
+
+    await press(page.getByRole("button", { name: "Project actions" }));
+    await press(page.getByRole("menuitem", { name: "Recently deleted" }));
+    await press(page.getByRole("button", { name: `Restore ${name}` }));
+
+    const readRows = async () =>
+      (await admin.request("GET", `/documents/project/${projectId}`)).body.rows[entity];
+    await expect.poll(readRows).toMatchObject([{ deletedAt: null }]);
+  });
+}
