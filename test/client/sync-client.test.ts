@@ -1,54 +1,11 @@
 import { isOnline } from "@taptrail/client/transport/connectivity";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { RETRY_AFTER_SECONDS } from "../in-memory/fault-switch";
-import { createInMemoryServer } from "../in-memory/in-memory-server";
-import { createInMemoryStorage } from "../in-memory/key-value-store";
-import { createProject, fetchProject, sendEdits } from "../support/content";
-import { buildCreate, buildUpdate } from "../support/edits";
-import { openProjectClient } from "../support/sync-client";
+import { buildCreate } from "../support/edits";
+import { createFixture, renameDuringFault } from "./support/sync-fixture";
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
-
-async function createFixture() {
-  const server = createInMemoryServer();
-  const admin = server.createAdmin();
-  const editor = server.createMember(admin.orgId, "editor");
-  const projectId = await createProject(admin, "Original");
-  const storage = createInMemoryStorage();
-  const onUnauthorized = vi.fn();
-  const buildRename = (name) => buildUpdate("project", projectId, { name });
-  async function openClient(openedProjectId = projectId) {
-    const client = await openProjectClient(openedProjectId, {
-      backend: server.createBackend(editor),
-      socket: server.createSocket(editor),
-      storage,
-      onUnauthorized,
-    });
-    await vi.advanceTimersByTimeAsync(0);
-    return client;
-  }
-  return {
-    server,
-    editor,
-    storage,
-    onUnauthorized,
-    buildRename,
-    openClient,
-    client: await openClient(),
-    renameAsTeammate: (name) => sendEdits(admin, projectId, [buildRename(name)]),
-    fetchServerProject: async () => (await fetchProject(admin, projectId)).project,
-  };
-}
-
-/** Renames the project to "Renamed" while the server has `fault`. */
-async function renameDuringFault(fault) {
-  const fixture = await createFixture();
-  fixture.server.faults.fault = fault;
-  fixture.client.applyEdits(fixture.buildRename("Renamed"));
-  await vi.advanceTimersByTimeAsync(0);
-  return fixture;
-}
 
 /** Creates the project "New" through the queue, so that the client never fetches its document. */
 async function createThroughQueue() {

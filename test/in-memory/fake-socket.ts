@@ -23,6 +23,7 @@ export function createFakeSocket(onConnect = () => {}) {
     emit(event: SocketEvent) {
       if (!socket.isMuted) activeListener?.onEvent(event);
     },
+    emitUnreadable: () => activeListener?.onUnreadableEvent(),
     close: (code = CLOSE_ABNORMAL) => activeListener?.onClose(code),
   };
   return socket;

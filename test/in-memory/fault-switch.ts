@@ -1,5 +1,10 @@
-import { UnreachableError, type Backend } from "@taptrail/client/transport/backend";
+import {
+  UnreachableError,
+  UnreadableReplyError,
+  type Backend,
+} from "@taptrail/client/transport/backend";
 import { ApiError } from "@taptrail/protocol/errors";
+import { PROTOCOL_NUMBER } from "@taptrail/protocol/protocol-number";
 
 export type Fault =
   | "none"
@@ -7,15 +12,20 @@ export type Fault =
   | "unreachable"
   | "lost-response"
   | "duplicate"
+  | "unreadable"
   | 401
   | 403
-  | 429;
+  | 429
+  | 500;
 
 const SLOW_DELAY_MS = 8000;
 export const RETRY_AFTER_SECONDS = 30;
 
 function createInjectedError(fault: Fault) {
   if (fault === "unreachable") return new UnreachableError();
+  if (fault === "unreadable") return new UnreadableReplyError(PROTOCOL_NUMBER + 1);
+  if (fault === 500)
+    return new ApiError("internal", "Something went wrong on the server. Try again.");
   if (fault === 401) return new ApiError("unauthorized", "Sign in to continue");
   if (fault === 403) return new ApiError("forbidden", "Only editors and admins can do this");
   if (fault === 429)

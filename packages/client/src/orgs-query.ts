@@ -1,5 +1,6 @@
 import { QueryObserver, type QueryClient } from "@tanstack/query-core";
 import type { Org } from "@taptrail/protocol/accounts";
+import { ROLES } from "@taptrail/protocol/roles";
 import { listOrgsRoute } from "@taptrail/protocol/routes/orgs";
 import type { Backend } from "./transport/backend";
 
@@ -19,18 +20,27 @@ export function getOrgsQueryOptions(backend: Backend): OrgsQueryOptions {
   };
 }
 
-/** Keeps the org list fresh, and reports each org that disappears from it. */
+interface OrgListener {
+  onRemoved(orgId: string): void;
+  onDemoted(orgId: string): void;
+}
+
+/** Keeps the org list fresh, and reports each org that disappears from it or lowers the user's role. */
 export function watchOrgs(
   queryClient: QueryClient,
   backend: Backend,
-  onRemoved: (orgId: string) => void,
+  listener: OrgListener,
 ): () => void {
   const observer = new QueryObserver(queryClient, getOrgsQueryOptions(backend));
   let knownOrgs = observer.getCurrentResult().data ?? [];
   return observer.subscribe(({ data: orgs }) => {
     if (!orgs) return;
-    const removedOrgs = knownOrgs.filter((knownOrg) => !orgs.some((org) => org.id === knownOrg.id));
+    const previousOrgs = knownOrgs;
     knownOrgs = orgs;
-    for (const org of removedOrgs) onRemoved(org.id);
+    for (const { id, role: previousRole } of previousOrgs) {
+      const role = orgs.find((org) => org.id === id)?.role;
+      if (!role) listener.onRemoved(id);
+      else if (ROLES.indexOf(role) > ROLES.indexOf(previousRole)) listener.onDemoted(id);
+    }
   });
 }

@@ -1,25 +1,30 @@
 import type { QueryClient } from "@tanstack/query-core";
+import type { Scope } from "@taptrail/protocol/changes";
+import type { Edit } from "@taptrail/protocol/edits";
+import { removeOrg } from "./access/remove-org";
 import { createDocumentLog } from "./documents/document-log";
 import { DocumentStore } from "./documents/document-store";
 import { openDraftStore, type DraftStore } from "./drafts/draft-store";
 import { createDispatch, type Dispatch } from "./edits/dispatch";
 import { createEditHistory, type EditHistory } from "./edits/edit-history";
-import { createEditQueue } from "./edits/edit-queue";
+import { createEditQueue, type EditQueue } from "./edits/edit-queue";
 import { EDIT_QUEUE_NAME, OpStore } from "./edits/op-store";
 import { OptimisticViews } from "./edits/optimistic-view";
+import { waitForSentEdits } from "./edits/wait-for-sent-edits";
 import { createEmitter, type Emitter } from "./emitter";
 import { ORGS_QUERY_KEY, watchOrgs } from "./orgs-query";
 import { createQueryClient } from "./query-client";
 import { createEventRouter } from "./route-socket-event";
 import type { KeyValueStore } from "./storage/key-value-store";
-import { persistQueries, QUERY_KEY_PREFIX } from "./storage/query-persistence";
+import { persistQueries } from "./storage/query-persistence";
 import type { TabChannel } from "./storage/tab-channel";
-import type { Backend } from "./transport/backend";
-import { createConnectivity, monitorBackend, type Connectivity } from "./transport/connectivity";
+import { UnreachableError, type Backend } from "./transport/backend";
+import { createConnectivity, type Connectivity } from "./transport/connectivity";
 import { openLiveConnection } from "./transport/live-connection";
+import { monitorServer } from "./transport/server-monitor";
 import type { Socket } from "./transport/socket";
 
-const CLIENT_ID_KEY = "client-id";
+export const CLIENT_ID_KEY = "client-id";
 
 export interface SyncClientDependencies {
   backend: Backend;
@@ -41,8 +46,15 @@ export interface SyncClient extends Pick<SyncClientDependencies, "backend" | "st
   drafts: DraftStore;
   /** Queues edits without an undo step. Gestures use `history.applyEdits`. */
   dispatch: Dispatch;
+  /** For edits that end someone's access, and so must not look done while they wait in the queue. */
+  sendEditsNow(scope: Scope, edits: Edit[]): Promise<void>;
+  retryRefusedOps: EditQueue["retryRefusedOps"];
   connected: Emitter;
   orgRemoved: Emitter<string>;
+  /** Emits the id of an org that has removed or demoted the user. */
+  accessReduced: Emitter<string>;
+  /** Emits the number of ops that were deleted with a removed org. */
+  opsDiscarded: Emitter<number>;
   /** Skips every backoff: reconnects the socket and sends what is queued. */
   reconnect(): void;
   close(): void;
@@ -59,13 +71,16 @@ async function loadClientId({ storage, generateId }: SyncClientDependencies): Pr
 export async function openSyncClient(dependencies: SyncClientDependencies): Promise<SyncClient> {
   const { storage, tabs, generateId, onUnauthorized } = dependencies;
   const connectivity = createConnectivity();
-  const backend = monitorBackend(dependencies.backend, connectivity, onUnauthorized);
+  const monitor = monitorServer(dependencies.backend, connectivity, {
+    onUnauthorized,
+    onRecovered: handleRecovery,
+  });
+  const { backend } = monitor;
   const queryClient = createQueryClient();
   const documents = new DocumentStore({ backend, queryClient, log: createDocumentLog(storage) });
   const opStore = new OpStore(storage, tabs);
   const views = new OptimisticViews(documents, opStore);
   const connected = createEmitter();
-  const orgRemoved = createEmitter<string>();
 
   const [clientId, stopPersistence, drafts] = await Promise.all([
     loadClientId(dependencies),
@@ -77,36 +92,46 @@ export async function openSyncClient(dependencies: SyncClientDependencies): Prom
     opStore.state.getState().pendingOps.map((op) => documents.getReplica(op.scope).hydrate()),
   );
 
-  const queue = createEditQueue({ backend, clientId, documents, opStore, tabs });
+  const queue = createEditQueue({ backend, clientId, documents, opStore, tabs, generateId });
   const dispatch = createDispatch({ views, opStore, queue, generateId });
 
-  /** Other queries do not record their org, so all of them are dropped and refetched. */
-  async function removeOrg(orgId: string): Promise<void> {
-    orgRemoved.emit(orgId);
-    void queryClient.resetQueries({
-      predicate: ({ queryKey: [name] }) => name !== "document" && name !== ORGS_QUERY_KEY[0],
-    });
-    await documents.removeOrg(orgId);
-    await storage.write([{ type: "delete-prefix", prefix: QUERY_KEY_PREFIX }]);
-    await queryClient.invalidateQueries({ queryKey: ORGS_QUERY_KEY });
+  function resumeSending(): void {
+    queue.retryNow();
+    connected.emit();
   }
 
-  const stopOrgWatch = watchOrgs(queryClient, backend, (orgId) => void removeOrg(orgId));
+  function handleRecovery(failedProbeCount: number): void {
+    void queryClient.invalidateQueries(
+      { predicate: ({ state }) => state.error instanceof UnreachableError },
+      { cancelRefetch: false },
+    );
+    // When only one request failed, the queues keep their backoff: it may fail every time.
+    if (failedProbeCount > 0) resumeSending();
+  }
+
+  const stopOrgWatch = watchOrgs(queryClient, backend, {
+    onRemoved: (orgId) => void removeOrg(client, orgId),
+    onDemoted: (orgId) => client.accessReduced.emit(orgId),
+  });
   const stopTabWatch = tabs.subscribe((message) => {
     if (message.type === "change-acknowledged") documents.receiveChange(message.change);
     else if (message.queue === EDIT_QUEUE_NAME) void opStore.reload().then(queue.retryNow);
   });
 
+  const routeEvent = createEventRouter(queryClient, documents);
   let hasMissedEvents = false;
   const connection = openLiveConnection(dependencies.socket, {
     onUnauthorized,
-    onEvent: createEventRouter(queryClient, documents),
+    onUnreadableEvent: monitor.reportUnreadableEvent,
+    onEvent(event) {
+      if (event.type === "heartbeat") monitor.reportHeartbeat(event.protocol);
+      routeEvent(event);
+    },
     onConnect() {
       connectivity.setState({ isServerReachable: true });
       if (hasMissedEvents) void queryClient.invalidateQueries();
       hasMissedEvents = true;
-      queue.retryNow();
-      connected.emit();
+      resumeSending();
     },
     onDisconnect() {
       hasMissedEvents = true;
@@ -116,7 +141,7 @@ export async function openSyncClient(dependencies: SyncClientDependencies): Prom
   });
   queue.retryNow();
 
-  return {
+  const client: SyncClient = {
     backend,
     storage,
     tabs,
@@ -128,7 +153,14 @@ export async function openSyncClient(dependencies: SyncClientDependencies): Prom
     drafts,
     dispatch,
     connected,
-    orgRemoved,
+    orgRemoved: createEmitter(),
+    accessReduced: createEmitter(),
+    opsDiscarded: createEmitter(),
+    retryRefusedOps: queue.retryRefusedOps,
+    async sendEditsNow(scope, edits) {
+      await waitForSentEdits(client, scope);
+      await queue.sendUnqueued(scope, edits);
+    },
     history: createEditHistory(dispatch, views),
     reconnect() {
       connection.reconnect();
@@ -137,6 +169,7 @@ export async function openSyncClient(dependencies: SyncClientDependencies): Prom
     close() {
       for (const stop of [
         connection.close,
+        monitor.close,
         queue.stop,
         stopTabWatch,
         stopOrgWatch,
@@ -146,4 +179,5 @@ export async function openSyncClient(dependencies: SyncClientDependencies): Prom
       queryClient.clear();
     },
   };
+  return client;
 }

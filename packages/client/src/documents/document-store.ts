@@ -80,13 +80,15 @@ export class DocumentStore {
     }
   }
 
-  /** Removes an org's documents from memory and from disk. */
-  async removeOrg(orgId: string): Promise<void> {
+  /** Removes an org's documents from memory and from disk, and returns their scopes. */
+  async removeOrg(orgId: string): Promise<Scope[]> {
     const { log, queryClient } = this.dependencies;
-    for (const scope of await log.deleteOrgDocuments(orgId)) {
+    const scopes = await log.deleteOrgDocuments(orgId);
+    for (const scope of scopes) {
       const replica = this.getReplica(scope);
       replica.document = null;
       void queryClient.resetQueries({ queryKey: replica.queryOptions.queryKey });
     }
+    return scopes;
   }
 }

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { KeyValueStore, StorageWrite } from "../storage/key-value-store";
 
-const DRAFT_KEY_PREFIX = "draft/";
+export const DRAFT_KEY_PREFIX = "draft/";
 
 const draftFieldSchema = z.object({
   name: z.string(),
@@ -14,7 +14,12 @@ const draftFieldSchema = z.object({
 });
 
 /** Changing the stored form needs a new `format` and a migration from this one. */
-const storedDraftSchema = z.object({ format: z.literal(1), fields: z.array(draftFieldSchema) });
+const storedDraftSchema = z.object({
+  format: z.literal(1),
+  /** The id of the document that the draft edits. */
+  scopeId: z.string().optional(),
+  fields: z.array(draftFieldSchema),
+});
 
 export type DraftField = z.infer<typeof draftFieldSchema>;
 
@@ -25,26 +30,35 @@ export interface DraftStore {
   /** The status of each open draft that saves by itself, by key. */
   statuses: StoreApi<Record<string, DraftStatus>>;
   readFields(key: string): DraftField[];
-  writeFields(key: string, fields: DraftField[]): void;
+  writeFields(key: string, fields: DraftField[], scopeId?: string): void;
+  deleteScopes(scopeIds: ReadonlySet<string>): void;
 }
 
 export async function openDraftStore(storage: KeyValueStore): Promise<DraftStore> {
   const entries = await storage.list(DRAFT_KEY_PREFIX);
   const textsByKey = new Map(entries.map(({ key, value }) => [key, value]));
+
+  function writeText(key: string, value: string | null): void {
+    if (value === null && !textsByKey.has(key)) return;
+    if (value === null) textsByKey.delete(key);
+    else textsByKey.set(key, value);
+    const write: StorageWrite =
+      value === null ? { type: "delete", key } : { type: "put", key, value };
+    // The fields stay in memory, and the edit queue reports failing storage once they are saved.
+    storage.write([write]).catch(() => {});
+  }
+
   return {
     statuses: createStore(() => ({})),
     readFields: (key) =>
       parseJson(storedDraftSchema, textsByKey.get(DRAFT_KEY_PREFIX + key) ?? "")?.fields ?? [],
-    writeFields(draftKey, fields) {
-      const key = DRAFT_KEY_PREFIX + draftKey;
-      const value = JSON.stringify(storedDraftSchema.parse({ format: 1, fields }));
-      const isEmpty = fields.length === 0;
-      if (isEmpty && !textsByKey.has(key)) return;
-      if (isEmpty) textsByKey.delete(key);
-      else textsByKey.set(key, value);
-      const write: StorageWrite = isEmpty ? { type: "delete", key } : { type: "put", key, value };
-      // The fields stay in memory, and the edit queue reports failing storage once they are saved.
-      storage.write([write]).catch(() => {});
+    writeFields(key, fields, scopeId) {
+      const draft = storedDraftSchema.parse({ format: 1, scopeId, fields });
+      writeText(DRAFT_KEY_PREFIX + key, fields.length > 0 ? JSON.stringify(draft) : null);
+    },
+    deleteScopes(scopeIds) {
+      for (const [key, text] of textsByKey)
+        if (scopeIds.has(parseJson(storedDraftSchema, text)?.scopeId ?? "")) writeText(key, null);
     },
   };
 }

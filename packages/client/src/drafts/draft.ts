@@ -188,7 +188,7 @@ export class Draft<Values extends object> {
 
   private storeFields(): void {
     const { drafts } = this.client;
-    drafts.writeFields(this.source.key, this.listUnsavedFields());
+    drafts.writeFields(this.source.key, this.listUnsavedFields(), this.source.scope.id);
     drafts.statuses.setState({ [this.source.key]: this.getStatus() });
     this.publishState();
   }

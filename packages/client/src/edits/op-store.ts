@@ -13,6 +13,13 @@ export interface OpState {
   unreadableCount: number;
   /** True while an op exists only in memory because storage refused it. */
   hasStorageFailure: boolean;
+  /** The server's answer to this tab's latest failed attempt. Null when it gave none. */
+  sendFailure: { opId: string; error: unknown } | null;
+}
+
+/** Why the first pending op is waiting for a retry, or undefined when it is not. */
+export function getSendError({ pendingOps, sendFailure }: OpState): unknown {
+  return sendFailure?.opId === pendingOps[0]?.id ? sendFailure?.error : undefined;
 }
 
 /** The stored ops of all tabs, overlaid with this tab's writes that storage has not confirmed. */
@@ -22,6 +29,7 @@ export class OpStore {
     refusedOps: [],
     unreadableCount: 0,
     hasStorageFailure: false,
+    sendFailure: null,
   }));
   private readonly storage: KeyValueStore;
   private readonly tabs: TabChannel;
@@ -48,6 +56,11 @@ export class OpStore {
     this.opsByKey = opsByKey;
     this.state.setState({ unreadableCount: entries.length - opsByKey.size });
     this.publishState();
+  }
+
+  /** Pending and refused ops, in no particular order. */
+  listOps(): PendingOp[] {
+    return [...this.opsByKey.values()];
   }
 
   saveOp(op: PendingOp): Promise<void> {

@@ -15,7 +15,7 @@ export const pendingOpSchema = z.object({
   /** Each holds an entity, an op and a payload. They apply atomically. */
   edits: z.array(editSchema),
   createdAt: z.string(),
-  /** The server's message. A refused op is never sent again, and stays until it is dismissed. */
+  /** The server's message. A refused op stays until it is dismissed or retried. */
   refusal: z.string().optional(),
 });
 

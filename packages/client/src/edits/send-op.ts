@@ -29,7 +29,7 @@ function sendEdit(
 /** Sends a single edit to its REST resource, and an undo or several edits as one atomic batch. */
 export async function sendOp(
   backend: Backend,
-  { id, scope, edits }: PendingOp,
+  { id, scope, edits }: Pick<PendingOp, "id" | "scope" | "edits">,
   clientId: string,
 ): Promise<Change> {
   const headers = { "Idempotency-Key": id, "Client-Id": clientId };

@@ -2,8 +2,9 @@ import type { Scope } from "@taptrail/protocol/changes";
 import type { SyncClient } from "../sync-client";
 import { UnreachableError } from "../transport/backend";
 import { isOnline } from "../transport/connectivity";
+import { getSendError } from "./op-store";
 
-/** Resolves once no edit of `scope` is queued. Rejects if one is queued while the client is offline. */
+/** Resolves once no edit of `scope` is queued. Rejects if one is queued and cannot be sent now. */
 export function waitForSentEdits(
   { opStore, connectivity }: SyncClient,
   scope: Scope,
@@ -13,9 +14,12 @@ export function waitForSentEdits(
 
     function checkQueue(): void {
       const isQueued = opStore.state.getState().pendingOps.some((op) => op.scope.id === scope.id);
-      if (isQueued && isOnline(connectivity.getState())) return;
+      const error = isOnline(connectivity.getState())
+        ? getSendError(opStore.state.getState())
+        : new UnreachableError();
+      if (isQueued && !error) return;
       unsubscribers.forEach((unsubscribe) => unsubscribe());
-      if (isQueued) reject(new UnreachableError());
+      if (isQueued) reject(error);
       else resolve();
     }
 

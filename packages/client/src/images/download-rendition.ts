@@ -3,7 +3,7 @@ import { idSchema } from "@taptrail/protocol/fields";
 import { getRenditionRoute, ORG_ID_HEADER } from "@taptrail/protocol/routes/media";
 import axios from "axios";
 import type { FileContent } from "../storage/file-store";
-import { UnreachableError, type ServerAccess } from "../transport/backend";
+import { createStatusError, UnreachableError, type ServerAccess } from "../transport/backend";
 import { buildRoutePath } from "../transport/route-path";
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
@@ -33,7 +33,8 @@ export function createDownloader({ serverUrl, token }: ServerAccess): DownloadRe
       const orgId = idSchema.parse(headers[ORG_ID_HEADER.toLowerCase()]);
       return { orgId, bytes: new Uint8Array(data), mediaType: "image/webp" };
     } catch (cause) {
-      throw new UnreachableError({ cause });
+      const status = axios.isAxiosError(cause) ? cause.response?.status : undefined;
+      throw status ? createStatusError(status, cause) : new UnreachableError({ cause });
     }
   };
 }

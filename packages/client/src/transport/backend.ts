@@ -1,3 +1,4 @@
+import { ApiError } from "@taptrail/protocol/errors";
 import { PROTOCOL_NUMBER } from "@taptrail/protocol/protocol-number";
 import type { Route, RouteInput, RouteResponse } from "@taptrail/protocol/route";
 
@@ -35,7 +36,23 @@ export class UnreachableError extends Error {
   }
 }
 
-function describeUnreadableReply(serverProtocol: number): string {
+/** A proxy answered in place of the server, so the device's own connection works. */
+export class GatewayError extends UnreachableError {
+  override readonly message = "The server isn't answering. Try again in a moment.";
+}
+
+const GATEWAY_STATUSES = [502, 503, 504];
+
+/** The error for a response with `status` and without the API's error body. */
+export function createStatusError(status: number, cause?: unknown): Error {
+  if (GATEWAY_STATUSES.includes(status)) return new GatewayError({ cause });
+  return status >= 500
+    ? new ApiError("internal", "Something went wrong on the server. Try again.")
+    : new UnreachableError({ cause });
+}
+
+/** User-facing text that says which side needs updating. */
+export function describeProtocolMismatch(serverProtocol: number): string {
   if (serverProtocol > PROTOCOL_NUMBER) return "The server is newer than this app. Update the app.";
   if (serverProtocol < PROTOCOL_NUMBER)
     return "This app is newer than the server. Ask whoever runs the server to update it.";
@@ -48,7 +65,7 @@ export class UnreadableReplyError extends Error {
   readonly serverProtocol: number;
 
   constructor(serverProtocol: number, options?: ErrorOptions) {
-    super(describeUnreadableReply(serverProtocol), options);
+    super(describeProtocolMismatch(serverProtocol), options);
     this.serverProtocol = serverProtocol;
   }
 }

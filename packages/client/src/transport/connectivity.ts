@@ -1,49 +1,32 @@
-import { ApiError, isUnauthorized } from "@taptrail/protocol/errors";
+import { PROTOCOL_NUMBER } from "@taptrail/protocol/protocol-number";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { UnreachableError, type Backend } from "./backend";
-
-const SLOW_RESPONSE_MS = 5000;
 
 export interface ConnectivityState {
   isDeviceOnline: boolean;
   isServerReachable: boolean;
+  /** Null until the server has reported its protocol number. */
+  serverProtocol: number | null;
+  /** True while the latest reply of some route, or a recent socket event, could not be parsed. */
+  hasUnreadableReply: boolean;
 }
 
 export type Connectivity = StoreApi<ConnectivityState>;
 
 export function createConnectivity(): Connectivity {
-  return createStore<ConnectivityState>(() => ({ isDeviceOnline: true, isServerReachable: true }));
+  return createStore<ConnectivityState>(() => ({
+    isDeviceOnline: true,
+    isServerReachable: true,
+    serverProtocol: null,
+    hasUnreadableReply: false,
+  }));
 }
 
 export function isOnline(state: ConnectivityState): boolean {
   return state.isDeviceOnline && state.isServerReachable;
 }
 
-/** Wraps `backend` so that every call updates `connectivity` and reports a 401. */
-export function monitorBackend(
-  backend: Backend,
-  connectivity: Connectivity,
-  onUnauthorized: () => void,
-): Backend {
-  const setReachable = (isServerReachable: boolean): void =>
-    connectivity.setState({ isServerReachable });
-  return {
-    async call(route, input, options) {
-      const slowTimer = options?.timeoutMs
-        ? undefined
-        : setTimeout(() => setReachable(false), SLOW_RESPONSE_MS);
-      try {
-        const response = await backend.call(route, input, options);
-        setReachable(true);
-        return response;
-      } catch (error) {
-        if (error instanceof UnreachableError) setReachable(false);
-        if (error instanceof ApiError) setReachable(true);
-        if (isUnauthorized(error)) onUnauthorized();
-        throw error;
-      } finally {
-        clearTimeout(slowTimer);
-      }
-    },
-  };
+/** The server's protocol number while the app or the server needs updating, and otherwise null. */
+export function getMismatchedProtocol(state: ConnectivityState): number | null {
+  const serverProtocol = state.serverProtocol ?? PROTOCOL_NUMBER;
+  return serverProtocol !== PROTOCOL_NUMBER || state.hasUnreadableReply ? serverProtocol : null;
 }

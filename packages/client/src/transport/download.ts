@@ -2,7 +2,7 @@ import { ApiError } from "@taptrail/protocol/errors";
 import { parseJson } from "@taptrail/protocol/parse-json";
 import { errorBodySchema } from "@taptrail/protocol/route";
 import axios from "axios";
-import { UnreachableError, type ServerAccess } from "./backend";
+import { createStatusError, UnreachableError, type ServerAccess } from "./backend";
 
 export interface DownloadRequest {
   path: string;
@@ -31,5 +31,5 @@ export async function downloadBlob(
     });
   if (status === 200 && blob.type.startsWith(mediaType)) return blob;
   const body = parseJson(errorBodySchema, await blob.text());
-  throw body ? new ApiError(body.code, body.message) : new UnreachableError();
+  throw body ? new ApiError(body.code, body.message) : createStatusError(status);
 }

@@ -9,6 +9,7 @@ import {
 import axios, { type AxiosResponse } from "axios";
 import { z } from "zod";
 import {
+  createStatusError,
   UnreachableError,
   UnreadableReplyError,
   type Backend,
@@ -25,11 +26,11 @@ interface CallInput {
   body?: unknown;
 }
 
-function createReplyError({ headers }: AxiosResponse<unknown>, cause?: unknown): Error {
+function createReplyError({ headers, status }: AxiosResponse<unknown>, cause?: unknown): Error {
   const serverProtocol = Number(headers[PROTOCOL_HEADER.toLowerCase()]);
-  return serverProtocol > 0
+  return serverProtocol > 0 && status < 500
     ? new UnreadableReplyError(serverProtocol, { cause })
-    : new UnreachableError({ cause });
+    : createStatusError(status, cause);
 }
 
 function parseResponse<R extends Route>(

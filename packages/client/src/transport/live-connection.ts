@@ -12,6 +12,7 @@ interface LiveConnectionListener {
   /** Called before the first event of each connection. */
   onConnect(): void;
   onEvent(event: SocketEvent): void;
+  onUnreadableEvent(): void;
   onDisconnect(): void;
   onUnauthorized(): void;
 }
@@ -55,14 +56,21 @@ export function openLiveConnection(
     close();
     restartIdleTimer();
     let isConnected = false;
+    function handleMessage(): void {
+      restartIdleTimer();
+      failureCount = 0;
+      if (!isConnected) listener.onConnect();
+      isConnected = true;
+    }
     disconnect = socket.connect({
       onClose: handleClose,
       onEvent(event) {
-        restartIdleTimer();
-        failureCount = 0;
-        if (!isConnected) listener.onConnect();
-        isConnected = true;
+        handleMessage();
         listener.onEvent(event);
+      },
+      onUnreadableEvent() {
+        handleMessage();
+        listener.onUnreadableEvent();
       },
     });
   }

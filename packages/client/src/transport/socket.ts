@@ -2,6 +2,8 @@ import type { SocketEvent } from "@taptrail/protocol/socket-events";
 
 export interface SocketListener {
   onEvent(event: SocketEvent): void;
+  /** Called for a message that this release's schemas reject. */
+  onUnreadableEvent(): void;
   onClose(code: number): void;
 }
 

@@ -14,6 +14,7 @@ export function createWebSocket({ serverUrl, token }: ServerAccess): Socket {
       socket.onmessage = ({ data }) => {
         const event = parseJson(socketEventSchema, String(data));
         if (event) listener.onEvent(event);
+        else listener.onUnreadableEvent();
       };
       return () => {
         socket.onclose = null;

@@ -50,6 +50,9 @@ export async function openUploads(dependencies: UploadDependencies): Promise<Upl
 
   const subscriptions = [
     client.connected.subscribe(queue.retryNow),
+    client.orgRemoved.subscribe(
+      (orgId) => void store.deleteUploads(listUploads().filter((upload) => upload.orgId === orgId)),
+    ),
     client.connectivity.subscribe((state, previousState) => {
       if (state.isDeviceOnline && !previousState.isDeviceOnline) queue.retryNow();
     }),

@@ -12,7 +12,7 @@ import {
 
 export const UPLOAD_QUEUE_NAME = "uploads";
 
-const UPLOAD_KEY_PREFIX = "upload/";
+export const UPLOAD_KEY_PREFIX = "upload/";
 /** Another tab may have copied a younger file and be about to write its record. */
 const ORPHAN_MIN_AGE_MS = 24 * 60 * 60 * 1000;
 
