@@ -29,6 +29,10 @@ export interface ServerDependencies {
   publicUrl: string;
   secretKey: string;
   trustProxy: string | number | false;
+  /** The mail domains that can sign up without an invitation. Omitted, anyone can. */
+  signUpDomains?: string[];
+  /** Per org. Omitted, the default applies. */
+  storageQuotaGigabytes?: number;
 }
 
 export interface ServerContext extends ServerDependencies {

@@ -28,6 +28,8 @@ async function runServer(): Promise<void> {
     publicUrl: settings.PUBLIC_URL,
     secretKey: settings.SECRET_KEY,
     trustProxy: settings.TRUST_PROXY,
+    signUpDomains: settings.SIGN_UP,
+    storageQuotaGigabytes: settings.STORAGE_QUOTA_GB,
   });
   const shutdownSignal = Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
   await once(httpServer.listen(settings.PORT, settings.HOST), "listening");

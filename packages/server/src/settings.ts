@@ -28,6 +28,27 @@ const trustProxySchema = z
   .refine((value) => value !== "true", "give the number of proxies, such as 1, or their addresses")
   .transform((value) => (/^\d+$/.test(value) ? Number(value) : value !== "false" && value));
 
+const mailDomainSchema = z
+  .string()
+  .regex(z.regexes.domain, "must be open, invited or a list of mail domains");
+
+function parseSignUpDomains(value: string): string[] | undefined {
+  if (value === "open") return undefined;
+  return value === "invited"
+    ? []
+    : value
+        .split(/[\s,]+/)
+        .filter(Boolean)
+        .map((domain) => domain.replace(/^@/, ""));
+}
+
+const signUpSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .transform(parseSignUpDomains)
+  .pipe(z.array(mailDomainSchema).optional());
+
 export const serverSettingsSchema = z.object({
   DATABASE_URL: z.string(),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin),
@@ -38,4 +59,10 @@ export const serverSettingsSchema = z.object({
   MAIL_FROM: z.string(),
   // The default HOST is reachable only through a proxy on the same machine.
   TRUST_PROXY: trustProxySchema.default("loopback"),
+  SIGN_UP: signUpSchema.optional(),
+  STORAGE_QUOTA_GB: z.coerce
+    .number("must be a number of gigabytes")
+    .positive()
+    .max(1_000_000)
+    .optional(),
 });

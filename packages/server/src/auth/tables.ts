@@ -32,7 +32,12 @@ export const signInCodes = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     emailHash: text().notNull(),
     codeHash: text().notNull(),
+    /** A keyed hash of the network address that requested the code. */
+    clientHash: text().notNull().default(""),
+    /** The attempts from that network. */
     attemptCount: integer().notNull().default(0),
+    /** The attempts from all other networks together. */
+    foreignAttemptCount: integer().notNull().default(0),
     expiresAt: isoTimestamp().notNull(),
   },
   (table) => [index().on(table.emailHash)],

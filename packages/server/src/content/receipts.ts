@@ -25,7 +25,6 @@ export async function storeReceipt(
   outcome: Receipt,
 ): Promise<void> {
   if (!author?.idempotencyKey) return;
-  await transaction
-    .insert(receipts)
-    .values({ userId: author.userId, idempotencyKey: author.idempotencyKey, outcome });
+  const { userId, clientId, idempotencyKey } = author;
+  await transaction.insert(receipts).values({ userId, clientId, idempotencyKey, outcome });
 }

@@ -221,6 +221,10 @@ export const receipts = pgTable(
       .notNull()
       .references(() => users.id, CASCADE),
     idempotencyKey: text().notNull(),
+    clientId: text().notNull().default(""),
+    createdAt: isoTimestamp()
+      .notNull()
+      .default(sql`now()`),
     outcome: jsonb()
       .$type<{ scopeId: string; version: number } | { refusal: ErrorBody }>()
       .notNull(),

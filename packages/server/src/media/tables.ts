@@ -13,6 +13,8 @@ export const images = pgTable(
     height: integer().notNull(),
     placeholder: text().notNull(),
     imageHash: text().notNull(),
+    /** The size of the uploaded file. Null until a job has measured an image that was stored without it. */
+    byteCount: integer(),
     createdAt: isoTimestamp().notNull(),
     isAvifRequested: boolean().notNull().default(false),
     /** When the daily purge first found nothing referring to the image. */
