@@ -10,6 +10,7 @@ import { createDatabaseIfMissing, exitWithConnectionError, getDatabaseUrl } from
 import { createDevRoutes } from "./dev-routes";
 import { startIdentityProvider } from "./identity-provider";
 import { listenOnLoopback, LOOPBACK_HOST } from "./listen";
+import { isLoopbackRequest, listenOnNetwork, resolveNetworkHost } from "./local-network";
 import { startMailCatcher } from "./mail-catcher";
 import { seedDatabaseOnce } from "./seed/seed-database";
 
@@ -18,6 +19,7 @@ const DEFAULT_PORT = 3000;
 // An explicit exit runs the "exit" listener that stops Metro.
 for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => process.exit());
 
+const networkHost = resolveNetworkHost(process.argv.slice(2));
 const databaseUrl = getDatabaseUrl();
 await createDatabaseIfMissing(databaseUrl).catch((error: unknown) =>
   exitWithConnectionError(databaseUrl, error),
@@ -27,7 +29,9 @@ const httpServer = createServer();
 const port = await listenOnLoopback(httpServer, Number(process.env.PORT || DEFAULT_PORT)).catch(
   () => listenOnLoopback(httpServer),
 );
-const publicUrl = `http://${LOOPBACK_HOST}:${port}`;
+if (networkHost) await listenOnNetwork(httpServer, networkHost, port);
+const loopbackUrl = `http://${LOOPBACK_HOST}:${port}`;
+const publicUrl = networkHost ? `http://${networkHost}:${port}` : loopbackUrl;
 
 console.log("Bundling the app. The first run takes about a minute…");
 const bundler = await startBundler();
@@ -49,10 +53,15 @@ const { context } = await startServer(httpServer, {
   trustProxy: false,
 });
 httpServer.on("upgrade", (request, _stream, head) => {
-  if (request.url !== SOCKET_PATH) bundler.handleUpgrade(request, request.socket, head);
+  if (request.url === SOCKET_PATH) return;
+  // Metro's sockets include its debugger.
+  if (isLoopbackRequest(request)) bundler.handleUpgrade(request, request.socket, head);
+  else request.socket.destroy();
 });
 
 await Promise.all([seedDatabaseOnce(context), bundler.ready]);
-console.log(
-  `\nTaptrail is running at ${publicUrl}\nSample accounts and the mailbox: ${publicUrl}/dev\n`,
-);
+console.log(`
+Taptrail is running at ${loopbackUrl}
+Sample accounts and the mailbox: ${loopbackUrl}/dev
+${networkHost ? `On your network: ${publicUrl}` : "To reach it from a phone: npm run dev -- --lan"}
+`);

@@ -1,5 +1,4 @@
 import type { ExpoConfig } from "expo/config";
-import { AndroidConfig, withAndroidManifest } from "expo/config-plugins";
 import manifest from "./package.json";
 
 const APPLICATION_ID = "app.taptrail";
@@ -9,15 +8,6 @@ const MICROPHONE_PERMISSION =
 
 const LOCAL_NETWORK_PERMISSION =
   "Taptrail connects to your team's server when it is on the same network as this device.";
-
-/** Android release builds refuse http, which a server on an office network may use. */
-function withCleartextTraffic(expoConfig: ExpoConfig): ExpoConfig {
-  return withAndroidManifest(expoConfig, (modConfig) => {
-    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
-    application.$["android:usesCleartextTraffic"] = "true";
-    return modConfig;
-  });
-}
 
 const config: ExpoConfig = {
   name: "Taptrail",
@@ -43,6 +33,15 @@ const config: ExpoConfig = {
   web: { output: "single", favicon: "./assets/favicon.png" },
   plugins: [
     ["expo-router", { sitemap: false }],
+    [
+      "expo-build-properties",
+      {
+        // Built with Xcode 27, an app without the scene life cycle stops at launch.
+        ios: { enableSceneSupport: true },
+        // Release builds refuse http, which a server on an office network may use.
+        android: { usesCleartextTraffic: true },
+      },
+    ],
     "expo-font",
     [
       "expo-splash-screen",
@@ -72,4 +71,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withCleartextTraffic(config);
+export default config;

@@ -2,7 +2,10 @@ import { execFile } from "node:child_process";
 import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
-import { expect, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
+
+const BUNDLE_DIRECTORY = "packages/app/.expo/export/_expo/static/js";
+const HERMES_MAGIC_HEX = "c61fbc03c103191f";
 
 /** The sources of this repository that the source maps below `directory` name. */
 async function listBundledSources(directory: string) {
@@ -26,14 +29,22 @@ async function expectOnlyShippedSources(directory: string, knownSource: string) 
 test("the production server holds nothing from dev/ or test/", () =>
   expectOnlyShippedSources("packages/server/dist", "src/main.ts"));
 
-test("the iOS, Android and web bundles build, and hold nothing from dev/ or test/", async () => {
-  await promisify(execFile)("npm", ["run", "export:all", "--workspace", "@taptrail/app"], {
-    env: { ...process.env, NODE_ENV: "production" },
+describe("the app's bundle", () => {
+  beforeAll(async () => {
+    await promisify(execFile)("npm", ["run", "export:all", "--workspace", "@taptrail/app"], {
+      env: { ...process.env, NODE_ENV: "production" },
+    });
   });
-  for (const platform of ["ios", "android", "web"]) {
-    await expectOnlyShippedSources(
-      `packages/app/.expo/export/_expo/static/js/${platform}`,
-      "app-root.tsx",
-    );
-  }
+
+  test.each(["ios", "android", "web"])("for %s holds nothing from dev/ or test/", (platform) =>
+    expectOnlyShippedSources(join(BUNDLE_DIRECTORY, platform), "app-root.tsx"),
+  );
+
+  test.each(["ios", "android"])("for %s compiles to Hermes bytecode", async (platform) => {
+    const directory = join(BUNDLE_DIRECTORY, platform);
+    const bundleName = (await readdir(directory)).find((name) => name.endsWith(".hbc"));
+    const bundle = await readFile(join(directory, bundleName));
+
+    expect(bundle.toString("hex", 0, 8)).toBe(HERMES_MAGIC_HEX);
+  });
 });

@@ -17,6 +17,13 @@ function findAndroidPermission(name) {
     .find((attributes) => attributes["android:name"] === `android.permission.${name}`);
 }
 
+function listAndroidIntentData(actionName) {
+  const [activity] = android.manifest.manifest.application[0].activity;
+  return activity["intent-filter"]
+    .filter(({ action }) => action[0].$["android:name"] === `android.intent.action.${actionName}`)
+    .flatMap(({ data }) => data.map((element) => element.$));
+}
+
 test("iOS can ask only for the local network, the microphone and the photo library", () => {
   const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));
 
@@ -25,6 +32,22 @@ test("iOS can ask only for the local network, the microphone and the photo libra
     "NSMicrophoneUsageDescription",
     "NSPhotoLibraryUsageDescription",
   ]);
+});
+
+test("iOS uses the scene life cycle", () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: "EXExpoAppSceneDelegate" },
+  ]);
+});
+
+test("iOS opens taptrail:// links", () => {
+  expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain("taptrail");
+});
+
+test("Android opens taptrail:// links", () => {
+  expect(listAndroidIntentData("VIEW")).toContainEqual({ "android:scheme": "taptrail" });
 });
 
 test("Android removes the camera permission that libraries declare", () => {
