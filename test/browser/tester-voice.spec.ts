@@ -17,6 +17,7 @@ import {
 } from "./support/tester-page";
 
 const SYNC_TOLERANCE_MS = 100;
+const RECORDING_STATUS = "recording, so think aloud";
 
 const test = base.extend({
   study: async ({ admin }, use) => use(await createStudy(admin)),
@@ -39,7 +40,7 @@ async function readAudioDuration(admin, session) {
 /** Taps on a beep, and waits until the stored audio has passed that tap. */
 async function recordTapOnBeep(testerPage, admin, session) {
   const earlierTapCount = (await listTaps(admin, session)).length;
-  await expect(getButton(testerPage, "Stop recording")).toBeVisible();
+  await expect(testerPage.getByText(RECORDING_STATUS)).toBeVisible();
   await tapOnBeep(testerPage);
   await expect.poll(() => listTaps(admin, session)).toHaveLength(earlierTapCount + 1);
   const tap = (await listTaps(admin, session)).at(-1);
@@ -114,6 +115,35 @@ test.describe("with voice @mouse", () => {
       .toEqual([["audio", "ended"]]);
   });
 
+  test("a hidden page releases the microphone until it is shown again", async ({
+    testerPage,
+    study,
+  }) => {
+    const readTrackState = () => testerPage.evaluate(() => microphoneTracks[0].readyState);
+    await delayPermission(testerPage, 0);
+    await testerPage.goto(study.link);
+    await startTask(testerPage, "Allow voice");
+
+    await testerPage.evaluate(() => dispatchEvent(new Event("pagehide")));
+    expect(await readTrackState()).toBe("ended");
+    await testerPage.evaluate(() => dispatchEvent(new Event("pageshow")));
+    await expect(testerPage.getByText(RECORDING_STATUS)).toBeVisible();
+    expect(await readTrackState()).toBe("live");
+  });
+
+  test("the page does not say that it records while its AudioContext is suspended", async ({
+    testerPage,
+    study,
+  }) => {
+    await testerPage.addInitScript(() => {
+      AudioContext.prototype.resume = AudioContext.prototype.suspend;
+    });
+    await testerPage.goto(study.link);
+    await startTask(testerPage, "Allow voice");
+
+    await expect(testerPage.getByText("the microphone is paused")).toBeVisible();
+  });
+
   test("a closed tab loses at most 2 s of voice", async ({ testerPage, admin, study }) => {
     await testerPage.goto(study.link);
     await startTask(testerPage, "Allow voice");
@@ -181,7 +211,7 @@ test.describe("with voice @mouse", () => {
     await getPlaySurface(page).expectScreen("Paid");
   });
 
-  test("the app takes a pasted link and records voice", async ({
+  test("a link pasted in the app opens the tester page, where a reload keeps the session", async ({
     testerPage,
     admin,
     server,
@@ -192,10 +222,11 @@ test.describe("with voice @mouse", () => {
     await testerPage.getByRole("textbox", { name: "Test link" }).fill(`Try this: ${study.link}`);
     await getButton(testerPage, "Open").click();
     await startTask(testerPage, "Allow voice");
+    await expect(testerPage).toHaveURL(study.link);
+    await testerPage.reload();
+    await expect(testerPage.getByText(RECORDING_STATUS)).toBeVisible();
     await reachGoal(testerPage);
     await finishTask(testerPage);
-    await getButton(testerPage, "Done").click();
-    await expect(testerPage).toHaveURL(`${server.url}/sign-in`);
 
     expect(await listSessions(admin, study)).toMatchObject([
       { outcome: "direct", audioKey: expect.any(String) },

@@ -1,44 +1,54 @@
-import { File, Paths } from "expo-file-system";
-import { useState } from "react";
-
-export const RecordingPresets = { HIGH_QUALITY: { extension: ".m4a" } };
+import { Platform } from "react-native";
 
 export const requestRecordingPermissionsAsync = jest.fn(async () => ({
   granted: true,
   status: "granted",
 }));
 
-let isRecordingAllowed = false;
+export const setAudioModeAsync = jest.fn(async () => {});
 
-export const setAudioModeAsync = jest.fn(async ({ allowsRecording = false }) => {
-  isRecordingAllowed = allowsRecording;
-});
+const BUFFER_MS = 100;
 
-/** Like the native recorders, it needs the recording mode, and forgets its duration on stop. */
-function createRecorder() {
-  let startTime: number | null = null;
-  const file = new File(Paths.cache, "recording.m4a");
-  return {
-    uri: file.uri,
-    prepareToRecordAsync: async () => file.create({ intermediates: true, overwrite: true }),
-    record() {
-      if (!isRecordingAllowed) throw new Error("Recording needs allowsRecording: true");
-      startTime = Date.now();
-    },
-    getStatus: () => ({
-      isRecording: startTime !== null,
-      durationMillis: startTime === null ? 0 : Date.now() - startTime,
-      metering: -30,
-    }),
-    async stop() {
-      startTime = null;
-    },
-  };
+/** `sampleRate` is what the hardware delivers, which may differ from the requested rate. */
+export const audioHardware = { isInCall: false, isInUse: false, sampleRate: 48_000, sample: 0.25 };
+
+/** A call stops iOS's stream until it is restarted, and makes Android's deliver zeros. */
+class AudioStream {
+  listeners = [];
+  timer;
+
+  addListener(_eventName, listener) {
+    this.listeners.push(listener);
+  }
+
+  removeAllListeners() {
+    this.listeners = [];
+  }
+
+  emitBuffer() {
+    const { isInCall, sampleRate, sample } = audioHardware;
+    if (isInCall && Platform.OS === "ios") return clearInterval(this.timer);
+    const samples = new Float32Array((sampleRate * BUFFER_MS) / 1000).fill(isInCall ? 0 : sample);
+    for (const listener of this.listeners)
+      listener({ data: samples.buffer, sampleRate, channels: 1 });
+  }
+
+  async start() {
+    if (this.timer) return;
+    if (audioHardware.isInCall && Platform.OS === "ios")
+      throw new Error("Session activation failed");
+    audioHardware.isInUse = true;
+    this.timer = setInterval(() => this.emitBuffer(), BUFFER_MS);
+  }
+
+  stop() {
+    clearInterval(this.timer);
+    this.timer = undefined;
+    audioHardware.isInUse = false;
+  }
 }
 
-export function useAudioRecorder() {
-  return useState(createRecorder)[0];
-}
+export const AudioModule = { AudioStream };
 
 export const createAudioPlayer = jest.fn(() => {
   const player = {

@@ -10,7 +10,7 @@ import { AccountProvider } from "@/data/account-provider";
 import { AuthStoreContext, createAuthStore } from "@/data/auth-store";
 import { ServicesContext, type Services } from "@/data/services";
 import { dispatchShortcut } from "@/features/commands/dispatch-shortcut";
-import { useStoredSessionFlush } from "@/features/tester/use-stored-sessions";
+import { SessionRecovery } from "@/features/tester/session-recovery";
 import { KeyboardProvider } from "@/platform/keyboard";
 import { watchKeyPresses } from "@/platform/shortcut-keys";
 import { DialogHost } from "@/ui/overlays/dialog-host";
@@ -28,7 +28,6 @@ export function AppRoot({ services }: { services: Services }): ReactNode {
     JetBrainsMono_400Regular,
   });
   useEffect(() => watchKeyPresses(dispatchShortcut), []);
-  useStoredSessionFlush(services);
   // A browser redraws text when its font arrives; a phone does not.
   if (Platform.OS !== "web" && !areFontsLoaded && !fontError) return null;
   return (
@@ -45,6 +44,7 @@ export function AppRoot({ services }: { services: Services }): ReactNode {
               <ToastHost />
             </AccountProvider>
           </AuthStoreContext>
+          <SessionRecovery />
         </ServicesContext>
       </KeyboardProvider>
     </GestureRoot>

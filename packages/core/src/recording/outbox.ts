@@ -7,8 +7,13 @@ import { listStoredSessions, writeStoredSession, type StoredSession } from "./st
 /** A tester leaves soon after finishing, so retries stay frequent. */
 const MAX_BACKOFF_MS = 2000;
 
-/** `refused` is final: the session or its test was deleted. */
-export type OutboxStatus = "saved" | "sending" | "offline" | "refused";
+/**
+ * `offline` means that events got no answer. Any other failure is `retrying`, because an audio upload
+ * can time out on a connection that works. `refused` is final: the session or its test was deleted.
+ */
+export type OutboxStatus = "saved" | "sending" | "retrying" | "offline" | "refused";
+
+type Channel = "events" | "audio";
 
 export interface OutboxPorts {
   storage: TextStorage;
@@ -47,6 +52,8 @@ export function createOutbox(
 ): Outbox {
   let session = initialSession;
   let isRefused = false;
+  let isOffline = false;
+  const failingChannels = new Set<Channel>();
 
   function updateSession(changes: Partial<StoredSession>): void {
     session = { ...session, ...changes };
@@ -83,35 +90,57 @@ export function createOutbox(
     }
   }
 
-  function handleSuccess(): void {
-    if (!isRefused) listener?.onStatus(isEmpty(session) ? "saved" : "sending");
+  function getStatus(): OutboxStatus {
+    if (isRefused) return "refused";
+    if (isOffline) return "offline";
+    if (isEmpty(session)) return "saved";
+    return failingChannels.size > 0 ? "retrying" : "sending";
   }
 
-  function handleFailure(error: unknown): void {
+  function handleSuccess(channel: Channel): void {
+    isOffline = false;
+    failingChannels.delete(channel);
+    listener?.onStatus(getStatus());
+  }
+
+  function handleFailure(channel: Channel, error: unknown): void {
+    if (channel === "events") isOffline = !(error instanceof ApiError);
+    failingChannels.add(channel);
     isRefused ||= isPermanent(error);
     if (isRefused) {
       session.unsentClips.forEach((clip) => transport.discardClip(clip));
       updateSession({ unsentEvents: [], unsentClips: [], unsentEnding: null });
     }
-    listener?.onStatus(isRefused ? "refused" : "offline");
+    listener?.onStatus(getStatus());
   }
 
-  function createQueue(hasUnsent: () => boolean, send: () => Promise<void>): DurableQueue {
+  function createQueue(
+    channel: Channel,
+    hasUnsent: () => boolean,
+    send: () => Promise<void>,
+  ): DurableQueue {
     return createDurableQueue({
       listItems: () => (hasUnsent() && !isRefused ? [session] : []),
       getKey: ({ id }) => id,
       maxBackoffMs: MAX_BACKOFF_MS,
       deliverItem: () =>
-        send().then(handleSuccess, (error: unknown) => {
-          handleFailure(error);
-          if (!isRefused) throw error;
-        }),
+        send().then(
+          () => handleSuccess(channel),
+          (error: unknown) => {
+            handleFailure(channel, error);
+            if (!isRefused) throw error;
+          },
+        ),
     });
   }
 
   const queues = [
-    createQueue(() => session.unsentEvents.length > 0 || session.unsentEnding !== null, sendEvents),
-    createQueue(() => session.unsentClips.length > 0, sendClips),
+    createQueue(
+      "events",
+      () => session.unsentEvents.length > 0 || session.unsentEnding !== null,
+      sendEvents,
+    ),
+    createQueue("audio", () => session.unsentClips.length > 0, sendClips),
   ];
 
   updateSession({});
@@ -119,7 +148,11 @@ export function createOutbox(
     getSession: () => session,
     updateSession,
     flush: () => queues.forEach((queue) => queue.startSending()),
-    reportPresence: () => void sendBatch().then(handleSuccess, handleFailure),
+    reportPresence: () =>
+      void sendBatch().then(
+        () => handleSuccess("events"),
+        (error: unknown) => handleFailure("events", error),
+      ),
   };
 }
 

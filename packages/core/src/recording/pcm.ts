@@ -3,6 +3,11 @@ import { clamp } from "../geometry/rect";
 
 export const SAMPLES_PER_MS = PCM_SAMPLE_RATE / 1000;
 
+/** A microphone delivers its audio in frames of this length. */
+export const FRAME_MS = 100;
+
+export type PcmSamples = Int16Array<ArrayBuffer>;
+
 const MAX_SAMPLE = 32_767;
 const SILENCE_DBFS = -60;
 
@@ -12,7 +17,7 @@ export function quantizeSample(sample: number): number {
 }
 
 /** Maps decibels below full scale to a waveform level from 0 to 100. */
-export function convertDecibelsToLevel(dbfs: number): number {
+function convertDecibelsToLevel(dbfs: number): number {
   return Math.round(100 * clamp(1 - dbfs / SILENCE_DBFS, 0, 1));
 }
 
@@ -47,4 +52,18 @@ export function createResampler(
       count = 0;
     }
   };
+}
+
+/** Returns a function that takes samples at `inputRate` and emits whole frames of PCM. */
+export function createFrameBuilder(
+  inputRate: number,
+  emitFrame: (samples: PcmSamples) => void,
+): (input: Float32Array) => void {
+  const samples = new Int16Array(FRAME_MS * SAMPLES_PER_MS);
+  let sampleCount = 0;
+  return createResampler(inputRate, (sample) => {
+    samples[sampleCount] = sample;
+    sampleCount = (sampleCount + 1) % samples.length;
+    if (sampleCount === 0) emitFrame(samples.slice());
+  });
 }

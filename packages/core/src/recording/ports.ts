@@ -1,5 +1,6 @@
 import type { EndReason, SessionEvent } from "@taptrail/protocol/sessions";
 import type { Size } from "../geometry/rect";
+import type { PcmSamples } from "./pcm";
 
 /** A recording whose bytes the platform holds. It is stored as JSON. */
 export interface AudioClip {
@@ -8,7 +9,8 @@ export interface AudioClip {
   /** The session time of the first sample. */
   t: number;
   durationMs: number;
-  levels: number[];
+  /** Only on an M4A recording, which release 1.0.0 queued on phones. Any other clip is PCM. */
+  levels?: number[];
 }
 
 export interface SessionAccess {
@@ -52,20 +54,20 @@ export interface TextStorage {
   setItem(key: string, value: string): void;
 }
 
-export interface RecordingListener {
-  getSessionTime(): number;
-  onClip(clip: AudioClip): void;
-  /** Receives the live level, from 0 to 100. */
-  onLevel(level: number): void;
-  /** The device was unplugged, or the permission withdrawn. */
-  onFailure(): void;
+export interface CapturedFrame {
+  samples: PcmSamples;
+  /** Whole milliseconds since the Unix epoch. */
+  endTime: number;
 }
 
 export interface Microphone {
   /** Shows the permission prompt. Rejects when it is denied or there is no microphone. */
   open(): Promise<void>;
-  start(listener: RecordingListener): Promise<void>;
-  /** Hands over the last clip. Does nothing unless started. */
-  stop(): Promise<void>;
+  /**
+   * Starts the capture, also after `close`, or restarts one that has stalled. Rejects only when
+   * another attempt cannot succeed.
+   */
+  start(onFrame: (frame: CapturedFrame) => void): Promise<void>;
+  /** Stops the capture and releases the device. */
   close(): void;
 }

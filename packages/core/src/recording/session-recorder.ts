@@ -4,20 +4,17 @@ import type { Size } from "../geometry/rect";
 import type { PlayEngine } from "../play/engine";
 import { createEventRecorder, type RecordedEvent } from "./event-recorder";
 import { createOutbox, type OutboxPorts, type OutboxStatus } from "./outbox";
-import type { Microphone } from "./ports";
 import type { StoredSession } from "./stored-sessions";
-import { createVoiceRecorder } from "./voice-recorder";
+import { createVoiceRecorder, type CaptureStatus, type VoicePorts } from "./voice-recorder";
 
 const FLUSH_INTERVAL_MS = 2000;
 const PRESENCE_INTERVAL_MS = 10_000;
 
-export interface RecorderPorts extends OutboxPorts {
-  microphone: Microphone;
-}
+export type RecorderPorts = OutboxPorts & VoicePorts;
 
 interface RecorderListener {
   onStatus(status: OutboxStatus): void;
-  onLevel(level: number): void;
+  onCapture(status: CaptureStatus, level: number): void;
   onVoiceLost(): void;
   onLimitReached(): void;
 }
@@ -30,7 +27,7 @@ export interface SessionRecorder {
   setViewport(size: Size): void;
   setHidden(isHidden: boolean): void;
   /** Stops recording and queues the ending. The listener hears `saved` once all is delivered. */
-  end(reason: EndReason): Promise<void>;
+  end(reason: EndReason): void;
 }
 
 /** Continues from the wall clock across a reload, and is monotonic from then on. */
@@ -53,12 +50,15 @@ export function startSessionRecorder(
     onStatus: listener.onStatus,
     onClipRefused: handleVoiceFailure,
   });
-  const voice = createVoiceRecorder(ports.microphone, {
+  const voice = createVoiceRecorder(ports, {
     getSessionTime,
-    onLevel: listener.onLevel,
+    onCapture: listener.onCapture,
     onFailure: handleVoiceFailure,
     onClip(clip) {
-      outbox.updateSession({ unsentClips: [...outbox.getSession().unsentClips, clip] });
+      outbox.updateSession({
+        unsentClips: [...outbox.getSession().unsentClips, clip],
+        elapsedMs: getSessionTime(),
+      });
       outbox.flush();
     },
   });
@@ -89,13 +89,13 @@ export function startSessionRecorder(
     outbox.reportPresence();
   }
 
-  function stopVoice(): Promise<void> {
+  function stopVoice(): void {
     outbox.updateSession({ isVoiceOn: false });
-    return voice.close();
+    voice.close();
   }
 
   function handleVoiceFailure(): void {
-    void stopVoice();
+    stopVoice();
     listener.onVoiceLost();
   }
 
@@ -113,14 +113,14 @@ export function startSessionRecorder(
       events.flushScroll();
       reportPresence();
     },
-    async end(reason) {
+    end(reason) {
       unsubscribe();
       timers.forEach((timer) => clearInterval(timer));
       events.flushScroll();
       // A tester who returns after the time limit had left at the last recorded moment.
       const now = getSessionTime();
       const t = now < SESSION_LIMITS.durationMs ? now : outbox.getSession().elapsedMs;
-      await stopVoice();
+      stopVoice();
       outbox.updateSession({ hasEnded: true, unsentEnding: session.unsentEnding ?? { reason, t } });
       outbox.flush();
     },

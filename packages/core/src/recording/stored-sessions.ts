@@ -1,3 +1,4 @@
+import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
 import type { SessionEvent } from "@taptrail/protocol/sessions";
 import type { Size } from "../geometry/rect";
 import type { PlayHistory } from "../play/history";
@@ -6,8 +7,13 @@ import type { AudioClip, SessionAccess, SessionEnding, TextStorage } from "./por
 // Raise the number when StoredSession changes shape.
 const STORAGE_KEY = "taptrail.tester-sessions.1";
 
+/** After this long away, whoever opens the app next may not be the tester who consented. */
+const RESUME_TIMEOUT_MS = 10 * 60_000;
+
 /** What resumes a session after a reload, with its outbox. */
 export interface StoredSession extends SessionAccess {
+  /** Missing from a session that release 1.0.0 stored. */
+  linkToken?: string;
   /** Milliseconds since the Unix epoch, by the device's clock. */
   startTime: number;
   elapsedMs: number;
@@ -22,9 +28,14 @@ export interface StoredSession extends SessionAccess {
   unsentEnding: SessionEnding | null;
 }
 
-export function createStoredSession(access: SessionAccess, isVoiceOn: boolean): StoredSession {
+export function createStoredSession(
+  access: SessionAccess,
+  linkToken: string,
+  isVoiceOn: boolean,
+): StoredSession {
   return {
     ...access,
+    linkToken,
     isVoiceOn,
     startTime: Date.now(),
     elapsedMs: 0,
@@ -45,6 +56,14 @@ export function listStoredSessions(storage: TextStorage): StoredSession[] {
   } catch {
     return [];
   }
+}
+
+/** The session that was running when the app last stopped, while it can still be resumed. */
+export function findInterruptedSession(storage: TextStorage): StoredSession | undefined {
+  return listStoredSessions(storage).find(({ linkToken, hasEnded, startTime, elapsedMs }) => {
+    const maxAgeMs = Math.min(elapsedMs + RESUME_TIMEOUT_MS, SESSION_LIMITS.durationMs);
+    return linkToken !== undefined && !hasEnded && Date.now() - startTime < maxAgeMs;
+  });
 }
 
 /** Replaces the stored session `id`, or deletes it when `session` is null. */

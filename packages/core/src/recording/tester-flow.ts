@@ -6,7 +6,7 @@ import type { OutboxStatus } from "./outbox";
 import { startSessionRecorder, type RecorderPorts, type SessionRecorder } from "./session-recorder";
 import { createStoredSession, type StoredSession } from "./stored-sessions";
 import type { TestLink } from "./test-link";
-import { INITIAL_TESTER_STATE, type TesterState } from "./tester-state";
+import { INITIAL_TESTER_STATE, isVoiceOn, type TesterState } from "./tester-state";
 import type { TesterTest } from "./tester-test";
 
 const PERMISSION_TIMEOUT_MS = 30_000;
@@ -38,7 +38,7 @@ interface TesterFlowOptions {
   test: TesterTest;
   link: TestLink;
   ports: TesterPorts;
-  /** The session that a reload interrupted. */
+  /** The session that a reload or a crash interrupted. */
   resumedSession?: StoredSession;
 }
 
@@ -64,27 +64,27 @@ export function createTesterFlow(options: TesterFlowOptions): TesterFlow {
     listeners.forEach((listener) => listener());
   }
 
-  async function endTask(reason: EndReason): Promise<void> {
+  function endTask(reason: EndReason): void {
     if (state.step !== "task") return;
     engine.setPaused(true);
     updateState({ step: "saving", voice: "off" });
-    await recorder?.end(reason);
+    recorder?.end(reason);
     isEndingQueued = true;
   }
 
   function handleStatus(status: OutboxStatus): void {
     if (state.step !== "task" && state.step !== "saving") return;
     if (status === "refused") {
-      void endTask("left");
+      endTask("left");
       updateState({ step: "closed" });
     } else if (status === "saved" && isEndingQueued) updateState({ step: "thanks" });
-    else updateState({ isOffline: status === "offline" });
+    else updateState({ isOffline: status === "offline", isRetrying: status === "retrying" });
   }
 
   function runTask(session: StoredSession): SessionRecorder {
     recorder = startSessionRecorder(session, engine, ports, {
       onStatus: handleStatus,
-      onLevel: (level) => updateState({ level }),
+      onCapture: (voice, level) => updateState({ voice, level }),
       onVoiceLost: () => updateState({ voice: "unavailable" }),
       onLimitReached: () => endTask("left"),
     });
@@ -94,21 +94,24 @@ export function createTesterFlow(options: TesterFlowOptions): TesterFlow {
   }
 
   function closeFlow(): void {
-    if (state.voice === "recording") microphone.close();
+    if (isVoiceOn(state)) microphone.close();
     updateState({ step: "closed", voice: "off" });
   }
 
   async function startSession(): Promise<void> {
     const { serverUrl, linkToken } = link;
-    const isVoiceOn = state.voice === "recording";
     updateState({ step: "starting" });
     try {
       const start = { id: sessionId, linkToken, consentVoice };
       const token = await transport.startSession(serverUrl, start, idempotencyKey);
       if (state.step !== "starting") return;
-      const session = createStoredSession({ id: sessionId, serverUrl, token }, isVoiceOn);
+      const session = createStoredSession(
+        { id: sessionId, serverUrl, token },
+        linkToken,
+        isVoiceOn(state),
+      );
       const { startVoice } = runTask(session);
-      if (isVoiceOn) startVoice();
+      if (session.isVoiceOn) startVoice();
     } catch (error) {
       const refusal = error instanceof ApiError ? error : null;
       if (refusal?.code === "gone" || refusal?.code === "not_found") closeFlow();
@@ -136,8 +139,8 @@ export function createTesterFlow(options: TesterFlowOptions): TesterFlow {
     const timeout = setTimeout(() => continueWithVoice("unavailable"), PERMISSION_TIMEOUT_MS);
     const isGranted = await openMicrophone();
     clearTimeout(timeout);
-    continueWithVoice(isGranted ? "recording" : "unavailable");
-    const isGrantedTooLate = isGranted && state.voice !== "recording";
+    continueWithVoice(isGranted ? "starting" : "unavailable");
+    const isGrantedTooLate = isGranted && !isVoiceOn(state);
     if (isGrantedTooLate) microphone.close();
   }
 
@@ -145,9 +148,8 @@ export function createTesterFlow(options: TesterFlowOptions): TesterFlow {
     const { startVoice } = runTask(session);
     if (session.hasEnded) return endTask(session.unsentEnding?.reason ?? "finished");
     if (!session.isVoiceOn || state.step !== "task") return;
-    const isGranted = await openMicrophone();
-    updateState({ voice: isGranted ? "recording" : "unavailable" });
-    if (isGranted) startVoice();
+    if (await openMicrophone()) startVoice();
+    else updateState({ voice: "unavailable" });
   }
 
   engine.subscribe((event) => {
@@ -189,6 +191,7 @@ export function createTesterFlow(options: TesterFlowOptions): TesterFlow {
       if (nextIsHidden === isHidden) return;
       isHidden = nextIsHidden;
       if (state.step === "task") recorder?.setHidden(isHidden);
+      else if (isHidden && isVoiceOn(state)) microphone.close();
     },
     leave: () => (state.step === "task" ? endTask("left") : closeFlow()),
   };

@@ -1,3 +1,5 @@
+import type { CaptureStatus } from "./voice-recorder";
+
 type TesterStep =
   | "intro"
   | "consent"
@@ -12,13 +14,15 @@ type TesterStep =
 export interface TesterState {
   step: TesterStep;
   /** `unavailable` means that the tester allowed voice, but it cannot be recorded. */
-  voice: "off" | "recording" | "unavailable";
+  voice: "off" | CaptureStatus | "unavailable";
   /** The microphone's live level, from 0 to 100. */
   level: number;
   hasReachedGoal: boolean;
   /** The tester pressed "I'm stuck", and has yet to confirm giving up. */
   isStuck: boolean;
   isOffline: boolean;
+  /** An upload failed although the device may be online, and is being retried. */
+  isRetrying: boolean;
   /** The server's reason for `start-failed`; null when it could not be reached. */
   errorMessage: string | null;
 }
@@ -30,5 +34,11 @@ export const INITIAL_TESTER_STATE: TesterState = {
   hasReachedGoal: false,
   isStuck: false,
   isOffline: false,
+  isRetrying: false,
   errorMessage: null,
 };
+
+/** True while voice is recorded or may resume by itself, so the tester must be able to stop it. */
+export function isVoiceOn({ voice }: TesterState): boolean {
+  return voice !== "off" && voice !== "unavailable";
+}

@@ -42,13 +42,25 @@ export const UNKNOWN_LINK_STEP: StepContent = {
   description: "Check that you copied the whole address, or ask for the link again.",
 };
 
+const STATUS_BY_VOICE: Record<TesterState["voice"], string> = {
+  off: "Your task",
+  starting: "Your task",
+  recording: "Your task · recording, so think aloud",
+  interrupted: "Your task · the microphone is paused",
+  unavailable: "Your task · voice isn't being recorded",
+};
+
+function describeSaving({ isOffline, isRetrying }: TesterState): string {
+  if (isOffline) return "Waiting for a connection";
+  return isRetrying ? "Saving is taking longer than usual" : "Saving…";
+}
+
 /** The one line above the task. Its height never changes, so neither does the prototype's. */
 export function describeTaskStatus(state: TesterState): string {
   if (state.isStuck) return "Stuck? That's useful to know too.";
   if (state.hasReachedGoal) return "You got there! Finish when you're ready.";
   if (state.isOffline) return "Offline. Carry on, nothing is lost.";
-  if (state.voice === "recording") return "Your task · recording, so think aloud";
-  return state.voice === "unavailable" ? "Your task · voice isn't being recorded" : "Your task";
+  return STATUS_BY_VOICE[state.voice];
 }
 
 /** Returns null for the task itself. */
@@ -107,7 +119,7 @@ export function describeStep(state: TesterState, test: TesterTest): StepContent 
     case "saving":
       return {
         icon: "spinner",
-        title: state.isOffline ? "Waiting for a connection" : "Saving…",
+        title: describeSaving(state),
         description: "Keep this open until your session is saved.",
       };
     case "thanks":

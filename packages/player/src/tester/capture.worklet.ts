@@ -1,5 +1,6 @@
-import { createResampler, SAMPLES_PER_MS } from "@taptrail/core/recording/pcm";
-import { FRAME_MS, PROCESSOR_NAME, type CapturedFrame } from "./captured-frame";
+import { createFrameBuilder } from "@taptrail/core/recording/pcm";
+import type { CapturedFrame } from "@taptrail/core/recording/ports";
+import { PROCESSOR_NAME } from "./processor-name";
 
 // TypeScript's DOM library lacks the globals of AudioWorkletGlobalScope.
 declare const sampleRate: number;
@@ -9,22 +10,16 @@ declare class AudioWorkletProcessor {
 declare function registerProcessor(name: string, processor: typeof AudioWorkletProcessor): void;
 
 class CaptureProcessor extends AudioWorkletProcessor {
-  private readonly samples = new Int16Array(FRAME_MS * SAMPLES_PER_MS);
-  private sampleCount = 0;
-  private readonly resample = createResampler(sampleRate, (sample) => this.appendSample(sample));
+  private readonly appendSamples = createFrameBuilder(sampleRate, (samples) => {
+    // Stamped on the audio thread, which a busy page does not delay.
+    const frame: CapturedFrame = { samples, endTime: Date.now() };
+    this.port.postMessage(frame);
+  });
 
   process(inputs: Float32Array[][]): boolean {
     const channel = inputs[0]?.[0];
-    if (channel) this.resample(channel);
+    if (channel) this.appendSamples(channel);
     return true;
-  }
-
-  private appendSample(sample: number): void {
-    this.samples[this.sampleCount] = sample;
-    this.sampleCount = (this.sampleCount + 1) % this.samples.length;
-    if (this.sampleCount > 0) return;
-    const frame: CapturedFrame = { samples: this.samples, endTime: Date.now() };
-    this.port.postMessage(frame);
   }
 }
 

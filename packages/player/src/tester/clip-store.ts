@@ -1,4 +1,6 @@
+import type { PcmSamples } from "@taptrail/core/recording/pcm";
 import { openDB, type IDBPDatabase } from "idb";
+import { v4 as generateId } from "uuid";
 
 const STORE_NAME = "clips";
 
@@ -19,9 +21,12 @@ async function queryDatabase<Result>(
   }
 }
 
-export function writeClip(key: string, bytes: ArrayBuffer): void {
+/** Returns the clip's key. */
+export function storeClip({ buffer: bytes }: PcmSamples): string {
+  const key = generateId();
   recentClips.set(key, bytes);
   void queryDatabase((openDatabase) => openDatabase.put(STORE_NAME, bytes, key));
+  return key;
 }
 
 export async function readClip(key: string): Promise<ArrayBuffer | undefined> {

@@ -11,6 +11,7 @@ import { readPageData } from "../ui/page";
 import type { GetImageUrl } from "../stage/picture";
 import { createElement } from "../ui/dom";
 import { deviceStorage, readTabSessionId, writeTabSessionId } from "./browser-storage";
+import { storeClip } from "./clip-store";
 import { createMicrophone } from "./microphone";
 import { showStepPage } from "./step-page";
 import { showTaskPage } from "./task-page";
@@ -25,7 +26,7 @@ function runTest({ test, linkToken, workletUrl }: TesterPageData & { status: "op
   const flow = createTesterFlow({
     test,
     link,
-    ports: { ...outboxPorts, generateId, microphone: createMicrophone(workletUrl) },
+    ports: { ...outboxPorts, generateId, storeClip, microphone: createMicrophone(workletUrl) },
     resumedSession: listStoredSessions(deviceStorage).find(({ id }) => id === tabSessionId),
   });
   const getImageUrl: GetImageUrl = (imageKey, name) =>

@@ -1,17 +1,12 @@
-import { measureLevel, SAMPLES_PER_MS } from "@taptrail/core/recording/pcm";
-import type { Microphone, RecordingListener } from "@taptrail/core/recording/ports";
-import { v4 as generateId } from "uuid";
-import { FRAME_MS, PROCESSOR_NAME, type CapturedFrame } from "./captured-frame";
-import { createClipBuilder } from "./clip-builder";
-import { writeClip } from "./clip-store";
+import type { CapturedFrame, Microphone } from "@taptrail/core/recording/ports";
+import { PROCESSOR_NAME } from "./processor-name";
 
 interface CaptureGraph {
   context: AudioContext;
-  source: MediaStreamAudioSourceNode;
   worklet: AudioWorkletNode;
 }
 
-async function createCaptureGraph(stream: MediaStream, workletUrl: string): Promise<CaptureGraph> {
+async function createCaptureGraph(workletUrl: string): Promise<CaptureGraph> {
   // Firefox connects a stream only to a context at the device's rate, so the worklet resamples.
   const context = new AudioContext();
   await context.audioWorklet.addModule(workletUrl);
@@ -21,67 +16,56 @@ async function createCaptureGraph(stream: MediaStream, workletUrl: string): Prom
   });
   // The worklet's output is silent. Safari runs only the nodes that lead to the destination.
   worklet.connect(context.destination);
-  return { context, worklet, source: context.createMediaStreamSource(stream) };
+  return { context, worklet };
 }
 
-/** Returns a function that stops the capture and hands over the last clip. */
-function startCapture(
-  { context, source, worklet }: CaptureGraph,
-  listener: RecordingListener,
-): () => void {
-  const builder = createClipBuilder((frames, t) => {
-    const location = generateId();
-    const durationMs = frames.length * FRAME_MS;
-    const samples = new Int16Array(durationMs * SAMPLES_PER_MS);
-    frames.forEach((frame, index) => samples.set(frame, index * frame.length));
-    writeClip(location, samples.buffer);
-    listener.onClip({ location, t, durationMs, levels: [] });
-  });
-  worklet.port.onmessage = ({ data }: MessageEvent<CapturedFrame>) => {
-    const ageMs = Date.now() - data.endTime + FRAME_MS;
-    builder.addFrame(data.samples, listener.getSessionTime() - ageMs);
-    listener.onLevel(measureLevel(data.samples));
-  };
-  const listeners = new AbortController();
-  const { signal } = listeners;
-  for (const track of source.mediaStream.getTracks())
-    track.addEventListener("ended", listener.onFailure, { signal });
-  // After an interruption, such as a call, iOS resumes audio only in a gesture.
-  document.addEventListener("pointerup", () => context.resume(), { signal });
-  void context.resume();
-  source.connect(worklet);
-  return () => {
-    source.disconnect();
-    worklet.port.onmessage = null;
-    listeners.abort();
-    builder.flush();
-  };
+/** A track that a call has muted, or that has ended, still feeds silence to the graph. */
+function isCapturing(stream: MediaStream): boolean {
+  return stream.getTracks().some(({ readyState, muted }) => readyState === "live" && !muted);
 }
 
 export function createMicrophone(workletUrl: string): Microphone {
   let stream: MediaStream | undefined;
   let graph: CaptureGraph | undefined;
-  let stopCapture: (() => void) | undefined;
+  let source: MediaStreamAudioSourceNode | undefined;
 
   function close(): void {
+    source?.disconnect();
     stream?.getTracks().forEach((track) => track.stop());
+    stream = undefined;
     void graph?.context.suspend();
   }
 
+  async function acquireInput(): Promise<CaptureGraph & { input: MediaStream }> {
+    const input = stream?.active
+      ? stream
+      : await navigator.mediaDevices.getUserMedia({ audio: { echoCancellation: false } });
+    stream = input;
+    try {
+      graph ??= await createCaptureGraph(workletUrl);
+      return { ...graph, input };
+    } catch (error) {
+      close();
+      throw error;
+    }
+  }
+
+  // After a reload or a call, a browser may resume audio only in a gesture.
+  for (const type of ["pointerup", "keyup"])
+    document.addEventListener(type, () => stream && graph?.context.resume(), { capture: true });
+
   return {
     close,
-    async open() {
-      stream = await navigator.mediaDevices.getUserMedia({ audio: { echoCancellation: false } });
-      try {
-        graph = await createCaptureGraph(stream, workletUrl);
-      } catch (error) {
-        close();
-        throw error;
-      }
+    open: async () => void (await acquireInput()),
+    async start(onFrame) {
+      const { context, worklet, input } = await acquireInput();
+      worklet.port.onmessage = ({ data }: MessageEvent<CapturedFrame>) => {
+        if (isCapturing(input)) onFrame(data);
+      };
+      source?.disconnect();
+      source = context.createMediaStreamSource(input);
+      source.connect(worklet);
+      void context.resume();
     },
-    async start(listener) {
-      stopCapture = graph && startCapture(graph, listener);
-    },
-    stop: async () => stopCapture?.(),
   };
 }

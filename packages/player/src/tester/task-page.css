@@ -82,6 +82,11 @@
   background: var(--danger);
 }
 
+.voice.paused::before,
+.voice.paused .level-meter i {
+  background: var(--muted);
+}
+
 .level-meter {
   display: flex;
   align-items: center;

@@ -1,5 +1,6 @@
 import { bindHistory } from "@taptrail/core/play/browser/history";
 import type { TesterFlow } from "@taptrail/core/recording/tester-flow";
+import { isVoiceOn } from "@taptrail/core/recording/tester-state";
 import type { TesterTest } from "@taptrail/core/recording/tester-test";
 import { describeTaskStatus } from "@taptrail/core/recording/tester-text";
 import { ChevronDown, RotateCcw } from "lucide";
@@ -70,7 +71,8 @@ function createControls(flow: TesterFlow): Section {
     element: createElement("footer", { class: "task-controls" }, ...buttons),
     render() {
       const { voice, level, isStuck, hasReachedGoal } = flow.getState();
-      voiceButton.hidden = voice !== "recording";
+      voiceButton.hidden = !isVoiceOn(flow.getState());
+      voiceButton.classList.toggle("paused", voice !== "recording");
       voiceButton.style.setProperty("--level", String(level / 100));
       stuckButton.hidden = hasReachedGoal;
       setText(stuckButton, isStuck ? "Keep trying" : "I'm stuck");

@@ -1,12 +1,6 @@
-import {
-  formatTestAppPath,
-  formatTestLink,
-  type TestLink,
-} from "@taptrail/core/recording/test-link";
-import { router } from "expo-router";
+import { formatTestLink, type TestLink } from "@taptrail/core/recording/test-link";
 
-/** The CSP blocks requests to another origin, so another server's test opens on its own page. */
+/** A browser takes a test on the server's tester page. */
 export function navigateToTest(link: TestLink): void {
-  if (link.serverUrl === location.origin) router.push(formatTestAppPath(link));
-  else location.assign(formatTestLink(link));
+  location.assign(formatTestLink(link));
 }

@@ -6,7 +6,7 @@ import {
 } from "@taptrail/protocol/routes/tester";
 import type { Services } from "@/data/services";
 import { preferenceStore } from "@/platform/preference-store";
-import { deleteRecording, sendRecording } from "./recording-files";
+import { deleteClip, sendClip } from "./clip-files";
 
 /** On the web the tester page shares this origin, and neither can read the other's clips. */
 const STORAGE_KEY_PREFIX = "app.";
@@ -28,8 +28,8 @@ export function createOutboxPorts({ createBackend }: Services): OutboxPorts {
         createBackend(access).call(appendEventsRoute, { params: { id: access.id }, body }),
       sendEnding: (access, body) =>
         createBackend(access).call(finishSessionRoute, { params: { id: access.id }, body }),
-      sendClip: (access, clip) => sendRecording(createBackend(access), access.id, clip),
-      discardClip: (clip) => deleteRecording(clip.location),
+      sendClip: (access, clip) => sendClip(createBackend(access), access.id, clip),
+      discardClip: deleteClip,
     },
   };
 }

@@ -22,7 +22,12 @@ async function ignoreCall(): Promise<void> {}
 const DISCARDING_PORTS: TesterPorts = {
   generateId,
   storage: { getItem: () => null, setItem: ignoreCall },
-  microphone: { open: ignoreCall, start: ignoreCall, stop: ignoreCall, close: ignoreCall },
+  microphone: {
+    open: () => Promise.reject(new Error("A preview has no microphone")),
+    start: ignoreCall,
+    close: ignoreCall,
+  },
+  storeClip: () => "",
   transport: {
     startSession: async () => "",
     sendEvents: ignoreCall,

@@ -1,4 +1,5 @@
 import type { TesterFlow } from "@taptrail/core/recording/tester-flow";
+import { isVoiceOn } from "@taptrail/core/recording/tester-state";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -20,6 +21,7 @@ const BAR_WIDTH = 3;
 function VoiceButton({ flow }: { flow: TesterFlow }): ReactNode {
   const { controlHeight } = useDensity();
   const level = useTesterState(flow, (state) => state.level);
+  const isRecording = useTesterState(flow, (state) => state.voice === "recording");
   return (
     <Tooltip text="Stop recording">
       <Touchable
@@ -27,10 +29,10 @@ function VoiceButton({ flow }: { flow: TesterFlow }): ReactNode {
         onPress={flow.stopVoice}
         style={styles.voice(controlHeight)}
       >
-        <View style={styles.stopMark} />
+        <View style={[styles.stopMark, styles.fill(isRecording)]} />
         {BAR_RANGES.map((range, index) => (
           <PlainView key={index} style={{ height: BAR_WIDTH + (range * level) / 100 }}>
-            <View style={styles.levelBar} />
+            <View style={[styles.levelBar, styles.fill(isRecording)]} />
           </PlainView>
         ))}
       </Touchable>
@@ -40,12 +42,12 @@ function VoiceButton({ flow }: { flow: TesterFlow }): ReactNode {
 
 export function TaskControls({ flow }: { flow: TesterFlow }): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const isRecording = useTesterState(flow, (state) => state.voice === "recording");
+  const canStopVoice = useTesterState(flow, isVoiceOn);
   const isStuck = useTesterState(flow, (state) => state.isStuck);
   const hasReachedGoal = useTesterState(flow, (state) => state.hasReachedGoal);
   return (
     <Row gap={6} style={styles.controls(bottom)}>
-      {isRecording && <VoiceButton flow={flow} />}
+      {canStopVoice && <VoiceButton flow={flow} />}
       <IconButton
         variant="secondary"
         icon={RotateCcw}
@@ -93,7 +95,9 @@ const styles = StyleSheet.create((theme) => ({
     height: 10,
     marginRight: 4,
     borderRadius: 2,
-    backgroundColor: theme.colors.danger,
   },
-  levelBar: { flex: 1, width: BAR_WIDTH, borderRadius: 2, backgroundColor: theme.colors.danger },
+  levelBar: { flex: 1, width: BAR_WIDTH, borderRadius: 2 },
+  fill: (isRecording: boolean) => ({
+    backgroundColor: isRecording ? theme.colors.danger : theme.colors.muted,
+  }),
 }));

@@ -2,6 +2,10 @@ import { useQuery } from "@tanstack/react-query";
 import { createQueryClient } from "@taptrail/client/query-client";
 import type { RenditionName } from "@taptrail/core/images/renditions";
 import { getLinkImageUrl } from "@taptrail/core/play/link-page";
+import {
+  findInterruptedSession,
+  type StoredSession,
+} from "@taptrail/core/recording/stored-sessions";
 import { createTestLink, formatTestLink, type TestLink } from "@taptrail/core/recording/test-link";
 import type { TesterTest } from "@taptrail/core/recording/tester-test";
 import {
@@ -15,17 +19,18 @@ import { useLocalSearchParams } from "expo-router";
 import { useCallback, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { useAuthStore } from "@/data/auth-store";
-import { useServices } from "@/data/services";
+import { useServices, type Services } from "@/data/services";
 import { RemoteImageProvider } from "@/features/images/image-source";
 import { goBack } from "@/layout/go-back";
 import { generateId } from "@/platform/generate-id";
 import { Button } from "@/ui/controls/button";
 import { getErrorMessage } from "@/ui/error-message";
+import { storeClip } from "./clip-files";
+import { createMicrophone } from "./microphone";
 import { createOutboxPorts } from "./outbox-ports";
 import { StepScreen } from "./step-screen";
 import { TesterFrame } from "./tester-frame";
 import { TesterScreens, useTesterFlow } from "./tester-screens";
-import { useMicrophone } from "./use-microphone";
 
 const LOADING_STEP: StepContent = { icon: "spinner", title: "Opening the test…" };
 
@@ -33,9 +38,26 @@ function closePage(): void {
   goBack("/");
 }
 
-function RecordedTest({ test, link }: { test: TesterTest; link: TestLink }): ReactNode {
-  const ports = { ...createOutboxPorts(useServices()), microphone: useMicrophone(), generateId };
-  const flow = useTesterFlow(test, link, ports);
+function findSessionToResume(services: Services, link: TestLink): StoredSession | undefined {
+  const session = findInterruptedSession(createOutboxPorts(services).storage);
+  const isSameLink = session?.linkToken === link.linkToken && session.serverUrl === link.serverUrl;
+  return isSameLink ? session : undefined;
+}
+
+interface RecordedTestProps {
+  test: TesterTest;
+  link: TestLink;
+  resumedSession: StoredSession | undefined;
+}
+
+function RecordedTest({ test, link, resumedSession }: RecordedTestProps): ReactNode {
+  const ports = {
+    ...createOutboxPorts(useServices()),
+    microphone: createMicrophone(),
+    storeClip,
+    generateId,
+  };
+  const flow = useTesterFlow(test, link, ports, resumedSession);
   const linkUrl = formatTestLink(link);
   const getImageUrl = useCallback(
     (imageKey: string, name: RenditionName) =>
@@ -50,7 +72,8 @@ function RecordedTest({ test, link }: { test: TesterTest; link: TestLink }): Rea
 }
 
 function LinkedTest({ link }: { link: TestLink }): ReactNode {
-  const { createBackend } = useServices();
+  const services = useServices();
+  const [resumedSession] = useState(() => findSessionToResume(services, link));
   // The account's client is replaced when the account opens, which must not restart the test.
   const [queryClient] = useState(createQueryClient);
   const {
@@ -60,13 +83,16 @@ function LinkedTest({ link }: { link: TestLink }): ReactNode {
   } = useQuery(
     {
       queryKey: ["tester-test"],
+      // A running session's token also opens a test that has been closed since.
       queryFn: () =>
-        createBackend(link).call(getTesterTestRoute, { params: { token: link.linkToken } }),
+        services
+          .createBackend(resumedSession ?? link)
+          .call(getTesterTestRoute, { params: { token: link.linkToken } }),
       staleTime: Infinity,
     },
     queryClient,
   );
-  if (test) return <RecordedTest test={test} link={link} />;
+  if (test) return <RecordedTest test={test} link={link} resumedSession={resumedSession} />;
   if (!error) return <StepScreen content={LOADING_STEP} onClose={closePage} />;
   if (error instanceof ApiError && error.status < 500) {
     const content = error.code === "gone" ? CLOSED_STEP : UNKNOWN_LINK_STEP;

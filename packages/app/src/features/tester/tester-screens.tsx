@@ -1,3 +1,4 @@
+import type { StoredSession } from "@taptrail/core/recording/stored-sessions";
 import type { TestLink } from "@taptrail/core/recording/test-link";
 import {
   createTesterFlow,
@@ -11,7 +12,7 @@ import {
   type StepContent,
 } from "@taptrail/core/recording/tester-text";
 import { Stack } from "expo-router";
-import { useEffect, useLayoutEffect, useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { usePreloadImages } from "@/features/images/image-source";
 import { useIsForeground } from "@/features/play/use-is-foreground";
 import { useDocumentTitle } from "@/layout/use-document-title";
@@ -21,12 +22,16 @@ import { TaskScreen } from "./task-screen";
 import { useTesterState } from "./use-tester-state";
 
 /** A flow that follows the app into the background, and ends when its page closes. */
-export function useTesterFlow(test: TesterTest, link: TestLink, ports: TesterPorts): TesterFlow {
-  const [flow] = useState(() => createTesterFlow({ test, link, ports }));
+export function useTesterFlow(
+  test: TesterTest,
+  link: TestLink,
+  ports: TesterPorts,
+  resumedSession?: StoredSession,
+): TesterFlow {
+  const [flow] = useState(() => createTesterFlow({ test, link, ports, resumedSession }));
   const isForeground = useIsForeground();
   useEffect(() => flow.setHidden(!isForeground), [flow, isForeground]);
-  // A layout effect's cleanup runs before expo-audio's effect releases the recorder.
-  useLayoutEffect(() => flow.leave, [flow]);
+  useEffect(() => flow.leave, [flow]);
   return flow;
 }
 

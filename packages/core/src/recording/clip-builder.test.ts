@@ -3,7 +3,9 @@ import { createClipBuilder } from "./clip-builder";
 
 function buildClips(stamps: number[]) {
   const clips = [];
-  const builder = createClipBuilder((frames, t) => clips.push({ t, frameCount: frames.length }));
+  const builder = createClipBuilder((samples, t) =>
+    clips.push({ t, frameCount: samples.length / 1600 }),
+  );
   for (const t of stamps) builder.addFrame(new Int16Array(1600), t);
   builder.flush();
   return clips;
