@@ -16,5 +16,9 @@ export const LIMITS = {
   restoreDays: 30,
   editsPerBatch: 50_000,
   jsonBodyBytes: 2 * MEGABYTE,
+  jsonBodyValueCount: 50_000,
   batchBodyBytes: 32 * MEGABYTE,
+  batchBodyValueCount: 2_000_000,
+  /** A document's rows as JSON: the live ones, and those with the tombstones. */
+  documentBytes: { live: 50 * MEGABYTE, total: 100 * MEGABYTE },
 } as const;

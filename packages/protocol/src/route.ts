@@ -20,6 +20,7 @@ export interface Route<
   /** The success status. Defaults to 200, or 204 when the handler returns nothing. */
   status?: number;
   maxBodyBytes?: number;
+  maxBodyValueCount?: number;
   /** A non-JSON request media type. The handler reads the request stream itself. */
   requestType?: string;
   /** A non-JSON response media type. The handler writes the response itself. */

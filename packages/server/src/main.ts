@@ -7,15 +7,20 @@ import { createWebAppHandler } from "./http/web-app";
 import { createLogger } from "./logger";
 import { createSmtpMailer } from "./mail/mailer";
 import { openMediaStore } from "./media/create-store";
+import { deleteOrphanedDirectories } from "./media/temporary-directory";
 import { WEB_APP_DIRECTORY } from "./paths";
 import { startServer } from "./server";
 import { parseSettings, serverSettingsSchema, SettingsError } from "./settings";
 
 const logger = createLogger("info");
 
+// pg-boss leaves some statements unawaited, and one failure must not end every request.
+process.on("unhandledRejection", (error) => logger.error({ err: error }, "unhandled rejection"));
+
 async function runServer(): Promise<void> {
   if (existsSync(".env")) process.loadEnvFile();
   const settings = parseSettings(serverSettingsSchema, process.env);
+  await deleteOrphanedDirectories();
   const httpServer = createServer();
   const server = await startServer(httpServer, {
     mediaStore: await openMediaStore(process.env),

@@ -14,6 +14,7 @@ import {
   type Table,
   type Tables,
 } from "../documents/document";
+import { checkDocumentSize } from "../documents/document-size";
 import { applyEdits, type EditOptions } from "./apply-edits";
 import { isWriteOf, type RowWrite } from "./edit-batch";
 
@@ -38,7 +39,7 @@ function checkReferences(tables: Tables, { entity, before, after }: RowWrite): v
   }
 }
 
-/** The authoritative form of `applyEdits`: it also checks references and raises the version. */
+/** The authoritative form of `applyEdits`: it also checks references and size, and raises the version. */
 export function commitEdits(
   document: ContentDocument,
   edits: readonly Edit[],
@@ -56,5 +57,8 @@ export function commitEdits(
       .map((write: RowWrite<E>) => ({ ...write.after, version })),
   );
   const change = { scope: document.scope, version, rows };
-  return { document: applyChange(document, change), change, writes };
+  const committedDocument = applyChange(document, change);
+  // The server's own writes, such as attaching an image, have no edits and nobody to refuse.
+  if (edits.length > 0) checkDocumentSize(document.tables, committedDocument.tables);
+  return { document: committedDocument, change, writes };
 }

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createListSchema } from "../collections";
 import { createRequiredTextSchema, createTextSchema, idSchema } from "../fields";
 import { LIMITS } from "../limits";
 import { defineEntity } from "./descriptor";
@@ -53,7 +54,7 @@ function convertObjectToEntries(input: unknown): unknown {
 function createEntriesSchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodType<Entry[], Entry[]> {
   return z.preprocess<unknown, z.ZodType<Entry[]>, Entry[]>(
     convertObjectToEntries,
-    z.array(entrySchema).max(ENDPOINT_LIMITS.entryCount),
+    createListSchema(entrySchema, ENDPOINT_LIMITS.entryCount),
   );
 }
 

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createDictionarySchema } from "../collections";
 import { idSchema, nameSchema } from "../fields";
 import { defineEntity } from "./descriptor";
 import { keyValueSchema } from "./endpoint";
@@ -15,12 +16,13 @@ export const variableSchema = keyValueSchema.extend({
 
 const editableFields = {
   name: nameSchema,
-  variables: z
-    .record(variableSchema.shape.key, variableSchema.shape.value, "Check the variables' names")
-    .refine(
-      (variables) => Object.keys(variables).length <= MAX_VARIABLE_COUNT,
-      `Use ${MAX_VARIABLE_COUNT} variables or fewer`,
-    ),
+  variables: createDictionarySchema({
+    keySchema: variableSchema.shape.key,
+    valueSchema: variableSchema.shape.value,
+    maxCount: MAX_VARIABLE_COUNT,
+    invalidKeyMessage: "Check the variables' names",
+    tooManyMessage: `Use ${MAX_VARIABLE_COUNT} variables or fewer`,
+  }),
 };
 
 export const environmentSchema = projectRowSchema.extend(editableFields);

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { changeSchema, scopeSchema, type Change, type Scope } from "../changes";
+import { createListSchema } from "../collections";
 import { editSchema } from "../edits";
 import {
   ENTITIES,
@@ -33,13 +34,15 @@ export const applyEditsRoute = defineRoute({
   summary: "Apply several edits to one document atomically",
   params: scopeSchema,
   body: z.object({
-    edits: z
-      .array(editSchema)
-      .min(1)
-      .max(LIMITS.editsPerBatch, "This is too many changes to make at once"),
+    edits: createListSchema(
+      editSchema,
+      LIMITS.editsPerBatch,
+      "This is too many changes to make at once",
+    ).refine((edits) => edits.length > 0, "Send at least one edit"),
   }),
   response: z.object({ change: changeSchema }),
   maxBodyBytes: LIMITS.batchBodyBytes,
+  maxBodyValueCount: LIMITS.batchBodyValueCount,
 });
 
 export const getProjectRoute = defineRoute({

@@ -1,8 +1,11 @@
 import { z } from "zod";
 import { deviceSchema, membershipSchema, signInCodeSchema, userSchema } from "../accounts";
+import { createListSchema } from "../collections";
 import { emailSchema, idSchema, nameSchema } from "../fields";
 import { createPageSchema, defineRoute, idParamsSchema } from "../route";
 import { codeSentSchema } from "./auth";
+
+const MAX_CONFIRMED_ORG_COUNT = 10_000;
 
 export const getMeRoute = defineRoute({
   method: "GET",
@@ -66,7 +69,7 @@ export const deleteMeRoute = defineRoute({
   body: z.object({
     confirmation: z.string("Type your email address").trim().toLowerCase(),
     /** When given, the request is refused unless it would delete exactly these orgs. */
-    confirmedOrgIds: z.array(idSchema).optional(),
+    confirmedOrgIds: createListSchema(idSchema, MAX_CONFIRMED_ORG_COUNT).optional(),
     /** When given, the request is refused unless these are the preview's current fingerprints. */
     confirmedFingerprints: z.array(z.string().max(100)).optional(),
   }),

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createListSchema } from "../collections";
 import { mediaKeySchema } from "../entities/screen";
 import { testFormSchema } from "../entities/test";
 import { idSchema } from "../fields";
@@ -61,7 +62,7 @@ export const appendEventsRoute = defineRoute({
   summary: "Append numbered events. An empty batch only reports that the tester is still there.",
   params: idParamsSchema,
   body: z.object({
-    events: z.array(sentEventSchema).max(SESSION_LIMITS.eventsPerBatch),
+    events: createListSchema(sentEventSchema, SESSION_LIMITS.eventsPerBatch),
     t: sessionTimeSchema.default(0),
     isHidden: z.boolean().default(false),
     viewport: viewportSizeSchema.nullable().default(null),

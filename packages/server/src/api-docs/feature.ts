@@ -28,8 +28,9 @@ export function createApiDocsFeature(context: ServerContext): Feature {
         await readProject(context, params.id, { userId: user.id, permission: "content.write" });
         const cancellation = new AbortController();
         response.once("close", () => cancellation.abort());
-        const file = await receiveFile({ request, response, ...UPLOAD_LIMIT }, ({ path }) =>
-          fileReader.readFile(path, cancellation.signal),
+        const file = await receiveFile(
+          { request, response, senderKey: user.id, ...UPLOAD_LIMIT },
+          ({ path }) => fileReader.readFile(path, cancellation.signal),
         );
         return commitImport(context, { projectId: params.id, author, file });
       }),

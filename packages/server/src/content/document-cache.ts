@@ -3,16 +3,16 @@ import {
   createDocument,
   type ContentDocument,
 } from "@taptrail/core/documents/document";
-import type { Row } from "@taptrail/protocol/entities/registry";
+import { measureDocument } from "@taptrail/core/documents/document-size";
 import { LRUCache } from "lru-cache";
 import type { Transaction } from "../database/connection";
 import { listChanges } from "./change-log";
 import type { DocumentHead } from "./document-head";
 import { readRows } from "./row-store";
 
-const MAX_CACHED_ROWS = 100_000;
-/** API docs vary in size by four orders of magnitude, so they are weighed by their text. */
-const CHARACTERS_PER_ROW = 1000;
+/** Two documents of the largest size, or hundreds of ordinary ones. */
+const MAX_CACHED_BYTES = 208 * 1024 * 1024;
+const EMPTY_DOCUMENT_BYTES = 8192;
 const MAX_REPLAYED_CHANGES = 50;
 
 /**
@@ -27,18 +27,9 @@ export interface DocumentCache {
   store(orgId: string, document: ContentDocument): void;
 }
 
-const weightsByRow = new WeakMap<Row, number>();
-
 function estimateSize({ tables }: ContentDocument): number {
-  let size = 1 + tables.screen.size + tables.hotspot.size + tables.pin.size;
-  for (const row of [...tables.endpoint.values(), ...tables.environment.values()]) {
-    const weight =
-      weightsByRow.get(row) ?? Math.ceil(JSON.stringify(row).length / CHARACTERS_PER_ROW);
-    weightsByRow.set(row, weight);
-    size += weight;
-  }
   // lru-cache rejects a larger entry, and every edit would then read the whole project.
-  return Math.min(size, MAX_CACHED_ROWS);
+  return Math.min(EMPTY_DOCUMENT_BYTES + measureDocument(tables).totalBytes, MAX_CACHED_BYTES);
 }
 
 function getCacheKey({ orgId, scope }: Omit<DocumentHead, "version">): string {
@@ -65,7 +56,7 @@ async function refreshDocument(
 
 export function createDocumentCache(): DocumentCache {
   const cache = new LRUCache<string, ContentDocument>({
-    maxSize: MAX_CACHED_ROWS,
+    maxSize: MAX_CACHED_BYTES,
     sizeCalculation: estimateSize,
   });
 

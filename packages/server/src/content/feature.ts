@@ -19,12 +19,20 @@ import {
 } from "@taptrail/protocol/routes/content";
 import { eq } from "drizzle-orm";
 import type { Feature, ServerContext } from "../context";
+import { acquireTransferPermit, mayHaveLargeBody } from "../http/large-transfers";
 import { paginateById } from "../http/pagination";
-import { handleUserRoute, type RouteHandler, type UserRouteCall } from "../http/route-handler";
+import {
+  handleGuardedUserRoute,
+  handleUserRoute,
+  type RouteHandler,
+  type UserRouteCall,
+} from "../http/route-handler";
+import { authorizeAnyOrg } from "../orgs/access";
 import { getAuthor } from "./author";
+import { authorizeWrite } from "./authorize-write";
 import { readDocument, readProject } from "./read-document";
 import { projects } from "./tables";
-import { resolveEditScope, writeEdits } from "./write-edits";
+import { resolveEditScope, resolveRowScope, writeEdits } from "./write-edits";
 
 /** An org document is served with a copy of each project's row, for the project list. */
 async function readServedDocument(
@@ -51,9 +59,9 @@ function createEntityHandlers<E extends EntityName>(
 ): RouteHandler[] {
   const routes = defineEntityRoutes(entity);
 
-  async function writeEdit(call: UserRouteCall, editFields: object) {
+  async function writeEdit(call: UserRouteCall, editFields: object, knownScope?: Scope) {
     const edit = parseInput(editSchema, { entity, ...editFields });
-    const scope = await resolveEditScope(context.database, edit);
+    const scope = knownScope ?? (await resolveEditScope(context.database, edit));
     return createWriteResponse(
       await writeEdits(context, scope, getAuthor(call), [edit]),
       entity,
@@ -62,23 +70,33 @@ function createEntityHandlers<E extends EntityName>(
   }
 
   return [
-    handleUserRoute(routes.list, async ({ user, params, query }) => {
+    handleUserRoute(routes.list, async ({ user, params, query, response }) => {
+      await acquireTransferPermit(user.id, response);
       const { tables } =
         getListScopeKind(entity) === "org"
           ? await readServedDocument(context, { kind: "org", id: params.id }, user.id)
           : await readProject(context, params.id, { userId: user.id, permission: "content.read" });
       return paginateById(listEntityRows(tables, entity), query.cursor);
     }),
-    handleUserRoute(routes.create, (call) =>
-      writeEdit(call, { op: "create", id: call.body.id, payload: call.body }),
+    handleGuardedUserRoute(
+      routes.create,
+      // Only the body names the document.
+      ({ user }) =>
+        authorizeAnyOrg(context.database, { userId: user.id, permission: "content.read" }),
+      (call) => writeEdit(call, { op: "create", id: call.body.id, payload: call.body }),
     ),
-    handleUserRoute(routes.update, (call) =>
-      writeEdit(call, {
-        op: "update",
-        id: call.params.id,
-        version: call.body.version,
-        payload: call.body,
-      }),
+    handleGuardedUserRoute(
+      routes.update,
+      async (call) => {
+        const scope = await resolveRowScope(context.database, entity, call.params.id);
+        await authorizeWrite(context, scope, getAuthor(call), [entity]);
+        return scope;
+      },
+      (call, scope) => {
+        const { params, body } = call;
+        const editFields = { op: "update", id: params.id, version: body.version, payload: body };
+        return writeEdit(call, editFields, scope);
+      },
     ),
     handleUserRoute(routes.delete, (call) => writeEdit(call, { op: "delete", id: call.params.id })),
     handleUserRoute(routes.restore, (call) =>
@@ -91,17 +109,27 @@ export function createContentFeature(context: ServerContext): Feature {
   return {
     routes: [
       ...ENTITY_NAMES.flatMap((entity) => createEntityHandlers(context, entity)),
-      handleUserRoute(getDocumentRoute, async ({ user, params }) =>
-        createSnapshot(await readServedDocument(context, params, user.id)),
+      handleUserRoute(getDocumentRoute, async ({ user, params, response }) => {
+        await acquireTransferPermit(user.id, response);
+        return createSnapshot(await readServedDocument(context, params, user.id));
+      }),
+      handleGuardedUserRoute(
+        applyEditsRoute,
+        async (call) => {
+          await authorizeWrite(context, call.params, getAuthor(call), ENTITY_NAMES);
+          if (mayHaveLargeBody(call.request))
+            await acquireTransferPermit(call.user.id, call.response);
+        },
+        async (call) => ({
+          change: await writeEdits(context, call.params, getAuthor(call), call.body.edits),
+        }),
       ),
-      handleUserRoute(applyEditsRoute, async (call) => ({
-        change: await writeEdits(context, call.params, getAuthor(call), call.body.edits),
-      })),
-      handleUserRoute(getProjectRoute, async ({ user, params }) =>
-        createProjectResponse(
+      handleUserRoute(getProjectRoute, async ({ user, params, response }) => {
+        await acquireTransferPermit(user.id, response);
+        return createProjectResponse(
           await readProject(context, params.id, { userId: user.id, permission: "content.read" }),
-        ),
-      ),
+        );
+      }),
     ],
   };
 }

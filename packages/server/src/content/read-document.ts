@@ -3,6 +3,7 @@ import { selectProjectView, type ProjectView } from "@taptrail/core/documents/pr
 import type { Scope } from "@taptrail/protocol/changes";
 import { ApiError } from "@taptrail/protocol/errors";
 import type { Permission } from "@taptrail/protocol/roles";
+import { createSingleFlight } from "../concurrency/single-flight";
 import type { ServerContext } from "../context";
 import { runTransaction } from "../database/connection";
 import { authorizeOrg } from "../orgs/access";
@@ -20,20 +21,25 @@ function createNotFoundError({ kind }: Scope): ApiError {
   );
 }
 
+const shareLoad = createSingleFlight<ContentDocument>();
+
 async function loadDocument(
   { database, documentCache }: ServerContext,
   head: DocumentHead,
 ): Promise<ContentDocument> {
   const cachedDocument = documentCache.find(head);
   if (cachedDocument) return cachedDocument;
-  return runTransaction(
-    database,
-    async (transaction) => {
-      const snapshotHead = await findDocumentHead(transaction, head.scope);
-      if (!snapshotHead) throw createNotFoundError(head.scope);
-      return documentCache.load(transaction, snapshotHead);
-    },
-    "snapshot",
+  const loadKey = `${head.orgId}/${head.scope.kind}/${head.scope.id}/${head.version}`;
+  return shareLoad(loadKey, () =>
+    runTransaction(
+      database,
+      async (transaction) => {
+        const snapshotHead = await findDocumentHead(transaction, head.scope);
+        if (!snapshotHead) throw createNotFoundError(head.scope);
+        return documentCache.load(transaction, snapshotHead);
+      },
+      "snapshot",
+    ),
   );
 }
 

@@ -8,13 +8,14 @@ import { ApiError, isRefusal } from "@taptrail/protocol/errors";
 import type { Permission } from "@taptrail/protocol/roles";
 import { createDocumentEvent } from "@taptrail/protocol/socket-events";
 import { getTimestamp, type ServerContext } from "../context";
-import { acquireLock, runTransaction, type Transaction } from "../database/connection";
+import { acquireLock, type Transaction } from "../database/connection";
 import { translateDatabaseError } from "../database/errors";
 import { checkPermission, findRole } from "../orgs/access";
 import { createVersionsChangedEvent } from "../versions/version-changes";
 import type { Author } from "./author";
 import { findChange } from "./change-log";
 import { findDocumentHead, type DocumentHead } from "./document-head";
+import { runDocumentTransaction } from "./document-transaction";
 import { persistCommit, type PersistedCommit, type WritePlan } from "./persist-commit";
 import { findReceipt, storeReceipt, type Receipt } from "./receipts";
 
@@ -125,7 +126,7 @@ export async function writeDocument(
   context: ServerContext,
   request: WriteRequest,
 ): Promise<Change> {
-  const outcome = await runTransaction(context.database, (transaction) =>
+  const outcome = await runDocumentTransaction(context.database, request.scope.id, (transaction) =>
     resolveRequest(context, transaction, request),
   );
   if (outcome.type === "refused") throw outcome.error;

@@ -1,7 +1,7 @@
 import { getNewProjectOrgId, getScopeSource } from "@taptrail/core/edits/edit-scope";
 import type { Change, Scope } from "@taptrail/protocol/changes";
 import { listWritePermissions, type Edit } from "@taptrail/protocol/edits";
-import { ENTITIES } from "@taptrail/protocol/entities/registry";
+import { ENTITIES, type EntityName } from "@taptrail/protocol/entities/registry";
 import { ApiError } from "@taptrail/protocol/errors";
 import { eq } from "drizzle-orm";
 import type { ServerContext } from "../context";
@@ -25,14 +25,22 @@ export function writeEdits(
   });
 }
 
+export async function resolveRowScope(
+  database: Database,
+  entity: EntityName,
+  id: string,
+): Promise<Scope> {
+  if (entity === "project") return { kind: "project", id };
+  const table = ENTITY_TABLES[entity];
+  const [row] = await database
+    .select({ id: getScopeColumn(entity) })
+    .from(table)
+    .where(eq(table.id, id));
+  if (!row) throw new ApiError("invalid", `This ${entity} no longer exists`);
+  return { kind: ENTITIES[entity].scopeKind, id: row.id };
+}
+
 export async function resolveEditScope(database: Database, edit: Edit): Promise<Scope> {
   const source = getScopeSource(edit);
-  if ("scope" in source) return source.scope;
-  const table = ENTITY_TABLES[source.entity];
-  const [row] = await database
-    .select({ id: getScopeColumn(source.entity) })
-    .from(table)
-    .where(eq(table.id, source.id));
-  if (!row) throw new ApiError("invalid", `This ${source.entity} no longer exists`);
-  return { kind: ENTITIES[source.entity].scopeKind, id: row.id };
+  return "scope" in source ? source.scope : resolveRowScope(database, source.entity, source.id);
 }

@@ -2,10 +2,14 @@ import { sql } from "drizzle-orm";
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import type { Logger } from "pino";
+import { createKeyedSemaphore } from "../concurrency/keyed-semaphore";
 import { enableLibpqSslModes } from "./connection-url";
 
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 15_000;
+const LOCK_TIMEOUT_MS = 10_000;
+/** Writers can wait for locks, so they leave these connections to reads and the health check. */
+const RESERVED_CONNECTION_COUNT = 4;
 
 /** A pool or an open transaction. */
 export type Executor = NodePgDatabase;
@@ -28,15 +32,20 @@ export function connectDatabase(connectionString: string, logger: Logger): Datab
 const transactionsByClient = new WeakMap<pg.PoolClient, Transaction>();
 
 const BEGIN_STATEMENTS = {
-  write: "begin",
+  write: `begin; set local lock_timeout = ${LOCK_TIMEOUT_MS}`,
   snapshot: "begin isolation level repeatable read read only",
 };
 
-/** Unlike Drizzle's `transaction`, this exposes the client, so a job can join the transaction. */
-export async function runTransaction<Result>(
+const limitWriters = createKeyedSemaphore<Database>({
+  permitCount: POOL_SIZE - RESERVED_CONNECTION_COUNT,
+  timeoutMs: CONNECTION_TIMEOUT_MS,
+  timeoutMessage: "The server is busy. Try again in a moment.",
+});
+
+async function executeTransaction<Result>(
   database: Database,
   run: (transaction: Transaction) => Promise<Result>,
-  mode: keyof typeof BEGIN_STATEMENTS = "write",
+  mode: keyof typeof BEGIN_STATEMENTS,
 ): Promise<Result> {
   const client = await database.$client.connect();
   const transaction = transactionsByClient.get(client) ?? drizzle({ client, casing: "snake_case" });
@@ -53,6 +62,16 @@ export async function runTransaction<Result>(
   } finally {
     client.release(isBroken);
   }
+}
+
+/** Unlike Drizzle's `transaction`, this exposes the client, so a job can join the transaction. */
+export function runTransaction<Result>(
+  database: Database,
+  run: (transaction: Transaction) => Promise<Result>,
+  mode: keyof typeof BEGIN_STATEMENTS = "write",
+): Promise<Result> {
+  const execute = (): Promise<Result> => executeTransaction(database, run, mode);
+  return mode === "write" ? limitWriters(database, execute) : execute();
 }
 
 /** Takes an exclusive advisory lock on `key` until the transaction ends. */

@@ -7,10 +7,24 @@ export function unwrapQueryError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
-/** Maps the SQLSTATE classes that request data can cause to an `invalid` error. */
-export function translateDatabaseError(error: unknown): ApiError | null {
+function findSqlState(error: unknown): string | undefined {
   const cause = unwrapQueryError(error);
-  const sqlState = cause instanceof pg.DatabaseError ? cause.code : undefined;
+  return cause instanceof pg.DatabaseError ? cause.code : undefined;
+}
+
+/** True for the SQLSTATE classes that fault the statement or its data, so a retry fails too. */
+export function isStatementError(error: unknown): boolean {
+  return /^(22|23|42)/.test(findSqlState(error) ?? "");
+}
+
+/** Maps a lock timeout to `unavailable`, and the SQLSTATEs that request data can cause to `invalid`. */
+export function translateDatabaseError(error: unknown): ApiError | null {
+  const sqlState = findSqlState(error);
+  if (sqlState === "55P03")
+    return new ApiError(
+      "unavailable",
+      "Other changes are still being saved. Try again in a moment.",
+    );
   if (sqlState === "23505") return new ApiError("invalid", "This already exists");
   if (sqlState === "23503")
     return new ApiError("invalid", "Something that this refers to no longer exists");

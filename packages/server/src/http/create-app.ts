@@ -2,10 +2,14 @@ import { PROTOCOL_HEADER, PROTOCOL_NUMBER } from "@taptrail/protocol/protocol-nu
 import compression from "compression";
 import express, { type Express } from "express";
 import type { ServerContext } from "../context";
+import { sendRetryPage } from "../sharing/player-page";
 import { createErrorHandler, createUnknownPathError } from "./error-response";
 import { createRequestLog } from "./request-log";
 import type { RouteHandler } from "./route-handler";
 import { createSecurityHeaders } from "./security-headers";
+import { createStallTimeout } from "./stall-timeout";
+
+const STALL_TIMEOUT_MS = 30_000;
 
 const EXPRESS_METHODS = {
   GET: "get",
@@ -24,6 +28,7 @@ export function createApp(context: ServerContext, routeHandlers: RouteHandler[])
     next();
   });
   app.use(
+    createStallTimeout(STALL_TIMEOUT_MS),
     createRequestLog(context.logger),
     createSecurityHeaders(context.publicUrl),
     compression(),
@@ -31,12 +36,13 @@ export function createApp(context: ServerContext, routeHandlers: RouteHandler[])
   for (const handler of routeHandlers) {
     app[EXPRESS_METHODS[handler.route.method]](handler.route.path, (request, response) => {
       response.set("Cache-Control", "no-store");
+      response.locals.isPage = handler.route.responseType === "text/html";
       return handler.handleRequest(context, request, response);
     });
   }
   app.use(context.serveWebApp, () => {
     throw createUnknownPathError();
   });
-  app.use(createErrorHandler(context.logger));
+  app.use(createErrorHandler(context.logger, sendRetryPage));
   return app;
 }

@@ -1,5 +1,5 @@
 import { ApiError } from "@taptrail/protocol/errors";
-import type { ErrorRequestHandler } from "express";
+import type { ErrorRequestHandler, Response } from "express";
 import type { Logger } from "pino";
 import { z } from "zod";
 import { translateDatabaseError } from "../database/errors";
@@ -20,8 +20,12 @@ function translateError(error: unknown): ApiError | null {
   return new ApiError("bad_request", "This request couldn't be read");
 }
 
-export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, _request, response, _next) => {
+/** Answers with JSON, or with `sendErrorPage` when a page fails through the server's fault. */
+export function createErrorHandler(
+  logger: Logger,
+  sendErrorPage: (response: Response) => Promise<void>,
+): ErrorRequestHandler {
+  return async (error: unknown, _request, response, _next) => {
     const knownError = translateError(error);
     if (!knownError && !response.destroyed) {
       logger.error({ err: error, requestId: response.get("Request-Id") }, "request failed");
@@ -36,6 +40,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     for (const name of ["Content-Encoding", "Content-Disposition", "ETag"])
       response.removeHeader(name);
     if (body.retryAfter !== undefined) response.set("Retry-After", String(body.retryAfter));
+    if (status >= 500 && response.locals.isPage) return sendErrorPage(response);
     response.status(status).set("Cache-Control", "no-store").type("json").json(body);
   };
 }

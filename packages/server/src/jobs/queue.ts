@@ -4,6 +4,7 @@ import type { z } from "zod";
 import type { Database, Transaction } from "../database/connection";
 import { unwrapQueryError } from "../database/errors";
 import { withSchemaLock } from "../database/migrate";
+import { createRetryingClient } from "./retrying-client";
 
 const RETRY_POLICY = { retryLimit: 14, retryDelay: 2, retryBackoff: true };
 const STOP_TIMEOUT_MS = 10_000;
@@ -36,12 +37,13 @@ export interface JobQueue {
   stop(): Promise<void>;
 }
 
-function adaptClient({ $client }: Database | Transaction): PgBoss.Db {
+function adaptClient({ $client }: Transaction): PgBoss.Db {
   return { executeSql: (text, values) => $client.query(text, values) };
 }
 
 export function createJobQueue(database: Database, logger: Logger): JobQueue {
-  const boss = new PgBoss({ db: adaptClient(database) });
+  let isRunning = false;
+  const boss = new PgBoss({ db: createRetryingClient(database, logger, () => isRunning) });
   boss.on("error", (error) => logger.warn({ err: error }, "job queue error"));
 
   async function registerHandler({ name, schedule, run }: JobHandler): Promise<void> {
@@ -62,10 +64,14 @@ export function createJobQueue(database: Database, logger: Logger): JobQueue {
       withSchemaLock(database, async () => {
         await boss.start();
         for (const handler of handlers) await registerHandler(handler);
+        isRunning = true;
       }),
     async enqueue(transaction, job, data) {
       await boss.send(job.name, data, { db: adaptClient(transaction) });
     },
-    stop: () => boss.stop({ timeout: STOP_TIMEOUT_MS }),
+    stop() {
+      isRunning = false;
+      return boss.stop({ timeout: STOP_TIMEOUT_MS });
+    },
   };
 }

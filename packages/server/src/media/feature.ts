@@ -13,7 +13,7 @@ import type { Request, Response } from "express";
 import { authenticateToken, readBearerToken } from "../auth/tokens";
 import type { Feature, ServerContext } from "../context";
 import { handlePublicRoute, handleUserRoute } from "../http/route-handler";
-import { authorizeOrg } from "../orgs/access";
+import { authorizeAnyOrg, authorizeOrg } from "../orgs/access";
 import { createAvifHandler } from "./avif-tiles";
 import { receiveRecording } from "../usability/receive-audio";
 import { findTesterSession } from "../usability/tester-access";
@@ -29,18 +29,22 @@ const IMAGE_SIZE_LIMIT = {
   describeOversize: (fileName: string): string => describeImageProblem(fileName, "too-many-bytes"),
 };
 
-function receiveImage(
+async function receiveImage(
   context: ServerContext,
   userId: string,
   request: Request,
   response: Response,
 ): Promise<UploadedImage> {
-  return receiveFile({ request, response, ...IMAGE_SIZE_LIMIT }, async (file) => {
-    const fields = parseInput(imageUploadFieldsSchema, file.fields);
-    const { orgId, key = randomUUID(), fileName = file.name } = fields;
-    await authorizeOrg(context.database, { orgId, userId, permission: "content.write" });
-    return storeImage(context, { orgId, imageKey: key }, { ...file, name: fileName });
-  });
+  await authorizeAnyOrg(context.database, { userId, permission: "content.write" });
+  return receiveFile(
+    { request, response, senderKey: userId, ...IMAGE_SIZE_LIMIT },
+    async (file) => {
+      const fields = parseInput(imageUploadFieldsSchema, file.fields);
+      const { orgId, key = randomUUID(), fileName = file.name } = fields;
+      await authorizeOrg(context.database, { orgId, userId, permission: "content.write" });
+      return storeImage(context, { orgId, imageKey: key }, { ...file, name: fileName });
+    },
+  );
 }
 
 export function createMediaFeature(context: ServerContext): Feature {

@@ -2,9 +2,18 @@ import { promisify } from "node:util";
 import { ApiError } from "@taptrail/protocol/errors";
 import type { Request, Response } from "express";
 import multer from "multer";
+import { createKeyedSemaphore } from "../concurrency/keyed-semaphore";
 import { withTemporaryDirectory } from "./temporary-directory";
 
 const FIELD_LIMITS = { files: 1, fields: 8, fieldSize: 256 * 1024, fieldNestingDepth: 0 };
+const QUEUE_OPTIONS = {
+  timeoutMs: 300_000,
+  timeoutMessage: "Other uploads are still running. Try again soon.",
+};
+
+// A queued upload is not read, so temporary files stay under 48 times 20 MB.
+const limitPerSender = createKeyedSemaphore({ permitCount: 6, ...QUEUE_OPTIONS });
+const limitPerProcess = createKeyedSemaphore<number>({ permitCount: 48, ...QUEUE_OPTIONS });
 
 export interface ReceivedFile {
   /** A temporary file, deleted when the consumer settles. */
@@ -18,6 +27,8 @@ export interface ReceivedFile {
 interface FileRequest {
   request: Request;
   response: Response;
+  /** The user id, or a tester's client address, whose concurrent uploads are limited. */
+  senderKey: string;
   maxBytes: number;
   /** User-facing text for a file over `maxBytes`. */
   describeOversize(fileName: string): string;
@@ -33,13 +44,14 @@ function translateUploadError(error: unknown, { describeOversize }: FileRequest)
   return new ApiError("invalid", "This upload couldn't be read. Send one file, as “file”.");
 }
 
-/** Streams the multipart part `file` to disk, so that memory does not grow with uploads. */
-export function receiveFile<Result>(
+function streamFileToDisk<Result>(
   fileRequest: FileRequest,
   consumeFile: (file: ReceivedFile) => Promise<Result>,
 ): Promise<Result> {
   const { request, response, maxBytes } = fileRequest;
   return withTemporaryDirectory(async (directory) => {
+    // multer never settles for a request that was aborted before it began to read.
+    if (response.closed) throw new Error("The client disconnected before its upload was read");
     const parseMultipart = multer({
       dest: directory,
       defParamCharset: "utf8",
@@ -52,4 +64,14 @@ export function receiveFile<Result>(
     const { path, originalname: name, size } = request.file;
     return consumeFile({ path, name, size, fields: request.body });
   });
+}
+
+/** Streams the multipart part `file` to disk, so that memory does not grow with uploads. */
+export function receiveFile<Result>(
+  fileRequest: FileRequest,
+  consumeFile: (file: ReceivedFile) => Promise<Result>,
+): Promise<Result> {
+  return limitPerSender(fileRequest.senderKey, () =>
+    limitPerProcess(process.pid, () => streamFileToDisk(fileRequest, consumeFile)),
+  );
 }

@@ -38,6 +38,19 @@ export async function authorizeOrg(
   return role;
 }
 
+/** A first check for a request whose org is named only by its unread body. */
+export async function authorizeAnyOrg(
+  executor: Executor,
+  { userId, permission }: Omit<OrgAccessRequest, "orgId">,
+): Promise<void> {
+  const rows = await executor
+    .selectDistinct({ role: memberships.role })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  const bestRow = rows.find(({ role }) => hasPermission(role, permission)) ?? rows[0];
+  checkPermission(bestRow?.role ?? null, permission);
+}
+
 export async function authorizeAdmin(
   executor: Executor,
   orgId: string,

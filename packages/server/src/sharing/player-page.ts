@@ -65,3 +65,8 @@ export async function sendPlayerPage(
 export function sendSharedPlayerPage(response: Response, body: SharedBody): void {
   sendSharedBody(response.set(ROBOTS_HEADER), "html", body);
 }
+
+/** Replaces a page that the server failed to build, and reloads once the server can. */
+export function sendRetryPage(response: Response): Promise<void> {
+  return sendPlayerPage(response, { entry: "unavailable", title: "Taptrail", data: null }, 503);
+}

@@ -14,9 +14,10 @@ import {
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import { recordActivity } from "../activity/record-activity";
 import { generateToken } from "../auth/tokens";
+import { runDocumentTransaction } from "../content/document-transaction";
 import { findProjectUnchecked, readProject } from "../content/read-document";
 import { getTimestamp, type ServerContext } from "../context";
-import { acquireLock, runTransaction, type Transaction } from "../database/connection";
+import { acquireLock, type Transaction } from "../database/connection";
 import { requestAvifTiles } from "../media/avif-tiles";
 import { authorizeOrg } from "../orgs/access";
 import { getLinkPath } from "./link-access";
@@ -79,7 +80,7 @@ async function commitLinkChange(
   write: (transaction: Transaction) => Promise<ShareLinkRow[]>,
 ): Promise<void> {
   const { id: projectId, orgId } = view.project;
-  const linkId = await runTransaction(database, async (transaction) => {
+  const linkId = await runDocumentTransaction(database, projectId, async (transaction) => {
     const [row] = await write(transaction);
     if (!row) return null;
     await recordActivity(transaction, { orgId, actorId: userId, at: getTimestamp(clock) }, [

@@ -10,6 +10,7 @@ import { raw, type Request, type Response } from "express";
 import pLimit from "p-limit";
 import type { ServerContext } from "../context";
 import { receiveFile, type ReceivedFile } from "../media/receive-file";
+import { getClientAddress } from "../rate-limits/client-address";
 import { checkAudioAllowed, storeClip } from "./audio-clips";
 import type { OwnedSession } from "./test-rows";
 import { BYTES_PER_SAMPLE } from "./wav";
@@ -74,7 +75,8 @@ export function receiveRecording(
   { request, response }: AudioRequest,
 ): Promise<{ audioKey: string }> {
   checkAudioAllowed(owned.session);
-  return receiveFile({ request, response, ...RECORDING_SIZE_LIMIT }, (file) =>
+  const senderKey = getClientAddress(request);
+  return receiveFile({ request, response, senderKey, ...RECORDING_SIZE_LIMIT }, (file) =>
     limitRecordings(storeRecording, context, owned, file),
   );
 }

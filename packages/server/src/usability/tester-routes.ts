@@ -9,7 +9,11 @@ import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
 import { computeKeyedHash } from "../auth/keyed-hash";
 import { generateToken } from "../auth/tokens";
 import type { ServerContext } from "../context";
-import { handlePublicRoute, type RouteHandler } from "../http/route-handler";
+import {
+  handleGuardedPublicRoute,
+  handlePublicRoute,
+  type RouteHandler,
+} from "../http/route-handler";
 import { getClientAddress } from "../rate-limits/client-address";
 import { createRateLimiter } from "../rate-limits/rate-limiter";
 import { appendEvents } from "./append-events";
@@ -53,22 +57,26 @@ export function createTesterRoutes(context: ServerContext): RouteHandler[] {
       setSessionCookie(context, response, body);
       return { ...(await createSessionResponse(context, { ...owned, session })), token };
     }),
-    handlePublicRoute(appendEventsRoute, async ({ params, body, request }) => {
-      const owned = await authorizeTester(context, request, params.id);
-      return { eventCount: await appendEvents(context, owned, body) };
-    }),
+    handleGuardedPublicRoute(
+      appendEventsRoute,
+      ({ request, params }) => authorizeTester(context, request, params.id),
+      async ({ body }, owned) => ({ eventCount: await appendEvents(context, owned, body) }),
+    ),
     handlePublicRoute(appendAudioRoute, async ({ params, query, request, response }) => {
       const owned = await authorizeTester(context, request, params.id);
       return receivePcm(context, owned, { request, response, t: query.t });
     }),
-    handlePublicRoute(finishSessionRoute, async ({ params, body, request }) => {
-      const owned = await authorizeTester(context, request, params.id);
-      const t =
-        body.t ?? Math.min(getSessionAge(context, owned.session), SESSION_LIMITS.durationMs);
-      const ended = await changeSession(context, owned, (session) =>
-        planEnding(session, { ...body, t }),
-      );
-      return createSessionResponse(context, ended);
-    }),
+    handleGuardedPublicRoute(
+      finishSessionRoute,
+      ({ request, params }) => authorizeTester(context, request, params.id),
+      async ({ body }, owned) => {
+        const t =
+          body.t ?? Math.min(getSessionAge(context, owned.session), SESSION_LIMITS.durationMs);
+        const ended = await changeSession(context, owned, (session) =>
+          planEnding(session, { ...body, t }),
+        );
+        return createSessionResponse(context, ended);
+      },
+    ),
   ];
 }
