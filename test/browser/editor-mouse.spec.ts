@@ -50,15 +50,15 @@ test.describe("with a mouse and a keyboard @mouse", () => {
 
   test("Escape cancels a drag", async ({ page, admin }) => {
     await openNewProject(page, admin, LINKED_SCREENS);
-    const marker = page.getByRole("button", { name: "Hotspot: Detail" }).first();
-    const initialBox = await marker.boundingBox();
+    const label = page.getByTestId("editor-canvas").getByText("Detail").first();
+    const initialBox = await label.boundingBox();
     const pointer = await holdDrag(page, [100, 90], [120, 530]);
-    await expect.poll(() => marker.boundingBox()).not.toEqual(initialBox);
+    await expect.poll(() => label.boundingBox()).not.toEqual(initialBox);
 
     await page.keyboard.press("Escape");
     await pointer.end();
 
-    await expect.poll(() => marker.boundingBox()).toEqual(initialBox);
+    await expect.poll(() => label.boundingBox()).toEqual(initialBox);
     await expect(page.getByRole("button", { name: "Undo" })).toBeDisabled();
   });
 

@@ -1,76 +1,18 @@
 /** @jest-environment <rootDir>/test/native/support/skia-environment.cjs */
 import { drawOffscreen, makeOffscreenSurface } from "@shopify/react-native-skia/src/headless";
 import { IDLE } from "@taptrail/core/editor/gestures/gesture";
-import { listOverlayShapes } from "@taptrail/core/editor/overlay/shapes";
-import {
-  findMatchingScreensRoute,
-  listElementsRoute,
-} from "@taptrail/protocol/routes/image-analysis";
+import { getMarkKindsById } from "@taptrail/core/editor/overlay/mark-kind";
+import { buildOverlayShapes } from "@taptrail/core/editor/overlay/shapes";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { DeviceEventEmitter } from "react-native";
-import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { makeMutable } from "react-native-reanimated";
 import { OverlayPainter } from "@/features/editor/canvas/overlay-painter";
-import { createInMemoryServer } from "../in-memory/in-memory-server";
-import { createProject, fetchProject, sendEdits } from "../support/content";
-import { createEditorProject, createScene, toPixelBox, toRect } from "../support/editor-scene";
-import { buildScreen } from "../support/edits";
-import { renderApp } from "./support/render-app";
+import { createEditorProject, createScene, toPixelBox } from "../support/editor-scene";
+import { BUTTON_BOX, dragFinger, IMAGE_SIZE, pressControl, renderEditor } from "./support/editor";
 
 // The native container records through JSI; the platform-neutral one draws with CanvasKit.
 jest.mock("@shopify/react-native-skia/src/sksg/Container", () =>
   jest.requireActual("@shopify/react-native-skia/src/sksg/Container.ts"),
 );
-
-const IMAGE_SIZE = { width: 390, height: 844 };
-/** With the camera's padding around it, the image is shown at one point per pixel. */
-const PADDING = { x: 36, y: 28 };
-const BUTTON_BOX = [20, 500, 200, 48];
-/** gesture-handler does not export its TouchEventType. */
-const TOUCH_EVENT_TYPES = { down: 1, move: 2, up: 3 };
-
-async function renderEditor(homeHeight = IMAGE_SIZE.height) {
-  const server = createInMemoryServer();
-  const member = server.createAdmin();
-  const projectId = await createProject(member);
-  const [home, detail] = [
-    buildScreen(projectId, { name: "Home", height: homeHeight }),
-    buildScreen(projectId, { name: "Detail" }),
-  ];
-  for (const { imageKey, width, height } of [home.payload, detail.payload])
-    server.content.addImage(imageKey, { width, height, placeholder: "data:,", imageHash: "hash" });
-  await sendEdits(member, projectId, [home, detail]);
-  server.handleUserRoute(listElementsRoute, () => ({
-    items: [toRect(BUTTON_BOX, IMAGE_SIZE)],
-    nextCursor: null,
-  }));
-  server.handleUserRoute(findMatchingScreensRoute, () => ({ screenIds: [detail.id] }));
-
-  await renderApp(server, { url: `/project/${projectId}/screen/${home.id}`, member });
-  const layout = {
-    width: IMAGE_SIZE.width + 2 * PADDING.x,
-    height: IMAGE_SIZE.height + 2 * PADDING.y,
-  };
-  fireEvent(await screen.findByTestId("editor-canvas"), "layout", { nativeEvent: { layout } });
-  return () => fetchProject(member, projectId);
-}
-
-/** Sends the events of the native module for one finger. Points are in image pixels. */
-async function dragFinger(start: number[], end: number[]) {
-  for (const [type, [x, y]] of [
-    ["down", start],
-    ["move", end],
-    ["up", end],
-  ]) {
-    const { handlerTag } = getByGestureTestId("editor-canvas");
-    const allTouches = [{ id: 0, x: x + PADDING.x, y: y + PADDING.y }];
-    const event = { handlerTag, allTouches, eventType: TOUCH_EVENT_TYPES[type] };
-    await act(async () => DeviceEventEmitter.emit("onGestureHandlerEvent", event));
-  }
-}
-
-async function pressControl(role: string, name: string) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function startPlay() {
   await pressControl("button", "Play from here");
@@ -146,8 +88,9 @@ test("Skia paints a selected, unlinked hotspot in red with a halo and white hand
   const project = createEditorProject([[20.5, 20.5, 100, 60]]);
   const scene = createScene(project, { selection: project.listHotspots() });
   const size = { width: 160, height: 120 };
-  const canvas = OverlayPainter({
-    shapes: listOverlayShapes(project.view, scene, IDLE, null),
+  const markKindsById = getMarkKindsById(project.view, scene.hotspots);
+  const canvas = OverlayPainter.type({
+    shapes: makeMutable(buildOverlayShapes(scene, markKindsById, IDLE, null)),
     size,
   });
 

@@ -14,7 +14,7 @@ const ROUTES_DIRECTORY = join(__dirname, "../../../packages/app/src/app");
  */
 export async function renderApp(
   server: InMemoryServer,
-  { url = "/", member = null, services = {} } = {},
+  { url = "/", member = null, services = {}, wrapper = undefined } = {},
 ) {
   await sqliteReady;
   const testServices = {
@@ -31,5 +31,5 @@ export async function renderApp(
     JSON.stringify({ serverUrl: testServices.defaultServerUrl, credentials }),
   );
   const overrides = { _layout: () => <AppRoot services={testServices} /> };
-  return renderRouter({ appDir: ROUTES_DIRECTORY, overrides }, { initialUrl: url });
+  return renderRouter({ appDir: ROUTES_DIRECTORY, overrides }, { initialUrl: url, wrapper });
 }

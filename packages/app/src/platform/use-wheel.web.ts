@@ -14,14 +14,14 @@ export function useWheel(viewRef: RefObject<View | null>, { onPan, onZoom }: Whe
       const { left, top } = element.getBoundingClientRect();
       const delta = clamp(event.deltaY, -MAX_ZOOM_DELTA, MAX_ZOOM_DELTA);
       onZoom(Math.exp(-delta * ZOOM_PER_DELTA), {
-        x: event.clientX - left,
-        y: event.clientY - top,
+        left: event.clientX - left,
+        top: event.clientY - top,
       });
     } else if (event.shiftKey && event.deltaX === 0) {
       // macOS swaps the axes for Shift itself; other systems leave that to the page.
-      onPan({ x: -event.deltaY, y: 0 });
+      onPan({ left: -event.deltaY, top: 0 });
     } else {
-      onPan({ x: -event.deltaX, y: -event.deltaY });
+      onPan({ left: -event.deltaX, top: -event.deltaY });
     }
   });
 

@@ -1,3 +1,5 @@
+"worklet";
+
 import type { Edit } from "@taptrail/protocol/edits";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { clamp } from "../geometry/rect";

@@ -1,13 +1,7 @@
 import { expect, test } from "vitest";
-import {
-  adaptFrame,
-  clampToContentArea,
-  fitFrame,
-  getScrollOvershoot,
-  revealRect,
-  zoomFrame,
-} from "./camera";
-import { toCanvasRect } from "./canvas-space";
+import { clampFrame, zoomFrame } from "../camera/frame";
+import { adaptFrame, fitFrame, getCameraLimits, getScrollOvershoot, revealRect } from "./camera";
+import { toCanvasRect } from "../geometry/canvas-space";
 
 const layout = {
   canvas: { width: 1000, height: 856 },
@@ -26,18 +20,23 @@ test("a tall screen is fitted down to its fold", () => {
 });
 
 test("a tall screen cannot be scrolled past its end", () => {
-  const frame = clampToContentArea({ ...fitFrame(tallLayout), top: -9000 }, tallLayout);
+  const frame = clampFrame({ ...fitFrame(tallLayout), top: -9000 }, getCameraLimits(tallLayout));
   expect(frame.top + frame.height).toBe(828);
 });
 
 test("zoom stops at 800%", () => {
-  expect(zoomFrame(fitFrame(layout), 100, { left: 0, top: 0 }, layout).width).toBe(3200);
+  expect(zoomFrame(fitFrame(layout), 100, { left: 0, top: 0 }, getCameraLimits(layout)).width).toBe(
+    3200,
+  );
 });
 
 test("a hotspot at the foot of the screen is revealed above a sheet", () => {
   const sheetLayout = { ...layout, obscuredHeight: 400 };
   const rect = { x: 0, y: 0.9, w: 1, h: 0.1 };
-  const frame = clampToContentArea(revealRect(fitFrame(layout), rect, sheetLayout), sheetLayout);
+  const frame = clampFrame(
+    revealRect(fitFrame(layout), rect, sheetLayout),
+    getCameraLimits(sheetLayout),
+  );
   expect(toCanvasRect(rect, frame)).toEqual({ left: 300, top: 348, width: 400, height: 80 });
 });
 

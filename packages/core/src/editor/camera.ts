@@ -1,7 +1,9 @@
+"worklet";
+
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import { clamp, type Size } from "../geometry/rect";
-import { toCanvasRect, toImagePoint, type CanvasPoint, type CanvasRect } from "./canvas-space";
-import { createRectFromCorners, getOverlap } from "../geometry/rect-math";
+import { nestRect, panFrame, type CameraLimits } from "../camera/frame";
+import { toCanvasRect, type CanvasPoint, type CanvasRect } from "../geometry/canvas-space";
+import type { Size } from "../geometry/rect";
 
 const PADDING = { horizontal: 36, vertical: 28 };
 const ZOOM_RANGE = { min: 0.1, max: 8 };
@@ -48,50 +50,26 @@ export function fitFrame(layout: CanvasLayout): CanvasRect {
   };
 }
 
-/** Limits `start` so that the shorter of the span and the area lies within the longer. */
-function clampSpan(start: number, length: number, areaStart: number, areaLength: number): number {
-  const slack = areaLength - length;
-  return clamp(start, areaStart + Math.min(slack, 0), areaStart + Math.max(slack, 0));
-}
-
-export function clampToContentArea(rect: CanvasRect, layout: CanvasLayout): CanvasRect {
-  const area = getContentArea(layout);
+export function getCameraLimits(layout: CanvasLayout): CameraLimits {
+  const { canvas, image, viewport } = layout;
   return {
-    ...rect,
-    left: clampSpan(rect.left, rect.width, area.left, area.width),
-    top: clampSpan(rect.top, rect.height, area.top, area.height),
+    canvas,
+    content: { width: viewport.width, height: (viewport.width * image.height) / image.width },
+    minZoom: ZOOM_RANGE.min,
+    maxZoom: ZOOM_RANGE.max,
+    area: getContentArea(layout),
+    containment: "nested",
   };
-}
-
-export function panFrame(frame: CanvasRect, deltaLeft: number, deltaTop: number): CanvasRect {
-  return { ...frame, left: frame.left + deltaLeft, top: frame.top + deltaTop };
 }
 
 export function getZoom(frame: CanvasRect, layout: CanvasLayout): number {
   return frame.width / layout.viewport.width;
 }
 
-/** Scales `frame` by `factor`, within the zoom range, keeping the image point under `focus`. */
-export function zoomFrame(
-  frame: CanvasRect,
-  factor: number,
-  focus: CanvasPoint,
-  layout: CanvasLayout,
-): CanvasRect {
-  const zoom = getZoom(frame, layout);
-  const scale = clamp(zoom * factor, ZOOM_RANGE.min, ZOOM_RANGE.max) / zoom;
-  return {
-    left: focus.left + (frame.left - focus.left) * scale,
-    top: focus.top + (frame.top - focus.top) * scale,
-    width: frame.width * scale,
-    height: frame.height * scale,
-  };
-}
-
 /** Pans `frame` by the shortest distance that brings `rect` into the content area. */
 export function revealRect(frame: CanvasRect, rect: Rect, layout: CanvasLayout): CanvasRect {
   const current = toCanvasRect(rect, frame);
-  const revealed = clampToContentArea(current, layout);
+  const revealed = nestRect(current, getContentArea(layout));
   return panFrame(frame, revealed.left - current.left, revealed.top - current.top);
 }
 
@@ -112,17 +90,6 @@ export function adaptFrame(
   return panFrame(fitted, 0, (scrollOffset * fitted.width) / frame.width);
 }
 
-export function interpolateFrame(from: CanvasRect, to: CanvasRect, progress: number): CanvasRect {
-  const interpolate = (key: keyof CanvasRect): number =>
-    from[key] + (to[key] - from[key]) * progress;
-  return {
-    left: interpolate("left"),
-    top: interpolate("top"),
-    width: interpolate("width"),
-    height: interpolate("height"),
-  };
-}
-
 /** How far `pointer` is outside the content area, on each axis along which the image can scroll. */
 export function getScrollOvershoot(
   pointer: CanvasPoint,
@@ -130,19 +97,9 @@ export function getScrollOvershoot(
   layout: CanvasLayout,
 ): CanvasPoint {
   const area = getContentArea(layout);
-  const nearest = clampToContentArea({ ...pointer, width: 0, height: 0 }, layout);
+  const nearest = nestRect({ ...pointer, width: 0, height: 0 }, area);
   return {
     left: frame.width > area.width ? pointer.left - nearest.left : 0,
     top: frame.height > area.height ? pointer.top - nearest.top : 0,
   };
-}
-
-/** The part of the image that is in view. */
-export function getVisibleRect(frame: CanvasRect, layout: CanvasLayout): Rect {
-  const { width, height } = layout.canvas;
-  const canvasRect = createRectFromCorners(
-    toImagePoint({ left: 0, top: 0 }, frame),
-    toImagePoint({ left: width, top: height - layout.obscuredHeight }, frame),
-  );
-  return getOverlap(canvasRect, { x: 0, y: 0, w: 1, h: 1 });
 }

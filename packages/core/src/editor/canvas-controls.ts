@@ -1,9 +1,11 @@
+"worklet";
+
 import { getBarEdge, type Bar } from "./bars";
 import { getContentArea } from "./camera";
-import type { CanvasRect } from "./canvas-space";
+import type { CanvasRect } from "../geometry/canvas-space";
 import type { Scene } from "./scene";
 
-const BAR_HANDLE = { height: 26, gripWidth: 26, labelledWidth: 112, gap: 6 };
+export const BAR_HANDLE = { height: 26, gripWidth: 26, labelledWidth: 112, gap: 6 };
 const SCROLL_THUMB = { width: 20, minHeight: 56 };
 
 export interface BarHandle extends CanvasRect {
@@ -12,7 +14,10 @@ export interface BarHandle extends CanvasRect {
 }
 
 /** The handle sits left of the image, and stays on the canvas when the image is zoomed past it. */
-export function getBarHandle({ screen, frame }: Scene, bar: Bar): BarHandle {
+export function getBarHandle(
+  { screen, frame }: Pick<Scene, "screen" | "frame">,
+  bar: Bar,
+): BarHandle {
   const { height, gripWidth, labelledWidth, gap } = BAR_HANDLE;
   const hasLabel = frame.left >= labelledWidth + 2 * gap;
   const width = hasLabel ? labelledWidth : gripWidth;

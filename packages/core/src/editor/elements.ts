@@ -1,3 +1,5 @@
+"worklet";
+
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { containsPoint, type Point } from "../geometry/rect";
 import { getArea, getOverlap, isInSameRow, sortInReadingOrder } from "../geometry/rect-math";

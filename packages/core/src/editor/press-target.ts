@@ -1,7 +1,9 @@
+"worklet";
+
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import { BARS, type Bar } from "./bars";
 import { getBarHandle, getScrollThumb } from "./canvas-controls";
-import { isWithinRect, toCanvasRect, type CanvasPoint } from "./canvas-space";
+import { isWithinRect, toCanvasRect, type CanvasPoint } from "../geometry/canvas-space";
 import { getArea } from "../geometry/rect-math";
 import { findResizableHotspot, includesId, type Modifiers, type Scene } from "./scene";
 

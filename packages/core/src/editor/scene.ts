@@ -1,7 +1,9 @@
+"worklet";
+
 import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { CanvasLayout } from "./camera";
-import type { CanvasRect } from "./canvas-space";
+import type { CanvasRect } from "../geometry/canvas-space";
 
 /** What a drag on the picture does. */
 export type Tool = "draw" | "select" | "pan";

@@ -1,3 +1,5 @@
+"worklet";
+
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { BARS, getBarEdge } from "./bars";
 import type { Modifiers, Scene } from "./scene";

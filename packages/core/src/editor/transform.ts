@@ -1,3 +1,5 @@
+"worklet";
+
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { clamp, clampRect, type Point, type Size } from "../geometry/rect";
 import type { ResizeHandle } from "./press-target";

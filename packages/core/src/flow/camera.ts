@@ -1,61 +1,101 @@
+"worklet";
+
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
+import type { CameraLimits, CameraView } from "../camera/frame";
+import type { CanvasRect } from "../geometry/canvas-space";
 import { clamp, type Size } from "../geometry/rect";
-import type { FlowLayout } from "./layout";
 
 /** Keeps nodes clear of their captions and of the controls in the corners. */
 const PADDING = { x: 24, top: 88, bottom: 40 };
 const MIN_LEGIBLE_SCALE = 0.6;
 const COMFORTABLE_SCALE = 0.8;
+const MAX_SCALE = 2.5;
+/** The zoom goes below this only as far as a large map needs to fit. */
+const DEFAULT_MIN_SCALE = 0.2;
+/** At least this many points of the map stay on the canvas. */
+const MIN_VISIBLE_LENGTH = 60;
 
-/** Maps a map point `p` to the viewport point `p * scale + (x, y)`. */
-export interface MapCamera {
-  x: number;
-  y: number;
-  scale: number;
+export interface MapLayout {
+  canvas: Size;
+  map: Size;
 }
 
-function centerRect({ x, y, w, h }: Rect, scale: number, viewport: Size): MapCamera {
+type MapView = CameraView<MapLayout>;
+
+export function getMapScale({ frame, layout }: MapView): number {
+  return frame.width / layout.map.width;
+}
+
+function centerRect({ x, y, w, h }: Rect, scale: number, { canvas, map }: MapLayout): CanvasRect {
   return {
-    x: viewport.width / 2 - (x + w / 2) * scale,
-    y: (viewport.height + PADDING.top - PADDING.bottom) / 2 - (y + h / 2) * scale,
-    scale,
+    left: canvas.width / 2 - (x + w / 2) * scale,
+    top: (canvas.height + PADDING.top - PADDING.bottom) / 2 - (y + h / 2) * scale,
+    width: map.width * scale,
+    height: map.height * scale,
+  };
+}
+
+function getFittedScale({ canvas, map }: MapLayout): number {
+  const availableWidth = Math.max(canvas.width - 2 * PADDING.x, canvas.width / 2);
+  const availableHeight = Math.max(canvas.height - PADDING.top - PADDING.bottom, canvas.height / 2);
+  return Math.min(availableWidth / map.width, availableHeight / map.height, 1);
+}
+
+export function getMapLimits(layout: MapLayout): CameraLimits {
+  const { canvas, map } = layout;
+  return {
+    canvas,
+    content: map,
+    minZoom: Math.min(getFittedScale(layout), DEFAULT_MIN_SCALE),
+    maxZoom: MAX_SCALE,
+    area: {
+      left: MIN_VISIBLE_LENGTH,
+      top: MIN_VISIBLE_LENGTH,
+      width: canvas.width - 2 * MIN_VISIBLE_LENGTH,
+      height: canvas.height - 2 * MIN_VISIBLE_LENGTH,
+    },
+    containment: "touching",
   };
 }
 
 /** Shows the whole map, at no more than its natural size. */
-export function fitMap({ width, height }: Size, viewport: Size): MapCamera {
-  const availableWidth = Math.max(viewport.width - 2 * PADDING.x, viewport.width / 2);
-  const availableHeight = Math.max(
-    viewport.height - PADDING.top - PADDING.bottom,
-    viewport.height / 2,
-  );
-  const scale = Math.min(availableWidth / width, availableHeight / height, 1);
-  return centerRect({ x: 0, y: 0, w: width, h: height }, scale, viewport);
+export function fitMap(layout: MapLayout): CanvasRect {
+  const { width, height } = layout.map;
+  return centerRect({ x: 0, y: 0, w: width, h: height }, getFittedScale(layout), layout);
 }
 
-/** Shows the whole map if it stays legible, and otherwise the start screen and what follows it. */
-export function getInitialCamera(layout: FlowLayout, viewport: Size): MapCamera {
-  const fittedCamera = fitMap(layout, viewport);
-  const [startNode] = layout.nodes;
-  if (!startNode || fittedCamera.scale >= MIN_LEGIBLE_SCALE) return fittedCamera;
-  const { y, scale } = centerRect(startNode, MIN_LEGIBLE_SCALE, viewport);
-  return { x: PADDING.x, y: Math.min(y, PADDING.top), scale };
+/** Shows the whole map if it stays legible, and otherwise `startNode` and what follows it. */
+export function getInitialFrame(layout: MapLayout, startNode: Rect | undefined): CanvasRect {
+  if (!startNode || getFittedScale(layout) >= MIN_LEGIBLE_SCALE) return fitMap(layout);
+  const frame = centerRect(startNode, MIN_LEGIBLE_SCALE, layout);
+  return { ...frame, left: PADDING.x, top: Math.min(frame.top, PADDING.top) };
+}
+
+/** Carries `view` over to the layout `next`, keeping its scale and what is at the canvas's centre. */
+export function adaptMapFrame(view: MapView, next: MapLayout): CanvasRect {
+  const { frame, layout } = view;
+  const scale = getMapScale(view);
+  return {
+    left: frame.left + (next.canvas.width - layout.canvas.width) / 2,
+    top: frame.top + (next.canvas.height - layout.canvas.height) / 2,
+    width: next.map.width * scale,
+    height: next.map.height * scale,
+  };
 }
 
 /** Centres `node`, and zooms in if it is too small to read. */
-export function zoomToNode(camera: MapCamera, node: Rect, viewport: Size): MapCamera {
-  return centerRect(node, Math.max(camera.scale, COMFORTABLE_SCALE), viewport);
+export function zoomToNode(view: MapView, node: Rect): CanvasRect {
+  return centerRect(node, Math.max(getMapScale(view), COMFORTABLE_SCALE), view.layout);
 }
 
 /** Pans by the shortest distance that brings `node` into view. */
-export function revealNode({ x, y, scale }: MapCamera, node: Rect, viewport: Size): MapCamera {
+export function revealNode(view: MapView, { x, y, w, h }: Rect): CanvasRect {
+  const { frame } = view;
+  const { width, height } = view.layout.canvas;
+  const scale = getMapScale(view);
   return {
-    x: clamp(x, PADDING.x - node.x * scale, viewport.width - PADDING.x - (node.x + node.w) * scale),
-    y: clamp(
-      y,
-      PADDING.top - node.y * scale,
-      viewport.height - PADDING.bottom - (node.y + node.h) * scale,
-    ),
-    scale,
+    ...frame,
+    left: clamp(frame.left, PADDING.x - x * scale, width - PADDING.x - (x + w) * scale),
+    top: clamp(frame.top, PADDING.top - y * scale, height - PADDING.bottom - (y + h) * scale),
   };
 }

@@ -1,17 +1,29 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import type { Point, Size } from "../geometry/rect";
-import type { MapCamera } from "./camera";
+import { getVisibleRect, type CameraView } from "../camera/frame";
+import { getCenter, type Point } from "../geometry/rect";
+import { getMapScale, type MapLayout } from "./camera";
+import type { FlowNode } from "./node-layout";
 
 /** Phones rasterize a whole SVG view into one bitmap, so edges are drawn in tiles of this size. */
 export const TILE_SIZE = 384;
-/** Content is mounted this many pixels beyond the viewport. */
-export const OVERSCAN = 160;
 /** Strokes, arrowheads and dots extend this many pixels beyond an edge's bounds. */
 const STROKE_MARGIN = 12;
+const MAX_THUMBNAIL_COUNT = 200;
+/** Edges are routed around the outermost nodes, up to this many pixels beyond the map. */
+const EDGE_OVERHANG = 160;
 
-/** The mounted part of the map, in pixels at `camera.scale`. */
-export function getMountedRegion({ x, y }: MapCamera, { width, height }: Size): Rect {
-  return { x: -x - OVERSCAN, y: -y - OVERSCAN, w: width + 2 * OVERSCAN, h: height + 2 * OVERSCAN };
+/** The part of the map that is on the canvas or within `overscanFraction` of the overscan, in pixels. */
+export function getMapRegion(
+  { frame, layout }: CameraView<MapLayout>,
+  overscanFraction: number,
+): Rect {
+  const { x, y, w, h } = getVisibleRect(frame, layout.canvas, overscanFraction);
+  return {
+    x: x * frame.width - EDGE_OVERHANG,
+    y: y * frame.height - EDGE_OVERHANG,
+    w: w * frame.width + 2 * EDGE_OVERHANG,
+    h: h * frame.height + 2 * EDGE_OVERHANG,
+  };
 }
 
 /** `bounds` is in map coordinates, and `region` in pixels at `scale`. */
@@ -22,6 +34,39 @@ export function isInRegion(bounds: Rect, scale: number, region: Rect): boolean {
     (bounds.x + bounds.w) * scale + STROKE_MARGIN > region.x &&
     (bounds.y + bounds.h) * scale + STROKE_MARGIN > region.y
   );
+}
+
+interface MountedNodes {
+  thumbnailNodes: Set<FlowNode>;
+  /** Drawn as plain rectangles. */
+  outlineNodes: FlowNode[];
+}
+
+/** Gives thumbnails to the mounted nodes nearest the middle of `view`, or to none if too many are in view. */
+export function splitMountedNodes(
+  nodes: FlowNode[],
+  view: CameraView<MapLayout>,
+  overscanFraction: number,
+): MountedNodes {
+  const scale = getMapScale(view);
+  const listNodesIn = (region: Rect): FlowNode[] =>
+    nodes.filter((node) => isInRegion(node, scale, region));
+  const visibleRegion = getMapRegion(view, 0);
+  const visibleNodes = listNodesIn(visibleRegion);
+  if (visibleNodes.length > MAX_THUMBNAIL_COUNT)
+    return { thumbnailNodes: new Set(), outlineNodes: nodes };
+
+  const center = getCenter(visibleRegion);
+  const getDistance = ({ x, y }: FlowNode): number =>
+    Math.hypot(x * scale - center.x, y * scale - center.y);
+  const nearestNodes = listNodesIn(getMapRegion(view, overscanFraction)).sort(
+    (first, second) => getDistance(first) - getDistance(second),
+  );
+  const rankedNodes = [...new Set([...visibleNodes, ...nearestNodes])];
+  return {
+    thumbnailNodes: new Set(rankedNodes.slice(0, MAX_THUMBNAIL_COUNT)),
+    outlineNodes: rankedNodes.slice(MAX_THUMBNAIL_COUNT),
+  };
 }
 
 function listTileOffsets(start: number, length: number): number[] {

@@ -1,3 +1,5 @@
+"worklet";
+
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Point } from "./rect";
 

@@ -1,3 +1,5 @@
+"worklet";
+
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 
 export interface Point {

@@ -13,14 +13,14 @@ import { CommandButton, CommandIconButton } from "./commands/command-button";
 import { useScreenMenu } from "./commands/use-menu-commands";
 import { useNavigationCommands } from "./commands/use-navigation-commands";
 import { useViewCommands } from "./commands/use-view-commands";
-import type { CameraView } from "./state/camera";
+import type { EditorView } from "./state/camera";
 import { useEditor } from "./state/editor-context";
 
 /** Below this window width, the filmstrip and the inspector leave room for three icon buttons only. */
 const FULL_HEADER_MIN_WIDTH = 1080;
 
-function formatZoom(view: CameraView | null): string {
-  if (!view || isFitted(view.frame, view.layout)) return "Fit";
+function formatZoom(view: EditorView): string {
+  if (isFitted(view.frame, view.layout)) return "Fit";
   return `${Math.round(getZoom(view.frame, view.layout) * 100)}%`;
 }
 

@@ -1,14 +1,14 @@
-import { fitMap, zoomToNode } from "@taptrail/core/flow/camera";
+import { fitMap, getMapScale, zoomToNode } from "@taptrail/core/flow/camera";
 import type { FlowLayout } from "@taptrail/core/flow/layout";
 import type { FlowNode } from "@taptrail/core/flow/node-layout";
-import { getMountedRegion } from "@taptrail/core/flow/tiles";
 import type { Size } from "@taptrail/core/geometry/rect";
 import Layers from "lucide-react-native/icons/layers";
-import { useState, type ReactNode } from "react";
+import { useDeferredValue, useState, type ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
-import { scheduleOnUI } from "react-native-worklets";
+import { useStore } from "zustand";
 import { useCommands } from "@/layout/command-registry";
+import { CameraLayer } from "@/ui/camera/camera-layer";
 import { Button, IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { Row } from "@/ui/stack";
@@ -19,25 +19,23 @@ import { MapSearch } from "./map-search";
 import { MapSurface } from "./map-surface";
 import { useMapCamera } from "./use-map-camera";
 import { useNodeInteraction } from "./use-node-interaction";
-import { useRenderedCamera } from "./use-rendered-camera";
 
 export function MapCanvas({ layout, viewport }: { layout: FlowLayout; viewport: Size }): ReactNode {
   const isCompact = useIsCompact();
   const insets = useSafeAreaInsets();
   const camera = useMapCamera(layout, viewport);
-  const renderedCamera = useRenderedCamera(camera);
-  const { handlers, hoveredId, focusedId, setIsPanning } = useNodeInteraction(
-    layout,
-    camera,
-    viewport,
-  );
+  const view = useDeferredValue(useStore(camera.store).view);
+  const { handlers, hoveredId, focusedId, setIsPanning } = useNodeInteraction(layout, camera);
   const [matchId, setMatchId] = useState<string | null>(null);
   const [showsRepeats, setShowsRepeats] = useState(false);
 
   const zoomActions = {
-    zoomBy: (factor: number) =>
-      scheduleOnUI(camera.zoomAt, factor, { x: viewport.width / 2, y: viewport.height / 2 }),
-    zoomToFit: () => camera.animateTo(() => fitMap(layout, viewport)),
+    zoomBy: camera.zoomBy,
+    zoomToFit: () =>
+      camera.animateTo((current) => {
+        "worklet";
+        return fitMap(current.layout);
+      }),
   };
   const toggleRepeats = layout.edges.some((edge) => edge.isRepeat) && {
     id: "toggle-shared-links",
@@ -50,7 +48,11 @@ export function MapCanvas({ layout, viewport }: { layout: FlowLayout; viewport: 
 
   function showMatch(node: FlowNode | undefined): void {
     setMatchId(node?.screen.id ?? null);
-    if (node) camera.animateTo((current) => zoomToNode(current, node, viewport));
+    if (!node) return;
+    camera.animateTo((current) => {
+      "worklet";
+      return zoomToNode(current, node);
+    });
   }
 
   const ToggleControl = isCompact ? IconButton : Button;
@@ -72,23 +74,22 @@ export function MapCanvas({ layout, viewport }: { layout: FlowLayout; viewport: 
       </Row>
       <MapSurface
         camera={camera}
-        renderedScale={renderedCamera.scale}
-        mapSize={layout}
         onPanningChange={setIsPanning}
         onBackgroundPress={() => handlers.onHover(null)}
       >
-        <MapContent
-          layout={layout}
-          scale={renderedCamera.scale}
-          region={getMountedRegion(renderedCamera, viewport)}
-          activeId={hoveredId ?? focusedId ?? matchId}
-          focusedId={focusedId}
-          showsRepeats={showsRepeats}
-          handlers={handlers}
-        />
+        <CameraLayer camera={camera} view={view} pointerEvents="box-none">
+          <MapContent
+            layout={layout}
+            view={view}
+            activeId={hoveredId ?? focusedId ?? matchId}
+            focusedId={focusedId}
+            showsRepeats={showsRepeats}
+            handlers={handlers}
+          />
+        </CameraLayer>
       </MapSurface>
       <Row style={styles.zoomControls(isCompact ? 0 : insets.bottom)}>
-        <ZoomControls zoom={renderedCamera.scale} {...zoomActions} />
+        <ZoomControls zoom={getMapScale(view)} {...zoomActions} />
       </Row>
     </>
   );

@@ -1,24 +1,21 @@
+import type { CameraView } from "@taptrail/core/camera/frame";
+import { getMapScale, type MapLayout } from "@taptrail/core/flow/camera";
 import type { FlowEdge, FlowLayout } from "@taptrail/core/flow/layout";
 import type { FlowNode } from "@taptrail/core/flow/node-layout";
-import { isInRegion, listTileOrigins } from "@taptrail/core/flow/tiles";
-import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import { useMemo, type ReactNode } from "react";
+import { getMapRegion, listTileOrigins, splitMountedNodes } from "@taptrail/core/flow/tiles";
+import { memo, useDeferredValue, useMemo, type ReactNode } from "react";
 import { Pill } from "@/ui/pill";
 import { PlainView } from "@/ui/plain-view";
 import { MapNode, MIN_CAPTION_SCALE } from "./map-node";
 import { MapTile } from "./map-tile";
 import type { NodeHandlers } from "./use-node-interaction";
 
-/** Beyond this many nodes in view, they are drawn as plain rectangles without their thumbnails. */
-const MAX_THUMBNAIL_COUNT = 200;
 const ORPHAN_HEADING_OFFSET = 56;
 const NO_NODES: FlowNode[] = [];
 
 interface MapContentProps {
   layout: FlowLayout;
-  scale: number;
-  /** The part to mount, in pixels at `scale`. */
-  region: Rect;
+  view: CameraView<MapLayout>;
   /** The screen whose ways in and out are highlighted. */
   activeId: string | null;
   focusedId: string | null;
@@ -26,15 +23,18 @@ interface MapContentProps {
   handlers: NodeHandlers;
 }
 
-export function MapContent({
+export const MapContent = memo(function MapContent({
   layout,
-  scale,
-  region,
+  view,
   activeId,
   focusedId,
   showsRepeats,
   handlers,
 }: MapContentProps): ReactNode {
+  const scale = getMapScale(view);
+  // The first paint has only what is in view.
+  const overscanFraction = useDeferredValue(1, 0);
+  const region = getMapRegion(view, overscanFraction);
   const edges = useMemo(
     () => layout.edges.filter((edge) => showsRepeats || !edge.isRepeat),
     [layout, showsRepeats],
@@ -46,14 +46,16 @@ export function MapContent({
   const linkedIds = new Set(highlightedEdges.flatMap((edge) => [edge.sourceId, edge.targetId]));
   const hasHighlight = highlightedEdges.length > 0;
 
-  const visibleNodes = new Set(layout.nodes.filter((node) => isInRegion(node, scale, region)));
-  const isOverview = visibleNodes.size > MAX_THUMBNAIL_COUNT;
+  const { thumbnailNodes, outlineNodes } = useMemo(
+    () => splitMountedNodes(layout.nodes, view, overscanFraction),
+    [layout, view, overscanFraction],
+  );
   const mountedNodes = layout.nodes.filter(
-    (node) => (!isOverview && visibleNodes.has(node)) || node.screen.id === focusedId,
+    (node) => thumbnailNodes.has(node) || node.screen.id === focusedId,
   );
   const firstOrphan = layout.nodes.find((node) => node.isOrphan);
 
-  const renderTiles = (tileEdges: FlowEdge[], outlineNodes: FlowNode[]): ReactNode =>
+  const renderTiles = (tileEdges: FlowEdge[], tileNodes: FlowNode[]): ReactNode =>
     listTileOrigins(region).map(({ x, y }) => (
       <MapTile
         key={`${x} ${y}`}
@@ -61,7 +63,7 @@ export function MapContent({
         y={y}
         scale={scale}
         edges={tileEdges}
-        nodes={outlineNodes}
+        nodes={tileNodes}
         isHighlighted={tileEdges === highlightedEdges}
       />
     ));
@@ -86,7 +88,7 @@ export function MapContent({
         testID="flow-edges"
         style={{ position: "absolute", pointerEvents: "none", opacity: hasHighlight ? 0.15 : 1 }}
       >
-        {renderTiles(edges, isOverview ? layout.nodes : NO_NODES)}
+        {renderTiles(edges, outlineNodes.length > 0 ? outlineNodes : NO_NODES)}
       </PlainView>
       <PlainView
         testID="highlighted-flow-edges"
@@ -108,4 +110,4 @@ export function MapContent({
       )}
     </PlainView>
   );
-}
+});

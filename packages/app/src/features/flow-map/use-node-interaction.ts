@@ -2,13 +2,13 @@ import { revealNode } from "@taptrail/core/flow/camera";
 import type { FlowLayout } from "@taptrail/core/flow/layout";
 import { findNeighbour } from "@taptrail/core/flow/neighbours";
 import type { FlowNode } from "@taptrail/core/flow/node-layout";
-import type { Point, Size } from "@taptrail/core/geometry/rect";
+import type { Point } from "@taptrail/core/geometry/rect";
 import { router } from "expo-router";
 import { useCallback, useMemo, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { paths } from "@/data/paths";
 import { useCommands } from "@/layout/command-registry";
-import type { CameraControls } from "./use-map-camera";
+import type { MapCamera } from "./use-map-camera";
 
 const PAN_STEP = 80;
 /** A browser sends a click for the release that ends a drag, within this time. */
@@ -37,11 +37,7 @@ interface NodeInteraction {
 }
 
 /** Pressing, hovering and keyboard focus. The arrow keys move the focus, or else pan. */
-export function useNodeInteraction(
-  layout: FlowLayout,
-  camera: CameraControls,
-  viewport: Size,
-): NodeInteraction {
+export function useNodeInteraction(layout: FlowLayout, camera: MapCamera): NodeInteraction {
   const [hoveredId, setHoveredId] = useState<string | null>(null);
   const [focusedId, setFocusedId] = useState<string | null>(null);
   const pressBlockedUntilRef = useRef(0);
@@ -61,11 +57,14 @@ export function useNodeInteraction(
       onKeyboardFocus(node) {
         setHoveredId(null);
         setFocusedId(node.screen.id);
-        camera.animateTo((current) => revealNode(current, node, viewport));
+        camera.animateTo((view) => {
+          "worklet";
+          return revealNode(view, node);
+        });
       },
       onBlur: (node) => setFocusedId((id) => (id === node.screen.id ? null : id)),
     }),
-    [camera, viewport],
+    [camera],
   );
 
   function handleArrowKey(shortcut = ""): void {
@@ -74,7 +73,7 @@ export function useNodeInteraction(
     if (!direction) return;
     if (focusedNode)
       setFocusedId((findNeighbour(layout.nodes, focusedNode, direction) ?? focusedNode).screen.id);
-    else camera.panBy({ x: -direction.x * PAN_STEP, y: -direction.y * PAN_STEP });
+    else camera.panBy({ left: -direction.x * PAN_STEP, top: -direction.y * PAN_STEP });
   }
 
   useCommands("Flow map", [

@@ -12,7 +12,7 @@ import { NO_MODIFIERS } from "../scene";
 import { advanceGesture } from "./advance-gesture";
 import { IDLE } from "./gesture";
 import { describeHover } from "./hover";
-import { previewGesture } from "./preview";
+import { hasNewGuide, previewGesture } from "./preview";
 
 const project = createEditorProject([
   [100, 100, 100, 60],
@@ -194,6 +194,64 @@ describe("tapping", () => {
     const outcome = performTap(selectedScene, [300, 330], { shift: true });
     expect(outcome.ids).toEqual([first.id, second.id]);
   });
+});
+
+describe("a finger on a tall screen", () => {
+  const tallProject = createEditorProject([[20, 600, 360, 80]], [{ height: 3000 }]);
+  const tallScene = createScene(tallProject, { isTouch: true });
+
+  function tracePath(currentScene, [start, ...points]) {
+    const moves = points.map((point) => createInput("move", [point]));
+    return runInputs(currentScene, [createInput("down", [start]), ...moves]).gesture.name;
+  }
+
+  test("scrolls straight up although it drifts 22 points sideways", () => {
+    const { outcome } = holdDrag(tallScene, [200, 500], [222, 200]);
+    expect(outcome).toEqual({ type: "move-camera", frame: { ...tallScene.frame, top: -300 } });
+  });
+
+  test("scrolls when the drift comes first", () => {
+    expect(
+      tracePath(tallScene, [
+        [200, 500],
+        [222, 490],
+        [222, 400],
+      ]),
+    ).toBe("panning");
+  });
+
+  test("draws a narrow hotspot by going sideways first", () => {
+    expect(
+      tracePath(tallScene, [
+        [200, 500],
+        [250, 490],
+        [230, 100],
+      ]),
+    ).toBe("drawing");
+  });
+
+  test("draws a small square", () => {
+    const { rect } = performDrag(tallScene, [200, 300], [230, 332]);
+    expect(toPixelBox(rect, tallScene.screen)).toEqual([200, 300, 30, 32]);
+  });
+
+  test("scrolls from a hotspot that is not selected", () => {
+    expect(holdDrag(tallScene, [200, 640], [210, 400]).gesture.name).toBe("panning");
+  });
+
+  test("moves a selected hotspot up", () => {
+    const selection = tallProject.listHotspots();
+    expect(holdDrag({ ...tallScene, selection }, [200, 640], [210, 400]).gesture.name).toBe(
+      "moving",
+    );
+  });
+});
+
+test("a guide is new only in the step in which an edge reaches it", () => {
+  const [apart, snapped, stillSnapped] = [180, 198, 199].map(
+    (left) => holdDrag(scene, [150, 130], [left, 130]).gesture,
+  );
+  expect([hasNewGuide(apart, snapped), hasNewGuide(snapped, stillSnapped)]).toEqual([true, false]);
 });
 
 describe("the camera", () => {

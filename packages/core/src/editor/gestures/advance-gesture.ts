@@ -1,5 +1,8 @@
-import { panFrame, zoomFrame } from "../camera";
-import { getDistance, type CanvasPoint } from "../canvas-space";
+"worklet";
+
+import { panFrame, zoomFrame } from "../../camera/frame";
+import { getDistance, type CanvasPoint } from "../../geometry/canvas-space";
+import { getCameraLimits } from "../camera";
 import { findPressTarget } from "../press-target";
 import type { Modifiers, Scene } from "../scene";
 import { finishDrag, startDrag, updateDrag } from "./drag";
@@ -13,6 +16,7 @@ import {
   type PointerInput,
   type Pressing,
 } from "./gesture";
+import { resolveSwipe } from "./swipe";
 import { resolveTap } from "./tap";
 
 /** How far a pointer moves, in canvas points, before its press is a drag. */
@@ -35,7 +39,7 @@ function updatePinch(
   const initialFocus = getMidpoint(...pinch.initialPointers);
   const focus = getMidpoint(...pointers);
   const factor = getDistance(...pointers) / Math.max(getDistance(...pinch.initialPointers), 1);
-  const zoomedFrame = zoomFrame(pinch.initialFrame, factor, initialFocus, layout);
+  const zoomedFrame = zoomFrame(pinch.initialFrame, factor, initialFocus, getCameraLimits(layout));
   const frame = panFrame(zoomedFrame, focus.left - initialFocus.left, focus.top - initialFocus.top);
   return { gesture: pinch, outcome: { type: "move-camera", frame } };
 }
@@ -76,8 +80,11 @@ function handleMove(
       return updatePan(gesture, first, scene);
     case "pinching":
       return second ? updatePinch(gesture, [first, second], scene) : { gesture };
-    default:
-      return { gesture: updateDrag({ ...gesture, pointer: first, modifiers }, scene) };
+    default: {
+      const resolved = resolveSwipe({ ...gesture, pointer: first, modifiers });
+      if (resolved.name === "panning") return updatePan(resolved, first, scene);
+      return { gesture: updateDrag(resolved, scene) };
+    }
   }
 }
 

@@ -1,8 +1,9 @@
+"worklet";
+
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import { dequal } from "dequal";
 import type { Point } from "../../geometry/rect";
 import { getBarEdge, getBarHeightAt } from "../bars";
-import { toCanvasRect, toImagePoint } from "../canvas-space";
+import { toCanvasRect, toImagePoint } from "../../geometry/canvas-space";
 import {
   createRectFromCorners,
   getArea,
@@ -14,6 +15,7 @@ import { includesId, listIds, type Scene } from "../scene";
 import { createSnapper } from "../snapping";
 import { drawRect, moveRects, resizeRect, snapOffset } from "../transform";
 import type { Drag, GestureOutcome, Panning, Pressing } from "./gesture";
+import { canBecomeScroll } from "./swipe";
 
 /** A drawing thinner than this, in canvas points, was a slip or an attempt to scroll. */
 const MIN_DRAWN_SIZE = { touch: 12, mouse: 4 };
@@ -40,7 +42,13 @@ export function startDrag(press: Pressing, scene: Scene): Drag | Panning {
     return { name: "panning", pointer, ratio: { x: 1, y: 1 }, hasMomentum: scene.isTouch };
 
   const origin = toImagePoint(pointer, scene.frame);
-  const base = { origin, pointer, modifiers, guides: [] };
+  const base = {
+    origin,
+    pointer,
+    modifiers,
+    guides: [],
+    swipeStart: canBecomeScroll(press, scene) ? pointer : null,
+  };
   switch (target.type) {
     case "resize-handle": {
       const { hotspot, handle } = target;
@@ -128,7 +136,9 @@ export function finishDrag(drag: Drag, scene: Scene): GestureOutcome | undefined
     case "moving": {
       // A teammate may have deleted a hotspot during the drag.
       const hotspots = drag.hotspots.filter(({ id }) => includesId(scene.hotspots, id));
-      if (dequal(drag.hotspots, drag.originals)) return { type: "select", ids: listIds(hotspots) };
+      const [bounds, originalBounds] = [getBounds(drag.hotspots), getBounds(drag.originals)];
+      const hasMoved = bounds.x !== originalBounds.x || bounds.y !== originalBounds.y;
+      if (!hasMoved) return { type: "select", ids: listIds(hotspots) };
       return { type: drag.isCopy ? "copy-hotspots" : "update-rects", hotspots };
     }
     case "resizing":

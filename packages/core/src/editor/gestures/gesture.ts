@@ -1,10 +1,12 @@
+"worklet";
+
 import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Point } from "../../geometry/rect";
 import type { Bar } from "../bars";
-import type { CanvasPoint, CanvasRect } from "../canvas-space";
+import type { CanvasPoint, CanvasRect } from "../../geometry/canvas-space";
 import type { PressTarget, ResizeHandle } from "../press-target";
 import type { Modifiers } from "../scene";
-import type { Guide } from "../snapping";
+import type { Axis, Guide } from "../snapping";
 
 export interface Pressing {
   name: "pressing";
@@ -19,6 +21,8 @@ interface DragBase {
   pointer: CanvasPoint;
   modifiers: Modifiers;
   guides: Guide[];
+  /** Where the press began, for as long as the drag may still turn out to be a scroll. */
+  swipeStart: CanvasPoint | null;
 }
 
 /** A drag that previews its result. Nothing is written until the pointer is released. */
@@ -35,7 +39,7 @@ export interface Panning {
   name: "panning";
   pointer: CanvasPoint;
   /** The distance that the image moves on each axis for each point that the pointer moves. */
-  ratio: Point;
+  ratio: Record<Axis, number>;
   hasMomentum: boolean;
 }
 

@@ -1,5 +1,5 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import type { CanvasPoint } from "../canvas-space";
+import type { CanvasPoint } from "../../geometry/canvas-space";
 import { findElementAt } from "../elements";
 import type { ResizeHandle } from "../press-target";
 import type { Modifiers, Scene } from "../scene";

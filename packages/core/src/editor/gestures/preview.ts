@@ -1,8 +1,10 @@
-import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
+"worklet";
+
+import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import { pickRect } from "../../geometry/rect-math";
 import { includesId, type Scene } from "../scene";
 import { listMarqueeIds } from "./drag";
-import type { Gesture } from "./gesture";
+import { isDrag, type Gesture } from "./gesture";
 
 /** Takes only the rectangles from `draggedHotspots`, so a teammate's other changes still show. */
 function previewRects(scene: Scene, draggedHotspots: Hotspot[]): Scene {
@@ -41,4 +43,24 @@ export function previewGesture(scene: Scene, gesture: Gesture): Scene {
     default:
       return scene;
   }
+}
+
+/** Where `gesture` holds the hotspot `hotspotId`, or null when it does not move it. */
+export function findDraggedRect(gesture: Gesture, hotspotId: string): Rect | null {
+  if (gesture.name === "resizing") return gesture.original.id === hotspotId ? gesture.rect : null;
+  if (gesture.name !== "moving" || gesture.isCopy) return null;
+  return gesture.hotspots.find(({ id }) => id === hotspotId) ?? null;
+}
+
+/** True when `next` is snapped to a line that `previous` was not. */
+export function hasNewGuide(previous: Gesture, next: Gesture): boolean {
+  // A drag that may still become a scroll gives no feedback.
+  if (!isDrag(next) || next.swipeStart) return false;
+  const previousGuides = isDrag(previous) ? previous.guides : [];
+  return next.guides.some(
+    (guide) =>
+      !previousGuides.some(
+        ({ axis, position }) => axis === guide.axis && position === guide.position,
+      ),
+  );
 }

@@ -1,5 +1,7 @@
+"worklet";
+
 import type { Point } from "../../geometry/rect";
-import { isWithinRect, toImagePoint } from "../canvas-space";
+import { isWithinRect, toImagePoint } from "../../geometry/canvas-space";
 import { findElementAt, isBesideHotspot } from "../elements";
 import { findHotspotAt } from "../press-target";
 import { listIds, type Scene } from "../scene";

@@ -1,5 +1,7 @@
+"worklet";
+
 import { formatCoordinates } from "../../geometry/svg-path";
-import type { CanvasPoint, CanvasRect } from "../canvas-space";
+import type { CanvasPoint, CanvasRect } from "../../geometry/canvas-space";
 
 export function formatLinePath(start: CanvasPoint, end: CanvasPoint): string {
   return `M${formatCoordinates(start.left, start.top)}L${formatCoordinates(end.left, end.top)}`;

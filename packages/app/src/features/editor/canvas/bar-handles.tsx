@@ -5,21 +5,33 @@ import {
   getMaxBarHeight,
   type Bar,
 } from "@taptrail/core/editor/bars";
-import { getBarHandle } from "@taptrail/core/editor/canvas-controls";
-import type { Scene } from "@taptrail/core/editor/scene";
+import { BAR_HANDLE, getBarHandle } from "@taptrail/core/editor/canvas-controls";
+import type { CanvasRect } from "@taptrail/core/geometry/canvas-space";
 import { clamp } from "@taptrail/core/geometry/rect";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import GripHorizontal from "lucide-react-native/icons/grip-horizontal";
-import { memo, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { View } from "react-native";
+import Animated, { useAnimatedReaction, useAnimatedStyle } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
+import { scheduleOnRN } from "react-native-worklets";
 import { createKeyProps } from "@/ui/controls/key-handler";
 import { Icon } from "@/ui/icon";
-import { PlainView } from "@/ui/plain-view";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
 import { useEditor } from "../state/editor-context";
 import { useEditorEdits } from "../state/use-editor-edits";
+import type { LiveScene } from "./use-live-scene";
+
+/** Its right edge is at the canvas's left edge until it is translated. */
+const HANDLE_STYLE = {
+  position: "absolute",
+  left: -BAR_HANDLE.labelledWidth,
+  top: 0,
+  width: BAR_HANDLE.labelledWidth,
+  height: BAR_HANDLE.height,
+  alignItems: "flex-end",
+} as const;
 
 function BarLabel({ screen, bar }: { screen: Screen; bar: Bar }): ReactNode {
   return (
@@ -71,26 +83,49 @@ const Grip = memo(function Grip({ screen, bar, hasLabel }: GripProps): ReactNode
 });
 
 interface BarHandlesProps {
-  scene: Scene;
-  draggedBar: Bar | null;
+  frame: CanvasRect;
+  liveScene: LiveScene;
 }
 
-export function BarHandles({ scene, draggedBar }: BarHandlesProps): ReactNode {
-  return BARS.map((bar) => {
-    const { hasLabel, ...rect } = getBarHandle(scene, bar);
-    return (
-      <PlainView key={bar} style={{ position: "absolute", alignItems: "flex-end", ...rect }}>
-        <Grip screen={scene.screen} bar={bar} hasLabel={hasLabel} />
-        {bar === draggedBar && !hasLabel && (
-          <View style={styles.readout}>
-            <View style={styles.chip(true)}>
-              <BarLabel screen={scene.screen} bar={bar} />
-            </View>
-          </View>
-        )}
-      </PlainView>
-    );
+function BarHandle({ frame, liveScene, bar }: BarHandlesProps & { bar: Bar }): ReactNode {
+  const { preview, shownGesture } = liveScene;
+  const { screen: storedScreen } = useEditor();
+  const [draggedHeightPx, setDraggedHeightPx] = useState<number | null>(null);
+  useAnimatedReaction(
+    () => {
+      const gesture = shownGesture.get();
+      return gesture.name === "sizing-bar" && gesture.bar === bar ? gesture.heightPx : null;
+    },
+    (heightPx, previousHeightPx) => {
+      if (heightPx !== previousHeightPx) scheduleOnRN(setDraggedHeightPx, heightPx);
+    },
+  );
+  const positionStyle = useAnimatedStyle(() => {
+    const { left, top, width } = getBarHandle(preview.get(), bar);
+    return {
+      transform: [{ translateX: Math.round(left + width) }, { translateY: Math.round(top) }],
+    };
   });
+
+  const isDragged = draggedHeightPx !== null;
+  const screen = isDragged ? { ...storedScreen, [bar]: draggedHeightPx } : storedScreen;
+  const { hasLabel } = getBarHandle({ screen, frame }, bar);
+  return (
+    <Animated.View style={[HANDLE_STYLE, positionStyle]}>
+      <Grip screen={screen} bar={bar} hasLabel={hasLabel} />
+      {isDragged && !hasLabel && (
+        <View style={styles.readout}>
+          <View style={styles.chip(true)}>
+            <BarLabel screen={screen} bar={bar} />
+          </View>
+        </View>
+      )}
+    </Animated.View>
+  );
+}
+
+export function BarHandles(props: BarHandlesProps): ReactNode {
+  return BARS.map((bar) => <BarHandle key={bar} bar={bar} {...props} />);
 }
 
 const styles = StyleSheet.create((theme) => ({
@@ -106,5 +141,11 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.card,
   }),
   // Far enough from the grip that the dragging finger does not cover it.
-  readout: { position: "absolute", left: 96, width: 120, height: "100%", alignItems: "flex-start" },
+  readout: {
+    position: "absolute",
+    left: BAR_HANDLE.labelledWidth + 70,
+    width: 120,
+    height: "100%",
+    alignItems: "flex-start",
+  },
 }));

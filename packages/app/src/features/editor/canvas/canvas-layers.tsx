@@ -1,90 +1,117 @@
-import { getVisibleRect } from "@taptrail/core/editor/camera";
-import { toCanvasRect } from "@taptrail/core/editor/canvas-space";
-import { previewGesture } from "@taptrail/core/editor/gestures/preview";
-import { listOverlayShapes } from "@taptrail/core/editor/overlay/shapes";
-import type { ReactNode } from "react";
+import { getVisibleRect } from "@taptrail/core/camera/frame";
+import { getMarkKindsById } from "@taptrail/core/editor/overlay/mark-kind";
+import { buildOverlayShapes } from "@taptrail/core/editor/overlay/shapes";
+import type { Size } from "@taptrail/core/geometry/rect";
+import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
+import { useDerivedValue, useSharedValue } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
-import { useProjectView } from "@/data/page-scope";
+import { useShallow } from "zustand/react/shallow";
+import { useProject } from "@/data/page-scope";
 import { ScreenPicture } from "@/features/images/screen-picture";
+import { CameraLayer } from "@/ui/camera/camera-layer";
 import { Spinner } from "@/ui/icon";
 import { PlainView } from "@/ui/plain-view";
 import { RADIUS } from "@/ui/theme/tokens";
-import type { CameraView } from "../state/camera";
+import { isMeasured, type EditorView } from "../state/camera";
 import { useEditor } from "../state/editor-context";
 import { BarHandles } from "./bar-handles";
+import { HotspotLabels } from "./hotspot-labels";
 import { HotspotMarkers } from "./hotspot-markers";
 import { LAYER_STYLE } from "./layer-style";
-import { MarginNotes } from "./margin-notes";
+import { MarginNotes, ScrollThumb } from "./margin-notes";
 import { OverlayPainter } from "./overlay-painter";
-import { useSceneContent } from "./use-scene-content";
+import { Pinned, PinnedLayer } from "./pinned-layer";
+import { TimerButton } from "./timer-button";
+import type { LiveScene } from "./use-live-scene";
 
-function Picture({ frame, layout }: CameraView): ReactNode {
+const SPINNER_STYLE = {
+  width: 0,
+  height: 0,
+  alignItems: "center",
+  justifyContent: "center",
+} as const;
+
+function Picture({ frame, layout }: EditorView): ReactNode {
   const { screen } = useEditor();
   return (
-    <PlainView
-      accessible
-      role="img"
-      aria-label={`Picture of ${screen.name}`}
-      style={{ ...LAYER_STYLE, overflow: "hidden", borderRadius: RADIUS.card, ...frame }}
-    >
-      <View style={styles.pictureBackground} />
+    <View accessible role="img" aria-label={`Picture of ${screen.name}`} style={styles.picture}>
       <ScreenPicture
         image={screen}
         width={frame.width}
-        visibleRange={getVisibleRect(frame, layout)}
+        visibleRange={getVisibleRect(frame, layout.canvas)}
       />
+    </View>
+  );
+}
+
+function Overlay({ liveScene, size }: { liveScene: LiveScene; size: Size }): ReactNode {
+  const { preview, shownGesture } = liveScene;
+  const { hotspots, store } = useEditor();
+  const hoveredRect = useStore(store, (state) => state.hoveredRect);
+  const markKindsById = useProject(useShallow((view) => getMarkKindsById(view, hotspots)));
+  const marks = useSharedValue({ markKindsById, hoveredRect });
+  useEffect(() => marks.set({ markKindsById, hoveredRect }), [marks, markKindsById, hoveredRect]);
+  const shapes = useDerivedValue(() =>
+    buildOverlayShapes(
+      preview.get(),
+      marks.get().markKindsById,
+      shownGesture.get(),
+      marks.get().hoveredRect,
+    ),
+  );
+  return (
+    <PlainView aria-hidden style={LAYER_STYLE}>
+      <OverlayPainter shapes={shapes} size={size} />
     </PlainView>
   );
 }
 
-function Marks(cameraView: CameraView): ReactNode {
-  const view = useProjectView();
-  const { gesture, hoveredRect, pendingTap } = useStore(useEditor().store);
-  const scene = previewGesture({ ...useSceneContent(), ...cameraView }, gesture);
+function PendingTapSpinner(): ReactNode {
+  const { elements, store } = useEditor();
+  const pendingTap = useStore(store, (state) => state.pendingTap);
+  if (!pendingTap || elements.length > 0) return null;
+  return (
+    <Pinned point={pendingTap} style={SPINNER_STYLE}>
+      <Spinner tone="accent" />
+    </Pinned>
+  );
+}
+
+/** Everything that moves with the camera. Only the timer's button takes pointer input. */
+export function CanvasLayers({ liveScene }: { liveScene: LiveScene }): ReactNode {
+  const { camera, canEdit } = useEditor();
+  const { view } = useStore(camera.store);
+  if (!isMeasured(view)) return null;
   return (
     <>
-      <PlainView aria-hidden style={LAYER_STYLE}>
-        <OverlayPainter
-          shapes={listOverlayShapes(view, scene, gesture, hoveredRect)}
-          size={scene.layout.canvas}
-        />
+      <PlainView pointerEvents="none" style={{ position: "absolute", inset: 0 }}>
+        <CameraLayer camera={camera} view={view} pointerEvents="none">
+          <Picture {...view} />
+          <HotspotMarkers />
+        </CameraLayer>
+        <Overlay liveScene={liveScene} size={view.layout.canvas} />
+        <PinnedLayer>
+          <HotspotLabels frame={view.frame} gesture={liveScene.shownGesture} />
+          <MarginNotes {...view} />
+          <PendingTapSpinner />
+        </PinnedLayer>
+        <ScrollThumb scene={liveScene.preview} />
+        {canEdit && <BarHandles frame={view.frame} liveScene={liveScene} />}
       </PlainView>
-      <HotspotMarkers scene={scene} hoveredRect={hoveredRect} />
-      <MarginNotes scene={scene} />
-      {!scene.isReadOnly && (
-        <BarHandles scene={scene} draggedBar={gesture.name === "sizing-bar" ? gesture.bar : null} />
-      )}
-      {pendingTap && scene.elements.length === 0 && (
-        <PlainView
-          style={{
-            position: "absolute",
-            alignItems: "center",
-            justifyContent: "center",
-            ...toCanvasRect({ ...pendingTap, w: 0, h: 0 }, scene.frame),
-          }}
-        >
-          <Spinner tone="accent" />
-        </PlainView>
-      )}
+      <TimerButton canvasWidth={view.layout.canvas.width} />
     </>
   );
 }
 
-/** Everything that moves with the camera. It takes no pointer input. */
-export function CanvasLayers(): ReactNode {
-  const { view } = useStore(useEditor().camera.store);
-  if (!view) return null;
-  return (
-    <PlainView style={{ position: "absolute", inset: 0, pointerEvents: "none" }}>
-      <Picture {...view} />
-      <Marks {...view} />
-    </PlainView>
-  );
-}
-
 const styles = StyleSheet.create((theme) => ({
-  // Shows the extent of a transparent image.
-  pictureBackground: { position: "absolute", inset: 0, backgroundColor: theme.colors.field },
+  picture: {
+    position: "absolute",
+    inset: 0,
+    overflow: "hidden",
+    borderRadius: RADIUS.card,
+    // Shows the extent of a transparent image.
+    backgroundColor: theme.colors.field,
+  },
 }));

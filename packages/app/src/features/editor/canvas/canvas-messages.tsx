@@ -27,8 +27,7 @@ export function ToolHint(): ReactNode {
   const tool = useStore(store, (state) => state.tool);
   const coversPicture = useStore(
     camera.store,
-    ({ view }) =>
-      view && view.frame.top + view.frame.height > view.layout.canvas.height - HINT_HEIGHT,
+    ({ view }) => view.frame.top + view.frame.height > view.layout.canvas.height - HINT_HEIGHT,
   );
   const isUnneeded = selection.length > 0 || (coversPicture && hotspots.length > 0);
   if (tool === "draw" && isUnneeded) return null;

@@ -6,12 +6,14 @@ import { DotGrid } from "@/ui/dot-grid";
 import { CanvasLayers } from "./canvas-layers";
 import { GestureSurface } from "./gesture-surface";
 import { useCameraLayout } from "./use-camera-layout";
+import { useLiveScene } from "./use-live-scene";
 
 export function EditorCanvas({ children }: { children: ReactNode }): ReactNode {
   const canvasRef = useRef<View>(null);
   const windowHeight = useWindowDimensions().height;
   const [size, setSize] = useState<Size | null>(null);
   const [bottom, setBottom] = useState(windowHeight);
+  const liveScene = useLiveScene();
   useCameraLayout(size, Math.max(windowHeight - bottom, 0));
 
   function measureCanvas({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -26,8 +28,8 @@ export function EditorCanvas({ children }: { children: ReactNode }): ReactNode {
   return (
     <View ref={canvasRef} testID="editor-canvas" onLayout={measureCanvas} style={styles.canvas}>
       <DotGrid />
-      <GestureSurface />
-      <CanvasLayers />
+      <GestureSurface liveScene={liveScene} />
+      <CanvasLayers liveScene={liveScene} />
       {children}
     </View>
   );

@@ -1,90 +1,78 @@
 import { getScrollThumb } from "@taptrail/core/editor/canvas-controls";
-import { getCanvasCenter, toCanvasRect } from "@taptrail/core/editor/canvas-space";
-import { describeSharing, describeTimer } from "@taptrail/core/editor/descriptions";
-import { getFoldTop } from "@taptrail/core/editor/overlay/shapes";
-import { getBounds, groupIntoRows } from "@taptrail/core/geometry/rect-math";
+import { describeSharing } from "@taptrail/core/editor/descriptions";
+import { findFold } from "@taptrail/core/editor/overlay/shapes";
 import type { Scene } from "@taptrail/core/editor/scene";
 import { isShared } from "@taptrail/core/editor/sharing";
+import { getCenter } from "@taptrail/core/geometry/rect";
+import { getBounds, groupIntoRows } from "@taptrail/core/geometry/rect-math";
 import Layers from "lucide-react-native/icons/layers";
-import Timer from "lucide-react-native/icons/timer";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
+import Animated, { useAnimatedStyle, type DerivedValue } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import { useProjectView } from "@/data/page-scope";
 import { Pill } from "@/ui/pill";
-import { PlainView } from "@/ui/plain-view";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
+import type { EditorView } from "../state/camera";
+import { useEditor } from "../state/editor-context";
+import { Pinned } from "./pinned-layer";
 
 const NOTE_HEIGHT = 20;
-const SHARING_NOTE_WIDTH = 180;
+const NOTE_WIDTH = 180;
+const NOTE_GAP = 14;
+const THUMB_STYLE = { position: "absolute", right: 3, top: 0 } as const;
 
 const MemoizedPill = memo(Pill);
 
-/** What surrounds the image: notes on its timer, fold and shared rows, and the scroll thumb. */
-export function MarginNotes({ scene }: { scene: Scene }): ReactNode {
+/** The notes right of the image, on its fold and on its shared rows. */
+export function MarginNotes({ frame, layout }: EditorView): ReactNode {
   const view = useProjectView();
-  const { screen, frame, layout, hotspots } = scene;
-  const imageRight = frame.left + frame.width;
-  const isWideMargin = layout.canvas.width - imageRight >= SHARING_NOTE_WIDTH;
+  const { hotspots } = useEditor();
+  const isWideMargin = layout.canvas.width - frame.left - frame.width >= NOTE_WIDTH;
   const sharedRows = groupIntoRows(hotspots.filter((hotspot) => isShared(view, hotspot)));
-  const foldTop = getFoldTop(scene);
-  const thumb = getScrollThumb(scene);
+  const fold = findFold(layout);
 
   return (
     <>
-      {(screen.timerMs !== null || screen.isLoading) && (
-        <PlainView
+      {fold !== null && (
+        <Pinned
+          point={{ x: 1, y: fold }}
           style={{
-            position: "absolute",
-            left: frame.left,
-            top: frame.top - NOTE_HEIGHT - 4,
-            width: frame.width,
-          }}
-        >
-          <MemoizedPill
-            tone={
-              screen.timerMs !== null && view.screensById.has(screen.timerTargetId ?? "")
-                ? "accent"
-                : "danger"
-            }
-            icon={Timer}
-            label={describeTimer(view, screen)}
-          />
-        </PlainView>
-      )}
-      {foldTop !== null && (
-        <PlainView
-          style={{
-            position: "absolute",
-            left: imageRight + (isWideMargin ? 14 : 3),
-            top: foldTop - (isWideMargin ? 8 : NOTE_HEIGHT),
+            left: isWideMargin ? NOTE_GAP : 3,
+            top: isWideMargin ? -8 : -NOTE_HEIGHT,
+            width: NOTE_WIDTH,
           }}
         >
           <Text size="caption" tone="muted" numberOfLines={1} allowFontScaling={false}>
             Fold
           </Text>
-        </PlainView>
+        </Pinned>
       )}
       {isWideMargin &&
         sharedRows.map((row) => (
-          <PlainView
+          <Pinned
             key={row[0].id}
-            style={{
-              position: "absolute",
-              left: imageRight + 14,
-              top: getCanvasCenter(toCanvasRect(getBounds(row), frame)).top - NOTE_HEIGHT / 2,
-            }}
+            point={{ x: 1, y: getCenter(getBounds(row)).y }}
+            style={{ left: NOTE_GAP, top: -NOTE_HEIGHT / 2, width: NOTE_WIDTH }}
           >
             <MemoizedPill tone="shared" icon={Layers} label={describeSharing(view, row)} />
-          </PlainView>
+          </Pinned>
         ))}
-      {thumb && (
-        <PlainView style={{ position: "absolute", right: 3, top: thumb.top, height: thumb.height }}>
-          <View style={styles.thumb} />
-        </PlainView>
-      )}
     </>
+  );
+}
+
+/** Has no height while the image's whole height is in view. */
+export function ScrollThumb({ scene }: { scene: DerivedValue<Scene> }): ReactNode {
+  const positionStyle = useAnimatedStyle(() => {
+    const { top, height } = getScrollThumb(scene.get()) ?? { top: 0, height: 0 };
+    return { height, transform: [{ translateY: top }] };
+  });
+  return (
+    <Animated.View style={[THUMB_STYLE, positionStyle]}>
+      <View style={styles.thumb} />
+    </Animated.View>
   );
 }
 

@@ -1,41 +1,37 @@
-import { getScrollOvershoot, panFrame } from "@taptrail/core/editor/camera";
-import { isDrag, type PointerInput } from "@taptrail/core/editor/gestures/gesture";
-import { useEffect, useEffectEvent } from "react";
-import { useStore } from "zustand";
+import { getScrollOvershoot } from "@taptrail/core/editor/camera";
+import { isDrag } from "@taptrail/core/editor/gestures/gesture";
+import { useAnimatedReaction, useFrameCallback } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 import { useEditor } from "../state/editor-context";
+import type { SendInput } from "./use-pointer-input";
 
 /** Points scrolled per frame for each point that the pointer is outside the content area. */
 const SCROLL_RATE = 0.3;
 
 /** Scrolls while a drag is held at the canvas's edge, and keeps the drag under the pointer. */
-export function useEdgeScroll(sendInput: (input: PointerInput) => void): void {
-  const { store, camera } = useEditor();
-  const isDragging = useStore(store, (state) => isDrag(state.gesture));
+export function useEdgeScroll(sendInput: SendInput): void {
+  const { gesture, camera } = useEditor();
+  const { frame, layout, motion } = camera;
 
-  const repeatLastMove = useEffectEvent(() => {
-    const { gesture } = store.getState();
-    if (isDrag(gesture))
-      sendInput({ type: "move", pointers: [gesture.pointer], modifiers: gesture.modifiers });
-  });
+  const { setActive } = useFrameCallback(() => {
+    const drag = gesture.get();
+    if (!isDrag(drag)) return;
+    const overshoot = getScrollOvershoot(drag.pointer, frame.get(), layout.get());
+    motion.panBy({ left: -overshoot.left * SCROLL_RATE, top: -overshoot.top * SCROLL_RATE });
+  }, false);
+  useAnimatedReaction(
+    () => isDrag(gesture.get()),
+    (isDragging, wasDragging) => {
+      if (isDragging !== wasDragging) scheduleOnRN(setActive, isDragging);
+    },
+  );
 
-  useEffect(() => {
-    if (!isDragging) return undefined;
-    let requestId = requestAnimationFrame(scrollTowardsPointer);
-
-    function scrollTowardsPointer(): void {
-      const { gesture } = store.getState();
-      requestId = requestAnimationFrame(scrollTowardsPointer);
-      if (!isDrag(gesture)) return;
-      camera.moveTo(({ frame, layout }) => {
-        const overshoot = getScrollOvershoot(gesture.pointer, frame, layout);
-        return panFrame(frame, -overshoot.left * SCROLL_RATE, -overshoot.top * SCROLL_RATE);
-      });
-    }
-
-    const unsubscribe = camera.store.subscribe(() => repeatLastMove());
-    return () => {
-      cancelAnimationFrame(requestId);
-      unsubscribe();
-    };
-  }, [isDragging, store, camera]);
+  useAnimatedReaction(
+    () => frame.get(),
+    () => {
+      const drag = gesture.get();
+      if (isDrag(drag))
+        sendInput({ type: "move", pointers: [drag.pointer], modifiers: drag.modifiers });
+    },
+  );
 }

@@ -1,11 +1,13 @@
-import type { CanvasPoint } from "@taptrail/core/editor/canvas-space";
+import type { CanvasPoint } from "@taptrail/core/geometry/canvas-space";
+import { IDLE } from "@taptrail/core/editor/gestures/gesture";
 import { describeHover } from "@taptrail/core/editor/gestures/hover";
 import { findHotspotAt } from "@taptrail/core/editor/press-target";
-import { includesId, NO_MODIFIERS, type Modifiers } from "@taptrail/core/editor/scene";
-import { useEffect, useEffectEvent, useRef, type RefObject } from "react";
+import { includesId, NO_MODIFIERS, type Modifiers, type Scene } from "@taptrail/core/editor/scene";
+import { useEffect, useEffectEvent, type RefObject } from "react";
 import type { View } from "react-native";
+import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { useEditor } from "../state/editor-context";
-import { useSceneContent } from "./use-scene-content";
+import type { LiveScene } from "./use-live-scene";
 
 const MIDDLE_BUTTON_MASK = 4;
 
@@ -14,26 +16,26 @@ function getPointer(event: MouseEvent): CanvasPoint {
 }
 
 /** Adds the cursor, the hover outline and the context menu. Returns the held modifiers. */
-export function useMouse(surfaceRef: RefObject<View | null>): () => Modifiers {
-  const { store, camera } = useEditor();
-  const content = useSceneContent();
-  const modifiersRef = useRef(NO_MODIFIERS);
+export function useMouse(
+  surfaceRef: RefObject<View | null>,
+  { content }: LiveScene,
+): SharedValue<Modifiers> {
+  const { selection, store, camera, gesture } = useEditor();
+  const modifiers = useSharedValue(NO_MODIFIERS);
+  const getScene = (): Scene => ({ ...content.get(), ...camera.motion.getView() });
 
   const showHover = useEffectEvent((surface: HTMLElement, pointer: CanvasPoint | null) => {
-    const { view } = camera.store.getState();
-    if (!view || !pointer) return store.setState({ hoveredRect: null });
-    const scene = { ...content, ...view };
-    const hover = describeHover(store.getState().gesture, pointer, modifiersRef.current, scene);
-    surface.style.cursor = hover.cursor;
-    store.setState({ hoveredRect: hover.hoveredRect });
+    const hover = pointer && describeHover(gesture.get(), pointer, modifiers.get(), getScene());
+    if (hover) surface.style.cursor = hover.cursor;
+    // A gesture leaves the store alone, so that it renders nothing.
+    if (gesture.get().name === "idle") store.setState({ hoveredRect: hover?.hoveredRect ?? null });
   });
 
   const openContextMenu = useEffectEvent((event: MouseEvent) => {
-    const { view } = camera.store.getState();
-    const hotspot = view && findHotspotAt({ ...content, ...view }, getPointer(event));
+    const hotspot = findHotspotAt(getScene(), getPointer(event));
     if (!hotspot) store.selectHotspots([]);
-    else if (!includesId(content.selection, hotspot.id)) store.selectHotspots([hotspot.id]);
-    store.cancelGesture();
+    else if (!includesId(selection, hotspot.id)) store.selectHotspots([hotspot.id]);
+    gesture.set(IDLE);
     store.setState({
       contextMenuAnchor: { x: event.clientX, y: event.clientY, width: 0, height: 0 },
     });
@@ -49,12 +51,12 @@ export function useMouse(surfaceRef: RefObject<View | null>): () => Modifiers {
     function trackPointer(event: PointerEvent): void {
       const isHovering = event.pointerType !== "touch" && event.type !== "pointerleave";
       mousePointer = isHovering ? getPointer(event) : null;
-      modifiersRef.current = {
+      modifiers.set({
         shift: event.shiftKey,
         alt: event.altKey,
         mod: event.ctrlKey || event.metaKey,
         pan: isSpaceDown || (event.buttons & MIDDLE_BUTTON_MASK) !== 0,
-      };
+      });
       refreshHover();
     }
 
@@ -63,7 +65,7 @@ export function useMouse(surfaceRef: RefObject<View | null>): () => Modifiers {
       if (event.key === "Tab") mousePointer = null;
       if (event.key !== " " || event.target instanceof HTMLInputElement) return;
       isSpaceDown = event.type === "keydown" && mousePointer !== null;
-      modifiersRef.current = { ...modifiersRef.current, pan: isSpaceDown };
+      modifiers.set({ ...modifiers.get(), pan: isSpaceDown });
       refreshHover();
       if (!mousePointer) return;
       event.preventDefault();
@@ -85,7 +87,7 @@ export function useMouse(surfaceRef: RefObject<View | null>): () => Modifiers {
     );
     controller.signal.addEventListener("abort", camera.store.subscribe(refreshHover));
     return () => controller.abort();
-  }, [surfaceRef, camera]);
+  }, [surfaceRef, camera, modifiers]);
 
-  return () => modifiersRef.current;
+  return modifiers;
 }

@@ -1,23 +1,36 @@
 import { advanceGesture } from "@taptrail/core/editor/gestures/advance-gesture";
-import type { GestureOutcome, PointerInput } from "@taptrail/core/editor/gestures/gesture";
+import {
+  isDrag,
+  type GestureOutcome,
+  type PointerInput,
+} from "@taptrail/core/editor/gestures/gesture";
+import { hasNewGuide } from "@taptrail/core/editor/gestures/preview";
+import { scheduleOnRN } from "react-native-worklets";
+import { playHaptic } from "@/platform/haptics";
+import { useIsCompact } from "@/ui/density";
 import { useEditor } from "../state/editor-context";
 import { useEditorEdits } from "../state/use-editor-edits";
-import { useSceneContent } from "./use-scene-content";
+import type { LiveScene } from "./use-live-scene";
 import { useTapToFit } from "./use-tap-to-fit";
 
-/** Returns a function that feeds the gesture state machine and carries out its outcomes. */
-export function usePointerInput(): (input: PointerInput) => void {
-  const { store, camera } = useEditor();
-  const content = useSceneContent();
+export type SendInput = (input: PointerInput) => void;
+
+type EditorOutcome = Exclude<GestureOutcome, { type: "move-camera" }>;
+
+/** Returns a worklet that feeds the gesture state machine. React hears only of a finished gesture. */
+export function usePointerInput({ content, releasedDrag }: LiveScene): SendInput {
+  const { store, camera, gesture } = useEditor();
+  const { motion } = camera;
+  const isCompact = useIsCompact();
   const edits = useEditorEdits();
   const fitElement = useTapToFit();
 
-  function runOutcome(outcome: GestureOutcome): void {
+  function runOutcome(outcome: EditorOutcome): void {
     switch (outcome.type) {
       case "select":
         return store.selectHotspots(outcome.ids);
       case "fit-element": {
-        const closesSheet = store.getState().sheetHeight > 0 && content.selection.length === 0;
+        const closesSheet = isCompact && store.getState().isInspectorOpen;
         return closesSheet ? store.selectHotspots([]) : void fitElement(outcome.point);
       }
       case "create-hotspot":
@@ -30,17 +43,26 @@ export function usePointerInput(): (input: PointerInput) => void {
         return edits.updateScreen({ [outcome.bar]: outcome.heightPx });
       case "open-bar-settings":
         return store.openInspector("screen");
-      case "move-camera":
-        return camera.moveTo(() => outcome.frame);
     }
   }
 
+  function finishGesture(outcome: EditorOutcome): void {
+    runOutcome(outcome);
+    store.setState(({ outcomeCount }) => ({ outcomeCount: outcomeCount + 1 }));
+  }
+
   return (input) => {
-    const { view } = camera.store.getState();
-    if (!view) return;
-    const scene = { ...content, ...view };
-    const { gesture, outcome } = advanceGesture(store.getState().gesture, input, scene);
-    store.setState({ gesture });
-    if (outcome) runOutcome(outcome);
+    "worklet";
+    const previous = gesture.get();
+    const step = advanceGesture(previous, input, { ...content.get(), ...motion.getView() });
+    const { outcome } = step;
+    if (outcome?.type === "move-camera") {
+      motion.moveTo(outcome.frame);
+    } else if (outcome) {
+      if (isDrag(previous)) releasedDrag.set({ ...previous, guides: [] });
+      scheduleOnRN(finishGesture, outcome);
+    }
+    gesture.set(step.gesture);
+    if (hasNewGuide(previous, step.gesture)) scheduleOnRN(playHaptic, "tick");
   };
 }

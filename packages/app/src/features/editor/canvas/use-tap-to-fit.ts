@@ -1,11 +1,12 @@
 import { findElementAt } from "@taptrail/core/editor/elements";
 import type { Point } from "@taptrail/core/geometry/rect";
+import { playHaptic } from "@/platform/haptics";
 import { showToast } from "@/ui/overlays/toast";
 import { getErrorMessage } from "@/ui/error-message";
 import { useEditor } from "../state/editor-context";
 import { useEditorEdits } from "../state/use-editor-edits";
 
-const DRAW_ADVICE = "You can still drag to draw a hotspot.";
+const FALLBACK_HINT = "You can still drag to draw a hotspot.";
 
 /** Returns a function that fits a hotspot to the element at a point, once the elements have loaded. */
 export function useTapToFit(): (point: Point) => Promise<void> {
@@ -14,13 +15,15 @@ export function useTapToFit(): (point: Point) => Promise<void> {
 
   return async (point) => {
     if (screen.placeholder === null)
-      return showToast(`Tap to fit works once the image has uploaded. ${DRAW_ADVICE}`);
+      return showToast(`Tap to fit works once the image has uploaded. ${FALLBACK_HINT}`);
     store.setState({ pendingTap: point });
     try {
       const element = findElementAt(await loadElements(), point);
-      if (element && store.getState().pendingTap === point) createHotspot(element);
+      if (!element || store.getState().pendingTap !== point) return;
+      createHotspot(element);
+      playHaptic("confirm");
     } catch (error) {
-      showToast(`${getErrorMessage(error)} ${DRAW_ADVICE}`);
+      showToast(`${getErrorMessage(error)} ${FALLBACK_HINT}`);
     } finally {
       if (store.getState().pendingTap === point) store.setState({ pendingTap: null });
     }

@@ -27,8 +27,7 @@ export function useHotspotCommands(): Record<CommandName, Command> {
   const isDisabled = selection.length === 0;
 
   function addHotspot(): void {
-    const cameraView = camera.store.getState().view;
-    if (cameraView) createHotspot(createDefaultRect(cameraView.frame, cameraView.layout));
+    createHotspot(createDefaultRect(camera.frame.get(), camera.layout.get()));
   }
 
   function deleteSelection(): void {

@@ -1,3 +1,4 @@
+import { IDLE } from "@taptrail/core/editor/gestures/gesture";
 import { listIds } from "@taptrail/core/editor/scene";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import SquareDashedMousePointer from "lucide-react-native/icons/square-dashed-mouse-pointer";
@@ -6,7 +7,7 @@ import type { Command } from "@/ui/command";
 import { useEditor } from "../state/editor-context";
 
 export function useSelectionCommands(): Record<"selectAll" | "selectMore" | "deselect", Command> {
-  const { hotspots, store } = useEditor();
+  const { hotspots, store, gesture } = useEditor();
   return {
     selectAll: {
       id: "select-all-hotspots",
@@ -29,8 +30,7 @@ export function useSelectionCommands(): Record<"selectAll" | "selectMore" | "des
       icon: X,
       shortcuts: ["escape"],
       isKeyboardOnly: true,
-      run: () =>
-        store.getState().gesture.name === "idle" ? store.selectHotspots([]) : store.cancelGesture(),
+      run: () => (gesture.get().name === "idle" ? store.selectHotspots([]) : gesture.set(IDLE)),
     },
   };
 }

@@ -1,4 +1,6 @@
-import { getContentArea, getZoom } from "@taptrail/core/editor/camera";
+import { zoomFrame } from "@taptrail/core/camera/frame";
+import { getCameraLimits, getContentArea, getZoom } from "@taptrail/core/editor/camera";
+import { getCanvasCenter } from "@taptrail/core/geometry/canvas-space";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import type { Command } from "@/ui/command";
 import { listZoomCommands } from "@/ui/zoom-controls";
@@ -16,15 +18,17 @@ export function useViewCommands(): ViewCommands {
   const { camera } = useEditor();
 
   function zoomToDeviceSize(): void {
-    const { view } = camera.store.getState();
-    camera.stopAnimation();
-    if (view) camera.zoomBy(1 / getZoom(view.frame, view.layout));
+    camera.animateTo(({ frame, layout }) => {
+      "worklet";
+      const limits = getCameraLimits(layout);
+      return zoomFrame(frame, 1 / getZoom(frame, layout), getCanvasCenter(limits.area), limits);
+    });
   }
 
   function scrollPage(shortcut?: string): void {
-    const { view } = camera.store.getState();
+    const { height } = getContentArea(camera.store.getState().view.layout);
     const direction = shortcut === "pageup" ? 1 : -1;
-    if (view) camera.panBy(0, direction * PAGE_FRACTION * getContentArea(view.layout).height);
+    camera.panBy({ left: 0, top: direction * PAGE_FRACTION * height });
   }
 
   return {

@@ -21,7 +21,7 @@ export function EditorDock(): ReactNode {
   const { redo } = useHistoryCommands();
   const menuCommands = useScreenMenu();
   const isPanning = useStore(store, (state) => state.tool === "pan");
-  const isZoomed = useStore(camera.store, ({ view }) => view && !isFitted(view.frame, view.layout));
+  const isZoomed = useStore(camera.store, ({ view }) => !isFitted(view.frame, view.layout));
   return (
     <Row fill gap={0} style={styles.dock}>
       <Row fill gap={0}>

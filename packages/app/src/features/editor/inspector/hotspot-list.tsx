@@ -1,6 +1,6 @@
 import { getHotspotTargetName } from "@taptrail/core/documents/project-view";
 import { describeHotspotOptions } from "@taptrail/core/editor/descriptions";
-import { getMarkKind } from "@taptrail/core/editor/overlay/shapes";
+import { getMarkKind } from "@taptrail/core/editor/overlay/mark-kind";
 import { formatCount } from "@taptrail/core/text/format";
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import ArrowRight from "lucide-react-native/icons/arrow-right";

@@ -1,14 +1,15 @@
 import { sortInReadingOrder } from "@taptrail/core/geometry/rect-math";
+import { IDLE, type Gesture } from "@taptrail/core/editor/gestures/gesture";
 import { listIds } from "@taptrail/core/editor/scene";
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { createContext, useLayoutEffect, useState, type ReactNode } from "react";
-import { useReducedMotion } from "react-native-reanimated";
+import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { usePermission, useProject } from "@/data/page-scope";
 import { useRequiredContext } from "@/data/required-context";
-import { createCamera, type Camera } from "./camera";
+import { useEditorCamera, type EditorCamera } from "./camera";
 import { createEditorStore, type EditorStore } from "./editor-store";
 import { useElements, type ScreenElements } from "./use-elements";
 
@@ -21,7 +22,9 @@ interface Editor extends ScreenElements {
   selectionKey: string;
   canEdit: boolean;
   store: EditorStore;
-  camera: Camera;
+  camera: EditorCamera;
+  /** The state of the gesture state machine, which runs on the UI thread. */
+  gesture: SharedValue<Gesture>;
 }
 
 const EditorContext = createContext<Editor | null>(null);
@@ -37,16 +40,16 @@ interface EditorProviderProps {
   children: ReactNode;
 }
 
-/** The gesture and the camera stay in their stores, so a drag renders only the canvas. */
+/** The gesture and the camera stay in shared values, so a drag renders nothing. */
 export function EditorProvider({
   screen,
   initialHotspotId,
   children,
 }: EditorProviderProps): ReactNode {
-  const isMotionReduced = useReducedMotion();
   const isTimed = screen.isLoading || screen.timerMs !== null;
   const [store] = useState(() => createEditorStore(isTimed ? "screen" : "hotspot"));
-  const [camera] = useState(() => createCamera(isMotionReduced));
+  const camera = useEditorCamera(screen);
+  const gesture = useSharedValue(IDLE);
   const selectedIds = useStore(store, (state) => state.selectedIds);
   const hotspots = sortInReadingOrder(
     useProject(useShallow((view) => view.hotspotsByScreenId.get(screen.id) ?? [])),
@@ -54,9 +57,9 @@ export function EditorProvider({
   const selection = hotspots.filter((hotspot) => selectedIds.includes(hotspot.id));
 
   useLayoutEffect(() => {
-    store.cancelGesture();
+    gesture.set(IDLE);
     store.selectHotspots(initialHotspotId ? [initialHotspotId] : []);
-  }, [store, screen.id, initialHotspotId]);
+  }, [store, gesture, screen.id, initialHotspotId]);
 
   const editor: Editor = {
     ...useElements(screen),
@@ -67,6 +70,7 @@ export function EditorProvider({
     canEdit: usePermission("content.write"),
     store,
     camera,
+    gesture,
   };
   return <EditorContext value={editor}>{children}</EditorContext>;
 }

@@ -1,4 +1,3 @@
-import { IDLE, type Gesture } from "@taptrail/core/editor/gestures/gesture";
 import type { Tool } from "@taptrail/core/editor/scene";
 import type { Point } from "@taptrail/core/geometry/rect";
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
@@ -12,7 +11,8 @@ type DialogName = "share-hotspots" | "apply-bars" | "link-screen" | "go-to-scree
 interface EditorState {
   /** Can hold ids of deleted hotspots, so that an undo brings them back selected. */
   selectedIds: readonly string[];
-  gesture: Gesture;
+  /** The number of gesture outcomes that have been carried out. */
+  outcomeCount: number;
   /** The hotspot or the element under the mouse. */
   hoveredRect: Rect | null;
   /** A tap that waits for the image's elements. A later tap or selection supersedes it. */
@@ -21,7 +21,9 @@ interface EditorState {
   tab: InspectorTab;
   /** Whether the compact layout shows the inspector's tabs in a sheet. */
   isInspectorOpen: boolean;
-  /** The height of the compact layout's open sheet, or 0. */
+  /** Whether the inspector was opened for the timer's fields. */
+  isTimerRequested: boolean;
+  /** The height that a bottom sheet covers, or 0. */
   sheetHeight: number;
   dialog: DialogName | null;
   contextMenuAnchor: LayoutRectangle | null;
@@ -31,18 +33,19 @@ export interface EditorStore extends StoreApi<EditorState> {
   selectHotspots(ids: readonly string[]): void;
   openInspector(tab: InspectorTab): void;
   setDialog(dialog: DialogName | null): void;
-  cancelGesture(): void;
+  openTimerFields(): void;
 }
 
 export function createEditorStore(initialTab: InspectorTab): EditorStore {
   const store = createStore<EditorState>(() => ({
     selectedIds: [],
-    gesture: IDLE,
+    outcomeCount: 0,
     hoveredRect: null,
     pendingTap: null,
     tool: "draw",
     tab: initialTab,
     isInspectorOpen: false,
+    isTimerRequested: false,
     sheetHeight: 0,
     dialog: null,
     contextMenuAnchor: null,
@@ -55,12 +58,20 @@ export function createEditorStore(initialTab: InspectorTab): EditorStore {
         hoveredRect: null,
         pendingTap: null,
         isInspectorOpen: false,
+        isTimerRequested: false,
         dialog: null,
         tab: selectedIds.length > 0 ? "hotspot" : tab,
         tool: selectedIds.length === 0 && tool === "select" ? "draw" : tool,
       })),
-    openInspector: (tab) => store.setState({ tab, isInspectorOpen: true, selectedIds: [] }),
+    openInspector: (tab) =>
+      store.setState({ tab, isInspectorOpen: true, isTimerRequested: false, selectedIds: [] }),
     setDialog: (dialog) => store.setState({ dialog }),
-    cancelGesture: () => store.setState({ gesture: IDLE }),
+    openTimerFields: () =>
+      store.setState({
+        tab: "screen",
+        isInspectorOpen: true,
+        isTimerRequested: true,
+        selectedIds: [],
+      }),
   };
 }

@@ -1,5 +1,7 @@
+"worklet";
+
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import type { Point } from "../geometry/rect";
+import type { Point } from "./rect";
 
 /** Points from the canvas's top-left corner. `Point` and `Rect` are fractions of the image. */
 export interface CanvasPoint {

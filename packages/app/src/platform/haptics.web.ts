@@ -1,0 +1,1 @@
+export function playHaptic(_name: "tick" | "confirm" | "lift"): void {}
