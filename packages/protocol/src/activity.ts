@@ -19,6 +19,8 @@ const verbSchema = z.enum([
   "session-deleted",
   // Endpoints, with the project as the object.
   "imported",
+  // Screens, with the project as the object.
+  "version-restored",
   // A membership.
   "invited",
   "withdrawn",
@@ -60,6 +62,8 @@ const detailsSchema = z
     previousName: z.string(),
     role: roleSchema,
     endpointCount: z.int(),
+    /** The version that was saved before the event. Absent once that version is gone. */
+    versionId: idSchema,
     conflict: conflictSchema,
   })
   .partial();

@@ -209,3 +209,32 @@ describe("a restore", () => {
     expect(Object.keys(change.rows)).toEqual(["project", "screen", "hotspot"]);
   });
 });
+
+describe("activity", () => {
+  async function readLatestEvent() {
+    return (await admin.request("GET", `/orgs/${admin.orgId}/activity`)).body.items[0];
+  }
+
+  test("links an update of images to the version from before it", async () => {
+    const { projectId, replaceImage } = await createLinkedProject();
+    await replaceImage();
+    const [version] = await listVersions(admin, projectId);
+    expect((await readLatestEvent()).details).toEqual({ versionId: version.id });
+  });
+
+  test("drops its link to a deleted version", async () => {
+    const { projectId, replaceImage } = await createLinkedProject();
+    await replaceImage();
+    const [version] = await listVersions(admin, projectId);
+    await admin.request("DELETE", `/versions/${version.id}`);
+    expect((await readLatestEvent()).details).toEqual({});
+  });
+
+  test("reports a restore, and not the edits that make it up", async () => {
+    const { projectId } = await createLinkedProject();
+    const { id } = await saveVersion(admin, projectId);
+    await sendEdits(admin, projectId, [buildScreen(projectId)]);
+    await admin.request("POST", `/versions/${id}/restore`);
+    expect(await readLatestEvent()).toMatchObject({ verb: "version-restored" });
+  });
+});

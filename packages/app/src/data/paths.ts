@@ -14,6 +14,12 @@ export const paths = {
     `/project/${projectId}/screen/${screenId}${hotspotId ? `?hotspot=${hotspotId}` : ""}`,
   play: (projectId: string, screenId?: string): string =>
     `/project/${projectId}/play${screenId ? `?from=${screenId}` : ""}`,
+  playVersion: (projectId: string, versionId: string): string =>
+    `/project/${projectId}/play?version=${versionId}`,
+  history: (projectId: string): string => `/project/${projectId}/history`,
+  /** With no `versionId`, compares the version from before the user's latest update. */
+  compare: (projectId: string, versionId?: string): string =>
+    `/project/${projectId}/compare${versionId ? `?from=${versionId}` : ""}`,
   flowMap: (projectId: string): string => `/project/${projectId}/flow`,
   tests: (projectId: string): string => `/project/${projectId}/tests`,
   test: (projectId: string, testId: string): string => `/project/${projectId}/tests/${testId}`,

@@ -3,13 +3,15 @@ import type { Scope } from "@taptrail/protocol/changes";
 import type { Edit } from "@taptrail/protocol/edits";
 import { isRefusal, type ApiError } from "@taptrail/protocol/errors";
 import { useCallback } from "react";
-import { showErrorToast, showToast } from "@/ui/overlays/toast";
+import { showErrorToast, showToast, type ToastAction } from "@/ui/overlays/toast";
 import { useClient } from "./account";
 import { useProjectScope } from "./page-scope";
 
 interface ApplyOptions {
   /** Shows this message in a toast that offers Undo. */
   undoMessage?: string;
+  /** Offered in that toast, before Undo. */
+  toastAction?: ToastAction;
   /** Receives a rule's refusal in place of the error toast, to show it beside a field. */
   onRefused?(error: ApiError): void;
 }
@@ -31,12 +33,12 @@ export function runRevert(revert: () => RevertResult): void {
 export function useApplyScopedEdits(): (scope: Scope, ...args: Parameters<ApplyEdits>) => boolean {
   const { history } = useClient();
   return useCallback(
-    (scope, edits, { undoMessage, onRefused = showErrorToast } = {}) => {
+    (scope, edits, { undoMessage, toastAction, onRefused = showErrorToast } = {}) => {
       if (edits.length === 0) return true;
       try {
         const step = history.applyEdits(scope, edits);
         if (undoMessage)
-          showToast(undoMessage, {
+          showToast(undoMessage, toastAction, {
             label: "Undo",
             run: () => runRevert(() => history.undo(scope, step)),
           });

@@ -17,7 +17,11 @@ import { Page } from "./page";
 import { PROJECT_TAB_NAMES, PROJECT_TABS, type ProjectTabName } from "./project-tabs";
 import { useIsNarrow } from "./use-is-narrow";
 
-const TAB_OPTIONS = PROJECT_TAB_NAMES.map((value) => ({ value, label: PROJECT_TABS[value].label }));
+// A phone has room for four tabs, and opens History from the menu.
+const TAB_OPTIONS = PROJECT_TAB_NAMES.filter((name) => name !== "history").map((value) => ({
+  value,
+  label: PROJECT_TABS[value].label,
+}));
 
 interface ProjectPageProps {
   tab: ProjectTabName;
@@ -113,7 +117,7 @@ function ProjectFrame({
   );
 }
 
-/** The frame of a project's four tabs. */
+/** The frame of a project's tabs. */
 export function ProjectPage(props: ProjectPageProps): ReactNode {
   const { ProjectCommands } = useRequiredContext(ProjectPartsContext, "DeferredPage");
   return (

@@ -3,11 +3,12 @@ import type { ProjectView } from "@taptrail/core/documents/project-view";
 import type { LucideIcon } from "lucide-react-native";
 import Braces from "lucide-react-native/icons/braces";
 import FlaskConical from "lucide-react-native/icons/flask-conical";
+import History from "lucide-react-native/icons/history";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Workflow from "lucide-react-native/icons/workflow";
 import { paths } from "@/data/paths";
 
-export const PROJECT_TAB_NAMES = ["screens", "flow", "tests", "api"] as const;
+export const PROJECT_TAB_NAMES = ["screens", "flow", "tests", "api", "history"] as const;
 
 export type ProjectTabName = (typeof PROJECT_TAB_NAMES)[number];
 
@@ -38,6 +39,7 @@ export const PROJECT_TABS: Record<ProjectTabName, ProjectTab> = {
     getHref: paths.apiDocs,
     countItems: (view) => listLiveRows(view.tables.endpoint).length,
   },
+  history: { label: "History", icon: History, getHref: paths.history },
 };
 
 /** The tab that the page at `pathname` belongs to. */

@@ -9,6 +9,8 @@ import { PreviewPage } from "@/features/tester/preview-page";
 import { TesterPage } from "@/features/tester/tester-page";
 import { TestPage } from "@/features/tests/test-page";
 import { TestsPage } from "@/features/tests/tests-page";
+import { ComparePage } from "@/features/versions/compare/compare-page";
+import { HistoryPage } from "@/features/versions/history-page";
 import { ProjectPartsContext } from "@/layout/frame-parts";
 import { ProjectCommands } from "./project-commands";
 
@@ -18,8 +20,10 @@ import { ProjectCommands } from "./project-commands";
  */
 const DEFERRED_PAGES = {
   ApiDocsPage,
+  ComparePage,
   EditorPage,
   FlowMapPage,
+  HistoryPage,
   PlayPage,
   ScreensPage,
   ReplayPage,

@@ -10,7 +10,10 @@ import { ExportSheet } from "@/features/export/export-sheet";
 import { RecentlyDeletedSheet } from "@/features/project/sheets/recently-deleted-sheet";
 import { useProjectCommands } from "@/features/projects/use-project-commands";
 import { ShareSheet } from "@/features/share/share-sheet";
+import { useSaveVersionCommand } from "@/features/versions/use-version-commands";
 import type { ProjectCommandSet, ProjectCommandsProps } from "@/layout/frame-parts";
+import { PROJECT_TABS } from "@/layout/project-tabs";
+import { useIsCompact } from "@/ui/density";
 
 /** Gives `children` the commands of the open project, and shows the sheet that one of them opens. */
 export function ProjectCommands({ children }: ProjectCommandsProps): ReactNode {
@@ -21,12 +24,21 @@ export function ProjectCommands({ children }: ProjectCommandsProps): ReactNode {
   const canEdit = usePermission("content.write");
   const canShare = usePermission("share-links.manage");
   const canExport = usePermission("project.export");
+  const isCompact = useIsCompact();
+  const saveVersionCommand = useSaveVersionCommand();
   const isEmpty = screens.length === 0;
   const itemCommands = useProjectCommands(project, () =>
     router.dismissTo(paths.projects(project.orgId)),
   );
   const commands: ProjectCommandSet = {
     menuCommands: [
+      isCompact && {
+        id: "open-history",
+        label: "History",
+        icon: PROJECT_TABS.history.icon,
+        run: () => router.push(paths.history(project.id)),
+      },
+      !isCompact && saveVersionCommand,
       canEdit && {
         id: "recently-deleted-in-project",
         label: "Recently deleted",

@@ -1,24 +1,11 @@
 import type { ActivityEvent } from "@taptrail/protocol/activity";
-import { countCalendarDays } from "../text/format";
+import { countCalendarDays, formatDay } from "../text/format";
 
 export interface FeedRow {
   event: ActivityEvent;
   /** Set on the first row of each day. */
   dayLabel?: string;
   isLastOfDay: boolean;
-}
-
-function formatDay(time: number, now: number): string {
-  const dayCount = countCalendarDays(time, now);
-  if (dayCount === 0) return "Today";
-  if (dayCount === 1) return "Yesterday";
-  const date = new Date(time);
-  const isThisYear = date.getFullYear() === new Date(now).getFullYear();
-  return date.toLocaleDateString("en-GB", {
-    day: "numeric",
-    month: "long",
-    ...(isThisYear ? { weekday: "long" } : { year: "numeric" }),
-  });
 }
 
 function isSameDay(event: ActivityEvent, other: ActivityEvent | undefined): boolean {

@@ -1,6 +1,6 @@
 import type { ActivityEvent, ActivityObjectType, ActivityVerb } from "@taptrail/protocol/activity";
 import { ROLE_TEXT } from "../accounts/role-text";
-import { formatCount } from "../text/format";
+import { formatCount, joinWords } from "../text/format";
 import { describeConflict } from "./conflict-text";
 import { listFieldLabels } from "./field-labels";
 
@@ -38,11 +38,6 @@ function nameMember({ objectName }: ActivityEvent): SentencePart {
 
 function nameRole({ details }: ActivityEvent): string {
   return details.role ? ROLE_TEXT[details.role].phrase : "a member";
-}
-
-/** "a", "a and b", "a, b and c". */
-function joinWords(words: string[]): string {
-  return [words.slice(0, -1).join(", "), ...words.slice(-1)].filter(Boolean).join(" and ");
 }
 
 function describeAction(
@@ -104,6 +99,9 @@ const PREDICATES: Record<ActivityVerb, (event: ActivityEvent) => ActivitySentenc
   updated: describeUpdate,
   deleted: (event) => describeAction(event, "deleted", "from"),
   restored: (event) => describeAction(event, "restored"),
+  "version-restored": ({ project }) => ({
+    parts: ["restored from a version of", project ? { name: project.name } : "a project"],
+  }),
   conflict: describeOverwrite,
   revoked: (event) => describeAction(event, "revoked"),
   "password-set": (event) => describeAction(event, "set a password on"),

@@ -3,5 +3,8 @@ export const MARK_COLORS = {
   hotspot: "#2f7bff",
   shared: "#7c3aed",
   unlinked: "#dc2626",
+  needsCheck: "#d97706",
+  added: "#16a34a",
+  removed: "#dc2626",
   halo: "#ffffff",
 } as const;

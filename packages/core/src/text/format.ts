@@ -13,6 +13,11 @@ export function formatBytes(byteCount: number): string {
   return `${(Math.ceil((10 * byteCount) / unitBytes) / 10).toLocaleString("en")} ${unit}`;
 }
 
+/** "a", "a and b", "a, b and c". */
+export function joinWords(words: string[]): string {
+  return [words.slice(0, -1).join(", "), ...words.slice(-1)].filter(Boolean).join(" and ");
+}
+
 /** "1.5 s". */
 export function formatSeconds(durationMs: number): string {
   return `${durationMs / 1000} s`;
@@ -28,6 +33,25 @@ export function formatPercent(fraction: number): string {
 export function countCalendarDays(time: number, now: number): number {
   const getMidnight = (value: number): number => new Date(value).setHours(0, 0, 0, 0);
   return Math.round((getMidnight(now) - getMidnight(time)) / DAY_MS);
+}
+
+/** "Today", "Yesterday", and then a date. */
+export function formatDay(time: number, now: number): string {
+  const dayCount = countCalendarDays(time, now);
+  if (dayCount === 0) return "Today";
+  if (dayCount === 1) return "Yesterday";
+  const date = new Date(time);
+  const isThisYear = date.getFullYear() === new Date(now).getFullYear();
+  return date.toLocaleDateString("en-GB", {
+    day: "numeric",
+    month: "long",
+    ...(isThisYear ? { weekday: "long" } : { year: "numeric" }),
+  });
+}
+
+/** "14:02". */
+export function formatTime(time: number): string {
+  return new Date(time).toLocaleTimeString("en-GB", { hour: "2-digit", minute: "2-digit" });
 }
 
 /** "just now", "2 min ago", "3 h ago", "yesterday", "4 days ago", and then a date. */

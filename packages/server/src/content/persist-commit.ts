@@ -9,6 +9,7 @@ import { recordActivity, type ActivityEntry } from "../activity/record-activity"
 import type { Transaction } from "../database/connection";
 import { orgs } from "../orgs/tables";
 import { saveAutomaticVersion } from "../versions/save-version";
+import { linkActivityToVersion } from "../versions/version-activity";
 import type { Author } from "./author";
 import { appendChange } from "./change-log";
 import { stampFields } from "./field-stamps";
@@ -84,7 +85,13 @@ export async function persistCommit(
       document,
       commit,
     });
-    const entries = plan.activity ?? describeCommit(commit, edits, conflicts);
+    const entries =
+      plan.activity ??
+      linkActivityToVersion(
+        describeCommit(commit, edits, conflicts),
+        document.scope.id,
+        savedVersion,
+      );
     await recordActivity(transaction, { orgId, actorId: author.userId, at: timestamp }, entries);
   }
   return { ...commit, hasSavedVersion: savedVersion !== null };

@@ -4,7 +4,7 @@ import { createSnapshotView } from "@taptrail/core/versions/snapshot";
 import { ApiError } from "@taptrail/protocol/errors";
 import type { SocketEvent } from "@taptrail/protocol/socket-events";
 import { getVersionsQueryKey, VERSION_LIMITS } from "@taptrail/protocol/versions";
-import { and, desc, eq, isNotNull, isNull, lt, ne } from "drizzle-orm";
+import { and, desc, eq, isNotNull, isNull, lt, ne, type SQL } from "drizzle-orm";
 import { findDocumentHead } from "../content/document-head";
 import { projects } from "../content/tables";
 import { getTimestamp, type ServerContext } from "../context";
@@ -13,6 +13,7 @@ import { pruneSnapshots } from "../snapshots/prune-snapshots";
 import { saveVersion } from "./save-version";
 import { versions } from "./tables";
 import { readVersionSnapshot, type OwnedVersion } from "./version-access";
+import { unlinkActivityFromVersions } from "./version-activity";
 
 const AUTOMATIC_VERSION_LIFETIME_MS = VERSION_LIMITS.automaticDays * 24 * 60 * 60 * 1000;
 
@@ -107,11 +108,24 @@ export function nameVersion(
   });
 }
 
-export function deleteVersion(context: ServerContext, version: OwnedVersion): Promise<void> {
-  return changeVersions(context, version, async (transaction) => {
-    await transaction.delete(versions).where(eq(versions.id, version.id));
-    await pruneSnapshots(transaction, version.projectId);
+function deleteVersions(
+  context: ServerContext,
+  project: OwnedProject,
+  condition: SQL | undefined,
+): Promise<void> {
+  return changeVersions(context, project, async (transaction) => {
+    const deletedVersions = await transaction
+      .delete(versions)
+      .where(and(eq(versions.projectId, project.projectId), condition))
+      .returning({ id: versions.id });
+    const deletedIds = deletedVersions.map(({ id }) => id);
+    await unlinkActivityFromVersions(transaction, project.orgId, deletedIds);
+    await pruneSnapshots(transaction, project.projectId);
   });
+}
+
+export function deleteVersion(context: ServerContext, version: OwnedVersion): Promise<void> {
+  return deleteVersions(context, version, eq(versions.id, version.id));
 }
 
 export async function purgeExpiredVersions(context: ServerContext): Promise<void> {
@@ -122,11 +136,5 @@ export async function purgeExpiredVersions(context: ServerContext): Promise<void
     .from(versions)
     .innerJoin(projects, eq(projects.id, versions.projectId))
     .where(isExpired);
-  for (const project of affectedProjects) {
-    await changeVersions(context, project, async (transaction) => {
-      const isInProject = eq(versions.projectId, project.projectId);
-      await transaction.delete(versions).where(and(isInProject, isExpired));
-      await pruneSnapshots(transaction, project.projectId);
-    });
-  }
+  for (const project of affectedProjects) await deleteVersions(context, project, isExpired);
 }

@@ -1,13 +1,14 @@
 import type { ActivityEvent } from "@taptrail/protocol/activity";
 import { paths } from "@/data/paths";
 
-/** The page of the event's object or, once that is deleted, of its container. */
+/** Compare for an update of images or a restore; otherwise the object's page, or its container's. */
 export function getActivityHref(event: ActivityEvent): string | null {
   const { orgId, objectType, objectId, project } = event;
   const hasOwnPage = event.isObjectAvailable && event.objectCount === 1;
   if (objectType === "org" || objectType === "membership") return paths.members(orgId);
   if (objectType === "folder") return hasOwnPage ? paths.folder(orgId, objectId) : null;
   if (!project?.isAvailable) return null;
+  if (event.details.versionId) return paths.compare(project.id, event.details.versionId);
 
   switch (objectType) {
     case "screen":

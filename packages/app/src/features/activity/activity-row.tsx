@@ -5,6 +5,7 @@ import {
   joinSentence,
   type SentencePart,
 } from "@taptrail/core/activity/sentence";
+import { formatTime } from "@taptrail/core/text/format";
 import type { ActivityEvent } from "@taptrail/protocol/activity";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -23,8 +24,6 @@ import { getActivityHref } from "./activity-href";
 
 const CHEVRON_SIZE = 16;
 const LEFT_TO_RIGHT_MARK = "\u200e";
-
-const timeFormat = new Intl.DateTimeFormat("en-GB", { hour: "2-digit", minute: "2-digit" });
 
 function Sentence({ parts }: { parts: SentencePart[] }): ReactNode {
   return (
@@ -51,7 +50,7 @@ function EventLine({ event }: { event: ActivityEvent }): ReactNode {
   const isCompact = useIsCompact();
   const { parts, note } = describeActivity(event);
   const href = getActivityHref(event);
-  const time = timeFormat.format(new Date(event.at));
+  const time = formatTime(Date.parse(event.at));
   const timeLabel = (
     <Text size="caption" tone="muted" isTabular>
       {time}

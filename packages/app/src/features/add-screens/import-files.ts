@@ -1,6 +1,8 @@
 import { countMatches, matchImages, planImportEdits } from "@taptrail/core/images/import-plan";
 import { formatCount } from "@taptrail/core/text/format";
 import type { Screen } from "@taptrail/protocol/entities/screen";
+import { router } from "expo-router";
+import { paths } from "@/data/paths";
 import { getCurrentView, type ImportTarget } from "./import-target";
 import { inspectFiles, type PickedMatch } from "./inspect-files";
 import type { PickedFile } from "./picked-file";
@@ -26,7 +28,9 @@ async function commitImport(
   const edits = planImportEdits(matches, { projectId, sectionId });
   const refusals = [...inspectionRefusals, ...storageRefusals];
   if (refusals.length === 0) {
-    applyEdits(edits, { undoMessage: describeImport(matches) });
+    const compareAction = { label: "Compare", run: () => router.push(paths.compare(projectId)) };
+    const toastAction = countMatches(matches).changed > 0 ? compareAction : undefined;
+    applyEdits(edits, { undoMessage: describeImport(matches), toastAction });
     return;
   }
   // A toast would cover the sheet, so the sheet carries the outcome.

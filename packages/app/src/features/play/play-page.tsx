@@ -1,5 +1,8 @@
+import type { ProjectView } from "@taptrail/core/documents/project-view";
 import { createPlayEngine, type PlayEngine } from "@taptrail/core/play/engine";
 import { createPrototype } from "@taptrail/core/play/prototype";
+import { getVersionTitle } from "@taptrail/core/versions/describe";
+import type { ProjectVersion } from "@taptrail/protocol/versions";
 import { router, Stack, useIsFocused, useLocalSearchParams } from "expo-router";
 import Images from "lucide-react-native/icons/images";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -16,9 +19,10 @@ import {
 import { View } from "react-native";
 import { SystemBars } from "react-native-edge-to-edge";
 import { StyleSheet } from "react-native-unistyles";
-import { usePermission, useProject, useProjectSettings, useProjectView } from "@/data/page-scope";
+import { usePermission, useProjectSettings, useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { PlayApiPanel } from "@/features/api-docs/play-api-panel";
+import { VersionLoader } from "@/features/versions/version-loader";
 import { useCommands } from "@/layout/command-registry";
 import { goBack } from "@/layout/go-back";
 import { Page } from "@/layout/page";
@@ -42,21 +46,28 @@ const STACK_OPTIONS = {
   autoHideHomeIndicator: true,
 } as const;
 
-/** An engine that follows the project as it is edited. */
-function useProjectEngine(startScreenId?: string): PlayEngine {
-  const view = useProjectView();
+/** An engine that follows `view` as it is edited. */
+function useProjectEngine(view: ProjectView, startScreenId?: string): PlayEngine {
   const prototype = useMemo(() => createPrototype(view), [view]);
   const [engine] = useState(() => createPlayEngine(prototype, { startScreenId }));
   useEffect(() => engine.updatePrototype(prototype), [engine, prototype]);
   return engine;
 }
 
-function Player({ startScreenId }: { startScreenId?: string }): ReactNode {
+interface PlayerProps {
+  view: ProjectView;
+  /** The version whose snapshot `view` is. Undefined for the project as it is now. */
+  version?: ProjectVersion;
+  startScreenId?: string;
+}
+
+function Player({ view, version, startScreenId }: PlayerProps): ReactNode {
   const project = useProjectSettings();
   const isFramed = useIsFramed();
   const isFocused = useIsFocused();
   const canEdit = usePermission("content.write");
-  const engine = useProjectEngine(startScreenId);
+  const engine = useProjectEngine(view, startScreenId);
+  const subtitle = version ? `${project.name} · ${getVersionTitle(version)}` : project.name;
   const screen = useSyncExternalStore(engine.subscribe, engine.getCurrentScreen);
   const [tappedHotspotIds, setTappedHotspotIds] = useState<string[]>([]);
   const leavePage = useCallback(() => goBack(paths.project(project.id)), [project.id]);
@@ -69,6 +80,7 @@ function Player({ startScreenId }: { startScreenId?: string }): ReactNode {
 
   const commands = compactCommands([
     canEdit &&
+      !version &&
       screen && {
         id: "edit-screen",
         label: "Edit screen",
@@ -80,7 +92,7 @@ function Player({ startScreenId }: { startScreenId?: string }): ReactNode {
     { id: "exit", label: "Exit", icon: X, shortcuts: ["escape"], run: exitPlay },
   ]);
   useCommands("Play", commands);
-  useDocumentTitle("Play", project.name);
+  useDocumentTitle("Play", subtitle);
   useEffect(() => dismissStatusToasts(), []);
   usePlayEvent(engine, (event) => {
     const hotspotId = event.type === "tap" ? event.hotspotId : null;
@@ -92,22 +104,24 @@ function Player({ startScreenId }: { startScreenId?: string }): ReactNode {
       <Stack.Screen options={STACK_OPTIONS} />
       {isFocused && <SystemBars hidden />}
       <Column role="main" gap={0} fill>
-        {isFramed && <PlayToolbar screenName={screen?.name ?? ""} commands={commands} />}
+        {isFramed && (
+          <PlayToolbar screenName={screen?.name ?? ""} subtitle={subtitle} commands={commands} />
+        )}
         <Column gap={0} fill>
           <PlayStage engine={engine} onExit={exitPlay} />
           <ExitHint />
         </Column>
       </Column>
-      {screen && <PlayApiPanel screenId={screen.id} tappedHotspotIds={tappedHotspotIds} />}
+      {screen && !version && (
+        <PlayApiPanel screenId={screen.id} tappedHotspotIds={tappedHotspotIds} />
+      )}
     </View>
   );
 }
 
-export function PlayPage(): ReactNode {
-  const { from } = useLocalSearchParams<{ from?: string }>();
+function PlayerPage(props: PlayerProps): ReactNode {
   const project = useProjectSettings();
-  const screens = useProject((projectView) => projectView.screens);
-  if (screens.length > 0) return <Player key={from} startScreenId={from} />;
+  if (props.view.screens.length > 0) return <Player key={props.startScreenId} {...props} />;
   const projectHref = paths.project(project.id);
   return (
     <Page title="Play" subtitle={project.name} backHref={projectHref}>
@@ -119,6 +133,19 @@ export function PlayPage(): ReactNode {
         <Button label="Go to the project" onPress={() => router.dismissTo(projectHref)} />
       </EmptyState>
     </Page>
+  );
+}
+
+export function PlayPage(): ReactNode {
+  const { from, version: versionId } = useLocalSearchParams<{ from?: string; version?: string }>();
+  const currentView = useProjectView();
+  if (!versionId) return <PlayerPage view={currentView} startScreenId={from} />;
+  return (
+    <VersionLoader key={versionId} title="Play" versionId={versionId}>
+      {({ version, snapshot }) => (
+        <PlayerPage view={snapshot} version={version} startScreenId={from} />
+      )}
+    </VersionLoader>
   );
 }
 

@@ -2,7 +2,6 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets, type EdgeInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
-import { useProjectSettings } from "@/data/page-scope";
 import type { Command } from "@/ui/command";
 import { Touchable, type TouchableProps } from "@/ui/controls/touchable";
 import { useDensity } from "@/ui/density";
@@ -24,20 +23,20 @@ function StageButton({ icon: Glyph, ...props }: TouchableProps & { icon?: Lucide
 
 interface PlayToolbarProps {
   screenName: string;
+  subtitle: string;
   commands: Command[];
 }
 
 /** The controls above the device frame. */
-export function PlayToolbar({ screenName, commands }: PlayToolbarProps): ReactNode {
-  const project = useProjectSettings();
+export function PlayToolbar({ screenName, subtitle, commands }: PlayToolbarProps): ReactNode {
   return (
     <Row gap={4} style={styles.toolbar(useSafeAreaInsets())}>
       <Row fill>
         <Text role="heading" size="title" numberOfLines={1} style={styles.text}>
           {screenName}
         </Text>
-        <Text size="title" numberOfLines={1} style={styles.projectName}>
-          {project.name}
+        <Text size="title" numberOfLines={1} style={styles.subtitle}>
+          {subtitle}
         </Text>
       </Row>
       {commands.map(({ id, label, icon, run }) => (
@@ -64,5 +63,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   }),
   text: { color: STAGE_COLORS.text },
-  projectName: { flex: 1, color: STAGE_COLORS.muted },
+  subtitle: { flex: 1, color: STAGE_COLORS.muted },
 });

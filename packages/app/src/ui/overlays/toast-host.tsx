@@ -10,7 +10,7 @@ import { useIsCompact } from "../density";
 import { Icon } from "../icon";
 import { Text } from "../text";
 import { RADIUS } from "../theme/tokens";
-import { dismissToast, toastStore, type Toast } from "./toast";
+import { dismissToast, toastStore, type Toast, type ToastAction } from "./toast";
 import { TopLayer } from "./top-layer";
 
 const SHORT_DURATION_MS = 4000;
@@ -19,19 +19,19 @@ const LONG_DURATION_MS = 8000;
 const COMPACT_BOTTOM_OFFSET = 84;
 
 function ToastView({ toast }: { toast: Toast }): ReactNode {
-  const { id, kind, message, action } = toast;
+  const { id, kind, message, actions } = toast;
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(
       () => dismissToast(id),
-      action || kind === "error" ? LONG_DURATION_MS : SHORT_DURATION_MS,
+      actions.length > 0 || kind === "error" ? LONG_DURATION_MS : SHORT_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [id, kind, message, action]);
+  }, [id, kind, message, actions]);
 
-  function runAction(): void {
+  function runAction(action: ToastAction): void {
     dismissToast(id);
-    action?.run();
+    action.run();
   }
 
   return (
@@ -40,7 +40,16 @@ function ToastView({ toast }: { toast: Toast }): ReactNode {
       <Text size="label" style={styles.message}>
         {message}
       </Text>
-      {action && <Button variant="ghost" tone="accent" label={action.label} onPress={runAction} />}
+      {actions.map((action) => (
+        <Button
+          key={action.label}
+          variant="ghost"
+          tone="accent"
+          label={action.label}
+          style={styles.action}
+          onPress={() => runAction(action)}
+        />
+      ))}
       <IconButton icon={X} label="Dismiss" tone="muted" onPress={() => dismissToast(id)} />
     </View>
   );
@@ -87,5 +96,6 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.card,
     boxShadow: theme.overlayShadow,
   },
+  action: { paddingHorizontal: 8 },
   message: { maxWidth: 480, paddingHorizontal: 6, paddingVertical: 4 },
 }));

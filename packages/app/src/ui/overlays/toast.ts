@@ -3,7 +3,7 @@ import { getErrorMessage } from "../error-message";
 
 const MAX_TOAST_COUNT = 3;
 
-interface ToastAction {
+export interface ToastAction {
   label: string;
   run(): void;
 }
@@ -12,7 +12,7 @@ export interface Toast {
   id: number;
   kind: "status" | "error";
   message: string;
-  action?: ToastAction;
+  actions: ToastAction[];
 }
 
 export const toastStore = createStore<{ toasts: Toast[]; openPanelCount: number }>(() => ({
@@ -32,13 +32,13 @@ function addToast(toast: Omit<Toast, "id">): void {
   });
 }
 
-export function showToast(message: string, action?: ToastAction): void {
-  addToast({ kind: "status", message, action });
+export function showToast(message: string, ...actions: (ToastAction | undefined)[]): void {
+  addToast({ kind: "status", message, actions: actions.filter((action) => action !== undefined) });
 }
 
 /** Takes an error or a user-facing message. */
 export function showErrorToast(error: unknown): void {
-  addToast({ kind: "error", message: getErrorMessage(error) });
+  addToast({ kind: "error", message: getErrorMessage(error), actions: [] });
 }
 
 export function dismissToast(id: number): void {
