@@ -15,4 +15,9 @@ export const rows: AccessRow[] = [
     allowed: MEMBERS,
     buildRequest: ({ imageKey }) => ({ path: `/media/${imageKey}/renditions/thumbnail` }),
   },
+  {
+    route: "GET /media/:key/changes/:previousKey",
+    allowed: MEMBERS,
+    buildRequest: ({ imageKey }) => ({ path: `/media/${imageKey}/changes/${imageKey}` }),
+  },
 ];

@@ -162,7 +162,7 @@ test("a longer replacement at twice the scale re-anchors bars and hotspots", () 
   expect(tables.screen.get(screens[0].id)).toMatchObject({
     headerPx: 100,
     footerPx: 160,
-    isResized: true,
+    isAnalyzing: true,
   });
   expect(
     [...tables.hotspot.values()].map(({ y, h }) => [Math.round(y * 2400), Math.round(h * 2400)]),

@@ -23,6 +23,7 @@ type MutableTables<Entities extends EntityName = EntityName> = {
 export class EditBatch {
   readonly scope: Scope;
   readonly tables: Tables;
+  readonly initialTables: Tables;
   readonly timestamp: string;
   private readonly editCount: number;
   private readonly copiedTables: MutableTables = {};
@@ -32,6 +33,7 @@ export class EditBatch {
   constructor(document: ContentDocument, edits: readonly Edit[], timestamp: string) {
     this.scope = document.scope;
     this.tables = { ...document.tables };
+    this.initialTables = document.tables;
     this.timestamp = timestamp;
     this.editCount = edits.length;
     for (const edit of edits) {

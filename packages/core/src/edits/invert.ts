@@ -10,6 +10,7 @@ import { listLiveRows, sortByOrder, type Tables } from "../documents/document";
 import type { EditResult } from "./apply-edits";
 import type { RowWrite } from "./edit-batch";
 import { listFieldGroups, pickFields } from "./field-groups";
+import { listFollowedFields } from "./following";
 import { ORDERED_ENTITIES, type OrderedEntity } from "./ordering";
 
 /** Fields that the rules or the server maintain. A difference in one is not a teammate's edit. */
@@ -18,6 +19,7 @@ const DERIVED_FIELDS = new Set([
   "order",
   "placeholder",
   "imageHash",
+  "isAnalyzing",
   "width",
   "height",
   "updatedAt",
@@ -140,8 +142,10 @@ export function invertStep(step: UndoStep, tables: Tables): Edit[] {
   const deletes: Edit[] = [];
   for (const write of step.writes) {
     const { entity, before, after } = write;
-    const current = tables[entity].get(after.id);
-    if (!current) continue;
+    const storedRow = tables[entity].get(after.id);
+    if (!storedRow) continue;
+    // What the analysis of a new image wrote is part of the step, not a teammate's edit.
+    const current = { ...storedRow, ...pickFields(after, listFollowedFields(storedRow, after)) };
     const isLive = current.deletedAt === null;
     const needsRestore = before?.deletedAt === null && after.deletedAt !== null && !isLive;
     const isUnchanged = isLive && hasSameValues(current, after, Object.keys(after));

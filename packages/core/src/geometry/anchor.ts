@@ -1,5 +1,5 @@
 import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
-import { clampRect, type Size } from "./rect";
+import { clamp, clampRect, type Size } from "./rect";
 
 interface RectTransfer {
   source: Size;
@@ -20,6 +20,15 @@ interface ScreenBars {
   height: number;
   headerPx: number;
   footerPx: number;
+}
+
+/** Moves `rect` the least distance that takes it off the header and the footer of `screen`. */
+export function keepOffBars(rect: Rect, screen: ScreenBars): Rect {
+  if (getRectRegion(rect, screen) === "body") return rect;
+  const top = screen.headerPx / screen.height;
+  const bottom = 1 - screen.footerPx / screen.height;
+  const h = Math.min(rect.h, bottom - top);
+  return { x: rect.x, y: clamp(rect.y, top, Math.max(bottom - h, top)), w: rect.w, h };
 }
 
 /** The region that holds the centre of `rect`. */

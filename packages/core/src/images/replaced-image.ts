@@ -1,5 +1,5 @@
 import type { Edit } from "@taptrail/protocol/edits";
-import { rectSchema } from "@taptrail/protocol/entities/hotspot";
+import { hotspotSchema, rectSchema } from "@taptrail/protocol/entities/hotspot";
 import { screenSchema, type Screen } from "@taptrail/protocol/entities/screen";
 import { idSchema } from "@taptrail/protocol/fields";
 import { z } from "zod";
@@ -8,23 +8,32 @@ import type { ProjectView } from "../documents/project-view";
 /** The values that replacing a screen's image overwrites. */
 export const replacedImageSchema = z.object({
   screenId: idSchema,
-  fields: screenSchema.pick({
-    imageKey: true,
-    width: true,
-    height: true,
-    sourceName: true,
-    headerPx: true,
-    footerPx: true,
-    isResized: true,
-  }),
-  hotspots: z.array(rectSchema.extend({ id: idSchema })),
+  fields: screenSchema
+    .pick({
+      imageKey: true,
+      width: true,
+      height: true,
+      sourceName: true,
+      headerPx: true,
+      footerPx: true,
+      isResized: true,
+    })
+    // An upload that release 1.0.0 queued lacks the optional fields.
+    .extend(
+      screenSchema.pick({ sourcePaths: true, barOrigin: true, isAnalyzing: true }).partial().shape,
+    ),
+  hotspots: z.array(
+    hotspotSchema
+      .pick({ needsCheck: true, origin: true })
+      .partial()
+      .extend({ ...rectSchema.shape, id: idSchema }),
+  ),
 });
 
 export type ReplacedImage = z.infer<typeof replacedImageSchema>;
 
 export function captureReplacedImage(view: ProjectView, screen: Screen): ReplacedImage {
-  // An update to a shared hotspot would reach its other screens, so those are left to re-anchoring.
-  const hotspots = view.hotspotsByScreenId.get(screen.id)?.filter(({ sharedId }) => !sharedId);
+  const hotspots = view.hotspotsByScreenId.get(screen.id);
   return replacedImageSchema.parse({ screenId: screen.id, fields: screen, hotspots });
 }
 
@@ -46,7 +55,13 @@ export function planImageRollback(
       { op: "update", entity: "screen", id: screen.id, payload: replacedImage.fields },
       ...replacedImage.hotspots
         .filter(({ id }) => hotspotIds.has(id))
-        .map(({ id, ...rect }): Edit => ({ op: "update", entity: "hotspot", id, payload: rect })),
+        .map(({ id, ...payload }): Edit => ({
+          op: "update",
+          entity: "hotspot",
+          id,
+          payload,
+          propagate: false,
+        })),
     ];
   });
 }

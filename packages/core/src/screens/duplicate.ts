@@ -51,7 +51,7 @@ export function buildPasteEdits(
       sectionId: target.sectionId,
       name: createCopyName(screen.name, usedNames),
       // A later export of the file must match one screen only.
-      sourceName: usedSourceNames.has(screen.sourceName) ? null : screen.sourceName,
+      ...(usedSourceNames.has(screen.sourceName) && { sourceName: null, sourcePaths: [] }),
       timerTargetId: mapTarget(screen.timerTargetId),
       ...(target.afterId && { afterId: screenEdits.at(-1)?.id ?? target.afterId }),
     };

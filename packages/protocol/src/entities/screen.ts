@@ -46,8 +46,13 @@ const editableFields = {
   timerMs: timerMsSchema.nullable(),
   timerTargetId: idSchema.nullable(),
   isLoading: z.boolean(),
-  /** Set when a replacement image has another aspect ratio; cleared once the user has checked it. */
+  /** Asks the user to check all hotspots, after a change of aspect ratio that was not analysed. */
   isResized: z.boolean(),
+  /**
+   * True from a change of `imageKey` until the hotspots and bars have followed their controls. An
+   * undo or a restore, which positions them itself, passes the earlier value with the image.
+   */
+  isAnalyzing: z.boolean(),
 };
 
 export const screenSchema = projectRowSchema.extend({
@@ -56,15 +61,11 @@ export const screenSchema = projectRowSchema.extend({
   order: z.int(),
   /** Hex SHA-256 of the uploaded file, set by the server together with `placeholder`. */
   imageHash: z.string().nullable(),
-  /** True from a change of `imageKey` until the hotspots and bars have followed their controls. */
-  isAnalyzing: z.boolean(),
 });
 const screenPatchSchema = z.object({ ...editableFields, ...moveFields }).partial();
 const screenCreateSchema = screenPatchSchema.extend({
   projectId: idSchema,
   imageKey: mediaKeySchema,
-  /** Lets the copy of a screen complete the analysis that its original is waiting for. */
-  isAnalyzing: z.boolean().optional(),
 });
 
 export type Screen = z.infer<typeof screenSchema>;
@@ -92,7 +93,10 @@ export const screenEntity = defineEntity({
     sectionId: { entity: "section", onPurge: "clear", isContainer: true },
     timerTargetId: { entity: "screen", onPurge: "clear" },
   },
-  mergeGroups: { timer: ["timerMs", "timerTargetId"], image: ["imageKey", "width", "height"] },
+  mergeGroups: {
+    timer: ["timerMs", "timerTargetId"],
+    image: ["imageKey", "width", "height", "isAnalyzing"],
+  },
   scopeKind: "project",
   writePermission: "content.write",
   retention: "restore-window",

@@ -1,6 +1,12 @@
+import { buffer } from "node:stream/consumers";
 import type { Size } from "@taptrail/core/geometry/rect";
 import type { RgbImage } from "@taptrail/core/image-analysis/gradient-map";
 import type { Sharp } from "sharp";
+import { openOriginal } from "../media/decode-image";
+import { createMissingImageError } from "../media/image-access";
+import { getOriginalPath } from "../media/image-paths";
+import type { ImageRow } from "../media/image-rows";
+import type { MediaStore } from "../media/store";
 
 /** Differs from both light and dark artwork, so the outline of an overlay stays visible. */
 const TRANSPARENCY_BACKGROUND = "#808080";
@@ -14,4 +20,14 @@ export async function decodeRgb(pipeline: Sharp, { width, height }: Size): Promi
     .raw()
     .toBuffer();
   return { width, height, pixels };
+}
+
+export async function decodeOriginal(
+  mediaStore: MediaStore,
+  { orgId, key }: ImageRow,
+  size: Size,
+): Promise<RgbImage> {
+  const original = await mediaStore.readObject(getOriginalPath({ orgId, imageKey: key }));
+  if (!original) throw createMissingImageError();
+  return decodeRgb(await openOriginal(await buffer(original.stream)), size);
 }

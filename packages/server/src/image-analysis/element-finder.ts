@@ -1,15 +1,13 @@
-import { buffer, json } from "node:stream/consumers";
+import { json } from "node:stream/consumers";
 import { getAnalysisSize } from "@taptrail/core/image-analysis/find-elements";
 import { rectSchema, type Rect } from "@taptrail/protocol/entities/hotspot";
 import pLimit from "p-limit";
 import type { ServerContext } from "../context";
-import { openOriginal } from "../media/decode-image";
-import { createMissingImageError } from "../media/image-access";
-import { getImagePrefix, getOriginalPath } from "../media/image-paths";
+import { getImagePrefix } from "../media/image-paths";
 import type { ImageRow } from "../media/image-rows";
 import { writeDerivedFile } from "../media/write-derived-file";
 import { createWorkerPool } from "../worker-pool";
-import { decodeRgb } from "./decode-rgb";
+import { decodeOriginal } from "./decode-rgb";
 import type { ElementTask } from "./find-elements.worker";
 
 const CONCURRENCY = 2;
@@ -34,14 +32,7 @@ export function createElementFinder(context: ServerContext): ElementFinder {
   });
 
   async function analyzeImage(row: ImageRow): Promise<Rect[]> {
-    const original = await mediaStore.readObject(
-      getOriginalPath({ orgId: row.orgId, imageKey: row.key }),
-    );
-    if (!original) throw createMissingImageError();
-    const image = await decodeRgb(
-      await openOriginal(await buffer(original.stream)),
-      getAnalysisSize(row),
-    );
+    const image = await decodeOriginal(mediaStore, row, getAnalysisSize(row));
     const elements = await pool.run({
       image,
       sourceSize: { width: row.width, height: row.height },

@@ -1,5 +1,6 @@
 import {
   findMatchingScreensRoute,
+  listChangedRegionsRoute,
   listElementsRoute,
 } from "@taptrail/protocol/routes/image-analysis";
 import { readProject } from "../content/read-document";
@@ -7,16 +8,27 @@ import type { Feature, ServerContext } from "../context";
 import { handleUserRoute } from "../http/route-handler";
 import { authorizeImage } from "../media/image-access";
 import { createElementFinder } from "./element-finder";
+import { createFollowHandler } from "./follow-screen";
 import { findMatchingScreenIds } from "./matching-screens";
+import { createPairAnalyzer } from "./pair-analyzer";
 
 export function createImageAnalysisFeature(context: ServerContext): Feature {
   const elementFinder = createElementFinder(context);
+  const pairAnalyzer = createPairAnalyzer(context);
   return {
-    close: elementFinder.close,
+    async close() {
+      await Promise.all([elementFinder.close(), pairAnalyzer.close()]);
+    },
+    jobs: [createFollowHandler(context, pairAnalyzer)],
     routes: [
       handleUserRoute(listElementsRoute, async ({ user, params }) => {
         const image = await authorizeImage(context.database, params.key, user.id);
         return { items: await elementFinder.listElements(image), nextCursor: null };
+      }),
+      handleUserRoute(listChangedRegionsRoute, async ({ user, params }) => {
+        const source = await authorizeImage(context.database, params.previousKey, user.id);
+        const target = await authorizeImage(context.database, params.key, user.id);
+        return pairAnalyzer.listChangedRegions({ source, target });
       }),
       handleUserRoute(findMatchingScreensRoute, async ({ user, params, body }) => {
         const view = await readProject(context, params.id, {

@@ -1,5 +1,8 @@
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
+import type { Patch } from "@taptrail/protocol/entities/registry";
 import { ApiError } from "@taptrail/protocol/errors";
+import type { EditBatch } from "../edit-batch";
+import { CONFIRMED_POSITION, RECT_FIELDS, requestAnalysis } from "../following";
 import type { EntityRules } from "./entity-rules";
 
 const EDGE_TOLERANCE = 1e-6;
@@ -29,6 +32,19 @@ function mergeTarget(current: Target, patch: Partial<Target>): Target {
   };
 }
 
+/** A hotspot that a user moves or keeps is where it belongs, so no analysis may move it again. */
+function confirmsPosition(hotspot: Hotspot, patch: Patch<"hotspot">): boolean {
+  if (hotspot.origin === null && !hotspot.needsCheck) return false;
+  const isMoved = RECT_FIELDS.some((field) => field in patch);
+  return isMoved || (hotspot.needsCheck && patch.needsCheck === false);
+}
+
+/** Undoing a move that preceded the analysis leaves a hotspot that has yet to follow its control. */
+function resumesFollowing(batch: EditBatch, hotspot: Hotspot, patch: Patch<"hotspot">): boolean {
+  if (hotspot.origin !== null || !patch.origin || patch.needsCheck) return false;
+  return !batch.isExplicit(hotspot.screenId, "isAnalyzing");
+}
+
 export const hotspotRules: EntityRules<"hotspot"> = {
   createRow(batch, baseRow, payload) {
     batch.insertRow("hotspot", {
@@ -41,9 +57,11 @@ export const hotspotRules: EntityRules<"hotspot"> = {
   updateRow(batch, hotspot, patch) {
     const changesTarget = TARGET_FIELDS.some((field) => field in patch);
     batch.updateRow("hotspot", hotspot, {
+      ...(confirmsPosition(hotspot, patch) && CONFIRMED_POSITION),
       ...patch,
       ...(changesTarget && mergeTarget(hotspot, patch)),
     });
+    if (resumesFollowing(batch, hotspot, patch)) requestAnalysis(batch, hotspot.screenId);
   },
   validateRow(_batch, { x, y, w, h }) {
     if (Math.max(x + w, y + h) > 1 + EDGE_TOLERANCE) {

@@ -1,5 +1,6 @@
 import { ApiError } from "@taptrail/protocol/errors";
 import { LIMITS } from "@taptrail/protocol/limits";
+import { BAR_FIELDS } from "../following";
 import { getNextOrder, moveRow } from "../ordering";
 import type { EntityRules } from "./entity-rules";
 import { reanchorScreen } from "./reanchor";
@@ -16,16 +17,22 @@ export const screenRules: EntityRules<"screen"> = {
     batch.insertRow("screen", { ...baseRow, width, height, order, ...fields });
     if (afterId !== undefined) moveRow(batch, "screen", baseRow.id, afterId);
   },
-  updateRow(batch, screen, { afterId, ...fields }) {
+  updateRow(batch, screen, { afterId, isAnalyzing = true, ...fields }) {
     const isNewImage = fields.imageKey !== undefined && fields.imageKey !== screen.imageKey;
-    const baseScreen = isNewImage ? { ...screen, placeholder: null, imageHash: null } : screen;
-    const updatedScreen = batch.updateRow("screen", baseScreen, fields);
-    if (updatedScreen.width !== screen.width || updatedScreen.height !== screen.height) {
-      if (updatedScreen.placeholder !== null) {
-        throw new ApiError("invalid", "A screen takes its size from its image", { field: "width" });
-      }
-      reanchorScreen(batch, screen, updatedScreen);
+    const baseScreen = isNewImage
+      ? { ...screen, placeholder: null, imageHash: null, isAnalyzing }
+      : screen;
+    const confirmsBars = screen.barOrigin !== null && BAR_FIELDS.some((field) => field in fields);
+    const updatedScreen = batch.updateRow("screen", baseScreen, {
+      ...(confirmsBars && { barOrigin: null }),
+      ...fields,
+    });
+    const isNewSize =
+      updatedScreen.width !== screen.width || updatedScreen.height !== screen.height;
+    if (isNewSize && updatedScreen.placeholder !== null) {
+      throw new ApiError("invalid", "A screen takes its size from its image", { field: "width" });
     }
+    if (isNewImage || isNewSize) reanchorScreen(batch, screen, updatedScreen);
     if (afterId !== undefined) moveRow(batch, "screen", screen.id, afterId);
   },
   validateRow(_batch, screen) {

@@ -1,20 +1,66 @@
 import type { Edit } from "@taptrail/protocol/edits";
-import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
+import { rectSchema, type Hotspot } from "@taptrail/protocol/entities/hotspot";
+import type { Screen } from "@taptrail/protocol/entities/screen";
 import { findLiveRow, listLiveRows } from "../../documents/document";
 import { transferRect } from "../../geometry/anchor";
-import type { EditBatch } from "../edit-batch";
+import { clampRect } from "../../geometry/rect";
+import type { EditBatch, RowWrite } from "../edit-batch";
 import { listFieldGroups, pickFields } from "../field-groups";
+import { CONFIRMED_POSITION, RECT_FIELDS } from "../following";
+
+/** Field groups that each row has for itself. */
+const UNSHARED_GROUPS = new Set(["sharedId", "needsCheck", "origin"]);
+const ALIGNMENT_TOLERANCE = 1e-6;
+
+interface ScreenPair {
+  source: Screen;
+  target: Screen;
+}
+
+/** False once one of two rows has followed its control to another position. */
+function areRowsAligned(row: Hotspot, sibling: Hotspot, screens: ScreenPair): boolean {
+  const rect = transferRect(row, { ...screens, anchor: row.anchor });
+  return RECT_FIELDS.every((field) => Math.abs(rect[field] - sibling[field]) < ALIGNMENT_TOLERANCE);
+}
+
+/** What a move of one row from `before` to `after` writes to `sibling`. */
+function planSiblingMove(
+  { before, after }: Pick<RowWrite<"hotspot">, "before" | "after">,
+  sibling: Hotspot,
+  screens: ScreenPair,
+): Partial<Hotspot> {
+  const transfer = { ...screens, anchor: after.anchor };
+  const rect = transferRect(after, transfer);
+  if (!before) return rect;
+  const isAligned = areRowsAligned(before, sibling, screens);
+  // Moving a row whose control was not found repairs the rows that have the same problem.
+  if (before.needsCheck)
+    return sibling.needsCheck && isAligned ? { ...rect, ...CONFIRMED_POSITION } : {};
+  if (isAligned) return rect;
+  const previousRect = transferRect(before, transfer);
+  return clampRect({
+    x: sibling.x + rect.x - previousRect.x,
+    y: sibling.y + rect.y - previousRect.y,
+    w: (sibling.w * rect.w) / previousRect.w,
+    h: (sibling.h * rect.h) / previousRect.h,
+  });
+}
 
 /** Copies `fields` from `hotspot` to its shared rows on the other screens. */
 function propagateFields(batch: EditBatch, hotspot: Hotspot, fields: string[]): void {
   const source = batch.requireRow("screen", hotspot.screenId);
+  const write = { before: batch.initialTables.hotspot.get(hotspot.id) ?? null, after: hotspot };
   for (const sibling of listLiveRows(batch.tables.hotspot)) {
     if (sibling.sharedId !== hotspot.sharedId || sibling.id === hotspot.id) continue;
     const target = batch.tables.screen.get(sibling.screenId);
+    if (!target) continue;
     const derivedFields = fields.filter((field) => !batch.isExplicit(sibling.id, field));
-    if (!target || derivedFields.length === 0) continue;
-    const rect = transferRect(hotspot, { source, target, anchor: hotspot.anchor });
-    batch.updateRow("hotspot", sibling, pickFields({ ...hotspot, ...rect }, derivedFields));
+    const copiedFields = derivedFields.filter((field) => !(field in rectSchema.shape));
+    const values = {
+      ...pickFields(hotspot, copiedFields),
+      ...(derivedFields.includes("y") && planSiblingMove(write, sibling, { source, target })),
+    };
+    if (Object.keys(values).length > 0) batch.updateRow("hotspot", sibling, values);
   }
 }
 
@@ -26,7 +72,7 @@ export function propagateSharedHotspots(batch: EditBatch, edits: readonly Edit[]
     const hotspot = findLiveRow(batch.tables.hotspot, edit.id);
     if (!hotspot?.sharedId || !findLiveRow(batch.tables.screen, hotspot.screenId)) continue;
     const groups = listFieldGroups("hotspot", Object.keys(edit.payload)).filter(
-      (group) => group.name !== "sharedId",
+      (group) => !UNSHARED_GROUPS.has(group.name),
     );
     const fields = groups.flatMap((group) => group.fields);
     if (fields.length > 0)

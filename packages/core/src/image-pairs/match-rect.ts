@@ -1,0 +1,162 @@
+import type { Rect } from "@taptrail/protocol/entities/hotspot";
+import { containsPoint, getCenter, type Point } from "../geometry/rect";
+import { translateRect } from "../geometry/rect-math";
+import { getIntersectionOverUnion } from "../image-analysis/box-math";
+import { scoreContent } from "./content-score";
+import {
+  collectContext,
+  getExclusiveSupport,
+  scoreContext,
+  sumValues,
+  type RegionContext,
+} from "./context";
+import { negateOffset, reversePair, type ImagePair } from "./correlation";
+import { listKeypointsIn, type FeatureMap } from "./feature-map";
+import { voteForOffsets } from "./offset-votes";
+
+const MAX_CONTENT_OFFSET_COUNT = 16;
+const MAX_CONTEXT_OFFSET_COUNT = 4;
+/** A content score from which a match without twins needs no support from its context. */
+export const STRONG_SCORE = 0.7;
+const MIN_SCORE = 0.3;
+const MIN_CONTEXT_SCORE = 0.12;
+/** The context score at which a position identifies a control whose look has changed. */
+const STRONG_CONTEXT_SCORE = 0.6;
+/** Candidates whose content scores differ by less are twins, and their contexts decide. */
+const TWIN_SCORE_MARGIN = 0.18;
+/** How much the scores of equal content differ between subpixel positions. */
+const SCORE_NOISE = 0.05;
+const MIN_SUPPORT_RATIO = 1.5;
+const SAME_POSITION_OVERLAP = 0.7;
+
+interface RectMatch {
+  offset: Point;
+  score: number;
+}
+
+interface Candidate extends RectMatch {
+  contextScores: number[];
+}
+
+interface Ranking {
+  best: Candidate;
+  /** Other positions that show the same content. */
+  twins: Candidate[];
+}
+
+function isSamePosition(rect: Rect, first: Point, second: Point): boolean {
+  const overlap = getIntersectionOverUnion(translateRect(rect, first), translateRect(rect, second));
+  return overlap >= SAME_POSITION_OVERLAP;
+}
+
+function voteWithContext(pair: ImagePair, context: RegionContext): Point[] {
+  return voteForOffsets(pair, context.nearestKeypoints, MAX_CONTEXT_OFFSET_COUNT);
+}
+
+/** Best first, without the offsets that lead out of the target. */
+function scoreOffsets(pair: ImagePair, rect: Rect, offsets: Point[]): RectMatch[] {
+  const targetBounds = { x: 0, y: 0, w: pair.target.width, h: pair.target.height };
+  return [...new Map(offsets.map((offset) => [`${offset.x},${offset.y}`, offset])).values()]
+    .filter((offset) => containsPoint(targetBounds, getCenter(translateRect(rect, offset))))
+    .map((offset) => ({ offset, score: scoreContent(pair, rect, offset) }))
+    .filter(({ score }) => score >= MIN_SCORE)
+    .sort((first, second) => second.score - first.score);
+}
+
+function getSupport(candidate: Candidate, twin: Candidate): number {
+  const contentAdvantage = Math.max(candidate.score - twin.score - SCORE_NOISE, 0);
+  return contentAdvantage + getExclusiveSupport(candidate.contextScores, twin.contextScores);
+}
+
+/** Finds the positions that show the content of `rect`, and lets the context choose among them. */
+function rankCandidates(pair: ImagePair, rect: Rect, expectedOffset: Point): Ranking | null {
+  const context = collectContext(pair.source, rect);
+  const matches = scoreOffsets(pair, rect, [
+    expectedOffset,
+    ...voteForOffsets(pair, listKeypointsIn(pair.source, rect), MAX_CONTENT_OFFSET_COUNT),
+    ...voteWithContext(pair, context),
+  ]);
+  const candidates = matches
+    .filter(({ score }) => score >= (matches[0]?.score ?? 0) - TWIN_SCORE_MARGIN)
+    .map((match) => ({ ...match, contextScores: scoreContext(pair, context, match.offset) }));
+  if (candidates.length === 0) return null;
+  const best = candidates.reduce((leader, candidate) =>
+    getSupport(candidate, leader) > getSupport(leader, candidate) ? candidate : leader,
+  );
+  const twins = candidates.filter(({ offset }) => !isSamePosition(rect, offset, best.offset));
+  return { best, twins };
+}
+
+function isDecisive({ best, twins }: Ranking): boolean {
+  const hasEqualTwin = twins.some(({ score }) => score > best.score - TWIN_SCORE_MARGIN / 2);
+  if (hasEqualTwin && sumValues(best.contextScores) < MIN_CONTEXT_SCORE) return false;
+  return twins.every((twin) => getSupport(best, twin) > MIN_SUPPORT_RATIO * getSupport(twin, best));
+}
+
+/** True when the search from the region at `offset` back into the source ends at `rect`. */
+function isMutualMatch(pair: ImagePair, rect: Rect, offset: Point): boolean {
+  const backwardOffset = negateOffset(offset);
+  const ranking = rankCandidates(reversePair(pair), translateRect(rect, offset), backwardOffset);
+  return (
+    ranking !== null &&
+    isDecisive(ranking) &&
+    isSamePosition(rect, ranking.best.offset, backwardOffset)
+  );
+}
+
+/** True when `targetRect` shows a part of the source other than `rect`, which moved there. */
+export function isOccupied(pair: ImagePair, rect: Rect, targetRect: Rect): boolean {
+  const match = rankCandidates(reversePair(pair), targetRect, { x: 0, y: 0 })?.best;
+  if (!match || match.score < STRONG_SCORE) return false;
+  const otherRect = translateRect(targetRect, match.offset);
+  if (containsPoint(rect, getCenter(otherRect))) return false;
+  const offset = negateOffset(match.offset);
+  const ranking = rankCandidates(pair, otherRect, offset);
+  return (
+    ranking !== null && (!isDecisive(ranking) || isSamePosition(rect, ranking.best.offset, offset))
+  );
+}
+
+/** A changed label shifts sideways within its control, so the context may share only `offset.y`. */
+function getContextScore(pair: ImagePair, context: RegionContext, offset: Point): number {
+  const offsets = [offset, { x: 0, y: offset.y }];
+  return Math.max(...offsets.map((shift) => sumValues(scoreContext(pair, context, shift))));
+}
+
+/** True when only the surroundings of `rect` can identify it. */
+function isBlankArea(map: FeatureMap, rect: Rect): boolean {
+  return map.keypoints.length > 0 && listKeypointsIn(map, rect).length === 0;
+}
+
+/** True when the target shows the content of `rect` anywhere. */
+export function hasStrongCandidate(pair: ImagePair, rect: Rect): boolean {
+  const offsets = voteForOffsets(
+    pair,
+    listKeypointsIn(pair.source, rect),
+    MAX_CONTENT_OFFSET_COUNT,
+  );
+  return scoreOffsets(pair, rect, offsets).some(({ score }) => score >= STRONG_SCORE);
+}
+
+/** Where the content of `rect` went, or null when it is gone or the images leave a doubt. */
+export function matchByContent(pair: ImagePair, rect: Rect): RectMatch | null {
+  const ranking = rankCandidates(pair, rect, { x: 0, y: 0 });
+  if (!ranking || !isDecisive(ranking)) return null;
+  const { offset, score } = ranking.best;
+  const isSupported =
+    (score >= STRONG_SCORE && !isBlankArea(pair.source, rect)) ||
+    getContextScore(pair, collectContext(pair.source, rect), offset) >= MIN_CONTEXT_SCORE;
+  return isSupported && isMutualMatch(pair, rect, offset) ? ranking.best : null;
+}
+
+/** Finds a control that changed more than its twins differ, such as a toggled switch. */
+export function matchByContext(pair: ImagePair, rect: Rect): RectMatch | null {
+  const context = collectContext(pair.source, rect);
+  const matches = scoreOffsets(pair, rect, voteWithContext(pair, context))
+    .filter(({ offset }) => sumValues(scoreContext(pair, context, offset)) >= STRONG_CONTEXT_SCORE)
+    .filter(({ offset }) => !isOccupied(pair, rect, translateRect(rect, offset)));
+  const [best] = matches;
+  return best && matches.every(({ offset }) => isSamePosition(rect, offset, best.offset))
+    ? best
+    : null;
+}

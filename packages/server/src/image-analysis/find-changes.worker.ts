@@ -1,0 +1,1 @@
+export { findChangedRegions as default } from "@taptrail/core/image-pairs/changed-regions";
