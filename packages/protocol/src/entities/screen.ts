@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createListSchema } from "../collections";
 import { createTextSchema, idSchema, nameSchema } from "../fields";
 import { LIMITS } from "../limits";
 import { defineEntity } from "./descriptor";
@@ -35,7 +36,7 @@ const editableFields = {
   /** The name of the file that was imported last. */
   sourceName: createTextSchema(LIMITS.fileNameLength).nullable(),
   /** The paths of the imported files, such as "Cart/Empty.png". Each matches a later export. */
-  sourcePaths: z.array(createTextSchema(MAX_SOURCE_PATH_LENGTH)).max(MAX_SOURCE_PATH_COUNT),
+  sourcePaths: createListSchema(createTextSchema(MAX_SOURCE_PATH_LENGTH), MAX_SOURCE_PATH_COUNT),
   sectionId: idSchema.nullable(),
   headerPx: barHeightSchema,
   footerPx: barHeightSchema,

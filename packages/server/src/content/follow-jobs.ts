@@ -10,6 +10,8 @@ import type { Job, JobQueue } from "../jobs/queue";
 export const followScreenJob: Job<{ screenId: string }> = {
   name: "follow-screen",
   dataSchema: z.object({ screenId: idSchema }),
+  workerCount: 2,
+  pollingIntervalSeconds: 0.5,
 };
 
 /** Enqueues a job for each screen that `commit` gave both a reason for analysis and its image. */

@@ -16,6 +16,7 @@ import type { Author } from "./author";
 import { findChange } from "./change-log";
 import { findDocumentHead, type DocumentHead } from "./document-head";
 import { runDocumentTransaction } from "./document-transaction";
+import { enqueueFollowJobs } from "./follow-jobs";
 import { persistCommit, type PersistedCommit, type WritePlan } from "./persist-commit";
 import { findReceipt, storeReceipt, type Receipt } from "./receipts";
 
@@ -74,6 +75,7 @@ async function commitRequest(
     plan,
     timestamp,
   });
+  await enqueueFollowJobs(context.jobQueue, transaction, commit);
   await storeReceipt(transaction, author, { scopeId: scope.id, version: commit.change.version });
   return { type: "committed", orgId: head.orgId, commit };
 }

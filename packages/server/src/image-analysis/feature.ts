@@ -5,7 +5,7 @@ import {
 } from "@taptrail/protocol/routes/image-analysis";
 import { readProject } from "../content/read-document";
 import type { Feature, ServerContext } from "../context";
-import { handleUserRoute } from "../http/route-handler";
+import { handleGuardedUserRoute, handleUserRoute } from "../http/route-handler";
 import { authorizeImage } from "../media/image-access";
 import { createElementFinder } from "./element-finder";
 import { createFollowHandler } from "./follow-screen";
@@ -30,13 +30,12 @@ export function createImageAnalysisFeature(context: ServerContext): Feature {
         const target = await authorizeImage(context.database, params.key, user.id);
         return pairAnalyzer.listChangedRegions({ source, target });
       }),
-      handleUserRoute(findMatchingScreensRoute, async ({ user, params, body }) => {
-        const view = await readProject(context, params.id, {
-          userId: user.id,
-          permission: "content.write",
-        });
-        return { screenIds: await findMatchingScreenIds(context, view, body) };
-      }),
+      handleGuardedUserRoute(
+        findMatchingScreensRoute,
+        ({ user, params }) =>
+          readProject(context, params.id, { userId: user.id, permission: "content.write" }),
+        async ({ body }, view) => ({ screenIds: await findMatchingScreenIds(context, view, body) }),
+      ),
     ],
   };
 }

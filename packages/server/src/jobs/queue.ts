@@ -15,11 +15,13 @@ export interface Job<Data extends object> {
   dataSchema: z.ZodType<Data>;
   /** A cron expression. A scheduled run gets `{}` as its data. */
   schedule?: string;
+  /** How many of these jobs one process runs at a time. Defaults to 1. */
+  workerCount?: number;
+  /** Defaults to 2. A job that a user waits for can lower it to 0.5. */
+  pollingIntervalSeconds?: number;
 }
 
-export interface JobHandler {
-  name: string;
-  schedule?: string;
+export interface JobHandler extends Omit<Job<object>, "dataSchema"> {
   run(data: unknown): Promise<void>;
 }
 
@@ -27,7 +29,7 @@ export function handleJob<Data extends object>(
   job: Job<Data>,
   run: (data: Data) => Promise<void>,
 ): JobHandler {
-  return { name: job.name, schedule: job.schedule, run: (data) => run(job.dataSchema.parse(data)) };
+  return { ...job, run: (data) => run(job.dataSchema.parse(data)) };
 }
 
 export interface JobQueue {
@@ -46,10 +48,8 @@ export function createJobQueue(database: Database, logger: Logger): JobQueue {
   const boss = new PgBoss({ db: createRetryingClient(database, logger, () => isRunning) });
   boss.on("error", (error) => logger.warn({ err: error }, "job queue error"));
 
-  async function registerHandler({ name, schedule, run }: JobHandler): Promise<void> {
-    await boss.createQueue(name, { name, ...RETRY_POLICY });
-    if (schedule) await boss.schedule(name, schedule, {});
-    const workerId = await boss.work(name, async ([job]) => {
+  async function startWorker({ name, run, pollingIntervalSeconds = 2 }: JobHandler): Promise<void> {
+    const workerId = await boss.work(name, { pollingIntervalSeconds }, async ([job]) => {
       // Skips the polling delay after this job, so a backlog drains without a pause per job.
       boss.notifyWorker(workerId);
       await run(job?.data).catch((error: unknown) => {
@@ -57,6 +57,13 @@ export function createJobQueue(database: Database, logger: Logger): JobQueue {
         throw unwrapQueryError(error);
       });
     });
+  }
+
+  async function registerHandler(handler: JobHandler): Promise<void> {
+    const { name, schedule, workerCount = 1 } = handler;
+    await boss.createQueue(name, { name, ...RETRY_POLICY });
+    if (schedule) await boss.schedule(name, schedule, {});
+    for (let index = 0; index < workerCount; index++) await startWorker(handler);
   }
 
   return {
