@@ -6,9 +6,10 @@ import type { SocketEvent } from "@taptrail/protocol/socket-events";
 import { getVersionsQueryKey, VERSION_LIMITS } from "@taptrail/protocol/versions";
 import { and, desc, eq, isNotNull, isNull, lt, ne, type SQL } from "drizzle-orm";
 import { findDocumentHead } from "../content/document-head";
+import { runDocumentTransaction } from "../content/document-transaction";
 import { projects } from "../content/tables";
 import { getTimestamp, type ServerContext } from "../context";
-import { acquireLock, runTransaction, type Transaction } from "../database/connection";
+import { acquireLock, type Transaction } from "../database/connection";
 import { pruneSnapshots } from "../snapshots/prune-snapshots";
 import { saveVersion } from "./save-version";
 import { versions } from "./tables";
@@ -29,7 +30,7 @@ async function changeVersions(
   project: OwnedProject,
   write: (transaction: Transaction) => Promise<void>,
 ): Promise<void> {
-  await runTransaction(context.database, async (transaction) => {
+  await runDocumentTransaction(context.database, project.projectId, async (transaction) => {
     await acquireLock(transaction, project.projectId);
     await write(transaction);
   });
