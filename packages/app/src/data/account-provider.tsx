@@ -2,10 +2,12 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { createQueryClient } from "@taptrail/client/query-client";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
+import { dismissOverlays } from "@/ui/overlays/dialog-host";
 import { AccountContext } from "./account";
 import { useAuthStore } from "./auth-store";
 import { openAccount, type Account } from "./open-account";
 import { useServices } from "./services";
+import { createSignOuts, SignOutContext } from "./sign-out";
 
 /** Opens the account whenever the auth store holds credentials. */
 export function AccountProvider({ children }: { children: ReactNode }): ReactNode {
@@ -13,6 +15,7 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
   const authStore = useAuthStore();
   const { serverUrl, credentials } = useStore(authStore);
   const [signedOutQueryClient] = useState(createQueryClient);
+  const [{ signOutQueue, signOutDevice }] = useState(() => createSignOuts(services, authStore));
   const [account, setAccount] = useState<Account | null>(null);
   const [openError, setOpenError] = useState<unknown>(null);
   const token = credentials?.token;
@@ -20,14 +23,29 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
 
   useEffect(() => {
     if (!serverUrl || !token || !userId) return;
-    const clearCredentials = (): void => {
+    const identity = { serverUrl, token, userId };
+    signOutQueue.cancelWipe(identity);
+    const opening = openAccount(services, identity, () => {
       if (authStore.getState().credentials?.token === token)
-        authStore.setState({ credentials: null });
-    };
-    const opening = openAccount(services, { serverUrl, token, userId }, clearCredentials);
+        signOutDevice({ keepsUnsentWork: true });
+    });
     opening.then(setAccount, setOpenError);
-    return () => void opening.then((openedAccount) => openedAccount.close(), setOpenError);
-  }, [services, authStore, serverUrl, token, userId]);
+    return () =>
+      void opening
+        .then((openedAccount) => openedAccount.close(), setOpenError)
+        .then(signOutQueue.retryNow);
+  }, [services, authStore, signOutQueue, signOutDevice, serverUrl, token, userId]);
+
+  // Finishes the sign-outs of earlier launches, after the effect above has cancelled its own wipe.
+  useEffect(() => signOutQueue.retryNow(), [signOutQueue]);
+
+  useEffect(
+    () =>
+      authStore.subscribe((state, previousState) => {
+        if (state.credentials?.token !== previousState.credentials?.token) dismissOverlays();
+      }),
+    [authStore],
+  );
 
   const signedInAccount = useMemo(
     () =>
@@ -40,7 +58,7 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
   return (
     <AccountContext value={signedInAccount}>
       <QueryClientProvider client={signedInAccount?.client.queryClient ?? signedOutQueryClient}>
-        {children}
+        <SignOutContext value={signOutDevice}>{children}</SignOutContext>
       </QueryClientProvider>
     </AccountContext>
   );

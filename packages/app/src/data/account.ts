@@ -1,6 +1,6 @@
 import type { SyncClient } from "@taptrail/client/sync-client";
 import type { Backend } from "@taptrail/client/transport/backend";
-import { isOnline } from "@taptrail/client/transport/connectivity";
+import { getMismatchedProtocol, isOnline } from "@taptrail/client/transport/connectivity";
 import type { User } from "@taptrail/protocol/accounts";
 import { createContext } from "react";
 import { useStore } from "zustand";
@@ -28,4 +28,17 @@ export function useBackend(): Backend {
 
 export function useIsOnline(): boolean {
   return useStore(useClient().connectivity, isOnline);
+}
+
+/** A user-facing sentence that gives the cause while offline, and otherwise null. */
+export function useOfflineCause(): string | null {
+  return useStore(useClient().connectivity, ({ isDeviceOnline, isServerReachable }) => {
+    if (!isDeviceOnline) return "You're offline.";
+    return isServerReachable ? null : "Can't reach the server.";
+  });
+}
+
+/** The server's protocol number while the app or the server needs updating, and otherwise null. */
+export function useMismatchedProtocol(): number | null {
+  return useStore(useClient().connectivity, getMismatchedProtocol);
 }

@@ -15,7 +15,7 @@ const authStateSchema = z.object({
 
 export type AuthState = z.infer<typeof authStateSchema>;
 
-/** Setting `credentials` signs in; clearing them leads to Sign in and keeps queued work on disk. */
+/** Setting `credentials` signs in; `useSignOutDevice` clears them. */
 export type AuthStore = StoreApi<AuthState>;
 
 export function createAuthStore({ secureStore, defaultServerUrl }: Services): AuthStore {

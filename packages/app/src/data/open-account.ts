@@ -1,3 +1,5 @@
+import type { AccountStorage } from "@taptrail/client/access/account-storage";
+import type { StorageOwner } from "@taptrail/client/access/sign-out-queue";
 import { ImageCache } from "@taptrail/client/images/image-cache";
 import { openSyncClient, type SyncClient } from "@taptrail/client/sync-client";
 import { openUploads, type Uploads } from "@taptrail/client/uploads/open-uploads";
@@ -6,10 +8,8 @@ import { generateId } from "@/platform/generate-id";
 import { showErrorToast } from "@/ui/overlays/toast";
 import type { Services } from "./services";
 
-export interface AccountIdentity {
-  serverUrl: string;
+export interface AccountIdentity extends StorageOwner {
   token: string;
-  userId: string;
 }
 
 /** The running services of the signed-in user. */
@@ -21,8 +21,22 @@ export interface Account extends AccountIdentity {
   uploads: Uploads;
   /** Stops syncing and keeps everything that is stored. */
   close(): void;
-  /** Stops syncing and deletes everything that is stored, unsent work included. */
-  wipe(): Promise<void>;
+}
+
+function getStorageName({ serverUrl, userId }: StorageOwner): string {
+  return `taptrail-${serverUrl.replace(/\W+/g, "_")}-${userId}`;
+}
+
+export async function openAccountStorage(
+  services: Services,
+  owner: StorageOwner,
+): Promise<AccountStorage> {
+  const storageName = getStorageName(owner);
+  const [storage, files] = await Promise.all([
+    services.openStorage(storageName),
+    services.openFileStore(storageName),
+  ]);
+  return { storage, files };
 }
 
 export async function openAccount(
@@ -30,16 +44,18 @@ export async function openAccount(
   identity: AccountIdentity,
   onUnauthorized: () => void,
 ): Promise<Account> {
-  const storageName = `taptrail-${identity.serverUrl.replace(/\W+/g, "_")}-${identity.userId}`;
-  const [storage, files] = await Promise.all([
-    services.openStorage(storageName),
-    services.openFileStore(storageName),
-  ]);
+  const storageName = getStorageName(identity);
+  const { storage, files } = await openAccountStorage(services, identity);
+  let isClosed = false;
   const client = await openSyncClient({
     backend: services.createBackend(identity),
     socket: services.createSocket(identity),
     tabs: services.openTabChannel(storageName),
-    storage,
+    // A reply that arrives after `close` must not write into storage that is being wiped.
+    storage: {
+      ...storage,
+      write: async (writes) => (isClosed ? undefined : storage.write(writes)),
+    },
     generateId,
     onUnauthorized,
   });
@@ -56,6 +72,7 @@ export async function openAccount(
   });
 
   function close(): void {
+    isClosed = true;
     stopNetworkWatch();
     appStateSubscription.remove();
     uploads.close();
@@ -70,10 +87,5 @@ export async function openAccount(
     imageCache,
     uploads,
     close,
-    async wipe() {
-      close();
-      await storage.write([{ type: "delete-prefix", prefix: "" }]);
-      await files.deletePath("");
-    },
   };
 }

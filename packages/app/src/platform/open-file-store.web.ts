@@ -1,5 +1,6 @@
 import type { FileContent, FileEntry, FileStore } from "@taptrail/client/storage/file-store";
-import { openDB, type DBSchema } from "idb";
+import type { DBSchema } from "idb";
+import { connectIndexedDatabase } from "./indexed-database.web";
 
 /** Contents are bytes, since Safari's private mode stores no Blob; entries list without them. */
 interface Schema extends DBSchema {
@@ -15,27 +16,28 @@ function getDescendantRange(directory: string): IDBKeyRange {
 }
 
 export async function openFileStore(name: string): Promise<FileStore> {
-  const database = await openDB<Schema>(`${name}-files`, 1, {
-    upgrade: (newDatabase) => STORE_NAMES.forEach((store) => newDatabase.createObjectStore(store)),
-  });
+  const runQuery = connectIndexedDatabase<Schema>(`${name}-files`, (database) =>
+    STORE_NAMES.forEach((store) => database.createObjectStore(store)),
+  );
   const objectUrlsByPath = new Map<string, string>();
 
   async function readBlob(path: string): Promise<Blob | undefined> {
-    const content = await database.get("contents", path);
+    const content = await runQuery((database) => database.get("contents", path));
     return content && new Blob([content.bytes], { type: content.mediaType });
   }
 
   return {
-    async writeFile(path, { bytes, mediaType }) {
-      const transaction = database.transaction(STORE_NAMES, "readwrite");
-      const entry = { path, size: bytes.length, modifiedAt: Date.now() };
-      await Promise.all([
-        transaction.objectStore("entries").put(entry, path),
-        transaction.objectStore("contents").put({ bytes, mediaType }, path),
-        transaction.done,
-      ]);
-    },
-    hasFile: async (path) => (await database.count("entries", path)) > 0,
+    writeFile: (path, { bytes, mediaType }) =>
+      runQuery(async (database) => {
+        const transaction = database.transaction(STORE_NAMES, "readwrite");
+        const entry = { path, size: bytes.length, modifiedAt: Date.now() };
+        await Promise.all([
+          transaction.objectStore("entries").put(entry, path),
+          transaction.objectStore("contents").put({ bytes, mediaType }, path),
+          transaction.done,
+        ]);
+      }),
+    hasFile: async (path) => (await runQuery((database) => database.count("entries", path))) > 0,
     async findUri(path) {
       const blob = objectUrlsByPath.has(path) ? undefined : await readBlob(path);
       if (blob && !objectUrlsByPath.has(path))
@@ -47,14 +49,17 @@ export async function openFileStore(name: string): Promise<FileStore> {
       if (!blob) throw new Error(`No file at path ${path}`);
       form.append("file", blob);
     },
-    listFiles: (directory) => database.getAll("entries", getDescendantRange(directory)),
+    listFiles: (directory) =>
+      runQuery((database) => database.getAll("entries", getDescendantRange(directory))),
     async deletePath(path) {
       const ranges = [IDBKeyRange.only(path), getDescendantRange(path)];
-      const transaction = database.transaction(STORE_NAMES, "readwrite");
-      const requests = STORE_NAMES.flatMap((store) =>
-        ranges.map((range) => transaction.objectStore(store).delete(range)),
-      );
-      await Promise.all([...requests, transaction.done]);
+      await runQuery(async (database) => {
+        const transaction = database.transaction(STORE_NAMES, "readwrite");
+        const requests = STORE_NAMES.flatMap((store) =>
+          ranges.map((range) => transaction.objectStore(store).delete(range)),
+        );
+        await Promise.all([...requests, transaction.done]);
+      });
       for (const [filePath, objectUrl] of objectUrlsByPath) {
         if (!ranges.some((range) => range.includes(filePath))) continue;
         URL.revokeObjectURL(objectUrl);

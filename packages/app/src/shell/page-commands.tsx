@@ -14,6 +14,7 @@ import { HAS_SHORTCUT_KEYS } from "@/platform/shortcut-keys";
 import type { Command } from "@/ui/command";
 import { openDialog } from "@/ui/overlays/dialog-host";
 import { ORG_PAGES } from "./org-pages";
+import { useDismissOnAccessLoss } from "./use-dismiss-on-access-loss";
 
 const SHORTCUT_SHEET_COMMAND: Command = {
   id: "show-shortcuts",
@@ -44,6 +45,8 @@ export const PageCommands = memo(function PageCommands({
   org: Org | undefined;
 }): ReactNode {
   const projectId = use(ProjectContext)?.scope.id;
+  // The palette lists this org also on a page outside it, such as Settings.
+  useDismissOnAccessLoss(org?.id);
   useCommands("General", [usePaletteCommand(org?.id), HAS_SHORTCUT_KEYS && SHORTCUT_SHEET_COMMAND]);
   useCommands("Go to", [
     ...(projectId

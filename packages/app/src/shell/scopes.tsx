@@ -1,5 +1,6 @@
 import { selectProjectView, type ProjectView } from "@taptrail/core/documents/project-view";
 import { ApiError } from "@taptrail/protocol/errors";
+import { hasPermission } from "@taptrail/protocol/roles";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useClient } from "@/data/account";
@@ -10,11 +11,20 @@ import { useOrgs } from "@/data/use-orgs";
 import { useCacheProjectImages } from "@/features/images/use-image-cache";
 import { PendingPage, UnavailablePage } from "@/layout/pending-page";
 import { usePreloadDeferredPages } from "./deferred-page";
+import { useDismissOnAccessLoss } from "./use-dismiss-on-access-loss";
 
 function OrgProvider({ orgId, children }: { orgId: string; children: ReactNode }): ReactNode {
   const { data: orgs, error, isFetching, refetch } = useOrgs();
   const org = orgs?.find(({ id }) => id === orgId);
-  if (org) return <OrgContext value={org}>{children}</OrgContext>;
+  useDismissOnAccessLoss(orgId);
+  // The key remounts the page of an editor who becomes a viewer, which closes its sheets and menus.
+  const accessKey = hasPermission(org?.role ?? null, "content.write") ? "write" : "read";
+  if (org)
+    return (
+      <OrgContext key={accessKey} value={org}>
+        {children}
+      </OrgContext>
+    );
   return orgs && !isFetching ? (
     <UnavailablePage noun="organisation" />
   ) : (

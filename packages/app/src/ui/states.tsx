@@ -1,4 +1,4 @@
-import { UnreachableError } from "@taptrail/client/transport/backend";
+import { GatewayError, UnreachableError } from "@taptrail/client/transport/backend";
 import type { LucideIcon } from "lucide-react-native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
@@ -43,7 +43,7 @@ export function EmptyState({ icon, title, description, children }: EmptyStatePro
 
 /** Also the offline state, when `error` is an UnreachableError. */
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
-  const isOffline = error instanceof UnreachableError;
+  const isOffline = error instanceof UnreachableError && !(error instanceof GatewayError);
   return (
     <EmptyState
       icon={isOffline ? CloudOff : CircleAlert}

@@ -3,7 +3,7 @@ import FileArchive from "lucide-react-native/icons/file-archive";
 import FileText from "lucide-react-native/icons/file-text";
 import { useState, type ReactNode } from "react";
 import { useStore } from "zustand";
-import { useClient, useIsOnline } from "@/data/account";
+import { useClient, useOfflineCause } from "@/data/account";
 import { useProject, useProjectSettings } from "@/data/page-scope";
 import { getErrorMessage } from "@/ui/error-message";
 import { Sheet, SheetActions } from "@/ui/overlays/sheet";
@@ -33,11 +33,11 @@ const FORMAT_OPTIONS = [
 /** Why the server cannot build an up-to-date ZIP right now, or null if it can. */
 function useZipBlocker(): string | null {
   const project = useProjectSettings();
-  const isOnline = useIsOnline();
+  const offlineCause = useOfflineCause();
   const hasUnsentEdits = useStore(useClient().opStore.state, ({ pendingOps }) =>
     pendingOps.some((op) => op.scope.id === project.id),
   );
-  if (!isOnline) return "You're offline. A ZIP needs a connection.";
+  if (offlineCause) return `${offlineCause} A ZIP needs a connection.`;
   return hasUnsentEdits ? "Saving your latest changes first, so that the ZIP has them." : null;
 }
 

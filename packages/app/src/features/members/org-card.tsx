@@ -1,13 +1,17 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { ORGS_QUERY_KEY } from "@taptrail/client/orgs-query";
+import { matchesTypedName } from "@taptrail/core/accounts/typed-name";
 import { orgNameSchema, type Membership } from "@taptrail/protocol/accounts";
-import { renameOrgRoute } from "@taptrail/protocol/routes/orgs";
+import { deleteOrgRoute, renameOrgRoute } from "@taptrail/protocol/routes/orgs";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { z } from "zod";
 import { useBackend } from "@/data/account";
 import { useOrg, usePermission } from "@/data/page-scope";
 import { Card, CardRow, LabeledGroup } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
 import { promptText } from "@/ui/overlays/prompt";
+import { showToast } from "@/ui/overlays/toast";
 import { useMemberActions } from "./use-member-actions";
 
 export function OrgCard({
@@ -37,6 +41,26 @@ export function OrgCard({
     });
   }
 
+  function promptForDeletion(): void {
+    promptText({
+      title: "Delete this organisation?",
+      message:
+        "Its projects, links, tests and recordings are deleted for every member. This can't be undone.",
+      label: `Type ${org.name} to confirm`,
+      submitLabel: "Delete for good",
+      isDestructive: true,
+      schema: z
+        .string()
+        .refine((text) => matchesTypedName(text, org.name), "This isn't the organisation's name"),
+      async onSubmit() {
+        await backend.call(deleteOrgRoute, { params: { id: org.id } });
+        await queryClient.invalidateQueries({ queryKey: ORGS_QUERY_KEY });
+        router.replace("/");
+        showToast(`Deleted ${org.name}`);
+      },
+    });
+  }
+
   return (
     <LabeledGroup title="Organisation">
       <Card>
@@ -58,6 +82,20 @@ export function OrgCard({
             )
           }
         />
+        {canManage && (
+          <CardRow
+            title="Delete organisation"
+            description="Its projects go too, for every member."
+            actions={
+              <Button
+                label="Delete"
+                aria-label="Delete organisation"
+                tone="danger"
+                onPress={promptForDeletion}
+              />
+            }
+          />
+        )}
       </Card>
     </LabeledGroup>
   );

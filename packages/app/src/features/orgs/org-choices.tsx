@@ -1,6 +1,6 @@
 import { ROLE_TEXT } from "@taptrail/core/accounts/role-text";
 import { orgNameSchema, type Invitation, type Org } from "@taptrail/protocol/accounts";
-import { createOrgRoute } from "@taptrail/protocol/routes/orgs";
+import { createOrgRoute, renameOrgRoute } from "@taptrail/protocol/routes/orgs";
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
@@ -16,6 +16,13 @@ import { promptText } from "@/ui/overlays/prompt";
 import { InvitationCard } from "./invitation-card";
 import { useOpenNewOrg } from "./use-open-new-org";
 
+const ORG_FORM = {
+  label: "Organisation name",
+  placeholder: "Your team or company",
+  submitLabel: "Create",
+  schema: orgNameSchema,
+};
+
 export function OrgChoices({
   orgs,
   invitations,
@@ -26,20 +33,28 @@ export function OrgChoices({
   const backend = useBackend();
   const { isTouch } = useDensity();
   const openNewOrg = useOpenNewOrg();
-  // One id per visit, so that a retry after a lost response does not create a second org.
-  const [newOrgId] = useState(generateId);
-  const orgForm = {
-    label: "Organisation name",
-    placeholder: "Your team or company",
-    submitLabel: "Create",
-    schema: orgNameSchema,
-    async onSubmit(name: string): Promise<void> {
-      await backend.call(createOrgRoute, { body: { id: newOrgId, name } });
-      await openNewOrg(newOrgId);
-    },
-  };
+  const [firstOrgId] = useState(generateId);
+
+  /** A form keeps its `id`, so a retry after a lost response finds the org that it created. */
+  async function createOrg(id: string, name: string): Promise<void> {
+    const org = await backend.call(createOrgRoute, { body: { id, name } });
+    if (org.name !== name) await backend.call(renameOrgRoute, { params: { id }, body: { name } });
+    await openNewOrg(id);
+  }
+
+  function promptForOrg(): void {
+    const id = generateId();
+    promptText({ ...ORG_FORM, title: "New organisation", onSubmit: (name) => createOrg(id, name) });
+  }
+
   if (orgs.length === 0 && invitations.length === 0)
-    return <SingleFieldForm {...orgForm} autoFocus={!isTouch} />;
+    return (
+      <SingleFieldForm
+        {...ORG_FORM}
+        autoFocus={!isTouch}
+        onSubmit={(name) => createOrg(firstOrgId, name)}
+      />
+    );
 
   return (
     <>
@@ -65,11 +80,7 @@ export function OrgChoices({
           </Card>
         </LabeledGroup>
       )}
-      <Button
-        icon={Plus}
-        label="Create an organisation"
-        onPress={() => promptText({ ...orgForm, title: "New organisation" })}
-      />
+      <Button icon={Plus} label="Create an organisation" onPress={promptForOrg} />
     </>
   );
 }

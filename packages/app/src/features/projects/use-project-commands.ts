@@ -14,15 +14,24 @@ import { showErrorToast, showToast } from "@/ui/overlays/toast";
 import { duplicateProject } from "./duplicate-project";
 import { createItemCommands } from "./item-commands";
 import { restoreItem } from "./restore-item";
+import { useOnlineDeletion } from "./use-online-deletion";
 
 /** Rename, move, duplicate and delete; none for a viewer. */
 export function useProjectCommands(project: Project, onDeleted?: () => void): Command[] {
   const client = useClient();
   const applyEdits = useApplyScopedEdits();
-  if (!usePermission("content.write")) return [];
-
   const { id, name } = project;
   const scope: Scope = { kind: "project", id };
+  const deletion = useOnlineDeletion({
+    scope,
+    entity: "project",
+    id,
+    name,
+    onDeleted,
+    onUndo: () => restoreItem(client, { entity: "project", row: project }),
+  });
+  if (!usePermission("content.write")) return [];
+
   const updateProject = (payload: Patch<"project">, undoMessage?: string): boolean =>
     applyEdits(scope, [{ op: "update", entity: "project", id, payload }], { undoMessage });
 
@@ -33,13 +42,7 @@ export function useProjectCommands(project: Project, onDeleted?: () => void): Co
       confirmLabel: "Delete",
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    client.dispatch(scope, [{ op: "delete", entity: "project", id }]);
-    showToast(`Deleted ${name}`, {
-      label: "Undo",
-      run: () => restoreItem(client, { entity: "project", row: project }),
-    });
-    onDeleted?.();
+    if (isConfirmed) deletion.deleteRow();
   }
 
   async function createCopy(): Promise<void> {
@@ -56,7 +59,7 @@ export function useProjectCommands(project: Project, onDeleted?: () => void): Co
     parentId: project.folderId,
     scope,
     moveItem: (folderId, undoMessage) => updateProject({ folderId }, undoMessage),
-    deleteItem: () => deleteProject().catch(showErrorToast),
+    deleteItem: deleteProject,
   });
   const duplicate: Command = {
     id: "duplicate-project",
@@ -64,5 +67,5 @@ export function useProjectCommands(project: Project, onDeleted?: () => void): Co
     icon: CopyPlus,
     run: () => createCopy().catch(showErrorToast),
   };
-  return [rename, move, duplicate, remove];
+  return [rename, move, duplicate, { ...remove, ...deletion.commandState }];
 }

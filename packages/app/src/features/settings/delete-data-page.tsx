@@ -60,7 +60,7 @@ function DeletionPreview(): ReactNode {
           </Card>
         </LabeledGroup>
       )}
-      <DeletionForm confirmedOrgIds={deletedOrgIds} onRefused={refetch} />
+      <DeletionForm listedOrgs={soleAdminOrgs} onFailed={refetch} />
     </>
   );
 }

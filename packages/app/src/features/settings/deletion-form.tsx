@@ -1,9 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
+import { isRefusal } from "@taptrail/protocol/errors";
 import { emailSchema } from "@taptrail/protocol/fields";
-import { deleteMeRoute } from "@taptrail/protocol/routes/me";
+import { deleteMeRoute, type SoleAdminOrg } from "@taptrail/protocol/routes/me";
 import { useState, type ReactNode } from "react";
 import { useBackend } from "@/data/account";
 import { paths } from "@/data/paths";
+import { DATA_DELETED_MESSAGE, useSignOutDevice } from "@/data/sign-out";
 import { EMAIL_INPUT_PROPS } from "@/features/sign-in/single-field-form";
 import { goBack } from "@/layout/go-back";
 import { TextField } from "@/ui/controls/text-field";
@@ -12,26 +14,34 @@ import { SheetActions } from "@/ui/overlays/sheet";
 import { showToast } from "@/ui/overlays/toast";
 import { Column } from "@/ui/stack";
 import { useProfile } from "./use-profile";
-import { useWipeDevice } from "./use-sign-out";
 
 interface DeletionFormProps {
   /** The orgs that the user was shown as going too. */
-  confirmedOrgIds: string[];
-  onRefused(): void;
+  listedOrgs: SoleAdminOrg[];
+  onFailed(): void;
 }
 
-export function DeletionForm({ confirmedOrgIds, onRefused }: DeletionFormProps): ReactNode {
+export function DeletionForm({ listedOrgs, onFailed }: DeletionFormProps): ReactNode {
   const backend = useBackend();
   const { user } = useProfile();
-  const wipeDevice = useWipeDevice();
+  const signOutDevice = useSignOutDevice();
   const [confirmation, setConfirmation] = useState("");
   const deletion = useMutation({
-    mutationFn: () => backend.call(deleteMeRoute, { body: { confirmation, confirmedOrgIds } }),
-    async onSuccess() {
-      await wipeDevice();
-      showToast("Your data was deleted");
+    mutationFn() {
+      const confirmedOrgIds = listedOrgs.map((org) => org.id);
+      const confirmedFingerprints = listedOrgs.map((org) => org.fingerprint);
+      return backend.call(deleteMeRoute, {
+        body: { confirmation, confirmedOrgIds, confirmedFingerprints },
+      });
     },
-    onError: () => onRefused(),
+    onSuccess() {
+      signOutDevice({ keepsUnsentWork: false });
+      showToast(DATA_DELETED_MESSAGE);
+    },
+    onError(error) {
+      if (isRefusal(error)) setConfirmation("");
+      onFailed();
+    },
   });
   return (
     <Column gap={12}>

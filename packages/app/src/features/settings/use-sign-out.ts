@@ -1,54 +1,38 @@
+import { DRAFT_KEY_PREFIX } from "@taptrail/client/drafts/draft-store";
 import { formatCount } from "@taptrail/core/text/format";
-import { signOutRoute } from "@taptrail/protocol/routes/auth";
 import { useAccount } from "@/data/account";
-import { useAuthStore } from "@/data/auth-store";
-import { useServices } from "@/data/services";
-import { useUploadSummary } from "@/features/images/use-uploads";
+import type { Account } from "@/data/open-account";
+import { useSignOutDevice } from "@/data/sign-out";
 import { confirmAction } from "@/ui/overlays/confirm";
-import { showErrorToast } from "@/ui/overlays/toast";
 
-/** Deletes everything that this device stores for the account, and leads to Sign in. */
-export function useWipeDevice(): () => Promise<void> {
-  const account = useAccount();
-  const authStore = useAuthStore();
-  return async () => {
-    await account
-      .wipe()
-      .catch(() => showErrorToast("Some saved data couldn't be removed from this device"));
-    authStore.setState({ credentials: null });
-  };
-}
+/** Asks when the device holds unsent work of `account`, and otherwise resolves with true. */
+export async function confirmSignOut({ client, uploads }: Account): Promise<boolean> {
+  // Unreadable storage must not prevent signing out.
+  const drafts = await client.storage.list(DRAFT_KEY_PREFIX).catch(() => []);
+  const { unreadableCount } = client.opStore.state.getState();
+  const editCount = client.opStore.listOps().length + unreadableCount + drafts.length;
+  const imageCount = [...uploads.state.getState().values()].filter(
+    ({ refusal }) => !refusal,
+  ).length;
+  if (editCount + imageCount === 0) return true;
 
-function confirmDiscard(editCount: number, imageCount: number): Promise<boolean> {
   const unsentWork = [
     editCount > 0 && formatCount(editCount, "change"),
     imageCount > 0 && formatCount(imageCount, "image"),
   ];
   return confirmAction({
     title: "Sign out and lose unsent work?",
-    message: `This device has ${unsentWork.filter(Boolean).join(" and ")} that the server hasn't received. Stay signed in and reconnect to keep your work.`,
+    message: `This device has ${unsentWork.filter(Boolean).join(" and ")} that the server hasn't received. Stay signed in to keep your work.`,
     confirmLabel: "Sign out",
     cancelLabel: "Stay signed in",
     isDestructive: true,
   });
 }
 
-/** Asks first when the device holds unsent work. Works offline. */
 export function useSignOut(): () => Promise<void> {
-  const { client, serverUrl, token } = useAccount();
-  const { createBackend } = useServices();
-  const uploads = useUploadSummary();
-  const wipeDevice = useWipeDevice();
+  const account = useAccount();
+  const signOutDevice = useSignOutDevice();
   return async () => {
-    const { pendingOps, unreadableCount } = client.opStore.state.getState();
-    const editCount = pendingOps.length + unreadableCount;
-    const imageCount = uploads.pendingCount;
-    if (editCount + imageCount > 0 && !(await confirmDiscard(editCount, imageCount))) return;
-
-    await wipeDevice();
-    await createBackend({ serverUrl, token })
-      .call(signOutRoute, {})
-      // Offline, the token is gone from the device and stays in the list of signed-in devices.
-      .catch(() => {});
+    if (await confirmSignOut(account)) signOutDevice({ keepsUnsentWork: false });
   };
 }

@@ -4,7 +4,7 @@ import Check from "lucide-react-native/icons/check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Link from "lucide-react-native/icons/link";
 import { useState, type ReactNode } from "react";
-import { useIsOnline } from "@/data/account";
+import { useOfflineCause } from "@/data/account";
 import { useProjectScope } from "@/data/page-scope";
 import { generateId } from "@/platform/generate-id";
 import { getErrorMessage } from "@/ui/error-message";
@@ -51,7 +51,8 @@ function CreateLinkAction({ isDisabled, onCreated }: CreateLinkActionProps): Rea
 
 function ShareLinks(): ReactNode {
   const { data: links, error, refetch } = useShareLinks();
-  const isOffline = !useIsOnline();
+  const offlineCause = useOfflineCause();
+  const isOffline = offlineCause !== null;
   // Shown inline, because a toast would cover the sheet's controls on a phone.
   const [successMessage, setSuccessMessage] = useState<string | null>(null);
   if (!links)
@@ -61,7 +62,7 @@ function ShareLinks(): ReactNode {
       {isOffline && (
         <Notice
           icon={CloudOff}
-          message="You're offline. Connect to create, change or revoke a link."
+          message={`${offlineCause} Creating, changing or revoking a link needs a connection.`}
         />
       )}
       {successMessage ? <Notice tone="success" icon={Check} message={successMessage} /> : null}

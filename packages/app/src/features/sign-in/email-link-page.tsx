@@ -1,9 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import { ApiError } from "@taptrail/protocol/errors";
 import { Redirect, useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { useStore } from "zustand";
+import { AccountContext } from "@/data/account";
 import { useAuthStore } from "@/data/auth-store";
+import { confirmSignOut } from "@/features/settings/use-sign-out";
 import { Button } from "@/ui/controls/button";
 import { getErrorMessage } from "@/ui/error-message";
 import { Column } from "@/ui/stack";
@@ -21,7 +23,13 @@ export function EmailLinkPage(): ReactNode {
   const [, email = "", code = ""] = FRAGMENT_PATTERN.exec(fragment) ?? [];
   const currentEmail = useStore(useAuthStore(), (state) => state.credentials?.user.email);
   const { submitCode } = useSignIn();
-  const signIn = useMutation({ mutationFn: () => submitCode(email, code) });
+  const account = use(AccountContext);
+  const isAccountOpening = currentEmail !== undefined && !account;
+  const signIn = useMutation({
+    async mutationFn() {
+      if (!account || (await confirmSignOut(account))) await submitCode(email, code);
+    },
+  });
 
   if (currentEmail === email) return <Redirect href="/" />;
   if (!code)
@@ -36,6 +44,7 @@ export function EmailLinkPage(): ReactNode {
         <Button
           variant="primary"
           label="Sign in"
+          disabled={isAccountOpening}
           isPending={signIn.isPending}
           onPress={signIn.mutate}
         />

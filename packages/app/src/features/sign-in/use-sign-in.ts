@@ -5,6 +5,7 @@ import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useAuthStore } from "@/data/auth-store";
 import { useServices } from "@/data/services";
+import { useSignOutDevice } from "@/data/sign-out";
 import { clearLastOrgId } from "@/layout/last-org";
 import { DEVICE_NAME } from "./device-name";
 
@@ -19,11 +20,14 @@ interface SignIn {
 export function useSignIn(): SignIn {
   const { createBackend } = useServices();
   const authStore = useAuthStore();
+  const signOutDevice = useSignOutDevice();
   const serverUrl = useStore(authStore, (state) => state.serverUrl);
   return useMemo(() => {
     const backend = createBackend({ serverUrl: serverUrl ?? "" });
 
     function storeCredentials(credentials: Credentials): void {
+      const previousUser = authStore.getState().credentials?.user;
+      if (previousUser) signOutDevice({ keepsUnsentWork: previousUser.id === credentials.user.id });
       clearLastOrgId();
       authStore.setState({ credentials });
     }
@@ -40,5 +44,5 @@ export function useSignIn(): SignIn {
         if ("token" in response) storeCredentials(response);
       },
     };
-  }, [createBackend, authStore, serverUrl]);
+  }, [createBackend, authStore, signOutDevice, serverUrl]);
 }

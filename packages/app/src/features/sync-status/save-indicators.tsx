@@ -5,14 +5,14 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { use, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { useIsOnline } from "@/data/account";
+import { useIsOnline, useMismatchedProtocol } from "@/data/account";
 import { OrgContext } from "@/data/page-scope";
 import { useIsNarrow } from "@/layout/use-is-narrow";
 import { Touchable } from "@/ui/controls/touchable";
 import { useDensity, useIsCompact } from "@/ui/density";
 import { Icon } from "@/ui/icon";
 import { Pill } from "@/ui/pill";
-import { Row } from "@/ui/stack";
+import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
 import { getSaveState, type SaveState } from "./save-state";
@@ -26,6 +26,9 @@ const APPEARANCES = {
   failed: { icon: CloudAlert, tone: "danger" },
 } as const;
 
+const OFFLINE_BADGE = { label: "Offline", icon: CloudOff };
+const UPDATE_BADGE = { label: "Update needed", icon: CloudAlert };
+
 const VIEW_ONLY_STATE: SaveState = { kind: "saved", label: "View only", shortLabel: "View only" };
 
 function useSaveState(): SaveState {
@@ -37,10 +40,13 @@ function useSaveState(): SaveState {
 
 export function OfflineBadge(): ReactNode {
   const isCompact = useIsCompact();
-  if (useIsOnline()) return null;
+  const isOnline = useIsOnline();
+  const needsUpdate = useMismatchedProtocol() !== null;
+  if (isOnline && !needsUpdate) return null;
+  const { label, icon } = isOnline ? UPDATE_BADGE : OFFLINE_BADGE;
   return (
     <Row role="status">
-      <Pill label="Offline" tone="warning" icon={isCompact ? undefined : CloudOff} />
+      <Pill label={label} tone="warning" icon={isCompact ? undefined : icon} />
     </Row>
   );
 }
@@ -53,9 +59,11 @@ export function SaveStateRow({ onPress }: { onPress(): void }): ReactNode {
   return (
     <Touchable label={label} onPress={onPress} style={styles.row(controlHeight)}>
       <Icon icon={icon} tone={tone} />
-      <Text size="small" tone={tone} numberOfLines={1}>
-        {label}
-      </Text>
+      <Column fill>
+        <Text size="small" tone={tone} numberOfLines={2}>
+          {label}
+        </Text>
+      </Column>
     </Touchable>
   );
 }

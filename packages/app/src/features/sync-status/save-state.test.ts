@@ -18,6 +18,7 @@ test.each([
   [{ editCount: 2, uploadCount: 1, isStalled: true }, "3 changes waiting"],
   [{ invalidDraftCount: 1 }, "1 change not saved"],
   [{ refusedCount: 1 }, "1 change refused"],
+  [{ refusedCount: 1, editCount: 2, isStalled: true }, "2 changes waiting, 1 refused"],
   [{ editCount: 1, isStalled: true, hasStorageFailure: true }, "1 change not saved"],
 ])("%j reads %j", (summary, expected) => {
   expect(getSaveState({ ...EMPTY_QUEUE, ...summary }).label).toBe(expected);

@@ -1,21 +1,49 @@
+import { getSendError } from "@taptrail/client/edits/op-store";
+import { describeProtocolMismatch } from "@taptrail/client/transport/backend";
 import { formatCount } from "@taptrail/core/text/format";
+import { reloadAppAsync } from "expo";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
-import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
-import { useClient, useIsOnline } from "@/data/account";
+import { useClient, useIsOnline, useMismatchedProtocol, useOfflineCause } from "@/data/account";
 import { useUploadSummary } from "@/features/images/use-uploads";
 import { openAccountDialog } from "@/layout/open-account-dialog";
-import { Card, CardRow, LabeledGroup } from "@/ui/card";
-import { Button, IconButton } from "@/ui/controls/button";
+import { Card, CardRow } from "@/ui/card";
+import { Button } from "@/ui/controls/button";
+import { getErrorMessage } from "@/ui/error-message";
 import { Sheet } from "@/ui/overlays/sheet";
 import { Notice } from "@/ui/states";
-import { describeEdits } from "./describe-edits";
+import { RefusedChanges } from "./refused-changes";
+import { CAN_UPDATE_APP } from "./update-app";
 
 export const STORAGE_FAILURE_MESSAGE =
   "This device couldn't store your latest changes. Keep Taptrail open until they are saved.";
+
+/** Says why changes are not being sent, if they are not. */
+function ConnectionNotice(): ReactNode {
+  const offlineCause = useOfflineCause();
+  const serverProtocol = useMismatchedProtocol();
+  const sendError = useStore(useClient().opStore.state, getSendError);
+  if (offlineCause)
+    return (
+      <Notice
+        tone="warning"
+        icon={CloudOff}
+        message={`${offlineCause} Keep working: your changes are sent when the connection is back.`}
+      />
+    );
+  if (serverProtocol !== null)
+    return (
+      <Notice
+        tone="warning"
+        message={`${describeProtocolMismatch(serverProtocol)} Your changes are kept on this device until then.`}
+        action={CAN_UPDATE_APP && <Button label="Reload" onPress={reloadAppAsync} />}
+      />
+    );
+  return sendError ? <Notice tone="warning" message={getErrorMessage(sendError)} /> : null;
+}
 
 function QueueStatus(): ReactNode {
   const client = useClient();
@@ -36,13 +64,7 @@ function QueueStatus(): ReactNode {
   return (
     <>
       {hasStorageFailure && <Notice tone="danger" message={STORAGE_FAILURE_MESSAGE} />}
-      {!isOnline && (
-        <Notice
-          tone="warning"
-          icon={CloudOff}
-          message="You're offline. Keep working: your changes are sent when the connection is back."
-        />
-      )}
+      <ConnectionNotice />
       {unreadableCount > 0 && (
         <Notice
           tone="warning"
@@ -59,43 +81,6 @@ function QueueStatus(): ReactNode {
         />
       </Card>
     </>
-  );
-}
-
-function RefusedChanges(): ReactNode {
-  const { opStore, views } = useClient();
-  const refusedOps = useStore(opStore.state, (state) => state.refusedOps);
-  const refusals = [
-    ...refusedOps.map((op) => ({
-      id: op.id,
-      title: describeEdits(op.edits, views.getEditableView(op.scope).tables),
-      message: op.refusal,
-      dismiss: () => void opStore.deleteOp(op),
-    })),
-    ...useUploadSummary().refusals.map((refusal) => ({ ...refusal, title: "Upload image" })),
-  ];
-  if (refusals.length === 0) return null;
-  const dismissAll = (): void => refusals.forEach((refusal) => refusal.dismiss());
-  return (
-    <LabeledGroup
-      title="Refused changes"
-      action={
-        refusals.length > 1 && (
-          <Button variant="ghost" tone="accent" label="Dismiss all" onPress={dismissAll} />
-        )
-      }
-    >
-      <Card>
-        {refusals.map(({ id, title, message, dismiss }) => (
-          <CardRow
-            key={id}
-            title={title}
-            description={message}
-            actions={<IconButton icon={X} label="Dismiss" tone="muted" onPress={dismiss} />}
-          />
-        ))}
-      </Card>
-    </LabeledGroup>
   );
 }
 

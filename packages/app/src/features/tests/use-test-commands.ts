@@ -6,11 +6,11 @@ import CircleStop from "lucide-react-native/icons/circle-stop";
 import Pencil from "lucide-react-native/icons/pencil";
 import Repeat from "lucide-react-native/icons/repeat";
 import Trash from "lucide-react-native/icons/trash-2";
-import { useIsOnline } from "@/data/account";
 import { usePermission, useProject } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { promptRename } from "@/features/drafts/prompt-rename";
+import { useOnlineDeletion } from "@/features/projects/use-online-deletion";
 import { generateId } from "@/platform/generate-id";
 import type { Command } from "@/ui/command";
 import { confirmAction } from "@/ui/overlays/confirm";
@@ -23,9 +23,16 @@ export function useTestCommands(test: Test, onDeleted?: () => void): TestCommand
   const { id, projectId, title, status } = test;
   const screenTable = useProject((view) => view.tables.screen);
   const canEdit = usePermission("content.write");
-  const isOnline = useIsOnline();
   const applyEdits = useApplyEdits();
   const closing = useStatusChange(closeTestRoute, id);
+  const deletion = useOnlineDeletion({
+    scope: { kind: "project", id: projectId },
+    entity: "test",
+    id,
+    name: title,
+    onDeleted,
+    onUndo: () => applyEdits([{ op: "restore", entity: "test", id }]),
+  });
 
   function runAgain(): void {
     const draftId = generateId();
@@ -52,17 +59,19 @@ export function useTestCommands(test: Test, onDeleted?: () => void): TestCommand
     if (isConfirmed) closing.mutate();
   }
 
-  async function deleteTest(): Promise<void> {
-    const isConfirmed =
-      status === "draft" ||
-      (await confirmAction({
-        title: `Delete ${title}?`,
-        message: `Its link stops working. It stays in Recently deleted for ${LIMITS.restoreDays} days with its results and recordings, and is then erased.`,
-        confirmLabel: "Delete",
-        isDestructive: true,
-      }));
+  function deleteDraft(): void {
     const options = { undoMessage: `Deleted ${title}` };
-    if (isConfirmed && applyEdits([{ op: "delete", entity: "test", id }], options)) onDeleted?.();
+    if (applyEdits([{ op: "delete", entity: "test", id }], options)) onDeleted?.();
+  }
+
+  async function deletePublishedTest(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: `Delete ${title}?`,
+      message: `Its link stops working. It stays in Recently deleted for ${LIMITS.restoreDays} days with its results and recordings, and is then erased.`,
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.deleteRow();
   }
 
   if (!canEdit) return {};
@@ -96,10 +105,8 @@ export function useTestCommands(test: Test, onDeleted?: () => void): TestCommand
       label: "Delete test",
       icon: Trash,
       isDestructive: true,
-      // A live link must never look ended while the deletion waits in the queue.
-      ...(status === "live" &&
-        !isOnline && { isDisabled: true, description: "Needs a connection" }),
-      run: deleteTest,
+      run: deleteDraft,
+      ...(status !== "draft" && { ...deletion.commandState, run: deletePublishedTest }),
     },
   };
 }

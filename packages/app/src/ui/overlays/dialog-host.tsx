@@ -1,5 +1,6 @@
 import { Fragment, type ReactNode } from "react";
 import { createStore, useStore } from "zustand";
+import { dismissStatusToasts } from "./toast";
 
 const dialogStore = createStore<{ dialogs: { id: number; node: ReactNode }[] }>(() => ({
   dialogs: [],
@@ -22,6 +23,15 @@ export function openDialog<Result>(
     });
     dialogStore.setState(({ dialogs }) => ({ dialogs: [...dialogs, { id, node }] }));
   });
+}
+
+/**
+ * Removes every dialog and status toast, for a user who has lost access to what they show. The
+ * dialogs' promises stay pending, so no action that waits for one runs.
+ */
+export function dismissOverlays(): void {
+  dialogStore.setState({ dialogs: [] });
+  dismissStatusToasts();
 }
 
 export function DialogHost(): ReactNode {

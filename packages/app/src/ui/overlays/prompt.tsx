@@ -4,13 +4,17 @@ import type { z } from "zod";
 import { parseInput } from "@taptrail/protocol/parse-input";
 import { FormField } from "../controls/form-field";
 import { getErrorMessage } from "../error-message";
+import { Text } from "../text";
 import { openDialog } from "./dialog-host";
 import { Sheet, SheetActions } from "./sheet";
 
 interface TextPrompt {
   title: string;
+  /** Shown above the field. */
+  message?: string;
   label: string;
   submitLabel: string;
+  isDestructive?: boolean;
   initialValue?: string;
   placeholder?: string;
   schema: z.ZodType<string, string>;
@@ -32,6 +36,7 @@ function PromptForm({ prompt, onClose }: { prompt: TextPrompt; onClose(): void }
   });
   return (
     <>
+      {prompt.message ? <Text tone="muted">{prompt.message}</Text> : null}
       <FormField
         control={control}
         name="text"
@@ -47,7 +52,7 @@ function PromptForm({ prompt, onClose }: { prompt: TextPrompt; onClose(): void }
           { label: "Cancel", onPress: onClose },
           {
             label: prompt.submitLabel,
-            variant: "primary",
+            variant: prompt.isDestructive ? "destructive" : "primary",
             isPending: formState.isSubmitting,
             onPress: submitForm,
           },
