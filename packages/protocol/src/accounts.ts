@@ -11,8 +11,12 @@ import { ROLES } from "./roles";
 
 export const ACCOUNT_LIMITS = {
   codeLength: 8,
+  /** An address that was sent more codes than this without a sign-in gets long ones. */
+  shortCodesPerDay: 50,
+  longCodeLength: 16,
   codeLifetimeMinutes: 10,
   codeAttemptCount: 5,
+  tokenIdleDays: 90,
   invitationLifetimeDays: 7,
   invitationsPerDay: { perUser: 100, perNetwork: 300 },
   orgsPerUser: 100,
@@ -20,13 +24,14 @@ export const ACCOUNT_LIMITS = {
   membershipsPerOrg: 1000,
 } as const;
 
-const CODE_MESSAGE = `Enter the ${ACCOUNT_LIMITS.codeLength}-digit code from the email`;
+const { codeLength, longCodeLength } = ACCOUNT_LIMITS;
+const CODE_MESSAGE = "Enter all the digits of the code in the email";
 
 /** Accepts a code as it is pasted or typed: with spaces, dashes or full-width digits. */
 export const signInCodeSchema = z
   .string(CODE_MESSAGE)
   .overwrite((text) => text.normalize("NFKC").replace(/[\s\p{Pd}\p{Cf}]/gu, ""))
-  .regex(new RegExp(`^\\d{${ACCOUNT_LIMITS.codeLength}}$`), CODE_MESSAGE);
+  .regex(new RegExp(`^(\\d{${codeLength}}|\\d{${longCodeLength}})$`), CODE_MESSAGE);
 
 export const userSchema = z.object({
   id: idSchema,

@@ -29,6 +29,11 @@ export const rows: AccessRow[] = [
     allowed: EVERYONE,
     buildRequest: () => ({ path }),
   })),
+  {
+    route: "POST /auth/social/callback",
+    allowed: EVERYONE,
+    buildRequest: () => ({ path: "/auth/social/callback" }),
+  },
   ...["/auth/social/start", "/auth/social"].map((path) => ({
     route: `POST ${path}`,
     allowed: EVERYONE,

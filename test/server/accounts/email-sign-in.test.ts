@@ -1,5 +1,6 @@
 import { createSignInPurgeHandler } from "@taptrail/server/auth/purge-job";
 import { signInCodes } from "@taptrail/server/auth/tables";
+import { MailError } from "@taptrail/server/mail/mail-error";
 import { createSmtpMailer } from "@taptrail/server/mail/mailer";
 import { afterEach, describe, expect, test, vi } from "vitest";
 import { startMailCatcher } from "../../../dev/mail-catcher";
@@ -26,8 +27,10 @@ async function requestCode(email = generateEmail()) {
   return { email, code: readLatestCode(server, email) };
 }
 
-async function postInParallel(count, body) {
-  const responses = await Promise.all(Array.from({ length: count }, () => postEmail(body)));
+async function postInParallel(count, body, headers = {}) {
+  const responses = await Promise.all(
+    Array.from({ length: count }, () => postEmail(body, headers)),
+  );
   return responses.map(({ status }) => status).sort();
 }
 
@@ -152,6 +155,58 @@ describe("rate limits", () => {
     expect(responses.filter(({ status }) => status === 200)).toHaveLength(300);
     expect((await requestFrom("203.0.113.8")).status).toBe(200);
   });
+});
+
+describe("other networks", () => {
+  const fromNetwork = (index) => ({ "X-Forwarded-For": `198.51.100.${index}` });
+
+  test("cannot use up an address's codes", async () => {
+    const email = generateEmail();
+    await postInParallel(6, { email }, fromNetwork(1));
+    expect((await postEmail({ email })).status).toBe(200);
+  });
+
+  test("cannot use up a code's attempts", async () => {
+    const { email, code } = await requestCode();
+    await postInParallel(6, { email, code: getWrongCode(code) }, fromNetwork(1));
+    expect((await postEmail({ email, code })).status).toBe(200);
+  });
+
+  test.each([
+    [4, 200],
+    [5, 401],
+  ])(
+    "share five attempts: after %i wrong ones the code answers %i",
+    async (attemptCount, expectedStatus) => {
+      const { email, code } = await requestCode();
+      for (let index = 0; index < attemptCount; index++)
+        await postEmail({ email, code: getWrongCode(code) }, fromNetwork(index));
+      expect((await postEmail({ email, code }, fromNetwork(9))).status).toBe(expectedStatus);
+    },
+  );
+
+  test("that request 50 codes in a day make the next one longer, and it signs in", async () => {
+    const email = generateEmail();
+    await Promise.all(
+      Array.from({ length: 50 }, (_, index) => postEmail({ email }, fromNetwork(index))),
+    );
+
+    const { body } = await postEmail({ email });
+
+    const [code] = listMails(server, email)
+      .at(-1)
+      .subject.match(/^\d{16}/);
+    expect([body.codeLength, (await postEmail({ email, code })).status]).toEqual([16, 200]);
+  });
+});
+
+test("a code whose mail was never acknowledged signs in", async () => {
+  const { sendMail } = server.context.mailer;
+  vi.spyOn(server.context.mailer, "sendMail").mockImplementation(async (mail) => {
+    await sendMail(mail);
+    throw new MailError("unconfirmed", "SMTP: ETIMEDOUT");
+  });
+  expect((await postEmail(await requestCode())).status).toBe(200);
 });
 
 describe("while the SMTP server is down", () => {

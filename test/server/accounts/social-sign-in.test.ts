@@ -141,6 +141,12 @@ describe("the server refuses", () => {
     expect((await signInSocially()).status).toBe(401);
   });
 
+  test("a new account while sign-up is restricted", async () => {
+    server.context.signUpDomains = ["studio.test"];
+    onTestFinished(() => void delete server.context.signUpDomains);
+    expect((await signInSocially()).status).toBe(403);
+  });
+
   test("a replayed code", async () => {
     const attempt = await authorizeAtProvider();
     const responses = [

@@ -14,7 +14,17 @@ export const NATIVE_SOCIAL_RETURN_URL = `taptrail:/${SOCIAL_RETURN_PATH}`;
 /** Defaults to the browser and system in the User-Agent header. */
 const deviceNameSchema = nameSchema.optional();
 
-export const codeSentSchema = z.object({ expiresAt: timestampSchema });
+/** The number of digits in the mailed code, when it is longer than usual. */
+const codeLengthSchema = z.int().optional();
+
+export const codeSentSchema = z.object({
+  expiresAt: timestampSchema,
+  codeLength: codeLengthSchema,
+});
+
+export type CodeSent = z.infer<typeof codeSentSchema>;
+
+export const APPLE_PROVIDER_ID = "apple";
 
 export const emailSignInRoute = defineRoute({
   method: "POST",
@@ -54,6 +64,14 @@ export const socialCallbackRoute = defineRoute({
   status: 303,
 });
 
+export const socialFormCallbackRoute = defineRoute({
+  method: "POST",
+  path: socialCallbackRoute.path,
+  summary: "The redirect URI, for a provider that posts its response as a form",
+  requestType: "application/x-www-form-urlencoded",
+  status: 303,
+});
+
 export const socialSignInRoute = defineRoute({
   method: "POST",
   path: "/auth/social",
@@ -64,7 +82,10 @@ export const socialSignInRoute = defineRoute({
     code: signInCodeSchema.optional(),
     deviceName: deviceNameSchema,
   }),
-  response: z.union([credentialsSchema, z.object({ unconfirmedEmail: emailSchema })]),
+  response: z.union([
+    credentialsSchema,
+    z.object({ unconfirmedEmail: emailSchema, codeLength: codeLengthSchema }),
+  ]),
 });
 
 export const signOutRoute = defineRoute({

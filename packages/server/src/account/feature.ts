@@ -40,7 +40,7 @@ export function createAccountFeature(context: ServerContext): Feature {
               composeConfirmationMail("use this address for your account", email, code),
           });
         }
-        await verifier.verifyCode(email, body.code);
+        await verifier.verifyCode(email, body.code, request);
         return changeEmail(context, user, email);
       }),
 

@@ -4,6 +4,7 @@ import {
   listProvidersRoute,
   signOutRoute,
   socialCallbackRoute,
+  socialFormCallbackRoute,
   socialSignInRoute,
   startSocialSignInRoute,
 } from "@taptrail/protocol/routes/auth";
@@ -16,7 +17,8 @@ import { composeSignInMail } from "./code-mails";
 import { describeUserAgent } from "./device-name";
 import { createEmailVerifier } from "./email-verifier";
 import { createSignInPurgeHandler } from "./purge-job";
-import { buildReturnUrl } from "./social-callback";
+import { checkSignUpAllowed } from "./sign-up-policy";
+import { buildReturnUrl, readCallbackForm } from "./social-callback";
 import { SocialSignIn } from "./social-sign-in";
 import { issueToken, revokeToken } from "./tokens";
 import { deriveDisplayName, upsertUser } from "./users";
@@ -52,7 +54,8 @@ export function createAuthFeature(context: ServerContext): Feature {
             composeMail: (code) => composeSignInMail(publicUrl, email, code),
           });
         }
-        await verifier.verifyCode(email, body.code);
+        await verifier.verifyCode(email, body.code, request);
+        await checkSignUpAllowed(context, email);
         const user = await upsertUser(context, email, deriveDisplayName(email));
         return issueCredentials(user, request, body.deviceName);
       }),
@@ -72,12 +75,16 @@ export function createAuthFeature(context: ServerContext): Feature {
         response.location(buildReturnUrl(publicUrl, search));
       }),
 
+      handlePublicRoute(socialFormCallbackRoute, async ({ request, response }) => {
+        response.location(buildReturnUrl(publicUrl, await readCallbackForm(request, response)));
+      }),
+
       handlePublicRoute(socialSignInRoute, async ({ body, request }) => {
         const { attemptToken, providerResponse = "", code } = body;
         const result =
           code === undefined
             ? await socialSignIn.finishAttempt(attemptToken, providerResponse, request)
-            : await socialSignIn.confirmIdentity(attemptToken, code);
+            : await socialSignIn.confirmIdentity(attemptToken, code, request);
         return "unconfirmedEmail" in result
           ? result
           : issueCredentials(result, request, body.deviceName);

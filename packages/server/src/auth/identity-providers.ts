@@ -1,9 +1,13 @@
+import { createPrivateKey } from "node:crypto";
 import { z } from "zod";
 import { parseSettings, type Environment } from "../settings";
+import { APPLE_ISSUER, type AppleSigningKey } from "./apple";
 
 const SETTING_NAME_PATTERN = /^OIDC_(\w+)_(?:CLIENT_ID|CLIENT_SECRET|ISSUER|LABEL)$/;
 
 export const GOOGLE_ISSUER = "https://accounts.google.com";
+
+const DEFAULT_ISSUERS: Record<string, string> = { GOOGLE: GOOGLE_ISSUER, APPLE: APPLE_ISSUER };
 
 const issuerSchema = z
   .url()
@@ -12,12 +16,35 @@ const issuerSchema = z
     "must be an https URL, or an http URL on loopback",
   );
 
+/** Accepts line breaks as they are, or written as backslash-n. */
+const privateKeySchema = z.string().transform((text, context) => {
+  try {
+    return createPrivateKey(text.replaceAll("\\n", "\n").trim());
+  } catch {
+    context.addIssue("must be the whole text of the .p8 file");
+    return z.NEVER;
+  }
+});
+
+const appleKeySchema = z
+  .object({
+    OIDC_APPLE_TEAM_ID: z.string().trim(),
+    OIDC_APPLE_KEY_ID: z.string().trim(),
+    OIDC_APPLE_PRIVATE_KEY: privateKeySchema,
+  })
+  .transform((settings) => ({
+    teamId: settings.OIDC_APPLE_TEAM_ID,
+    keyId: settings.OIDC_APPLE_KEY_ID,
+    privateKey: settings.OIDC_APPLE_PRIVATE_KEY,
+  }));
+
 export interface IdentityProvider {
   id: string;
   label: string;
   issuer: string;
   clientId: string;
-  clientSecret: string;
+  /** A signing key selects Apple's variant of the protocol. */
+  clientSecret: string | AppleSigningKey;
 }
 
 /** "ACME_SSO" gives "Acme Sso". */
@@ -33,15 +60,17 @@ function readProvider(environment: Environment, name: string): IdentityProvider 
     const key = `OIDC_${name}_${suffix}`;
     return parseSettings(z.object({ [key]: schema }), environment)[key] ?? "";
   }
+  const defaultIssuer = DEFAULT_ISSUERS[name];
   return {
     id: name.toLowerCase(),
     label: readSetting("LABEL", z.string().default(getDefaultLabel(name))),
     issuer: readSetting(
       "ISSUER",
-      name === "GOOGLE" ? issuerSchema.default(GOOGLE_ISSUER) : issuerSchema,
+      defaultIssuer ? issuerSchema.default(defaultIssuer) : issuerSchema,
     ),
     clientId: readSetting("CLIENT_ID"),
-    clientSecret: readSetting("CLIENT_SECRET"),
+    clientSecret:
+      name === "APPLE" ? parseSettings(appleKeySchema, environment) : readSetting("CLIENT_SECRET"),
   };
 }
 

@@ -2,7 +2,8 @@ import { lt } from "drizzle-orm";
 import { z } from "zod";
 import { getTimestamp, type ServerContext } from "../context";
 import { handleJob, type JobHandler } from "../jobs/queue";
-import { signInCodes, socialAttempts, unconfirmedIdentities } from "./tables";
+import { authTokens, signInCodes, socialAttempts, unconfirmedIdentities } from "./tables";
+import { getTokenIdleCutoff } from "./tokens";
 
 const purgeSignInsJob = {
   name: "purge-expired-sign-ins",
@@ -15,5 +16,6 @@ export function createSignInPurgeHandler({ database, clock }: ServerContext): Jo
     for (const table of [signInCodes, socialAttempts, unconfirmedIdentities]) {
       await database.delete(table).where(lt(table.expiresAt, getTimestamp(clock)));
     }
+    await database.delete(authTokens).where(lt(authTokens.lastUsedAt, getTokenIdleCutoff(clock)));
   });
 }

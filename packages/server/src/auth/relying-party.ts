@@ -1,5 +1,6 @@
 import { emailSchema, nameSchema } from "@taptrail/protocol/fields";
 import * as openid from "openid-client";
+import { APPLE_AUTHORIZATION_PARAMETERS, readAppleUserName, signAppleClientSecret } from "./apple";
 import { GOOGLE_ISSUER, type IdentityProvider } from "./identity-providers";
 
 const REQUEST_TIMEOUT_SECONDS = 10;
@@ -28,12 +29,16 @@ export interface RelyingParty {
 }
 
 /** OpenID Connect defaults to Basic, but providers differ on how to decode it, so POST is preferred. */
-function createClientAuth(clientSecret: string): openid.ClientAuth {
-  return (server, ...request) => {
+function createClientAuth({ clientId, clientSecret }: IdentityProvider): openid.ClientAuth {
+  return async (server, ...request) => {
+    const secret =
+      typeof clientSecret === "string"
+        ? clientSecret
+        : await signAppleClientSecret(clientId, clientSecret);
     const supportsPost =
       server.token_endpoint_auth_methods_supported?.includes("client_secret_post");
     const createAuth = supportsPost ? openid.ClientSecretPost : openid.ClientSecretBasic;
-    return createAuth(clientSecret)(server, ...request);
+    return createAuth(secret)(server, ...request);
   };
 }
 
@@ -41,19 +46,14 @@ function discoverProvider(provider: IdentityProvider): Promise<openid.Configurat
   const issuerUrl = new URL(provider.issuer);
   const extensions = [openid.enableNonRepudiationChecks];
   if (issuerUrl.protocol === "http:") extensions.push(openid.allowInsecureRequests);
-  return openid.discovery(
-    issuerUrl,
-    provider.clientId,
-    {},
-    createClientAuth(provider.clientSecret),
-    {
-      execute: extensions,
-      timeout: REQUEST_TIMEOUT_SECONDS,
-    },
-  );
+  return openid.discovery(issuerUrl, provider.clientId, {}, createClientAuth(provider), {
+    execute: extensions,
+    timeout: REQUEST_TIMEOUT_SECONDS,
+  });
 }
 
 export function createRelyingParty(provider: IdentityProvider, redirectUri: string): RelyingParty {
+  const isApple = typeof provider.clientSecret !== "string";
   let cachedConfiguration: openid.Configuration | undefined;
 
   // Discovery waits for the first sign-in, so a provider's outage cannot stop the server starting.
@@ -66,7 +66,7 @@ export function createRelyingParty(provider: IdentityProvider, redirectUri: stri
     provider,
 
     async buildAuthorizationUrl({ state, nonce, codeVerifier }) {
-      return openid.buildAuthorizationUrl(await getConfiguration(), {
+      const url = openid.buildAuthorizationUrl(await getConfiguration(), {
         redirect_uri: redirectUri,
         scope: "openid email profile",
         state,
@@ -75,7 +75,11 @@ export function createRelyingParty(provider: IdentityProvider, redirectUri: stri
         code_challenge_method: "S256",
         // Google otherwise reuses the last account; other providers may reject this value.
         ...(provider.issuer === GOOGLE_ISSUER && { prompt: "select_account" }),
-      }).href;
+        ...(isApple && APPLE_AUTHORIZATION_PARAMETERS),
+      });
+      // Apple documents only percent-encoding for the spaces between scopes.
+      url.search = url.search.replaceAll("+", "%20");
+      return url.href;
     },
 
     async fetchIdentity(callbackQuery, { state, nonce, codeVerifier }) {
@@ -91,15 +95,18 @@ export function createRelyingParty(provider: IdentityProvider, redirectUri: stri
       if (!idToken) throw new Error("Token response has no ID token");
 
       // In the code flow a provider may return profile claims from UserInfo alone.
-      const profile = idToken.email
-        ? idToken
-        : await openid.fetchUserInfo(configuration, tokens.access_token, idToken.sub);
+      const profile =
+        idToken.email || !configuration.serverMetadata().userinfo_endpoint
+          ? idToken
+          : await openid.fetchUserInfo(configuration, tokens.access_token, idToken.sub);
+      const name = isApple ? readAppleUserName(callbackUrl.searchParams) : profile.name;
       return {
         issuer: idToken.iss,
         subject: idToken.sub,
         email: emailSchema.safeParse(profile.email).data,
-        isEmailVerified: profile.email_verified === true,
-        name: nameSchema.safeParse(profile.name).data,
+        // Apple may send this claim as a string.
+        isEmailVerified: profile.email_verified === true || profile.email_verified === "true",
+        name: nameSchema.safeParse(name).data,
       };
     },
   };

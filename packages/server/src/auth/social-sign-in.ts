@@ -3,11 +3,13 @@ import { ApiError } from "@taptrail/protocol/errors";
 import { socialCallbackRoute } from "@taptrail/protocol/routes/auth";
 import { and, eq, gt, type SQL } from "drizzle-orm";
 import type { Request } from "express";
-import { AuthorizationResponseError, randomNonce, randomPKCECodeVerifier } from "openid-client";
+import { randomNonce, randomPKCECodeVerifier } from "openid-client";
 import { getTimestamp, type ServerContext } from "../context";
 import { composeConfirmationMail } from "./code-mails";
 import type { EmailVerifier } from "./email-verifier";
+import { getProviderReason, isAuthorizationDenied } from "./provider-errors";
 import { createRelyingParty, type ProviderIdentity, type RelyingParty } from "./relying-party";
+import { checkSignUpAllowed } from "./sign-up-policy";
 import { decodeCallbackQuery, generateState, type ClientPlatform } from "./social-callback";
 import { createLinkedUser, findLinkedUser, linkIdentity } from "./social-identities";
 import { socialAttempts, unconfirmedIdentities } from "./tables";
@@ -41,7 +43,8 @@ export class SocialSignIn {
       codeVerifier: randomPKCECodeVerifier(),
     };
     const authorizationUrl = await party.buildAuthorizationUrl(checks).catch((error: unknown) => {
-      this.context.logger.warn({ err: error, providerId }, "provider discovery failed");
+      const reason = getProviderReason(error);
+      this.context.logger.warn({ err: error, providerId, reason }, "provider discovery failed");
       throw new ApiError(
         "unavailable",
         `${party.provider.label} can't be reached. Try again, or sign in with your email.`,
@@ -59,7 +62,7 @@ export class SocialSignIn {
     attemptToken: string,
     providerResponse: string,
     request: Request,
-  ): Promise<User | { unconfirmedEmail: string }> {
+  ): Promise<User | { unconfirmedEmail: string; codeLength?: number }> {
     const { identity, label } = await this.redeemResponse(attemptToken, providerResponse);
     const linkedUser = await findLinkedUser(this.context.database, identity);
     if (linkedUser) return linkedUser;
@@ -72,10 +75,13 @@ export class SocialSignIn {
       );
     }
     const newIdentity = { issuer, subject, email, displayName: name ?? deriveDisplayName(email) };
-    const newUser = identity.isEmailVerified && (await createLinkedUser(this.context, newIdentity));
-    if (newUser) return newUser;
+    if (identity.isEmailVerified) {
+      await checkSignUpAllowed(this.context, email);
+      const newUser = await createLinkedUser(this.context, newIdentity);
+      if (newUser) return newUser;
+    }
 
-    await this.verifier.sendCode({
+    const { codeLength } = await this.verifier.sendCode({
       email,
       request,
       composeMail: (code) => composeConfirmationMail(`sign in with ${label}`, email, code),
@@ -83,16 +89,17 @@ export class SocialSignIn {
     await this.context.database
       .insert(unconfirmedIdentities)
       .values({ ...this.buildAttemptColumns(attemptToken), ...newIdentity });
-    return { unconfirmedEmail: email };
+    return { unconfirmedEmail: email, codeLength };
   }
 
-  async confirmIdentity(attemptToken: string, code: string): Promise<User> {
+  async confirmIdentity(attemptToken: string, code: string, request: Request): Promise<User> {
     const { database } = this.context;
     const attemptFilter = this.buildAttemptFilter(unconfirmedIdentities, attemptToken);
     const [identity] = await database.select().from(unconfirmedIdentities).where(attemptFilter);
     if (!identity) throw new ApiError("unauthorized", EXPIRED_MESSAGE);
 
-    await this.verifier.verifyCode(identity.email, code);
+    await this.verifier.verifyCode(identity.email, code, request);
+    await checkSignUpAllowed(this.context, identity.email);
     await database.delete(unconfirmedIdentities).where(attemptFilter);
     const user = await upsertUser(this.context, identity.email, identity.displayName);
     await linkIdentity(database, identity, user.id);
@@ -116,9 +123,10 @@ export class SocialSignIn {
       const identity = await party.fetchIdentity(decodeCallbackQuery(providerResponse), attempt);
       return { identity, label };
     } catch (error) {
-      if (error instanceof AuthorizationResponseError && error.error === "access_denied")
+      const reason = getProviderReason(error);
+      this.context.logger.warn({ err: error, providerId, reason }, "provider sign-in refused");
+      if (isAuthorizationDenied(error))
         throw new ApiError("unauthorized", `Sign-in with ${label} was cancelled or refused.`);
-      this.context.logger.warn({ err: error, providerId }, "provider response rejected");
       throw new ApiError("unauthorized", `Sign-in with ${label} couldn't be verified. Try again.`);
     }
   }

@@ -1,9 +1,9 @@
 import { createHash, randomBytes } from "node:crypto";
-import type { User } from "@taptrail/protocol/accounts";
+import { ACCOUNT_LIMITS, type User } from "@taptrail/protocol/accounts";
 import { ApiError } from "@taptrail/protocol/errors";
-import { and, eq } from "drizzle-orm";
+import { and, eq, gt } from "drizzle-orm";
 import type { Request } from "express";
-import { getTimestamp, type ServerContext } from "../context";
+import { getTimestamp, type Clock, type ServerContext } from "../context";
 import { authTokens, users } from "./tables";
 
 /** `lastUsedAt` is written at most this often, so that most requests only read. */
@@ -12,6 +12,11 @@ const LAST_USED_RESOLUTION_MS = 5 * 60_000;
 export interface Authentication {
   user: User;
   tokenId: string;
+}
+
+/** A token that was last used at or before this time has expired. */
+export function getTokenIdleCutoff(clock: Clock): string {
+  return getTimestamp(clock, -ACCOUNT_LIMITS.tokenIdleDays * 24 * 60 * 60_000);
 }
 
 export function generateToken(): string {
@@ -47,7 +52,12 @@ export async function authenticateToken(
     .select({ user: users, tokenId: authTokens.id, lastUsedAt: authTokens.lastUsedAt })
     .from(authTokens)
     .innerJoin(users, eq(users.id, authTokens.userId))
-    .where(eq(authTokens.tokenHash, hashToken(token)));
+    .where(
+      and(
+        eq(authTokens.tokenHash, hashToken(token)),
+        gt(authTokens.lastUsedAt, getTokenIdleCutoff(context.clock)),
+      ),
+    );
   if (!row) throw new ApiError("unauthorized", "Sign in to continue");
 
   const { lastUsedAt, ...authentication } = row;

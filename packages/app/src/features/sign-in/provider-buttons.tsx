@@ -1,5 +1,9 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { listProvidersRoute, startSocialSignInRoute } from "@taptrail/protocol/routes/auth";
+import {
+  APPLE_PROVIDER_ID,
+  listProvidersRoute,
+  startSocialSignInRoute,
+} from "@taptrail/protocol/routes/auth";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { useServices } from "@/data/services";
@@ -10,6 +14,7 @@ import { getErrorMessage } from "@/ui/error-message";
 import { Column, Row } from "@/ui/stack";
 import { Notice } from "@/ui/states";
 import { Text } from "@/ui/text";
+import { AppleButton } from "./apple-button";
 import { openProvider } from "./open-provider";
 import { storeSocialAttempt } from "./social-attempt";
 import { useSignIn } from "./use-sign-in";
@@ -49,15 +54,18 @@ export function ProviderButtons({ serverUrl }: { serverUrl: string }): ReactNode
         </Text>
         {rule}
       </Row>
-      {providers.map((provider) => (
-        <Button
-          key={provider.id}
-          label={`Continue with ${provider.label}`}
-          isPending={start.isPending && start.variables.id === provider.id}
-          disabled={start.isPending}
-          onPress={() => start.mutate(provider)}
-        />
-      ))}
+      {providers.map((provider) => {
+        const ProviderButton = provider.id === APPLE_PROVIDER_ID ? AppleButton : Button;
+        return (
+          <ProviderButton
+            key={provider.id}
+            label={`Continue with ${provider.label}`}
+            isPending={start.isPending && start.variables.id === provider.id}
+            disabled={start.isPending}
+            onPress={() => start.mutate(provider)}
+          />
+        );
+      })}
       {start.data === "cancelled" && (
         <Notice message={`Sign-in with ${start.variables.label} was cancelled.`} />
       )}
