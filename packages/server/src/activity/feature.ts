@@ -1,19 +1,23 @@
+import { hasPermission } from "@taptrail/protocol/roles";
 import { listActivityRoute } from "@taptrail/protocol/routes/activity";
 import type { Feature, ServerContext } from "../context";
 import { handleUserRoute } from "../http/route-handler";
 import { authorizeOrg } from "../orgs/access";
+import { hideVariableValues } from "./hide-variable-values";
 import { readActivityPage } from "./read-activity";
 
 export function createActivityFeature({ database }: ServerContext): Feature {
   return {
     routes: [
       handleUserRoute(listActivityRoute, async ({ user, params, query }) => {
-        await authorizeOrg(database, {
+        const role = await authorizeOrg(database, {
           orgId: params.id,
           userId: user.id,
           permission: "content.read",
         });
-        return readActivityPage(database, params.id, query.cursor);
+        const page = await readActivityPage(database, params.id, query.cursor);
+        if (hasPermission(role, "content.write")) return page;
+        return { ...page, items: page.items.map(hideVariableValues) };
       }),
     ],
   };

@@ -1,19 +1,22 @@
-import type { Change } from "@taptrail/protocol/changes";
+import type { Change, Scope } from "@taptrail/protocol/changes";
 import { and, between, eq, type SQL } from "drizzle-orm";
 import type { Executor, Transaction } from "../database/connection";
 import type { DocumentHead } from "./document-head";
 import { changes } from "./tables";
 
-function matchChanges(
-  { orgId, scope, version }: DocumentHead,
-  firstVersion: number,
-): SQL | undefined {
+function matchDocument(orgId: string, scope: Scope): SQL | undefined {
   return and(
     eq(changes.orgId, orgId),
     eq(changes.scopeKind, scope.kind),
     eq(changes.scopeId, scope.id),
-    between(changes.version, firstVersion, version),
   );
+}
+
+function matchChanges(
+  { orgId, scope, version }: DocumentHead,
+  firstVersion: number,
+): SQL | undefined {
+  return and(matchDocument(orgId, scope), between(changes.version, firstVersion, version));
 }
 
 /** True when every version from `firstVersion` to `head.version` has a logged change. */
@@ -59,4 +62,12 @@ export async function appendChange(
   await transaction
     .insert(changes)
     .values({ orgId, scopeKind: scope.kind, scopeId: scope.id, version, rows, createdAt });
+}
+
+export async function deleteChangeLog(
+  transaction: Transaction,
+  orgId: string,
+  scope: Scope,
+): Promise<void> {
+  await transaction.delete(changes).where(matchDocument(orgId, scope));
 }

@@ -7,12 +7,20 @@ import {
 } from "@taptrail/protocol/entities/registry";
 import { and, eq, inArray, lt, sql, type SQL } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
+import { activityEvents } from "../activity/tables";
+import { deleteChangeLog } from "../content/change-log";
 import { ENTITY_TABLES, getScopeColumn } from "../content/row-store";
-import { changes, projects, tests } from "../content/tables";
+import { changes, hotspots, projects, tests } from "../content/tables";
 import { getTimestamp, type ServerContext } from "../context";
 import { acquireLock, runTransaction, type Transaction } from "../database/connection";
+import { deleteRowsWithImages } from "../media/purge-images";
+import { orgs } from "../orgs/tables";
 import { pruneSnapshots } from "../snapshots/prune-snapshots";
 import { enqueueTestAudioDeletion } from "../usability/deletion";
+import { purgeFolders } from "./purge-folders";
+import { purgeOrphans } from "./purge-orphans";
+
+type ProjectRow = typeof projects.$inferSelect;
 
 const PURGED_ENTITIES = ENTITY_NAMES.filter(
   (entity) => ENTITIES[entity].retention === "restore-window",
@@ -24,15 +32,20 @@ function matchExpiredRows(entity: EntityName, projectId: string, cutoff: string)
 
 async function listAffectedProjectIds(
   { database }: ServerContext,
+  orgId: string,
   cutoff: string,
 ): Promise<Set<string>> {
   const projectIds = new Set<string>();
+  const orgProjectIds = database
+    .select({ id: projects.id })
+    .from(projects)
+    .where(eq(projects.orgId, orgId));
   for (const entity of PURGED_ENTITIES) {
     const table = ENTITY_TABLES[entity];
     const rows = await database
       .selectDistinct({ id: getScopeColumn(entity) })
       .from(table)
-      .where(lt(table.deletedAt, cutoff));
+      .where(and(inArray(getScopeColumn(entity), orgProjectIds), lt(table.deletedAt, cutoff)));
     for (const { id } of rows) projectIds.add(id);
   }
   return projectIds;
@@ -63,6 +76,49 @@ async function resolveExpiredReferences(
   }
 }
 
+/** A hotspot's conflicts can quote its URL, and are recorded against its screen with no hotspot id. */
+async function deleteHotspotConflicts(
+  transaction: Transaction,
+  { id, orgId }: ProjectRow,
+  cutoff: string,
+): Promise<void> {
+  const screenIds = transaction
+    .select({ id: hotspots.screenId })
+    .from(hotspots)
+    .where(matchExpiredRows("hotspot", id, cutoff));
+  await transaction
+    .delete(activityEvents)
+    .where(
+      and(
+        eq(activityEvents.orgId, orgId),
+        lt(activityEvents.at, cutoff),
+        inArray(activityEvents.objectId, screenIds),
+        sql`${activityEvents.details} #>> '{conflict,entity}' = 'hotspot'`,
+      ),
+    );
+}
+
+async function deleteExpiredRows(
+  transaction: Transaction,
+  project: ProjectRow,
+  cutoff: string,
+): Promise<void> {
+  const { id: projectId } = project;
+  await deleteHotspotConflicts(transaction, project, cutoff);
+  for (const entity of PURGED_ENTITIES)
+    await resolveExpiredReferences(transaction, entity, projectId, cutoff);
+  for (const entity of PURGED_ENTITIES)
+    await transaction
+      .delete(ENTITY_TABLES[entity])
+      .where(matchExpiredRows(entity, projectId, cutoff));
+  await pruneSnapshots(transaction, projectId);
+  // A version with no logged change makes every cache and client load the document again.
+  await transaction
+    .update(projects)
+    .set({ version: project.version + 1 })
+    .where(eq(projects.id, projectId));
+}
+
 async function purgeProject(
   context: ServerContext,
   transaction: Transaction,
@@ -87,31 +143,37 @@ async function purgeProject(
     transaction,
     expiredTests.map(({ id }) => id),
   );
-  if (isProjectExpired) {
-    await transaction.delete(projects).where(eq(projects.id, projectId));
-    return;
+  await deleteChangeLog(transaction, project.orgId, { kind: "project", id: projectId });
+  await deleteRowsWithImages(context, transaction, project.orgId, async () => {
+    if (isProjectExpired) await transaction.delete(projects).where(eq(projects.id, projectId));
+    else await deleteExpiredRows(transaction, project, cutoff);
+  });
+}
+
+/** Erases what was deleted in an org before `cutoff`, with every copy of its text. */
+export async function purgeOrgTombstones(
+  context: ServerContext,
+  orgId: string,
+  cutoff: string,
+): Promise<void> {
+  const { database } = context;
+  for (const projectId of await listAffectedProjectIds(context, orgId, cutoff)) {
+    await runTransaction(database, (transaction) =>
+      purgeProject(context, transaction, projectId, cutoff),
+    );
   }
-  for (const entity of PURGED_ENTITIES)
-    await resolveExpiredReferences(transaction, entity, projectId, cutoff);
-  for (const entity of PURGED_ENTITIES)
-    await transaction
-      .delete(ENTITY_TABLES[entity])
-      .where(matchExpiredRows(entity, projectId, cutoff));
-  await pruneSnapshots(transaction, projectId);
-  // A version with no logged change makes every cache and client load the document again.
-  await transaction
-    .update(projects)
-    .set({ version: project.version + 1 })
-    .where(eq(projects.id, projectId));
+  await runTransaction(database, (transaction) => purgeFolders(transaction, orgId, cutoff));
+  await purgeOrphans(database, orgId);
 }
 
 /** Deletes the rows that can no longer be restored, and the change log of the same age. */
 export async function purgeTombstones(context: ServerContext): Promise<void> {
-  const cutoff = getTimestamp(context.clock, -RESTORE_WINDOW_MS);
-  for (const projectId of await listAffectedProjectIds(context, cutoff)) {
-    await runTransaction(context.database, (transaction) =>
-      purgeProject(context, transaction, projectId, cutoff),
-    );
-  }
-  await context.database.delete(changes).where(lt(changes.createdAt, cutoff));
+  const { database, clock } = context;
+  const cutoff = getTimestamp(clock, -RESTORE_WINDOW_MS);
+  await database.delete(changes).where(lt(changes.createdAt, cutoff));
+  const errors: unknown[] = [];
+  // One org's failure must not postpone the purge of the others.
+  for (const { id } of await database.select({ id: orgs.id }).from(orgs))
+    await purgeOrgTombstones(context, id, cutoff).catch((error: unknown) => errors.push(error));
+  if (errors.length > 0) throw errors[0];
 }
