@@ -9,6 +9,7 @@ import {
   startSessionRoute,
 } from "@taptrail/protocol/routes/tester";
 import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
+import { getTimestamp } from "@taptrail/server/context";
 import { sessions } from "@taptrail/server/usability/tables";
 import { eq } from "drizzle-orm";
 import { createRandom, generateEvents, SAMPLE_VIEWPORT } from "./sample-events";
@@ -55,6 +56,11 @@ export async function seedSampleTest(context: SeedContext, projectId: string): P
     const events = generateEvents(sample, steps, getRandom);
     const tapTimes = events.filter(({ type }) => type === "tap").map(({ t }) => t);
     const endMs = (events.at(-1)?.t ?? 0) + 2500;
+    // The server accepts audio only for the time that has passed since the session's start.
+    await server.database
+      .update(sessions)
+      .set({ testerLabel: `Sample ${index + 1}`, startedAt: getTimestamp(server.clock, -endMs) })
+      .where(eq(sessions.id, params.id));
     const batch = { events, viewport: SAMPLE_VIEWPORT };
     await backend.call(appendEventsRoute, { params, body: batch }, { headers });
     for (let t = 0; hasVoice && t < endMs; t += SESSION_LIMITS.pcmClipMs) {
@@ -62,10 +68,6 @@ export async function seedSampleTest(context: SeedContext, projectId: string): P
       await backend.call(appendAudioRoute, { params, query: { t } }, { headers, rawBody });
     }
     await backend.call(finishSessionRoute, { params, body: { reason, t: endMs } }, { headers });
-    await server.database
-      .update(sessions)
-      .set({ testerLabel: `Sample ${index + 1}` })
-      .where(eq(sessions.id, params.id));
   }
   return test.id;
 }

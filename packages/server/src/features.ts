@@ -10,6 +10,7 @@ import { createMediaFeature } from "./media/feature";
 import { createOrgsFeature } from "./orgs/feature";
 import { createRetentionFeature } from "./retention/feature";
 import { createSharingFeature } from "./sharing/feature";
+import { createStorageFeature } from "./storage/feature";
 import { createUsabilityFeature } from "./usability/feature";
 import { createVersionsFeature } from "./versions/feature";
 import type { Feature, ServerContext } from "./context";
@@ -30,6 +31,7 @@ export const FEATURE_FACTORIES: FeatureFactory[] = [
   createOrgsFeature,
   createRetentionFeature,
   createSharingFeature,
+  createStorageFeature,
   createUsabilityFeature,
   createVersionsFeature,
 ];

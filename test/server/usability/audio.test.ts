@@ -105,6 +105,42 @@ describe("PCM", () => {
   });
 });
 
+describe("the time that a session lasted", () => {
+  async function startFinishedTester(durationMs: number) {
+    const tester = await startTester(study, true);
+    server.clock.advance(SESSION_LIMITS.durationMs);
+    await tester.finish({ t: durationMs });
+    return tester;
+  }
+
+  test("is measured by the server", async () => {
+    const tester = await startTester(study, true);
+    await tester.finish({ t: 600_000 });
+    expect((await tester.sendPcm(599_000, createSecond(1))).status).toBe(422);
+  });
+
+  test.each([
+    ["admits a late clip from before the finish", 9000, 200],
+    ["excludes a clip from after the finish", 20_000, 422],
+  ])("%s", async (_description, t, expectedStatus) => {
+    const tester = await startFinishedTester(10_000);
+    expect((await tester.sendPcm(t, createSecond(1))).status).toBe(expectedStatus);
+  });
+
+  test("bounds the sum of overlapping clips", async () => {
+    const tester = await startFinishedTester(1000);
+    const statuses = [];
+    for (const t of [0, 1, 2, 3]) statuses.push((await tester.sendPcm(t, createSecond(1))).status);
+    expect(statuses).toEqual([200, 200, 200, 422]);
+  });
+
+  test("bounds the size of a recording", async () => {
+    const paddedBytes = Buffer.concat([M4A_BYTES, Buffer.alloc(1_000_000)]);
+    const tester = await startFinishedTester(10_000);
+    expect((await uploadRecording(tester, {}, paddedBytes)).status).toBe(422);
+  });
+});
+
 describe("an app recording", () => {
   test("becomes a track at its offset on the session clock", async () => {
     const [tester, key] = [await startTester(study, true), randomUUID()];

@@ -8,6 +8,7 @@ import { attachImage } from "../content/attach-image";
 import { getImageLockKey } from "../content/stored-images";
 import { getTimestamp, type ServerContext } from "../context";
 import { acquireLock, runTransaction } from "../database/connection";
+import { checkStorageQuota } from "../storage/quota";
 import { deleteOrphanedImage, deleteOrphanedImagesJob } from "./deletion-jobs";
 import { getOriginalPath, getRenditionPath, type ImageReference } from "./image-paths";
 import { findImage, lockImage, type ImageRow } from "./image-rows";
@@ -75,8 +76,10 @@ function commitUpload(
 
     const { width, height, placeholder } = image;
     const createdAt = getTimestamp(context.clock);
-    const row = { key, orgId, width, height, placeholder, imageHash, createdAt };
+    const byteCount = upload.file.size;
+    const row = { key, orgId, width, height, placeholder, imageHash, byteCount, createdAt };
     await acquireLock(transaction, getImageLockKey(orgId));
+    await checkStorageQuota(context, transaction, { orgId, kind: "image", byteCount });
     await transaction.insert(images).values(row);
     return row;
   });
@@ -93,6 +96,13 @@ async function discardFiles(context: ServerContext, { orgId, imageKey }: Upload)
 }
 
 async function createImage(context: ServerContext, upload: Upload): Promise<StoredUpload> {
+  const { orgId, file } = upload;
+  // Refuses before the image is decoded. The commit checks again, under the org's lock.
+  await checkStorageQuota(context, context.database, {
+    orgId,
+    kind: "image",
+    byteCount: file.size,
+  });
   const image = await processImage(upload.file).catch((error: unknown) => {
     throw translateStorageError(context, upload, error);
   });

@@ -1,12 +1,14 @@
 import { ApiError } from "@taptrail/protocol/errors";
-import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
 import type { AudioTrack } from "@taptrail/protocol/sessions";
 import { eq } from "drizzle-orm";
 import pLimit from "p-limit";
 import type { ServerContext } from "../context";
+import { checkStorageQuota } from "../storage/quota";
+import { checkAudioLimits } from "./audio-limits";
 import { changeSession } from "./session-rows";
 import { audioClips, type AudioClipRow, type SessionRow } from "./tables";
 import type { OwnedSession } from "./test-rows";
+import { getSessionAge } from "./tester-access";
 
 /** A clip holds a database connection while it is written to the store, so few are written at a time. */
 const limitClipWrites = pLimit(6);
@@ -32,13 +34,6 @@ export function checkAudioAllowed(session: SessionRow): void {
   if (session.isAudioDeleted) throw new ApiError("forbidden", "This session's voice was deleted");
 }
 
-function checkAudioLimits(session: SessionRow, clip: AudioClipRow): void {
-  const isOverLimit =
-    session.audioByteCount + clip.byteCount > SESSION_LIMITS.audioBytes ||
-    session.audioClipCount >= SESSION_LIMITS.audioClipCount;
-  if (isOverLimit) throw new ApiError("invalid", "This session has reached its limit of audio");
-}
-
 /** A key is written once, so a repeat changes nothing. Returns the key of the clip's track. */
 export async function storeClip(
   context: ServerContext,
@@ -53,7 +48,12 @@ export async function storeClip(
     checkAudioAllowed(session);
     const { rowCount } = await transaction.insert(audioClips).values(clip).onConflictDoNothing();
     if (rowCount === 0) return {};
-    checkAudioLimits(session, clip);
+    checkAudioLimits(session, getSessionAge(context, session), clip);
+    await checkStorageQuota(context, transaction, {
+      orgId: owned.orgId,
+      kind: "audio",
+      byteCount: clip.byteCount,
+    });
     await context.mediaStore.writeObject(getClipPath(owned, clip), content).catch((error) => {
       context.logger.error({ err: error }, "audio write failed");
       throw new ApiError("unavailable", "The server can't store audio right now. Try again soon.");

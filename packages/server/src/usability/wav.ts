@@ -3,7 +3,7 @@ import { PCM_SAMPLE_RATE } from "@taptrail/protocol/session-limits";
 
 export const BYTES_PER_SAMPLE = 2;
 
-const BYTES_PER_MS = SAMPLES_PER_MS * BYTES_PER_SAMPLE;
+export const BYTES_PER_MS = SAMPLES_PER_MS * BYTES_PER_SAMPLE;
 const HEADER_BYTE_COUNT = 44;
 const MAX_SILENCE_PART_BYTES = 1024 * 1024;
 

@@ -18,6 +18,7 @@ import { useNow } from "@/ui/use-now";
 import { InviteSheet } from "./invite-sheet";
 import { MemberRow } from "./member-row";
 import { OrgCard } from "./org-card";
+import { OrgStorageCard } from "./org-storage-card";
 import { getMemberName } from "./use-member-actions";
 import { useMembers } from "./use-members";
 
@@ -120,6 +121,7 @@ export function MembersPage(): ReactNode {
         {memberships && <MemberLists memberships={memberships} />}
         {!memberships &&
           (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton height={240} />)}
+        {memberships && canManage && <OrgStorageCard />}
       </ScrollColumn>
       {isInviting && canManage && <InviteSheet onClose={() => setIsInviting(false)} />}
     </Page>
