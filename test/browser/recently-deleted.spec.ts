@@ -1,5 +1,6 @@
 import { createProject, sendEdits } from "../support/content";
 import { buildCreate } from "../support/edits";
+import { addScreen } from "../support/images";
 import { expect, test } from "./support/fixtures";
 
 const CASES = [
@@ -34,3 +35,16 @@ for (const { entity, name, fields, tags } of CASES) {
     await expect.poll(readRows).toMatchObject([{ deletedAt: null }]);
   });
 }
+
+test("an admin frees the storage of a deleted project @mouse", async ({ page, server, admin }) => {
+  const projectId = await createProject(admin);
+  await addScreen(admin, projectId);
+  await admin.request("DELETE", `/projects/${projectId}`);
+  await page.goto(`${server.url}/org/${admin.orgId}/members`);
+  await expect(page.getByText("0.1 MB of 20 GB used")).toBeVisible();
+
+  await page.getByRole("button", { name: "Free up space" }).click();
+  await page.getByRole("button", { name: "Erase" }).click();
+
+  await expect(page.getByText("0 MB of 20 GB used")).toBeVisible();
+});

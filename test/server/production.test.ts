@@ -69,6 +69,20 @@ describe("two processes", () => {
   });
 });
 
+test("visitors behind a loopback proxy have their own addresses by default", async () => {
+  const token = await createProtectedLink("correct");
+  const unlockLink = (password, address) =>
+    sendRequest(
+      cluster.url,
+      "POST",
+      `/s/${token}/unlock`,
+      { password },
+      { "X-Forwarded-For": address },
+    );
+  for (let attempt = 0; attempt < 5; attempt++) await unlockLink("wrong", "203.0.113.1");
+  expect((await unlockLink("correct", "203.0.113.2")).body).toEqual({ unlocked: true });
+});
+
 describe("the web app", () => {
   test("a page has a strict script policy", async () => {
     const { headers } = await sendRequest(cluster.url, "GET", `/org/${admin.orgId}`);
