@@ -7,12 +7,14 @@ import {
   type ViewStyle,
 } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { playHaptic } from "@/platform/haptics";
 import { createKeyProps } from "./key-handler";
 
-export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
+export interface TouchableProps extends Omit<PressableProps, "style" | "onPress" | "onLongPress"> {
   /** The accessible name. */
   label: string;
   onPress?(): void;
+  onLongPress?(): void;
   /** `tint` colours the background on hover and press; `fade` suits filled surfaces and images. */
   feedback?: "tint" | "fade";
   style?: StyleProp<ViewStyle>;
@@ -23,6 +25,7 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"
 export function Touchable({
   label,
   onPress,
+  onLongPress,
   feedback = "tint",
   role = "button",
   style,
@@ -30,11 +33,18 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   // react-native-web activates only the button role with the space key.
   const needsSpaceKey = role !== "button" && onPress && !props.disabled;
+
+  function handleLongPress(): void {
+    playHaptic("lift");
+    onLongPress?.();
+  }
+
   return (
     <Pressable
       role={role}
       aria-label={label}
       onPress={onPress && (() => onPress())}
+      onLongPress={onLongPress && handleLongPress}
       {...(needsSpaceKey && createKeyProps({ " ": onPress }))}
       {...props}
       style={({ pressed, hovered }) => [

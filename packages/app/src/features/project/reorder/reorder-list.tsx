@@ -9,6 +9,7 @@ import ReorderableList, { type ReorderableListReorderEvent } from "react-native-
 import { scheduleOnRN } from "react-native-worklets";
 import { useProjectView } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
+import { playHaptic } from "@/platform/haptics";
 import { LAYOUT } from "@/ui/theme/tokens";
 import { REORDER_ROW_HEIGHT, ReorderHeader, ReorderRow } from "./reorder-row";
 
@@ -17,6 +18,11 @@ function getItemLayout(
   index: number,
 ): { index: number; offset: number; length: number } {
   return { index, offset: index * REORDER_ROW_HEIGHT, length: REORDER_ROW_HEIGHT };
+}
+
+function handleIndexChange(): void {
+  "worklet";
+  scheduleOnRN(playHaptic, "tick");
 }
 
 export function ReorderList(): ReactNode {
@@ -32,10 +38,16 @@ export function ReorderList(): ReactNode {
     if (from === to) scheduleOnRN(setFrozenItems, null);
   }, []);
 
+  function handleDragStart(): void {
+    playHaptic("lift");
+    setFrozenItems(items);
+  }
+
   function handleReorder({ from, to }: ReorderableListReorderEvent): void {
     const screen = items[from]?.screen;
     const destination = findDropDestination(items, from, to);
     if (screen && destination) applyEdits(buildMoveEdits(view, [screen], destination));
+    playHaptic("confirm");
     setFrozenItems(null);
   }
 
@@ -49,10 +61,11 @@ export function ReorderList(): ReactNode {
       windowSize={7}
       contentContainerStyle={{ alignSelf: "center", width: "100%", maxWidth: LAYOUT.columnWidth }}
       onDragEnd={handleDragEnd}
+      onIndexChange={handleIndexChange}
       onReorder={handleReorder}
       renderItem={({ item: { group, screen } }) =>
         screen ? (
-          <ReorderRow screen={screen} onDragStart={() => setFrozenItems(items)} />
+          <ReorderRow screen={screen} onDragStart={handleDragStart} />
         ) : (
           <ReorderHeader group={group} />
         )
