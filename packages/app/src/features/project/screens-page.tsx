@@ -1,8 +1,10 @@
 import ImagePlus from "lucide-react-native/icons/image-plus";
+import Undo from "lucide-react-native/icons/undo-2";
 import { useMemo, type ReactNode } from "react";
 import { usePermission, useProject, useProjectScope } from "@/data/page-scope";
 import { ScreenDropZone } from "@/features/add-screens/screen-drop-zone";
 import { useAddScreens } from "@/features/add-screens/use-add-screens";
+import { useHistoryCommands } from "@/features/commands/use-history-commands";
 import { CheckButton } from "@/features/prototype-check/check-button";
 import { ProjectPage } from "@/layout/project-page";
 import { useIsNarrow } from "@/layout/use-is-narrow";
@@ -43,6 +45,9 @@ function ScreensFrame(): ReactNode {
   const screens = useProject((view) => view.screens);
   const sections = useProject((view) => view.sections);
   const hasScreens = screens.length > 0;
+  const { undo, redo } = useHistoryCommands();
+  // `Page` already offers Redo to the keyboard and the palette.
+  const menuRedo = { ...redo, id: "redo-from-menu", shortcuts: undefined, isKeyboardOnly: true };
   const { resetMode } = useGridStore();
   const mode = useGridState((state) => (canEdit && hasScreens ? state.mode : "browsing"));
   const docksByMode = {
@@ -54,11 +59,14 @@ function ScreensFrame(): ReactNode {
   return (
     <ProjectPage
       tab="screens"
-      commands={usePageCommands()}
+      commands={[!redo.isDisabled && menuRedo, ...usePageCommands()]}
       dock={<AddScreensButton />}
       dockOverride={docksByMode[mode]}
       actions={
         <>
+          {!undo.isDisabled && (
+            <IconButton icon={Undo} label="Undo last change" onPress={undo.run} />
+          )}
           {hasScreens && <CheckButton />}
           {!isCompact && <AddScreensButton />}
         </>
