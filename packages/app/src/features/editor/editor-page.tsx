@@ -41,7 +41,11 @@ function MissingScreenPage({ projectHref }: { projectHref: string }): ReactNode 
 }
 
 export function EditorPage(): ReactNode {
-  const { screenId, hotspot } = useLocalSearchParams<{ screenId: string; hotspot?: string }>();
+  const { screenId, hotspot, timer } = useLocalSearchParams<{
+    screenId: string;
+    hotspot?: string;
+    timer?: string;
+  }>();
   const project = useProjectSettings();
   const screensById = useProject((view) => view.screensById);
   const canEdit = usePermission("content.write");
@@ -53,7 +57,7 @@ export function EditorPage(): ReactNode {
   if (!screen) return <MissingScreenPage projectHref={projectHref} />;
 
   return (
-    <EditorProvider screen={screen} initialHotspotId={hotspot}>
+    <EditorProvider screen={screen} initialHotspotId={hotspot} startsAtTimer={timer !== undefined}>
       <Stack.Screen options={ROUTE_OPTIONS} />
       <EditorCommands />
       <Page

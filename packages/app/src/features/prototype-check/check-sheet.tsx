@@ -24,9 +24,9 @@ export function CheckSheet({ findings, onClose }: CheckSheetProps): ReactNode {
   const [orphan, setOrphan] = useState<Screen | null>(null);
   const kinds = [...new Set(findings.map((finding) => finding.kind))];
 
-  function openEditor(screenId: string, hotspotId?: string): void {
+  function openEditor(href: string): void {
     onClose();
-    router.push(paths.editor(view.project.id, screenId, hotspotId));
+    router.push(href);
   }
 
   if (orphan) {
@@ -35,7 +35,7 @@ export function CheckSheet({ findings, onClose }: CheckSheetProps): ReactNode {
       <ScreenPickerSheet
         title={`Which screen should lead to ${orphan.name}?`}
         screens={view.screens.filter((screen) => reachableScreens.has(screen.id))}
-        onPick={openEditor}
+        onPick={(screenId) => openEditor(paths.editor(view.project.id, screenId))}
         onClose={() => setOrphan(null)}
       />
     );

@@ -1,15 +1,25 @@
 import type { Finding } from "@taptrail/core/flow/check";
 import type { ReactNode } from "react";
 import { usePermission } from "@/data/page-scope";
+import { paths } from "@/data/paths";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { SmallThumbnail } from "@/features/screen-picker/small-thumbnail";
 import { CardRow } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
 import { describeFinding } from "./describe-finding";
 
+const TIMER_KINDS: Finding["kind"][] = ["unlinked-timer", "stuck-loading", "timer-loop"];
+
+/** The editor, opened at the fields that mend `finding`. */
+function getFindingHref(finding: Finding): string {
+  const { projectId, id } = finding.screen;
+  if (TIMER_KINDS.includes(finding.kind)) return paths.timer(projectId, id);
+  return paths.editor(projectId, id, "hotspot" in finding ? finding.hotspot.id : undefined);
+}
+
 interface FindingRowProps {
   finding: Finding;
-  onOpen(screenId: string, hotspotId?: string): void;
+  onOpen(href: string): void;
   onChooseLinkSource(): void;
 }
 
@@ -37,9 +47,7 @@ export function FindingRow({ finding, onOpen, onChooseLinkSource }: FindingRowPr
       description={describeFinding(finding)}
       leading={<SmallThumbnail image={screen} />}
       actions={canEdit && actionsByKind[finding.kind]}
-      onPress={() =>
-        onOpen(screen.id, finding.kind === "unlinked" ? finding.hotspot.id : undefined)
-      }
+      onPress={() => onOpen(getFindingHref(finding))}
     />
   );
 }

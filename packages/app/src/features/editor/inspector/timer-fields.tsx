@@ -1,11 +1,13 @@
 import type { Patch } from "@taptrail/protocol/entities/registry";
 import { LIMITS } from "@taptrail/protocol/limits";
 import { useState, type ReactNode } from "react";
+import { useStore } from "zustand";
 import { useProject } from "@/data/page-scope";
 import { NumberField } from "@/features/drafts/number-field";
 import { ScreenField } from "@/features/screen-picker/screen-field";
 import { ScreenPickerSheet } from "@/features/screen-picker/screen-picker-sheet";
 import { Switch } from "@/ui/controls/switch";
+import { useIsCompact } from "@/ui/density";
 import { Column } from "@/ui/stack";
 import { useEditor } from "../state/editor-context";
 import { useEditorEdits } from "../state/use-editor-edits";
@@ -16,7 +18,10 @@ const DEFAULT_TIMER_MS = 2000;
 export function TimerFields(): ReactNode {
   const screens = useProject((view) => view.screens);
   const screensById = useProject((view) => view.screensById);
-  const { screen } = useEditor();
+  const { screen, store } = useEditor();
+  // A phone has a sheet for the timer, and a keyboard would only cover it.
+  const isCompact = useIsCompact();
+  const takesFocus = useStore(store, (state) => state.isTimerRequested) && !isCompact;
   const { updateScreen } = useEditorEdits();
   const [isAskingForTarget, setIsAskingForTarget] = useState(false);
   const otherScreens = screens.filter(({ id }) => id !== screen.id);
@@ -54,6 +59,8 @@ export function TimerFields(): ReactNode {
       {screen.timerMs !== null && (
         <>
           <NumberField
+            key={String(takesFocus)}
+            autoFocus={takesFocus}
             label="Moves on after"
             unit="s"
             source={createScreenSource(

@@ -37,6 +37,8 @@ export function useEditor(): Editor {
 interface EditorProviderProps {
   screen: Screen;
   initialHotspotId: string | undefined;
+  /** Opens with the timer's fields on show. */
+  startsAtTimer: boolean;
   children: ReactNode;
 }
 
@@ -44,6 +46,7 @@ interface EditorProviderProps {
 export function EditorProvider({
   screen,
   initialHotspotId,
+  startsAtTimer,
   children,
 }: EditorProviderProps): ReactNode {
   const isTimed = screen.isLoading || screen.timerMs !== null;
@@ -60,6 +63,9 @@ export function EditorProvider({
     gesture.set(IDLE);
     store.selectHotspots(initialHotspotId ? [initialHotspotId] : []);
   }, [store, gesture, screen.id, initialHotspotId]);
+  useLayoutEffect(() => {
+    if (startsAtTimer) store.openTimerFields();
+  }, [store, startsAtTimer]);
 
   const editor: Editor = {
     ...useElements(screen),
