@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { useDensity, useIsCompact } from "@/ui/density";
+import { CanFillContext } from "@/ui/controls/button";
+import { useDensity, useIsCompact, useIsLandscapePhone } from "@/ui/density";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { useFrameParts } from "./frame-parts";
@@ -11,6 +12,8 @@ interface PageHeaderProps {
   subtitle: string | undefined;
   navigationButton: ReactNode;
   actions: ReactNode;
+  /** The page's dock, which a phone on its side has at the end of the header. */
+  dock?: ReactNode;
   /** True when there is no sidebar to show the save state. */
   hasSaveState: boolean;
 }
@@ -20,16 +23,25 @@ export function PageHeader({
   subtitle,
   navigationButton,
   actions,
+  dock,
   hasSaveState,
 }: PageHeaderProps): ReactNode {
   const { OfflineBadge, SaveStateCaption } = useFrameParts();
   const isCompact = useIsCompact();
+  const isLandscape = useIsLandscapePhone();
   const isNarrow = useIsNarrow();
   const { isTouch } = useDensity();
   const gap = isCompact ? 0 : 8;
   const offlineBadge = !hasSaveState && <OfflineBadge />;
   return (
-    <Row gap={gap} style={[styles.header(isTouch), !isCompact && styles.wideHeader]}>
+    <Row
+      gap={gap}
+      style={[
+        styles.header(isTouch),
+        !isCompact && styles.wideHeader,
+        isLandscape && styles.landscapeHeader,
+      ]}
+    >
       {navigationButton}
       <Row style={styles.titleArea(isCompact)}>
         <Column gap={0} style={styles.titleBlock}>
@@ -53,6 +65,11 @@ export function PageHeader({
         {!isNarrow && offlineBadge}
         {actions}
       </Row>
+      {dock ? (
+        <Row style={styles.dock}>
+          <CanFillContext value={false}>{dock}</CanFillContext>
+        </Row>
+      ) : null}
     </Row>
   );
 }
@@ -69,6 +86,8 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomWidth: 1,
     borderColor: theme.colors.divider,
   },
+  landscapeHeader: { minHeight: 52, borderBottomWidth: 1, borderColor: theme.colors.divider },
+  dock: { paddingLeft: 4 },
   titleArea: (isCompact: boolean) => ({ flexGrow: 1, flexBasis: isCompact ? 0 : 104, minWidth: 0 }),
   titleBlock: { flexShrink: 1, paddingHorizontal: 8, paddingVertical: 1 },
   titles: { minHeight: 22 },

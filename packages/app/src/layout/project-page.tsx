@@ -8,12 +8,15 @@ import { useRequiredContext } from "@/data/required-context";
 import type { CommandList } from "@/ui/command";
 import { Button } from "@/ui/controls/button";
 import { SegmentedControl } from "@/ui/controls/segmented-control";
-import { useIsCompact } from "@/ui/density";
+import { useIsCompact, useIsLandscapePhone } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
+import { Column, Row } from "@/ui/stack";
+import { LAYOUT } from "@/ui/theme/tokens";
 import { useCommands } from "./command-registry";
 import { ProjectPartsContext, type ProjectCommandSet } from "./frame-parts";
 import { HeaderButton } from "./header-button";
 import { Page } from "./page";
+import { ProjectRail } from "./project-rail";
 import { PROJECT_TAB_NAMES, PROJECT_TABS, type ProjectTabName } from "./project-tabs";
 import { useIsNarrow } from "./use-is-narrow";
 
@@ -48,6 +51,7 @@ function ProjectFrame({
   children,
 }: ProjectPageProps & { projectCommands: ProjectCommandSet }): ReactNode {
   const isCompact = useIsCompact();
+  const isLandscape = useIsLandscapePhone();
   const isNarrow = useIsNarrow();
   const project = useProjectSettings();
   const { playCommand, shareCommand, exportCommand } = projectCommands;
@@ -75,13 +79,25 @@ function ProjectFrame({
       {playButton}
     </>
   );
+  const overridingDock =
+    dockOverride && isLandscape ? (
+      <Row style={styles.headerDock}>{dockOverride}</Row>
+    ) : (
+      dockOverride
+    );
+  const tabProps = {
+    label: "Project pages",
+    value: tab,
+    onChange: (name: ProjectTabName) =>
+      name !== tab && router.replace(PROJECT_TABS[name].getHref(project.id)),
+  };
   return (
     <Page
       title={isCompact ? project.name : tabLabel}
       subtitle={isCompact ? tabLabel : project.name}
       backHref={projectsHref}
       rightPanel={rightPanel}
-      dock={dockOverride || compactDock}
+      dock={overridingDock || compactDock}
       actions={
         <>
           {actions}
@@ -100,19 +116,17 @@ function ProjectFrame({
         </>
       }
     >
-      {isCompact && (
-        <View style={styles.tabs}>
-          <SegmentedControl
-            label="Project pages"
-            options={TAB_OPTIONS}
-            value={tab}
-            onChange={(name) =>
-              name !== tab && router.replace(PROJECT_TABS[name].getHref(project.id))
-            }
-          />
-        </View>
-      )}
-      {children}
+      <View style={styles.body(isLandscape)}>
+        {isLandscape && <ProjectRail {...tabProps} />}
+        {isCompact && !isLandscape && (
+          <View style={styles.tabs}>
+            <SegmentedControl options={TAB_OPTIONS} {...tabProps} />
+          </View>
+        )}
+        <Column gap={0} fill>
+          {children}
+        </Column>
+      </View>
     </Page>
   );
 }
@@ -127,4 +141,8 @@ export function ProjectPage(props: ProjectPageProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ tabs: { paddingHorizontal: 16, paddingBottom: 8 } });
+const styles = StyleSheet.create({
+  body: (hasRail: boolean) => ({ flex: 1, flexDirection: hasRail ? "row" : "column" }),
+  tabs: { paddingHorizontal: 16, paddingBottom: 8 },
+  headerDock: { width: LAYOUT.landscapePanelWidth - 20 },
+});

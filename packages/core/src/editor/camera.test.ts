@@ -19,6 +19,16 @@ test("a tall screen is fitted down to its fold", () => {
   expect(fitFrame(tallLayout)).toEqual({ left: 300, top: 28, width: 400, height: 4000 });
 });
 
+test("a phone on its side shows the top of a portrait screen at a legible width", () => {
+  const canvas = { width: 667, height: 323 };
+  expect(fitFrame({ ...layout, canvas })).toEqual({
+    left: 197.5,
+    top: 28,
+    width: 272,
+    height: 544,
+  });
+});
+
 test("a tall screen cannot be scrolled past its end", () => {
   const frame = clampFrame({ ...fitFrame(tallLayout), top: -9000 }, getCameraLimits(tallLayout));
   expect(frame.top + frame.height).toBe(828);

@@ -3,12 +3,15 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { nestRect, panFrame, type CameraLimits } from "../camera/frame";
 import { toCanvasRect, type CanvasPoint, type CanvasRect } from "../geometry/canvas-space";
-import type { Size } from "../geometry/rect";
+import { clamp, type Size } from "../geometry/rect";
 
 const PADDING = { horizontal: 36, vertical: 28 };
 const ZOOM_RANGE = { min: 0.1, max: 8 };
 /** An image up to this many viewports high is fitted whole. A taller one scrolls. */
 const MAX_FITTED_VIEWPORTS = 1.2;
+
+/** A low canvas, as on a phone on its side, scrolls an image that would fit only when narrower. */
+const LOW_CANVAS = { maxHeight: 430, minImageWidth: 272 };
 
 export interface CanvasLayout {
   canvas: Size;
@@ -40,7 +43,8 @@ export function fitFrame(layout: CanvasLayout): CanvasRect {
   const heightRatio = layout.image.height / layout.image.width;
   const fold = getFoldFraction(layout);
   const fittedFraction = fold * MAX_FITTED_VIEWPORTS >= 1 ? 1 : fold;
-  const width = Math.min(area.width, area.height / (heightRatio * fittedFraction));
+  const minWidth = layout.canvas.height <= LOW_CANVAS.maxHeight ? LOW_CANVAS.minImageWidth : 0;
+  const width = clamp(area.height / (heightRatio * fittedFraction), minWidth, area.width);
   const height = width * heightRatio;
   return {
     left: area.left + (area.width - width) / 2,

@@ -8,6 +8,7 @@ import type { Endpoint } from "@taptrail/protocol/entities/endpoint";
 import Braces from "lucide-react-native/icons/braces";
 import { useMemo, useRef, useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { usePermission, useProjectView } from "@/data/page-scope";
 import { Divider, LabeledGroup } from "@/ui/card";
@@ -75,6 +76,7 @@ function EdgeTab({
   callCount,
 }: PanelSections & { callCount: number }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  const { right } = useSafeAreaInsets();
   return (
     <>
       <Touchable
@@ -83,7 +85,7 @@ function EdgeTab({
         onPress={() => setIsOpen(true)}
         style={styles.tabTarget}
       >
-        <View style={styles.tab}>
+        <View style={styles.tab(right)}>
           <Icon icon={Braces} size={14} />
           {callCount > 0 && (
             <Text size="caption" tone="accent" font="medium" isTabular>
@@ -144,9 +146,10 @@ const styles = StyleSheet.create((theme) => ({
   screenSection: { flex: 2 },
   logSection: { flex: 3 },
   sectionContent: { padding: 16 },
-  tabTarget: { position: "absolute", top: "38%", right: 0, width: 44, alignItems: "flex-end" },
-  tab: {
-    minWidth: 24,
+  tabTarget: { position: "absolute", top: "38%", right: 0, minWidth: 44, alignItems: "flex-end" },
+  tab: (rightInset: number) => ({
+    minWidth: 24 + rightInset,
+    paddingRight: rightInset,
     minHeight: 48,
     alignItems: "center",
     justifyContent: "center",
@@ -155,5 +158,5 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomLeftRadius: RADIUS.card,
     backgroundColor: theme.colors.card,
     boxShadow: "0 1px 6px rgba(0, 0, 0, 0.3)",
-  },
+  }),
 }));

@@ -10,7 +10,7 @@ import { useStore } from "zustand";
 import { useCommands } from "@/layout/command-registry";
 import { CameraLayer } from "@/ui/camera/camera-layer";
 import { Button, IconButton } from "@/ui/controls/button";
-import { useIsCompact } from "@/ui/density";
+import { useIsCompact, useIsLandscapePhone } from "@/ui/density";
 import { Row } from "@/ui/stack";
 import { RADIUS } from "@/ui/theme/tokens";
 import { listZoomCommands, ZoomControls } from "@/ui/zoom-controls";
@@ -22,6 +22,7 @@ import { useNodeInteraction } from "./use-node-interaction";
 
 export function MapCanvas({ layout, viewport }: { layout: FlowLayout; viewport: Size }): ReactNode {
   const isCompact = useIsCompact();
+  const isLandscape = useIsLandscapePhone();
   const insets = useSafeAreaInsets();
   const camera = useMapCamera(layout, viewport);
   const view = useDeferredValue(useStore(camera.store).view);
@@ -88,7 +89,7 @@ export function MapCanvas({ layout, viewport }: { layout: FlowLayout; viewport: 
           />
         </CameraLayer>
       </MapSurface>
-      <Row style={styles.zoomControls(isCompact ? 0 : insets.bottom)}>
+      <Row style={styles.zoomControls(isCompact && !isLandscape ? 0 : insets.bottom)}>
         <ZoomControls zoom={getMapScale(view)} {...zoomActions} />
       </Row>
     </>

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { CardBody, Divider } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
+import { useIsLandscapePhone } from "@/ui/density";
 import { Column } from "@/ui/stack";
 import { Notice } from "@/ui/states";
 import { Text } from "@/ui/text";
@@ -62,6 +63,7 @@ interface ReplayViewProps {
 /** Replays the session as it was when this mounted, so a running one does not shift under the viewer. */
 export function ReplayView({ session, events, prototype, test }: ReplayViewProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const isLandscape = useIsLandscapePhone();
   const hasInspector = useWindowDimensions().width >= MIN_INSPECTOR_WINDOW_WIDTH;
   const [recording] = useState(() => ({
     events,
@@ -74,13 +76,13 @@ export function ReplayView({ session, events, prototype, test }: ReplayViewProps
   const audio = useReplayAudio(player, session.id, recording.audioTracks);
   return (
     <View style={styles.view}>
-      <Column gap={0} fill>
+      <Column gap={0} fill style={isLandscape && styles.view}>
         <ReplayStage
           player={player}
           events={events}
           viewport={session.viewport ?? prototype.viewport}
         />
-        <Column style={styles.dock(bottom)}>
+        <Column style={[styles.dock(bottom), isLandscape && styles.sideDock]}>
           {audio.status === "failed" && (
             <Notice
               tone="warning"
@@ -118,6 +120,7 @@ const styles = StyleSheet.create((theme) => ({
     borderTopWidth: 1,
     borderColor: theme.colors.divider,
   }),
+  sideDock: { width: LAYOUT.landscapePanelWidth, justifyContent: "center", borderTopWidth: 0 },
   inspector: {
     width: LAYOUT.inspectorWidth,
     borderLeftWidth: 1,

@@ -8,7 +8,7 @@ import { useDocumentTitle } from "@/layout/use-document-title";
 import { FormScrollView } from "@/platform/keyboard";
 import { useHardwareBack } from "@/platform/use-hardware-back";
 import { IconButton } from "@/ui/controls/button";
-import { useIsCompact } from "@/ui/density";
+import { useIsCompact, useIsLandscapePhone } from "@/ui/density";
 import { DotGrid } from "@/ui/dot-grid";
 import { Logo } from "@/ui/logo";
 import { Column, Row } from "@/ui/stack";
@@ -66,6 +66,7 @@ export function EntryFrame({
   children,
 }: EntryFrameProps): ReactNode {
   const isCompact = useIsCompact();
+  const isLandscape = useIsLandscapePhone();
   const insets = useSafeAreaInsets();
   useDocumentTitle(title);
   useHardwareBack(onBack);
@@ -73,7 +74,7 @@ export function EntryFrame({
     <View style={styles.frame}>
       <View role="main" style={styles.main(isCompact, insets.top, insets.left)}>
         <FormScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
-          <Column gap={24} style={styles.content(isCompact, insets.bottom)}>
+          <Column gap={isLandscape ? 8 : 24} style={styles.content(isCompact, insets.bottom)}>
             <Row style={styles.brand}>
               {onBack && (
                 <IconButton icon={ArrowLeft} label="Back" onPress={onBack} style={styles.back} />
@@ -83,13 +84,13 @@ export function EntryFrame({
                 Taptrail
               </Text>
             </Row>
-            {isCompact && hasBanner && (
+            {isCompact && !isLandscape && hasBanner && (
               <View style={styles.banner}>
                 <DotGrid />
                 <Artwork isBanner />
               </View>
             )}
-            <Column gap={24} style={styles.form(isCompact)}>
+            <Column gap={isLandscape ? 16 : 24} style={styles.form(isCompact)}>
               <Column gap={4}>
                 <Text role="heading" size="display" font="medium">
                   {title}
@@ -104,6 +105,14 @@ export function EntryFrame({
           </Column>
         </FormScrollView>
       </View>
+      {isLandscape && (
+        <View style={styles.sideBanner(insets.right)}>
+          <DotGrid />
+          <Column fill>
+            <Artwork isBanner />
+          </Column>
+        </View>
+      )}
       {!isCompact && <ArtworkPanel />}
     </View>
   );
@@ -151,6 +160,12 @@ const styles = StyleSheet.create((theme) => ({
     overflow: "hidden",
     borderRadius: RADIUS.sheet,
   },
+  sideBanner: (paddingRight: number) => ({
+    flex: 1.5,
+    paddingRight,
+    borderLeftWidth: 1,
+    borderColor: theme.colors.divider,
+  }),
   panelArtwork: { flexShrink: 1, width: "100%", maxWidth: 684, aspectRatio: 684 / 440 },
   bannerArtwork: { position: "absolute", top: 16, right: 16, bottom: 16, left: 16 },
 }));

@@ -27,8 +27,8 @@ export interface Camera<Layout> {
   store: ViewStore<Layout>;
   motion: CameraMotion<Layout>;
   getLimits(layout: Layout): CameraLimits;
-  /** Jumps to the frame that `getFrame` returns, and then eases into the limits of `layout`. */
-  setLayout(layout: Layout, getFrame: GetFrame<Layout>): void;
+  /** Goes to the frame that `getFrame` returns, and eases into the limits of `layout`. */
+  setLayout(layout: Layout, getFrame: GetFrame<Layout>, options?: { isAnimated: boolean }): void;
   animateTo(getFrame: GetFrame<Layout>): void;
   panBy(offset: CanvasPoint): void;
   zoomBy(factor: number): void;
@@ -43,12 +43,18 @@ function createCamera<Layout>(
   const { frame, targetFrame, layout } = state;
   const motion = createCameraMotion(state, getLimits, isMotionReduced);
 
-  function setLayout(nextLayout: Layout, getFrame: GetFrame<Layout>): void {
+  function setLayout(
+    nextLayout: Layout,
+    getFrame: GetFrame<Layout>,
+    { isAnimated } = { isAnimated: false },
+  ): void {
     scheduleOnUI(() => {
       const nextFrame = getFrame({ frame: targetFrame.get(), layout: layout.get() });
       layout.set(nextLayout);
-      frame.set(nextFrame);
-      targetFrame.set(nextFrame);
+      if (!isAnimated) {
+        frame.set(nextFrame);
+        targetFrame.set(nextFrame);
+      }
       motion.animateTo(nextFrame, MOTION_MS.regular);
     });
   }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { createContext, use, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { useDensity } from "../density";
 import { Icon, Spinner } from "../icon";
@@ -14,6 +14,9 @@ const LABEL_TONES = {
   ghost: "text",
   destructive: "onDestructive",
 } as const;
+
+/** False inside a row that takes its width from its buttons, where they have no width to share. */
+export const CanFillContext = createContext(true);
 
 export interface ButtonProps extends Omit<TouchableProps, "children"> {
   /** One `primary` per view; `destructive` only in a confirmation. */
@@ -38,6 +41,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactNode {
   const { controlHeight, isTouch } = useDensity();
+  const canFill = use(CanFillContext);
   const iconSize = isTouch ? 18 : 16;
   return (
     <Touchable
@@ -45,7 +49,7 @@ export function Button({
       aria-busy={isPending}
       disabled={disabled || isPending}
       feedback={variant === "primary" || variant === "destructive" ? "fade" : "tint"}
-      style={[styles.button(controlHeight), styles[variant], fill && styles.fill, style]}
+      style={[styles.button(controlHeight), styles[variant], fill && canFill && styles.fill, style]}
     >
       {isPending ? (
         <Spinner tone={tone} />

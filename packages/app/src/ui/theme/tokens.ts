@@ -12,6 +12,7 @@ export const LAYOUT = {
   landscapeMinWidth: 560,
   landscapeMaxHeight: 480,
   landscapeSheetWidth: 560,
+  landscapePanelWidth: 320,
   sidebarWidth: 264,
   inspectorWidth: 336,
   columnWidth: 720,

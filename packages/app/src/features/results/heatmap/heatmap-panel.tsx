@@ -9,6 +9,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/ui/controls/button";
 import { SegmentedControl, type Option } from "@/ui/controls/segmented-control";
 import { DotGrid } from "@/ui/dot-grid";
+import { useIsLandscapePhone } from "@/ui/density";
 import { Column, Row } from "@/ui/stack";
 import { Skeleton } from "@/ui/states";
 import { Text } from "@/ui/text";
@@ -50,6 +51,7 @@ interface HeatmapPanelProps {
 
 export function HeatmapPanel({ study, screen, onScreenChange }: HeatmapPanelProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const isLandscape = useIsLandscapePhone();
   const [filter, setFilter] = useState<TapFilter>("all");
   const [mode, setMode] = useState<"heat" | "dots">("heat");
   const [area, setArea] = useState<Size | null>(null);
@@ -64,58 +66,92 @@ export function HeatmapPanel({ study, screen, onScreenChange }: HeatmapPanelProp
     return { width: fitViewport(study.prototype.viewport, bounds).width, height };
   }
 
+  const screenSelect = <ScreenSelect study={study} screen={screen} onChange={onScreenChange} />;
+  const filterControl = (
+    <SegmentedControl
+      label="Taps"
+      options={FILTER_OPTIONS}
+      value={filter}
+      onChange={(value) => setFilter(value)}
+    />
+  );
+  const modeControl = (
+    <SegmentedControl
+      label="Draw taps as"
+      options={MODE_OPTIONS}
+      value={mode}
+      onChange={(value) => setMode(value)}
+    />
+  );
+  const picture = (
+    <Column
+      testID="heatmap-area"
+      fill
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setArea(layout)}
+    >
+      {area && (
+        <HeatmapPicture
+          key={screen.id}
+          screen={screen}
+          heatmap={heatmap}
+          showsDots={showsDots}
+          frame={fitFrame(area)}
+        />
+      )}
+    </Column>
+  );
+  const caption = (
+    <Column gap={2} fill style={styles.caption}>
+      <Text size="caption" numberOfLines={1}>
+        {describeVisits(study, screen.id)}
+      </Text>
+      {heatmap && <HeatmapLegend heatmap={heatmap} showsDots={showsDots} />}
+      {!heatmap &&
+        (error ? (
+          <Button label="Couldn't load. Retry" onPress={refetch} />
+        ) : (
+          <Skeleton width={160} height={16} />
+        ))}
+    </Column>
+  );
+  if (isLandscape) {
+    return (
+      <Row gap={0} fill style={styles.landscapePanel}>
+        <DotGrid />
+        {picture}
+        <Column style={styles.sideControls(bottom)}>
+          <Row>{screenSelect}</Row>
+          {filterControl}
+          {modeControl}
+          {caption}
+        </Column>
+      </Row>
+    );
+  }
   return (
     <Column gap={0} fill>
       <DotGrid />
       <Row style={styles.bar(0)}>
-        <ScreenSelect study={study} screen={screen} onChange={onScreenChange} />
-        <SegmentedControl
-          label="Taps"
-          options={FILTER_OPTIONS}
-          value={filter}
-          onChange={(value) => setFilter(value)}
-        />
+        {screenSelect}
+        {filterControl}
       </Row>
-      <Column
-        testID="heatmap-area"
-        fill
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setArea(layout)}
-      >
-        {area && (
-          <HeatmapPicture
-            key={screen.id}
-            screen={screen}
-            heatmap={heatmap}
-            showsDots={showsDots}
-            frame={fitFrame(area)}
-          />
-        )}
-      </Column>
+      {picture}
       <Row style={styles.bar(bottom)}>
-        <Column gap={2} fill style={styles.caption}>
-          <Text size="caption" numberOfLines={1}>
-            {describeVisits(study, screen.id)}
-          </Text>
-          {heatmap && <HeatmapLegend heatmap={heatmap} showsDots={showsDots} />}
-          {!heatmap &&
-            (error ? (
-              <Button label="Couldn't load. Retry" onPress={refetch} />
-            ) : (
-              <Skeleton width={160} height={16} />
-            ))}
-        </Column>
-        <SegmentedControl
-          label="Draw taps as"
-          options={MODE_OPTIONS}
-          value={mode}
-          onChange={(value) => setMode(value)}
-        />
+        {caption}
+        {modeControl}
       </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  landscapePanel: { alignItems: "stretch" },
+  sideControls: (paddingBottom: number) => ({
+    width: 264,
+    paddingTop: 12,
+    paddingRight: SIDE_MARGIN,
+    paddingBottom,
+  }),
   caption: { alignItems: "flex-start" },
   bar: (bottomInset: number) => ({
     paddingHorizontal: SIDE_MARGIN,
