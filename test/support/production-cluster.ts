@@ -52,6 +52,7 @@ async function startProcess(environment, workingDirectory: string) {
 export async function startProductionCluster(processCount: number) {
   const database = await createThrowawayDatabase();
   const mediaDirectory = await mkdtemp(join(tmpdir(), "taptrail-media-"));
+  const temporaryDirectory = await mkdtemp(join(tmpdir(), "taptrail-temporary-"));
   const mailCatcher = await startMailCatcher();
   const environment = {
     DATABASE_URL: database.url,
@@ -61,6 +62,7 @@ export async function startProductionCluster(processCount: number) {
     SMTP_URL: mailCatcher.url,
     MAIL_FROM: "hello@taptrail.test",
     MEDIA_DIR: mediaDirectory,
+    TMPDIR: temporaryDirectory,
   };
   const processes = await Promise.all(
     Array.from({ length: processCount }, () => startProcess(environment, mediaDirectory)),
@@ -73,6 +75,7 @@ export async function startProductionCluster(processCount: number) {
     context,
     processes,
     mailCatcher,
+    temporaryDirectory,
     async killAndRestart(index: number) {
       await processes[index].stop();
       processes[index] = await startProcess(environment, mediaDirectory);
@@ -90,7 +93,11 @@ export async function startProductionCluster(processCount: number) {
         context.database.$client.end(),
         mailCatcher.close(),
       ]);
-      await Promise.all([database.drop(), rm(mediaDirectory, { recursive: true, force: true })]);
+      await Promise.all([
+        database.drop(),
+        rm(mediaDirectory, { recursive: true, force: true }),
+        rm(temporaryDirectory, { recursive: true, force: true }),
+      ]);
     },
   };
 }

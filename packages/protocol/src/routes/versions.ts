@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { changeSchema } from "../changes";
+import { createListSchema } from "../collections";
 import { ENTITIES } from "../entities/registry";
 import { idSchema, nameSchema } from "../fields";
 import { createPageSchema, cursorQuerySchema, defineRoute, idParamsSchema } from "../route";
@@ -54,10 +55,8 @@ export const restoreVersionRoute = defineRoute({
   summary: "Restore a version, or only its screens with the given ids",
   params: idParamsSchema,
   body: z.object({
-    screenIds: z
-      .array(idSchema)
-      .min(1, "Choose a screen to restore")
-      .max(ENTITIES.screen.maxRowCount)
+    screenIds: createListSchema(idSchema, ENTITIES.screen.maxRowCount)
+      .refine((screenIds) => screenIds.length > 0, "Choose a screen to restore")
       .optional(),
   }),
   response: z.object({ change: changeSchema }),

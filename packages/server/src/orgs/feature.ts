@@ -14,14 +14,14 @@ import {
   renameOrgRoute,
 } from "@taptrail/protocol/routes/orgs";
 import type { Feature, ServerContext } from "../context";
-import { handleUserRoute } from "../http/route-handler";
+import { handleGuardedUserRoute, handleUserRoute } from "../http/route-handler";
 import { createRateLimiter } from "../rate-limits/rate-limiter";
-import { authorizeOrg } from "./access";
+import { authorizeAdmin, authorizeAnyOrg, authorizeOrg } from "./access";
 import { createInvitationMailHandler } from "./invitation-job";
 import { createInvitationLimit } from "./invitation-limit";
 import { acceptInvitation, inviteMember, resendInvitation } from "./invitations";
 import { changeRole, deleteMembership } from "./members";
-import { listInvitations, listMemberships } from "./membership-rows";
+import { listInvitations, listMemberships, requireMembership } from "./membership-rows";
 import { createOrg, renameOrg } from "./org-changes";
 import { deleteOrg } from "./org-deletion";
 import { listUserOrgs } from "./org-rows";
@@ -46,8 +46,10 @@ export function createOrgsFeature(context: ServerContext): Feature {
 
       handleUserRoute(createOrgRoute, ({ user, body }) => createOrg(context, user.id, body)),
 
-      handleUserRoute(renameOrgRoute, ({ user, params, body }) =>
-        renameOrg(context, user.id, { id: params.id, name: body.name }),
+      handleGuardedUserRoute(
+        renameOrgRoute,
+        ({ user, params }) => authorizeAdmin(database, params.id, user.id),
+        ({ user, params, body }) => renameOrg(context, user.id, { id: params.id, name: body.name }),
       ),
       handleUserRoute(deleteOrgRoute, ({ user, params }) => deleteOrg(context, user.id, params.id)),
 
@@ -65,8 +67,11 @@ export function createOrgsFeature(context: ServerContext): Feature {
         nextCursor: null,
       })),
 
-      handleUserRoute(inviteMemberRoute, ({ user, body, request }) =>
-        limitInvitations(user.id, request, () => inviteMember(context, user.id, body)),
+      handleGuardedUserRoute(
+        inviteMemberRoute,
+        ({ user }) => authorizeAnyOrg(database, { userId: user.id, permission: "org.manage" }),
+        ({ user, body, request }) =>
+          limitInvitations(user.id, request, () => inviteMember(context, user.id, body)),
       ),
 
       handleUserRoute(resendInvitationRoute, async ({ user, params, request }) => {
@@ -80,8 +85,14 @@ export function createOrgsFeature(context: ServerContext): Feature {
         acceptInvitation(context, { membershipId: params.id, actor: user }),
       ),
 
-      handleUserRoute(changeRoleRoute, ({ user, params, body }) =>
-        changeRole(context, { membershipId: params.id, actor: user }, body.role),
+      handleGuardedUserRoute(
+        changeRoleRoute,
+        async ({ user, params }) => {
+          const { orgId } = await requireMembership(database, params.id);
+          await authorizeAdmin(database, orgId, user.id);
+        },
+        ({ user, params, body }) =>
+          changeRole(context, { membershipId: params.id, actor: user }, body.role),
       ),
 
       handleUserRoute(deleteMembershipRoute, ({ user, params }) =>

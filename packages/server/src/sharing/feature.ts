@@ -12,17 +12,24 @@ import {
 } from "@taptrail/protocol/routes/sharing";
 import { z } from "zod";
 import type { Feature, ServerContext } from "../context";
-import { handlePublicRoute, handleUserRoute } from "../http/route-handler";
+import { handleGuardedUserRoute, handlePublicRoute, handleUserRoute } from "../http/route-handler";
 import { handleJob, type Job } from "../jobs/queue";
 import { createMissingImageError } from "../media/image-access";
 import { sendRendition } from "../media/send-rendition";
+import { authorizeAnyOrg } from "../orgs/access";
 import { sendSharedBody } from "../public-prototype/shared-body";
 import { authorizeVisitor } from "./link-access";
 import { sendLinkPage } from "./link-page";
 import { readLinkPrototype } from "./link-prototype";
 import { createLinkStreams } from "./link-streams";
 import { purgeOldAttempts } from "./lockout";
-import { createLink, listLinks, revokeLink, setLinkPassword } from "./share-links";
+import {
+  authorizeLinkEditor,
+  createLink,
+  listLinks,
+  revokeLink,
+  setLinkPassword,
+} from "./share-links";
 import { sendPlayerAsset } from "./player-assets";
 import { unlockLink } from "./unlock-link";
 
@@ -42,9 +49,16 @@ export function createSharingFeature(context: ServerContext): Feature {
         items: await listLinks(context, user.id, params.id),
         nextCursor: null,
       })),
-      handleUserRoute(createShareLinkRoute, ({ user, body }) => createLink(context, user.id, body)),
-      handleUserRoute(updateShareLinkRoute, ({ user, params, body }) =>
-        setLinkPassword(context, user.id, { ...params, ...body }),
+      handleGuardedUserRoute(
+        createShareLinkRoute,
+        ({ user }) =>
+          authorizeAnyOrg(context.database, { userId: user.id, permission: "share-links.manage" }),
+        ({ user, body }) => createLink(context, user.id, body),
+      ),
+      handleGuardedUserRoute(
+        updateShareLinkRoute,
+        ({ user, params }) => authorizeLinkEditor(context, user.id, params.id),
+        ({ body }, editedLink) => setLinkPassword(context, editedLink, body.password),
       ),
       handleUserRoute(revokeShareLinkRoute, ({ user, params }) =>
         revokeLink(context, user.id, params.id),

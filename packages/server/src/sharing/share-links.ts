@@ -29,6 +29,11 @@ interface LinkEditor {
   view: ProjectView;
 }
 
+interface EditedLink {
+  link: ShareLink;
+  editor: LinkEditor;
+}
+
 interface NewLink {
   id?: string;
   projectId: string;
@@ -70,6 +75,15 @@ async function readLink(context: ServerContext, id: string): Promise<ShareLink> 
   const [row] = await context.database.select().from(shareLinks).where(eq(shareLinks.id, id));
   if (!row) throw new ApiError("invalid", "This link no longer exists");
   return serializeLink(context, row);
+}
+
+export async function authorizeLinkEditor(
+  context: ServerContext,
+  userId: string,
+  linkId: string,
+): Promise<EditedLink> {
+  const link = await readLink(context, linkId);
+  return { link, editor: await authorizeEditor(context, userId, link.projectId) };
 }
 
 /** Records activity and publishes events for the link that `write` returns. A repeat returns none. */
@@ -145,18 +159,16 @@ function updateActiveLink(
 
 export async function setLinkPassword(
   context: ServerContext,
-  userId: string,
-  { id, password }: { id: string; password: string | null },
+  { link, editor }: EditedLink,
+  password: string | null,
 ): Promise<ShareLink> {
-  const link = await readLink(context, id);
-  const editor = await authorizeEditor(context, userId, link.projectId);
   if (link.revoked) throw new ApiError("invalid", "This link has been revoked");
   const passwordHash = password === null ? null : await hash(password);
   const verb = password === null ? "password-removed" : "password-set";
   await commitLinkChange(context, editor, verb, (transaction) =>
     updateActiveLink(transaction, link, { passwordHash }),
   );
-  return readLink(context, id);
+  return readLink(context, link.id);
 }
 
 export async function revokeLink(
@@ -164,8 +176,7 @@ export async function revokeLink(
   userId: string,
   id: string,
 ): Promise<ShareLink> {
-  const link = await readLink(context, id);
-  const editor = await authorizeEditor(context, userId, link.projectId);
+  const { link, editor } = await authorizeLinkEditor(context, userId, id);
   await commitLinkChange(context, editor, "revoked", (transaction) =>
     updateActiveLink(transaction, link, { revoked: true }),
   );

@@ -5,6 +5,7 @@ import type { Test } from "@taptrail/protocol/entities/test";
 import { ApiError } from "@taptrail/protocol/errors";
 import { eq } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
+import { createSingleFlight } from "../concurrency/single-flight";
 import type { Executor, Transaction } from "../database/connection";
 import { findSnapshot } from "../snapshots/read-snapshot";
 import { saveSnapshot } from "../snapshots/save-snapshot";
@@ -17,6 +18,7 @@ const prototypesByLinkToken = new LRUCache<string, Prototype>({
   maxSize: MAX_CACHED_SCREEN_COUNT,
   sizeCalculation: (prototype) => prototype.screens.length,
 });
+const shareLoad = createSingleFlight<Prototype>();
 
 /** Saves what `test` shows of `view`. `transaction` must hold the project's document lock. */
 export async function freezePrototype(
@@ -36,10 +38,7 @@ export async function freezePrototype(
   });
 }
 
-export async function readFrozenPrototype(executor: Executor, test: Test): Promise<Prototype> {
-  if (test.linkToken === null) throw new ApiError("not_found", "This test isn't published yet");
-  const cachedPrototype = prototypesByLinkToken.get(test.linkToken);
-  if (cachedPrototype) return cachedPrototype;
+async function loadFrozenPrototype(executor: Executor, test: Test): Promise<Prototype> {
   const [publication] = await executor
     .select()
     .from(publications)
@@ -48,12 +47,19 @@ export async function readFrozenPrototype(executor: Executor, test: Test): Promi
   if (!snapshot) throw new ApiError("not_found", "This test no longer exists");
   const wholePrototype = createPrototype(snapshot);
   const screensById = new Map(wholePrototype.screens.map((screen) => [screen.id, screen]));
-  const prototype = {
+  return {
     ...wholePrototype,
     viewport: publication.viewport,
     startScreenId: test.startScreenId,
     screens: publication.screenIds.flatMap((id) => screensById.get(id) ?? []),
   };
+}
+
+export async function readFrozenPrototype(executor: Executor, test: Test): Promise<Prototype> {
+  if (test.linkToken === null) throw new ApiError("not_found", "This test isn't published yet");
+  const prototype =
+    prototypesByLinkToken.get(test.linkToken) ??
+    (await shareLoad(test.linkToken, () => loadFrozenPrototype(executor, test)));
   prototypesByLinkToken.set(test.linkToken, prototype);
   return prototype;
 }

@@ -11,7 +11,7 @@ import {
 import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
 import { eq } from "drizzle-orm";
 import type { ServerContext } from "../context";
-import { handleUserRoute, type RouteHandler } from "../http/route-handler";
+import { handleGuardedUserRoute, handleUserRoute, type RouteHandler } from "../http/route-handler";
 import { listClips, listTracks } from "./audio-clips";
 import { deleteAudio, deleteSession } from "./deletion";
 import { authorizeSession } from "./member-access";
@@ -55,10 +55,12 @@ export function createSessionRoutes(context: ServerContext): RouteHandler[] {
       const owned = await authorizeSession(context, call, "recordings.read");
       await sendAudioTrack(context, owned, call.query.key ?? owned.session.audioKey, call.response);
     }),
-    handleUserRoute(updateSessionRoute, async (call) => {
-      const owned = await authorizeSession(context, call, "results.manage");
-      return createSessionResponse(context, await changeSession(context, owned, () => call.body));
-    }),
+    handleGuardedUserRoute(
+      updateSessionRoute,
+      (call) => authorizeSession(context, call, "results.manage"),
+      async ({ body }, owned) =>
+        createSessionResponse(context, await changeSession(context, owned, () => body)),
+    ),
     handleUserRoute(deleteSessionRoute, async (call) => {
       const owned = await authorizeSession(context, call, "results.manage");
       await deleteSession(context, owned, call.user.id);

@@ -16,10 +16,11 @@ import { getAuthor } from "../content/author";
 import { readProject } from "../content/read-document";
 import { writeDocument } from "../content/write-document";
 import type { Feature, ServerContext } from "../context";
-import { handleUserRoute, type UserRouteCall } from "../http/route-handler";
+import { handleGuardedUserRoute, handleUserRoute, type UserRouteCall } from "../http/route-handler";
 import { handleJob } from "../jobs/queue";
+import { authorizeAnyOrg } from "../orgs/access";
 import { readVersion, readVersionPage } from "./read-versions";
-import { authorizeVersion, readVersionSnapshot } from "./version-access";
+import { authorizeVersion, readVersionSnapshot, type OwnedVersion } from "./version-access";
 import {
   createNamedVersion,
   deleteVersion,
@@ -33,11 +34,11 @@ const purgeVersionsJob = {
   schedule: "23 3 * * *",
 };
 
-async function restoreVersion(
+function restoreVersion(
   context: ServerContext,
   call: UserRouteCall<typeof restoreVersionRoute>,
+  version: OwnedVersion,
 ): Promise<Change> {
-  const version = await authorizeVersion(context.database, call, "content.write");
   return writeDocument(context, {
     scope: { kind: "project", id: version.projectId },
     author: getAuthor(call),
@@ -59,28 +60,37 @@ export function createVersionsFeature(context: ServerContext): Feature {
         await readProject(context, params.id, { userId: user.id, permission: "content.read" });
         return readVersionPage(database, params.id, query.cursor);
       }),
-      handleUserRoute(createVersionRoute, async ({ user, body }) => {
-        const writer = { userId: user.id, permission: "content.write" } as const;
-        const { orgId } = (await readProject(context, body.projectId, writer)).project;
-        await createNamedVersion(context, { ...body, orgId, authorId: user.id });
-        return readVersion(database, body.id);
-      }),
+      handleGuardedUserRoute(
+        createVersionRoute,
+        ({ user }) => authorizeAnyOrg(database, { userId: user.id, permission: "content.write" }),
+        async ({ user, body }) => {
+          const writer = { userId: user.id, permission: "content.write" } as const;
+          const { orgId } = (await readProject(context, body.projectId, writer)).project;
+          await createNamedVersion(context, { ...body, orgId, authorId: user.id });
+          return readVersion(database, body.id);
+        },
+      ),
       handleUserRoute(getVersionRoute, async (call) => {
         const version = await authorizeVersion(database, call, "content.read");
         const snapshot = await readVersionSnapshot(database, version);
         return { ...(await readVersion(database, version.id)), ...createProjectResponse(snapshot) };
       }),
-      handleUserRoute(nameVersionRoute, async (call) => {
-        const version = await authorizeVersion(database, call, "content.write");
-        await nameVersion(context, version, call.body.name);
-        return readVersion(database, version.id);
-      }),
+      handleGuardedUserRoute(
+        nameVersionRoute,
+        (call) => authorizeVersion(database, call, "content.write"),
+        async (call, version) => {
+          await nameVersion(context, version, call.body.name);
+          return readVersion(database, version.id);
+        },
+      ),
       handleUserRoute(deleteVersionRoute, async (call) =>
         deleteVersion(context, await authorizeVersion(database, call, "content.write")),
       ),
-      handleUserRoute(restoreVersionRoute, async (call) => ({
-        change: await restoreVersion(context, call),
-      })),
+      handleGuardedUserRoute(
+        restoreVersionRoute,
+        (call) => authorizeVersion(database, call, "content.write"),
+        async (call, version) => ({ change: await restoreVersion(context, call, version) }),
+      ),
     ],
   };
 }
