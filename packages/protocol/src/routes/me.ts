@@ -71,7 +71,10 @@ export const deleteMeRoute = defineRoute({
     /** When given, the request is refused unless it would delete exactly these orgs. */
     confirmedOrgIds: createListSchema(idSchema, MAX_CONFIRMED_ORG_COUNT).optional(),
     /** When given, the request is refused unless these are the preview's current fingerprints. */
-    confirmedFingerprints: z.array(z.string().max(100)).optional(),
+    confirmedFingerprints: createListSchema(
+      z.string().max(100),
+      MAX_CONFIRMED_ORG_COUNT,
+    ).optional(),
   }),
 });
 
