@@ -56,7 +56,7 @@ test("signing out revokes the token and wipes the device @mouse", async ({ page,
 
   await expect(page).toHaveURL(`${admin.serverUrl}/sign-in`);
   await expect.poll(async () => (await admin.request("GET", "/me")).status).toBe(401);
-  expect(await readStoredRecords(page)).toEqual([]);
+  await expect.poll(() => readStoredRecords(page)).toEqual([]);
 });
 
 test("signing out with an unsent change asks first @mouse", async ({ page, admin }) => {
@@ -101,6 +101,6 @@ test("data deletion needs the typed address, and wipes the device @mouse @journe
   await deleteButton.click();
 
   await expect(page.getByText("Your data was deleted")).toBeVisible();
-  expect(await readStoredRecords(page)).toEqual([]);
+  await expect.poll(() => readStoredRecords(page)).toEqual([]);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(admin.user.email);
 });

@@ -25,11 +25,11 @@ export function EmailLinkPage(): ReactNode {
   const { submitCode } = useSignIn();
   const account = use(AccountContext);
   const isAccountOpening = currentEmail !== undefined && !account;
-  const signIn = useMutation({
-    async mutationFn() {
-      if (!account || (await confirmSignOut(account))) await submitCode(email, code);
-    },
-  });
+  const signIn = useMutation({ mutationFn: () => submitCode(email, code) });
+
+  async function confirmSignIn(): Promise<void> {
+    if (!account || (await confirmSignOut(account))) signIn.mutate();
+  }
 
   if (currentEmail === email) return <Redirect href="/" />;
   if (!code)
@@ -46,7 +46,7 @@ export function EmailLinkPage(): ReactNode {
           label="Sign in"
           disabled={isAccountOpening}
           isPending={signIn.isPending}
-          onPress={signIn.mutate}
+          onPress={confirmSignIn}
         />
         {signIn.error && <Notice tone="danger" message={getErrorMessage(signIn.error)} />}
       </Column>
