@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { View, type ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { FormScrollView } from "@/platform/keyboard";
@@ -7,11 +7,18 @@ import { useIsCompact } from "./density";
 import { LAYOUT } from "./theme/tokens";
 
 /** The centred, scrolling column for forms and short lists. */
-export function ScrollColumn({ children }: { children: ReactNode }): ReactNode {
+export function ScrollColumn({
+  refreshControl,
+  children,
+}: Pick<ScrollViewProps, "refreshControl" | "children">): ReactNode {
   const padding = useIsCompact() ? 16 : 32;
   const { bottom } = useSafeAreaInsets();
   return (
-    <FormScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+    <FormScrollView
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
       <View style={styles.column(padding, bottom)}>{children}</View>
     </FormScrollView>
   );

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useOrg } from "@/data/page-scope";
 import { Page } from "@/layout/page";
+import { useRefreshControl } from "@/layout/use-refresh-control";
 import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { getErrorMessage } from "@/ui/error-message";
@@ -42,6 +43,7 @@ function ActivityFeed({ orgId }: { orgId: string }): ReactNode {
   const isCompact = useIsCompact();
   const insets = useSafeAreaInsets();
   const rows = useMemo(() => events && listFeedRows(events, now), [events, now]);
+  const refreshControl = useRefreshControl();
   const [isAtTop, setIsAtTop] = useState(true);
   // The end can be reached during a live refetch, which would swallow a direct call to fetchNextPage.
   const [rowCountAtEnd, setRowCountAtEnd] = useState<number | null>(null);
@@ -77,6 +79,7 @@ function ActivityFeed({ orgId }: { orgId: string }): ReactNode {
   );
   return (
     <FlashList
+      refreshControl={refreshControl}
       data={rows}
       keyExtractor={(row) => row.event.id}
       renderItem={renderRow}

@@ -2,9 +2,9 @@ import Images from "lucide-react-native/icons/images";
 import type { ReactNode } from "react";
 import { usePermission } from "@/data/page-scope";
 import { useAddScreens } from "@/features/add-screens/use-add-screens";
+import { RefreshableColumn } from "@/layout/refreshable-column";
 import { Button } from "@/ui/controls/button";
 import { useDensity } from "@/ui/density";
-import { ScrollColumn } from "@/ui/scroll-column";
 import { EmptyState } from "@/ui/states";
 
 export function EmptyProject(): ReactNode {
@@ -13,7 +13,7 @@ export function EmptyProject(): ReactNode {
   const { listAddCommands } = useAddScreens();
   const instruction = `${isTouch ? "Add" : "Drop, paste or add"} your PNG or JPG exports, up to 20\u00a0MB each. The first becomes the start screen.`;
   return (
-    <ScrollColumn>
+    <RefreshableColumn>
       <EmptyState
         icon={Images}
         title="No screens yet"
@@ -24,6 +24,6 @@ export function EmptyProject(): ReactNode {
             <Button key={id} icon={icon} label={label} onPress={run} />
           ))}
       </EmptyState>
-    </ScrollColumn>
+    </RefreshableColumn>
   );
 }

@@ -10,9 +10,9 @@ import { useOrg, usePermission } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { useDocument } from "@/data/use-document";
 import { Page } from "@/layout/page";
+import { RefreshableColumn } from "@/layout/refreshable-column";
 import { Card, CardRow } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
-import { ScrollColumn } from "@/ui/scroll-column";
 import { EmptyState, ErrorState, LoadingState } from "@/ui/states";
 import { Text } from "@/ui/text";
 import { useNow } from "@/ui/use-now";
@@ -51,14 +51,14 @@ function DeletedList(): ReactNode {
   if (items.length === 0)
     return <EmptyState icon={Trash} title="Nothing to restore" description={RETENTION_MESSAGE} />;
   return (
-    <ScrollColumn>
+    <RefreshableColumn>
       <Text tone="muted">{RETENTION_MESSAGE}</Text>
       <Card>
         {items.map((item) => (
           <DeletedRow key={item.row.id} item={item} now={now} />
         ))}
       </Card>
-    </ScrollColumn>
+    </RefreshableColumn>
   );
 }
 

@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
+import { useRefreshControl } from "@/layout/use-refresh-control";
 import { useIsCompact } from "@/ui/density";
 import { PlainView } from "@/ui/plain-view";
 import { Column, Row } from "@/ui/stack";
@@ -84,6 +85,7 @@ interface ProjectGridProps {
 
 export function ProjectGrid({ contents, projectCounts, footer }: ProjectGridProps): ReactNode {
   const { padding, columnCount, cardWidth } = useGridLayout();
+  const refreshControl = useRefreshControl();
   const { bottom } = useSafeAreaInsets();
   const now = useNow();
 
@@ -127,6 +129,7 @@ export function ProjectGrid({ contents, projectCounts, footer }: ProjectGridProp
 
   return (
     <FlashList
+      refreshControl={refreshControl}
       data={buildRows(contents, columnCount)}
       getItemType={(row) => row.type}
       renderItem={renderRow}

@@ -22,11 +22,11 @@ import { useInvitations } from "@/features/orgs/use-invitations";
 import { useCommands } from "@/layout/command-registry";
 import { Page } from "@/layout/page";
 import { UnavailablePage } from "@/layout/pending-page";
+import { RefreshableColumn } from "@/layout/refreshable-column";
 import type { Command } from "@/ui/command";
 import { Button, IconButton } from "@/ui/controls/button";
 import { SearchField } from "@/ui/controls/search-field";
 import { useIsCompact } from "@/ui/density";
-import { ScrollColumn } from "@/ui/scroll-column";
 import { ErrorState } from "@/ui/states";
 import { useNow } from "@/ui/use-now";
 import { EmptyProjects } from "./empty-projects";
@@ -115,14 +115,14 @@ function FolderPage({ tables, path }: { tables: OrgTables; path: Folder[] }): Re
       {isCompact && query !== null && searchField}
       {!isCompact && folder && !searchText && <FolderPath orgId={org.id} path={path} />}
       {isEmpty ? (
-        <ScrollColumn>
+        <RefreshableColumn>
           <EmptyProjects
             isSearching={searchText !== ""}
             isInFolder={folder !== undefined}
             onCreate={createCommands.newProject.run}
           />
           {deletedLink}
-        </ScrollColumn>
+        </RefreshableColumn>
       ) : (
         <ProjectGrid
           contents={contents}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
+import { useRefreshControl } from "@/layout/use-refresh-control";
 import { useIsCompact } from "@/ui/density";
 import { ErrorState, Skeleton } from "@/ui/states";
 import { LAYOUT } from "@/ui/theme/tokens";
@@ -19,6 +20,7 @@ export function ParticipantList({
   header?: ReactNode;
 }): ReactNode {
   const padding = useIsCompact() ? 16 : 32;
+  const refreshControl = useRefreshControl();
   const { bottom } = useSafeAreaInsets();
   const {
     data: sessions = [],
@@ -32,6 +34,7 @@ export function ParticipantList({
   const isIncomplete = isPending || hasNextPage;
   return (
     <FlashList
+      refreshControl={refreshControl}
       data={sessions}
       keyExtractor={(session) => session.id}
       contentContainerStyle={{ paddingTop: header ? padding : 8, paddingBottom: padding + bottom }}

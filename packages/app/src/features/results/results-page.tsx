@@ -4,6 +4,7 @@ import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { paths } from "@/data/paths";
 import { Page } from "@/layout/page";
+import { RefreshableColumn } from "@/layout/refreshable-column";
 import { ScrollColumn } from "@/ui/scroll-column";
 import { Column } from "@/ui/stack";
 import { EmptyState, ErrorState, Skeleton } from "@/ui/states";
@@ -24,7 +25,7 @@ function NoSessions({ test }: { test: Test }): ReactNode {
     );
   }
   return (
-    <ScrollColumn>
+    <RefreshableColumn>
       <Column gap={4}>
         <Text role="heading" aria-level={2} size="heading">
           Your test is live
@@ -36,7 +37,7 @@ function NoSessions({ test }: { test: Test }): ReactNode {
       </Column>
       <TestLinkCard test={test} />
       <PublishedTaskCard test={test} />
-    </ScrollColumn>
+    </RefreshableColumn>
   );
 }
 

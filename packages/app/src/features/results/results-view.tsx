@@ -2,10 +2,10 @@ import { findScreen } from "@taptrail/core/play/prototype";
 import { useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { RefreshableColumn } from "@/layout/refreshable-column";
 import { LabeledGroup } from "@/ui/card";
 import { SegmentedControl } from "@/ui/controls/segmented-control";
 import { useIsCompact } from "@/ui/density";
-import { ScrollColumn } from "@/ui/scroll-column";
 import { Column } from "@/ui/stack";
 import { Answer } from "./answer";
 import { Findings } from "./findings";
@@ -76,7 +76,7 @@ export function ResultsView({ study }: { study: Study }): ReactNode {
           onChange={(value) => setTab(value)}
         />
       </View>
-      {tab === "summary" && <ScrollColumn>{summary}</ScrollColumn>}
+      {tab === "summary" && <RefreshableColumn>{summary}</RefreshableColumn>}
       {tab === "participants" && <ParticipantList study={study} />}
       {tab === "heatmaps" && heatmap}
     </>

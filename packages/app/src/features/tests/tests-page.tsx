@@ -17,13 +17,13 @@ import { OutcomeBar } from "@/features/results/outcome-marks";
 import { useTestOutcomes } from "@/features/results/results-queries";
 import { SmallThumbnail } from "@/features/screen-picker/small-thumbnail";
 import { ProjectPage } from "@/layout/project-page";
+import { RefreshableColumn } from "@/layout/refreshable-column";
 import { generateId } from "@/platform/generate-id";
 import { Card, CardRow } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
 import { PlainView } from "@/ui/plain-view";
-import { ScrollColumn } from "@/ui/scroll-column";
 import { EmptyState, Notice } from "@/ui/states";
 import { StatusPill } from "./status-pill";
 import { useTestCommands } from "./use-test-commands";
@@ -71,7 +71,7 @@ function TestRow({ test, counts }: { test: Test; counts?: OutcomeCounts }): Reac
 function TestList({ tests }: { tests: Test[] }): ReactNode {
   const { data: countsByTestId, error, refetch } = useTestOutcomes();
   return (
-    <ScrollColumn>
+    <RefreshableColumn>
       {error && !countsByTestId && (
         <Notice
           tone="warning"
@@ -88,7 +88,7 @@ function TestList({ tests }: { tests: Test[] }): ReactNode {
           />
         ))}
       </Card>
-    </ScrollColumn>
+    </RefreshableColumn>
   );
 }
 

@@ -11,6 +11,7 @@ import {
   type ReactNode,
 } from "react";
 import { StyleSheet } from "react-native-unistyles";
+import { useRefreshControl } from "@/layout/use-refresh-control";
 import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 
@@ -53,6 +54,7 @@ export function EndpointList({
     () => groups.flatMap((group): ListItem[] => [group, ...group.endpoints]),
     [groups],
   );
+  const refreshControl = useRefreshControl();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
 
@@ -68,6 +70,7 @@ export function EndpointList({
 
   return (
     <FlashList
+      refreshControl={refreshControl}
       // A list that is kept throws when a late layout event names a row that was filtered out.
       key={filterKey}
       ref={listRef}

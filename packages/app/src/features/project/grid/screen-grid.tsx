@@ -2,6 +2,7 @@ import { layOutGridRows, type GridRow } from "@taptrail/core/screens/grid-rows";
 import { useMemo, useRef, useState, type ReactNode } from "react";
 import { FlatList, useWindowDimensions, type LayoutChangeEvent } from "react-native";
 import { useProject } from "@/data/page-scope";
+import { useRefreshControl } from "@/layout/use-refresh-control";
 import { useIsCompact } from "@/ui/density";
 import { useGridState } from "../grid-store";
 import { DragProvider } from "./drag-and-drop";
@@ -17,6 +18,7 @@ export function ScreenGrid(): ReactNode {
   const paddingTop = useIsCompact() ? 6 : 14;
   const windowHeight = useWindowDimensions().height;
   const collapsedKeys = useGridState((state) => state.collapsedKeys);
+  const refreshControl = useRefreshControl();
   const listRef = useRef<FlatList<GridRow>>(null);
   const scrollOffsetRef = useRef(0);
   const [size, setSize] = useState({ width: 0, height: 0 });
@@ -41,6 +43,7 @@ export function ScreenGrid(): ReactNode {
   return (
     <DragProvider rows={rows} metrics={metrics}>
       <FlatList
+        refreshControl={refreshControl}
         ref={listRef}
         role="region"
         aria-label="Screens"
