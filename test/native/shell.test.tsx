@@ -4,6 +4,7 @@ import { File } from "expo-file-system";
 import { createInMemoryServer } from "../in-memory/in-memory-server";
 import { createProject, sendEdits } from "../support/content";
 import { buildScreen } from "../support/edits";
+import { printer, printToFileAsync } from "./doubles/expo-print";
 import { shareAsync } from "./doubles/expo-sharing";
 import { renderApp } from "./support/render-app";
 
@@ -12,7 +13,10 @@ const TILE_BYTES = Uint8Array.from(
   Buffer.from("UklGRhoAAABXRUJQVlA4TA0AAAAvAAAAEAcQERGIiP4HAA==", "base64"),
 );
 
-beforeEach(() => shareAsync.mockClear());
+beforeEach(() => {
+  jest.clearAllMocks();
+  printer.extraPageCount = 0;
+});
 
 async function pressControl(role, name) {
   await fireEventAsync.press(await screen.findByRole(role, { name }));
@@ -64,11 +68,18 @@ test("a project with 3 screens reaches the share sheet as a 3-page PDF", async (
   const { fileName, mimeType, text } = await exportProject("PDF");
 
   expect([fileName, mimeType]).toEqual(["Cabin booking.pdf", "application/pdf"]);
+  expect(await printToFileAsync.mock.results[0].value).toMatchObject({ numberOfPages: 3 });
   expect(text.match(/<svg .*?<\/svg>/g)).toEqual(
     ["Home", "Dates", "Booked"].map((name) =>
       expect.stringMatching(`>${name}<.*data:image/jpeg;base64,/9j/`),
     ),
   );
+});
+
+test("a PDF to which iOS added a blank page is still offered", async () => {
+  printer.extraPageCount = 1;
+
+  expect(await exportProject("PDF")).toMatchObject({ fileName: "Cabin booking.pdf" });
 });
 
 test("the downloaded ZIP reaches the share sheet", async () => {

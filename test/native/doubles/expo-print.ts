@@ -1,9 +1,22 @@
 import { File, Paths } from "expo-file-system";
 
-/** Saves the HTML in place of a PDF, and counts each drawing in it as a page. */
-export const printToFileAsync = jest.fn(async ({ html }) => {
+/** Each drawing starts a page, is scaled to the paper's width, and overflows onto further pages. */
+function countPages(html, paper) {
+  return [...html.matchAll(/<svg [^>]*viewBox="0 0 ([\d.]+) ([\d.]+)"/g)]
+    .map(([, width, height]) => Math.ceil((paper.width * height) / width / paper.height))
+    .reduce((total, pageCount) => total + pageCount, 0);
+}
+
+/** iOS may add a blank last page, which a value of 1 stands for. */
+export const printer = { extraPageCount: 0 };
+
+/** Saves the HTML in place of a PDF. The default paper is US Letter, as in the module. */
+export const printToFileAsync = jest.fn(async ({ html, width = 612, height = 792 }) => {
   const file = new File(Paths.cache, "printed.pdf");
   file.create({ overwrite: true });
   file.write(html);
-  return { uri: file.uri, numberOfPages: html.match(/<svg /g).length };
+  return {
+    uri: file.uri,
+    numberOfPages: countPages(html, { width, height }) + printer.extraPageCount,
+  };
 });

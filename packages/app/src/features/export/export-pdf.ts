@@ -35,8 +35,9 @@ export async function exportPdf(job: ExportJob): Promise<void> {
 
   const exportFile = prepareExportFile(account.storageName, fileName);
   await printedFile.move(exportFile);
+  // iOS may add a blank last page, so only a shortfall shows that screens are missing.
   // Android only estimates `numberOfPages`, from the height of a view that was never laid out.
-  if (Platform.OS === "ios" && numberOfPages !== pageSvgs.length)
+  if (Platform.OS === "ios" && numberOfPages < pageSvgs.length)
     throw new Error(`expo-print produced ${numberOfPages} pages, expected ${pageSvgs.length}`);
   await shareAsync(exportFile.uri, {
     mimeType: "application/pdf",
