@@ -3,6 +3,8 @@ import manifest from "./package.json";
 
 const APPLICATION_ID = "app.taptrail";
 
+const MAX_SHARED_IMAGE_COUNT = 200;
+
 const MICROPHONE_PERMISSION =
   "Taptrail records your voice during a usability test, and only after you allow it.";
 
@@ -53,6 +55,21 @@ const config: ExpoConfig = {
       },
     ],
     ["react-native-edge-to-edge", { android: { enforceNavigationBarContrast: false } }],
+    [
+      "expo-sharing",
+      {
+        ios: {
+          enabled: true,
+          appGroupId: `group.${APPLICATION_ID}`,
+          activationRule: { supportsImageWithMaxCount: MAX_SHARED_IMAGE_COUNT },
+        },
+        android: {
+          enabled: true,
+          singleShareMimeTypes: ["image/*"],
+          multipleShareMimeTypes: ["image/*"],
+        },
+      },
+    ],
     "expo-sqlite",
     ["expo-secure-store", { faceIDPermission: false }],
     [

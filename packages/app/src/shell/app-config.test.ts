@@ -50,6 +50,17 @@ test("Android opens taptrail:// links", () => {
   expect(listAndroidIntentData("VIEW")).toContainEqual({ "android:scheme": "taptrail" });
 });
 
+test.each(["SEND", "SEND_MULTIPLE"])(
+  "Android takes images that another app shares by %s",
+  (actionName) => {
+    expect(listAndroidIntentData(actionName)).toEqual([{ "android:mimeType": "image/*" }]);
+  },
+);
+
+test("iOS has the app group through which its share extension hands images over", () => {
+  expect(ios.entitlements["com.apple.security.application-groups"]).toEqual(["group.app.taptrail"]);
+});
+
 test("Android removes the camera permission that libraries declare", () => {
   expect(findAndroidPermission("CAMERA")["tools:node"]).toBe("remove");
 });

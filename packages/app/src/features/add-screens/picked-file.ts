@@ -11,5 +11,6 @@ export interface PickedFile {
 /** What Expo's pickers return for one file. Browsers add the `file` itself. */
 export interface PickerAsset {
   uri: string;
+  mimeType?: string | null;
   file?: Blob;
 }

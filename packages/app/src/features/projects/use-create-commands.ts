@@ -24,8 +24,16 @@ function promptForName(title: string, placeholder: string, onSubmit: (name: stri
   });
 }
 
+function openProject(projectId: string): void {
+  router.push(paths.project(projectId));
+}
+
 /** Commands that create a project or a folder in `folderId`; null is the top level. */
-export function useCreateCommands(orgId: string, folderId: string | null): CreateCommands {
+export function useCreateCommands(
+  orgId: string,
+  folderId: string | null,
+  onProjectCreated = openProject,
+): CreateCommands {
   const { dispatch } = useClient();
 
   // No undo step is recorded, so that undoing a project's edits never ends by deleting it.
@@ -34,7 +42,7 @@ export function useCreateCommands(orgId: string, folderId: string | null): Creat
     dispatch({ kind: "project", id }, [
       { op: "create", entity: "project", id, payload: { orgId, folderId, name } },
     ]);
-    router.push(paths.project(id));
+    onProjectCreated(id);
   }
 
   function createFolder(name: string): void {

@@ -1,10 +1,13 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
+import { Platform } from "react-native";
 import NativeFormData from "react-native/Libraries/Network/FormData";
+import { redirectSystemPath } from "@/app/+native-intent";
 import { createInMemoryServer } from "../in-memory/in-memory-server";
 import { addMediaRoutes } from "../in-memory/media-routes";
 import { createProject, fetchProject } from "../support/content";
-import { choosePickedFiles } from "./support/picked-files";
+import { incomingShare } from "./doubles/expo-sharing";
+import { choosePickedFiles, createCacheFile } from "./support/picked-files";
 import { renderApp } from "./support/render-app";
 
 // Jest leaves Node's FormData in place, which takes no `{ uri }` part.
@@ -23,7 +26,7 @@ async function renderEmptyProject() {
   addMediaRoutes(server, ({ uri }) => new File(uri));
   const member = server.createAdmin();
   const projectId = await createProject(member);
-  const startApp = () => renderApp(server, { url: `/project/${projectId}`, member });
+  const startApp = (url = `/project/${projectId}`) => renderApp(server, { url, member });
   await startApp();
   await screen.findByRole("button", { name: "Add from gallery" });
 
@@ -63,6 +66,59 @@ test("gallery images with no file name are numbered", async () => {
   addFromGallery([null, null]);
 
   await waitForUploadedScreens([{ name: "Screen 1" }, { name: "Screen 2" }]);
+});
+
+test("a numeric gallery name is a media id on Android, and a file name on iOS", async () => {
+  const { waitForUploadedScreens } = await renderEmptyProject();
+
+  addFromGallery(["1000000035.png", "1000000034.png"]);
+
+  const expectedNames = Platform.select({
+    android: ["Screen 1", "Screen 2"],
+    ios: ["1000000034", "1000000035"],
+  });
+  await waitForUploadedScreens(expectedNames.map((name) => ({ name })));
+});
+
+test("a HEIC photo is added as a JPEG", async () => {
+  const { waitForUploadedScreens } = await renderEmptyProject();
+
+  choosePickedFiles([{ name: "Sketch.HEIC", content: "ftypheic", mimeType: "image/heic" }]);
+  fireEvent.press(screen.getByRole("button", { name: "Add from gallery" }));
+
+  await waitForUploadedScreens([{ name: "Sketch", sourceName: "Sketch.jpg" }]);
+});
+
+describe("images shared by another app", () => {
+  async function shareImages(startApp, names, content = RED_PNG) {
+    incomingShare.payloads = names.map((originalName) => ({
+      originalName,
+      contentUri: createCacheFile(content).uri,
+      contentMimeType: "image/png",
+    }));
+    screen.unmount();
+    await startApp(redirectSystemPath({ path: "taptrail://expo-sharing" }));
+    fireEvent.press(await screen.findByText(/^\d screens?$/));
+  }
+
+  test("are added to the chosen project", async () => {
+    const { startApp, waitForUploadedScreens } = await renderEmptyProject();
+
+    await shareImages(startApp, ["Home.png", "3F2504E0-4F89-41D3-9A0C-0305E82C3301.png"]);
+
+    await waitForUploadedScreens([{ name: "Screen 1" }, { name: "Home" }]);
+  });
+
+  test("update their screens after the review", async () => {
+    const { startApp, waitForUploadedScreens } = await renderEmptyProject();
+    addFromGallery(["Home.png"]);
+    await waitForUploadedScreens([{ name: "Home" }]);
+
+    await shareImages(startApp, ["home@2x.png"], CHANGED_PNG);
+    fireEvent.press(await screen.findByText("Update"));
+
+    await waitForUploadedScreens([{ name: "Home", sourceName: "home@2x.png" }]);
+  });
 });
 
 test("an image added offline is uploaded from app storage after a restart", async () => {

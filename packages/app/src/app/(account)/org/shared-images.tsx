@@ -1,0 +1,1 @@
+export { SharedImagesPage as default } from "@/features/share-in/shared-images-page";
