@@ -12,7 +12,6 @@ import { expect, test } from "./support/fixtures";
 import { dragPointer, openTouchScreen } from "./support/gestures";
 
 const HEADER_HEIGHT = 56;
-const SHEET_HANDLE_HEIGHT = 20;
 
 async function expectSelectionAboveSheet(page) {
   const sheet = page.getByRole("region", { name: "Hotspot" });
@@ -20,7 +19,7 @@ async function expectSelectionAboveSheet(page) {
   await expect(async () => {
     const { y, height } = await page.getByRole("button", { pressed: true }).boundingBox();
     expect(y).toBeGreaterThan(HEADER_HEIGHT);
-    expect(y + height).toBeLessThan((await sheet.boundingBox()).y - SHEET_HANDLE_HEIGHT);
+    expect(y + height).toBeLessThan((await page.getByTestId("panel-header").boundingBox()).y);
   }).toPass({ timeout: 15_000 });
 }
 

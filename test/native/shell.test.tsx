@@ -1,6 +1,7 @@
 /** @jest-environment <rootDir>/test/native/support/skia-environment.cjs */
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
+import { RefreshControl } from "react-native";
 import { createInMemoryServer } from "../in-memory/in-memory-server";
 import { createProject, sendEdits } from "../support/content";
 import { buildScreen } from "../support/edits";
@@ -115,4 +116,16 @@ test("an unreachable server shows the offline badge and the waiting edit", async
 
   expect(await screen.findByText("Offline")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "1 change waiting" })).toBeOnTheScreen();
+});
+
+test("pulling Projects down shows a project whose event never arrived", async () => {
+  const { server, member } = await createThreeScreenProject();
+  const createSocket = () => ({ connect: () => () => {} });
+  await renderApp(server, { url: `/org/${member.orgId}`, member, services: { createSocket } });
+  await screen.findByText("Cabin booking");
+  await createProject(member, "Tide times");
+
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), "refresh");
+
+  expect(await screen.findByText("Tide times")).toBeOnTheScreen();
 });

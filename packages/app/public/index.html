@@ -23,10 +23,10 @@
       body,
       #root {
         height: 100%;
+        overscroll-behavior: none;
       }
       body {
         overflow: hidden;
-        overscroll-behavior: none;
         background: var(--colors-page, light-dark(#fffefc, #1e1e23));
         scrollbar-color: var(--colors-outline) transparent;
         -webkit-font-smoothing: antialiased;

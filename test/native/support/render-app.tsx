@@ -1,3 +1,4 @@
+import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import { renderRouter } from "expo-router/testing-library";
 import { deviceServices } from "@/platform/device-services";
@@ -7,6 +8,18 @@ import { createInMemoryDownloader } from "../../in-memory/media-routes";
 import { sqliteReady } from "../doubles/expo-sqlite";
 
 const ROUTES_DIRECTORY = join(__dirname, "../../../packages/app/src/app");
+
+/** Each route loads on first use. The library's `overrides` option would take +native-intent for a page. */
+function createRoutes(RootLayout) {
+  const routes = { _layout: RootLayout };
+  for (const fileName of readdirSync(ROUTES_DIRECTORY, { recursive: true })) {
+    const [, routeName] = /^(.+)\.tsx?$/.exec(fileName) ?? [];
+    if (!routeName || routeName in routes) continue;
+    const get = () => require(join(ROUTES_DIRECTORY, fileName));
+    Object.defineProperty(routes, routeName, { enumerable: true, get });
+  }
+  return routes;
+}
 
 /**
  * Renders the whole phone app at `url`, signed in as `member` if one is given. Timers are fake
@@ -30,6 +43,6 @@ export async function renderApp(
     "taptrail.auth",
     JSON.stringify({ serverUrl: testServices.defaultServerUrl, credentials }),
   );
-  const overrides = { _layout: () => <AppRoot services={testServices} /> };
-  return renderRouter({ appDir: ROUTES_DIRECTORY, overrides }, { initialUrl: url, wrapper });
+  const routes = createRoutes(() => <AppRoot services={testServices} />);
+  return renderRouter(routes, { initialUrl: url, wrapper });
 }

@@ -7,10 +7,18 @@ interface OrgProps {
   org: Org | undefined;
 }
 
+export interface DrawerFrameProps extends OrgProps {
+  /** False on a page that has no drawer. */
+  isEnabled: boolean;
+  children: ReactNode;
+}
+
 /** The parts of the page frame that compose features. `shell/` provides them. */
 export interface FrameParts {
   Sidebar: ComponentType<OrgProps & { width: number }>;
-  DrawerButton: ComponentType<OrgProps>;
+  /** Opens the drawer on an edge swipe, or on a press of the DrawerButton inside it. */
+  DrawerFrame: ComponentType<DrawerFrameProps>;
+  DrawerButton: ComponentType;
   PageCommands: ComponentType<OrgProps>;
   OfflineBadge: ComponentType;
   SaveStateCaption: ComponentType;

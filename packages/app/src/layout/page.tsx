@@ -40,7 +40,7 @@ export function Page({
   rightPanel,
   children,
 }: PageProps): ReactNode {
-  const { Sidebar, DrawerButton, PageCommands } = useFrameParts();
+  const { Sidebar, DrawerFrame, DrawerButton, PageCommands } = useFrameParts();
   const isCompact = useIsCompact();
   const insets = useSafeAreaInsets();
   const org = useCurrentOrg();
@@ -50,34 +50,36 @@ export function Page({
   const navigationButton = backHref ? (
     <IconButton icon={ArrowLeft} label="Back" onPress={() => goBack(backHref)} />
   ) : (
-    <DrawerButton org={org} />
+    <DrawerButton />
   );
   return (
-    <View style={styles.frame}>
-      <PageCommands org={org} />
-      {hasSidebar && <Sidebar org={org} width={LAYOUT.sidebarWidth} />}
-      <View style={styles.safeArea(insets.top, hasSidebar ? 0 : insets.left, insets.right)}>
-        {!isCompact && leftPanel}
-        <Column role="main" gap={0} fill>
-          <PageHeader
-            title={title}
-            subtitle={subtitle}
-            actions={actions}
-            hasSaveState={!hasSidebar}
-            navigationButton={isCompact && navigationButton}
-          />
-          <Column gap={0} fill>
-            {children}
+    <DrawerFrame org={org} isEnabled={isCompact && !backHref}>
+      <View style={styles.frame}>
+        <PageCommands org={org} />
+        {hasSidebar && <Sidebar org={org} width={LAYOUT.sidebarWidth} />}
+        <View style={styles.safeArea(insets.top, hasSidebar ? 0 : insets.left, insets.right)}>
+          {!isCompact && leftPanel}
+          <Column role="main" gap={0} fill>
+            <PageHeader
+              title={title}
+              subtitle={subtitle}
+              actions={actions}
+              hasSaveState={!hasSidebar}
+              navigationButton={isCompact && navigationButton}
+            />
+            <Column gap={0} fill>
+              {children}
+            </Column>
+            {dock ? (
+              <Row gap={12} style={styles.dock(insets.bottom)}>
+                {dock}
+              </Row>
+            ) : null}
           </Column>
-          {dock ? (
-            <Row gap={12} style={styles.dock(insets.bottom)}>
-              {dock}
-            </Row>
-          ) : null}
-        </Column>
-        {!isCompact && rightPanel}
+          {!isCompact && rightPanel}
+        </View>
       </View>
-    </View>
+    </DrawerFrame>
   );
 }
 

@@ -9,11 +9,12 @@ import { FramePartsContext, type FrameParts } from "@/layout/frame-parts";
 import { getSignInHref } from "@/layout/return-href";
 import { PageCommands } from "./page-commands";
 import { PageStack } from "./page-stack";
-import { DrawerButton } from "./sidebar/drawer";
+import { DrawerButton, DrawerFrame } from "./sidebar/drawer";
 import { Sidebar } from "./sidebar/sidebar";
 
 const FRAME_PARTS: FrameParts = {
   Sidebar,
+  DrawerFrame,
   DrawerButton,
   PageCommands,
   OfflineBadge,

@@ -14,7 +14,9 @@ import { SessionRecovery } from "@/features/tester/session-recovery";
 import { KeyboardProvider } from "@/platform/keyboard";
 import { watchKeyPresses } from "@/platform/shortcut-keys";
 import { DialogHost } from "@/ui/overlays/dialog-host";
+import { LayerBase } from "@/ui/overlays/layer-stack";
 import { ToastHost } from "@/ui/overlays/toast-host";
+import { TapShieldHost } from "@/ui/tap-shield";
 import { GestureRoot } from "./gesture-root";
 import { PageStack } from "./page-stack";
 import { SystemChrome } from "./system-chrome";
@@ -37,11 +39,15 @@ export function AppRoot({ services }: { services: Services }): ReactNode {
         <ServicesContext value={services}>
           <AuthStoreContext value={authStore}>
             <AccountProvider>
-              <PortalProvider>
-                <PageStack />
-                <DialogHost />
-              </PortalProvider>
-              <ToastHost />
+              <TapShieldHost>
+                <PortalProvider>
+                  <LayerBase>
+                    <PageStack />
+                  </LayerBase>
+                  <DialogHost />
+                </PortalProvider>
+                <ToastHost />
+              </TapShieldHost>
             </AccountProvider>
           </AuthStoreContext>
           <SessionRecovery />

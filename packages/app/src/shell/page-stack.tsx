@@ -5,6 +5,7 @@ import { PageErrorBoundary } from "@/layout/fallback-pages";
 import { useIsCompact } from "@/ui/density";
 import { themeStore } from "@/ui/theme/preference";
 import { THEMES } from "@/ui/theme/tokens";
+import { useTapShield } from "@/ui/use-tap-shield";
 import { PAGE_PRESENTATION, PageLayer } from "./page-layer";
 
 /** The focused page, and the two that Back leads to. */
@@ -28,6 +29,7 @@ const StackRoutesContext = createContext<readonly { key: string }[]>([]);
 function StackPage({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
   const routes = use(StackRoutesContext);
   const depth = routes.length - 1 - routes.findIndex(({ key }) => key === routeKey);
+  useTapShield(routes.at(-1)?.key);
   return depth < MOUNTED_PAGE_COUNT && <PageLayer isCovered={depth > 0}>{children}</PageLayer>;
 }
 

@@ -14,6 +14,8 @@ async function queryDatabase<Result>(
   try {
     database ??= openDB("taptrail-tester", 1, {
       upgrade: (newDatabase) => void newDatabase.createObjectStore(STORE_NAME),
+      // Safari drops the connection of a page in the background.
+      terminated: () => (database = undefined),
     });
     return await run(await database);
   } catch {

@@ -1,3 +1,4 @@
+import { shieldLastPress, trackPresses } from "@taptrail/core/play/browser/tap-shield";
 import { getLinkImageUrl } from "@taptrail/core/play/link-page";
 import { findScreen } from "@taptrail/core/play/prototype";
 import { flushStoredSessions } from "@taptrail/core/recording/outbox";
@@ -44,6 +45,7 @@ function runTest({ test, linkToken, workletUrl }: TesterPageData & { status: "op
     const pageKey = content && `${flow.getState().step}: ${content.title}`;
     if (pageKey === shownPageKey) return;
     shownPageKey = pageKey;
+    shieldLastPress();
     closeTaskPage?.();
     appLink.hidden = flow.getState().step !== "intro";
     if (content) showStepPage(content, flow, appLink);
@@ -58,6 +60,7 @@ function runTest({ test, linkToken, workletUrl }: TesterPageData & { status: "op
   document.addEventListener("visibilitychange", () => flow.setHidden(document.hidden));
   window.addEventListener("pagehide", () => flow.setHidden(true));
   window.addEventListener("pageshow", () => flow.setHidden(document.hidden));
+  trackPresses();
   flow.subscribe(renderStep);
   renderStep();
 }

@@ -1,7 +1,7 @@
 import type { Size } from "@taptrail/core/geometry/rect";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { PixelRatio } from "react-native";
+import { PixelRatio, Platform } from "react-native";
 import { PlainView } from "@/ui/plain-view";
 import type { RasterImageProps } from "./raster-image-props";
 
@@ -57,5 +57,7 @@ export function RasterImage(props: RasterImageProps): ReactNode {
 }
 
 export async function preloadRaster(uri: string, signal: AbortSignal): Promise<void> {
+  // Android would request a file URI over HTTP. There, UnseenPictures decodes ahead instead.
+  if (Platform.OS === "android" && uri.startsWith("file:")) return;
   if (!signal.aborted) await Image.prefetch(uri, "memory");
 }

@@ -12,7 +12,7 @@ import { Button } from "@/ui/controls/button";
 import { FormField } from "@/ui/controls/form-field";
 import { Switch } from "@/ui/controls/switch";
 import { getErrorMessage } from "@/ui/error-message";
-import { SheetActions } from "@/ui/overlays/sheet";
+import { FormActions } from "@/ui/overlays/sheet";
 import { Column } from "@/ui/stack";
 import { Notice } from "@/ui/states";
 import { useLinkMutation } from "./use-share-links";
@@ -46,7 +46,7 @@ function PasswordForm({ isPending, onSave, onCancel }: PasswordFormProps): React
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />
-      <SheetActions
+      <FormActions
         buttons={[
           { label: "Cancel", onPress: onCancel },
           { label: "Save password", tone: "accent", isPending, onPress: submitForm },

@@ -17,6 +17,7 @@ import { usePreloadImages } from "@/features/images/image-source";
 import { useIsForeground } from "@/features/play/use-is-foreground";
 import { useDocumentTitle } from "@/layout/use-document-title";
 import { Button } from "@/ui/controls/button";
+import { useTapShield } from "@/ui/use-tap-shield";
 import { StepScreen } from "./step-screen";
 import { TaskScreen } from "./task-screen";
 import { useTesterState } from "./use-tester-state";
@@ -74,6 +75,7 @@ export function TesterScreens(props: TesterScreensProps): ReactNode {
   const isTask = useTesterState(flow, (state) => state.step === "task");
   const { screens, startScreenId } = test.prototype;
   usePreloadImages(screens.filter((screen) => screen.id === startScreenId));
+  useTapShield(useTesterState(flow, (state) => state.step));
   useDocumentTitle(test.title);
   return (
     <>

@@ -10,21 +10,26 @@ import { Animated } from "./plain-animated";
 
 export const DRAWER_WIDTH = 288;
 
+/** Wider than the strip in which Android's own Back gesture starts. */
+const EDGE_WIDTH = 48;
 const SWIPE_ACTIVATION_DISTANCE = 16;
-/** A released swipe is projected this far ahead to decide whether it closes the drawer. */
+/** A released swipe is projected this far ahead to decide whether it opens or closes the drawer. */
 const SWIPE_PROJECTION_MS = 200;
 
-interface DrawerMotion {
+export interface DrawerMotion {
   /** From -DRAWER_WIDTH when closed to 0 when open. */
   offset: Animated.Value;
   backdropOpacity: Animated.AnimatedInterpolation<number>;
+  /** For the page: a swipe from its left edge pulls the drawer in. */
+  edgeSwipeHandlers: GestureResponderHandlers;
+  /** For the drawer: a swipe to the left pushes it out. */
   swipeHandlers: GestureResponderHandlers;
-  slideIn(): void;
+  open(): void;
   slideOut(): void;
 }
 
 /** Uses React Native's own Animated, because the web app's first load has no room for Reanimated. */
-export function createDrawerMotion(onClosed: () => void): DrawerMotion {
+export function createDrawerMotion(setIsOpen: (isOpen: boolean) => void): DrawerMotion {
   const offset = new Animated.Value(-DRAWER_WIDTH);
 
   async function slideTo(toValue: number, onEnd?: () => void): Promise<void> {
@@ -36,8 +41,23 @@ export function createDrawerMotion(onClosed: () => void): DrawerMotion {
     }).start(onEnd);
   }
   const slideIn = (): void => void slideTo(0);
-  const slideOut = (): void => void slideTo(-DRAWER_WIDTH, onClosed);
+  const slideOut = (): void => void slideTo(-DRAWER_WIDTH, () => setIsOpen(false));
 
+  function mountDrawer(): void {
+    offset.setValue(-DRAWER_WIDTH);
+    setIsOpen(true);
+  }
+
+  const { panHandlers: edgeSwipeHandlers } = PanResponder.create({
+    onMoveShouldSetPanResponderCapture: (_event, { moveX, dx, dy }) =>
+      moveX - dx < EDGE_WIDTH && dx > Math.max(SWIPE_ACTIVATION_DISTANCE, 2 * Math.abs(dy)),
+    onPanResponderGrant: mountDrawer,
+    onPanResponderMove: (_event, { dx }) => offset.setValue(Math.min(dx - DRAWER_WIDTH, 0)),
+    onPanResponderRelease: (_event, { dx, vx }) =>
+      dx + vx * SWIPE_PROJECTION_MS > DRAWER_WIDTH / 3 ? slideIn() : slideOut(),
+    onPanResponderTerminationRequest: () => false,
+    onPanResponderTerminate: slideOut,
+  });
   const { panHandlers: swipeHandlers } = PanResponder.create({
     onMoveShouldSetPanResponderCapture: (_event, { dx, dy }) =>
       -dx > Math.max(SWIPE_ACTIVATION_DISTANCE, Math.abs(dy)),
@@ -50,5 +70,15 @@ export function createDrawerMotion(onClosed: () => void): DrawerMotion {
     inputRange: [-DRAWER_WIDTH, 0],
     outputRange: [0, 1],
   });
-  return { offset, backdropOpacity, swipeHandlers, slideIn, slideOut };
+  return {
+    offset,
+    backdropOpacity,
+    edgeSwipeHandlers,
+    swipeHandlers,
+    slideOut,
+    open() {
+      mountDrawer();
+      slideIn();
+    },
+  };
 }

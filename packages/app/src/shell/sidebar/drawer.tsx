@@ -1,10 +1,13 @@
 import type { Org } from "@taptrail/protocol/accounts";
 import MenuIcon from "lucide-react-native/icons/menu";
-import { useEffect, useState, type ReactNode } from "react";
+import { createContext, useState, type ReactNode } from "react";
+import { useRequiredContext } from "@/data/required-context";
+import type { DrawerFrameProps } from "@/layout/frame-parts";
 import { IconButton } from "@/ui/controls/button";
 import { Backdrop } from "@/ui/overlays/backdrop";
 import { Layer } from "@/ui/overlays/layer";
-import { createDrawerMotion, DRAWER_WIDTH } from "./drawer-motion";
+import { PlainView } from "@/ui/plain-view";
+import { createDrawerMotion, DRAWER_WIDTH, type DrawerMotion } from "./drawer-motion";
 import { Animated } from "./plain-animated";
 import { Sidebar } from "./sidebar";
 import { CloseDrawerContext } from "./sidebar-item";
@@ -12,14 +15,15 @@ import { CloseDrawerContext } from "./sidebar-item";
 const BACKDROP_FRAME = { position: "absolute", inset: 0 } as const;
 const PANEL_FRAME = { position: "absolute", top: 0, bottom: 0, flexDirection: "row" } as const;
 
+const MotionContext = createContext<DrawerMotion | null>(null);
+
 interface DrawerProps {
+  motion: DrawerMotion;
   org: Org | undefined;
   onClose(): void;
 }
 
-function Drawer({ org, onClose }: DrawerProps): ReactNode {
-  const [motion] = useState(() => createDrawerMotion(onClose));
-  useEffect(() => motion.slideIn(), [motion]);
+function Drawer({ org, motion, onClose }: DrawerProps): ReactNode {
   return (
     <Layer label="Menu" onClose={motion.slideOut}>
       <Animated.View style={[BACKDROP_FRAME, { opacity: motion.backdropOpacity }]}>
@@ -37,12 +41,18 @@ function Drawer({ org, onClose }: DrawerProps): ReactNode {
   );
 }
 
-export function DrawerButton({ org }: Pick<DrawerProps, "org">): ReactNode {
+export function DrawerFrame({ org, isEnabled, children }: DrawerFrameProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  const [motion] = useState(() => createDrawerMotion(setIsOpen));
   return (
-    <>
-      <IconButton icon={MenuIcon} label="Menu" onPress={() => setIsOpen(true)} />
-      {isOpen && <Drawer org={org} onClose={() => setIsOpen(false)} />}
-    </>
+    <PlainView {...(isEnabled && motion.edgeSwipeHandlers)} style={{ flex: 1 }}>
+      <MotionContext value={motion}>{children}</MotionContext>
+      {isEnabled && isOpen && <Drawer org={org} motion={motion} onClose={() => setIsOpen(false)} />}
+    </PlainView>
   );
+}
+
+export function DrawerButton(): ReactNode {
+  const motion = useRequiredContext(MotionContext, "DrawerFrame");
+  return <IconButton icon={MenuIcon} label="Menu" onPress={motion.open} />;
 }

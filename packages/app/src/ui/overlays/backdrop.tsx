@@ -1,6 +1,9 @@
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
+import { Platform, Pressable } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+
+/** Android's gesture-handler passes touches through a view that has no background. */
+export const TOUCH_BLOCKING_COLOR = Platform.select({ android: "rgba(0, 0, 0, 0.01)" });
 
 export function Backdrop({ isDimmed, onPress }: { isDimmed: boolean; onPress(): void }): ReactNode {
   return (
@@ -14,6 +17,11 @@ export function Backdrop({ isDimmed, onPress }: { isDimmed: boolean; onPress(): 
 }
 
 const styles = StyleSheet.create((theme) => ({
-  backdrop: { position: "absolute", inset: 0, cursor: "auto" },
+  backdrop: {
+    position: "absolute",
+    inset: 0,
+    cursor: "auto",
+    backgroundColor: TOUCH_BLOCKING_COLOR,
+  },
   dimmed: { backgroundColor: theme.colors.backdrop },
 }));

@@ -1,23 +1,39 @@
 import BottomSheet, {
+  BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
+  type BottomSheetFooterProps,
+  type BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
-import { useRef, type ReactNode } from "react";
-import { Platform, useWindowDimensions, View } from "react-native";
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from "react";
+import { Platform, View, type LayoutChangeEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { PlainView } from "../plain-view";
 import { MOTION_MS } from "../theme/tokens";
+import { ExitView } from "./exit-view";
 import {
-  PANEL_BOTTOM_PADDING,
-  PANEL_HANDLE_HEIGHT,
-  PANEL_TOP_MARGIN,
-  PanelHandle,
+  PanelFooter,
+  PanelHeader,
   PanelSurface,
+  usePanelBounds,
+  type PanelProps,
 } from "./panel-parts";
-import { useRevealFocusedInput } from "./use-reveal-focused-input";
+import { revealFocusedInput } from "./reveal-focused-input";
+import { useScrollOverflow } from "./use-scroll-overflow";
 
 const ANIMATION_CONFIG = { duration: MOTION_MS.regular };
+
+/** The library takes its handle and footer as components, and remounts one that changes. */
+const SlotsContext = createContext<{ handle?: ReactNode; footer?: ReactNode }>({});
+
+function Handle(): ReactNode {
+  return use(SlotsContext).handle;
+}
+
+function Footer(props: BottomSheetFooterProps): ReactNode {
+  return <BottomSheetFooter {...props}>{use(SlotsContext).footer}</BottomSheetFooter>;
+}
 
 // The library's own handle and background are announced as sliders.
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
@@ -28,59 +44,107 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   );
 }
 
-interface BottomPanelProps {
-  /** Called when the user swipes the panel down. It rises again if it stays mounted. */
-  onClose(): void;
+function useLayoutHeight(): [number, (event: LayoutChangeEvent) => void] {
+  const [height, setHeight] = useState(0);
+  return [height, ({ nativeEvent }) => setHeight(nativeEvent.layout.height)];
+}
+
+interface BottomPanelProps extends PanelProps {
   onHeightChange?(height: number): void;
-  children: ReactNode;
 }
 
 /** A bottom sheet sized to its content. It is not modal: the view behind it stays usable. */
-export function BottomPanel({ onClose, onHeightChange, children }: BottomPanelProps): ReactNode {
+export function BottomPanel({
+  header,
+  footer,
+  onClose,
+  onHeightChange,
+  children,
+}: BottomPanelProps): ReactNode {
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
-  const scrollProps = useRevealFocusedInput(contentRef);
   const insets = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height - insets.top - PANEL_TOP_MARGIN;
+  const { maxHeight, sideMargin } = usePanelBounds();
+  const { hasContentAbove, hasContentBelow, getMetrics, scrollProps } = useScrollOverflow();
+  const [headerHeight, measureHeader] = useLayoutHeight();
+  const [contentHeight, measureContent] = useLayoutHeight();
+  const [footerHeight, measureFooter] = useLayoutHeight();
+  const height = Math.min(headerHeight + contentHeight + footerHeight, maxHeight);
+  useEffect(() => onHeightChange?.(height), [onHeightChange, height]);
+
+  function revealInput(): void {
+    // A browser scrolls to the focused field itself.
+    if (Platform.OS === "web" || !contentRef.current) return;
+    const { offset, viewportHeight } = getMetrics();
+    revealFocusedInput(
+      contentRef.current,
+      { offset, visibleHeight: viewportHeight - footerHeight },
+      (y) => scrollViewRef.current?.scrollTo({ y, animated: false }),
+    );
+  }
+
+  function handleViewportLayout(event: LayoutChangeEvent): void {
+    scrollProps.onLayout(event);
+    revealInput();
+  }
 
   function handleClose(): void {
     onClose();
     requestAnimationFrame(() => sheetRef.current?.expand());
   }
 
+  const slots = {
+    handle: (
+      <PlainView onLayout={measureHeader}>
+        <PanelHeader hasContentAbove={hasContentAbove}>{header}</PanelHeader>
+      </PlainView>
+    ),
+    footer: (
+      <PlainView onLayout={measureFooter}>
+        <PanelFooter hasContentBelow={hasContentBelow}>{footer}</PanelFooter>
+      </PlainView>
+    ),
+  };
   return (
     <View pointerEvents="box-none" style={styles.container}>
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        handleComponent={PanelHandle}
-        backgroundComponent={Background}
-        animationConfigs={ANIMATION_CONFIG}
-        // A browser scrolls the library's `overflow: hidden` container to a field that is focused
-        // while the sheet rises. `detached` removes that overflow, and `container` clips instead.
-        detached={Platform.OS === "web"}
-        enableOverDrag={false}
-        enablePanDownToClose
-        enableContentPanningGesture={false}
-        keyboardBlurBehavior="restore"
-        topInset={insets.top}
-        maxDynamicContentSize={maxHeight}
-        onClose={handleClose}
-      >
-        <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
-          <PlainView
-            ref={contentRef}
-            style={{ paddingBottom: Math.max(insets.bottom, PANEL_BOTTOM_PADDING) }}
-            onLayout={({ nativeEvent }) =>
-              onHeightChange?.(Math.min(nativeEvent.layout.height + PANEL_HANDLE_HEIGHT, maxHeight))
-            }
+      <ExitView animation="slide">
+        <SlotsContext value={slots}>
+          <BottomSheet
+            ref={sheetRef}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            handleComponent={Handle}
+            footerComponent={Footer}
+            backgroundComponent={Background}
+            animationConfigs={ANIMATION_CONFIG}
+            // A browser scrolls the library's `overflow: hidden` container to a field that is focused
+            // while the sheet rises. `detached` removes that overflow, and `container` clips instead.
+            detached={Platform.OS === "web"}
+            enableOverDrag={false}
+            enablePanDownToClose
+            enableContentPanningGesture={false}
+            keyboardBlurBehavior="restore"
+            topInset={insets.top}
+            maxDynamicContentSize={maxHeight}
+            style={{ marginHorizontal: sideMargin }}
+            onClose={handleClose}
           >
-            {children}
-          </PlainView>
-        </BottomSheetScrollView>
-      </BottomSheet>
+            <BottomSheetScrollView
+              ref={scrollViewRef}
+              {...scrollProps}
+              onLayout={handleViewportLayout}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ paddingBottom: footerHeight }}
+            >
+              <PlainView ref={contentRef} onLayout={measureContent} onFocus={revealInput}>
+                {children}
+              </PlainView>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </SlotsContext>
+      </ExitView>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from "react";
 import { Modal } from "react-native";
+import { useTapShield } from "../use-tap-shield";
 import type { LayerProps } from "./layer-props";
 
 /** Modal's own focus handling goes wrong in two ways when a field inside it has `autoFocus`. */
@@ -22,6 +23,7 @@ function useAutoFocusRepair(): void {
 /** react-native-web's Modal traps focus, restores it on close and handles Escape. */
 export function Layer({ label, onClose, children }: LayerProps): ReactNode {
   useAutoFocusRepair();
+  useTapShield(label);
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       {children}

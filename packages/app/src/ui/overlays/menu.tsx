@@ -57,7 +57,8 @@ interface MenuOverlayProps {
 
 /** An open menu. Mount it directly for a context menu, which has no trigger. */
 export function MenuOverlay({ title, commands, anchor, onClose }: MenuOverlayProps): ReactNode {
-  const isSheet = useIsCompact() || !anchor;
+  const [isCompact] = useState(useIsCompact());
+  const isSheet = isCompact || !anchor;
 
   function runCommand(command: Command): void {
     onClose();

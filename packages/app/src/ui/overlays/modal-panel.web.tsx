@@ -1,9 +1,15 @@
-import { useState, type CSSProperties, type ReactNode } from "react";
+import { useState, type CSSProperties, type PointerEvent, type ReactNode } from "react";
 import { ScrollView } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { PlainView } from "../plain-view";
 import { MOTION_MS } from "../theme/tokens";
-import { PANEL_BOTTOM_PADDING, PANEL_TOP_MARGIN, PanelHandle, PanelSurface } from "./panel-parts";
+import { ExitView } from "./exit-view";
+import {
+  PanelFooter,
+  PanelHeader,
+  PanelSurface,
+  usePanelBounds,
+  type PanelProps,
+} from "./panel-parts";
+import { useScrollOverflow } from "./use-scroll-overflow";
 
 const CLOSE_DISTANCE = 64;
 
@@ -12,7 +18,6 @@ const PANEL_STYLE: CSSProperties = {
   inset: "auto 0 0",
   display: "flex",
   flexDirection: "column",
-  maxHeight: `calc(100% - ${PANEL_TOP_MARGIN}px - env(safe-area-inset-top))`,
 };
 
 function animateEntrance(panel: HTMLElement | null): void {
@@ -24,15 +29,16 @@ function animateEntrance(panel: HTMLElement | null): void {
 }
 
 /** Every page has sheets, and BottomPanel would add Reanimated to the first load. */
-export function ModalPanel({
-  onClose,
-  children,
-}: {
-  onClose(): void;
-  children: ReactNode;
-}): ReactNode {
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, PANEL_BOTTOM_PADDING);
+export function ModalPanel({ header, footer, onClose, children }: PanelProps): ReactNode {
+  const { maxHeight, sideMargin } = usePanelBounds();
+  const { hasContentAbove, hasContentBelow, scrollProps } = useScrollOverflow();
   const [drag, setDrag] = useState<{ startY: number; offset: number } | null>(null);
+
+  function startDrag({ target, pointerId, clientY }: PointerEvent): void {
+    // Capturing on the header itself would take the click from its buttons.
+    if (target instanceof Element) target.setPointerCapture(pointerId);
+    setDrag({ startY: clientY, offset: 0 });
+  }
 
   function finishDrag(): void {
     if (drag && drag.offset > CLOSE_DISTANCE) onClose();
@@ -40,26 +46,34 @@ export function ModalPanel({
   }
 
   return (
-    <div ref={animateEntrance} style={{ ...PANEL_STYLE, translate: `0 ${drag?.offset ?? 0}px` }}>
-      <PanelSurface>
-        <div
-          style={{ touchAction: "none" }}
-          onPointerDown={({ currentTarget, pointerId, clientY }) => {
-            currentTarget.setPointerCapture(pointerId);
-            setDrag({ startY: clientY, offset: 0 });
-          }}
-          onPointerMove={({ clientY }) =>
-            setDrag(drag && { ...drag, offset: Math.max(clientY - drag.startY, 0) })
-          }
-          onPointerUp={finishDrag}
-          onPointerCancel={() => setDrag(null)}
-        >
-          <PanelHandle />
-        </div>
-        <ScrollView>
-          <PlainView style={{ paddingBottom }}>{children}</PlainView>
-        </ScrollView>
-      </PanelSurface>
-    </div>
+    <ExitView animation="slide">
+      <div
+        ref={animateEntrance}
+        style={{
+          ...PANEL_STYLE,
+          maxHeight,
+          marginInline: sideMargin,
+          translate: `0 ${drag?.offset ?? 0}px`,
+        }}
+      >
+        <PanelSurface>
+          <div
+            style={{ touchAction: "none", userSelect: "none" }}
+            onPointerDown={startDrag}
+            onPointerMove={({ clientY }) =>
+              setDrag(drag && { ...drag, offset: Math.max(clientY - drag.startY, 0) })
+            }
+            onPointerUp={finishDrag}
+            onPointerCancel={() => setDrag(null)}
+          >
+            <PanelHeader hasContentAbove={hasContentAbove}>{header}</PanelHeader>
+          </div>
+          <ScrollView {...scrollProps} scrollEventThrottle={16}>
+            {children}
+          </ScrollView>
+          <PanelFooter hasContentBelow={hasContentBelow}>{footer}</PanelFooter>
+        </PanelSurface>
+      </div>
+    </ExitView>
   );
 }

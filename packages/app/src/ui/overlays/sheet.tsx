@@ -1,15 +1,36 @@
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { createContext, use, useLayoutEffect, useState, type ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useKeyboardHeight } from "@/platform/use-keyboard-height";
 import { Button, IconButton, type ButtonProps } from "../controls/button";
 import { useIsCompact } from "../density";
 import { Column, Row } from "../stack";
 import { Text } from "../text";
 import { RADIUS } from "../theme/tokens";
 import { Backdrop } from "./backdrop";
+import { ExitView } from "./exit-view";
 import { Layer } from "./layer";
 import { ModalPanel } from "./modal-panel";
+import type { PanelProps } from "./panel-parts";
+
+/** With less height than this, as above a landscape keyboard, a footer would leave no room for a field. */
+const MIN_HEIGHT_FOR_FOOTER = 260;
+
+/** Null where SheetActions stay inline. */
+const SetFooterContext = createContext<((footer: ReactNode) => void) | null>(null);
+
+function CompactSheet({ header, onClose, children }: PanelProps): ReactNode {
+  const [footer, setFooter] = useState<ReactNode>(null);
+  const availableHeight = useWindowDimensions().height - useKeyboardHeight();
+  return (
+    <ModalPanel header={header} footer={footer} onClose={onClose}>
+      <SetFooterContext value={availableHeight < MIN_HEIGHT_FOR_FOOTER ? null : setFooter}>
+        {children}
+      </SetFooterContext>
+    </ModalPanel>
+  );
+}
 
 interface SheetProps {
   title: string;
@@ -24,7 +45,8 @@ interface SheetProps {
  * a child component: on a phone the children render through a portal, one commit after their parent.
  */
 export function Sheet({ title, onClose, width = 440, children }: SheetProps): ReactNode {
-  const isCompact = useIsCompact();
+  // A change of form would remount the children and lose their typed text.
+  const [isCompact] = useState(useIsCompact());
   const header = (
     <Row style={styles.header(isCompact)}>
       <Column fill>
@@ -40,14 +62,14 @@ export function Sheet({ title, onClose, width = 440, children }: SheetProps): Re
       {children}
     </Column>
   );
+  const backdrop = <Backdrop isDimmed onPress={onClose} />;
   return (
     <Layer label={title} onClose={onClose}>
-      <Backdrop isDimmed onPress={onClose} />
+      {isCompact ? <ExitView animation="fade">{backdrop}</ExitView> : backdrop}
       {isCompact ? (
-        <ModalPanel onClose={onClose}>
-          {header}
+        <CompactSheet header={header} onClose={onClose}>
           {body}
-        </ModalPanel>
+        </CompactSheet>
       ) : (
         <KeyboardAvoidingView behavior="height" pointerEvents="box-none" style={styles.stage}>
           <View style={styles.dialog(width)}>
@@ -60,16 +82,36 @@ export function Sheet({ title, onClose, width = 440, children }: SheetProps): Re
   );
 }
 
-/** A sheet's closing buttons, the main one last. */
-export function SheetActions({ buttons }: { buttons: (ButtonProps | false)[] }): ReactNode {
+interface ActionsProps {
+  /** The main one is last. */
+  buttons: (ButtonProps | false)[];
+  /** Stays with the buttons, above them. */
+  notice?: ReactNode;
+}
+
+/** The buttons of a form that is only one part of its sheet or page. */
+export function FormActions({ buttons, notice }: ActionsProps): ReactNode {
   const isCompact = useIsCompact();
   return (
-    <Row style={styles.actions}>
-      {buttons.map(
-        (button, index) => button && <Button key={index} fill={isCompact} {...button} />,
-      )}
-    </Row>
+    <Column>
+      {notice}
+      <Row style={styles.actions}>
+        {buttons.map(
+          (button, index) => button && <Button key={index} fill={isCompact} {...button} />,
+        )}
+      </Row>
+    </Column>
   );
+}
+
+/** A sheet's closing buttons. On a phone they move to its footer, so a sheet has one set at a time. */
+export function SheetActions(props: ActionsProps): ReactNode {
+  const setFooter = use(SetFooterContext);
+  useLayoutEffect(() => {
+    setFooter?.(<FormActions {...props} />);
+    return () => setFooter?.(null);
+  }, [setFooter, props]);
+  return setFooter ? null : <FormActions {...props} />;
 }
 
 const styles = StyleSheet.create((theme) => ({
@@ -94,7 +136,7 @@ const styles = StyleSheet.create((theme) => ({
   body: (isCompact: boolean) => ({
     paddingHorizontal: isCompact ? 16 : 24,
     paddingTop: 6,
-    paddingBottom: isCompact ? 0 : 24,
+    paddingBottom: isCompact ? 4 : 24,
   }),
   actions: { justifyContent: "flex-end", paddingTop: 4 },
 }));

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useFormState, type Control, type FieldValues } from "react-hook-form";
 import { ScrollView, useWindowDimensions } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -24,10 +24,11 @@ function confirmDiscard(): Promise<boolean> {
   });
 }
 
-/** In a dialog only the fields scroll, so Save stays in view. A phone's sheet scrolls as a whole. */
+/** In a dialog only the fields scroll, so Save stays in view. A phone's sheet has a footer. */
 function FieldScroller({ children }: { children: ReactNode }): ReactNode {
   const { height } = useWindowDimensions();
-  if (useIsCompact()) return children;
+  const [isCompact] = useState(useIsCompact());
+  if (isCompact) return children;
   const maxHeight = Math.max(height - DIALOG_CHROME_HEIGHT, height / 2);
   return (
     <PlainView style={{ maxHeight, marginHorizontal: -DIALOG_PADDING }}>
@@ -68,31 +69,22 @@ export function FormSheet<Values extends FieldValues>({
   return (
     <Sheet title={title} width={width} onClose={requestClose}>
       <FieldScroller>{children}</FieldScroller>
-      <Column gap={16} style={styles.footer}>
-        {Object.keys(errors).length > 0 && (
-          <Notice tone="danger" message="Check the fields marked above, then save again." />
-        )}
-        <SheetActions
-          buttons={[
-            { label: "Cancel", onPress: requestClose },
-            { label: "Save", variant: "primary", onPress: onSubmit },
-          ]}
-        />
-      </Column>
+      <SheetActions
+        notice={
+          Object.keys(errors).length > 0 && (
+            <Notice tone="danger" message="Check the fields marked above, then save again." />
+          )
+        }
+        buttons={[
+          { label: "Cancel", onPress: requestClose },
+          { label: "Save", variant: "primary", onPress: onSubmit },
+        ]}
+      />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
   // The bottom padding leaves room for the last field's focus ring.
   fields: { paddingHorizontal: DIALOG_PADDING, paddingBottom: 2 },
-  // The margins cancel the padding, which only extends the background over the scrolled fields.
-  footer: {
-    margin: -16,
-    marginTop: -8,
-    padding: 16,
-    paddingTop: 8,
-    backgroundColor: theme.colors.card,
-    _web: { position: "sticky", bottom: 0 },
-  },
-}));
+});

@@ -1,26 +1,14 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { AccessibilityInfo, Keyboard, useWindowDimensions } from "react-native";
+import { AccessibilityInfo, useWindowDimensions } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { useHardwareBack } from "@/platform/use-hardware-back";
+import { useKeyboardHeight } from "@/platform/use-keyboard-height";
 import { BottomPanel } from "@/ui/overlays/bottom-panel";
 import { Column } from "@/ui/stack";
 import { useEditor } from "../state/editor-context";
 
 /** The scrolling part's share of the window, which leaves room above the sheet for its hotspot. */
 const BODY_HEIGHT_FRACTION = 0.4;
-
-/** Always 0 in a browser, where the keyboard shrinks the window instead. */
-function useKeyboardHeight(): number {
-  const [height, setHeight] = useState(0);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener("keyboardDidShow", (event) => setHeight(event.endCoordinates.height)),
-      Keyboard.addListener("keyboardDidHide", () => setHeight(0)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return height;
-}
 
 interface EditorPanelProps {
   label: string;
@@ -48,9 +36,8 @@ export function EditorPanel({ label, header, footer, children }: EditorPanelProp
   useHardwareBack(closePanel);
 
   return (
-    <BottomPanel onClose={closePanel} onHeightChange={setPanelHeight}>
+    <BottomPanel header={header} onClose={closePanel} onHeightChange={setPanelHeight}>
       <Column role="region" aria-label={label} gap={4}>
-        {header}
         {children ? (
           <ScrollView
             nestedScrollEnabled

@@ -1,0 +1,15 @@
+import { useEffect, useState } from "react";
+import { Keyboard } from "react-native";
+
+/** Always 0 in a browser, where the keyboard shrinks the window instead. */
+export function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener("keyboardDidShow", (event) => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener("keyboardDidHide", () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return height;
+}
