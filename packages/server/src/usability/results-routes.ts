@@ -8,6 +8,7 @@ import {
 } from "@taptrail/protocol/routes/results";
 import { readProject } from "../content/read-document";
 import type { ServerContext } from "../context";
+import { acquireTransferPermit } from "../http/large-transfers";
 import { handleUserRoute, type RouteHandler } from "../http/route-handler";
 import { readFrozenPrototype } from "./frozen-prototypes";
 import { readHeatmap } from "./heatmap-query";
@@ -23,6 +24,7 @@ export function createResultsRoutes(context: ServerContext): RouteHandler[] {
     }),
     handleUserRoute(getTestPrototypeRoute, async (call) => {
       const { test } = await authorizeTest(context, call, "content.read");
+      await acquireTransferPermit(call.user.id, call.response);
       return readFrozenPrototype(context.database, test);
     }),
     handleUserRoute(getResultsRoute, async (call) => {

@@ -16,6 +16,7 @@ import { getAuthor } from "../content/author";
 import { readProject } from "../content/read-document";
 import { writeDocument } from "../content/write-document";
 import type { Feature, ServerContext } from "../context";
+import { acquireTransferPermit } from "../http/large-transfers";
 import { handleGuardedUserRoute, handleUserRoute, type UserRouteCall } from "../http/route-handler";
 import { handleJob } from "../jobs/queue";
 import { authorizeAnyOrg } from "../orgs/access";
@@ -72,6 +73,7 @@ export function createVersionsFeature(context: ServerContext): Feature {
       ),
       handleUserRoute(getVersionRoute, async (call) => {
         const version = await authorizeVersion(database, call, "content.read");
+        await acquireTransferPermit(call.user.id, call.response);
         const snapshot = await readVersionSnapshot(database, version);
         return { ...(await readVersion(database, version.id)), ...createProjectResponse(snapshot) };
       }),
