@@ -1,5 +1,5 @@
 import { MARK_COLORS } from "../brand/mark-colors";
-import type { Point } from "../geometry/rect";
+import type { PixelPoint } from "../geometry/rect";
 import type { Shape } from "./page-model";
 
 export const BADGE_SIZE = 15;
@@ -10,7 +10,7 @@ export interface Badge {
 }
 
 /** The numbered disc that ties a hotspot's outline to its entry in the link list. */
-export function layoutBadge({ label, color }: Badge, center: Point, size: number): Shape[] {
+export function layoutBadge({ label, color }: Badge, center: PixelPoint, size: number): Shape[] {
   const fontSize = size * Math.min(0.56, 1.25 / label.length);
   return [
     {

@@ -1,9 +1,8 @@
 "worklet";
 
-import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import type { CameraLimits, CameraView } from "../camera/frame";
 import type { CanvasRect } from "../geometry/canvas-space";
-import { clamp, type Size } from "../geometry/rect";
+import { clamp, type Size, type PixelRect } from "../geometry/rect";
 
 /** Keeps nodes clear of their captions and of the controls in the corners. */
 const PADDING = { x: 24, top: 88, bottom: 40 };
@@ -26,7 +25,11 @@ export function getMapScale({ frame, layout }: MapView): number {
   return frame.width / layout.map.width;
 }
 
-function centerRect({ x, y, w, h }: Rect, scale: number, { canvas, map }: MapLayout): CanvasRect {
+function centerRect(
+  { x, y, w, h }: PixelRect,
+  scale: number,
+  { canvas, map }: MapLayout,
+): CanvasRect {
   return {
     left: canvas.width / 2 - (x + w / 2) * scale,
     top: (canvas.height + PADDING.top - PADDING.bottom) / 2 - (y + h / 2) * scale,
@@ -65,7 +68,7 @@ export function fitMap(layout: MapLayout): CanvasRect {
 }
 
 /** Shows the whole map if it stays legible, and otherwise `startNode` and what follows it. */
-export function getInitialFrame(layout: MapLayout, startNode: Rect | undefined): CanvasRect {
+export function getInitialFrame(layout: MapLayout, startNode: PixelRect | undefined): CanvasRect {
   if (!startNode || getFittedScale(layout) >= MIN_LEGIBLE_SCALE) return fitMap(layout);
   const frame = centerRect(startNode, MIN_LEGIBLE_SCALE, layout);
   return { ...frame, left: PADDING.x, top: Math.min(frame.top, PADDING.top) };
@@ -84,12 +87,12 @@ export function adaptMapFrame(view: MapView, next: MapLayout): CanvasRect {
 }
 
 /** Centres `node`, and zooms in if it is too small to read. */
-export function zoomToNode(view: MapView, node: Rect): CanvasRect {
+export function zoomToNode(view: MapView, node: PixelRect): CanvasRect {
   return centerRect(node, Math.max(getMapScale(view), COMFORTABLE_SCALE), view.layout);
 }
 
 /** Pans by the shortest distance that brings `node` into view. */
-export function revealNode(view: MapView, { x, y, w, h }: Rect): CanvasRect {
+export function revealNode(view: MapView, { x, y, w, h }: PixelRect): CanvasRect {
   const { frame } = view;
   const { width, height } = view.layout.canvas;
   const scale = getMapScale(view);

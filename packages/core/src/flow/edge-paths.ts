@@ -1,4 +1,4 @@
-import type { Point } from "../geometry/rect";
+import type { PixelPoint } from "../geometry/rect";
 import { formatCoordinates } from "../geometry/svg-path";
 import type { EdgeRoute } from "./edge-routing";
 
@@ -13,12 +13,12 @@ export interface EdgePaths {
   dot: string;
 }
 
-function formatPoint({ x, y }: Point): string {
+function formatPoint({ x, y }: PixelPoint): string {
   return formatCoordinates(x, y);
 }
 
 /** Moves `point` by `distance` toward `target`, but no more than halfway. */
-function moveToward(point: Point, target: Point, distance: number): Point {
+function moveToward(point: PixelPoint, target: PixelPoint, distance: number): PixelPoint {
   const fraction = Math.min(distance / Math.hypot(target.x - point.x, target.y - point.y), 0.5);
   return {
     x: point.x + (target.x - point.x) * fraction,
@@ -26,7 +26,7 @@ function moveToward(point: Point, target: Point, distance: number): Point {
   };
 }
 
-function formatRoundedPolyline(points: Point[], radius: number): string {
+function formatRoundedPolyline(points: PixelPoint[], radius: number): string {
   const commands = points.map((point, index) => {
     const previous = points[index - 1];
     const next = points[index + 1];
@@ -38,13 +38,13 @@ function formatRoundedPolyline(points: Point[], radius: number): string {
   return commands.join("");
 }
 
-function formatCurve(start: Point, gapX: number, end: Point): string {
+function formatCurve(start: PixelPoint, gapX: number, end: PixelPoint): string {
   const middleX = (gapX + end.x) / 2;
   const curvePoints = [{ x: middleX, y: start.y }, { x: middleX, y: end.y }, end];
   return `M${formatPoint(start)}H${gapX.toFixed(1)}C${curvePoints.map(formatPoint).join(" ")}`;
 }
 
-function formatArrowhead(base: Point, tip: Point): string {
+function formatArrowhead(base: PixelPoint, tip: PixelPoint): string {
   const normal = { x: (base.y - tip.y) / 2, y: (tip.x - base.x) / 2 };
   const corners = [1, -1].map((sign) => ({
     x: base.x + sign * normal.x,
@@ -53,7 +53,7 @@ function formatArrowhead(base: Point, tip: Point): string {
   return `M${[tip, ...corners].map(formatPoint).join("L")}Z`;
 }
 
-function formatCircle({ x, y }: Point, radius: number): string {
+function formatCircle({ x, y }: PixelPoint, radius: number): string {
   const arc = `a${radius} ${radius} 0 1 0`;
   return `M${formatPoint({ x: x - radius, y })}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
 }

@@ -1,5 +1,5 @@
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
-import { clamp, type Point } from "../geometry/rect";
+import { clamp, type PixelPoint } from "../geometry/rect";
 import type { FlowNode } from "./node-layout";
 
 const ORIGIN_INSET = 5;
@@ -9,8 +9,8 @@ const LANE_SPACING = 5;
 
 /** A curve crosses one column gap. A polyline runs along the gaps, and ends below its target. */
 export type EdgeRoute =
-  | { shape: "curve"; start: Point; gapX: number; end: Point }
-  | { shape: "polyline"; start: Point; gapX: number; gapY: number; end: Point };
+  | { shape: "curve"; start: PixelPoint; gapX: number; end: PixelPoint }
+  | { shape: "polyline"; start: PixelPoint; gapX: number; gapY: number; end: PixelPoint };
 
 /** The distance from the top of the thumbnail, which fits the image's width, to the hotspot's centre. */
 function getHotspotOffsetY({ screen, w }: FlowNode, hotspot: Hotspot): number {
@@ -22,7 +22,7 @@ export function isBelowThumbnail(node: FlowNode, hotspot: Hotspot | null): boole
   return hotspot !== null && getHotspotOffsetY(node, hotspot) > node.h;
 }
 
-function findOrigin(node: FlowNode, hotspot: Hotspot | null, side: "left" | "right"): Point {
+function findOrigin(node: FlowNode, hotspot: Hotspot | null, side: "left" | "right"): PixelPoint {
   const { x, w } = hotspot ?? { x: 0, w: 1 };
   const offsetX = (side === "left" ? x : x + w) * node.w;
   const offsetY = hotspot ? getHotspotOffsetY(node, hotspot) : node.h / 2;

@@ -1,7 +1,6 @@
-import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import type { ProjectView } from "../documents/project-view";
 import { createRectFromCorners } from "../geometry/rect-math";
-import type { Size } from "../geometry/rect";
+import type { Size, PixelRect } from "../geometry/rect";
 import { createEdgeRouter, isBelowThumbnail, type EdgeRoute } from "./edge-routing";
 import { listOutgoingLinks, type FlowLink } from "./links";
 import { layOutNodes, type FlowNode } from "./node-layout";
@@ -19,7 +18,7 @@ export interface FlowEdge {
   startsBelowThumbnail: boolean;
   route: EdgeRoute;
   /** Rectangles that together cover the route. Only the first one overlaps a node: the source. */
-  segmentBounds: Rect[];
+  segmentBounds: PixelRect[];
 }
 
 export interface FlowLayout extends Size {
@@ -33,7 +32,7 @@ function getEdgeKind({ hotspot }: FlowLink): FlowEdge["kind"] {
   return hotspot.sharedId === null ? "hotspot" : "shared";
 }
 
-function listSegmentBounds(route: EdgeRoute): Rect[] {
+function listSegmentBounds(route: EdgeRoute): PixelRect[] {
   const { start, gapX, end } = route;
   const gapEntry = { x: gapX, y: start.y };
   const firstSegment = createRectFromCorners(start, gapEntry);

@@ -1,4 +1,4 @@
-import type { Point } from "../geometry/rect";
+import type { PixelPoint } from "../geometry/rect";
 import type { FlowNode } from "./node-layout";
 
 /**
@@ -8,7 +8,7 @@ import type { FlowNode } from "./node-layout";
 export function findNeighbour(
   nodes: FlowNode[],
   origin: FlowNode,
-  direction: Point,
+  direction: PixelPoint,
 ): FlowNode | undefined {
   const getRowDistance = (node: FlowNode): number => Math.abs(node.row - origin.row);
   return nodes

@@ -1,7 +1,6 @@
-import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { ProjectView } from "../documents/project-view";
-import type { Size } from "../geometry/rect";
+import type { Size, PixelRect } from "../geometry/rect";
 import { findReachableScreens } from "./reachability";
 import { packTree, type Cell } from "./tree-packing";
 
@@ -14,7 +13,7 @@ const ORPHAN_OFFSET = 96;
 const MIN_ORPHAN_COLUMN_COUNT = 12;
 
 /** A screen and its rectangle in map coordinates. */
-export interface FlowNode extends Cell, Rect {
+export interface FlowNode extends Cell, PixelRect {
   screen: Screen;
   isOrphan: boolean;
 }

@@ -1,6 +1,5 @@
-import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getVisibleRect, type CameraView } from "../camera/frame";
-import { getCenter, type Point } from "../geometry/rect";
+import { getCenter, type PixelPoint, type PixelRect } from "../geometry/rect";
 import { getMapScale, type MapLayout } from "./camera";
 import type { FlowNode } from "./node-layout";
 
@@ -16,7 +15,7 @@ const EDGE_OVERHANG = 160;
 export function getMapRegion(
   { frame, layout }: CameraView<MapLayout>,
   overscanFraction: number,
-): Rect {
+): PixelRect {
   const { x, y, w, h } = getVisibleRect(frame, layout.canvas, overscanFraction);
   return {
     x: x * frame.width - EDGE_OVERHANG,
@@ -27,7 +26,7 @@ export function getMapRegion(
 }
 
 /** `bounds` is in map coordinates, and `region` in pixels at `scale`. */
-export function isInRegion(bounds: Rect, scale: number, region: Rect): boolean {
+export function isInRegion(bounds: PixelRect, scale: number, region: PixelRect): boolean {
   return (
     bounds.x * scale - STROKE_MARGIN < region.x + region.w &&
     bounds.y * scale - STROKE_MARGIN < region.y + region.h &&
@@ -49,7 +48,7 @@ export function splitMountedNodes(
   overscanFraction: number,
 ): MountedNodes {
   const scale = getMapScale(view);
-  const listNodesIn = (region: Rect): FlowNode[] =>
+  const listNodesIn = (region: PixelRect): FlowNode[] =>
     nodes.filter((node) => isInRegion(node, scale, region));
   const visibleRegion = getMapRegion(view, 0);
   const visibleNodes = listNodesIn(visibleRegion);
@@ -76,7 +75,7 @@ function listTileOffsets(start: number, length: number): number[] {
 }
 
 /** The top left corners of the tiles that cover `region`. */
-export function listTileOrigins(region: Rect): Point[] {
+export function listTileOrigins(region: PixelRect): PixelPoint[] {
   return listTileOffsets(region.y, region.h).flatMap((y) =>
     listTileOffsets(region.x, region.w).map((x) => ({ x, y })),
   );

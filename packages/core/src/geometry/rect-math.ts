@@ -1,13 +1,16 @@
 "worklet";
 
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import type { Point } from "./rect";
+import type { Point, PointIn, RectIn } from "./rect";
 
 export function pickRect({ x, y, w, h }: Rect): Rect {
   return { x, y, w, h };
 }
 
-export function createRectFromCorners(first: Point, second: Point): Rect {
+export function createRectFromCorners<Unit = never>(
+  first: PointIn<Unit>,
+  second: PointIn<Unit>,
+): RectIn<Unit> {
   return {
     x: Math.min(first.x, second.x),
     y: Math.min(first.y, second.y),

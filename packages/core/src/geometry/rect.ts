@@ -2,10 +2,22 @@
 
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 
-export interface Point {
+/** `unit` is never set. It keeps coordinates in one unit from passing as those in another. */
+export interface PointIn<Unit> {
   x: number;
   y: number;
+  readonly unit?: Unit;
 }
+
+export interface RectIn<Unit> extends PointIn<Unit> {
+  w: number;
+  h: number;
+}
+
+/** In fractions of an image, like `Rect`. */
+export type Point = PointIn<"fraction">;
+export type PixelPoint = PointIn<"pixel">;
+export type PixelRect = RectIn<"pixel">;
 
 export interface Size {
   width: number;
@@ -16,7 +28,7 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
-export function getCenter({ x, y, w, h }: Rect): Point {
+export function getCenter<Unit = never>({ x, y, w, h }: RectIn<Unit>): PointIn<Unit> {
   return { x: x + w / 2, y: y + h / 2 };
 }
 

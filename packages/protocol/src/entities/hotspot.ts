@@ -74,7 +74,11 @@ export const hotspotCreateSchema = hotspotPatchSchema.extend({
 });
 
 export type Hotspot = z.infer<typeof hotspotSchema>;
-export type Rect = z.infer<typeof rectSchema>;
+
+/** In fractions of an image. `unit` is never set: it keeps a rectangle in pixels from passing as one. */
+export interface Rect extends z.infer<typeof rectSchema> {
+  readonly unit?: "fraction";
+}
 
 export const hotspotEntity = defineEntity({
   schemas: { row: hotspotSchema, create: hotspotCreateSchema, patch: hotspotPatchSchema },

@@ -2,7 +2,7 @@ import { revealNode } from "@taptrail/core/flow/camera";
 import type { FlowLayout } from "@taptrail/core/flow/layout";
 import { findNeighbour } from "@taptrail/core/flow/neighbours";
 import type { FlowNode } from "@taptrail/core/flow/node-layout";
-import type { Point } from "@taptrail/core/geometry/rect";
+import type { PixelPoint } from "@taptrail/core/geometry/rect";
 import { router } from "expo-router";
 import { useCallback, useMemo, useRef, useState } from "react";
 import { Keyboard } from "react-native";
@@ -14,7 +14,7 @@ const PAN_STEP = 80;
 /** A browser sends a click for the release that ends a drag, within this time. */
 const CLICK_AFTER_PAN_MS = 100;
 
-const ARROW_DIRECTIONS: Record<string, Point> = {
+const ARROW_DIRECTIONS: Record<string, PixelPoint> = {
   arrowleft: { x: -1, y: 0 },
   arrowright: { x: 1, y: 0 },
   arrowup: { x: 0, y: -1 },
