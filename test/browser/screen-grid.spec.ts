@@ -35,6 +35,21 @@ test("deleting a screen says what it unlinks, and Undo restores the link", async
   await expect(getGrid(page).getByText("1 unlinked")).toBeHidden();
 });
 
+test("the header undoes a deletion after its toast has gone @touch", async ({ page, admin }) => {
+  await page.clock.install();
+  await page.goto((await sendOutline(admin, SHOP)).url);
+  await getButton(page, "Actions for Done").tap();
+  await getMenuItem(page, "Delete").tap();
+  await getButton(page.getByRole("dialog"), "Delete").tap();
+  await expect(getButton(page, "Undo")).toBeVisible();
+  await page.clock.fastForward(15_000);
+  await expect(getButton(page, "Undo")).toBeHidden();
+
+  await getButton(page, "Undo last change").tap();
+
+  await expect.poll(() => readGrid(page)).toEqual(["Home", "Cart", "Done"]);
+});
+
 test("a deleted screen can be restored after a reload @mouse", async ({ page, admin }) => {
   const { url, ids } = await sendOutline(admin, SHOP);
   await admin.request("DELETE", `/screens/${ids.Cart}`);
