@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { IconButton } from "@/ui/controls/button";
-import { useIsCompact } from "@/ui/density";
+import { useIsCompact, useIsLandscapePhone } from "@/ui/density";
 import { Column, Row } from "@/ui/stack";
 import { LAYOUT } from "@/ui/theme/tokens";
 import { useFrameParts } from "./frame-parts";
@@ -20,7 +20,7 @@ interface PageProps {
   /** The parent page. With it a phone shows Back, and without it the drawer button. */
   backHref?: string;
   actions?: ReactNode;
-  /** Actions docked at the bottom, within reach of a thumb. */
+  /** Actions docked at the bottom, within reach of a thumb. In landscape they end the header. */
   dock?: ReactNode;
   /** Replaces the sidebar in the wide layout. */
   leftPanel?: ReactNode;
@@ -42,6 +42,7 @@ export function Page({
 }: PageProps): ReactNode {
   const { Sidebar, DrawerFrame, DrawerButton, PageCommands } = useFrameParts();
   const isCompact = useIsCompact();
+  const isLandscape = useIsLandscapePhone();
   const insets = useSafeAreaInsets();
   const org = useCurrentOrg();
   const hasSidebar = !isCompact && !leftPanel;
@@ -64,13 +65,14 @@ export function Page({
               title={title}
               subtitle={subtitle}
               actions={actions}
+              dock={isLandscape && dock}
               hasSaveState={!hasSidebar}
               navigationButton={isCompact && navigationButton}
             />
             <Column gap={0} fill>
               {children}
             </Column>
-            {dock ? (
+            {dock && !isLandscape ? (
               <Row gap={12} style={styles.dock(insets.bottom)}>
                 {dock}
               </Row>

@@ -23,7 +23,7 @@ function measureHotspot(hotspot: Hotspot, screen: Size): Point & Size {
 }
 
 function describeMovement(before: Point & Size, after: Point & Size): string | null {
-  const hasChanged = (key: keyof (Point & Size)): boolean =>
+  const hasChanged = (key: "x" | "y" | keyof Size): boolean =>
     Math.abs(after[key] - before[key]) >= MIN_VISIBLE_OFFSET;
   const directions: string[] = [];
   if (hasChanged("y")) directions.push(after.y > before.y ? "down" : "up");

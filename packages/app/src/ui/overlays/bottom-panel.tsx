@@ -6,11 +6,11 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
 import { createContext, use, useEffect, useRef, useState, type ReactNode } from "react";
-import { Platform, View, type LayoutChangeEvent } from "react-native";
+import { Platform, useWindowDimensions, View, type LayoutChangeEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { PlainView } from "../plain-view";
-import { MOTION_MS } from "../theme/tokens";
+import { LAYOUT, MOTION_MS } from "../theme/tokens";
 import { ExitView } from "./exit-view";
 import {
   PanelFooter,
@@ -50,6 +50,8 @@ function useLayoutHeight(): [number, (event: LayoutChangeEvent) => void] {
 }
 
 interface BottomPanelProps extends PanelProps {
+  /** Makes the panel a column of full height at the right edge. */
+  isSideColumn?: boolean;
   onHeightChange?(height: number): void;
 }
 
@@ -58,6 +60,7 @@ export function BottomPanel({
   header,
   footer,
   onClose,
+  isSideColumn,
   onHeightChange,
   children,
 }: BottomPanelProps): ReactNode {
@@ -72,6 +75,12 @@ export function BottomPanel({
   const [footerHeight, measureFooter] = useLayoutHeight();
   const height = Math.min(headerHeight + contentHeight + footerHeight, maxHeight);
   useEffect(() => onHeightChange?.(height), [onHeightChange, height]);
+
+  const columnLeft = useWindowDimensions().width - insets.right - LAYOUT.landscapePanelWidth;
+  const margins = isSideColumn
+    ? { marginLeft: columnLeft, marginRight: insets.right }
+    : { marginLeft: sideMargin, marginRight: sideMargin };
+  const minContentHeight = isSideColumn ? maxHeight - headerHeight - footerHeight : 0;
 
   function revealInput(): void {
     // A browser scrolls to the focused field itself.
@@ -128,7 +137,7 @@ export function BottomPanel({
             keyboardBlurBehavior="restore"
             topInset={insets.top}
             maxDynamicContentSize={maxHeight}
-            style={{ marginHorizontal: sideMargin }}
+            style={margins}
             onClose={handleClose}
           >
             <BottomSheetScrollView
@@ -138,7 +147,12 @@ export function BottomPanel({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={{ paddingBottom: footerHeight }}
             >
-              <PlainView ref={contentRef} onLayout={measureContent} onFocus={revealInput}>
+              <PlainView
+                ref={contentRef}
+                onLayout={measureContent}
+                onFocus={revealInput}
+                style={{ minHeight: minContentHeight }}
+              >
                 {children}
               </PlainView>
             </BottomSheetScrollView>

@@ -7,8 +7,10 @@ import { useStore } from "zustand";
 import { useProject } from "@/data/page-scope";
 import { useHistoryCommands } from "@/features/commands/use-history-commands";
 import { Button, IconButton } from "@/ui/controls/button";
+import { useIsLandscapePhone } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
 import { Row } from "@/ui/stack";
+import { LAYOUT } from "@/ui/theme/tokens";
 import { CommandIconButton } from "../commands/command-button";
 import { useScreenMenu } from "../commands/use-menu-commands";
 import { useNavigationCommands } from "../commands/use-navigation-commands";
@@ -19,11 +21,12 @@ export function EditorDock(): ReactNode {
   const { screen, canEdit, store, camera } = useEditor();
   const { previous, next } = useNavigationCommands();
   const { redo } = useHistoryCommands();
+  const isLandscape = useIsLandscapePhone();
   const menuCommands = useScreenMenu();
   const isPanning = useStore(store, (state) => state.tool === "pan");
   const isZoomed = useStore(camera.store, ({ view }) => !isFitted(view.frame, view.layout));
   return (
-    <Row fill gap={0} style={styles.dock}>
+    <Row fill={!isLandscape} gap={0} style={isLandscape ? styles.landscapeDock : styles.dock}>
       <Row fill gap={0}>
         <CommandIconButton command={previous} />
         <Button
@@ -54,4 +57,12 @@ export function EditorDock(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ dock: { marginHorizontal: -10, marginVertical: -6 } });
+const styles = StyleSheet.create((theme) => ({
+  dock: { marginHorizontal: -10, marginVertical: -6 },
+  // As wide as the sheet, which then covers the dock and leaves the header's actions in reach.
+  landscapeDock: {
+    width: LAYOUT.landscapePanelWidth - 10,
+    borderLeftWidth: 1,
+    borderColor: theme.colors.divider,
+  },
+}));

@@ -3,6 +3,7 @@ import { AccessibilityInfo, useWindowDimensions } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { useHardwareBack } from "@/platform/use-hardware-back";
 import { useKeyboardHeight } from "@/platform/use-keyboard-height";
+import { useIsLandscapePhone } from "@/ui/density";
 import { BottomPanel } from "@/ui/overlays/bottom-panel";
 import { Column } from "@/ui/stack";
 import { useEditor } from "../state/editor-context";
@@ -20,6 +21,7 @@ interface EditorPanelProps {
 /** A sheet that leaves the canvas usable, and reports how much of it is covered. */
 export function EditorPanel({ label, header, footer, children }: EditorPanelProps): ReactNode {
   const { store } = useEditor();
+  const isLandscape = useIsLandscapePhone();
   const keyboardHeight = useKeyboardHeight();
   const maxHeight = (useWindowDimensions().height - keyboardHeight) * BODY_HEIGHT_FRACTION;
   const [panelHeight, setPanelHeight] = useState(0);
@@ -36,19 +38,25 @@ export function EditorPanel({ label, header, footer, children }: EditorPanelProp
   useHardwareBack(closePanel);
 
   return (
-    <BottomPanel header={header} onClose={closePanel} onHeightChange={setPanelHeight}>
+    <BottomPanel
+      header={header}
+      footer={footer}
+      isSideColumn={isLandscape}
+      onClose={closePanel}
+      onHeightChange={setPanelHeight}
+    >
       <Column role="region" aria-label={label} gap={4}>
         {children ? (
           <ScrollView
             nestedScrollEnabled
             keyboardShouldPersistTaps="handled"
-            style={{ maxHeight }}
+            scrollEnabled={!isLandscape}
+            style={!isLandscape && { maxHeight }}
             contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 4 }}
           >
             {children}
           </ScrollView>
         ) : null}
-        {footer}
       </Column>
     </BottomPanel>
   );

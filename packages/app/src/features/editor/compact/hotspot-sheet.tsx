@@ -61,7 +61,7 @@ export function HotspotSheet(): ReactNode {
     />
   );
   const footer = (
-    <Row style={styles.footer}>
+    <Row>
       {canEdit && pageButton}
       <Button
         variant="primary"
@@ -88,6 +88,5 @@ export function HotspotSheet(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { minHeight: 44, paddingLeft: 16, paddingRight: 6 },
-  footer: { paddingHorizontal: 16, paddingTop: 4 },
   doneButton: { minWidth: 104 },
 });
