@@ -2,6 +2,7 @@ import { ENTITY_NAMES } from "@taptrail/protocol/entities/registry";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import {
+  buildCreate,
   buildHotspot,
   buildScreen,
   buildUpdate,
@@ -11,7 +12,7 @@ import {
 } from "../../../../test/support/edits";
 import { createRandom } from "../../../../test/support/random";
 import { generateEdit } from "../../../../test/support/random-edits";
-import { listLiveRows, sortByOrder } from "../documents/document";
+import { listLiveRows, mergeRows, sortByOrder } from "../documents/document";
 import { applyEdits } from "./apply-edits";
 import { createUndoStep, invertStep } from "./invert";
 
@@ -98,4 +99,23 @@ test("undo keeps a screen on which a teammate has drawn a hotspot", () => {
   editor.revertSteps([step]);
 
   expect(editor.document.tables.screen.get(screen.id).deletedAt).toBeNull();
+});
+
+test("undoing the restore of a live test does not delete it", () => {
+  const editor = createEditor(createProjectDocument());
+  const creation = buildCreate("test", { projectId: editor.document.scope.id, title: "Checkout" });
+  editor.applyGesture([creation]);
+  const { tables } = editor.document;
+  const liveTest = {
+    ...tables.test.get(creation.id),
+    status: "live",
+    deletedAt: TEST_TIMESTAMP,
+    version: 99,
+  };
+  editor.document = { ...editor.document, tables: mergeRows(tables, { test: [liveTest] }) };
+
+  const step = editor.applyGesture([{ op: "restore", entity: "test", id: creation.id }]);
+
+  expect(editor.document.tables.test.get(creation.id).status).toBe("live");
+  expect(invertStep(step, editor.document.tables)).toEqual([]);
 });

@@ -129,6 +129,11 @@ function findOccupiedIds({ writes }: UndoStep, tables: Tables): Set<string | nul
   return new Set(containerIds);
 }
 
+/** Deleting one ends its link, which an undo that waits in the queue must not appear to do. */
+function isPublishedTest(row: Row): boolean {
+  return "linkToken" in row && row.status !== "draft";
+}
+
 function sortParentsFirst(edits: Edit[]): Edit[] {
   return ENTITY_NAMES.flatMap((entity) => edits.filter((edit) => edit.entity === entity));
 }
@@ -150,7 +155,9 @@ export function invertStep(step: UndoStep, tables: Tables): Edit[] {
     const needsRestore = before?.deletedAt === null && after.deletedAt !== null && !isLive;
     const isUnchanged = isLive && hasSameValues(current, after, Object.keys(after));
     const needsDelete =
-      isUnchanged && (before ? before.deletedAt !== null : !occupiedIds.has(after.id));
+      isUnchanged &&
+      !isPublishedTest(current) &&
+      (before ? before.deletedAt !== null : !occupiedIds.has(after.id));
     if (needsRestore) restores.push({ op: "restore", entity, id: after.id });
     if (needsDelete) deletes.push({ op: "delete", entity, id: after.id });
     if (before && (isLive || needsRestore)) {

@@ -46,7 +46,7 @@ export function OrgCard({
       title: "Delete this organisation?",
       message:
         "Its projects, links, tests and recordings are deleted for every member. This can't be undone.",
-      label: `Type ${org.name} to confirm`,
+      label: `Type “${org.name}” to confirm`,
       submitLabel: "Delete for good",
       isDestructive: true,
       schema: z
