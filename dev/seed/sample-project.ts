@@ -9,6 +9,9 @@ import { TIDE_TIMES } from "./artwork/tide-times";
 import type { SeedContext } from "./seed-context";
 import { seedDesign } from "./seed-design";
 
+/** A hotspot that has followed its button is within this fraction of its designed position. */
+const POSITION_TOLERANCE = 0.005;
+
 /** Creates the plant shop and returns its project id. */
 export function seedSampleProject(context: SeedContext): Promise<string> {
   return seedDesign(context, PLANT_SHOP, null);
@@ -47,7 +50,8 @@ export async function loadSampleProject(
     const rect = design && hotspotDesign && normalizeRect(hotspotDesign.rect, design);
     const { id } = getScreen(screenName);
     const hotspot = hotspots.find(
-      ({ screenId, x, y }) => screenId === id && x === rect?.x && y === rect.y,
+      ({ screenId, x, y }) =>
+        screenId === id && rect && Math.hypot(x - rect.x, y - rect.y) < POSITION_TOLERANCE,
     );
     if (!hotspot) throw new Error(`Sample screen "${screenName}" has no hotspot "${hotspotName}"`);
     return hotspot;

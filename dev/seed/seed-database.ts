@@ -8,7 +8,8 @@ import { memberships, orgs } from "@taptrail/server/orgs/tables";
 import { eq } from "drizzle-orm";
 import { SAMPLE_ACCOUNTS } from "../sample-accounts";
 import { seedSampleApi } from "./sample-api";
-import { seedDraftProject, seedSampleProject } from "./sample-project";
+import { seedSampleHistory } from "./sample-history";
+import { seedDraftProject } from "./sample-project";
 import { seedSampleTest } from "./sample-test";
 import type { SeedContext } from "./seed-context";
 
@@ -51,7 +52,7 @@ export async function seedDatabaseOnce(server: ServerContext): Promise<void> {
   console.log("Adding the sample data…");
   const context = await createSampleOrg(server);
   await seedDraftProject(context);
-  const projectId = await seedSampleProject(context);
+  const projectId = await seedSampleHistory(context);
   await seedSampleApi(context, projectId);
   await seedSampleTest(context, projectId);
   await context.backend.call(signOutRoute, {});

@@ -15,7 +15,7 @@ function createIdRegistry(): GetId {
   return (name) => (ids[name] ??= randomUUID());
 }
 
-async function uploadScreen(
+export async function uploadScreen(
   { backend, orgId }: SeedContext,
   screen: ScreenDesign,
   imageKey: string,

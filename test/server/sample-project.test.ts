@@ -2,15 +2,17 @@ import { checkPrototype } from "@taptrail/core/flow/check";
 import { TRANSITIONS } from "@taptrail/protocol/transitions";
 import { readProject } from "@taptrail/server/content/read-document";
 import { expect, test } from "vitest";
-import { loadSampleProject, seedSampleProject } from "../../dev/seed/sample-project";
+import { seedSampleHistory } from "../../dev/seed/sample-history";
+import { loadSampleProject } from "../../dev/seed/sample-project";
 import { createAdmin } from "../support/accounts";
 import { fetchProject } from "../support/content";
 import { useTestServer } from "../support/use-test-server";
+import { fetchVersion, listVersions } from "../support/versions";
 
 const server = await useTestServer();
 const admin = await createAdmin(server);
 const context = { server: server.context, backend: admin.backend, orgId: admin.orgId };
-const projectId = await seedSampleProject(context);
+const projectId = await seedSampleHistory(context);
 
 test("the sample project uses every transition", async () => {
   const { hotspots } = await fetchProject(admin, projectId);
@@ -26,6 +28,14 @@ test("the sample project passes the Prototype check", async () => {
   });
 
   expect(checkPrototype(view)).toEqual([]);
+});
+
+test("the sample history has a version from before a hotspot followed its button", async () => {
+  const hotspot = (await loadSampleProject(context, projectId)).getHotspot("Basket", "Check out");
+  const [version] = await listVersions(admin, projectId);
+  const { hotspots } = await fetchVersion(admin, version.id);
+
+  expect(hotspots.find(({ id }) => id === hotspot.id).y).toBeLessThan(hotspot.y - 0.1);
 });
 
 test("a sample hotspot is found by name", async () => {
