@@ -78,6 +78,17 @@ test("Compare opens on a flagged hotspot, which a drag puts in place", async ({ 
     .toMatchObject([{ y: expect.closeTo(0.4, 2), needsCheck: false }]);
 });
 
+test("a flagged hotspot at the foot of a tall screen is scrolled into view @touch", async ({
+  page,
+  admin,
+}) => {
+  const { projectId, compareUrl } = await createUpdatedProject(admin);
+  const feed = await addScreen(admin, projectId, { name: "Feed", image: { height: 3000 } });
+  await sendEdits(admin, projectId, [buildHotspot(feed.id, { y: 0.9, h: 0.02, needsCheck: true })]);
+  await page.goto(compareUrl);
+  await expect(page.getByTestId("flagged-hotspot")).toBeInViewport({ ratio: 1 });
+});
+
 test("Keep here clears a hotspot's flag @mouse", async ({ page, admin }) => {
   const fetchHotspots = await openFlaggedHotspot(page, admin);
   await getButton(page, "Keep here").click();
@@ -93,6 +104,16 @@ test("dragging the slider uncovers the old image @touch", async ({ page, admin, 
   await dragPointer(page, await getPoint(slider, 0.5, 0.1), await getPoint(slider, 0.9, 0.1));
 
   await expect.poll(() => readColor(page, slider, 0.7)).toBe("red");
+});
+
+test("Changes marks new content @mouse", async ({ page, admin }) => {
+  const { projectId, basket, compareUrl } = await createUpdatedProject(admin);
+  const image = await uploadImage(admin, { shapes: '<circle cx="200" cy="300" r="60"/>' });
+  await sendEdits(admin, projectId, [buildUpdate("screen", basket.id, image)]);
+  await page.goto(compareUrl);
+  await getButton(page, "Basket, New image").click();
+  await page.getByRole("tab", { name: "Changes" }).click();
+  await expect(page.getByTestId("changed-region-after")).toHaveCount(1);
 });
 
 test("a whole restore is reverted by Undo @mouse", async ({ page, admin }) => {

@@ -177,6 +177,21 @@ describe("a restore", () => {
     expect(screens.map(({ name }) => name)).toEqual(["Home", "New"]);
   });
 
+  test("of a version saved during an analysis runs the analysis again", async () => {
+    const { projectId, home, basket } = await createLinkedProject();
+    const pendingImage = { imageKey: randomUUID(), width: 390, height: 844 };
+    await sendEdits(admin, projectId, [buildUpdate("screen", home.id, pendingImage)]);
+    const { id } = await saveVersion(admin, projectId);
+    await postImage(admin, await renderImage({}), { key: pendingImage.imageKey });
+    await expect
+      .poll(() => fetchProject(admin, projectId), { timeout: 30_000 })
+      .toMatchObject({
+        screens: [{ isAnalyzing: false }, { id: basket.id }],
+      });
+    const { change } = (await admin.request("POST", `/versions/${id}/restore`)).body;
+    expect(change.rows.screen).toMatchObject([{ id: home.id, isAnalyzing: true }]);
+  });
+
   test("first saves what it replaces", async () => {
     const { projectId, home } = await createLinkedProject();
     const { id } = await saveVersion(admin, projectId);

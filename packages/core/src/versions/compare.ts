@@ -6,13 +6,14 @@ import { dequal } from "dequal";
 import type { ProjectView } from "../documents/project-view";
 import { listFieldGroups } from "../edits/field-groups";
 
-/** Editable fields that record where a value came from. A user sees no difference in them. */
+/** Editable fields that record how other values were derived. A user sees no difference in them. */
 const PROVENANCE_FIELDS = new Set([
   "sourceName",
   "sourcePaths",
   "barOrigin",
   "origin",
   "isResized",
+  "isAnalyzing",
 ]);
 
 /** One row in two states of a project. It exists in at least one of them. */
@@ -38,11 +39,12 @@ export function listChangedFields<E extends EntityName>(
   entity: E,
   before: Row<E>,
   after: Row<E>,
+  ignoredFields?: ReadonlySet<string>,
 ): string[] {
   if (before === after) return [];
   const previousValues: Record<string, unknown> = before;
   const changedEntries = Object.entries(after).filter(
-    ([field, value]) => !dequal(previousValues[field], value),
+    ([field, value]) => !ignoredFields?.has(field) && !dequal(previousValues[field], value),
   );
   if (changedEntries.length === 0) return [];
   // The patch schema strips the fields that no edit can write.
@@ -60,9 +62,7 @@ function compareRows<E extends EntityName>(
     const before = unmatchedRows.get(after.id);
     unmatchedRows.delete(after.id);
     if (!before) return { status: "added", before: null, after, row: after, changedFields: [] };
-    const changedFields = listChangedFields(entity, before, after).filter(
-      (field) => !PROVENANCE_FIELDS.has(field),
-    );
+    const changedFields = listChangedFields(entity, before, after, PROVENANCE_FIELDS);
     const status = changedFields.length > 0 ? "changed" : "unchanged";
     return { status, before, after, row: after, changedFields };
   });

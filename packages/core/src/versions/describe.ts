@@ -4,7 +4,7 @@ import { listFieldLabels } from "../activity/field-labels";
 import { getHotspotTargetName, isUnlinked, type ProjectView } from "../documents/project-view";
 import { countCalendarDays, formatCount, formatTime, joinWords } from "../text/format";
 import type { ScreenComparison } from "./compare";
-import { countHotspotChanges } from "./hotspot-changes";
+import { countHotspotChanges, listHotspotChanges } from "./hotspot-changes";
 
 export function getVersionTitle({ name, reason }: ProjectVersion): string {
   return name ?? (reason === "restore" ? "Before restore" : "Before update");
@@ -54,12 +54,15 @@ export function getHotspotLabel(view: ProjectView, hotspot: Hotspot): string {
 export function describeScreenChange(screen: ScreenComparison): string {
   const { before, after, changedFields, hotspots } = screen;
   if (!before || !after) return after ? "Added" : "Removed";
-  const hasHotspotChanges = hotspots.some(({ status }) => status !== "unchanged");
+  // A new image rewrites every rectangle, also those that stay in place.
+  const hasHotspotChanges = changedFields.includes("image")
+    ? listHotspotChanges(screen).length > 0
+    : hotspots.some(({ status }) => status !== "unchanged");
   const labels = listFieldLabels([...changedFields, ...(hasHotspotChanges ? ["hotspots"] : [])]);
   return `Changed the ${joinWords(labels) || "settings"}`;
 }
 
-/** "9 hotspots followed their buttons. 1 needs you." Empty when neither applies. */
+/** The lines "9 hotspots followed their buttons." and "1 needs you." Empty when neither applies. */
 export function describeFollowing(screens: readonly ScreenComparison[]): string {
   const followedCount = countHotspotChanges(screens, "followed");
   const notFoundCount = countHotspotChanges(screens, "not-found");
@@ -74,5 +77,5 @@ export function describeFollowing(screens: readonly ScreenComparison[]): string 
     notFoundCount > 0 && `${noun} ${notFoundCount === 1 ? "needs" : "need"} you.`,
   ]
     .filter(Boolean)
-    .join(" ");
+    .join("\n");
 }

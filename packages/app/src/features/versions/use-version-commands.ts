@@ -1,6 +1,8 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { waitForSentEdits } from "@taptrail/client/edits/wait-for-sent-edits";
+import { isReadyForAnalysis } from "@taptrail/core/edits/following";
 import { getVersionLabel } from "@taptrail/core/versions/describe";
+import { ApiError } from "@taptrail/protocol/errors";
 import { nameSchema } from "@taptrail/protocol/fields";
 import {
   createVersionRoute,
@@ -16,7 +18,7 @@ import Play from "lucide-react-native/icons/play";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useBackend, useClient } from "@/data/account";
-import { usePermission, useProjectScope } from "@/data/page-scope";
+import { usePermission, useProjectScope, useProjectStore } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { generateId } from "@/platform/generate-id";
 import { compactCommands, type Command } from "@/ui/command";
@@ -42,7 +44,7 @@ function useRefetchVersions(): () => Promise<void> {
 /** False for a viewer. */
 export function useSaveVersionCommand(): Command | false {
   const client = useClient();
-  const scope = useProjectScope();
+  const { scope, getView } = useProjectStore();
   const canEdit = usePermission("content.write");
   const refetchVersions = useRefetchVersions();
 
@@ -54,6 +56,11 @@ export function useSaveVersionCommand(): Command | false {
       title: "Save version",
       async onSubmit(name) {
         await waitForSentEdits(client, scope);
+        if (getView().screens.some(isReadyForAnalysis))
+          throw new ApiError(
+            "invalid",
+            "Hotspots are still following their buttons. Try again in a moment.",
+          );
         const body = { id, projectId: scope.id, name };
         const version = await client.backend.call(createVersionRoute, { body });
         await refetchVersions();

@@ -17,11 +17,11 @@ export const screenRules: EntityRules<"screen"> = {
     batch.insertRow("screen", { ...baseRow, width, height, order, ...fields });
     if (afterId !== undefined) moveRow(batch, "screen", baseRow.id, afterId);
   },
-  updateRow(batch, screen, { afterId, isAnalyzing = true, ...fields }) {
+  updateRow(batch, screen, { afterId, isAnalyzing, ...fields }) {
     const isNewImage = fields.imageKey !== undefined && fields.imageKey !== screen.imageKey;
     const baseScreen = isNewImage
-      ? { ...screen, placeholder: null, imageHash: null, isAnalyzing }
-      : screen;
+      ? { ...screen, placeholder: null, imageHash: null, isAnalyzing: isAnalyzing ?? true }
+      : { ...screen, isAnalyzing: isAnalyzing || screen.isAnalyzing };
     const confirmsBars = screen.barOrigin !== null && BAR_FIELDS.some((field) => field in fields);
     const updatedScreen = batch.updateRow("screen", baseScreen, {
       ...(confirmsBars && { barOrigin: null }),

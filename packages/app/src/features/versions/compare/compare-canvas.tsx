@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from "react";
+import { getCenter } from "@taptrail/core/geometry/rect";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useThumbnailRatio } from "@/features/screen-picker/use-thumbnail-ratio";
@@ -7,6 +8,7 @@ import { useIsCompact } from "@/ui/density";
 import { ChangedRegionsView } from "./changed-regions";
 import type { ComparedScreenProps } from "./comparison";
 import { HotspotMarks } from "./hotspot-marks";
+import { getPictureSize } from "./picture-frame";
 import { SideBySide } from "./side-by-side";
 import { SliderView } from "./slider-view";
 
@@ -24,22 +26,43 @@ const MAX_VIEWPORT_HEIGHT = 720;
 /** Scrolling renders again only after this distance. */
 const SCROLL_STEP = 200;
 
+/** The height of the mode switch and the titles, which are above the pictures. */
+const PICTURE_OFFSET = 90;
+
+interface PictureMetrics {
+  gap: number;
+  pairWidth: number;
+  sliderWidth: number;
+}
+
+function usePictureMetrics(canvasWidth: number): PictureMetrics {
+  const gap = useIsCompact() ? 12 : 40;
+  const maxWidth = MAX_VIEWPORT_HEIGHT / useThumbnailRatio();
+  const availableWidth = canvasWidth - 2 * PADDING;
+  return {
+    gap,
+    pairWidth: Math.floor(Math.min((availableWidth - gap) / 2, maxWidth)),
+    sliderWidth: Math.floor(Math.min(availableWidth, maxWidth)),
+  };
+}
+
+/** The distance from the picture's top to the centre of its first flagged hotspot, or 0. */
+function findFlaggedOffset({ screen }: ComparedScreenProps, pictureWidth: number): number {
+  const hotspot = screen.hotspots.find(({ after }) => after?.needsCheck)?.after;
+  return hotspot ? getCenter(hotspot).y * getPictureSize(screen.row, pictureWidth).height : 0;
+}
+
 interface PicturesProps extends ComparedScreenProps {
   mode: Mode;
-  availableWidth: number;
+  metrics: PictureMetrics;
   scrollY: number;
 }
 
-function Pictures({ mode, availableWidth, screen, ...props }: PicturesProps): ReactNode {
+function Pictures({ mode, metrics, screen, ...props }: PicturesProps): ReactNode {
   const { before, after } = screen;
-  const gap = useIsCompact() ? 12 : 40;
-  const maxWidth = MAX_VIEWPORT_HEIGHT / useThumbnailRatio();
-  if (mode === "slider" && before && after) {
-    const sliderWidth = Math.floor(Math.min(availableWidth, maxWidth));
-    return <SliderView {...props} before={before} after={after} width={sliderWidth} />;
-  }
-  const width = Math.floor(Math.min((availableWidth - gap) / 2, maxWidth));
-  const pairProps = { ...props, screen, gap, width };
+  if (mode === "slider" && before && after)
+    return <SliderView {...props} before={before} after={after} width={metrics.sliderWidth} />;
+  const pairProps = { ...props, screen, gap: metrics.gap, width: metrics.pairWidth };
   if (mode === "changes") return <ChangedRegionsView {...pairProps} />;
   return (
     <SideBySide
@@ -47,6 +70,7 @@ function Pictures({ mode, availableWidth, screen, ...props }: PicturesProps): Re
       renderMarks={(side, picture) => (
         <HotspotMarks
           hotspots={screen.hotspots.flatMap((hotspot) => hotspot[side] ?? [])}
+          view={props.comparison[side].view}
           picture={picture}
           editHotspots={side === "after" ? props.comparison.editHotspots : null}
         />
@@ -64,10 +88,29 @@ interface CompareCanvasProps extends ComparedScreenProps {
 export function CompareCanvas({ header, footer, ...props }: CompareCanvasProps): ReactNode {
   const isCompact = useIsCompact();
   const [mode, setMode] = useState<Mode>("side-by-side");
-  const [width, setWidth] = useState(0);
+  const [canvas, setCanvas] = useState({ y: 0, width: 0 });
+  const [visibleHeight, setVisibleHeight] = useState(Infinity);
   const [scrollY, setScrollY] = useState(0);
+  const scrollRef = useRef<ScrollView>(null);
+  const metrics = usePictureMetrics(canvas.width);
+
+  // Each screen opens at its top, unless its flagged hotspot would then be out of view.
+  const screenId = props.screen.row.id;
+  const flaggedOffset = findFlaggedOffset(props, metrics.pairWidth);
+  const flaggedY = canvas.y + PICTURE_OFFSET + flaggedOffset;
+  const isFlaggedHidden = flaggedOffset > 0 && flaggedY + 2 * PADDING > visibleHeight;
+  const initialScrollY = isFlaggedHidden ? flaggedY - visibleHeight / 2 : 0;
+  useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [screenId]);
+  useEffect(() => {
+    if (initialScrollY > 0) scrollRef.current?.scrollTo({ y: initialScrollY, animated: false });
+  }, [screenId, initialScrollY]);
+
   return (
     <ScrollView
+      ref={scrollRef}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.height > 0 && setVisibleHeight(layout.height)
+      }
       contentContainerStyle={{ flexGrow: 1 }}
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) =>
@@ -79,13 +122,13 @@ export function CompareCanvas({ header, footer, ...props }: CompareCanvasProps):
         testID="compare-canvas"
         style={styles.canvas}
         // A browser measures a page that another one covers as empty.
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setCanvas(layout)}
       >
         <View style={isCompact && styles.compactModes}>
           <SegmentedControl<Mode> label="View" options={MODES} value={mode} onChange={setMode} />
         </View>
-        {width > 0 && (
-          <Pictures {...props} mode={mode} availableWidth={width - 2 * PADDING} scrollY={scrollY} />
+        {canvas.width > 0 && (
+          <Pictures {...props} mode={mode} metrics={metrics} scrollY={scrollY} />
         )}
       </View>
       {footer}

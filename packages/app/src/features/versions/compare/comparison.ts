@@ -16,7 +16,7 @@ export interface Comparison {
   /** Only the screens that differ. */
   screens: ScreenComparison[];
   /** Null for a viewer, and when `after` is a version. */
-  editHotspots: ((edits: Edit[], undoMessage: string) => void) | null;
+  editHotspots: ((edits: Edit[], undoMessage?: string) => void) | null;
 }
 
 export interface ComparedScreenProps {

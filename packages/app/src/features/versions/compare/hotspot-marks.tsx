@@ -1,4 +1,5 @@
 import { MARK_COLORS } from "@taptrail/core/brand/mark-colors";
+import { getHotspotTargetName, type ProjectView } from "@taptrail/core/documents/project-view";
 import type { Size } from "@taptrail/core/geometry/rect";
 import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import type { ReactNode } from "react";
@@ -6,12 +7,18 @@ import type { Comparison } from "./comparison";
 import { DraggableMark, Mark } from "./marks";
 
 interface HotspotMarksProps extends Pick<Comparison, "editHotspots"> {
+  view: ProjectView;
   hotspots: Hotspot[];
   picture: Size;
 }
 
 /** With `editHotspots`, a hotspot whose control was not found can be dragged. */
-export function HotspotMarks({ hotspots, picture, editHotspots }: HotspotMarksProps): ReactNode {
+export function HotspotMarks({
+  view,
+  hotspots,
+  picture,
+  editHotspots,
+}: HotspotMarksProps): ReactNode {
   return hotspots.map((hotspot) => {
     const { id, x, y, needsCheck } = hotspot;
     const markProps = {
@@ -40,6 +47,7 @@ export function HotspotMarks({ hotspots, picture, editHotspots }: HotspotMarksPr
         key={`${id} ${x} ${y}`}
         {...markProps}
         testID="flagged-hotspot"
+        label={getHotspotTargetName(view, hotspot)}
         onMove={moveHotspot}
       />
     );

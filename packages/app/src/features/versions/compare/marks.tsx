@@ -6,9 +6,11 @@ import type { ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { Pill } from "@/ui/pill";
 import { PlainView } from "@/ui/plain-view";
 
 const MIN_TOUCH_SIZE = 44;
+const MAX_LABEL_WIDTH = 120;
 /** Appended to a hex colour. */
 const FILL_ALPHA = "24";
 
@@ -46,9 +48,14 @@ export function Mark(props: MarkProps): ReactNode {
   );
 }
 
+interface DraggableMarkProps extends MarkProps {
+  label: string;
+  onMove(rect: Rect): void;
+}
+
 /** It stays where it was dropped, so remount it when `rect` changes. */
-export function DraggableMark(props: MarkProps & { onMove(rect: Rect): void }): ReactNode {
-  const { rect, picture, testID, onMove } = props;
+export function DraggableMark(props: DraggableMarkProps): ReactNode {
+  const { rect, picture, testID, label, onMove } = props;
   const start = useSharedValue({ x: 0, y: 0 });
   const offset = useSharedValue({ x: 0, y: 0 });
   const animatedStyle = useAnimatedStyle(() => ({
@@ -60,6 +67,7 @@ export function DraggableMark(props: MarkProps & { onMove(rect: Rect): void }): 
   }
 
   const pan = Gesture.Pan()
+    .withTestId("draggable-mark")
     .minDistance(2)
     // An event's translation omits the distance moved before the gesture became active.
     .onBegin(({ absoluteX, absoluteY }) => start.set({ x: absoluteX, y: absoluteY }))
@@ -81,10 +89,20 @@ export function DraggableMark(props: MarkProps & { onMove(rect: Rect): void }): 
     // On Android, gesture-handler passes touches through a view with no background.
     backgroundColor: "rgba(0, 0, 0, 0.004)",
   };
+  // The label extends towards the picture's middle, so that it stays inside.
+  const labelStyle: ViewStyle = {
+    position: "absolute",
+    top: padding + rect.h * picture.height + 2,
+    width: MAX_LABEL_WIDTH,
+    ...(rect.x < 0.5 ? { left: padding } : { right: padding, alignItems: "flex-end" }),
+  };
   return (
     <GestureDetector gesture={pan}>
       <Animated.View testID={testID} style={[touchAreaStyle, animatedStyle]}>
         <PlainView style={getOutlineStyle(props)} />
+        <PlainView pointerEvents="none" style={labelStyle}>
+          <Pill label={label} tone="warning" />
+        </PlainView>
       </Animated.View>
     </GestureDetector>
   );

@@ -40,7 +40,7 @@ export function FlaggedHotspot(props: HotspotChangeProps): ReactNode {
           <Button
             label="Keep here"
             fill={isCompact}
-            onPress={() => editHotspots(buildKeepEdits([hotspot]), "Kept the hotspot")}
+            onPress={() => editHotspots(buildKeepEdits([hotspot]))}
           />
           <Button
             label="Edit"

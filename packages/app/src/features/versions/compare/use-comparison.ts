@@ -36,7 +36,7 @@ export function useComparison(base: LoadedVersion, target: LoadedVersion | null)
     screens.find(hasFlaggedHotspot) ??
     screens[0];
 
-  function editHotspots(edits: Edit[], undoMessage: string): void {
+  function editHotspots(edits: Edit[], undoMessage?: string): void {
     selectScreen(screen?.row.id);
     applyEdits(edits, { undoMessage });
   }
