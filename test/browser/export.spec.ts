@@ -1,4 +1,4 @@
-import { readFile } from "node:fs/promises";
+import { readFile, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 import { PDFDocument, PDFName } from "@cantoo/pdf-lib";
@@ -8,6 +8,7 @@ import { extractZip, readPdfPages, renderPdfPage } from "../support/exported-fil
 import { addScreen, getColorDistance, readPixel } from "../support/images";
 import { findAccessibilityViolations } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
+import { openExtractedZip, openZip } from "./support/open-players";
 import { renderPhoneHtml } from "./support/phone-html";
 import { definePlayScenarios } from "./support/play-scenarios";
 
@@ -43,12 +44,6 @@ async function downloadExport({ page, press }, format) {
   await press(page.getByRole("radio", { name: format }));
   await press(page.getByRole("button", { name: `Export ${format}` }));
   return downloadEvent;
-}
-
-async function openExtractedZip(page, zipBytes) {
-  const indexPath = join(extractZip(zipBytes, test.info().outputDir), "index.html");
-  await page.context().setOffline(true);
-  await page.goto(pathToFileURL(indexPath).href);
 }
 
 async function expectOnePagePerScreen(pdfPath) {
@@ -119,6 +114,17 @@ test("the sheet downloads a ZIP that opens from disk @touch @journey", async ({
   await expect(page).toHaveTitle("Cabin booking");
 });
 
+test("index.html on its own says to unzip the export @mouse", async ({ page, admin }) => {
+  const projectId = await createThreeScreenProject(admin);
+  const { bytes } = await admin.request("GET", `/projects/${projectId}/export.zip`);
+  const directory = extractZip(bytes, test.info().outputDir);
+  await rm(join(directory, "player.js"));
+
+  await page.goto(pathToFileURL(join(directory, "index.html")).href);
+
+  await expect(page.getByRole("heading", { name: "Unzip this prototype first" })).toBeVisible();
+});
+
 test("Cancel aborts the download @mouse", async ({ page, admin, press }) => {
   await page.route("**/export.zip", () => {});
   await openExportSheet({ page, admin, press });
@@ -160,8 +166,5 @@ test("offline, the sheet explains that a ZIP needs a connection @mouse", async (
 });
 
 test.describe("the unzipped export, from disk with the network off @mouse", () => {
-  definePlayScenarios(async ({ page, admin, projectId }) => {
-    const { bytes } = await admin.request("GET", `/projects/${projectId}/export.zip`);
-    await openExtractedZip(page, bytes);
-  });
+  definePlayScenarios(openZip);
 });

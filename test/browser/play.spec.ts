@@ -34,7 +34,7 @@ test.describe("Play in the app", () => {
   defineLivePlayScenarios(test);
 });
 
-testFromProject("a long press exits", async ({ page, play, surface }) => {
+testFromProject("a long press exits @touch", async ({ page, play, surface }) => {
   await play(THREE_STEPS);
   await walkToThird(surface);
 
@@ -147,3 +147,36 @@ test("Play has no serious accessibility violation @mouse", async ({ page, play }
 
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
+
+test("holding the mouse button is a click, and does not exit @mouse", async ({
+  page,
+  play,
+  surface,
+}) => {
+  await page.clock.install();
+  await play(buildLinkedScreens());
+  const mouse = await openPointer(page);
+
+  await mouse.start(await surface.resolvePoint(ON_BUTTON));
+  await page.clock.runFor(1000);
+  await mouse.end();
+
+  await surface.expectScreen("Blue");
+});
+
+testFromProject(
+  "after a reload, one Back leaves Play and no later one reopens it @mouse",
+  async ({ page, play, surface }) => {
+    await play(THREE_STEPS);
+    await walkToThird(surface);
+    await page.reload();
+    await surface.expectScreen("First");
+
+    await page.goBack();
+    await expect(page).toHaveURL(PROJECT_URL);
+    await expect(surface.locator).toBeHidden();
+    await page.goBack();
+
+    await expect(page).toHaveURL("about:blank");
+  },
+);

@@ -1,3 +1,5 @@
+import { DEFAULT_TRANSITION_MS } from "./transitions";
+
 const MEGABYTE = 1024 * 1024;
 
 export const LIMITS = {
@@ -10,7 +12,7 @@ export const LIMITS = {
   imagePixels: 64_000_000,
   /** Enough for `imageBytes` at 300 kbit/s. */
   uploadTimeoutMs: 600_000,
-  transitionMs: { min: 100, max: 1000, default: 300 },
+  transitionMs: { min: 100, max: 1000, default: DEFAULT_TRANSITION_MS },
   timerMs: { min: 500, max: 30_000, loadingDefault: 1500 },
   folderDepth: 20,
   restoreDays: 30,

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { hotspotSchema, rectSchema } from "./entities/hotspot";
 import { screenImageSchema, screenSchema } from "./entities/screen";
 import { idSchema } from "./fields";
+import { OVERLAY_KINDS, TRIGGERS } from "./interactions";
 import { VIEWPORT_KINDS } from "./viewports";
 
 const prototypeHotspotSchema = hotspotSchema
@@ -9,10 +10,17 @@ const prototypeHotspotSchema = hotspotSchema
   .extend({
     ...rectSchema.shape,
     isShared: z.boolean(),
+    trigger: z.enum(TRIGGERS).optional(),
+    overlayKind: z.enum(OVERLAY_KINDS).optional(),
+    overlayOffset: z.object({ x: z.number(), y: z.number() }).optional(),
+    keepInView: z.boolean().optional(),
     target: z.discriminatedUnion("type", [
       z.object({ type: z.literal("screen"), screenId: idSchema }),
       z.object({ type: z.literal("back") }),
       z.object({ type: z.literal("url"), url: z.string() }),
+      z.object({ type: z.literal("toggle"), controlId: idSchema, screenId: idSchema }),
+      z.object({ type: z.literal("input"), controlId: idSchema, screenId: idSchema.nullable() }),
+      z.object({ type: z.literal("none") }),
     ]),
   });
 

@@ -3,8 +3,18 @@ import { mediaKeySchema } from "./entities/screen";
 import { idSchema, timestampSchema } from "./fields";
 import { LEVEL_INTERVAL_MS, SESSION_LIMITS } from "./session-limits";
 
-export const SESSION_EVENT_TYPES = ["tap", "navigate", "scroll"] as const;
-export const NAVIGATION_CAUSES = ["hotspot", "back", "timer", "restart"] as const;
+/** `input` says that typing began in a text field. No event holds the text or its length. */
+export const SESSION_EVENT_TYPES = ["tap", "navigate", "scroll", "swipe", "input"] as const;
+/** `dismiss` closes the toast or hovered overlay that the event's hotspot opened. */
+export const NAVIGATION_CAUSES = [
+  "hotspot",
+  "back",
+  "forward",
+  "timer",
+  "restart",
+  "hover",
+  "dismiss",
+] as const;
 export const END_REASONS = ["finished", "gave-up", "left"] as const;
 export const GOAL_ROUTES = ["direct", "indirect"] as const;
 
@@ -36,7 +46,7 @@ export const sessionEventSchema = z.object({
   /** Fractions of the whole image. For `scroll`, `y` is the scroll offset. */
   x: fractionSchema.nullable().default(null),
   y: fractionSchema.nullable().default(null),
-  /** The hotspot that a tap hit, or that a navigation followed. */
+  /** The hotspot that a tap, swipe or input acted on, or that a navigation followed. */
   hotspotId: idSchema.nullable().default(null),
   /** True for a tap that did nothing. A tap that dismisses an overlay is no miss. */
   isMiss: z.boolean(),

@@ -8,3 +8,5 @@ export const TRANSITIONS = [
 ] as const;
 
 export type Transition = (typeof TRANSITIONS)[number];
+
+export const DEFAULT_TRANSITION_MS = 300;

@@ -1,9 +1,12 @@
+import type { Trigger } from "@taptrail/protocol/interactions";
 import type { ScreenRegion } from "../geometry/anchor";
 import { clamp, containsPoint, type Point } from "../geometry/rect";
 import type { HotspotBox, ScreenLayout } from "./layout";
-import type { PrototypeHotspot } from "./prototype";
+import { isScreenSwipe, type PrototypeHotspot } from "./prototype";
 
-interface Hit {
+const TAP_TRIGGERS: Trigger[] = ["tap", "hover"];
+
+export interface Hit {
   hotspot: PrototypeHotspot | null;
   /** Fractions of the whole image, clamped to it. */
   imagePoint: Point;
@@ -21,42 +24,71 @@ function getRegionAt(layout: ScreenLayout, y: number, totalHeight: number): Scre
   return y > totalHeight - layout.footerHeight ? "footer" : "body";
 }
 
-function comparePriority({ hotspot: first }: HotspotBox, { hotspot: second }: HotspotBox): number {
+function getFloatingOffset(layout: ScreenLayout, { hotspot, rect }: HotspotBox): number {
+  return hotspot.y * layout.imageHeight - rect.y;
+}
+
+/** A hover hotspot counts double, so that a tap on a button with a tooltip presses the button. */
+function getWeightedArea({ w, h, trigger }: PrototypeHotspot): number {
+  return w * h * (trigger === "hover" ? 2 : 1);
+}
+
+function comparePriority(first: HotspotBox, second: HotspotBox): number {
   return (
-    Number(first.isShared) - Number(second.isShared) || first.w * first.h - second.w * second.h
+    Number(second.region === "floating") - Number(first.region === "floating") ||
+    Number(first.hotspot.isShared) - Number(second.hotspot.isShared) ||
+    getWeightedArea(first.hotspot) - getWeightedArea(second.hotspot)
   );
 }
 
-/** Finds what lies under `point`, which is in viewport points. */
-export function hitTest(layout: ScreenLayout, scrollOffset: number, point: Point): Hit {
+/** Finds the hotspot with one of `triggers` under `point`, which is in viewport points. */
+export function hitTest(
+  layout: ScreenLayout,
+  scrollOffset: number,
+  point: Point,
+  triggers: Trigger[] = TAP_TRIGGERS,
+): Hit {
+  const x = point.x - layout.frameLeft;
   const y = point.y - layout.frameTop;
   const pointRegion = getRegionAt(layout, y, layout.frameHeight);
-  const isHit = ({ region, rect }: HotspotBox): boolean =>
-    region === "body"
-      ? pointRegion === "body" && containsPoint(rect, { x: point.x, y: y + scrollOffset })
-      : containsPoint(rect, { x: point.x, y });
+
+  function isHit({ hotspot, region, rect }: HotspotBox): boolean {
+    if (!triggers.includes(hotspot.trigger ?? "tap")) return false;
+    if (isScreenSwipe(hotspot)) return true;
+    if (region !== "body") return containsPoint(rect, { x, y });
+    return pointRegion === "body" && containsPoint(rect, { x, y: y + scrollOffset });
+  }
+
   const [box] = layout.boxes.filter(isHit).sort(comparePriority);
-  const imageY = y + getRegionOffset(layout, box?.region ?? pointRegion, scrollOffset);
+  const offset =
+    box?.region === "floating"
+      ? getFloatingOffset(layout, box)
+      : getRegionOffset(layout, box?.region ?? pointRegion, scrollOffset);
   return {
-    hotspot: box?.hotspot ?? null,
+    hotspot: box && box.hotspot.target.type !== "none" ? box.hotspot : null,
     imagePoint: {
-      x: clamp(point.x / layout.width, 0, 1),
-      y: clamp(imageY / layout.imageHeight, 0, 1),
+      x: clamp(x / layout.width, 0, 1),
+      y: clamp((y + offset) / layout.imageHeight, 0, 1),
     },
-    isInsideFrame: y >= 0 && y <= layout.frameHeight,
+    isInsideFrame: containsPoint({ x: 0, y: 0, w: layout.width, h: layout.frameHeight }, { x, y }),
   };
 }
 
-/** The inverse of `hitTest`: where `imagePoint` appears in the viewport. */
+/** The inverse of `hitTest`: where `imagePoint`, on the hotspot `hotspotId`, is in the viewport. */
 export function projectImagePoint(
   layout: ScreenLayout,
   scrollOffset: number,
   imagePoint: Point,
+  hotspotId: string | null = null,
 ): Point {
   const imageY = imagePoint.y * layout.imageHeight;
-  const region = getRegionAt(layout, imageY, layout.imageHeight);
+  const box = layout.boxes.find(({ hotspot }) => hotspot.id === hotspotId);
+  const offset =
+    box?.region === "floating"
+      ? getFloatingOffset(layout, box)
+      : getRegionOffset(layout, getRegionAt(layout, imageY, layout.imageHeight), scrollOffset);
   return {
-    x: imagePoint.x * layout.width,
-    y: layout.frameTop + imageY - getRegionOffset(layout, region, scrollOffset),
+    x: layout.frameLeft + imagePoint.x * layout.width,
+    y: layout.frameTop + imageY - offset,
   };
 }

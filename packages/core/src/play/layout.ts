@@ -1,27 +1,28 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getRectRegion, type ScreenRegion } from "../geometry/anchor";
-import { clamp, type Size } from "../geometry/rect";
+import { clamp, getCenter, type Size } from "../geometry/rect";
 import type { VerticalRange } from "../images/renditions";
 import type { PrototypeHotspot, PrototypeScreen } from "./prototype";
 
 /** Bars that would cover more of the viewport than this scroll with the body. */
 const MAX_BAR_COVERAGE = 0.85;
-
-/** A base screen fills the viewport; an overlay is only as high as its image. */
-export type Alignment = "fill" | "center" | "bottom";
+/** Between the footer and an element that was drawn too low to fit, as a fraction of the width. */
+const FLOATING_MARGIN = 0.04;
 
 export interface HotspotBox {
   hotspot: PrototypeHotspot;
-  region: ScreenRegion;
-  /** Relative to the scrolling content for the body, and to the frame for a bar. */
+  /** A floating box stays in the viewport, above the body and the bars. */
+  region: ScreenRegion | "floating";
+  /** Relative to the scrolling content for the body, and otherwise to the frame. */
   rect: Rect;
 }
 
-/** A screen fitted to the width of a viewport. All lengths are viewport points. */
+/** A screen's image at its displayed size. All lengths are viewport points. */
 export interface ScreenLayout {
   width: number;
   imageHeight: number;
-  /** The frame is the part of the viewport that the screen occupies. */
+  /** The frame is the rectangle that the screen occupies. An overlay's can exceed the viewport. */
+  frameLeft: number;
   frameTop: number;
   frameHeight: number;
   headerHeight: number;
@@ -33,32 +34,54 @@ export interface ScreenLayout {
   boxes: HotspotBox[];
 }
 
+/** Converts `rect` from fractions of an image to points. */
+export function scaleRect({ x, y, w, h }: Rect, width: number, height: number): Rect {
+  return { x: x * width, y: y * height, w: w * width, h: h * height };
+}
+
+/** Fits `screen` to the width of `frame`. `designViewport` is the device that it was drawn for. */
 export function layOutScreen(
   screen: PrototypeScreen,
   viewport: Size,
-  alignment: Alignment = "fill",
+  designViewport: Size = viewport,
+  frame: Rect = { x: 0, y: 0, w: viewport.width, h: viewport.height },
 ): ScreenLayout {
-  const { width } = viewport;
+  const { w: width, h: frameHeight } = frame;
   const scale = width / screen.width;
   const imageHeight = screen.height * scale;
-  const frameHeight =
-    alignment === "fill" ? viewport.height : Math.min(imageHeight, viewport.height);
   const areBarsPinned =
     (screen.headerPx + screen.footerPx) * scale <= viewport.height * MAX_BAR_COVERAGE;
   const bars = areBarsPinned ? screen : { height: screen.height, headerPx: 0, footerPx: 0 };
   const footerHeight = bars.footerPx * scale;
 
+  /** Designers draw a floating element in the first viewport, or at the foot of a long image. */
+  function getFloatingTop(rect: Rect): number {
+    const designHeight = (viewport.width * designViewport.height) / designViewport.width;
+    const centerY = getCenter(rect).y;
+    const lowestTop = frameHeight - footerHeight - rect.h - FLOATING_MARGIN * width;
+    if (centerY < Math.min(designHeight, imageHeight) / 2) return Math.min(rect.y, lowestTop);
+    if (centerY > imageHeight - designHeight / 2) return rect.y + frameHeight - imageHeight;
+    return Math.min(rect.y + frameHeight - designHeight, lowestTop);
+  }
+
   function createBox(hotspot: PrototypeHotspot): HotspotBox {
+    const rect = scaleRect(hotspot, width, imageHeight);
+    if (hotspot.keepInView && Math.abs(imageHeight - frameHeight) >= 1)
+      return {
+        hotspot,
+        region: "floating",
+        rect: { ...rect, y: Math.max(getFloatingTop(rect), 0) },
+      };
     const region = getRectRegion(hotspot, bars);
-    const y = hotspot.y * imageHeight + (region === "footer" ? frameHeight - imageHeight : 0);
-    const rect = { x: hotspot.x * width, y, w: hotspot.w * width, h: hotspot.h * imageHeight };
-    return { hotspot, region, rect };
+    const y = rect.y + (region === "footer" ? frameHeight - imageHeight : 0);
+    return { hotspot, region, rect: { ...rect, y } };
   }
 
   return {
     width,
     imageHeight,
-    frameTop: (viewport.height - frameHeight) * (alignment === "center" ? 0.5 : 1),
+    frameLeft: frame.x,
+    frameTop: frame.y,
     frameHeight,
     headerHeight: bars.headerPx * scale,
     footerHeight,
@@ -68,6 +91,16 @@ export function layOutScreen(
       .sort((first, second) => first.y - second.y || first.x - second.x)
       .map(createBox),
   };
+}
+
+/** Where `box` appears in the viewport. */
+export function projectBox(
+  layout: ScreenLayout,
+  scrollOffset: number,
+  { rect, region }: HotspotBox,
+): Rect {
+  const y = layout.frameTop + rect.y - (region === "body" ? scrollOffset : 0);
+  return { ...rect, x: layout.frameLeft + rect.x, y };
 }
 
 /** Converts `scrollY`, a fraction of the image's height, to a reachable offset in points. */

@@ -224,7 +224,7 @@ test("after any run of actions, one base screen is on show and every layer is di
         const shownBases = engine
           .getScene()
           .layers.filter(
-            ({ alignment, pose }) => alignment === "fill" && pose.x === 0 && pose.opacity === 1,
+            ({ overlay, pose }) => overlay === null && pose.x === 0 && pose.opacity === 1,
           );
         expect(shownBases).not.toEqual([]);
         expect(listLayerKeys(engine)).toEqual([...new Set(listLayerKeys(engine))]);

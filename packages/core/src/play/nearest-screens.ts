@@ -1,12 +1,10 @@
-import type { PlayHistory } from "./history";
-import { findScreen, type Prototype, type PrototypeScreen } from "./prototype";
+import { omitModeless, type PlayHistory } from "./history";
+import { findScreen, getTargetScreenId, type Prototype, type PrototypeScreen } from "./prototype";
 
 const PRELOAD_SCREEN_COUNT = 10;
 
 export function listTargetIds({ timer, hotspots }: PrototypeScreen): string[] {
-  const targetIds = hotspots.flatMap(({ target }) =>
-    target.type === "screen" ? target.screenId : [],
-  );
+  const targetIds = hotspots.flatMap((hotspot) => getTargetScreenId(hotspot) ?? []);
   return timer ? [timer.targetId, ...targetIds] : targetIds;
 }
 
@@ -31,9 +29,10 @@ export function listScreensToPreload(
   prototype: Prototype,
   history: PlayHistory,
 ): PrototypeScreen[] {
-  const current = findScreen(prototype, history.at(-1)?.screenId);
+  const visits = omitModeless(history);
+  const current = findScreen(prototype, visits.at(-1)?.screenId);
   if (!current) return [];
-  const previous = findScreen(prototype, history.at(-2)?.screenId) ?? current;
+  const previous = findScreen(prototype, visits.at(-2)?.screenId) ?? current;
   const nearest = listNearestScreens(prototype, current, PRELOAD_SCREEN_COUNT);
   return [...new Set([current, previous, ...nearest])].filter(
     ({ placeholder }) => placeholder !== null,

@@ -1,44 +1,36 @@
-import { clamp, type Point, type Size } from "../geometry/rect";
-import { getThumbnailCoverage } from "../images/renditions";
-import type { Alignment, ScreenLayout } from "./layout";
-import type { PrototypeScreen } from "./prototype";
+import type { Rect } from "@taptrail/protocol/entities/hotspot";
+import type { Size } from "../geometry/rect";
+import { listTilesInRange, type Tile } from "../images/renditions";
 
-const CHANNEL_COUNT = 4;
-/** A scrim that a designer draws around a dialog is more transparent than this. */
-const MIN_SOLID_ALPHA = 200;
-const DEFAULT_FILL_COLOR = "#ffffff";
+export const CHANNEL_COUNT = 4;
 
-/** A screen's decoded placeholder, as unpremultiplied RGBA bytes. */
+/** Unpremultiplied RGBA bytes, row by row. */
 export interface Pixels extends Size {
   data: Uint8Array | Uint8ClampedArray;
 }
 
-/** True for an overlay, which may be transparent, and for a screen that leaves a gap to fill. */
-export function needsPixels(layout: ScreenLayout, alignment: Alignment): boolean {
-  return alignment !== "fill" || layout.imageHeight < layout.frameHeight - 1;
+/** A part of a screen's image, to be read at `width` by `height` pixels. */
+export interface PixelRegion extends Size {
+  /** Fractions of the image. */
+  rect: Rect;
 }
 
-/** A point below the placeholder's coverage reads its last row. */
-function readPixel({ width, height, data }: Pixels, screen: Size, imagePoint: Point): number[] {
-  const column = clamp(Math.floor(imagePoint.x * width), 0, width - 1);
-  const row = clamp(
-    Math.floor((imagePoint.y / getThumbnailCoverage(screen)) * height),
-    0,
-    height - 1,
-  );
-  const offset = (row * width + column) * CHANNEL_COUNT;
-  return [...data.subarray(offset, offset + CHANNEL_COUNT)];
+/** An image and the rectangle that it covers in a bitmap. */
+export interface PlacedImage extends Rect {
+  uri: string;
 }
 
-export function isTransparentAt(pixels: Pixels, screen: Size, imagePoint: Point): boolean {
-  const alpha = readPixel(pixels, screen, imagePoint).at(-1) ?? 0;
-  return alpha < MIN_SOLID_ALPHA;
-}
-
-/** The colour in which the body ends. It fills the viewport below a screen that is too short. */
-export function getFillColor(pixels: Pixels | null, screen: PrototypeScreen): string {
-  if (!pixels) return DEFAULT_FILL_COLOR;
-  const point = { x: 0, y: 1 - screen.footerPx / screen.height - 2 / pixels.height };
-  if (isTransparentAt(pixels, screen, point)) return DEFAULT_FILL_COLOR;
-  return `rgb(${readPixel(pixels, screen, point).slice(0, 3).join(", ")})`;
+/** The tiles that `region` touches, each with the rectangle that it covers in the region's bitmap. */
+export function placeTiles(
+  image: Size,
+  { rect, width, height }: PixelRegion,
+  tiles: Tile[] = listTilesInRange(image, rect),
+): (Tile & Rect)[] {
+  return tiles.map(({ name, y, h }) => ({
+    name,
+    x: (-rect.x * width) / rect.w,
+    y: ((y - rect.y) * height) / rect.h,
+    w: width / rect.w,
+    h: (h * height) / rect.h,
+  }));
 }

@@ -1,13 +1,20 @@
 import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen, ScreenImage } from "@taptrail/protocol/entities/screen";
+import { isSwipeTrigger, type OverlayKind, type Trigger } from "@taptrail/protocol/interactions";
 import type { Transition } from "@taptrail/protocol/transitions";
 import { isUnlinked, type ProjectView } from "../documents/project-view";
+import type { Point } from "../geometry/rect";
 import { resolveViewport, type Viewport } from "./viewport";
 
 type HotspotTarget =
   | { type: "screen"; screenId: string }
   | { type: "back" }
-  | { type: "url"; url: string };
+  | { type: "url"; url: string }
+  /** The rows of a shared hotspot have one `controlId`, and so one state. */
+  | { type: "toggle"; controlId: string; screenId: string }
+  | { type: "input"; controlId: string; screenId: string | null }
+  /** An unlinked hotspot that keeps its element in view. */
+  | { type: "none" };
 
 export interface PrototypeHotspot extends Rect {
   id: string;
@@ -17,6 +24,11 @@ export interface PrototypeHotspot extends Rect {
   keepScroll: boolean;
   isOverlay: boolean;
   isShared: boolean;
+  /** This and the following fields are omitted when they have their default value. */
+  trigger?: Trigger;
+  overlayKind?: OverlayKind;
+  overlayOffset?: Point;
+  keepInView?: boolean;
 }
 
 export interface PrototypeScreen extends ScreenImage {
@@ -27,7 +39,7 @@ export interface PrototypeScreen extends ScreenImage {
   footerPx: number;
   timer: { durationMs: number; targetId: string } | null;
   isLoading: boolean;
-  /** Unlinked hotspots are left out. */
+  /** Hotspots that have no effect are left out. */
   hotspots: PrototypeHotspot[];
 }
 
@@ -40,16 +52,45 @@ export interface Prototype {
   screens: PrototypeScreen[];
 }
 
-function serializeTarget({ targetId, url }: Hotspot): HotspotTarget {
-  if (targetId !== null) return { type: "screen", screenId: targetId };
-  return url === null ? { type: "back" } : { type: "url", url };
+function serializeTarget(hotspot: Hotspot, isLinked: boolean): HotspotTarget {
+  const { targetType, url } = hotspot;
+  const screenId = isLinked ? hotspot.targetId : null;
+  const controlId = hotspot.sharedId ?? hotspot.id;
+  if (targetType === "input") return { type: "input", controlId, screenId };
+  if (targetType === "back") return { type: "back" };
+  if (url !== null) return { type: "url", url };
+  if (screenId === null) return { type: "none" };
+  return targetType === "toggle"
+    ? { type: "toggle", controlId, screenId }
+    : { type: "screen", screenId };
 }
 
-function serializeHotspot(hotspot: Hotspot): PrototypeHotspot {
+function serializeHotspot(hotspot: Hotspot, isLinked: boolean): PrototypeHotspot {
   const { id, x, y, w, h, transition, durationMs, keepScroll, isOverlay } = hotspot;
-  const target = serializeTarget(hotspot);
+  const { trigger, overlayKind, overlayOffsetX, overlayOffsetY, keepInView } = hotspot;
+  const target = serializeTarget(hotspot, isLinked);
   const isShared = hotspot.sharedId !== null;
-  return { id, x, y, w, h, target, transition, durationMs, keepScroll, isOverlay, isShared };
+  const hasOffset = overlayOffsetX !== 0 || overlayOffsetY !== 0;
+  const fields = {
+    id,
+    x,
+    y,
+    w,
+    h,
+    target,
+    transition,
+    durationMs,
+    keepScroll,
+    isOverlay,
+    isShared,
+  };
+  return {
+    ...fields,
+    ...(trigger !== "tap" && target.type !== "input" && { trigger }),
+    ...(isOverlay && overlayKind !== "full" && { overlayKind }),
+    ...(isOverlay && hasOffset && { overlayOffset: { x: overlayOffsetX, y: overlayOffsetY } }),
+    ...(keepInView && { keepInView }),
+  };
 }
 
 function serializeScreen(
@@ -72,8 +113,8 @@ function serializeScreen(
     timer: hasTimer ? { durationMs: timerMs, targetId: timerTargetId } : null,
     isLoading: screen.isLoading,
     hotspots: (hotspotsByScreenId.get(screen.id) ?? [])
-      .filter((hotspot) => !isUnlinked(hotspot, screensById))
-      .map(serializeHotspot),
+      .map((hotspot) => serializeHotspot(hotspot, !isUnlinked(hotspot, screensById)))
+      .filter(({ target, keepInView }) => target.type !== "none" || keepInView),
   };
 }
 
@@ -89,7 +130,7 @@ export function createPrototype(view: ProjectView): Prototype {
   };
 }
 
-/** For testers, to whom a name would give the way away. */
+/** For testers, to whom screen names would reveal the path to the goal. */
 export function omitNames(prototype: Prototype): Prototype {
   const screens = prototype.screens.map((screen) => ({ ...screen, name: "", sectionName: null }));
   return { ...prototype, name: "", screens };
@@ -100,4 +141,28 @@ export function findScreen(
   screenId: string | null | undefined,
 ): PrototypeScreen | undefined {
   return prototype.screens.find((screen) => screen.id === screenId);
+}
+
+/** The screen that `hotspot` opens, or from which it takes its other state. */
+export function getTargetScreenId({ target }: PrototypeHotspot): string | null {
+  return "screenId" in target ? target.screenId : null;
+}
+
+/** True for a hotspot that changes how its part of the image is drawn. */
+export function isControl({ target, keepInView }: PrototypeHotspot): boolean {
+  return target.type === "toggle" || target.type === "input" || keepInView === true;
+}
+
+/** True for a swipe that starts anywhere on its screen, the fixed bars included. */
+export function isScreenSwipe({
+  trigger,
+  w,
+  h,
+}: Pick<PrototypeHotspot, "trigger" | "w" | "h">): boolean {
+  return isSwipeTrigger(trigger) && w === 1 && h === 1;
+}
+
+/** True for a hotspot that the basic engine cannot play. */
+export function needsExtension(hotspot: PrototypeHotspot): boolean {
+  return hotspot.isOverlay || hotspot.trigger !== undefined || isControl(hotspot);
 }

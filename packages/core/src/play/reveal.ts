@@ -1,5 +1,6 @@
 import { MARK_COLORS } from "../brand/mark-colors";
-import type { ScreenLayout } from "./layout";
+import type { Point } from "../geometry/rect";
+import type { HotspotBox, ScreenLayout } from "./layout";
 
 const { hotspot: MARK_COLOR, halo: HALO_COLOR } = MARK_COLORS;
 
@@ -20,6 +21,15 @@ export const REVEAL = {
   rippleStartScale: 0.25,
 } as const;
 
+/** A swipe's mark holds this arrow, on a disc. The path points left in a 24-unit box. */
+export const SWIPE_ARROW = {
+  size: 44,
+  path: "M17 12H7m4.5-4.5L7 12l4.5 4.5",
+  color: HALO_COLOR,
+  discColor: MARK_COLOR,
+  discOutline: `0 0 0 2px ${HALO_COLOR}`,
+};
+
 export type Edge = "top" | "bottom";
 
 /** The edges of the body beyond which hotspots are scrolled out of view. */
@@ -33,6 +43,25 @@ export function listGlowingEdges(layout: ScreenLayout, scrollOffset: number): Ed
   if (scrollOffset <= layout.maxScrollOffset - 1 && rects.some(({ y }) => y > visibleBottom))
     edges.push("bottom");
   return edges;
+}
+
+/**
+ * The corner of a swipe's arrow, relative to its hotspot: at the edge where the finger starts, in
+ * the middle of the part that is in view.
+ */
+export function getArrowPosition(
+  layout: ScreenLayout,
+  scrollOffset: number,
+  { hotspot, region, rect }: HotspotBox,
+): Point {
+  const { size } = SWIPE_ARROW;
+  const margin = Math.min(size / 3, (rect.w - size) / 2);
+  const frameTop = (region === "body" ? scrollOffset : 0) - rect.y;
+  const centerY = (Math.max(frameTop, 0) + Math.min(frameTop + layout.frameHeight, rect.h)) / 2;
+  return {
+    x: hotspot.trigger === "swipe-left" ? rect.w - size - margin : margin,
+    y: centerY - size / 2,
+  };
 }
 
 /** A box shadow for an element that covers the body, between the bars. */

@@ -24,7 +24,6 @@ export function createEventRecorder(
 ): EventRecorder {
   let heldScroll: RecordedEvent | null = null;
   let scrollTimer: ReturnType<typeof setTimeout> | undefined;
-  let lastHotspotId: string | null = null;
 
   function flushScroll(): void {
     const event = heldScroll;
@@ -34,7 +33,7 @@ export function createEventRecorder(
   }
 
   function handlePlayEvent(event: PlayEvent): void {
-    if (event.type !== "tap" && event.type !== "scroll" && event.type !== "navigate") return;
+    if (!("screenId" in event)) return;
     const { type, screenId } = event;
     const fields = { ...EMPTY_FIELDS, type, screenId, t: getSessionTime() };
     if (event.type === "scroll") {
@@ -43,14 +42,24 @@ export function createEventRecorder(
       return;
     }
     flushScroll();
-    if (event.type === "tap") {
-      const { x, y, hotspotId, isMiss } = event;
-      lastHotspotId = hotspotId ?? lastHotspotId;
-      recordEvent({ ...fields, x: roundFraction(x), y: roundFraction(y), hotspotId, isMiss });
-    } else if (event.cause !== "start") {
+    const hotspotId = event.hotspotId ?? null;
+    if (event.type === "tap" || event.type === "swipe") {
+      const isMiss = event.type === "tap" && event.isMiss;
+      recordEvent({
+        ...fields,
+        x: roundFraction(event.x),
+        y: roundFraction(event.y),
+        hotspotId,
+        isMiss,
+      });
+    } else if (event.type === "input") recordEvent({ ...fields, hotspotId });
+    else if (event.cause !== "start") {
       // Restart is the only jump that a tester can make.
-      const cause = event.cause === "jump" ? "restart" : event.cause;
-      recordEvent({ ...fields, cause, hotspotId: cause === "hotspot" ? lastHotspotId : null });
+      recordEvent({
+        ...fields,
+        cause: event.cause === "jump" ? "restart" : event.cause,
+        hotspotId,
+      });
     }
   }
 

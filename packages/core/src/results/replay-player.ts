@@ -1,5 +1,6 @@
 import type { AudioTrack, SessionEvent } from "@taptrail/protocol/sessions";
 import { clamp } from "../geometry/rect";
+import { INITIAL_CONTROL_VALUES } from "../play/controls";
 import { createPlayEngine, type PlayEngine } from "../play/engine";
 import { createHistory } from "../play/history";
 import type { Prototype } from "../play/prototype";
@@ -78,7 +79,9 @@ export function createReplayPlayer(source: ReplaySource): ReplayPlayer {
   function seek(requestedT: number): void {
     const t = clamp(requestedT, 0, durationMs);
     nextStepIndex = steps.filter((step) => step.event.t <= t).length;
-    engine.showHistory(steps[nextStepIndex - 1]?.history ?? createHistory(prototype));
+    const step = steps[nextStepIndex - 1];
+    engine.setControlValues(step?.controlValues ?? INITIAL_CONTROL_VALUES);
+    engine.showHistory(step?.history ?? createHistory(prototype));
     resetAudio();
     updateState({ t });
   }
@@ -95,10 +98,12 @@ export function createReplayPlayer(source: ReplaySource): ReplayPlayer {
 
   function showStepsUntil(t: number): void {
     for (let step = steps[nextStepIndex]; step && step.event.t <= t; step = steps[nextStepIndex]) {
-      const { type, x, y, isMiss } = step.event;
+      const { type, screenId, hotspotId, x, y, isMiss } = step.event;
+      engine.setControlValues(step.controlValues);
       if (type === "navigate") engine.showHistory(step.history, step.motion);
       else if (type === "scroll") engine.scrollTo(y ?? 0);
-      else engine.showTap({ x: x ?? 0, y: y ?? 0 }, isMiss);
+      else if (type === "tap")
+        engine.showTap({ screenId, hotspotId, x: x ?? 0, y: y ?? 0 }, isMiss);
       nextStepIndex += 1;
     }
   }

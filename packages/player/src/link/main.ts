@@ -4,7 +4,6 @@ import type { ErrorCode } from "@taptrail/protocol/errors";
 import { Link2Off, SearchX } from "lucide";
 import { readPageData, showMessagePage } from "../ui/page";
 import { showViewer } from "../viewer/viewer";
-import { showPasswordPage } from "./password-page";
 import { watchPrototype } from "./watch-prototype";
 import "../ui/fonts.css";
 
@@ -49,7 +48,9 @@ switch (page.status) {
     void playPrototype(page.prototype);
     break;
   case "locked":
-    showPasswordPage(linkPath, page.retryAfter);
+    void import("./password-page.lazy").then(({ showPasswordPage }) =>
+      showPasswordPage(linkPath, page.retryAfter),
+    );
     break;
   case "revoked":
     showRevokedPage();

@@ -1,5 +1,6 @@
 import type { Point } from "@taptrail/core/geometry/rect";
 import type { ScreenLayout } from "@taptrail/core/play/layout";
+import { isScreenSwipe, type PrototypeHotspot } from "@taptrail/core/play/prototype";
 import { getGlowShadow, REVEAL, type Edge } from "@taptrail/core/play/reveal";
 import { createElement } from "../ui/dom";
 
@@ -11,18 +12,24 @@ function playEffect(
   name: string,
   style: Partial<CSSStyleDeclaration>,
   keyframes: PropertyIndexedKeyframes,
-): void {
+): HTMLElement {
   parent.querySelector(`:scope > [data-testid="${name}"]`)?.remove();
   const element = parent.appendChild(
     createElement("div", { class: "effect", "data-testid": name }),
   );
   Object.assign(element.style, style);
   element.animate(keyframes, REVEAL.durationMs).addEventListener("finish", () => element.remove());
+  return element;
 }
 
-export function flashHotspot(button: HTMLElement): void {
-  const style = { ...MARK_STYLE, inset: "0", borderRadius: `${REVEAL.markRadius}px` };
-  playEffect(button, "hotspot-flash", style, FLASH_KEYFRAMES);
+/** Returns the element that flashes. */
+export function flashHotspot(element: HTMLElement, hotspot: PrototypeHotspot): HTMLElement {
+  const style = {
+    ...(!isScreenSwipe(hotspot) && MARK_STYLE),
+    inset: "0",
+    borderRadius: `${REVEAL.markRadius}px`,
+  };
+  return playEffect(element, "hotspot-flash", style, FLASH_KEYFRAMES);
 }
 
 export function flashEdge(frame: HTMLElement, layout: ScreenLayout, edge: Edge): void {

@@ -1,46 +1,55 @@
 import { isKeyboardClick } from "@taptrail/core/play/browser/pointer";
-import type { PlayEngine } from "@taptrail/core/play/engine";
-import { getHotspotLabel } from "@taptrail/core/play/labels";
+import type { ExtensibleEngine } from "@taptrail/core/play/engine";
+import { getHotspotLabel, getHotspotRole } from "@taptrail/core/play/labels";
 import type { HotspotBox } from "@taptrail/core/play/layout";
+import { isSwipeTrigger } from "@taptrail/protocol/interactions";
 import { createElement } from "../ui/dom";
-import { flashHotspot } from "./effects";
+import { formatRectStyle } from "./picture";
 
 interface HotspotButtons {
   update(boxes: HotspotBox[]): void;
-  flash(): void;
+  findElement(hotspotId: string): HTMLElement | undefined;
 }
 
 /** Buttons for keyboards and screen readers. A pointer's click goes on to the stage's hit test. */
 export function createHotspotButtons(
-  engine: PlayEngine,
+  engine: ExtensibleEngine,
   frame: HTMLElement,
   scrollContent: HTMLElement,
 ): HotspotButtons {
-  const buttonsById = new Map<string, HTMLButtonElement>();
+  const elementsById = new Map<string, HTMLElement>();
 
-  function updateButton({ hotspot, region, rect }: HotspotBox, index: number): void {
-    const button = buttonsById.get(hotspot.id) ?? createElement("button", { class: "hotspot" });
-    buttonsById.set(hotspot.id, button);
-    button.setAttribute("aria-label", getHotspotLabel(engine.getPrototype(), hotspot, index));
-    button.style.cssText = `left:${rect.x}px;top:${rect.y}px;width:${rect.w}px;height:${rect.h}px`;
-    button.onclick = (event) => {
-      if (isKeyboardClick(event)) engine.handleHotspotPress(hotspot);
-    };
+  function updateElement({ hotspot, region, rect }: HotspotBox, index: number): void {
+    const role = getHotspotRole(hotspot);
+    const element =
+      elementsById.get(hotspot.id) ?? createElement(role ? "button" : "div", { class: "hotspot" });
+    elementsById.set(hotspot.id, element);
+    element.style.cssText = formatRectStyle(rect);
+    // Swipes lie beneath the text fields, so that a click reaches those.
+    element.classList.toggle("swipe", isSwipeTrigger(hotspot.trigger));
+    if (role) {
+      element.setAttribute("role", role);
+      element.setAttribute("aria-label", getHotspotLabel(engine.getPrototype(), hotspot, index));
+      element.onclick = (event) => {
+        if (isKeyboardClick(event)) engine.handleHotspotPress(hotspot);
+      };
+    }
     const parent = region === "body" ? scrollContent : frame;
     // The header's buttons precede the body in the tab order.
     const nextSibling = region === "header" ? scrollContent.parentElement : null;
-    if (button.parentElement !== parent) parent.insertBefore(button, nextSibling);
+    if (element.parentElement !== parent) parent.insertBefore(element, nextSibling);
   }
 
   return {
+    findElement: (hotspotId) => elementsById.get(hotspotId),
     update(boxes) {
-      for (const [id, button] of buttonsById) {
-        if (boxes.some((box) => box.hotspot.id === id)) continue;
-        button.remove();
-        buttonsById.delete(id);
+      for (const [id, element] of elementsById) {
+        const box = boxes.find(({ hotspot }) => hotspot.id === id);
+        if (box && getHotspotRole(box.hotspot) === element.getAttribute("role")) continue;
+        element.remove();
+        elementsById.delete(id);
       }
-      boxes.forEach(updateButton);
+      boxes.forEach(updateElement);
     },
-    flash: () => buttonsById.forEach((button) => flashHotspot(button)),
   };
 }

@@ -1,6 +1,6 @@
 import type { Size } from "@taptrail/core/geometry/rect";
-import type { PlayEngine } from "@taptrail/core/play/engine";
-import { BACKDROP_COLOR, type Layer } from "@taptrail/core/play/scene";
+import type { ExtensibleEngine } from "@taptrail/core/play/engine";
+import { BACKDROP_COLOR, isModelessLayer, type Layer } from "@taptrail/core/play/scene";
 import { TRANSITION_EASING, type Pose } from "@taptrail/core/play/transitions";
 import { createElement } from "../ui/dom";
 import type { GetImageUrl } from "./picture";
@@ -15,11 +15,13 @@ interface MountedLayer {
 export interface LayerStack {
   /** Brings the DOM in line with the engine's scene. */
   render(viewport: Size): void;
-  findScreenView(layerKey: string | null): ScreenView | undefined;
+  applyPoses(layers: Layer[]): void;
+  findScreenView(layerKey: string): ScreenView | undefined;
+  listScreenViews(): ScreenView[];
 }
 
-function getPoseStyle({ x, y, opacity }: Pose): { translate: string; opacity: number } {
-  return { translate: `${x * 100}% ${y * 100}%`, opacity };
+function getPoseStyle({ x, y, opacity, scale }: Pose): Keyframe {
+  return { translate: `${x * 100}% ${y * 100}%`, opacity, scale };
 }
 
 function applyPose(mounted: MountedLayer, { pose, animation }: Layer): void {
@@ -38,13 +40,13 @@ function applyPose(mounted: MountedLayer, { pose, animation }: Layer): void {
 
 export function createLayerStack(
   stage: HTMLElement,
-  engine: PlayEngine,
+  engine: ExtensibleEngine,
   getImageUrl: GetImageUrl,
 ): LayerStack {
   const mountedLayers = new Map<string, MountedLayer>();
 
   async function reportWhenLoaded(layerKey: string, screenView: ScreenView): Promise<void> {
-    await Promise.all(screenView.loadTiles());
+    await screenView.ready;
     if (mountedLayers.get(layerKey)?.screenView === screenView) engine.markLayerReady(layerKey);
   }
 
@@ -60,7 +62,15 @@ export function createLayerStack(
   }
 
   return {
-    findScreenView: (layerKey) => mountedLayers.get(layerKey ?? "")?.screenView,
+    findScreenView: (layerKey) => mountedLayers.get(layerKey)?.screenView,
+    listScreenViews: () =>
+      [...mountedLayers.values()].flatMap(({ screenView }) => screenView ?? []),
+    applyPoses(layers) {
+      for (const layer of layers) {
+        const mounted = mountedLayers.get(layer.key);
+        if (mounted) applyPose(mounted, layer);
+      }
+    },
     render(viewport) {
       const { layers, activeLayerKey } = engine.getScene();
       for (const [key, { element }] of mountedLayers) {
@@ -74,7 +84,9 @@ export function createLayerStack(
         const mounted = mountedLayers.get(layer.key) ?? mountLayer(layer, viewport);
         // Moving an element would reset its scroll offset, so the order is a z-index.
         mounted.element.style.zIndex = String(index);
-        mounted.element.inert = engine.isPassive || layer.key !== activeLayerKey;
+        mounted.element.inert =
+          engine.isPassive || (layer.key !== activeLayerKey && !isModelessLayer(layer));
+        mounted.element.classList.toggle("modeless", isModelessLayer(layer));
         applyPose(mounted, layer);
       });
     },

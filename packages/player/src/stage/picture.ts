@@ -5,12 +5,30 @@ import {
   type Tile,
   type VerticalRange,
 } from "@taptrail/core/images/renditions";
+import { placeTiles, type PixelRegion, type PlacedImage } from "@taptrail/core/play/pixels";
+import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import type { ScreenImage } from "@taptrail/protocol/entities/screen";
 import { createElement } from "../ui/dom";
 
 const RETRY_DELAY_MS = 2000;
 
 export type GetImageUrl = (imageKey: string, name: RenditionName) => string;
+
+export function formatRectStyle({ x, y, w, h }: Rect): string {
+  return `left:${x}px;top:${y}px;width:${w}px;height:${h}px`;
+}
+
+/** The tiles from which `region` of `image` is drawn. */
+export function placeImages(
+  image: ScreenImage,
+  region: PixelRegion,
+  getImageUrl: GetImageUrl,
+): PlacedImage[] {
+  return placeTiles(image, region).map((tile) => ({
+    ...tile,
+    uri: getImageUrl(image.imageKey, tile.name),
+  }));
+}
 
 /** A screen's whole image, of which only the tiles near one range are mounted. */
 export interface Picture {

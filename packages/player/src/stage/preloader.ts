@@ -1,6 +1,6 @@
 import type { Size } from "@taptrail/core/geometry/rect";
 import { listTilesInRange } from "@taptrail/core/images/renditions";
-import type { PlayEngine } from "@taptrail/core/play/engine";
+import type { ExtensibleEngine } from "@taptrail/core/play/engine";
 import { getVisibleRanges, layOutScreen } from "@taptrail/core/play/layout";
 import { listScreensToPreload } from "@taptrail/core/play/nearest-screens";
 import type { PrototypeScreen } from "@taptrail/core/play/prototype";
@@ -12,7 +12,7 @@ import type { GetImageUrl } from "./picture";
  * a tap's own request is never far back in the queue. Holding an element keeps its image in memory.
  */
 export function createPreloader(
-  engine: PlayEngine,
+  engine: ExtensibleEngine,
   getImageUrl: GetImageUrl,
 ): (viewport: Size) => Promise<void> {
   const imagesByUrl = new Map<string, HTMLImageElement>();

@@ -1,35 +1,33 @@
 import type { ScreenRegion } from "@taptrail/core/geometry/anchor";
 import type { Size } from "@taptrail/core/geometry/rect";
-import { decodePixels } from "@taptrail/core/play/browser/decode-pixels";
-import type { PlayEngine } from "@taptrail/core/play/engine";
+import type { ExtensibleEngine } from "@taptrail/core/play/engine";
 import { getScreenLabel } from "@taptrail/core/play/labels";
-import {
-  getScrollOffset,
-  getVisibleRanges,
-  layOutScreen,
-  listRegions,
-} from "@taptrail/core/play/layout";
-import { getFillColor, needsPixels } from "@taptrail/core/play/pixels";
+import { layOutLayer } from "@taptrail/core/play/layer-layout";
+import { getScrollOffset, getVisibleRanges, listRegions } from "@taptrail/core/play/layout";
+import { isControl } from "@taptrail/core/play/prototype";
 import type { Edge } from "@taptrail/core/play/reveal";
 import type { ScreenLayer } from "@taptrail/core/play/scene";
 import { createElement } from "../ui/dom";
-import { flashEdge } from "./effects";
+import { flashEdge, flashHotspot } from "./effects";
+import type { ScreenExtension } from "./extension.lazy";
+import { drawFill } from "./fill";
 import { createHotspotButtons } from "./hotspot-buttons";
-import { createPicture, type GetImageUrl, type Picture } from "./picture";
+import { createPicture, formatRectStyle, type GetImageUrl, type Picture } from "./picture";
 
 /** One screen: a scrolling body between its fixed bars. */
 export interface ScreenView {
   /** Redraws in place, so the scroll offset and the focus survive a live update. */
   update(layer: ScreenLayer, viewport: Size): void;
-  /** Mounts the tiles in view, and returns a promise for each one that has yet to load. */
-  loadTiles(): Promise<void>[];
+  /** Settles when the tiles in view and the controls can be shown, or have failed to load. */
+  ready: Promise<unknown>;
   scrollTo(scrollY: number, isAnimated: boolean): void;
   reveal(glowingEdges: Edge[]): void;
-  focus(): void;
+  renderControlValues(): void;
+  focusTextField(hotspotId: string): void;
 }
 
 interface ScreenViewOptions {
-  engine: PlayEngine;
+  engine: ExtensibleEngine;
   getImageUrl: GetImageUrl;
   layer: ScreenLayer;
   viewport: Size;
@@ -44,6 +42,7 @@ export function mountScreenView(parent: HTMLElement, options: ScreenViewOptions)
   };
   const scrollerAttributes = { class: "screen-body", role: "group", tabindex: "0" };
   const scroller = createElement("div", scrollerAttributes, regionElements.body);
+  const fill = createElement("div", { class: "screen-fill" });
   const frame = createElement(
     "div",
     { class: "screen" },
@@ -54,13 +53,15 @@ export function mountScreenView(parent: HTMLElement, options: ScreenViewOptions)
       "Couldn't load this screen. Retrying…",
     ),
     scroller,
+    fill,
     regionElements.header,
     regionElements.footer,
   );
   const hotspotButtons = createHotspotButtons(engine, frame, regionElements.body);
   const pictures = new Map<ScreenRegion, Picture>();
   let { layer } = options;
-  let layout = layOutScreen(layer.screen, options.viewport, layer.alignment);
+  let layout = layOutLayer(layer, options.viewport);
+  let extension: ScreenExtension | undefined;
   let scrollOffset = 0;
 
   function mountPicture(region: ScreenRegion): Picture {
@@ -85,12 +86,18 @@ export function mountScreenView(parent: HTMLElement, options: ScreenViewOptions)
     for (const picture of previousPictures) picture.element.remove();
   }
 
-  async function updatePixels(): Promise<void> {
-    const { key, screen, alignment } = layer;
-    if (screen.placeholder === null || !needsPixels(layout, alignment)) return;
-    const pixels = await decodePixels(screen.placeholder);
-    if (alignment === "fill") frame.style.background = getFillColor(pixels, screen);
-    else engine.setOverlayPixels(key, pixels);
+  async function updateExtension(): Promise<void> {
+    const isNeeded =
+      layer.overlay ||
+      layer.screen.hotspots.some((hotspot) => hotspot.trigger || isControl(hotspot));
+    if (!extension && !isNeeded) return;
+    const { extendScreen } = await import("./extension.lazy");
+    extension ??= extendScreen(engine, {
+      getImageUrl,
+      scrollContent: regionElements.body,
+      findHotspotElement: hotspotButtons.findElement,
+    });
+    await extension.update(layer, layout);
   }
 
   function setScrollOffset(offset: number): void {
@@ -99,14 +106,14 @@ export function mountScreenView(parent: HTMLElement, options: ScreenViewOptions)
     scroller.scrollTop = offset;
   }
 
-  function update(nextLayer: ScreenLayer, viewport: Size): void {
+  function update(nextLayer: ScreenLayer, viewport: Size): Promise<unknown> {
     const previous = { screen: layer.screen, width: layout.width };
     layer = nextLayer;
-    const { screen, alignment } = layer;
-    layout = layOutScreen(screen, viewport, alignment);
-    frame.style.top = `${layout.frameTop}px`;
-    frame.style.height = `${layout.frameHeight}px`;
-    frame.classList.toggle("base", alignment === "fill");
+    const { screen, overlay } = layer;
+    layout = layOutLayer(layer, viewport);
+    const { frameLeft: x, frameTop: y, width: w, frameHeight: h } = layout;
+    frame.style.cssText = formatRectStyle({ x, y, w, h });
+    frame.classList.toggle("base", !overlay);
     frame.classList.toggle("uploading", screen.placeholder === null);
     regionElements.header.style.height = `${layout.headerHeight}px`;
     regionElements.body.style.height = `${layout.contentHeight}px`;
@@ -119,7 +126,7 @@ export function mountScreenView(parent: HTMLElement, options: ScreenViewOptions)
       screen.imageKey !== previous.screen.imageKey ||
       screen.placeholder !== previous.screen.placeholder;
     if (isNewImage) void replacePictures();
-    void updatePixels();
+    return Promise.allSettled([drawFill(fill, layer, layout, getImageUrl), updateExtension()]);
   }
 
   scroller.addEventListener("scroll", () => {
@@ -128,21 +135,28 @@ export function mountScreenView(parent: HTMLElement, options: ScreenViewOptions)
     loadTiles();
   });
   parent.append(frame);
-  update(layer, options.viewport);
+  const updated = update(layer, options.viewport);
   setScrollOffset(getScrollOffset(layout, layer.initialScrollY));
 
   return {
     update,
-    loadTiles,
+    ready: Promise.all([updated, ...loadTiles()]),
     scrollTo(scrollY, isAnimated) {
       const top = getScrollOffset(layout, scrollY);
       if (isAnimated) scroller.scrollTo({ top, behavior: "smooth" });
       else setScrollOffset(top);
     },
     reveal(glowingEdges) {
-      hotspotButtons.flash();
+      for (const box of layout.boxes) {
+        const element = hotspotButtons.findElement(box.hotspot.id);
+        if (!element || box.hotspot.target.type === "none") continue;
+        const flash = flashHotspot(element, box.hotspot);
+        extension?.drawSwipeArrow(flash, box, layout, scrollOffset);
+      }
       for (const edge of glowingEdges) flashEdge(frame, layout, edge);
     },
-    focus: () => scroller.focus({ preventScroll: true }),
+    renderControlValues: () => extension?.renderControlValues(),
+    focusTextField: (hotspotId) =>
+      hotspotButtons.findElement(hotspotId)?.querySelector("input")?.focus(),
   };
 }

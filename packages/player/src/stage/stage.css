@@ -31,6 +31,18 @@
   display: none;
 }
 
+.modeless,
+.screen-fill {
+  pointer-events: none;
+}
+
+.screen-fill,
+.screen-fill canvas {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+}
+
 .screen-content {
   position: relative;
   overflow: clip;
@@ -55,6 +67,10 @@
   pointer-events: none;
 }
 
+.screen-header .picture {
+  top: 0;
+}
+
 .screen-footer,
 .screen-footer .picture {
   bottom: 0;
@@ -62,13 +78,19 @@
 
 .hotspot {
   position: absolute;
-  z-index: 1;
+  z-index: 2;
   border-radius: 6px;
   cursor: inherit;
+  pointer-events: auto;
 }
 
 .with-hints .hotspot {
   cursor: pointer;
+}
+
+.stage .swipe {
+  z-index: auto;
+  cursor: inherit;
 }
 
 .hotspot:focus-visible {

@@ -1,8 +1,9 @@
 import type { Size } from "@taptrail/core/geometry/rect";
-import { bindFocus } from "@taptrail/core/play/browser/focus";
+import { bindKeyboard } from "@taptrail/core/play/browser/keyboard";
 import { bindPointer } from "@taptrail/core/play/browser/pointer";
-import type { PlayEngine } from "@taptrail/core/play/engine";
+import type { ExtensibleEngine } from "@taptrail/core/play/engine";
 import type { PlayEvent } from "@taptrail/core/play/events";
+import { needsExtension } from "@taptrail/core/play/prototype";
 import { createElement } from "../ui/dom";
 import { showRipple } from "./effects";
 import { createLayerStack } from "./layers";
@@ -21,7 +22,7 @@ export interface Stage {
 /** Draws `engine` so that it fills `container`, which must be positioned. */
 export function mountStage(
   container: HTMLElement,
-  engine: PlayEngine,
+  engine: ExtensibleEngine,
   getImageUrl: GetImageUrl,
 ): Stage {
   const indicator = createElement("div", {
@@ -39,6 +40,13 @@ export function mountStage(
   const preloadScreens = createPreloader(engine, getImageUrl);
   let viewport: Size = engine.getPrototype().viewport;
 
+  function preloadAhead(): void {
+    const isExtended = engine
+      .getPrototype()
+      .screens.some(({ hotspots }) => hotspots.some(needsExtension));
+    void Promise.allSettled([preloadScreens(viewport), isExtended && import("./extension.lazy")]);
+  }
+
   function renderScene(): void {
     const { phase } = engine.getScene();
     layers.render(viewport);
@@ -46,13 +54,19 @@ export function mountStage(
     indicator.hidden = !isLoadingScreen && phase !== "loading";
     indicator.classList.toggle("delayed", !isLoadingScreen);
     element.setAttribute("aria-busy", String(phase !== "idle"));
-    if (phase === "idle") setTimeout(() => preloadScreens(viewport), PRELOAD_DELAY_MS);
+    if (phase === "idle") setTimeout(preloadAhead, PRELOAD_DELAY_MS);
   }
 
   function handleEvent(event: PlayEvent): void {
     switch (event.type) {
       case "scene":
         return renderScene();
+      case "drag":
+        return layers.applyPoses(event.layers);
+      case "controls":
+        return layers.listScreenViews().forEach((view) => view.renderControlValues());
+      case "control-press":
+        return layers.listScreenViews().forEach((view) => view.focusTextField(event.hotspot.id));
       case "ripple":
         return showRipple(element, event.point);
       case "reveal":
@@ -73,7 +87,7 @@ export function mountStage(
   const pauseWhileHidden = (): void => engine.setPaused(document.hidden);
   document.addEventListener("visibilitychange", pauseWhileHidden);
   const unbindPointer = bindPointer(element, engine);
-  const unbindFocus = bindFocus(element, engine);
+  const unbindKeyboard = bindKeyboard(element, engine);
   const unsubscribe = engine.subscribe(handleEvent);
   pauseWhileHidden();
   engine.setReducedMotion(matchMedia("(prefers-reduced-motion: reduce)").matches);
@@ -85,7 +99,7 @@ export function mountStage(
     destroy() {
       unsubscribe();
       unbindPointer();
-      unbindFocus();
+      unbindKeyboard();
       document.removeEventListener("visibilitychange", pauseWhileHidden);
       resizeObserver.disconnect();
       engine.setPaused(true);

@@ -1,5 +1,5 @@
+import { createBasicEngine } from "@taptrail/core/play/basic-engine";
 import { bindHistory } from "@taptrail/core/play/browser/history";
-import { createPlayEngine } from "@taptrail/core/play/engine";
 import type { Prototype } from "@taptrail/core/play/prototype";
 import { Images, LayoutGrid, RotateCcw } from "lucide";
 import { showMessagePage } from "../ui/page";
@@ -7,13 +7,18 @@ import { createDevice } from "../stage/device";
 import type { GetImageUrl } from "../stage/picture";
 import { mountStage } from "../stage/stage";
 import { createBrand, createButton, createElement } from "../ui/dom";
-import { createScreenList } from "./screen-list";
+import type { ScreenList } from "./screen-list.lazy";
 import "./viewer.css";
 
 interface Viewer {
   /** Resolves when the first screen is on show. */
   started: Promise<void>;
   updatePrototype(prototype: Prototype): void;
+}
+
+function isRestartKey({ key, altKey, ctrlKey, metaKey }: KeyboardEvent): boolean {
+  const isTyping = document.activeElement?.matches("input, textarea");
+  return !isTyping && !altKey && !ctrlKey && !metaKey && (key === "r" || key === "R");
 }
 
 /** The page of a share link or an offline ZIP. Returns null for a prototype with no screens. */
@@ -27,15 +32,20 @@ export function showViewer(prototype: Prototype, getImageUrl: GetImageUrl): View
     return null;
   }
 
-  const engine = createPlayEngine(prototype);
+  const engine = createBasicEngine(prototype);
   const device = createDevice(prototype.viewport);
-  const screenList = createScreenList(engine, getImageUrl);
+  let screenList: ScreenList | undefined;
   const title = createElement("h1", { class: "ellipsis" }, prototype.name);
   const listButton = createButton({
     label: "Screens",
     variant: "ghost",
     icon: LayoutGrid,
-    onPress: () => listButton.setAttribute("aria-expanded", String(screenList.toggle())),
+    async onPress() {
+      const { createScreenList } = await import("./screen-list.lazy");
+      screenList ??= createScreenList(engine, getImageUrl);
+      device.element.after(screenList.element);
+      listButton.setAttribute("aria-expanded", String(screenList.toggle()));
+    },
   });
   listButton.setAttribute("aria-expanded", "false");
   const restartButton = createButton({
@@ -53,11 +63,10 @@ export function showViewer(prototype: Prototype, getImageUrl: GetImageUrl): View
     listButton,
   );
 
-  document.body.replaceChildren(
-    createElement("div", { class: "viewer" }, toolbar, device.element, screenList.element),
-  );
+  document.body.replaceChildren(createElement("div", { class: "viewer" }, toolbar, device.element));
   mountStage(device.screen, engine, getImageUrl);
   bindHistory(engine);
+  document.addEventListener("keydown", (event) => isRestartKey(event) && engine.restart());
 
   return {
     started: new Promise((resolve) =>

@@ -12,6 +12,7 @@ import { TapRipple } from "./surface/effects";
 import { LayerView } from "./surface/layer-view";
 import { ScreenView } from "./surface/screen-view";
 import { useGestures } from "./surface/use-gestures";
+import { useKeyboardLift } from "./surface/use-keyboard-lift";
 import { useIsForeground } from "./use-is-foreground";
 import { usePlayEvent } from "./use-play-event";
 
@@ -26,6 +27,7 @@ export interface PlaySurfaceProps {
 export function PlaySurface({ engine, size, onExit }: PlaySurfaceProps): ReactNode {
   const { phase, layers, activeLayerKey } = useSyncExternalStore(engine.subscribe, engine.getScene);
   const gestureProps = useGestures(engine, onExit);
+  const keyboardLift = useKeyboardLift();
   const isForeground = useIsForeground();
   const isMotionReduced = useReducedMotion();
   const isLoadingScreen = engine.getCurrentScreen()?.isLoading === true;
@@ -48,15 +50,13 @@ export function PlaySurface({ engine, size, onExit }: PlaySurfaceProps): ReactNo
       {...gestureProps}
       testID="play-surface"
       aria-busy={phase !== "idle"}
-      style={{ width, height, overflow: "hidden" }}
+      style={{ width, height, top: -keyboardLift, overflow: "hidden" }}
     >
       {layers.map((layer) => {
-        const layerProps = { viewport: size, isActive: layer.key === activeLayerKey };
+        const layerProps = { engine, viewport: size, isActive: layer.key === activeLayerKey };
         return (
           <LayerView key={layer.key} layer={layer} {...layerProps}>
-            {layer.type === "screen" && (
-              <ScreenView engine={engine} layer={layer} {...layerProps} />
-            )}
+            {layer.type === "screen" && <ScreenView layer={layer} {...layerProps} />}
           </LayerView>
         );
       })}

@@ -9,7 +9,7 @@ export function useSystemBack(engine: PlayEngine, leavePage: () => void): () => 
 
   useFocusEffect(
     useCallback(() => {
-      const binding = bindHistory(engine, bindingRef.current?.getDepth() ?? 0);
+      const binding = bindHistory(engine, bindingRef.current?.getDepth());
       bindingRef.current = binding;
       let stampTimeout: ReturnType<typeof setTimeout> | undefined;
       // The router overwrites the current entry's state right after each of its state events.

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { findScreen, type Prototype } from "@taptrail/core/play/prototype";
 import { formatClock } from "@taptrail/core/results/describe";
 import type { ReplayPlayer } from "@taptrail/core/results/replay-player";
+import { findEventHotspot } from "@taptrail/core/results/replay-timeline";
 import type { SessionEvent } from "@taptrail/protocol/sessions";
 import type { LucideIcon } from "lucide-react-native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
@@ -9,7 +10,10 @@ import ArrowRight from "lucide-react-native/icons/arrow-right";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleX from "lucide-react-native/icons/circle-x";
 import Flag from "lucide-react-native/icons/flag";
+import Hand from "lucide-react-native/icons/hand";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import TextCursorInput from "lucide-react-native/icons/text-cursor-input";
+import ToggleRight from "lucide-react-native/icons/toggle-right";
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { Touchable } from "@/ui/controls/touchable";
@@ -28,14 +32,25 @@ interface Moment {
   tone?: Tone;
 }
 
+const SWIPE_LABELS: Record<string, string> = {
+  "swipe-left": "Swiped left",
+  "swipe-right": "Swiped right",
+};
+
 function describeEvent(
   event: SessionEvent,
   prototype: Prototype,
   goalScreenId: string | null,
-): Moment {
-  const { t, screenId, cause } = event;
+): Moment | null {
+  const { t, type, screenId, cause } = event;
   const name = findScreen(prototype, screenId)?.name;
+  const hotspot = findEventHotspot(prototype, event, [screenId]);
   if (event.isMiss) return { t, label: "Missed tap", icon: CircleX, tone: "danger" };
+  if (type === "input") return { t, label: "Typed in a field", icon: TextCursorInput };
+  if (hotspot?.target.type === "toggle") return { t, label: "Flipped a switch", icon: ToggleRight };
+  if (type === "swipe")
+    return { t, label: SWIPE_LABELS[hotspot?.trigger ?? ""] ?? `Swiped ${name} away`, icon: Hand };
+  if (type !== "navigate" || cause === "dismiss") return null;
   if (screenId === goalScreenId)
     return { t, label: `Reached ${name}`, icon: CircleCheck, tone: "success" };
   if (cause === "restart") return { t, label: "Restarted", icon: RotateCcw };
@@ -47,9 +62,7 @@ function listMoments({ events, goalScreenId }: Recording, prototype: Prototype):
   const startName = findScreen(prototype, prototype.startScreenId)?.name;
   return [
     { t: 0, label: `Started on ${startName}`, icon: Flag },
-    ...events
-      .filter((event) => event.type === "navigate" || event.isMiss)
-      .map((event) => describeEvent(event, prototype, goalScreenId)),
+    ...events.flatMap((event) => describeEvent(event, prototype, goalScreenId) ?? []),
   ];
 }
 
@@ -59,7 +72,7 @@ interface MomentListProps {
   prototype: Prototype;
 }
 
-/** The session's changes of screen and missed taps. Pressing one seeks to it. */
+/** The session's changes of screen, gestures and missed taps. Pressing one seeks to it. */
 export function MomentList({ player, recording, prototype }: MomentListProps): ReactNode {
   const { controlHeight } = useDensity();
   const moments = useMemo(() => listMoments(recording, prototype), [recording, prototype]);

@@ -1,7 +1,5 @@
 import { MARK_COLORS } from "@taptrail/core/brand/mark-colors";
 import type { Size } from "@taptrail/core/geometry/rect";
-import { projectImagePoint } from "@taptrail/core/play/hit-test";
-import { getScrollOffset, layOutScreen } from "@taptrail/core/play/layout";
 import { fitViewport } from "@taptrail/core/play/viewport";
 import type { ReplayPlayer } from "@taptrail/core/results/replay-player";
 import type { SessionEvent } from "@taptrail/protocol/sessions";
@@ -23,7 +21,6 @@ const FINGER_VISIBLE_MS = 450;
 interface FingerProps {
   player: ReplayPlayer;
   taps: SessionEvent[];
-  size: Size;
 }
 
 function findNearestTap(taps: SessionEvent[], t: number): SessionEvent | undefined {
@@ -33,17 +30,21 @@ function findNearestTap(taps: SessionEvent[], t: number): SessionEvent | undefin
     .sort((first, second) => getDistance(first) - getDistance(second))[0];
 }
 
-/** Marks the tap at the current time, also while paused or scrubbing. */
-function Finger({ player, taps, size }: FingerProps): ReactNode {
+/** Marks the tap or swipe at the current time, also while paused or scrubbing. */
+function Finger({ player, taps }: FingerProps): ReactNode {
   const { engine } = player;
   const tap = useReplayState(player, ({ t }) => findNearestTap(taps, t));
-  const { layers, activeLayerKey } = useSyncExternalStore(engine.subscribe, engine.getScene);
-  const history = useSyncExternalStore(engine.subscribe, engine.getHistory);
-  const layer = layers.find(({ key }) => key === activeLayerKey);
-  if (layer?.type !== "screen" || tap?.screenId !== layer.screen.id) return null;
-  const layout = layOutScreen(layer.screen, size, layer.alignment);
-  const scrollOffset = getScrollOffset(layout, history.at(-1)?.scrollY ?? 0);
-  const { x, y } = projectImagePoint(layout, scrollOffset, { x: tap.x ?? 0, y: tap.y ?? 0 });
+  useSyncExternalStore(engine.subscribe, engine.getHistory);
+  const point =
+    tap &&
+    engine.projectPoint({
+      screenId: tap.screenId,
+      hotspotId: tap.hotspotId,
+      x: tap.x ?? 0,
+      y: tap.y ?? 0,
+    });
+  if (!tap || !point) return null;
+  const { x, y } = point;
   return (
     <PlainView
       testID="replay-finger"
@@ -64,7 +65,10 @@ interface ReplayStageProps {
 
 export function ReplayStage({ player, events, viewport }: ReplayStageProps): ReactNode {
   const [area, setArea] = useState<Size | null>(null);
-  const taps = useMemo(() => events.filter((event) => event.type === "tap"), [events]);
+  const taps = useMemo(
+    () => events.filter(({ type }) => type === "tap" || type === "swipe"),
+    [events],
+  );
   const size =
     area &&
     fitViewport(viewport, {
@@ -81,7 +85,7 @@ export function ReplayStage({ player, events, viewport }: ReplayStageProps): Rea
       {size && (
         <View style={styles.frame}>
           <PlaySurface engine={player.engine} size={size} />
-          <Finger player={player} taps={taps} size={size} />
+          <Finger player={player} taps={taps} />
         </View>
       )}
     </View>

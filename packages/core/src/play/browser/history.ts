@@ -1,5 +1,8 @@
 import { clamp } from "../../geometry/rect";
-import type { PlayEngine } from "../engine";
+import type { ExtensibleEngine } from "../engine";
+import { omitModeless } from "../history";
+import { NO_MOTION } from "../transitions";
+import { storeEntryState, takeEntryState } from "./stored-entries";
 
 /** Browsers keep 50 entries, and the one that opened the player must stay among them. */
 const MAX_DEPTH = 30;
@@ -18,17 +21,18 @@ export interface HistoryBinding {
 
 /**
  * Makes the browser's Back pop the engine's history, and leave the player when that is empty.
+ * Forward restores what Back popped.
  * Each visit gets an entry while its tap is fresh, since browsers skip entries that a page adds
  * after a Back. There may be more entries than visits; a new visit takes a spare one first.
  */
-export function bindHistory(
-  engine: PlayEngine,
-  initialDepth: number = history.state?.playDepth ?? 0,
-): HistoryBinding {
+export function bindHistory(engine: ExtensibleEngine, initialDepth?: number): HistoryBinding {
   const listeners = new AbortController();
-  let depth = initialDepth;
+  // A router overwrites the entry's state on a reload, so the depth is also stored.
+  const storedState = takeEntryState();
+  let depth: number = initialDepth ?? history.state?.playDepth ?? storedState?.depth ?? 0;
+  let forwardHistories = storedState?.forwardHistories ?? {};
   let spareEntryTimeout: ReturnType<typeof setTimeout> | undefined;
-  const getEngineDepth = (): number => engine.getHistory().length - 1;
+  const getEngineDepth = (): number => omitModeless(engine.getHistory()).length - 1;
 
   function stampEntry(): void {
     history.replaceState({ ...history.state, playDepth: depth }, "");
@@ -42,20 +46,37 @@ export function bindHistory(
     }
   }
 
-  function handlePopState({ state }: PopStateEvent): void {
+  function goForward(isAnimated: boolean): void {
+    const visits = forwardHistories[depth] ?? [];
+    const visit = visits.at(-1);
+    if (!visit) return;
+    const motion = {
+      transition: visit.transition,
+      durationMs: visit.durationMs,
+      isReversed: false,
+    };
+    engine.showHistory(visits, isAnimated ? motion : NO_MOTION, "forward");
+  }
+
+  // With `hasUAVisualTransition`, the browser has animated the change, as for an iOS edge swipe.
+  function handlePopState({ state, hasUAVisualTransition }: PopStateEvent): void {
     const previousDepth = depth;
     depth = state?.playDepth ?? depth;
     clearTimeout(spareEntryTimeout);
-    if (depth >= previousDepth) return;
+    if (depth === previousDepth) return;
+    if (depth > previousDepth) return goForward(!hasUAVisualTransition);
+    forwardHistories[previousDepth] = omitModeless(engine.getHistory());
     // Some of the entries that were passed may have been spare.
     const stepCount = clamp(getEngineDepth() - depth, 1, previousDepth - depth);
     for (let step = 0; step < stepCount; step++) {
-      if (!engine.goBack()) return history.go(-depth - 1);
+      if (!engine.goBack(hasUAVisualTransition ? NO_MOTION : undefined))
+        return history.go(-depth - 1);
     }
   }
 
   const unsubscribe = engine.subscribe((event) => {
-    if (event.type !== "navigate") return;
+    if (event.type !== "navigate" || event.cause === "hover" || event.cause === "dismiss") return;
+    if (event.cause === "hotspot" || event.cause === "jump") forwardHistories = {};
     pushEntriesUpTo(getEngineDepth());
     clearTimeout(spareEntryTimeout);
     if (event.cause === "hotspot")
@@ -65,6 +86,9 @@ export function bindHistory(
       );
   });
   window.addEventListener("popstate", handlePopState, { signal: listeners.signal });
+  window.addEventListener("pagehide", () => storeEntryState({ depth, forwardHistories }), {
+    signal: listeners.signal,
+  });
 
   function unbind(): void {
     unsubscribe();

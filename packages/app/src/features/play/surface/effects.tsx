@@ -1,11 +1,21 @@
 import type { Point } from "@taptrail/core/geometry/rect";
 import type { PlayEngine } from "@taptrail/core/play/engine";
-import type { ScreenLayout } from "@taptrail/core/play/layout";
-import { getGlowShadow, REVEAL, type Edge } from "@taptrail/core/play/reveal";
+import type { HotspotBox, ScreenLayout } from "@taptrail/core/play/layout";
+import { isScreenSwipe } from "@taptrail/core/play/prototype";
+import {
+  getArrowPosition,
+  getGlowShadow,
+  REVEAL,
+  SWIPE_ARROW,
+  type Edge,
+} from "@taptrail/core/play/reveal";
+import { isSwipeTrigger, type SwipeTrigger } from "@taptrail/protocol/interactions";
 import type { ReactNode } from "react";
 import Animated from "react-native-reanimated";
+import Svg, { Path } from "react-native-svg";
 import { PlainView } from "@/ui/plain-view";
 import { usePlayEvent } from "../use-play-event";
+import { getRectStyle } from "./image-crop";
 import { useFlash } from "./use-flash";
 
 const EFFECT_STYLE = {
@@ -39,10 +49,65 @@ const RIPPLE_STYLE = {
   },
 } as const;
 
-/** Fills its hotspot. */
-export function HotspotFlash(): ReactNode {
-  const style = { ...FLASH_STYLE, ...MARK_STYLE, borderRadius: REVEAL.markRadius };
-  return <Animated.View testID="hotspot-flash" pointerEvents="none" style={style} />;
+function SwipeArrow({
+  direction,
+  position,
+}: {
+  direction: SwipeTrigger;
+  position: Point;
+}): ReactNode {
+  const { size, path, color, discColor, discOutline } = SWIPE_ARROW;
+  return (
+    <PlainView
+      testID={`${direction}-arrow`}
+      style={{
+        ...getRectStyle({ ...position, w: size, h: size }),
+        padding: 5,
+        borderRadius: size / 2,
+        backgroundColor: discColor,
+        boxShadow: discOutline,
+        transform: [{ scaleX: direction === "swipe-left" ? 1 : -1 }],
+      }}
+    >
+      <Svg viewBox="0 0 24 24" width="100%" height="100%">
+        <Path
+          d={path}
+          fill="none"
+          stroke={color}
+          strokeWidth={1.75}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </PlainView>
+  );
+}
+
+interface HotspotFlashProps {
+  box: HotspotBox;
+  layout: ScreenLayout;
+  scrollOffset: number;
+}
+
+/** Fills its hotspot. A swipe also shows its direction. */
+export function HotspotFlash({ box, layout, scrollOffset }: HotspotFlashProps): ReactNode {
+  const { hotspot } = box;
+  const style = {
+    ...FLASH_STYLE,
+    ...(!isScreenSwipe(hotspot) && MARK_STYLE),
+    borderRadius: REVEAL.markRadius,
+  };
+  if (hotspot.target.type === "none") return null;
+  return (
+    <Animated.View testID="hotspot-flash" pointerEvents="none" style={style}>
+      {isSwipeTrigger(hotspot.trigger) && (
+        <SwipeArrow
+          direction={hotspot.trigger}
+          position={getArrowPosition(layout, scrollOffset, box)}
+        />
+      )}
+    </Animated.View>
+  );
 }
 
 export function EdgeGlow({ edge, layout }: { edge: Edge; layout: ScreenLayout }): ReactNode {

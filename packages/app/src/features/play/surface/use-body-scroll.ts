@@ -12,6 +12,8 @@ const RANGE_STEP = 200;
 interface BodyScroll {
   scrollViewProps: ScrollViewProps & RefAttributes<ScrollView>;
   visibleRange: VerticalRange;
+  /** The current scroll offset, in points. */
+  getOffset(): number;
 }
 
 /** Keeps a layer's scroll view and the engine at the same offset. */
@@ -42,6 +44,7 @@ export function useBodyScroll(
   });
 
   return {
+    getOffset: () => offsetPerWidth.current * width,
     visibleRange: {
       y: (stepIndex * RANGE_STEP) / imageHeight,
       h: (frameHeight + RANGE_STEP) / imageHeight,

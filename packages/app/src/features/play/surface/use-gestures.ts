@@ -17,7 +17,7 @@ export function useGestures(
   const origin = useRef<Point>({ x: 0, y: 0 });
   const lastScrollTime = useRef(-Infinity);
   const recognizer = useMemo(
-    () => createGestureRecognizer({ onTap: engine.handleTap, onExit }),
+    () => createGestureRecognizer({ onTap: engine.handleTap, onSwipe: engine.beginSwipe, onExit }),
     [engine, onExit],
   );
   useEffect(() => recognizer.cancel, [recognizer]);

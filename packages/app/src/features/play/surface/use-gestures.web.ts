@@ -1,4 +1,4 @@
-import { bindFocus } from "@taptrail/core/play/browser/focus";
+import { bindKeyboard } from "@taptrail/core/play/browser/keyboard";
 import { bindPointer, isKeyboardClick } from "@taptrail/core/play/browser/pointer";
 import type { PlayEngine } from "@taptrail/core/play/engine";
 import { useEffect, useRef, type RefAttributes } from "react";
@@ -13,10 +13,10 @@ export function useGestures(
     const surface = surfaceRef.current;
     if (!(surface instanceof HTMLElement)) return;
     const unbindPointer = bindPointer(surface, engine, onExit);
-    const unbindFocus = bindFocus(surface, engine);
+    const unbindKeyboard = bindKeyboard(surface, engine);
     return () => {
       unbindPointer();
-      unbindFocus();
+      unbindKeyboard();
     };
   }, [engine, onExit]);
   return { ref: surfaceRef };
@@ -24,9 +24,16 @@ export function useGestures(
 
 export function getActivationProps(
   onActivate: () => void,
-): ViewProps & { onClick(event: MouseEvent): void } {
+): ViewProps & { onClick(event: MouseEvent): void; onKeyDown(event: KeyboardEvent): void } {
   return {
     tabIndex: 0,
+    // A switch is not a button element, so the browser turns no key into a click on it.
+    onKeyDown(event) {
+      if (event.target instanceof HTMLButtonElement || (event.key !== " " && event.key !== "Enter"))
+        return;
+      event.preventDefault();
+      onActivate();
+    },
     onClick(event) {
       if (isKeyboardClick(event)) onActivate();
     },

@@ -1,16 +1,17 @@
-import type { PlayEngine } from "@taptrail/core/play/engine";
+import type { ExtensibleEngine } from "@taptrail/core/play/engine";
 import type { Prototype, PrototypeScreen } from "@taptrail/core/play/prototype";
 import type { GetImageUrl } from "../stage/picture";
 import { createElement } from "../ui/dom";
+import "./screen-list.css";
 
-interface ScreenList {
+export interface ScreenList {
   element: HTMLElement;
   /** Returns whether the list is now open. */
   toggle(): boolean;
 }
 
 /** Every screen by its thumbnail. It is drawn, and loads images, only while it is open. */
-export function createScreenList(engine: PlayEngine, getImageUrl: GetImageUrl): ScreenList {
+export function createScreenList(engine: ExtensibleEngine, getImageUrl: GetImageUrl): ScreenList {
   const element = createElement("nav", {
     class: "screen-list",
     "aria-label": "Screens",

@@ -1,1 +1,0 @@
-export { decodePixels } from "@taptrail/core/play/browser/decode-pixels";

@@ -1,0 +1,1 @@
+export { encodePixels, readPixels } from "@taptrail/core/play/browser/read-pixels";
