@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { isAbsentSchema } from "@taptrail/protocol/route";
 import { memberships } from "@taptrail/server/orgs/tables";
 import { expect, test } from "vitest";
 import { createAdmin, createMember, createUser, sendRequest } from "../../support/accounts";
@@ -48,4 +49,19 @@ test.each(ACCESS_TABLE)("$route", async (row) => {
       ACTORS.map((actor) => [actor, allowed.includes(actor) ? "allowed" : "denied"]),
     ),
   );
+});
+
+test("every route refuses an account with no org before it reads the body", async () => {
+  const { request } = await createUser(server);
+  const routesWithBody = server.routeHandlers
+    .filter(({ route }) => route.requestType || !isAbsentSchema(route.body))
+    .map(({ route }) => `${route.method} ${route.path}`);
+  const unguardedRoutes = [];
+  for (const { route, allowed, buildRequest } of ACCESS_TABLE) {
+    if (!routesWithBody.includes(route) || allowed.includes("outsider")) continue;
+    const { path } = await buildRequest(await sharedOrg.createFixture());
+    const { status } = await request(route.split(" ")[0], path, "not an object");
+    if (!DENIED_STATUSES.includes(status)) unguardedRoutes.push(route);
+  }
+  expect(unguardedRoutes).toEqual([]);
 });
