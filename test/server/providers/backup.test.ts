@@ -47,7 +47,7 @@ test("the documented backup and restore give a server with the same content", as
     mediaStore: createDirectoryStore(mediaDirectory),
   });
   onTestFinished(() => restoredServer.close());
-  for (const path of [`/projects/${projectId}`, `/media/${imageKey}/renditions/thumbnail`]) {
+  for (const path of [`/orgs/${admin.orgId}/activity`, `/media/${imageKey}/renditions/thumbnail`]) {
     const headers = { Authorization: `Bearer ${admin.token}` };
     const { status, bytes } = await sendRequest(
       restoredServer.url,

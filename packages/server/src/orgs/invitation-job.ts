@@ -68,8 +68,9 @@ export function createInvitationMailHandler(context: ServerContext): JobHandler 
       logger.warn({ err: error, membershipId }, "invitation mail failed");
       const failure = getMailFailure(error);
       await recordDelivery(context, invitation, failure !== "unconfirmed");
-      if (failure === "unsent") throw error;
-      return;
+      if (failure !== "unsent") return;
+      // pg-boss stores the thrown error, so it holds nothing but the id.
+      throw new Error(`Mail for membership ${membershipId} was not accepted`);
     }
     await recordDelivery(context, invitation, false);
   });
