@@ -1,6 +1,12 @@
 import { startIdentityProvider } from "../../dev/identity-provider";
-import { createAdmin } from "../support/accounts";
-import { generateEmail, getWrongCode, readLatestCode, readLatestLink } from "../support/mail";
+import { createAdmin, sendRequest } from "../support/accounts";
+import {
+  generateEmail,
+  getWrongCode,
+  listMails,
+  readLatestCode,
+  readLatestLink,
+} from "../support/mail";
 import { startTestServer, type TestServer } from "../support/test-server";
 import { findAccessibilityViolations } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
@@ -39,6 +45,31 @@ test("a wrong code shows the server's message @touch", async ({ page, server }) 
   await enterCode(page, getWrongCode(readLatestCode(server, email)));
 
   await expect(page.getByRole("alert")).toContainText("That code isn't right");
+});
+
+test("an address that strangers flood signs in with a long code @touch", async ({
+  page,
+  server,
+}) => {
+  const email = generateEmail();
+  await Promise.all(
+    Array.from({ length: 50 }, (_, index) =>
+      sendRequest(
+        server.url,
+        "POST",
+        "/auth/email",
+        { email },
+        { "X-Forwarded-For": `198.51.100.${index}` },
+      ),
+    ),
+  );
+  await page.goto(server.url);
+  await requestCode(page, email);
+
+  const [code] = listMails(server, email).at(-1).subject.split(" ");
+  await page.getByRole("textbox", { name: "16-digit code" }).pressSequentially(code);
+
+  await expect(page.getByRole("textbox", { name: "Organisation name" })).toBeVisible();
 });
 
 test("the emailed link switches to its account @mouse", async ({ page, server, admin, press }) => {

@@ -13,9 +13,15 @@ function ChangeEmailForm({ onClose }: { onClose(): void }): ReactNode {
   const backend = useBackend();
   const { setUser } = useProfile();
   const [newEmail, setNewEmail] = useState("");
+  const [codeLength, setCodeLength] = useState<number>();
 
-  async function requestCode(email: string): Promise<void> {
-    await backend.call(changeEmailRoute, { body: { email } });
+  async function requestCode(email: string): Promise<number | undefined> {
+    const response = await backend.call(changeEmailRoute, { body: { email } });
+    return "codeLength" in response ? response.codeLength : undefined;
+  }
+
+  async function submitEmail(email: string): Promise<void> {
+    setCodeLength(await requestCode(email));
     setNewEmail(email);
   }
 
@@ -36,7 +42,7 @@ function ChangeEmailForm({ onClose }: { onClose(): void }): ReactNode {
         autoFocus
         schema={emailSchema}
         submitLabel="Send code"
-        onSubmit={requestCode}
+        onSubmit={submitEmail}
       />
     );
   }
@@ -45,6 +51,7 @@ function ChangeEmailForm({ onClose }: { onClose(): void }): ReactNode {
       <Text tone="muted">We sent a code to {newEmail}.</Text>
       <CodeForm
         submitLabel="Confirm"
+        codeLength={codeLength}
         onSubmit={submitCode}
         onResend={() => requestCode(newEmail)}
       />

@@ -10,26 +10,35 @@ import { SingleFieldForm } from "./single-field-form";
 
 interface CodeFormProps {
   submitLabel: string;
+  /** The length of the first code, when the server reported one. */
+  codeLength?: number;
   onSubmit(code: string): Promise<void>;
-  onResend(): Promise<unknown>;
+  /** Resolves with the new code's `codeLength`. */
+  onResend(): Promise<number | undefined>;
 }
 
-export function CodeForm({ submitLabel, onSubmit, onResend }: CodeFormProps): ReactNode {
+export function CodeForm({
+  submitLabel,
+  codeLength,
+  onSubmit,
+  onResend,
+}: CodeFormProps): ReactNode {
   const resend = useMutation({
     mutationFn: onResend,
     onSuccess: () => showToast("We sent a new code"),
   });
+  const digitCount = resend.data ?? codeLength ?? ACCOUNT_LIMITS.codeLength;
   return (
     <Column>
       <SingleFieldForm
-        label={`${ACCOUNT_LIMITS.codeLength}-digit code`}
+        label={`${digitCount}-digit code`}
         hint={`It works for ${ACCOUNT_LIMITS.codeLifetimeMinutes} minutes. No email? Check your spam folder.`}
         font="mono"
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
         isAutoSubmit
-        schema={signInCodeSchema}
+        schema={signInCodeSchema.min(digitCount, `Enter all ${digitCount} digits`)}
         submitLabel={submitLabel}
         onSubmit={onSubmit}
       />

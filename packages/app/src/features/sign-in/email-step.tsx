@@ -23,7 +23,7 @@ const INVITATION_DESCRIPTION =
 interface EmailStepProps {
   serverUrl: string;
   initialEmail: string;
-  onCodeSent(email: string): void;
+  onCodeSent(email: string, codeLength?: number): void;
   onChangeServer(): void;
 }
 
@@ -38,7 +38,7 @@ export function EmailStep({
   const isInvited = useReturnHref().startsWith(`${paths.orgPicker}?join=`);
   const request = useMutation({
     mutationFn: requestCode,
-    onSuccess: (_result, email) => onCodeSent(email),
+    onSuccess: (codeLength, email) => onCodeSent(email, codeLength),
   });
   const isRateLimited = request.error instanceof ApiError && request.error.code === "rate_limited";
   const serverHost = new URL(serverUrl).host;

@@ -16,6 +16,7 @@ export function SignInPage(): ReactNode {
   const { requestCode, submitCode } = useSignIn();
   const [step, setStep] = useState<"server" | "email" | "code">("email");
   const [email, setEmail] = useState("");
+  const [codeLength, setCodeLength] = useState<number>();
   if (credentials) return <Redirect href={returnHref} />;
 
   const showEmailStep = (): void => setStep("email");
@@ -37,7 +38,8 @@ export function SignInPage(): ReactNode {
         serverUrl={serverUrl}
         initialEmail={email}
         onChangeServer={() => setStep("server")}
-        onCodeSent={(recipient) => {
+        onCodeSent={(recipient, sentCodeLength) => {
+          setCodeLength(sentCodeLength);
           setEmail(recipient);
           setStep("code");
         }}
@@ -52,6 +54,7 @@ export function SignInPage(): ReactNode {
     >
       <CodeForm
         submitLabel="Sign in"
+        codeLength={codeLength}
         onSubmit={(code) => submitCode(email, code)}
         onResend={() => requestCode(email)}
       />

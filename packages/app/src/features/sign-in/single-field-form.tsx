@@ -20,7 +20,7 @@ interface SingleFieldFormProps extends TextFieldProps {
   /** Submits as soon as the text is valid. */
   isAutoSubmit?: boolean;
   /** An error that this throws is shown beside the field. */
-  onSubmit(value: string): Promise<void>;
+  onSubmit(value: string): Promise<unknown>;
 }
 
 export function SingleFieldForm({

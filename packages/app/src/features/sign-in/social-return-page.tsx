@@ -18,13 +18,13 @@ function AttemptCompletion({ attemptToken, providerLabel }: SocialAttempt): Reac
   const { providerResponse } = useLocalSearchParams<{ providerResponse?: string }>();
   const { backend, storeCredentials, requestCode } = useSignIn();
   const { secureStore } = useServices();
-  const [unconfirmedEmail, setUnconfirmedEmail] = useState<string | null>(null);
+  const [sentCode, setSentCode] = useState<{ unconfirmedEmail: string; codeLength?: number }>();
 
   async function submitAttempt(proof: { providerResponse?: string; code?: string }): Promise<void> {
     const body = { attemptToken, deviceName: DEVICE_NAME, ...proof };
     const response = await backend.call(socialSignInRoute, { body });
     if ("token" in response) storeCredentials(response);
-    else setUnconfirmedEmail(response.unconfirmedEmail);
+    else setSentCode(response);
   }
 
   const { mutate: submitResponse, error } = useMutation({ mutationFn: submitAttempt });
@@ -34,13 +34,14 @@ function AttemptCompletion({ attemptToken, providerLabel }: SocialAttempt): Reac
   }, [secureStore, submitResponse, providerResponse]);
 
   if (error) return <SignInFailure error={error} />;
-  if (!unconfirmedEmail) {
+  if (!sentCode) {
     return (
       <EntryFrame title="Signing you in" description={`Checking with ${providerLabel}…`}>
         <Spinner />
       </EntryFrame>
     );
   }
+  const { unconfirmedEmail, codeLength } = sentCode;
   return (
     <EntryFrame
       title="Confirm your email"
@@ -49,6 +50,7 @@ function AttemptCompletion({ attemptToken, providerLabel }: SocialAttempt): Reac
     >
       <CodeForm
         submitLabel="Confirm"
+        codeLength={codeLength}
         onSubmit={(code) => submitAttempt({ code })}
         onResend={() => requestCode(unconfirmedEmail)}
       />

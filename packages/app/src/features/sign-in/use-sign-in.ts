@@ -13,7 +13,8 @@ interface SignIn {
   /** Calls the chosen server without a token. */
   backend: Backend;
   storeCredentials(credentials: Credentials): void;
-  requestCode(email: string): Promise<void>;
+  /** Resolves with the code's length, when it is longer than usual. */
+  requestCode(email: string): Promise<number | undefined>;
   submitCode(email: string, code: string): Promise<void>;
 }
 
@@ -36,7 +37,8 @@ export function useSignIn(): SignIn {
       backend,
       storeCredentials,
       async requestCode(email) {
-        await backend.call(emailSignInRoute, { body: { email } });
+        const response = await backend.call(emailSignInRoute, { body: { email } });
+        return "codeLength" in response ? response.codeLength : undefined;
       },
       async submitCode(email, code) {
         const body = { email, code, deviceName: DEVICE_NAME };
