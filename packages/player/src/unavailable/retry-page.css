@@ -1,0 +1,3 @@
+.message .button {
+  margin-top: 16px;
+}
