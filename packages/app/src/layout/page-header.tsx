@@ -86,7 +86,7 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomWidth: 1,
     borderColor: theme.colors.divider,
   },
-  landscapeHeader: { minHeight: 52, borderBottomWidth: 1, borderColor: theme.colors.divider },
+  landscapeHeader: { minHeight: 52 },
   dock: { paddingLeft: 4 },
   titleArea: (isCompact: boolean) => ({ flexGrow: 1, flexBasis: isCompact ? 0 : 104, minWidth: 0 }),
   titleBlock: { flexShrink: 1, paddingHorizontal: 8, paddingVertical: 1 },

@@ -43,8 +43,8 @@ export function ProjectRail({ label, value, onChange }: ProjectRailProps): React
 }
 
 const styles = StyleSheet.create((theme) => ({
-  rail: { flexGrow: 0, flexShrink: 0, borderRightWidth: 1, borderColor: theme.colors.divider },
-  tabs: { gap: 2, padding: 6 },
+  rail: { flexGrow: 0, flexShrink: 0 },
+  tabs: { gap: 2, paddingLeft: 6, paddingVertical: 4 },
   tab: {
     minWidth: 64,
     minHeight: 56,

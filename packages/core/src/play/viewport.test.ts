@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { resolveViewport } from "./viewport";
+import { fillArea, resolveViewport } from "./viewport";
 
 test.each([
   [390, 844, "phone"],
@@ -46,4 +46,14 @@ test("a chosen kind wins, and turns with its screens", () => {
     width: 844,
     height: 390,
   });
+});
+
+test.each([
+  ["a portrait prototype on an upright phone", [390, 844], [430, 932], 430],
+  ["a portrait prototype above a keyboard", [390, 844], [430, 400], 430],
+  ["a portrait prototype on a phone on its side", [390, 844], [932, 430], 390],
+  ["a landscape prototype on a phone on its side", [844, 390], [932, 430], 932],
+])("the stage's width for %s", (_name, viewport, area, expectedWidth) => {
+  const toSize = ([width, height]) => ({ width, height });
+  expect(fillArea(toSize(viewport), toSize(area)).width).toBe(expectedWidth);
 });

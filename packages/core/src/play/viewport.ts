@@ -13,6 +13,8 @@ interface Device extends Size {
 }
 
 const SAMPLE_SCREEN_COUNT = 5;
+/** A keyboard can make an upright phone's area wider than it is high. */
+const MAX_PORTRAIT_PHONE_WIDTH = 480;
 
 const DEVICES: Record<ViewportKind, Device> = {
   phone: { width: 390, height: 844, minRatio: 1.75, maxRatio: 2.25 },
@@ -76,6 +78,13 @@ export function fitViewport(viewport: Size, bounds: Size): Size {
   const scale = Math.min(1, bounds.width / viewport.width, bounds.height / viewport.height);
   const width = Math.max(Math.floor(viewport.width * scale), 1);
   return { width, height: (width * viewport.height) / viewport.width };
+}
+
+/** The size of the unframed stage. A portrait prototype is not enlarged to fill a landscape area. */
+export function fillArea(viewport: Size, { width, height }: Size): Size {
+  const isLandscapeArea = width > Math.max(height, MAX_PORTRAIT_PHONE_WIDTH);
+  const isColumn = isLandscapeArea && viewport.height > viewport.width;
+  return { width: isColumn ? Math.min(width, viewport.width) : width, height };
 }
 
 /** True when `screen`, fitted to the width, needs no scrolling on the device it was drawn for. */

@@ -10,6 +10,14 @@
   overflow: hidden;
 }
 
+/* A phone on its side does not enlarge a portrait prototype. */
+@media (min-width: 560px) and (max-height: 479px) {
+  .device {
+    justify-self: center;
+    width: min(100%, var(--width) * max(1, var(--ratio)));
+  }
+}
+
 @media (min-width: 720px) and (min-height: 480px) {
   .device-area {
     place-items: center;

@@ -109,7 +109,7 @@
   --reach: 22px;
 }
 
-@media (min-width: 720px) {
+@media (min-width: 720px), (min-width: 560px) and (max-height: 479px) {
   .task-page {
     grid-template: minmax(0, 1fr) auto / clamp(264px, 25vw, 336px) minmax(0, 1fr);
     padding-left: env(safe-area-inset-left);
@@ -126,9 +126,11 @@
     border: 0;
   }
 
-  .task-panel .brand {
-    display: flex;
-    margin-bottom: 32px;
+  @media (min-height: 480px) {
+    .task-panel .brand {
+      display: flex;
+      margin-bottom: 32px;
+    }
   }
 
   .task-panel h1 {

@@ -1,6 +1,6 @@
 import type { Size } from "@taptrail/core/geometry/rect";
 import { SCREEN_RADII } from "@taptrail/core/play/device-frame";
-import { fitViewport } from "@taptrail/core/play/viewport";
+import { fillArea, fitViewport } from "@taptrail/core/play/viewport";
 import { useKeepAwake } from "expo-keep-awake";
 import { useState, useSyncExternalStore, type ReactNode } from "react";
 import { View } from "react-native";
@@ -40,7 +40,11 @@ export function PlayStage({ engine, onExit }: Omit<PlaySurfaceProps, "size">): R
     >
       {area && (
         <View style={isFramed && styles.frame(screenRadius)}>
-          <PlaySurface engine={engine} size={isFramed ? fitFrame(area) : area} onExit={onExit} />
+          <PlaySurface
+            engine={engine}
+            size={isFramed ? fitFrame(area) : fillArea(viewport, area)}
+            onExit={onExit}
+          />
           {isFramed && <View pointerEvents="none" style={styles.rim(screenRadius)} />}
         </View>
       )}

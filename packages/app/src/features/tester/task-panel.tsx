@@ -4,15 +4,16 @@ import { useEffect, useState, type ReactNode } from "react";
 import { AccessibilityInfo, ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Touchable } from "@/ui/controls/touchable";
-import { useIsCompact } from "@/ui/density";
+import { useIsCompact, useIsLandscapePhone } from "@/ui/density";
 import { Text } from "@/ui/text";
 import { useTesterState } from "./use-tester-state";
 
 const COLLAPSED_LINE_COUNT = 2;
 
-/** The task, which a press unfolds on a phone. */
+/** The task, which a press unfolds on an upright phone. */
 export function TaskPanel({ flow, task }: { flow: TesterFlow; task: string }): ReactNode {
-  const isCompact = useIsCompact();
+  const isLandscape = useIsLandscapePhone();
+  const isBar = useIsCompact() && !isLandscape;
   const status = useTesterState(flow, describeTaskStatus);
   const hasReachedGoal = useTesterState(flow, (state) => state.hasReachedGoal);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -21,25 +22,25 @@ export function TaskPanel({ flow, task }: { flow: TesterFlow; task: string }): R
   const content = (
     <>
       <Text
-        size={isCompact ? "caption" : "label"}
+        size={isBar ? "caption" : "label"}
         font="medium"
         tone={hasReachedGoal ? "success" : "muted"}
-        numberOfLines={isCompact ? 1 : undefined}
+        numberOfLines={isBar ? 1 : undefined}
       >
         {status}
       </Text>
       <Text
-        size={isCompact ? "label" : "title"}
-        numberOfLines={isCompact && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
+        size={isBar ? "label" : "title"}
+        numberOfLines={isBar && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
       >
         {task}
       </Text>
     </>
   );
   return (
-    <View style={[isCompact ? styles.bar : styles.column, hasReachedGoal && styles.goalReached]}>
+    <View style={[isBar ? styles.bar : styles.column, hasReachedGoal && styles.goalReached]}>
       <ScrollView alwaysBounceVertical={false}>
-        {isCompact ? (
+        {isBar ? (
           <Touchable
             label={`${status}: ${task}`}
             aria-expanded={isExpanded}

@@ -21,7 +21,8 @@ import { Pinned } from "./pinned-layer";
 const NOTE_HEIGHT = 20;
 const NOTE_WIDTH = 180;
 const NOTE_GAP = 14;
-const THUMB_STYLE = { position: "absolute", right: 3, top: 0 } as const;
+const THUMB_STYLE = { position: "absolute", left: -9, top: 0 } as const;
+const NO_THUMB = { left: 0, top: 0, width: 0, height: 0 };
 
 const MemoizedPill = memo(Pill);
 
@@ -66,8 +67,8 @@ export function MarginNotes({ frame, layout }: EditorView): ReactNode {
 /** Has no height while the image's whole height is in view. */
 export function ScrollThumb({ scene }: { scene: DerivedValue<Scene> }): ReactNode {
   const positionStyle = useAnimatedStyle(() => {
-    const { top, height } = getScrollThumb(scene.get()) ?? { top: 0, height: 0 };
-    return { height, transform: [{ translateY: top }] };
+    const { left, top, width, height } = getScrollThumb(scene.get()) ?? NO_THUMB;
+    return { height, transform: [{ translateX: left + width }, { translateY: top }] };
   });
   return (
     <Animated.View style={[THUMB_STYLE, positionStyle]}>

@@ -44,7 +44,7 @@ function TimerSheet(): ReactNode {
     </SheetHeader>
   );
   return (
-    <EditorPanel label="Timer" header={header}>
+    <EditorPanel label="Timer" header={header} isFullHeight>
       <TimerFields />
     </EditorPanel>
   );

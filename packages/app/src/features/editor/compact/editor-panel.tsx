@@ -15,13 +15,22 @@ interface EditorPanelProps {
   label: string;
   header: ReactNode;
   footer?: ReactNode;
+  /** Lets the sheet cover the picture. */
+  isFullHeight?: boolean;
   children?: ReactNode;
 }
 
 /** A sheet that leaves the canvas usable, and reports how much of it is covered. */
-export function EditorPanel({ label, header, footer, children }: EditorPanelProps): ReactNode {
+export function EditorPanel({
+  label,
+  header,
+  footer,
+  isFullHeight,
+  children,
+}: EditorPanelProps): ReactNode {
   const { store } = useEditor();
   const isLandscape = useIsLandscapePhone();
+  const hasHeightLimit = !isLandscape && !isFullHeight;
   const keyboardHeight = useKeyboardHeight();
   const maxHeight = (useWindowDimensions().height - keyboardHeight) * BODY_HEIGHT_FRACTION;
   const [panelHeight, setPanelHeight] = useState(0);
@@ -50,8 +59,8 @@ export function EditorPanel({ label, header, footer, children }: EditorPanelProp
           <ScrollView
             nestedScrollEnabled
             keyboardShouldPersistTaps="handled"
-            scrollEnabled={!isLandscape}
-            style={!isLandscape && { maxHeight }}
+            scrollEnabled={hasHeightLimit}
+            style={hasHeightLimit && { maxHeight }}
             contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 4 }}
           >
             {children}
