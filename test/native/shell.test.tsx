@@ -111,8 +111,9 @@ test("an unreachable server shows the offline badge and the waiting edit", async
   await pressControl("button", "Actions for Cabin booking");
   server.faults.fault = "unreachable";
 
-  await pressControl("menuitem", "Delete project");
-  await pressControl("button", "Delete");
+  await pressControl("menuitem", "Rename project");
+  await fireEventAsync.changeText(await screen.findByLabelText("Name"), "Cabins");
+  await pressControl("button", "Rename");
 
   expect(await screen.findByText("Offline")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "1 change waiting" })).toBeOnTheScreen();

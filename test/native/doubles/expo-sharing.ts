@@ -1,3 +1,4 @@
+import { File } from "expo-file-system";
 import { useState } from "react";
 
 export const shareAsync = jest.fn(async (_uri, _options) => {});
@@ -6,6 +7,7 @@ export const shareAsync = jest.fn(async (_uri, _options) => {});
 export const incomingShare = { payloads: [] };
 
 export function clearSharedPayloads() {
+  for (const { contentUri } of incomingShare.payloads) new File(contentUri).delete();
   incomingShare.payloads = [];
 }
 

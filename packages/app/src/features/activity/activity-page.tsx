@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useOrg } from "@/data/page-scope";
 import { Page } from "@/layout/page";
+import { RefreshableColumn } from "@/layout/refreshable-column";
 import { useRefreshControl } from "@/layout/use-refresh-control";
 import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
@@ -65,11 +66,13 @@ function ActivityFeed({ orgId }: { orgId: string }): ReactNode {
   }
   if (rows.length === 0) {
     return (
-      <EmptyState
-        icon={Activity}
-        title="No activity yet"
-        description="Changes to projects and members appear here as they happen."
-      />
+      <RefreshableColumn>
+        <EmptyState
+          icon={Activity}
+          title="No activity yet"
+          description="Changes to projects and members appear here as they happen."
+        />
+      </RefreshableColumn>
     );
   }
   const footer = error ? (

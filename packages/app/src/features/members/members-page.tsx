@@ -7,11 +7,11 @@ import { useAccount } from "@/data/account";
 import { useOrg, usePermission } from "@/data/page-scope";
 import { useCommands } from "@/layout/command-registry";
 import { Page } from "@/layout/page";
+import { RefreshableColumn } from "@/layout/refreshable-column";
 import { Card, CardRow, LabeledGroup } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
 import { SearchField } from "@/ui/controls/search-field";
 import { useIsCompact } from "@/ui/density";
-import { ScrollColumn } from "@/ui/scroll-column";
 import { ErrorState, Skeleton } from "@/ui/states";
 import { Text } from "@/ui/text";
 import { useNow } from "@/ui/use-now";
@@ -117,12 +117,12 @@ export function MembersPage(): ReactNode {
       actions={!isCompact && inviteButton}
       dock={isCompact && inviteButton}
     >
-      <ScrollColumn>
+      <RefreshableColumn>
         {memberships && <MemberLists memberships={memberships} />}
         {!memberships &&
           (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton height={240} />)}
         {memberships && canManage && <OrgStorageCard />}
-      </ScrollColumn>
+      </RefreshableColumn>
       {isInviting && canManage && <InviteSheet onClose={() => setIsInviting(false)} />}
     </Page>
   );

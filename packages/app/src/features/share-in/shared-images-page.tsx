@@ -1,6 +1,6 @@
 import { formatCount } from "@taptrail/core/text/format";
 import { router } from "expo-router";
-import { clearSharedPayloads, useIncomingShare, type ResolvedSharePayload } from "expo-sharing";
+import { useIncomingShare, type ResolvedSharePayload } from "expo-sharing";
 import Images from "lucide-react-native/icons/images";
 import type { ReactNode } from "react";
 import { paths } from "@/data/paths";
@@ -27,8 +27,8 @@ export function SharedImagesPage(): ReactNode {
   const imageCount = error ? 0 : sharedPayloads.length;
 
   function addToProject(projectId: string): void {
+    // clearSharedPayloads would delete the files before they are read. The library expires them.
     queueImport(projectId, openSharedFiles(resolvedSharedPayloads));
-    clearSharedPayloads();
     router.replace(paths.project(projectId));
   }
 

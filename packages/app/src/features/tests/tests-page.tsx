@@ -109,17 +109,19 @@ export function TestsPage(): ReactNode {
       {tests.length > 0 ? (
         <TestList tests={tests} />
       ) : (
-        <EmptyState
-          icon={FlaskConical}
-          title="No tests yet"
-          description={
-            canEdit
-              ? "Give people a task and a link. You'll see who got there, where the others got stuck, and why."
-              : "When an editor runs a usability test, its results appear here."
-          }
-        >
-          {canEdit && <Button label="Write a task" onPress={openNewTest} />}
-        </EmptyState>
+        <RefreshableColumn>
+          <EmptyState
+            icon={FlaskConical}
+            title="No tests yet"
+            description={
+              canEdit
+                ? "Give people a task and a link. You'll see who got there, where the others got stuck, and why."
+                : "When an editor runs a usability test, its results appear here."
+            }
+          >
+            {canEdit && <Button label="Write a task" onPress={openNewTest} />}
+          </EmptyState>
+        </RefreshableColumn>
       )}
     </ProjectPage>
   );
