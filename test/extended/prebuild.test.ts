@@ -16,7 +16,8 @@ beforeAll(async () => {
   projectDirectory = await mkdtemp(resolve("packages/app/.expo/prebuild-"));
   for (const name of ["app.config.ts", "package.json", "assets"])
     await cp(join("packages/app", name), join(projectDirectory, name), { recursive: true });
-  await promisify(execFile)("npx", ["expo", "prebuild", projectDirectory, "--no-install"], {
+  await promisify(execFile)("npx", ["expo", "prebuild", "--no-install"], {
+    cwd: projectDirectory,
     env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
   return () => rm(projectDirectory, { recursive: true });

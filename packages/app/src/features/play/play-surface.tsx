@@ -4,6 +4,7 @@ import { listScreensToPreload } from "@taptrail/core/play/nearest-screens";
 import { useEffect, useLayoutEffect, useSyncExternalStore, type ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { usePreloadImages } from "@/features/images/image-source";
+import { UnseenPictures } from "@/features/images/unseen-pictures";
 import { openUrl } from "@/platform/open-url";
 import { showErrorToast } from "@/ui/overlays/toast";
 import { PlainView } from "@/ui/plain-view";
@@ -31,6 +32,7 @@ export function PlaySurface({ engine, size, onExit }: PlaySurfaceProps): ReactNo
   const isForeground = useIsForeground();
   const isMotionReduced = useReducedMotion();
   const isLoadingScreen = engine.getCurrentScreen()?.isLoading === true;
+  const preloadedScreens = listScreensToPreload(engine.getPrototype(), engine.getHistory());
   const { width, height } = size;
 
   useLayoutEffect(() => engine.setViewport({ width, height }), [engine, width, height]);
@@ -39,7 +41,7 @@ export function PlaySurface({ engine, size, onExit }: PlaySurfaceProps): ReactNo
     engine.setPaused(!isForeground);
     return () => engine.setPaused(true);
   }, [engine, isForeground]);
-  usePreloadImages(listScreensToPreload(engine.getPrototype(), engine.getHistory()));
+  usePreloadImages(preloadedScreens);
   usePlayEvent(engine, (event) => {
     if (event.type !== "open-url") return;
     openUrl(event.url).catch(() => showErrorToast("No app on this device can open that link"));
@@ -52,6 +54,7 @@ export function PlaySurface({ engine, size, onExit }: PlaySurfaceProps): ReactNo
       aria-busy={phase !== "idle"}
       style={{ width, height, top: -keyboardLift, overflow: "hidden" }}
     >
+      <UnseenPictures screens={preloadedScreens} viewport={size} />
       {layers.map((layer) => {
         const layerProps = { engine, viewport: size, isActive: layer.key === activeLayerKey };
         return (
