@@ -1,8 +1,9 @@
+import { randomUUID } from "node:crypto";
+import { idParamsSchema } from "@taptrail/protocol/route";
 import { runTransaction } from "@taptrail/server/database/connection";
 import { createJobQueue, handleJob } from "@taptrail/server/jobs/queue";
 import { createLogger } from "@taptrail/server/logger";
 import { expect, onTestFinished, test, vi } from "vitest";
-import { z } from "zod";
 import { sendRequest } from "../../support/accounts";
 import { startDatabaseOutage } from "../../support/database-outage";
 import { useTestServer } from "../../support/use-test-server";
@@ -11,7 +12,7 @@ const server = await useTestServer({ logger: createLogger("silent") });
 
 test("a job that ends during an outage is recorded as completed afterwards", async () => {
   const { database, logger } = server.context;
-  const job = { name: "outage", dataSchema: z.object({}) };
+  const job = { name: "outage", dataSchema: idParamsSchema };
   const queue = createJobQueue(database, logger);
   const query = vi.spyOn(database.$client, "query");
   const countCompletionAttempts = () =>
@@ -25,7 +26,9 @@ test("a job that ends during an outage is recorded as completed afterwards", asy
     }),
   ]);
   onTestFinished(() => queue.stop());
-  await runTransaction(database, (transaction) => queue.enqueue(transaction, job, {}));
+  await runTransaction(database, (transaction) =>
+    queue.enqueue(transaction, job, { id: randomUUID() }),
+  );
   await expect.poll(countCompletionAttempts).toBeGreaterThan(1);
 
   await endOutage();

@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import { LIMITS } from "@taptrail/protocol/limits";
 import { applyEditsRoute } from "@taptrail/protocol/routes/content";
 import { expect, test } from "vitest";
-import { z } from "zod";
 import { createAdmin, createMember, createUser } from "../../support/accounts";
 import { createProject } from "../../support/content";
 import { buildUpdate } from "../../support/edits";
@@ -30,7 +29,7 @@ test("every list and dictionary in a request body comes from protocol/collection
   function hasPlainCollection(schema) {
     const schemas = [];
     const override = ({ zodSchema }) => schemas.push(zodSchema);
-    z.toJSONSchema(schema, { io: "input", unrepresentable: "any", override });
+    schema.toJSONSchema({ io: "input", unrepresentable: "any", override });
     const getItemSchema = (collection) => collection?.def.element ?? collection?.def.valueType;
     const guardedItemSchemas = schemas.map(({ def }) => getItemSchema(def.out));
     return schemas.map(getItemSchema).some((item) => item && !guardedItemSchemas.includes(item));
