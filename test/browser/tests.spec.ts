@@ -94,6 +94,24 @@ test.describe("in a wide window @mouse", () => {
     expect([postedUrls, await listMediaCalls()]).toEqual([[], []]);
   });
 
+  test("Back after a Preview does not reopen it", async ({ page, admin }) => {
+    const { projectId, paid } = await createStudyProject(admin);
+    const testId = await createDraft(admin, projectId, {
+      goalScreenId: paid.id,
+      voiceEnabled: true,
+    });
+    await page.goto(getTestUrl(admin, { projectId, testId }));
+    await getButton(page, "Preview").click();
+    await startTask(page, "Allow voice");
+    await reachGoal(page);
+    await getButton(page, "Exit preview").click();
+    await expect(page).toHaveURL(getTestUrl(admin, { projectId, testId }));
+
+    await page.goBack();
+
+    await expect(page).toHaveURL("about:blank");
+  });
+
   test("a draft saves what is typed, and shows a colleague's edit to another field", async ({
     page,
     admin,

@@ -1,11 +1,12 @@
 /** @jest-environment <rootDir>/test/native/support/skia-environment.cjs */
+import { Skia } from "@shopify/react-native-skia";
 import { createShareLinkRoute, listShareLinksRoute } from "@taptrail/protocol/routes/sharing";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler, Platform, Share } from "react-native";
 import { createInMemoryServer } from "../in-memory/in-memory-server";
 import { createProject, sendEdits } from "../support/content";
 import { buildHotspot, buildScreen, TEST_TIMESTAMP } from "../support/edits";
-import { layOutStage, tapSurface, touchSurface } from "./support/play";
+import { dragOnSurface, layOutStage, tapSurface, touchSurface } from "./support/play";
 import { renderApp } from "./support/render-app";
 
 /** A WebP whose upper half is transparent. */
@@ -18,7 +19,14 @@ const [ON_NEXT, ON_SHEET, ON_NOTHING] = [
   [0.8, 0.8],
 ];
 
-async function createPlayableProject(nextScreenFields = () => ({})) {
+// Skia reads the cached tiles by URI. Here every tile has the placeholder's pixels.
+beforeEach(() => {
+  jest
+    .spyOn(Skia.Data, "fromURI")
+    .mockImplementation(async () => Skia.Data.fromBase64(PLACEHOLDER.split(",")[1]));
+});
+
+async function createPlayableProject(nextScreenFields = () => ({}), linkFields = {}) {
   const server = createInMemoryServer();
   const member = server.createAdmin();
   const projectId = await createProject(member);
@@ -31,7 +39,7 @@ async function createPlayableProject(nextScreenFields = () => ({})) {
     home,
     next,
     sheet,
-    buildHotspot(home.id, { targetId: next.id, transition: "fade" }),
+    buildHotspot(home.id, { targetId: next.id, transition: "fade", ...linkFields }),
     buildHotspot(home.id, { y: 0.3, targetId: sheet.id, isOverlay: true }),
     buildHotspot(next.id, { y: 0.98, h: 0.02, targetType: "back" }),
   ]);
@@ -43,8 +51,8 @@ async function expectScreen(name: string) {
   await waitFor(() => expect(screen.getByTestId("play-surface")).not.toBeBusy());
 }
 
-async function openPlay(nextScreenFields?) {
-  const { server, member, projectId } = await createPlayableProject(nextScreenFields);
+async function openPlay(nextScreenFields?, linkFields?) {
+  const { server, member, projectId } = await createPlayableProject(nextScreenFields, linkFields);
   const app = await renderApp(server, { url: `/project/${projectId}/play`, member });
   await layOutStage();
   await expectScreen("Home");
@@ -100,6 +108,44 @@ test("a tap on an overlay's transparent part closes it", async () => {
   tapSurface(ON_NEXT);
 
   await expectScreen("Home");
+});
+
+test("a swipe on its hotspot opens the next screen", async () => {
+  await openPlay(undefined, { trigger: "swipe-right" });
+
+  dragOnSurface(ON_NEXT, [0.9, 0.15]);
+
+  await expectScreen("Next");
+});
+
+test("a tap flips a toggle", async () => {
+  await openPlay(undefined, { targetType: "toggle" });
+
+  tapSurface(ON_NEXT);
+
+  expect(await screen.findByRole("switch")).toBeChecked();
+});
+
+test("a text field takes text, and Enter follows its link", async () => {
+  await openPlay(undefined, { targetType: "input" });
+  const field = screen.getByLabelText("Text field 1");
+
+  fireEvent.changeText(field, "fern");
+  expect(field).toHaveDisplayValue("fern");
+  fireEvent(field, "submitEditing");
+
+  await expectScreen("Next");
+});
+
+test("an element kept in view is covered where it was drawn", async () => {
+  await openPlay(undefined, { keepInView: true });
+
+  fireEvent(screen.getByTestId("play-stage"), "layout", {
+    nativeEvent: { layout: { width: 390, height: 700 } },
+  });
+
+  expect(await screen.findByTestId("floating-patch")).toBeOnTheScreen();
+  expect(await screen.findByTestId("floating-element")).toBeOnTheScreen();
 });
 
 test.each([

@@ -19,6 +19,30 @@ export function buildLink(screenId: string, fields = {}) {
   };
 }
 
+export function buildOverlayLink(screenId: string, overlayKind: string, fields = {}) {
+  return buildLink(screenId, { isOverlay: true, overlayKind, ...fields });
+}
+
+export function buildScreenSwipe(screenId: string, trigger: string, fields = {}) {
+  return buildLink(screenId, { trigger, w: 1, h: 1, ...fields });
+}
+
+export function buildToggle(screenId: string, { id = "toggle", ...fields } = {}) {
+  return buildLink(screenId, {
+    id,
+    target: { type: "toggle", controlId: id, screenId },
+    ...fields,
+  });
+}
+
+export function buildField(screenId: string | null, fields = {}) {
+  return buildLink("", {
+    id: "field",
+    target: { type: "input", controlId: "field", screenId },
+    ...fields,
+  });
+}
+
 export function buildPrototypeScreen(id: string, fields = {}) {
   return {
     id,

@@ -25,3 +25,12 @@ export function touchSurface(...points: number[][]) {
 export function tapSurface(...points: number[][]) {
   touchSurface(...points)();
 }
+
+export function dragOnSurface(start: number[], [x, y]: number[]) {
+  const liftFinger = touchSurface(start);
+  const touches = [{ identifier: 0, pageX: x * PHONE_SIZE.width, pageY: y * PHONE_SIZE.height }];
+  fireEvent(screen.getByTestId("play-surface"), "touchMove", {
+    nativeEvent: { changedTouches: touches, touches },
+  });
+  liftFinger();
+}

@@ -63,7 +63,9 @@ export function startSessionRecorder(
     },
   });
   const events = createEventRecorder(getSessionTime, recordEvent);
-  const unsubscribe = engine.subscribe(events.handlePlayEvent);
+  const unsubscribe = engine.subscribe((event) =>
+    event.type === "controls" ? storeToggles() : events.handlePlayEvent(event),
+  );
   const timers = [
     setInterval(outbox.flush, FLUSH_INTERVAL_MS),
     setInterval(() => isHidden || reportPresence(), PRESENCE_INTERVAL_MS),
@@ -79,6 +81,11 @@ export function startSessionRecorder(
       history: engine.getHistory(),
     });
     if (event.type === "navigate") outbox.flush();
+  }
+
+  function storeToggles(): void {
+    const { toggledIds } = engine.getControlValues();
+    if (toggledIds !== outbox.getSession().toggledIds) outbox.updateSession({ toggledIds });
   }
 
   function reportPresence(): void {

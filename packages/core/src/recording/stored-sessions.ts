@@ -18,6 +18,8 @@ export interface StoredSession extends SessionAccess {
   startTime: number;
   elapsedMs: number;
   history: PlayHistory;
+  /** Missing until a toggle is flipped. Typed text is never stored. */
+  toggledIds?: readonly string[];
   viewport: Size | null;
   isVoiceOn: boolean;
   hasReachedGoal: boolean;

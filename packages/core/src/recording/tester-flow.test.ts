@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { ApiError } from "@taptrail/protocol/errors";
 import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
+import { buildField, buildPrototype, buildToggle } from "../../../../test/support/prototypes";
 import { attachInstantSurface, STUDY_PROTOTYPE } from "../../../../test/support/study-prototype";
 import { flushStoredSessions } from "./outbox";
 import { findInterruptedSession, listStoredSessions } from "./stored-sessions";
@@ -220,6 +221,34 @@ describe("voice", () => {
     flow.stopVoice();
     openPage();
     expect(microphone.open).toHaveBeenCalledOnce();
+  });
+});
+
+describe("controls", () => {
+  const [toggle, field] = [buildToggle("on"), buildField(null, { y: 0.5 })];
+  const prototype = buildPrototype({ form: { hotspots: [toggle, field] }, on: {} });
+
+  async function startForm() {
+    const device = createDevice();
+    return startTask("declineVoice", { ...device, openPage: () => device.openPage({ prototype }) });
+  }
+
+  test("typing is recorded once, and its text is neither sent nor stored", async () => {
+    const { flow, server, ports } = await startForm();
+
+    for (const text of ["secr", "secret"]) flow.engine.handleTextChange(field, text);
+    await advanceTime(2000);
+
+    expect(server.events).toMatchObject([{ type: "input", hotspotId: field.id }]);
+    expect(JSON.stringify([server, listStoredSessions(ports.storage)])).not.toContain("secr");
+  });
+
+  test("a toggle keeps its state after a reload", async () => {
+    const { flow, openPage } = await startForm();
+
+    flow.engine.handleHotspotPress(toggle);
+
+    expect(openPage().engine.getControlValues().toggledIds).toEqual([toggle.id]);
   });
 });
 

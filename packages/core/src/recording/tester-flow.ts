@@ -53,6 +53,7 @@ export function createTesterFlow(options: TesterFlowOptions): TesterFlow {
     showHints: test.showHints,
     history: resumedSession?.history,
   });
+  engine.setControlValues({ toggledIds: resumedSession?.toggledIds ?? [], textsById: {} });
   let recorder: SessionRecorder | null = null;
   let consentVoice = false;
   let isHidden = false;

@@ -19,3 +19,8 @@ export function useSystemBack(engine: PlayEngine, leavePage: () => void): () => 
   );
   return leavePage;
 }
+
+/** Leaves a page that has shown a player, so that the system's Back does not reopen it. */
+export function leavePlayerPage(leavePage: () => void): void {
+  leavePage();
+}

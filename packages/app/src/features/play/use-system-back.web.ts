@@ -1,4 +1,8 @@
-import { bindHistory, type HistoryBinding } from "@taptrail/core/play/browser/history";
+import {
+  bindHistory,
+  rewindEntries,
+  type HistoryBinding,
+} from "@taptrail/core/play/browser/history";
 import type { PlayEngine } from "@taptrail/core/play/engine";
 import { useFocusEffect, useNavigationContainerRef } from "expo-router";
 import { useCallback, useRef } from "react";
@@ -27,4 +31,8 @@ export function useSystemBack(engine: PlayEngine, leavePage: () => void): () => 
 
   // The router counts Play as one entry, so the entries of its screens are popped first.
   return useCallback(() => bindingRef.current?.rewind(leavePage), [leavePage]);
+}
+
+export function leavePlayerPage(leavePage: () => void): void {
+  rewindEntries(history.state?.playDepth ?? 0, leavePage);
 }

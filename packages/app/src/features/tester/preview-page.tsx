@@ -8,6 +8,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { useOrg, useProjectSettings, useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
+import { leavePlayerPage } from "@/features/play/use-system-back";
 import { useRouteTest } from "@/features/tests/use-route-test";
 import { generateId } from "@/platform/generate-id";
 import { Button } from "@/ui/controls/button";
@@ -50,7 +51,8 @@ function Preview({ draft }: { draft: Test }): ReactNode {
     createTesterTest(draft, createTestPrototype(view, draft.startScreenId), org.name),
   );
   const flow = useTesterFlow(test, { serverUrl: "", linkToken: "" }, DISCARDING_PORTS);
-  const exitPreview = (): void => router.dismissTo(paths.test(draft.projectId, draft.id));
+  const exitPreview = (): void =>
+    leavePlayerPage(() => router.dismissTo(paths.test(draft.projectId, draft.id)));
   return (
     <TesterFrame>
       <Row style={styles.banner}>

@@ -19,6 +19,14 @@ export interface HistoryBinding {
   rewind(onRewound: () => void): void;
 }
 
+/** Goes back `depth` entries, to the one that opened the player. */
+export function rewindEntries(depth: number, onRewound: () => void): void {
+  if (depth === 0) return onRewound();
+  // The timeout lets the page's other popstate listeners finish first.
+  window.addEventListener("popstate", () => setTimeout(onRewound), { once: true });
+  history.go(-depth);
+}
+
 /**
  * Makes the browser's Back pop the engine's history, and leave the player when that is empty.
  * Forward restores what Back popped.
@@ -103,10 +111,7 @@ export function bindHistory(engine: ExtensibleEngine, initialDepth?: number): Hi
     rewind(onRewound) {
       if (listeners.signal.aborted) return;
       unbind();
-      if (depth === 0) return onRewound();
-      // The timeout lets the page's other popstate listeners finish first.
-      window.addEventListener("popstate", () => setTimeout(onRewound), { once: true });
-      history.go(-depth);
+      rewindEntries(depth, onRewound);
     },
   };
 }
