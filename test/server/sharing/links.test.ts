@@ -29,6 +29,13 @@ test("a created link is listed, without its password's hash", async () => {
       hasPassword: true,
       revoked: false,
       createdAt: expect.any(String),
+      creatorId: expect.any(String),
+      name: null,
+      startScreenId: null,
+      sectionIds: null,
+      versionId: null,
+      expiresAt: null,
+      commentsEnabled: false,
     },
   ]);
 });

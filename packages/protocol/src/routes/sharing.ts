@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idSchema, timestampSchema, versionSchema } from "../fields";
+import { idSchema, nameSchema, timestampSchema, versionSchema } from "../fields";
 import { createPageSchema, defineRoute, idParamsSchema } from "../route";
 
 export const SHARE_LIMITS = {
@@ -34,6 +34,15 @@ const shareLinkSchema = z.object({
   hasPassword: z.boolean(),
   revoked: z.boolean(),
   createdAt: timestampSchema,
+  /** Null for a link of release 1.0.0, and once the creator's data has been deleted. */
+  creatorId: idSchema.nullable().default(null),
+  name: z.string().nullable().default(null),
+  startScreenId: idSchema.nullable().default(null),
+  /** Null for every screen. */
+  sectionIds: z.array(idSchema).nullable().default(null),
+  versionId: idSchema.nullable().default(null),
+  expiresAt: timestampSchema.nullable().default(null),
+  commentsEnabled: z.boolean().default(false),
 });
 
 export type ShareLink = z.infer<typeof shareLinkSchema>;
@@ -58,6 +67,8 @@ export const createShareLinkRoute = defineRoute({
     id: idSchema.optional(),
     projectId: idSchema,
     password: linkPasswordSchema.nullish(),
+    name: nameSchema.nullish(),
+    commentsEnabled: z.boolean().optional(),
   }),
   response: shareLinkSchema,
   status: 201,

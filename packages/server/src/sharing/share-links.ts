@@ -38,6 +38,8 @@ interface NewLink {
   id?: string;
   projectId: string;
   password?: string | null;
+  name?: string | null;
+  commentsEnabled?: boolean;
 }
 
 function serializeLink({ publicUrl }: ServerContext, row: ShareLinkRow): ShareLink {
@@ -124,7 +126,7 @@ export async function listLinks(
 export async function createLink(
   context: ServerContext,
   userId: string,
-  { id = randomUUID(), projectId, password }: NewLink,
+  { id = randomUUID(), projectId, password, ...settings }: NewLink,
 ): Promise<ShareLink> {
   const editor = await authorizeEditor(context, userId, projectId);
   const passwordHash = password ? await hash(password) : null;
@@ -138,7 +140,15 @@ export async function createLink(
     const createdAt = getTimestamp(context.clock);
     return transaction
       .insert(shareLinks)
-      .values({ id, projectId, token: generateToken(), passwordHash, createdAt })
+      .values({
+        ...settings,
+        id,
+        projectId,
+        token: generateToken(),
+        passwordHash,
+        createdAt,
+        creatorId: userId,
+      })
       .returning();
   });
   await requestPreloadedAvifTiles(context, editor.view);

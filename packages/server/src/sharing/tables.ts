@@ -1,4 +1,5 @@
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { users } from "../auth/tables";
 import { projects } from "../content/tables";
 import { isoTimestamp } from "../database/columns";
 
@@ -14,8 +15,16 @@ export const shareLinks = pgTable(
     passwordHash: text(),
     revoked: boolean().notNull().default(false),
     createdAt: isoTimestamp().notNull(),
+    creatorId: uuid().references(() => users.id, { onDelete: "set null" }),
+    name: text(),
+    // These three have no foreign key: clearing one would widen what the link serves.
+    startScreenId: uuid(),
+    sectionIds: uuid().array(),
+    versionId: uuid(),
+    expiresAt: isoTimestamp(),
+    commentsEnabled: boolean().notNull().default(false),
   },
-  (table) => [index().on(table.projectId)],
+  (table) => [index().on(table.projectId), index().on(table.creatorId)],
 );
 
 export type ShareLinkRow = typeof shareLinks.$inferSelect;
