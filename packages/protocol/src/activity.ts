@@ -21,6 +21,9 @@ const verbSchema = z.enum([
   "imported",
   // Screens, with the project as the object.
   "version-restored",
+  // A new thread, with its screen as the object.
+  "commented",
+  "visitor-commented",
   // A membership.
   "invited",
   "withdrawn",
@@ -64,6 +67,7 @@ const detailsSchema = z
     endpointCount: z.int(),
     /** The version that was saved before the event. Absent once that version is gone. */
     versionId: idSchema,
+    threadId: idSchema,
     conflict: conflictSchema,
   })
   .partial();
@@ -71,7 +75,7 @@ const detailsSchema = z
 export const activityEventSchema = z.object({
   id: idSchema,
   orgId: idSchema,
-  /** Null, like `actorName`, once the actor's data has been deleted, and for `declined`. */
+  /** Null, like `actorName`, once the actor's data has been deleted, for a visitor, and for `declined`. */
   actorId: idSchema.nullable(),
   actorName: z.string().nullable(),
   verb: verbSchema,

@@ -2,6 +2,7 @@ import { createAccountFeature } from "./account/feature";
 import { createActivityFeature } from "./activity/feature";
 import { createApiDocsFeature } from "./api-docs/feature";
 import { createAuthFeature } from "./auth/feature";
+import { createCommentsFeature } from "./comments/feature";
 import { createContentFeature } from "./content/feature";
 import { createExportFeature } from "./export/feature";
 import { createHealthFeature } from "./health/feature";
@@ -23,6 +24,7 @@ export const FEATURE_FACTORIES: FeatureFactory[] = [
   createActivityFeature,
   createApiDocsFeature,
   createAuthFeature,
+  createCommentsFeature,
   createContentFeature,
   createExportFeature,
   createHealthFeature,

@@ -103,6 +103,8 @@ const PREDICATES: Record<ActivityVerb, (event: ActivityEvent) => ActivitySentenc
     parts: ["restored from a version of", project ? { name: project.name } : "a project"],
   }),
   conflict: describeOverwrite,
+  commented: (event) => describeAction(event, "commented on"),
+  "visitor-commented": (event) => describeAction(event, "commented on"),
   revoked: (event) => describeAction(event, "revoked"),
   "password-set": (event) => describeAction(event, "set a password on"),
   "password-removed": (event) => describeAction(event, "removed the password from"),
@@ -126,9 +128,14 @@ const PREDICATES: Record<ActivityVerb, (event: ActivityEvent) => ActivitySentenc
   left: () => ({ parts: ["left the organisation"] }),
 };
 
+const UNNAMED_ACTORS: Partial<Record<ActivityVerb, string>> = {
+  declined: "Someone",
+  "visitor-commented": "A visitor",
+};
+
 export function describeActivity(event: ActivityEvent): ActivitySentence {
   const predicate = PREDICATES[event.verb](event);
-  const unnamedActor = event.verb === "declined" ? "Someone" : "A former member";
+  const unnamedActor = UNNAMED_ACTORS[event.verb] ?? "A former member";
   return {
     ...predicate,
     parts: [{ name: event.actorName ?? unnamedActor }, ...predicate.parts],

@@ -4,9 +4,18 @@ import type { Prototype, PrototypeScreen } from "./prototype";
 
 const MAX_INLINE_NEIGHBOR_COUNT = 24;
 
+export interface OpenLinkData {
+  status: "open";
+  prototype: Prototype;
+  /** The screen to open at. Undefined for a prototype with no screens. */
+  screenId?: string;
+  linkName: string | null;
+  commentsEnabled: boolean;
+}
+
 /** The data that the server embeds in a share link's page. */
 export type LinkPageData =
-  | { status: "open"; prototype: Prototype }
+  | OpenLinkData
   | { status: "locked"; retryAfter: number }
   | { status: "revoked" | "unknown" };
 

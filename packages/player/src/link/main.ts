@@ -1,5 +1,8 @@
-import { getLinkImageUrl, type LinkPageData } from "@taptrail/core/play/link-page";
-import type { Prototype } from "@taptrail/core/play/prototype";
+import {
+  getLinkImageUrl,
+  type LinkPageData,
+  type OpenLinkData,
+} from "@taptrail/core/play/link-page";
 import type { ErrorCode } from "@taptrail/protocol/errors";
 import { Link2Off, SearchX } from "lucide";
 import { readPageData, showMessagePage } from "../ui/page";
@@ -24,11 +27,13 @@ function closePage(code: ErrorCode): void {
   location.reload();
 }
 
-async function playPrototype(prototype: Prototype): Promise<void> {
+async function playPrototype({ prototype, screenId }: OpenLinkData): Promise<void> {
   // The first screen has the connection to itself: the web font and the other screens wait.
   document.body.style.fontFamily = "system-ui, sans-serif";
-  const viewer = showViewer(prototype, (imageKey, name) =>
-    getLinkImageUrl(linkPath, imageKey, name),
+  const viewer = showViewer(
+    prototype,
+    (imageKey, name) => getLinkImageUrl(linkPath, imageKey, name),
+    screenId,
   );
   await viewer?.started;
   document.body.style.fontFamily = "";
@@ -45,7 +50,7 @@ async function playPrototype(prototype: Prototype): Promise<void> {
 const page = readPageData<LinkPageData>();
 switch (page.status) {
   case "open":
-    void playPrototype(page.prototype);
+    void playPrototype(page);
     break;
   case "locked":
     void import("./password-page.lazy").then(({ showPasswordPage }) =>

@@ -1,5 +1,6 @@
 import { createBasicEngine } from "@taptrail/core/play/basic-engine";
 import { bindHistory } from "@taptrail/core/play/browser/history";
+import { createHistory } from "@taptrail/core/play/history";
 import type { Prototype } from "@taptrail/core/play/prototype";
 import { Images, LayoutGrid, RotateCcw } from "lucide";
 import { showMessagePage } from "../ui/page";
@@ -22,7 +23,11 @@ function isRestartKey({ key, altKey, ctrlKey, metaKey }: KeyboardEvent): boolean
 }
 
 /** The page of a share link or an offline ZIP. Returns null for a prototype with no screens. */
-export function showViewer(prototype: Prototype, getImageUrl: GetImageUrl): Viewer | null {
+export function showViewer(
+  prototype: Prototype,
+  getImageUrl: GetImageUrl,
+  screenId?: string,
+): Viewer | null {
   if (prototype.screens.length === 0) {
     showMessagePage({
       icon: Images,
@@ -32,7 +37,7 @@ export function showViewer(prototype: Prototype, getImageUrl: GetImageUrl): View
     return null;
   }
 
-  const engine = createBasicEngine(prototype);
+  const engine = createBasicEngine(prototype, { history: createHistory(prototype, screenId) });
   const device = createDevice(prototype.viewport);
   let screenList: ScreenList | undefined;
   const title = createElement("h1", { class: "ellipsis" }, prototype.name);

@@ -96,8 +96,9 @@ const tokenParamsSchema = z.object({ token: z.string() });
 export const getLinkPageRoute = defineRoute({
   method: "GET",
   path: "/s/:token",
-  summary: "Open the browser player",
+  summary: "Open the browser player, at the screen with the id `screen` if the link serves it",
   params: tokenParamsSchema,
+  query: z.object({ screen: z.string().catch("").optional() }),
   responseType: "text/html",
 });
 

@@ -7,6 +7,7 @@ import type { Change, Scope } from "@taptrail/protocol/changes";
 import { ApiError, isRefusal } from "@taptrail/protocol/errors";
 import type { Permission } from "@taptrail/protocol/roles";
 import { createDocumentEvent } from "@taptrail/protocol/socket-events";
+import { enqueuePinJobs } from "../comments/follow-pins";
 import { getTimestamp, type ServerContext } from "../context";
 import { acquireLock, type Transaction } from "../database/connection";
 import { translateDatabaseError } from "../database/errors";
@@ -76,6 +77,7 @@ async function commitRequest(
     timestamp,
   });
   await enqueueFollowJobs(context.jobQueue, transaction, commit);
+  await enqueuePinJobs(context.jobQueue, transaction, commit);
   await storeReceipt(transaction, author, { scopeId: scope.id, version: commit.change.version });
   return { type: "committed", orgId: head.orgId, commit };
 }

@@ -3,6 +3,7 @@ import {
   listChangedRegionsRoute,
   listElementsRoute,
 } from "@taptrail/protocol/routes/image-analysis";
+import { createPinFollowHandler } from "../comments/follow-pins";
 import { readProject } from "../content/read-document";
 import type { Feature, ServerContext } from "../context";
 import { handleGuardedUserRoute, handleUserRoute } from "../http/route-handler";
@@ -19,7 +20,10 @@ export function createImageAnalysisFeature(context: ServerContext): Feature {
     async close() {
       await Promise.all([elementFinder.close(), pairAnalyzer.close()]);
     },
-    jobs: [createFollowHandler(context, pairAnalyzer)],
+    jobs: [
+      createFollowHandler(context, pairAnalyzer),
+      createPinFollowHandler(context, pairAnalyzer),
+    ],
     routes: [
       handleUserRoute(listElementsRoute, async ({ user, params }) => {
         const image = await authorizeImage(context.database, params.key, user.id);

@@ -13,9 +13,10 @@ export interface Mail {
   subject: string;
   text: string;
   html: string;
+  headers?: Record<string, string>;
 }
 
-/** The delivery interface for sign-in codes and invitations. */
+/** The delivery interface for sign-in codes, invitations and comments. */
 export interface Mailer {
   /** Rejects with a `MailError`. */
   sendMail(mail: Mail): Promise<void>;

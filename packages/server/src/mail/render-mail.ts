@@ -4,6 +4,17 @@ import type { Mail } from "./mailer";
 
 const FONT_STACK = "Inter,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 
+interface MailLink {
+  label: string;
+  url: string;
+}
+
+export interface MailQuote {
+  caption: string;
+  text: string;
+  link: MailLink;
+}
+
 /** Plain text. `renderMail` escapes every value. */
 export interface MailContent {
   to: string;
@@ -12,10 +23,14 @@ export interface MailContent {
   heading: string;
   body: string;
   code?: string;
-  button?: { label: string; url: string };
+  quotes?: MailQuote[];
+  button?: MailLink;
   footnote: string;
+  /** Opens a page, and accepts the POST of RFC 8058. */
+  unsubscribeUrl?: string;
 }
 
+const UNSUBSCRIBE_LABEL = "Stop these emails";
 const HAIR_SPACE = "\u200a";
 
 /** Mail clients link whatever looks like an address, so users' text gets a space after each separator. */
@@ -27,7 +42,28 @@ function renderCode(code: string): string {
   return `<p style="margin:24px 0 0;padding:16px 0;border-radius:8px;background:#f4f1ec;font:600 28px/36px 'JetBrains Mono',Menlo,Consolas,monospace;letter-spacing:6px;text-align:center">${escapeHtml(code)}</p>`;
 }
 
-function renderButton({ label, url }: NonNullable<MailContent["button"]>): string {
+function renderLink({ label, url }: MailLink): string {
+  return `<a href="${escapeHtml(url)}" style="color:${LOGO_COLOR}">${escapeHtml(label)}</a>`;
+}
+
+function renderQuote({ caption, text, link }: MailQuote): string {
+  return `<div style="margin-top:16px;padding:12px 16px;border-radius:8px;background:#f4f1ec;font-size:14px;line-height:20px">
+<p style="margin:0;color:#55555e">${escapeHtml(caption)}</p>
+<p style="margin:4px 0 8px;font-size:16px;line-height:24px">${escapeHtml(text).replaceAll("\n", "<br>")}</p>
+${renderLink(link)}
+</div>`;
+}
+
+/** The prefix keeps a user's lines from passing as the mail's own. */
+function formatQuote({ caption, text, link }: MailQuote): string {
+  return `${caption.replace(/[\r\n]+/g, " ")}\n${text.replace(/^/gm, "> ")}\n${formatLink(link)}`;
+}
+
+function formatLink({ label, url }: MailLink): string {
+  return `${label}:\n${url}`;
+}
+
+function renderButton({ label, url }: MailLink): string {
   return `<table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="margin-top:24px"><tr>
 <td align="center" bgcolor="${LOGO_COLOR}" style="border-radius:6px"><a href="${escapeHtml(url)}" style="display:block;padding:12px 16px;color:#ffffff;font-size:16px;font-weight:500;text-decoration:none">${escapeHtml(label)}</a></td>
 </tr></table>`;
@@ -46,9 +82,10 @@ function renderHtml(publicUrl: string, content: MailContent): string {
 <h1 style="margin:0;font-size:22px;font-weight:500;line-height:30px">${escapeHtml(content.heading)}</h1>
 <p style="margin:8px 0 0;color:#55555e;font-size:16px;line-height:24px">${escapeHtml(content.body)}</p>
 ${content.code ? renderCode(content.code) : ""}
+${content.quotes?.map(renderQuote).join("") ?? ""}
 ${content.button ? renderButton(content.button) : ""}
 </td></tr>
-<tr><td style="padding:16px 4px 0;color:#55555e;font-size:13px;line-height:20px">${escapeHtml(content.footnote)}</td></tr>
+<tr><td style="padding:16px 4px 0;color:#55555e;font-size:13px;line-height:20px">${escapeHtml(content.footnote)} ${content.unsubscribeUrl ? renderLink({ label: UNSUBSCRIBE_LABEL, url: content.unsubscribeUrl }) : ""}</td></tr>
 </table>
 </td></tr></table>
 </body>
@@ -56,12 +93,36 @@ ${content.button ? renderButton(content.button) : ""}
 }
 
 export function renderMail(publicUrl: string, content: MailContent): Mail {
-  const { to, subject, heading, body, code, button, footnote } = content;
-  const paragraphs = [heading, body, code, button && `${button.label}:\n${button.url}`, footnote];
+  const {
+    to,
+    subject,
+    heading,
+    body,
+    code,
+    quotes = [],
+    button,
+    footnote,
+    unsubscribeUrl,
+  } = content;
+  const paragraphs = [
+    heading,
+    body,
+    code,
+    ...quotes.map(formatQuote),
+    button && formatLink(button),
+    footnote,
+    unsubscribeUrl && formatLink({ label: UNSUBSCRIBE_LABEL, url: unsubscribeUrl }),
+  ];
   return {
     to,
     subject,
     text: paragraphs.filter(Boolean).join("\n\n"),
     html: renderHtml(publicUrl, content),
+    ...(unsubscribeUrl && {
+      headers: {
+        "List-Unsubscribe": `<${unsubscribeUrl}>`,
+        "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
+      },
+    }),
   };
 }

@@ -1,6 +1,7 @@
 import { RESTORE_WINDOW_MS } from "@taptrail/core/edits/apply-edits";
 import { and, eq, isNotNull, isNull, lte, not, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
+import { commentThreads } from "../comments/tables";
 import { getImageLockKey } from "../content/stored-images";
 import { screens } from "../content/tables";
 import { getTimestamp, type ServerContext } from "../context";
@@ -23,6 +24,7 @@ const purgeImagesJob: Job<object> = {
 const isUnreferenced = sql`(
   not exists (select from ${screens} where ${screens.imageKey} = ${images.key})
   and not exists (select from ${snapshotRows} where ${snapshotRows.imageKey} = ${images.key})
+  and not exists (select from ${commentThreads} where ${commentThreads.imageKey} = ${images.key})
 )`;
 
 async function markUnreferencedImages({ database, clock }: ServerContext): Promise<void> {

@@ -1,6 +1,5 @@
 import { createHash } from "node:crypto";
-import { trimPrototype } from "@taptrail/core/play/link-page";
-import { findScreen, type Prototype } from "@taptrail/core/play/prototype";
+import type { Prototype } from "@taptrail/core/play/prototype";
 import { LRUCache } from "lru-cache";
 import { createSingleFlight } from "../concurrency/single-flight";
 import { createSharedBody, measureSharedBody, type SharedBody } from "./shared-body";
@@ -15,8 +14,7 @@ export interface PublicPrototype {
   version: number;
   /** The JSON of a `PrototypeVersion`. */
   body: SharedBody;
-  /** The start screen and its neighbours, which the link page embeds. */
-  preview: Prototype;
+  prototype: Prototype;
   screenIds: ReadonlySet<string>;
   imageKeys: ReadonlySet<string>;
 }
@@ -35,11 +33,10 @@ async function encodePrototype(
   contentHash: string,
 ): Promise<PublicPrototype> {
   const version = (Number.parseInt(contentHash.slice(0, 12), 16) % MAX_VERSION) + 1;
-  const startScreen = findScreen(prototype, prototype.startScreenId);
   return {
     version,
     body: await createSharedBody(`{"version":${version},"prototype":${json}}`),
-    preview: startScreen ? trimPrototype(prototype, startScreen) : prototype,
+    prototype,
     screenIds: new Set(prototype.screens.map((screen) => screen.id)),
     imageKeys: new Set(prototype.screens.map((screen) => screen.imageKey)),
   };
@@ -49,7 +46,8 @@ export function createPublicCache(): PublicCache {
   const hashesBySource = new LRUCache<string, string>({ max: MAX_SOURCE_COUNT });
   const prototypesByHash = new LRUCache<string, PublicPrototype>({
     maxSize: MAX_CACHED_BYTES,
-    sizeCalculation: ({ body }) => measureSharedBody(body),
+    // The prototype's objects take about as much memory as its JSON.
+    sizeCalculation: ({ body }) => measureSharedBody(body) + body.identity.length,
   });
   const bodiesBySource = new LRUCache<string, SharedBody>({
     maxSize: MAX_CACHED_BYTES,

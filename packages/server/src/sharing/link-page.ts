@@ -1,6 +1,6 @@
 import { listTiles } from "@taptrail/core/images/renditions";
 import { getDeviceStyle } from "@taptrail/core/play/device-frame";
-import { getLinkImageUrl, type LinkPageData } from "@taptrail/core/play/link-page";
+import { getLinkImageUrl, trimPrototype, type LinkPageData } from "@taptrail/core/play/link-page";
 import { findScreen, type Prototype, type PrototypeScreen } from "@taptrail/core/play/prototype";
 import type { Viewport } from "@taptrail/core/play/viewport";
 import type { getLinkPageRoute } from "@taptrail/protocol/routes/sharing";
@@ -12,6 +12,7 @@ import { createAccessError, getLinkPath, resolveLinkAccess } from "./link-access
 import { readLinkPrototype } from "./link-prototype";
 import { identifyVisitor, readLockoutSeconds } from "./lockout";
 import { sendPlayerPage } from "./player-page";
+import type { ShareLinkRow } from "./tables";
 
 const ENTRY = "link";
 
@@ -25,10 +26,22 @@ function renderPoster(linkPath: string, screen: PrototypeScreen, viewport: Viewp
   return `<div class="viewer"><main class="device-area"><div class="device" style="${getDeviceStyle(viewport)}">${image}</div></main></div>`;
 }
 
-function sendOpenPage(response: Response, linkPath: string, prototype: Prototype): Promise<void> {
-  const startScreen = findScreen(prototype, prototype.startScreenId);
-  const data: LinkPageData = { status: "open", prototype };
-  const bodyHtml = startScreen && renderPoster(linkPath, startScreen, prototype.viewport);
+/** Opens at `screenId` if the link serves that screen, and otherwise at the start screen. */
+function sendOpenPage(
+  response: Response,
+  link: ShareLinkRow,
+  prototype: Prototype,
+  screenId?: string,
+): Promise<void> {
+  const screen = findScreen(prototype, screenId) ?? findScreen(prototype, prototype.startScreenId);
+  const data: LinkPageData = {
+    status: "open",
+    prototype: screen ? trimPrototype(prototype, screen) : prototype,
+    screenId: screen?.id,
+    linkName: link.name,
+    commentsEnabled: link.commentsEnabled,
+  };
+  const bodyHtml = screen && renderPoster(getLinkPath(link), screen, prototype.viewport);
   return sendPlayerPage(response, { entry: ENTRY, title: prototype.name, data, bodyHtml });
 }
 
@@ -39,13 +52,13 @@ function sendClosedPage(response: Response, data: LinkPageData, status: number):
 
 export async function sendLinkPage(
   context: ServerContext,
-  { params, request, response }: RouteCall<typeof getLinkPageRoute>,
+  { params, query, request, response }: RouteCall<typeof getLinkPageRoute>,
 ): Promise<void> {
   const access = await resolveLinkAccess(context, params.token, request);
   const { status } = access;
   if (status === "open") {
-    const { preview } = await readLinkPrototype(context, access);
-    return sendOpenPage(response, getLinkPath(access.link), preview);
+    const { prototype } = await readLinkPrototype(context, access);
+    return sendOpenPage(response, access.link, prototype, query.screen);
   }
   if (status !== "locked")
     return sendClosedPage(response, { status }, createAccessError(status).status);

@@ -1,0 +1,68 @@
+import type { Thread, ThreadChanges, ThreadComment } from "@taptrail/protocol/comments";
+import { formatCount, formatRelativeTime } from "../text/format";
+
+export const FORMER_MEMBER_NAME = "A former member";
+
+/** A reader's copy of the threads, oldest first. */
+export interface ThreadList {
+  threads: Thread[];
+  revision: string;
+}
+
+export function mergeThreadChanges(
+  knownThreads: readonly Thread[],
+  { items, removedIds, isComplete, revision }: ThreadChanges,
+): ThreadList {
+  if (isComplete) return { threads: items, revision };
+  const threadsById = new Map([...knownThreads, ...items].map((thread) => [thread.id, thread]));
+  for (const id of removedIds) threadsById.delete(id);
+  return { threads: [...threadsById.values()], revision };
+}
+
+/** Oldest first, without a deleted first comment. */
+export function listComments(thread: Thread): ThreadComment[] {
+  return thread.text === "" ? thread.replies : [thread, ...thread.replies];
+}
+
+export function hasComments(thread: Thread): boolean {
+  return listComments(thread).length > 0;
+}
+
+/** The comment that stands for `thread` in a list. */
+export function getLeadComment(thread: Thread): ThreadComment {
+  return listComments(thread)[0] ?? thread;
+}
+
+export function getLastComment(thread: Thread): ThreadComment {
+  return thread.replies.at(-1) ?? thread;
+}
+
+export function getCommenterName({ authorName }: ThreadComment): string {
+  return authorName ?? FORMER_MEMBER_NAME;
+}
+
+/** "2 h ago · edited". */
+export function describeCommentTime({ createdAt, isEdited }: ThreadComment, now: number): string {
+  return formatRelativeTime(createdAt, now) + (isEdited ? " · edited" : "");
+}
+
+/** "2 h ago · 1 reply · On an earlier image". */
+export function summarizeThread(thread: Thread, now: number): string {
+  const { replies, earlierImage } = thread;
+  return [
+    formatRelativeTime(getLastComment(thread).createdAt, now),
+    replies.length > 0 && formatCount(replies.length, "reply", "replies"),
+    earlierImage && "On an earlier image",
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+/** The app's page for one screen's comments, with the thread `threadId` open. */
+export function getScreenCommentsPath(
+  projectId: string,
+  screenId: string,
+  threadId?: string,
+): string {
+  return `/project/${projectId}/comments/${screenId}${threadId ? `?thread=${threadId}` : ""}`;
+}
