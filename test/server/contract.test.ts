@@ -59,6 +59,8 @@ describe.each([
       keepInView: false,
       sharedId: null,
       anchor: "top",
+      needsCheck: false,
+      origin: null,
     });
   });
 

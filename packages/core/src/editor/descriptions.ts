@@ -41,13 +41,15 @@ export function describeSharing(view: ProjectView, hotspots: readonly Hotspot[])
 export function describeHotspot(view: ProjectView, hotspot: Hotspot): string {
   if (isUnlinked(hotspot, view.screensById)) return "Unlinked hotspot";
   const noun = isShared(view, hotspot) ? "Shared hotspot" : "Hotspot";
-  return `${noun}: ${getHotspotTargetName(view, hotspot)}`;
+  const name = `${noun}: ${getHotspotTargetName(view, hotspot)}`;
+  return hotspot.needsCheck ? `${name}, button not found` : name;
 }
 
 /** What a hotspot does besides going to its target, such as "Fade, 300 ms · Overlay". */
 export function describeHotspotOptions(view: ProjectView, hotspot: Hotspot): string {
   const opensScreen = hotspot.targetType === "screen" && !isUnlinked(hotspot, view.screensById);
   return [
+    hotspot.needsCheck && "Button not found",
     opensScreen && describeTransition([hotspot]),
     opensScreen && hotspot.isOverlay && "Overlay",
     opensScreen && hotspot.keepScroll && "Keeps scroll position",

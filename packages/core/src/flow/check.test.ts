@@ -53,6 +53,11 @@ test.each([
     { A: { links: ["B"] }, B: { isLoading: true, links: [BACK] } },
     ["stuck-loading: B"],
   ],
+  [
+    "a hotspot whose control was not found is listed",
+    { A: { links: [{ ...BACK, needsCheck: true }] } },
+    ["needs-check: A"],
+  ],
   ["a screen whose image changed size is listed", { A: { isResized: true } }, ["resized: A"]],
 ])("%s", (_title, outline, expectedFindings) => {
   expect(listFindings(createOutlineProject(outline))).toEqual(expectedFindings);

@@ -1,6 +1,6 @@
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
-import { isUnlinked, type ProjectView } from "../documents/project-view";
+import { getHotspotTargetName, isUnlinked, type ProjectView } from "../documents/project-view";
 import { findTimerTarget, listOutgoingLinks } from "./links";
 import { findReachableScreens } from "./reachability";
 
@@ -9,6 +9,7 @@ type ScreenFindingKind = "unlinked-timer" | "stuck-loading" | "dead-end" | "resi
 /** One line of the Prototype check. */
 export type Finding =
   | { kind: "unlinked"; screen: Screen; hotspot: Hotspot; screenCount: number }
+  | { kind: "needs-check"; screen: Screen; hotspot: Hotspot; targetName: string }
   | { kind: "timer-loop"; screen: Screen; cycle: Screen[] }
   | { kind: ScreenFindingKind; screen: Screen };
 
@@ -24,6 +25,20 @@ function findUnlinkedHotspots(view: ProjectView): Finding[] {
     }
   }
   return [...findings.values()];
+}
+
+/** Each row of a shared hotspot is reported, because each screen's image needs its own look. */
+function findHotspotsToCheck(view: ProjectView): Finding[] {
+  return view.screens.flatMap((screen) =>
+    (view.hotspotsByScreenId.get(screen.id) ?? [])
+      .filter((hotspot) => hotspot.needsCheck)
+      .map((hotspot): Finding => ({
+        kind: "needs-check",
+        screen,
+        hotspot,
+        targetName: getHotspotTargetName(view, hotspot),
+      })),
+  );
 }
 
 /** Each screen has at most one timer, so a walk that returns to its own path has found a cycle. */
@@ -72,6 +87,7 @@ export function checkPrototype(view: ProjectView): Finding[] {
     screen.timerMs !== null && !findTimerTarget(view, screen);
 
   return [
+    ...findHotspotsToCheck(view),
     ...findUnlinkedHotspots(view),
     ...findScreens(
       "unlinked-timer",

@@ -145,15 +145,15 @@ function fitSpan(
 /** Moves `rect` by `offset`, and resizes it where its control became wider, narrower or taller. */
 export function fitRectToBorders(pair: ImagePair, rect: Rect, offset: Point): Rect {
   const movedRect = translateRect(rect, offset);
+  // A letter's stem or a neighbour's divider passes for a border, so only a closed box is resized.
+  if (!hasBorders(pair.source, rect, "x") || !hasBorders(pair.source, rect, "y")) return movedRect;
   const interior = inflateRect(rect, -Math.min(rect.w, rect.h) * CONTENT_INSET);
   const content = sampleEvenly(
     listKeypointsIn(pair.source, interior),
     MAX_CONTENT_KEYPOINT_COUNT,
   ).filter((keypoint) => scorePatch(pair, keypoint, offset) > 0.5);
   const control = { rect, offset, content: content.length > 0 ? content : [getCenter(rect)] };
-  // The stem of a letter passes for a vertical border, so the width changes only for a closed box.
-  const isBox = hasBorders(pair.source, rect, "y");
-  const columns = (isBox ? fitSpan(pair, control, "x") : null) ?? getSpan(movedRect, "x");
+  const columns = fitSpan(pair, control, "x") ?? getSpan(movedRect, "x");
   const rows = fitSpan(pair, control, "y") ?? getSpan(movedRect, "y");
   return {
     x: columns.start,

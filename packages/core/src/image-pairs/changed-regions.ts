@@ -6,7 +6,7 @@ import { getGap, scaleRect } from "../image-analysis/box-math";
 import type { RgbImage } from "../image-analysis/gradient-map";
 import { scoreContent } from "./content-score";
 import { reversePair, type ImagePair } from "./correlation";
-import { listKeypointsIn } from "./feature-map";
+import { listKeypointsIn, type FeatureMap } from "./feature-map";
 import { createEqualWidthPair, type DecodedPair } from "./image-pair";
 import { STRONG_SCORE } from "./match-rect";
 import { voteForOffsets } from "./offset-votes";
@@ -21,6 +21,7 @@ const OFFSET_RANGE = 500;
 const COLOR_TOLERANCE = 14;
 const CONTRAST_TOLERANCE = 0.2;
 const MAX_DIFFERING_PIXEL_COUNT = 3;
+const BACKGROUND_TOLERANCE = 3;
 const MERGE_GAP = { x: 32, y: 8 };
 
 interface Comparison {
@@ -90,6 +91,17 @@ function isCellEqual(comparison: Comparison, cell: Rect, offset: Point): boolean
   return true;
 }
 
+/** Content that moves covers and uncovers plain background, which is no change of its own. */
+function isBackground({ width, pixels, keypoints }: FeatureMap, cell: Rect): boolean {
+  if (keypoints.length === 0) return false;
+  const firstValue = pixels[cell.y * width + cell.x] ?? 0;
+  for (let y = cell.y; y < cell.y + cell.h; y++) {
+    const row = pixels.subarray(y * width + cell.x, y * width + cell.x + cell.w);
+    if (row.some((value) => Math.abs(value - firstValue) > BACKGROUND_TOLERANCE)) return false;
+  }
+  return true;
+}
+
 function* splitIntoTiles(area: Rect, size: Pick<Rect, "w" | "h">): Generator<Rect> {
   for (let y = area.y; y < area.y + area.h; y += size.h) {
     for (let x = area.x; x < area.x + area.w; x += size.w)
@@ -153,6 +165,7 @@ function findUnmatchedRegions(comparison: Comparison): Rect[] {
     .flatMap(({ block, cells }) =>
       [...listNearbyOffsets(movedBlocks, block), bottomOffset].reduce(listChangedCells, cells),
     )
+    .filter((cell) => !isBackground(pair.source, cell))
     .reduce(mergeIntoRegions, [])
     .map((region) => clampRect(scaleRect(region, 1 / image.width, 1 / image.height)));
 }

@@ -10,7 +10,7 @@ const DISTANCE_OFFSET = 8;
 
 /** A row's label names its switch from across the screen, and a card's title the link below it. */
 const NEIGHBORHOODS = [
-  { horizontalWeight: 0.06, share: 0.68 },
+  { horizontalWeight: 0.025, share: 0.68 },
   { horizontalWeight: 1, share: 0.32 },
 ];
 

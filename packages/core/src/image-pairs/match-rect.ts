@@ -12,13 +12,16 @@ import {
 } from "./context";
 import { negateOffset, reversePair, type ImagePair } from "./correlation";
 import { listKeypointsIn, type FeatureMap } from "./feature-map";
-import { voteForOffsets } from "./offset-votes";
+import { reappearsInRow, voteForOffsets } from "./offset-votes";
 
 const MAX_CONTENT_OFFSET_COUNT = 16;
 const MAX_CONTEXT_OFFSET_COUNT = 4;
 /** A content score from which a match without twins needs no support from its context. */
 export const STRONG_SCORE = 0.7;
 const MIN_SCORE = 0.3;
+/** The two states of a switch or a checkbox share little more than a part of their outline. */
+const MIN_STATE_CHANGE_SCORE = 0.1;
+const MAX_TOGGLE_WIDTH = 72;
 const MIN_CONTEXT_SCORE = 0.12;
 /** The context score at which a position identifies a control whose look has changed. */
 const STRONG_CONTEXT_SCORE = 0.6;
@@ -27,6 +30,7 @@ const TWIN_SCORE_MARGIN = 0.18;
 /** How much the scores of equal content differ between subpixel positions. */
 const SCORE_NOISE = 0.05;
 const MIN_SUPPORT_RATIO = 1.5;
+const MIN_SAME_NEIGHBOR_FRACTION = 0.8;
 const SAME_POSITION_OVERLAP = 0.7;
 
 interface RectMatch {
@@ -42,6 +46,7 @@ interface Ranking {
   best: Candidate;
   /** Other positions that show the same content. */
   twins: Candidate[];
+  context: RegionContext;
 }
 
 function isSamePosition(rect: Rect, first: Point, second: Point): boolean {
@@ -49,17 +54,29 @@ function isSamePosition(rect: Rect, first: Point, second: Point): boolean {
   return overlap >= SAME_POSITION_OVERLAP;
 }
 
+function selectUniqueMatch(rect: Rect, matches: RectMatch[]): RectMatch | null {
+  const [first] = matches;
+  return first && matches.every(({ offset }) => isSamePosition(rect, offset, first.offset))
+    ? first
+    : null;
+}
+
 function voteWithContext(pair: ImagePair, context: RegionContext): Point[] {
   return voteForOffsets(pair, context.nearestKeypoints, MAX_CONTEXT_OFFSET_COUNT);
 }
 
 /** Best first, without the offsets that lead out of the target. */
-function scoreOffsets(pair: ImagePair, rect: Rect, offsets: Point[]): RectMatch[] {
+function scoreOffsets(
+  pair: ImagePair,
+  rect: Rect,
+  offsets: Point[],
+  minScore = MIN_SCORE,
+): RectMatch[] {
   const targetBounds = { x: 0, y: 0, w: pair.target.width, h: pair.target.height };
   return [...new Map(offsets.map((offset) => [`${offset.x},${offset.y}`, offset])).values()]
     .filter((offset) => containsPoint(targetBounds, getCenter(translateRect(rect, offset))))
     .map((offset) => ({ offset, score: scoreContent(pair, rect, offset) }))
-    .filter(({ score }) => score >= MIN_SCORE)
+    .filter(({ score }) => score >= minScore)
     .sort((first, second) => second.score - first.score);
 }
 
@@ -84,7 +101,7 @@ function rankCandidates(pair: ImagePair, rect: Rect, expectedOffset: Point): Ran
     getSupport(candidate, leader) > getSupport(leader, candidate) ? candidate : leader,
   );
   const twins = candidates.filter(({ offset }) => !isSamePosition(rect, offset, best.offset));
-  return { best, twins };
+  return { best, twins, context };
 }
 
 function isDecisive({ best, twins }: Ranking): boolean {
@@ -138,25 +155,41 @@ export function hasStrongCandidate(pair: ImagePair, rect: Rect): boolean {
   return scoreOffsets(pair, rect, offsets).some(({ score }) => score >= STRONG_SCORE);
 }
 
+/** Among twins, finds the one that nothing else explains, in a row whose controls were reordered. */
+function matchInReorderedRow(
+  pair: ImagePair,
+  rect: Rect,
+  { best, twins, context }: Ranking,
+): RectMatch | null {
+  const neighbors = context.nearestKeypoints;
+  const hasSameNeighbors = ({ offset }: RectMatch): boolean =>
+    neighbors.filter((keypoint) => reappearsInRow(pair, keypoint, offset.y)).length >
+    MIN_SAME_NEIGHBOR_FRACTION * neighbors.length;
+  const matches = [best, ...twins]
+    .filter((match) => match.score >= STRONG_SCORE && hasSameNeighbors(match))
+    .filter(({ offset }) => !isOccupied(pair, rect, translateRect(rect, offset)));
+  return selectUniqueMatch(rect, matches);
+}
+
 /** Where the content of `rect` went, or null when it is gone or the images leave a doubt. */
 export function matchByContent(pair: ImagePair, rect: Rect): RectMatch | null {
   const ranking = rankCandidates(pair, rect, { x: 0, y: 0 });
-  if (!ranking || !isDecisive(ranking)) return null;
-  const { offset, score } = ranking.best;
+  if (!ranking) return null;
+  const { best, context } = ranking;
+  const isBlank = isBlankArea(pair.source, rect);
   const isSupported =
-    (score >= STRONG_SCORE && !isBlankArea(pair.source, rect)) ||
-    getContextScore(pair, collectContext(pair.source, rect), offset) >= MIN_CONTEXT_SCORE;
-  return isSupported && isMutualMatch(pair, rect, offset) ? ranking.best : null;
+    (best.score >= STRONG_SCORE && !isBlank) ||
+    getContextScore(pair, context, best.offset) >= MIN_CONTEXT_SCORE;
+  if (isDecisive(ranking) && isSupported && isMutualMatch(pair, rect, best.offset)) return best;
+  return isBlank ? null : matchInReorderedRow(pair, rect, ranking);
 }
 
 /** Finds a control that changed more than its twins differ, such as a toggled switch. */
 export function matchByContext(pair: ImagePair, rect: Rect): RectMatch | null {
   const context = collectContext(pair.source, rect);
-  const matches = scoreOffsets(pair, rect, voteWithContext(pair, context))
+  const matches = scoreOffsets(pair, rect, voteWithContext(pair, context), MIN_STATE_CHANGE_SCORE)
     .filter(({ offset }) => sumValues(scoreContext(pair, context, offset)) >= STRONG_CONTEXT_SCORE)
+    .filter((match) => match.score >= MIN_SCORE || rect.w <= MAX_TOGGLE_WIDTH)
     .filter(({ offset }) => !isOccupied(pair, rect, translateRect(rect, offset)));
-  const [best] = matches;
-  return best && matches.every(({ offset }) => isSamePosition(rect, offset, best.offset))
-    ? best
-    : null;
+  return selectUniqueMatch(rect, matches);
 }

@@ -18,6 +18,7 @@ const SEARCH_KEYPOINT_COUNT = 10_000;
 const HALF_WEIGHT_DISTANCE = 20_000;
 /** The least weight of a candidate, as a fraction of the best one's. */
 const MIN_RELATIVE_WEIGHT = 0.2;
+const STRONG_VOTE_WEIGHT = 0.65;
 const CLUSTER_RADIUS = 1.5;
 
 interface Vote {
@@ -57,6 +58,13 @@ function listVotes(pair: ImagePair, voter: Keypoint): Vote[] {
   }
   cache.set(voter, votes);
   return votes;
+}
+
+/** True when the target has the patch of `keypoint` anywhere in the row `offsetY` below it. */
+export function reappearsInRow(pair: ImagePair, keypoint: Keypoint, offsetY: number): boolean {
+  return listVotes(pair, keypoint).some(
+    ({ offset, weight }) => Math.abs(offset.y - offsetY) <= 1 && weight >= STRONG_VOTE_WEIGHT,
+  );
 }
 
 function collectVotes(pair: ImagePair, voters: Keypoint[]): OffsetVotes[] {

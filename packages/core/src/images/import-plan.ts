@@ -1,105 +1,119 @@
 import type { Edit } from "@taptrail/protocol/edits";
-import type { Screen } from "@taptrail/protocol/entities/screen";
-import type { Size } from "../geometry/rect";
-import { getMatchKey, getScreenName, getSourceName } from "./file-names";
-
-export interface ImportedImage extends Size {
-  fileName: string;
-  /** False when the source gave no name, as for a pasted picture. Such a file matches no screen. */
-  hasOriginalName: boolean;
-  imageKey: string;
-  imageHash: string;
-}
-
-export type ImportMatch<Image extends ImportedImage = ImportedImage> =
-  | { status: "new"; image: Image }
-  | { status: "changed" | "unchanged"; image: Image; screen: Screen };
-
-function groupScreensByMatchKey(screens: readonly Screen[]): Map<string, Screen[]> {
-  const groups = new Map<string, Screen[]>();
-  for (const screen of screens) {
-    const matchKey = getMatchKey(screen.sourceName ?? screen.name);
-    groups.set(matchKey, [...(groups.get(matchKey) ?? []), screen]);
-  }
-  return groups;
-}
-
-/** Among files and screens of one name, the closest pairs are made first. */
-const PAIRING_RULES: ((image: ImportedImage, screen: Screen) => boolean)[] = [
-  (image, screen) => image.imageHash === screen.imageHash,
-  (image, screen) => getSourceName(image.fileName) === screen.sourceName,
-  () => true,
-];
-
-/** Pairs each image with at most one screen that was imported from a file of the same name. */
-export function matchImages<Image extends ImportedImage>(
-  images: readonly Image[],
-  screens: readonly Screen[],
-): ImportMatch<Image>[] {
-  const unmatchedScreens = groupScreensByMatchKey(screens);
-  const screensByImage = new Map<Image, Screen>();
-  for (const isPair of PAIRING_RULES) {
-    for (const image of images) {
-      if (!image.hasOriginalName || screensByImage.has(image)) continue;
-      const candidates = unmatchedScreens.get(getMatchKey(image.fileName)) ?? [];
-      const screen = candidates.find((candidate) => isPair(image, candidate));
-      if (!screen) continue;
-      screensByImage.set(image, screen);
-      candidates.splice(candidates.indexOf(screen), 1);
-    }
-  }
-  return images.map((image) => {
-    const screen = screensByImage.get(image);
-    if (!screen) return { status: "new", image };
-    return {
-      status: screen.imageHash === image.imageHash ? "unchanged" : "changed",
-      image,
-      screen,
-    };
-  });
-}
-
-export const MATCH_STATUSES = ["changed", "unchanged", "new"] as const;
-
-export function countMatches(
-  matches: readonly ImportMatch[],
-): Record<ImportMatch["status"], number> {
-  const counts = { changed: 0, unchanged: 0, new: 0 };
-  for (const { status } of matches) counts[status] += 1;
-  return counts;
-}
-
-/** "31 changed, 7 unchanged, 2 new". */
-export function summarizeMatches(matches: readonly ImportMatch[]): string {
-  const counts = countMatches(matches);
-  return MATCH_STATUSES.filter((status) => counts[status] > 0)
-    .map((status) => `${counts[status]} ${status}`)
-    .join(", ");
-}
+import { MAX_SOURCE_PATH_COUNT, type Screen } from "@taptrail/protocol/entities/screen";
+import {
+  formatFilePath,
+  getMatchKey,
+  getScreenName,
+  getSectionName,
+  removeDownloadSuffix,
+  type FilePath,
+} from "./file-names";
+import type { ImportedImage, ImportMatch } from "./import-match";
+import { getDirectoryKey, listSourcePaths, type MatchableProject } from "./name-candidates";
 
 export interface ImportDestination {
   projectId: string;
+  /** For the new screens whose files are in no directory. */
   sectionId: string | null;
 }
 
-/** The edits of one import. The screen rules re-anchor hotspots and bars when a size changes. */
-export function planImportEdits(
-  matches: readonly ImportMatch[],
-  destination: ImportDestination,
-): Edit[] {
-  return matches.flatMap((match): Edit[] => {
-    if (match.status === "unchanged") return [];
-    const { imageKey, width, height, fileName, hasOriginalName } = match.image;
-    const fields = {
-      imageKey,
-      width,
-      height,
-      ...(hasOriginalName && { sourceName: getSourceName(fileName) }),
-    };
-    if (match.status === "changed")
-      return [{ op: "update", entity: "screen", id: match.screen.id, payload: fields }];
-    // `imageKey` is a fresh UUID, so it also serves as the new screen's id.
-    const payload = { ...fields, ...destination, name: getScreenName(fileName) };
-    return [{ op: "create", entity: "screen", id: imageKey, payload }];
-  });
+interface PlanOptions extends ImportDestination {
+  project: MatchableProject;
+  generateId(): string;
+}
+
+function getPathKey({ directories, fileName }: FilePath): string {
+  return [
+    ...directories.slice(-1).map(getDirectoryKey),
+    removeDownloadSuffix(getMatchKey(fileName)),
+  ].join("/");
+}
+
+function isKnownPath(screen: Screen, image: ImportedImage): boolean {
+  return listSourcePaths(screen).some((path) => getPathKey(path) === getPathKey(image));
+}
+
+/** Records the file of `image`. Past the limit the oldest paths go, except the very first. */
+function getSourceFields(
+  image: ImportedImage,
+  screen?: Screen,
+): Partial<Pick<Screen, "sourceName" | "sourcePaths">> {
+  if (!image.hasOriginalName) return {};
+  const paths = [...(screen ? listSourcePaths(screen) : []), image];
+  const [firstPath = "", ...laterPaths] = new Set(paths.map(formatFilePath));
+  return {
+    sourceName: image.fileName,
+    sourcePaths: [firstPath, ...laterPaths.slice(1 - MAX_SOURCE_PATH_COUNT)],
+  };
+}
+
+/** The innermost directory, or "iOS / Cart" when `allDirectories` has two that are called Cart. */
+function getDirectoryLabel(directories: string[], allDirectories: string[][]): string {
+  const isAmbiguous = allDirectories.some(
+    (other) => other.at(-1) === directories.at(-1) && other.at(-2) !== directories.at(-2),
+  );
+  return getSectionName(directories.slice(isAmbiguous ? -2 : -1).join(" / "));
+}
+
+/** The section called `name`, or else the renamed one that holds the screens of that directory. */
+function findSectionId({ sections, screens }: MatchableProject, name: string): string | undefined {
+  const hasName = (text = ""): boolean => getDirectoryKey(text) === getDirectoryKey(name);
+  const sibling = screens.find((screen) =>
+    listSourcePaths(screen).some(({ directories }) => hasName(directories.at(-1))),
+  );
+  return (
+    sections.find((section) => hasName(section.name)) ??
+    sections.find(({ id }) => id === sibling?.sectionId)
+  )?.id;
+}
+
+/** The edits of one import. The screen rules and the server then move hotspots and bars. */
+export function planImportEdits(matches: readonly ImportMatch[], options: PlanOptions): Edit[] {
+  const { projectId, project, generateId } = options;
+  const allDirectories = matches.map(({ image }) => image.directories);
+  const sectionIdsByName = new Map<string, string>();
+  const edits: Edit[] = [];
+
+  function createSection(name: string): string {
+    const id = generateId();
+    edits.push({ op: "create", entity: "section", id, payload: { projectId, name } });
+    return id;
+  }
+
+  function resolveSectionId({ directories }: ImportedImage): string | null {
+    if (directories.length === 0) return options.sectionId;
+    const name = getDirectoryLabel(directories, allDirectories);
+    const id = sectionIdsByName.get(name) ?? findSectionId(project, name) ?? createSection(name);
+    sectionIdsByName.set(name, id);
+    return id;
+  }
+
+  for (const match of matches) {
+    const { image } = match;
+    const { imageKey, width, height } = image;
+    if (match.status === "new") {
+      const position = { projectId, sectionId: resolveSectionId(image) };
+      const payload = {
+        ...position,
+        ...getSourceFields(image),
+        imageKey,
+        width,
+        height,
+        name: getScreenName(image.fileName),
+      };
+      // `imageKey` is a fresh UUID, so it also serves as the new screen's id.
+      edits.push({ op: "create", entity: "screen", id: imageKey, payload });
+    } else if (match.status === "changed") {
+      const payload = { ...getSourceFields(image, match.screen), imageKey, width, height };
+      edits.push({ op: "update", entity: "screen", id: match.screen.id, payload });
+    } else if (image.hasOriginalName && !isKnownPath(match.screen, image)) {
+      edits.push({
+        op: "update",
+        entity: "screen",
+        id: match.screen.id,
+        payload: getSourceFields(image, match.screen),
+      });
+    }
+  }
+  return edits;
 }

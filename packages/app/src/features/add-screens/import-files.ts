@@ -1,8 +1,13 @@
-import { countMatches, matchImages, planImportEdits } from "@taptrail/core/images/import-plan";
+import { countMatches } from "@taptrail/core/images/import-match";
+import { planImportEdits } from "@taptrail/core/images/import-plan";
+import { matchImages } from "@taptrail/core/images/match-images";
 import { formatCount } from "@taptrail/core/text/format";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { router } from "expo-router";
 import { paths } from "@/data/paths";
+import { generateId } from "@/platform/generate-id";
+import { createImageComparer } from "./image-comparer";
+import { withProgress } from "./import-progress";
 import { getCurrentView, type ImportTarget } from "./import-target";
 import { inspectFiles, type PickedMatch } from "./inspect-files";
 import type { PickedFile } from "./picked-file";
@@ -12,6 +17,7 @@ import { reviewMatches } from "./review-sheet";
 
 function describeImport(matches: PickedMatch[]): string {
   const { new: addedCount, changed: replacedCount } = countMatches(matches);
+  if (addedCount + replacedCount === 0) return "Saved the new file names";
   if (replacedCount === 0) return `Added ${formatCount(addedCount, "screen")}`;
   const description = `Updated ${formatCount(replacedCount, "screen")}`;
   return addedCount === 0 ? description : `${description} and added ${addedCount}`;
@@ -25,7 +31,12 @@ async function commitImport(
 ): Promise<void> {
   const { projectId, sectionId, applyEdits } = target;
   const { matches, refusals: storageRefusals } = await queueUploads(target, reviewedMatches);
-  const edits = planImportEdits(matches, { projectId, sectionId });
+  const edits = planImportEdits(matches, {
+    projectId,
+    sectionId,
+    generateId,
+    project: getCurrentView(target),
+  });
   const refusals = [...inspectionRefusals, ...storageRefusals];
   if (refusals.length === 0) {
     const compareAction = { label: "Compare", run: () => router.push(paths.compare(projectId)) };
@@ -41,9 +52,16 @@ async function commitImport(
 /** Adds `files` as screens. When some match existing screens, the user reviews the matches first. */
 export async function importFiles(target: ImportTarget, files: PickedFile[]): Promise<void> {
   const { images, refusals } = await inspectFiles(files, getCurrentView(target).screens.length);
-  const matches = matchImages(images, getCurrentView(target).screens);
-  const needsReview = matches.some(({ status }) => status !== "new");
-  await commitImport(target, needsReview ? await reviewMatches(matches) : matches, refusals);
+  const matches = await withProgress("Comparing", images.length, (startItem) =>
+    matchImages(images, {
+      project: getCurrentView(target),
+      sectionId: target.sectionId,
+      comparer: createImageComparer(target.account, startItem),
+    }),
+  );
+  const needsReview = matches.some((match) => match.status !== "new" || match.suggestion);
+  const reviewedMatches = needsReview ? await reviewMatches(target.projectStore, matches) : matches;
+  await commitImport(target, reviewedMatches, refusals);
 }
 
 export async function replaceImage(
@@ -52,6 +70,8 @@ export async function replaceImage(
   files: PickedFile[],
 ): Promise<void> {
   const { images, refusals } = await inspectFiles(files, getCurrentView(target).screens.length);
-  const matches = images.map((image): PickedMatch => ({ status: "changed", image, screen }));
+  const matches = images
+    .slice(0, 1)
+    .map((image): PickedMatch => ({ status: "changed", image, screen, basis: "user" }));
   await commitImport(target, matches, refusals);
 }

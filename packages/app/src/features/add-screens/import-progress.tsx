@@ -12,25 +12,39 @@ const PROGRESS_INTERVAL_MS = 150;
 
 const progressStore = createStore<{ label: string; fraction: number } | null>(() => null);
 
-/** Processes `items` in order, while ImportProgress shows "`verb` 3 of 40". */
-export async function runWithProgress<Item>(
+/** ImportProgress shows "`verb` 3 of 40" during `run`, which calls `startItem` before each item. */
+export async function withProgress<Result>(
+  verb: string,
+  itemCount: number,
+  run: (startItem: () => void) => Promise<Result>,
+): Promise<Result> {
+  let lastUpdateTime = Date.now();
+  let startedCount = 0;
+  try {
+    return await run(() => {
+      startedCount += 1;
+      if (Date.now() - lastUpdateTime <= PROGRESS_INTERVAL_MS) return;
+      lastUpdateTime = Date.now();
+      const label = `${verb} ${startedCount} of ${itemCount}`;
+      progressStore.setState({ label, fraction: (startedCount - 1) / itemCount }, true);
+    });
+  } finally {
+    progressStore.setState(null, true);
+  }
+}
+
+/** Processes `items` in order. */
+export function runWithProgress<Item>(
   verb: string,
   items: Item[],
   processItem: (item: Item) => Promise<void>,
 ): Promise<void> {
-  let lastUpdateTime = Date.now();
-  try {
-    for (const [index, item] of items.entries()) {
-      if (Date.now() - lastUpdateTime > PROGRESS_INTERVAL_MS) {
-        lastUpdateTime = Date.now();
-        const label = `${verb} ${index + 1} of ${items.length}`;
-        progressStore.setState({ label, fraction: index / items.length }, true);
-      }
+  return withProgress(verb, items.length, async (startItem) => {
+    for (const item of items) {
+      startItem();
       await processItem(item);
     }
-  } finally {
-    progressStore.setState(null, true);
-  }
+  });
 }
 
 export function ImportProgress(): ReactNode {

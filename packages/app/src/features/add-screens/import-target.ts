@@ -2,10 +2,12 @@ import { selectProjectView, type ProjectView } from "@taptrail/core/documents/pr
 import type { ImportDestination } from "@taptrail/core/images/import-plan";
 import { ApiError } from "@taptrail/protocol/errors";
 import type { Account } from "@/data/open-account";
+import type { ProjectStore } from "@/data/project-store";
 import type { ApplyEdits } from "@/data/use-apply-edits";
 
 export interface ImportTarget extends ImportDestination {
   account: Account;
+  projectStore: ProjectStore;
   applyEdits: ApplyEdits;
 }
 

@@ -1,13 +1,14 @@
 import { bytesToHex } from "@noble/hashes/utils.js";
-import { compareFileNames, getSourceName } from "@taptrail/core/images/file-names";
+import { compareFilePaths, formatFilePath, parseFilePath } from "@taptrail/core/images/file-names";
 import { describeImageProblem, type ImageProblem } from "@taptrail/core/images/image-problem";
-import type { ImportedImage, ImportMatch } from "@taptrail/core/images/import-plan";
+import type { ImportedImage, ImportMatch } from "@taptrail/core/images/import-match";
 import { inspectImage, type ImageHeader } from "@taptrail/core/images/inspect-image";
 import { LIMITS } from "@taptrail/protocol/limits";
 import { generateId } from "@/platform/generate-id";
 import { hashBytes } from "./hash-bytes";
 import { runWithProgress } from "./import-progress";
 import type { PickedFile } from "./picked-file";
+import { unpackArchives } from "./unpack-archives";
 
 export type PickedImage = ImportedImage & ImageHeader & { file: PickedFile };
 export type PickedMatch = ImportMatch<PickedImage>;
@@ -30,25 +31,27 @@ async function inspectFile(file: PickedFile): Promise<Inspection> {
 }
 
 /**
- * Reads `files` one at a time, in natural order. A file with no name is called "Screen N",
+ * Reads `pickedFiles` one at a time, in natural order. A file with no name is called "Screen N",
  * continuing from `screenCount`.
  */
 export async function inspectFiles(
-  files: PickedFile[],
+  pickedFiles: PickedFile[],
   screenCount: number,
 ): Promise<InspectedFiles> {
   const images: PickedImage[] = [];
-  const refusals: string[] = [];
-  const sortedFiles = [...files].sort((first, second) => compareFileNames(first.name, second.name));
-  await runWithProgress("Reading", sortedFiles, async (file) => {
+  const { files, refusals } = await unpackArchives(pickedFiles);
+  const sortedFiles = files
+    .map((file) => ({ ...parseFilePath(file.name), file }))
+    .sort(compareFilePaths);
+  await runWithProgress("Reading", sortedFiles, async ({ file, directories, fileName }) => {
     const hasOriginalName = file.name !== "";
-    const fileName = getSourceName(file.name) || `Screen ${screenCount + images.length + 1}`;
+    const path = { directories, fileName: fileName || `Screen ${screenCount + images.length + 1}` };
     const inspection = await inspectFile(file);
     if ("problem" in inspection) {
-      refusals.push(describeImageProblem(fileName, inspection.problem));
+      refusals.push(describeImageProblem(formatFilePath(path), inspection.problem));
       return;
     }
-    images.push({ ...inspection, fileName, hasOriginalName, file, imageKey: generateId() });
+    images.push({ ...inspection, ...path, hasOriginalName, file, imageKey: generateId() });
   });
   return { images, refusals };
 }

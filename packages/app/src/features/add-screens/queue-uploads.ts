@@ -1,7 +1,7 @@
 import type { NewUpload } from "@taptrail/client/uploads/open-uploads";
 import type { ProjectView } from "@taptrail/core/documents/project-view";
 import { describeImageProblem, type ImageProblem } from "@taptrail/core/images/image-problem";
-import { countMatches } from "@taptrail/core/images/import-plan";
+import { countMatches } from "@taptrail/core/images/import-match";
 import { captureReplacedImage } from "@taptrail/core/images/replaced-image";
 import { formatCount } from "@taptrail/core/text/format";
 import { ENTITIES } from "@taptrail/protocol/entities/registry";
@@ -64,19 +64,21 @@ export async function queueUploads(
 ): Promise<QueuedImport> {
   const { account } = target;
   const view = getCurrentView(target);
-  const matches = reviewedMatches
-    .map((match) => refreshMatch(view, match))
-    .filter(({ status }) => status !== "unchanged");
+  const matches = reviewedMatches.map((match) => refreshMatch(view, match));
   checkScreenLimit(view, matches);
 
   const refusals: string[] = [];
   const uploadsByMatch = new Map<PickedMatch, NewUpload>();
-  await runWithProgress("Adding", matches, async (match) => {
+  const needsUpload = ({ status }: PickedMatch): boolean => status !== "unchanged";
+  await runWithProgress("Adding", matches.filter(needsUpload), async (match) => {
     const upload = createUpload(view, match);
     const problem = await storeFile(account, upload, match.image);
     if (problem) refusals.push(describeImageProblem(upload.fileName, problem));
     else uploadsByMatch.set(match, upload);
   });
   await account.uploads.enqueue([...uploadsByMatch.values()]);
-  return { matches: [...uploadsByMatch.keys()], refusals };
+  return {
+    matches: matches.filter((match) => !needsUpload(match) || uploadsByMatch.has(match)),
+    refusals,
+  };
 }

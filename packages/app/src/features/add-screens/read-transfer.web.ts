@@ -12,17 +12,22 @@ function isFileEntry(entry: FileSystemEntry): entry is FileSystemFileEntry {
   return entry.isFile;
 }
 
+async function openFileEntry(entry: FileSystemFileEntry): Promise<PickedFile> {
+  const file = await new Promise<File>((resolve, reject) => entry.file(resolve, reject));
+  // `fullPath` starts with a slash, at the root of the drop.
+  return openBlob(file, entry.fullPath.slice(1));
+}
+
 /** Skips hidden files, such as `.DS_Store`. */
-async function listDirectoryFiles(directory: FileSystemDirectoryEntry): Promise<File[]> {
+async function listDirectoryFiles(directory: FileSystemDirectoryEntry): Promise<PickedFile[]> {
   const reader = directory.createReader();
   const readBatch = (): Promise<FileSystemEntry[]> =>
     new Promise((resolve, reject) => reader.readEntries(resolve, reject));
-  const files: File[] = [];
+  const files: PickedFile[] = [];
   for (let batch = await readBatch(); batch.length > 0; batch = await readBatch()) {
     for (const entry of batch.filter(({ name }) => !name.startsWith("."))) {
       if (isDirectoryEntry(entry)) files.push(...(await listDirectoryFiles(entry)));
-      else if (isFileEntry(entry))
-        files.push(await new Promise<File>((resolve, reject) => entry.file(resolve, reject)));
+      else if (isFileEntry(entry)) files.push(await openFileEntry(entry));
     }
   }
   return files;
@@ -33,10 +38,12 @@ export async function readDroppedFiles(transfer: DataTransfer): Promise<PickedFi
   const fileLists = await Promise.all(
     [...transfer.items].map(async (item) => {
       const entry = item.webkitGetAsEntry();
-      return isDirectoryEntry(entry) ? listDirectoryFiles(entry) : (item.getAsFile() ?? []);
+      if (isDirectoryEntry(entry)) return listDirectoryFiles(entry);
+      const file = item.getAsFile();
+      return file ? [openBlob(file, file.name)] : [];
     }),
   );
-  return fileLists.flat().map((file) => openBlob(file, file.name));
+  return fileLists.flat();
 }
 
 export function readPastedFiles(transfer: DataTransfer): PickedFile[] {

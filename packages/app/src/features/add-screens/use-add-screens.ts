@@ -3,13 +3,14 @@ import FolderOpen from "lucide-react-native/icons/folder-open";
 import Images from "lucide-react-native/icons/images";
 import { useMemo } from "react";
 import { useAccount } from "@/data/account";
-import { useProjectScope } from "@/data/page-scope";
+import { useProjectStore } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import type { Command } from "@/ui/command";
 import { showErrorToast } from "@/ui/overlays/toast";
 import { importFiles, replaceImage } from "./import-files";
 import { pickDocuments, pickGalleryImages } from "./pick-files";
 import type { PickedFile } from "./picked-file";
+import { ZIP_MEDIA_TYPES } from "./unpack-archives";
 
 const SOURCES = [
   {
@@ -21,7 +22,10 @@ const SOURCES = [
     name: "files",
     icon: FolderOpen,
     pickFiles: (multiple: boolean) =>
-      pickDocuments({ types: ["image/png", "image/jpeg"], multiple }),
+      pickDocuments({
+        types: ["image/png", "image/jpeg", ...(multiple ? ZIP_MEDIA_TYPES : [])],
+        multiple,
+      }),
   },
 ];
 
@@ -34,10 +38,11 @@ interface AddScreens {
 
 export function useAddScreens(): AddScreens {
   const account = useAccount();
-  const projectId = useProjectScope().id;
+  const projectStore = useProjectStore();
   const applyEdits = useApplyEdits();
   return useMemo(() => {
-    const target = { account, projectId, applyEdits, sectionId: null };
+    const projectId = projectStore.scope.id;
+    const target = { account, projectId, projectStore, applyEdits, sectionId: null };
     return {
       addFiles: (files) => void importFiles(target, files).catch(showErrorToast),
       listAddCommands: (sectionId = null) =>
@@ -61,5 +66,5 @@ export function useAddScreens(): AddScreens {
               .catch(showErrorToast),
         })),
     };
-  }, [account, projectId, applyEdits]);
+  }, [account, projectStore, applyEdits]);
 }

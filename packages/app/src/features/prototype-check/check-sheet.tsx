@@ -55,7 +55,7 @@ export function CheckSheet({ findings, onClose }: CheckSheetProps): ReactNode {
             items={findings.filter((finding) => finding.kind === kind)}
             renderRow={(finding) => (
               <FindingRow
-                key={finding.kind === "unlinked" ? finding.hotspot.id : finding.screen.id}
+                key={"hotspot" in finding ? finding.hotspot.id : finding.screen.id}
                 finding={finding}
                 onOpen={openEditor}
                 onChooseLinkSource={() => setOrphan(finding.screen)}

@@ -2,6 +2,7 @@ import type { Finding } from "@taptrail/core/flow/check";
 import { formatCount } from "@taptrail/core/text/format";
 
 export const FINDING_GROUP_TITLES: Record<Finding["kind"], string> = {
+  "needs-check": "Buttons not found in a new image",
   unlinked: "Unlinked hotspots",
   "unlinked-timer": "Unlinked timers",
   "stuck-loading": "Loading screens with no way on",
@@ -14,6 +15,8 @@ export const FINDING_GROUP_TITLES: Record<Finding["kind"], string> = {
 /** What is wrong, and what to do about it. */
 export function describeFinding(finding: Finding): string {
   switch (finding.kind) {
+    case "needs-check":
+      return `Move, keep or delete the hotspot “${finding.targetName}”`;
     case "unlinked":
       return finding.screenCount > 1
         ? `A hotspot shared on ${formatCount(finding.screenCount, "screen")} needs a target`

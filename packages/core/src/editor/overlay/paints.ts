@@ -52,7 +52,12 @@ export const OVERLAY_PAINTS: OverlayPaint[] = [
   ...listBoxPaints("hover", MARK_COLORS.hotspot, FILL_OPACITY.marquee, DASH),
   ...(["idle", "selected"] as const).flatMap((state) =>
     MARK_KINDS.flatMap((kind) =>
-      listBoxPaints(`${state}-${kind}`, MARK_COLORS[kind], FILL_OPACITY[state]),
+      listBoxPaints(
+        `${state}-${kind}`,
+        MARK_COLORS[kind],
+        FILL_OPACITY[state],
+        kind === "needsCheck" ? DASH : undefined,
+      ),
     ),
   ),
   { shape: "guides", color: GUIDE_COLOR, opacity: 1, strokeWidth: 1 },

@@ -1,6 +1,8 @@
 import { formatCount } from "@taptrail/core/text/format";
+import type { Screen } from "@taptrail/protocol/entities/screen";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Scaling from "lucide-react-native/icons/scaling";
+import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -21,23 +23,54 @@ const TOOL_HINTS = {
   select: "Tap hotspots, or drag across them",
 };
 
+function describeFollowing({ placeholder }: Screen): string {
+  return placeholder === null
+    ? "Hotspots will follow their buttons after the upload"
+    : "Finding the buttons in the new image…";
+}
+
 /** A line at the foot of the canvas that says what the pointer does. */
 export function ToolHint(): ReactNode {
-  const { hotspots, selection, store, camera } = useEditor();
+  const { screen, hotspots, selection, store, camera } = useEditor();
   const tool = useStore(store, (state) => state.tool);
   const coversPicture = useStore(
     camera.store,
     ({ view }) => view.frame.top + view.frame.height > view.layout.canvas.height - HINT_HEIGHT,
   );
   const isUnneeded = selection.length > 0 || (coversPicture && hotspots.length > 0);
-  if (tool === "draw" && isUnneeded) return null;
+  const isFollowing = screen.isAnalyzing && hotspots.length > 0;
+  if (tool === "draw" && isUnneeded && !isFollowing) return null;
   return (
     <View pointerEvents="none" style={styles.hintContainer}>
       <View style={styles.hint}>
         <Text size="caption" tone="muted" numberOfLines={1}>
-          {TOOL_HINTS[tool]}
+          {isFollowing ? describeFollowing(screen) : TOOL_HINTS[tool]}
         </Text>
       </View>
+    </View>
+  );
+}
+
+function NeedsCheckBanner(): ReactNode {
+  const { hotspots, selection, store } = useEditor();
+  const flaggedHotspots = hotspots.filter((hotspot) => hotspot.needsCheck);
+  const selectedIndex = flaggedHotspots.findIndex(({ id }) => id === selection[0]?.id);
+  const nextHotspot = flaggedHotspots[selectedIndex + 1] ?? flaggedHotspots[0];
+  if (!nextHotspot) return null;
+  const count = flaggedHotspots.length;
+  return (
+    <View style={styles.banner}>
+      <Notice
+        tone="warning"
+        icon={SearchX}
+        message={`${formatCount(count, "hotspot needs", "hotspots need")} a check`}
+        action={
+          <Button
+            label={selectedIndex >= 0 && count > 1 ? "Show next" : "Show"}
+            onPress={() => store.selectHotspots([nextHotspot.id])}
+          />
+        }
+      />
     </View>
   );
 }
@@ -47,7 +80,7 @@ export function CanvasBanner(): ReactNode {
   const { screen, selection, store } = useEditor();
   const { updateScreen } = useEditorEdits();
   const isSelecting = useStore(store, (state) => state.tool === "select");
-  if (!isSelecting && !screen.isResized) return null;
+  if (!isSelecting && !screen.isResized) return <NeedsCheckBanner />;
   return (
     <View style={styles.banner}>
       {isSelecting ? (

@@ -18,7 +18,7 @@ import { THEMES } from "@/ui/theme/tokens";
 import { useEditor } from "../state/editor-context";
 import { Pinned } from "./pinned-layer";
 
-/** A smaller hotspot has its label above it, and only while selected, hovered or unlinked. */
+/** A smaller hotspot has its label above it, and only while selected, hovered or faulty. */
 const MIN_LABELLED_SIZE = { width: 84, height: 26 };
 const MAX_LABEL_WIDTH = 114;
 const LABEL_INSET = 4;
@@ -29,8 +29,12 @@ const ABOVE_STYLE: ViewStyle = {
   alignItems: "center",
 };
 
-// White text on the hotspot blue has a contrast below 4.5.
-const LABEL_COLORS = { ...MARK_COLORS, hotspot: THEMES.light.colors.accent };
+// White text on the blue and the amber of the marks has a contrast below 4.5.
+const LABEL_COLORS = {
+  ...MARK_COLORS,
+  hotspot: THEMES.light.colors.accent,
+  needsCheck: THEMES.light.colors.warning,
+};
 
 /** The top right corner for a label inside `rect`, and otherwise the middle of the top edge. */
 function getLabelAnchor({ x, y, w }: Rect, isInside: boolean): Point {
@@ -95,7 +99,7 @@ export function HotspotLabels({ frame, gesture }: HotspotLabelsProps): ReactNode
     const { width, height } = toCanvasRect(hotspot, frame);
     const hasRoom = width >= MIN_LABELLED_SIZE.width && height >= MIN_LABELLED_SIZE.height;
     const isActive = includesId(selection, hotspot.id) || hotspot === hoveredRect;
-    if (!hasRoom && !isActive && kind !== "unlinked") return null;
+    if (!hasRoom && !isActive && kind !== "unlinked" && kind !== "needsCheck") return null;
     return (
       <Label
         key={hotspot.id}

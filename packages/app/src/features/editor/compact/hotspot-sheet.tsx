@@ -13,6 +13,7 @@ import { useHotspotCommands } from "../commands/use-hotspot-commands";
 import { useSelectionMenu } from "../commands/use-menu-commands";
 import { HotspotOptions } from "../inspector/hotspot-options";
 import { HotspotDetails } from "../inspector/read-only-details";
+import { NeedsCheckNotice } from "../inspector/needs-check-notice";
 import { SharingNotice } from "../inspector/sharing-notice";
 import { TargetFields } from "../inspector/target-fields";
 import { useEditor } from "../state/editor-context";
@@ -76,6 +77,7 @@ export function HotspotSheet(): ReactNode {
     <EditorPanel label="Hotspot" header={<Header />} footer={footer}>
       {canEdit ? (
         <Column key={selectionKey} gap={12}>
+          <NeedsCheckNotice />
           <SharingNotice />
           {showsOptions ? <HotspotOptions /> : <TargetFields />}
         </Column>

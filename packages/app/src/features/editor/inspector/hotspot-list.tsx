@@ -8,6 +8,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CornerUpLeft from "lucide-react-native/icons/corner-up-left";
 import Globe from "lucide-react-native/icons/globe";
 import Layers from "lucide-react-native/icons/layers";
+import SearchX from "lucide-react-native/icons/search-x";
 import SquareDashedMousePointer from "lucide-react-native/icons/square-dashed-mouse-pointer";
 import TextCursorInput from "lucide-react-native/icons/text-cursor-input";
 import ToggleRight from "lucide-react-native/icons/toggle-right";
@@ -41,6 +42,7 @@ export function HotspotRow({
     hotspot: <Icon icon={TARGET_ICONS[hotspot.targetType]} tone="accent" />,
     shared: <Icon icon={Layers} tone="shared" />,
     unlinked: <Icon icon={CircleAlert} tone="danger" />,
+    needsCheck: <Icon icon={SearchX} tone="warning" />,
   };
   return (
     <CardRow

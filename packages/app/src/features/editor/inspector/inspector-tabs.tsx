@@ -11,6 +11,7 @@ import { HotspotList } from "./hotspot-list";
 import { HotspotOptions } from "./hotspot-options";
 import { HotspotDetails, ScreenDetails } from "./read-only-details";
 import { ScreenSettings } from "./screen-settings";
+import { NeedsCheckNotice } from "./needs-check-notice";
 import { SharingNotice } from "./sharing-notice";
 import { TargetFields } from "./target-fields";
 
@@ -44,6 +45,7 @@ export function InspectorTabContent(): ReactNode {
   if (!canEdit) return <HotspotDetails />;
   return (
     <Column key={selectionKey} gap={16}>
+      <NeedsCheckNotice />
       <SharingNotice />
       <Field label={selection.length > 1 ? `${selection.length} hotspots go to` : "Goes to"}>
         <TargetFields />

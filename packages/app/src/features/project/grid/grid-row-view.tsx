@@ -63,6 +63,7 @@ function ScreensRow({ row, metrics }: RowProps): ReactNode {
               thumbnailHeight={thumbnailHeight}
               isStart={screen.id === project.startScreenId}
               hotspotCount={hotspots.length}
+              needsCheckCount={hotspots.filter((hotspot) => hotspot.needsCheck).length}
               unlinkedCount={hotspots.filter((hotspot) => isUnlinked(hotspot, screensById)).length}
             />
           </CardMouseArea>

@@ -1,0 +1,119 @@
+import { memoizeByIdentity } from "@taptrail/core/documents/row-index";
+import {
+  compareColors,
+  compareSignatures,
+  computeSignature,
+  getSignatureSize,
+  sampleColors,
+  type ImageSignature,
+} from "@taptrail/core/images/image-similarity";
+import type { ImageComparer } from "@taptrail/core/images/match-images";
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import type { Account } from "@/data/open-account";
+import type { PickedImage } from "./inspect-files";
+import { readThumbnailPixels } from "./read-pixels";
+
+const LIKELY_SCREEN_COUNT = 4;
+/** Among more screens than this, the placeholders select those whose thumbnails are decoded. */
+const MAX_THUMBNAIL_COUNT = 100;
+const DECODE_BATCH_SIZE = 8;
+/** For all thumbnails together, so that a slow connection does not hold up an import. */
+const DOWNLOAD_TIMEOUT_MS = 5000;
+
+async function readFileSignature(image: PickedImage): Promise<ImageSignature> {
+  const controller = new AbortController();
+  try {
+    const uri = await image.file.openUri(controller.signal);
+    return computeSignature(await readThumbnailPixels(uri, getSignatureSize(image)));
+  } finally {
+    controller.abort();
+  }
+}
+
+async function readPlaceholderColors(screen: Screen): Promise<number[] | null> {
+  if (screen.placeholder === null) return null;
+  return sampleColors(await readThumbnailPixels(screen.placeholder, getSignatureSize(screen)));
+}
+
+const getScreenColors = memoizeByIdentity((screen: Screen) =>
+  readPlaceholderColors(screen).catch(() => null),
+);
+
+/** `getScore` gives null for a screen that cannot be compared. */
+async function selectBestScreens(
+  screens: Screen[],
+  count: number,
+  getScore: (screen: Screen) => Promise<number | null>,
+): Promise<Screen[]> {
+  if (screens.length <= count) return screens;
+  const results = [];
+  for (let start = 0; start < screens.length; start += DECODE_BATCH_SIZE) {
+    const batch = screens.slice(start, start + DECODE_BATCH_SIZE).map(async (screen) => {
+      const score = await getScore(screen);
+      return score === null ? [] : [{ screen, score }];
+    });
+    results.push(...(await Promise.all(batch)).flat());
+  }
+  return results
+    .sort((first, second) => second.score - first.score)
+    .slice(0, count)
+    .map(({ screen }) => screen);
+}
+
+/** For one import. An image that cannot be read resembles nothing, so the names decide alone. */
+export function createImageComparer(
+  { imageCache, uploads }: Account,
+  onDecodeFile: () => void,
+): ImageComparer<PickedImage> {
+  let downloadTimeout: Promise<null> | undefined;
+
+  async function findScreenUri({ imageKey }: Screen): Promise<string | null> {
+    const storedUri =
+      (await uploads.findLocalUri(imageKey)) ?? (await imageCache.findUri(imageKey, "thumbnail"));
+    if (storedUri) return storedUri;
+    downloadTimeout ??= new Promise((resolve) =>
+      setTimeout(() => resolve(null), DOWNLOAD_TIMEOUT_MS),
+    );
+    return Promise.race([imageCache.loadUri(imageKey, "thumbnail"), downloadTimeout]);
+  }
+
+  async function readScreenSignature(screen: Screen): Promise<ImageSignature | null> {
+    const uri = await findScreenUri(screen);
+    return uri ? computeSignature(await readThumbnailPixels(uri, getSignatureSize(screen))) : null;
+  }
+
+  const getFileSignature = memoizeByIdentity((image: PickedImage) => {
+    onDecodeFile();
+    return readFileSignature(image).catch(() => null);
+  });
+  const getScreenSignature = memoizeByIdentity((screen: Screen) =>
+    readScreenSignature(screen).catch(() => null),
+  );
+
+  return {
+    async measureSimilarity(image, screen) {
+      const [first, second] = await Promise.all([
+        getFileSignature(image),
+        getScreenSignature(screen),
+      ]);
+      return first && second ? compareSignatures(first, second) : 0;
+    },
+    async selectLikelyScreens(image, screens) {
+      if (screens.length <= LIKELY_SCREEN_COUNT) return screens;
+      const signature = await getFileSignature(image);
+      if (!signature) return [];
+      const similarlyColoredScreens = await selectBestScreens(
+        screens,
+        MAX_THUMBNAIL_COUNT,
+        async (screen) => {
+          const colors = await getScreenColors(screen);
+          return colors && compareColors(signature.colors, colors);
+        },
+      );
+      return selectBestScreens(similarlyColoredScreens, LIKELY_SCREEN_COUNT, async (screen) => {
+        const screenSignature = await getScreenSignature(screen);
+        return screenSignature && compareProfiles(signature, screenSignature);
+      });
+    },
+  };
+}
