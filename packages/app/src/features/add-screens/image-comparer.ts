@@ -1,6 +1,7 @@
 import { memoizeByIdentity } from "@taptrail/core/documents/row-index";
 import {
   compareColors,
+  compareProfiles,
   compareSignatures,
   computeSignature,
   getSignatureSize,

@@ -67,6 +67,7 @@ function NeedsCheckBanner(): ReactNode {
         action={
           <Button
             label={selectedIndex >= 0 && count > 1 ? "Show next" : "Show"}
+            disabled={selectedIndex >= 0 && count === 1}
             onPress={() => store.selectHotspots([nextHotspot.id])}
           />
         }
