@@ -1,13 +1,14 @@
 import { advanceGesture } from "@taptrail/core/editor/gestures/advance-gesture";
 import { IDLE } from "@taptrail/core/editor/gestures/gesture";
 import { NO_MODIFIERS } from "@taptrail/core/editor/scene";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Profiler } from "react";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { createEditorProject, createScene, toPixelBox } from "../support/editor-scene";
 import { playedHaptics } from "./doubles/expo-haptics";
 import { dragFinger, pressControl, renderEditor, sendTouches } from "./support/editor";
+import { layOutStage, touchSurface } from "./support/play";
 import { copyToUiRuntime, listWorkletFaults } from "./support/worklets";
 
 const reanimated = jest.requireActual("react-native-reanimated");
@@ -128,4 +129,15 @@ test("an edge that snaps plays one haptic", async () => {
   await sendTouches("down", [250, 100]);
   for (const x of [340, 385, 387]) await sendTouches("move", [x, 160]);
   expect(playedHaptics).toEqual(["selection"]);
+});
+
+test("a long press inside a prototype plays no haptic", async () => {
+  await renderEditor();
+  await pressControl("button", "Play from here");
+  await layOutStage();
+
+  touchSurface([0.5, 0.5]);
+
+  await waitFor(() => expect(screen.queryByTestId("play-surface")).toBeNull());
+  expect(playedHaptics).toEqual([]);
 });

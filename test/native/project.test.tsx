@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createInMemoryServer } from "../in-memory/in-memory-server";
 import { createProject, sendEdits } from "../support/content";
 import { buildOutlineEdits } from "../support/outline";
+import { playedHaptics } from "./doubles/expo-haptics";
 import { renderApp } from "./support/render-app";
 
 const OUTLINE = { Home: { links: ["Cart"] }, Cart: { links: ["Home"] }, Draft: {} };
@@ -31,6 +32,26 @@ test("a long press starts a selection, which is deleted together", async () => {
   fireEvent.press(screen.getByText("Delete"));
 
   await waitFor(() => expect(listStoredNames()).toEqual(["Home"]));
+});
+
+test("a long press on a screen plays a haptic", async () => {
+  await renderProject();
+  playedHaptics.length = 0;
+
+  fireEvent(await screen.findByRole("button", { name: "Cart" }), "longPress");
+
+  expect(playedHaptics).toEqual(["medium"]);
+});
+
+test("lifting a screen by its handle plays a haptic", async () => {
+  await renderProject();
+  fireEvent.press(await screen.findByRole("button", { name: "Project actions" }));
+  fireEvent.press(await screen.findByText("Reorder screens"));
+  playedHaptics.length = 0;
+
+  fireEvent(await screen.findByLabelText("Position of Home"), "responderGrant");
+
+  expect(playedHaptics).toEqual(["medium"]);
 });
 
 test("a screen reader reorders a screen by its handle", async () => {

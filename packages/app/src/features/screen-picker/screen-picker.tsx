@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { useProjectView } from "@/data/page-scope";
 import { SearchField } from "@/ui/controls/search-field";
+import { useIsLandscapePhone } from "@/ui/density";
 import { PlainView } from "@/ui/plain-view";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
@@ -13,6 +14,8 @@ import { TileList } from "./tile-list";
 import { useThumbnailRatio } from "./use-thumbnail-ratio";
 
 const MIN_SEARCHABLE_COUNT = 9;
+/** A phone on its side crops thumbnails to this ratio, so that their names fit. */
+const MAX_LANDSCAPE_RATIO = 1.5;
 
 interface ScreenPickerProps {
   /** The accessible name of the group. */
@@ -43,6 +46,7 @@ export function ScreenPicker({
   describeScreen,
 }: ScreenPickerProps): ReactNode {
   const view = useProjectView();
+  const isLandscape = useIsLandscapePhone();
   const { fontScale } = useWindowDimensions();
   const selectedId = isMultiple ? undefined : selectedIds[0];
   // A search ends when the selection that it was typed for changes.
@@ -59,7 +63,7 @@ export function ScreenPicker({
     width,
     maxHeight,
     fontScale,
-    thumbnailRatio: useThumbnailRatio(),
+    thumbnailRatio: Math.min(useThumbnailRatio(), isLandscape ? MAX_LANDSCAPE_RATIO : Infinity),
     screenCount: choices.length,
     textLineCount: describeScreen ? 2 : 1,
   });

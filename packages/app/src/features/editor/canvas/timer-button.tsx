@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useProjectView } from "@/data/page-scope";
 import { Touchable } from "@/ui/controls/touchable";
 import { useDensity } from "@/ui/density";
+import { TOUCH_BLOCKING_COLOR } from "@/ui/overlays/backdrop";
 import { Pill } from "@/ui/pill";
 import { RADIUS } from "@/ui/theme/tokens";
 import { useEditor } from "../state/editor-context";
@@ -51,5 +52,6 @@ const styles = StyleSheet.create({
     minHeight: isTouch ? 44 : 28,
     paddingTop: 4,
     borderRadius: RADIUS.control,
+    backgroundColor: TOUCH_BLOCKING_COLOR,
   }),
 });
