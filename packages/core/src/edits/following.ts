@@ -43,9 +43,10 @@ export function listFollowedFields(row: Row, earlierRow: Row): readonly string[]
     dequal(row.origin, earlierRow.origin)
   )
     return [...RECT_FIELDS, "needsCheck"];
-  if ("barOrigin" in row && "barOrigin" in earlierRow && row.barOrigin)
-    return dequal(row.barOrigin, earlierRow.barOrigin) ? BAR_FIELDS : [];
-  return [];
+  if (!("barOrigin" in row && "barOrigin" in earlierRow)) return [];
+  const hasFollowedBars = row.barOrigin !== null && dequal(row.barOrigin, earlierRow.barOrigin);
+  const isNamedByTitle = earlierRow.recognizedName === null && row.name === row.recognizedName;
+  return [...(hasFollowedBars ? BAR_FIELDS : []), ...(isNamedByTitle ? ["name"] : [])];
 }
 
 function placeHotspot(hotspot: Hotspot, rect: Rect | null, before: Screen, after: Screen): Hotspot {

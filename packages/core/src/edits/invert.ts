@@ -20,6 +20,8 @@ const DERIVED_FIELDS = new Set([
   "placeholder",
   "imageHash",
   "isAnalyzing",
+  "label",
+  "recognizedName",
   "width",
   "height",
   "updatedAt",

@@ -14,6 +14,7 @@ const PROVENANCE_FIELDS = new Set([
   "origin",
   "isResized",
   "isAnalyzing",
+  "dismissedSuggestions",
 ]);
 
 /** One row in two states of a project. It exists in at least one of them. */

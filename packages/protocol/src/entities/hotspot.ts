@@ -66,7 +66,12 @@ const editableFields = {
   origin: rectSchema.extend({ imageKey: mediaKeySchema }).nullable(),
 };
 
-export const hotspotSchema = projectRowSchema.extend({ ...editableFields, screenId: idSchema });
+export const hotspotSchema = projectRowSchema.extend({
+  ...editableFields,
+  screenId: idSchema,
+  /** The text that the server recognised under the hotspot, such as "Check out". */
+  label: z.string().nullable(),
+});
 const hotspotPatchSchema = z.object(editableFields).partial();
 export const hotspotCreateSchema = hotspotPatchSchema.extend({
   ...rectSchema.shape,
@@ -99,6 +104,7 @@ export const hotspotEntity = defineEntity({
     anchor: "top",
     needsCheck: false,
     origin: null,
+    label: null,
   },
   references: {
     screenId: { entity: "screen", onPurge: "delete", isContainer: true },

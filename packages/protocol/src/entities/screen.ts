@@ -10,6 +10,7 @@ const BAR_MESSAGE = "Use a whole number of pixels, 0 or more";
 
 export const MAX_SOURCE_PATH_COUNT = 8;
 export const MAX_SOURCE_PATH_LENGTH = 1024;
+export const MAX_DISMISSED_SUGGESTION_COUNT = 200;
 
 const dimensionSchema = z.int("Use a whole number of pixels").min(1).max(LIMITS.imagePixels);
 
@@ -54,6 +55,8 @@ const editableFields = {
    * undo or a restore, which positions them itself, passes the earlier value with the image.
    */
   isAnalyzing: z.boolean(),
+  /** The keys of the suggested links and bars that are no longer offered on this screen. */
+  dismissedSuggestions: createListSchema(createTextSchema(32), MAX_DISMISSED_SUGGESTION_COUNT),
 };
 
 export const screenSchema = projectRowSchema.extend({
@@ -62,6 +65,8 @@ export const screenSchema = projectRowSchema.extend({
   order: z.int(),
   /** Hex SHA-256 of the uploaded file, set by the server together with `placeholder`. */
   imageHash: z.string().nullable(),
+  /** The name that the server took from the screen's title, in place of one such as "IMG_2041". */
+  recognizedName: z.string().nullable(),
 });
 const screenPatchSchema = z.object({ ...editableFields, ...moveFields }).partial();
 const screenCreateSchema = screenPatchSchema.extend({
@@ -89,6 +94,8 @@ export const screenEntity = defineEntity({
     isLoading: false,
     isResized: false,
     isAnalyzing: false,
+    dismissedSuggestions: [],
+    recognizedName: null,
   },
   references: {
     sectionId: { entity: "section", onPurge: "clear", isContainer: true },

@@ -93,6 +93,8 @@ export const screens = pgTable(
     isLoading: boolean().notNull(),
     isResized: boolean().notNull(),
     isAnalyzing: boolean().notNull().default(false),
+    dismissedSuggestions: jsonb().$type<string[]>().notNull().default([]),
+    recognizedName: text(),
   },
   (table) => [index().on(table.projectId), index().on(table.imageKey)],
 );
@@ -126,6 +128,7 @@ export const hotspots = pgTable(
     anchor: text({ enum: ["top", "bottom"] }).notNull(),
     needsCheck: boolean().notNull().default(false),
     origin: jsonb().$type<Hotspot["origin"]>(),
+    label: text(),
   },
   (table) => [
     index().on(table.projectId),
