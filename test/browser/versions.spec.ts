@@ -25,7 +25,7 @@ async function createUpdatedProject(admin) {
     home,
     basket,
     newImageKey: image.imageKey,
-    compareUrl: `${projectUrl}/compare?from=${version.id}`,
+    compareUrl: `${projectUrl}/history/compare?from=${version.id}`,
     fetchImageKey: async () => (await fetchProject(admin, projectId)).screens[0].imageKey,
   };
 }

@@ -35,7 +35,6 @@ export const projectVersionSchema = z.object({
 });
 
 export type ProjectVersion = z.infer<typeof projectVersionSchema>;
-export type VersionReason = ProjectVersion["reason"];
 export type ScreenChangeCounts = ProjectVersion["changes"];
 
 export function getVersionsQueryKey(projectId: string): string[] {

@@ -21,7 +21,7 @@ export const paths = {
   history: (projectId: string): string => `/project/${projectId}/history`,
   /** With no `versionId`, compares the version from before the user's latest update. */
   compare: (projectId: string, versionId?: string): string =>
-    `/project/${projectId}/compare${versionId ? `?from=${versionId}` : ""}`,
+    `/project/${projectId}/history/compare${versionId ? `?from=${versionId}` : ""}`,
   flowMap: (projectId: string): string => `/project/${projectId}/flow`,
   tests: (projectId: string): string => `/project/${projectId}/tests`,
   test: (projectId: string, testId: string): string => `/project/${projectId}/tests/${testId}`,

@@ -12,7 +12,7 @@ import { goBack } from "@/layout/go-back";
 import { Page } from "@/layout/page";
 import { useIsNarrow } from "@/layout/use-is-narrow";
 import { Button } from "@/ui/controls/button";
-import { useIsCompact } from "@/ui/density";
+import { useIsCompact, useIsLandscapePhone } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
 import { PlainView } from "@/ui/plain-view";
 import { Row } from "@/ui/stack";
@@ -38,6 +38,7 @@ export function CompareView({ base, target }: CompareViewProps): ReactNode {
   const project = useProjectSettings();
   const canEdit = usePermission("content.write");
   const isCompact = useIsCompact();
+  const isLandscapePhone = useIsLandscapePhone();
   const hasPanels = !useIsNarrow() && !isCompact;
   const insets = useSafeAreaInsets();
   const { restoreScreen } = useRestore();
@@ -105,9 +106,11 @@ export function CompareView({ base, target }: CompareViewProps): ReactNode {
   }
 
   // The dock asks about one flagged hotspot at a time, and leaves its picture in view.
-  const flaggedChange = comparison.editHotspots
-    ? listHotspotChanges(screen).find(({ kind }) => kind === "not-found")
-    : undefined;
+  // In landscape it is part of the header, which has no room for that.
+  const flaggedChange =
+    comparison.editHotspots && !isLandscapePhone
+      ? listHotspotChanges(screen).find(({ kind }) => kind === "not-found")
+      : undefined;
   const dock = flaggedChange ? (
     <FlaggedHotspot comparison={comparison} change={flaggedChange} />
   ) : (
@@ -136,7 +139,7 @@ export function CompareView({ base, target }: CompareViewProps): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  selectBar: { flexDirection: "row", paddingHorizontal: 16, paddingTop: 4 },
+  selectBar: { flexDirection: "row", paddingHorizontal: 16, paddingTop: 8 },
   stackedHeader: { paddingBottom: 8 },
   leftPanel: { width: LAYOUT.sidebarWidth, borderRightWidth: 1, borderColor: theme.colors.divider },
   rightPanel: (paddingBottom: number) => ({

@@ -85,6 +85,7 @@ export function DraggableMark(props: DraggableMarkProps): ReactNode {
     left: rect.x * picture.width - padding,
     top: rect.y * picture.height - padding,
     padding,
+    zIndex: 1,
     cursor: "pointer",
     // On Android, gesture-handler passes touches through a view with no background.
     backgroundColor: "rgba(0, 0, 0, 0.004)",
