@@ -125,6 +125,24 @@ test("index.html on its own says to unzip the export @mouse", async ({ page, adm
   await expect(page.getByRole("heading", { name: "Unzip this prototype first" })).toBeVisible();
 });
 
+test("a PDF is refused, with the reason, when canvas reading is blocked @mouse", async ({
+  page,
+  admin,
+  press,
+}) => {
+  // Firefox returns random bytes under its fingerprinting protection.
+  await page.addInitScript(() => {
+    CanvasRenderingContext2D.prototype.getImageData = (_x, _y, width, height) =>
+      new ImageData(crypto.getRandomValues(new Uint8ClampedArray(4 * width * height)), width);
+  });
+  await openExportSheet({ page, admin, press });
+
+  await press(page.getByRole("radio", { name: "PDF" }));
+  await press(page.getByRole("button", { name: "Export PDF" }));
+
+  await expect(page.getByRole("alert")).toContainText("blocks access to canvas data");
+});
+
 test("Cancel aborts the download @mouse", async ({ page, admin, press }) => {
   await page.route("**/export.zip", () => {});
   await openExportSheet({ page, admin, press });

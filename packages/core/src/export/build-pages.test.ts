@@ -155,3 +155,33 @@ test("any screen, name and number of links stays on the page", () => {
     { seed: 7, numRuns: 40 },
   );
 });
+
+test.each([
+  [{ isOverlay: true, overlayKind: "drawer-left" }, "Page 2 · Left drawer, 300 ms"],
+  [{ isOverlay: true, overlayKind: "menu", trigger: "hover" }, "Page 2 · Hover · Menu, 300 ms"],
+  [{ trigger: "swipe-left" }, "Page 2 · Swipe left, 300 ms"],
+  [{ targetType: "toggle", keepInView: true }, "Page 2 · Toggle · Kept in view"],
+  [{ targetType: "input" }, "Page 2 · Text field, on Enter · Push, 300 ms"],
+  [{ targetType: "input", targetId: null }, "Takes typed text"],
+])("the link list describes %j", (fields, expectedDetail) => {
+  const [first, second] = [buildScreen(projectId), buildScreen(projectId)];
+
+  const [page] = layoutProject([
+    first,
+    second,
+    buildHotspot(first.id, { targetId: second.id, ...fields }),
+  ]);
+
+  expect(listTexts(page)).toContain(expectedDetail);
+});
+
+test("every line of a right-to-left name keeps that direction", () => {
+  const [page] = layoutProject([buildScreen(projectId, { name: "הגדרות חשבון Android חדש!" })]);
+
+  const titleLines = page.filter(({ fontSize }) => fontSize === 22);
+
+  expect(titleLines).toMatchObject([
+    { isRightToLeft: true },
+    { text: "Android חדש!", isRightToLeft: true },
+  ]);
+});

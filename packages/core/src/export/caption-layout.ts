@@ -1,7 +1,7 @@
 import { layoutLinkList } from "./link-list-layout";
 import { PAGE_COLORS, type Box, type Shape, type TextShape } from "./page-model";
 import type { ScreenLink } from "./screen-links";
-import { truncateLine, wrapLines } from "./text-layout";
+import { isRightToLeft, truncateLine, wrapLines } from "./text-layout";
 
 const LINE_HEIGHT = 1.3;
 const TITLE_FONT_SIZE = 22;
@@ -43,7 +43,14 @@ function layoutHeading(
   let top = bounds.y;
   for (const block of blocks) {
     for (const text of wrapLines(block.text, block.fontSize, bounds.width)) {
-      shapes.push({ ...block, type: "text", text, x: bounds.x, baseline: top + block.fontSize });
+      shapes.push({
+        ...block,
+        type: "text",
+        text,
+        isRightToLeft: isRightToLeft(block.text),
+        x: bounds.x,
+        baseline: top + block.fontSize,
+      });
       top += block.fontSize * LINE_HEIGHT;
     }
     top += BLOCK_GAP;
@@ -59,7 +66,7 @@ function layoutFooter({ projectName, pageLabel }: Caption, bounds: Box): Shape[]
   };
   const text = truncateLine(projectName, FOOTER_FONT_SIZE, bounds.width - PAGE_NUMBER_WIDTH);
   return [
-    { ...line, type: "text", text, x: bounds.x },
+    { ...line, type: "text", text, isRightToLeft: isRightToLeft(projectName), x: bounds.x },
     { ...line, type: "text", text: pageLabel, x: bounds.x + bounds.width, anchor: "end" },
   ];
 }

@@ -1,7 +1,7 @@
 import { BADGE_SIZE, layoutBadge } from "./badge";
 import { PAGE_COLORS, type Box, type Shape } from "./page-model";
 import type { ScreenLink } from "./screen-links";
-import { truncateLine } from "./text-layout";
+import { isRightToLeft, truncateLine } from "./text-layout";
 
 /** An entry's measures at full size. */
 const ENTRY_HEIGHT = 32;
@@ -16,6 +16,7 @@ function layoutEntry({ badge, title, detail, destination }: ScreenLink, box: Box
   const layoutLine = (text: string, line: typeof TITLE_LINE | typeof DETAIL_LINE): Shape => ({
     type: "text",
     text: truncateLine(text, line.fontSize, box.width / scale - TEXT_INDENT),
+    isRightToLeft: isRightToLeft(text),
     x: box.x + TEXT_INDENT * scale,
     baseline: box.y + line.baseline * scale,
     fontSize: line.fontSize * scale,

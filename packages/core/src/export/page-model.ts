@@ -39,6 +39,8 @@ export interface TextShape {
   fontSize: number;
   color: string;
   isBold?: boolean;
+  /** Orders the words and punctuation. The line is positioned as any other. */
+  isRightToLeft?: boolean;
   /** The part of the line that is at `x`; its start by default. */
   anchor?: "middle" | "end";
 }
@@ -72,4 +74,9 @@ export function insetBox({ x, y, width, height }: Box, inset: number): Box {
 
 export function listImageShapes(page: PdfPage): ImageShape[] {
   return page.filter((shape) => shape.type === "image");
+}
+
+/** The text of `shape`, inside a Unicode directional isolate when it reads from right to left. */
+export function getDirectedText({ text, isRightToLeft }: TextShape): string {
+  return isRightToLeft ? `\u2067${text}\u2069` : text;
 }

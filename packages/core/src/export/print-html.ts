@@ -1,5 +1,11 @@
 import escapeHtml from "escape-html";
-import { PAGE_SIZE, type ImageShape, type PdfPage, type Shape } from "./page-model";
+import {
+  getDirectedText,
+  PAGE_SIZE,
+  type ImageShape,
+  type PdfPage,
+  type Shape,
+} from "./page-model";
 
 /** A little shorter than the paper: if iOS ignores the page breaks, one drawing still fits a page. */
 const DRAWING_HEIGHT = PAGE_SIZE.height - 4;
@@ -45,7 +51,7 @@ function renderShape(shape: Shape, imageUris: ImageUris): string {
         "font-weight": shape.isBold ? 600 : undefined,
         "text-anchor": shape.anchor,
       };
-      return renderElement("text", attributes, escapeHtml(shape.text));
+      return renderElement("text", attributes, escapeHtml(getDirectedText(shape)));
     }
     case "image":
       return renderElement("image", {

@@ -2,13 +2,14 @@ import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { MARK_COLORS } from "../brand/mark-colors";
 import { isUnlinked, type ProjectView } from "../documents/project-view";
-import { describeTransition } from "../editor/descriptions";
+import { listInteractionDetails } from "../editor/interaction-labels";
 import { sortInReadingOrder } from "../geometry/rect-math";
+import { isScreenSwipe } from "../play/prototype";
 import { formatSeconds } from "../text/format";
 import type { Badge } from "./badge";
 import { PAGE_COLORS, type LinkDestination } from "./page-model";
 
-/** A way out of a screen: a linked hotspot, or the timer, which has no `rect`. */
+/** A linked hotspot, or the timer. The timer and a whole-screen swipe have no `rect`. */
 export interface ScreenLink {
   badge: Badge;
   title: string;
@@ -34,14 +35,16 @@ export function listScreenLinks(
   }
 
   function describeTarget(hotspot: Hotspot): LinkTarget {
-    const { targetType, targetId, url, isOverlay } = hotspot;
+    const { targetType, targetId, url } = hotspot;
+    const details = listInteractionDetails(hotspot);
+    const describe = (summary: string): string => [summary, ...details].join(" · ");
     if (targetType === "back")
-      return { title: "Back", detail: "To the previous screen", destination: null };
-    if (url !== null) return { title: url, detail: "External link", destination: { url } };
-    return describeScreenTarget(
-      targetId,
-      describeTransition([hotspot]) + (isOverlay ? " · Overlay" : ""),
-    );
+      return { title: "Back", detail: describe("To the previous screen"), destination: null };
+    if (url !== null)
+      return { title: url, detail: describe("External link"), destination: { url } };
+    if (targetId === null)
+      return { title: "Text field", detail: describe("Takes typed text"), destination: null };
+    return describeScreenTarget(targetId, details.join(" · "));
   }
 
   const hotspots = (view.hotspotsByScreenId.get(screen.id) ?? []).filter(
@@ -53,7 +56,7 @@ export function listScreenLinks(
       label: String(index + 1),
       color: hotspot.sharedId ? MARK_COLORS.shared : MARK_COLORS.hotspot,
     },
-    rect: hotspot,
+    rect: isScreenSwipe(hotspot) ? null : hotspot,
   }));
   if (screen.timerMs !== null && pageNumbers.has(screen.timerTargetId)) {
     links.push({

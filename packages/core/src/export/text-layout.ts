@@ -6,6 +6,11 @@ const CHARACTER_WIDTHS: [pattern: RegExp, width: number][] = [
   [/[mwMW@%…—]/, 1.02],
   [/[a-z\d]/, 0.64],
   [/[ -\u024f]/, 0.78],
+  [/[ЖМФШЩЪЫЮЉЊΜΦΨ]/, 1.12],
+  [/[жмфшщыюљњφψω]/, 0.93],
+  [/[а-џґά-ώ]/, 0.64],
+  [/[Ѐ-ЯҐΆ-Ϋ]/, 0.8],
+  [/[\p{Script=Hebrew}\p{Script=Arabic}]/u, 0.68],
   [/\p{Extended_Pictographic}/u, 1.3],
 ];
 const DEFAULT_CHARACTER_WIDTH = 1.02;
@@ -13,6 +18,13 @@ const DEFAULT_CHARACTER_WIDTH = 1.02;
 /** A character with its combining marks, skin tone and zero-width-joined successors. */
 const CLUSTER_PATTERN = /.(?:[\p{M}\p{Emoji_Modifier}]|\u200d.)*/gsu;
 const ELLIPSIS = "…";
+
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** A paragraph takes the direction of its first letter, as in the Unicode bidirectional algorithm. */
+export function isRightToLeft(paragraph: string): boolean {
+  return RIGHT_TO_LEFT_LETTER.test(/\p{L}/u.exec(paragraph)?.[0] ?? "");
+}
 
 export function estimateTextWidth(text: string, fontSize: number): number {
   let width = 0;

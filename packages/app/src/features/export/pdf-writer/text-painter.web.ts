@@ -11,7 +11,7 @@ import {
 } from "@cantoo/pdf-lib";
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import { PAGE_SIZE, type TextShape } from "@taptrail/core/export/page-model";
+import { getDirectedText, PAGE_SIZE, type TextShape } from "@taptrail/core/export/page-model";
 import { Asset } from "expo-asset";
 import { FONT_FAMILIES } from "@/ui/theme/font-families";
 import { createCanvasContext } from "./canvas.web";
@@ -32,10 +32,9 @@ async function embedFont(pdf: PDFDocument, assetModule: number): Promise<PDFFont
   return pdf.embedFont(await response.arrayBuffer(), FONT_OPTIONS);
 }
 
-async function rasterizeText(
-  pdf: PDFDocument,
-  { text, color, isBold }: TextShape,
-): Promise<PDFImage> {
+async function rasterizeText(pdf: PDFDocument, shape: TextShape): Promise<PDFImage> {
+  const { color, isBold } = shape;
+  const text = getDirectedText(shape);
   const font = `${RASTER.fontSize}px ${isBold ? FONT_FAMILIES.semibold : FONT_FAMILIES.regular}`;
   await document.fonts.load(font, text);
   const context = createCanvasContext({ width: 1, height: RASTER.ascent + RASTER.descent });
@@ -93,7 +92,7 @@ export async function createTextPainter(pdf: PDFDocument): Promise<PaintText> {
       });
       return;
     }
-    const key = JSON.stringify([text, shape.color, shape.isBold]);
+    const key = JSON.stringify([text, shape.color, shape.isBold, shape.isRightToLeft]);
     const image = rastersByKey.get(key) ?? (await rasterizeText(pdf, shape));
     rastersByKey.set(key, image);
     paintRasterText(page, shape, image, font);

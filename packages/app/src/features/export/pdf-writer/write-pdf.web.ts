@@ -7,6 +7,8 @@ import {
   type LinkShape,
   type RectShape,
 } from "@taptrail/core/export/page-model";
+import { canReadCanvas } from "@taptrail/core/play/browser/read-pixels";
+import { ApiError } from "@taptrail/protocol/errors";
 import type { ExportJob } from "../export-job";
 import { encodeJpeg } from "./canvas.web";
 import { createTextPainter } from "./text-painter.web";
@@ -14,6 +16,9 @@ import { convertBox, convertColor } from "./units.web";
 
 /** The browser decodes images off the main thread, so several pages are in progress at once. */
 const CONCURRENT_PAGE_COUNT = 3;
+
+const CANVAS_BLOCKED_MESSAGE =
+  "This browser blocks access to canvas data, which the PDF's pictures need. Allow it for this site, or use another browser.";
 
 function paintRect(page: PDFPage, { box, radius = 0, fill, stroke }: RectShape): void {
   page.drawRectangle({
@@ -53,6 +58,7 @@ function addLink(page: PDFPage, { box, destination }: LinkShape): void {
 }
 
 export async function writePdf(job: ExportJob): Promise<Blob> {
+  if (!canReadCanvas()) throw new ApiError("unavailable", CANVAS_BLOCKED_MESSAGE);
   const { view, signal, onProgress } = job;
   const pdf = await PDFDocument.create();
   pdf.registerFontkit(fontkit);
