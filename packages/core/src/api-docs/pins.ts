@@ -96,6 +96,8 @@ export function collectPinnedEndpointIds(view: ProjectView): Set<string> {
 export function describeTarget(view: ProjectView, { hotspot }: PinTarget): string {
   if (!hotspot) return "Whole screen";
   if (isUnlinked(hotspot, view.screensById)) return "Unlinked hotspot";
+  if (hotspot.targetType === "toggle") return "Toggle";
+  if (hotspot.targetType === "input") return "Text field";
   return hotspot.targetType === "back"
     ? "Back hotspot"
     : `Hotspot to ${getHotspotTargetName(view, hotspot)}`;

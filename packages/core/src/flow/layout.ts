@@ -1,3 +1,4 @@
+import { isSwipeTrigger } from "@taptrail/protocol/interactions";
 import type { ProjectView } from "../documents/project-view";
 import { createRectFromCorners } from "../geometry/rect-math";
 import type { Size, PixelRect } from "../geometry/rect";
@@ -10,7 +11,7 @@ const NODE_LONGER_SIDE = 200;
 export interface FlowEdge {
   sourceId: string;
   targetId: string;
-  kind: "hotspot" | "shared" | "timer";
+  kind: "hotspot" | "shared" | "timer" | "swipe" | "toggle";
   /** True for every edge of a shared hotspot but the one nearest to the start screen. */
   isRepeat: boolean;
   /** True when the target is to the right of the source. */
@@ -29,6 +30,8 @@ export interface FlowLayout extends Size {
 
 function getEdgeKind({ hotspot }: FlowLink): FlowEdge["kind"] {
   if (!hotspot) return "timer";
+  if (hotspot.targetType === "toggle") return "toggle";
+  if (isSwipeTrigger(hotspot.trigger)) return "swipe";
   return hotspot.sharedId === null ? "hotspot" : "shared";
 }
 

@@ -10,6 +10,11 @@ export interface FlowLink {
   hotspot: Hotspot | null;
 }
 
+/** A toggle borrows pixels from its target, and never opens it. */
+export function isToggleLink(link: FlowLink | null | undefined): boolean {
+  return link?.hotspot?.targetType === "toggle";
+}
+
 /** The live screen that the timer of `screen` advances to. */
 export function findTimerTarget(view: ProjectView, screen: Screen): Screen | undefined {
   if (screen.timerMs === null || screen.timerTargetId === null) return undefined;

@@ -1,9 +1,9 @@
 import type { ProjectView } from "../documents/project-view";
-import { listOutgoingLinks, type FlowLink } from "./links";
+import { isToggleLink, listOutgoingLinks, type FlowLink } from "./links";
 
 /**
  * A breadth-first search from `startId`. Maps each reachable screen id, nearest first, to the
- * link that first reached it; `startId` maps to null.
+ * link that first reached it; `startId` maps to null. The screens that only toggles use come last.
  */
 export function findReachableScreens(
   view: ProjectView,
@@ -11,11 +11,16 @@ export function findReachableScreens(
 ): Map<string, FlowLink | null> {
   const incomingLinks = new Map<string, FlowLink | null>();
   if (startId !== null && view.screensById.has(startId)) incomingLinks.set(startId, null);
+  const toggleLinks: FlowLink[] = [];
   // A Map iterator also visits the keys that are inserted during the iteration.
   for (const screenId of incomingLinks.keys()) {
     for (const link of listOutgoingLinks(view, screenId)) {
-      if (!incomingLinks.has(link.targetId)) incomingLinks.set(link.targetId, link);
+      if (isToggleLink(link)) toggleLinks.push(link);
+      else if (!incomingLinks.has(link.targetId)) incomingLinks.set(link.targetId, link);
     }
+  }
+  for (const link of toggleLinks) {
+    if (!incomingLinks.has(link.targetId)) incomingLinks.set(link.targetId, link);
   }
   return incomingLinks;
 }

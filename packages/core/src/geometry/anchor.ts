@@ -7,8 +7,12 @@ interface RectTransfer {
   anchor: Hotspot["anchor"];
 }
 
-/** Maps `rect` onto `target` at the same distance from the `anchor` edge, scaled by width. */
+/**
+ * Maps `rect` onto `target` at the same distance from the `anchor` edge, scaled by width.
+ * The whole of one image maps to the whole of the other.
+ */
 export function transferRect(rect: Rect, { source, target, anchor }: RectTransfer): Rect {
+  if (rect.w === 1 && rect.h === 1) return clampRect(rect);
   const scale = (source.height * target.width) / (source.width * target.height);
   const y = anchor === "top" || scale === 1 ? rect.y * scale : 1 - (1 - rect.y) * scale;
   return clampRect({ x: rect.x, y, w: rect.w, h: rect.h * scale });

@@ -66,7 +66,7 @@ function getDrawnPosition({ image, content, freeSpace }: OverlayMetrics): Point 
 }
 
 /** The viewport rectangle of the hotspot that opened `overlay`. */
-export function findAnchor({ parent, hotspotId }: Overlay, viewport: Size): Rect | undefined {
+function findAnchor({ parent, hotspotId }: Overlay, viewport: Size): Rect | undefined {
   const layout = layOutLayer(parent, viewport);
   const box = layout.boxes.find(({ hotspot }) => hotspot.id === hotspotId);
   return box && projectBox(layout, getScrollOffset(layout, parent.initialScrollY), box);

@@ -93,7 +93,7 @@ function serializeHotspot(hotspot: Hotspot, isLinked: boolean): PrototypeHotspot
   };
 }
 
-function serializeScreen(
+export function serializeScreen(
   { screensById, hotspotsByScreenId }: ProjectView,
   screen: Screen,
   sectionName: string | null,

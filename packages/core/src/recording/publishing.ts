@@ -1,5 +1,6 @@
 import type { Test } from "@taptrail/protocol/entities/test";
 import type { ProjectView } from "../documents/project-view";
+import { isToggleLink } from "../flow/links";
 import { findReachableScreens } from "../flow/reachability";
 import { createPrototype, type Prototype } from "../play/prototype";
 
@@ -25,7 +26,8 @@ function describeGoalProblem(view: ProjectView, test: TestScreens): string | nul
   const goal = view.screensById.get(goalScreenId);
   if (!goal) return "The goal screen was deleted. Choose another, or remove the goal.";
   if (goalScreenId === startScreenId) return "Choose a goal that isn't the start screen.";
-  if (findReachableScreens(view, startScreenId).has(goalScreenId)) return null;
+  const incomingLink = findReachableScreens(view, startScreenId).get(goalScreenId);
+  if (incomingLink && !isToggleLink(incomingLink)) return null;
   return `“${goal.name}” can't be reached from the start screen. Link to it with a hotspot or a timer, or choose another goal.`;
 }
 

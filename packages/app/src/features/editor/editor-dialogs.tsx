@@ -7,13 +7,13 @@ import { openScreen } from "./navigation/open-screen";
 import { ApplyBarsForm } from "./sharing/apply-bars-form";
 import { ShareHotspotsForm } from "./sharing/share-hotspots-form";
 import { useEditor } from "./state/editor-context";
-import { useEditorEdits } from "./state/use-editor-edits";
+import { useLinkSelection } from "./state/use-link-selection";
 
 const DIALOG_WIDTH = 600;
 
 export function EditorDialogs(): ReactNode {
   const { screen, selection, elements, store } = useEditor();
-  const { updateSelection } = useEditorEdits();
+  const linkSelection = useLinkSelection();
   const dialog = useStore(store, (state) => state.dialog);
   const closeDialog = (): void => store.setDialog(null);
 
@@ -45,7 +45,7 @@ export function EditorDialogs(): ReactNode {
         <ScreenPickerSheet
           title="Link to a screen"
           selectedId={getCommonValue(selection, "targetId")}
-          onPick={(targetId) => updateSelection({ targetType: "screen", targetId })}
+          onPick={(targetId) => linkSelection(targetId)}
           onClose={closeDialog}
         />
       );

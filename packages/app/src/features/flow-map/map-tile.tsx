@@ -13,18 +13,24 @@ const HIGHLIGHTED_STROKE_WIDTH = 2.25;
 /** Edges that lead back or sideways are fainter, so that the forward flow reads first. */
 const RETURN_EDGE_OPACITY = 0.45;
 
-const EDGE_KINDS: FlowEdge["kind"][] = ["shared", "hotspot", "timer"];
+const EDGE_KINDS: FlowEdge["kind"][] = ["shared", "hotspot", "timer", "swipe", "toggle"];
+
+const DASH_ARRAYS: Partial<Record<FlowEdge["kind"], string>> = {
+  timer: "5 4",
+  swipe: "14 4",
+  toggle: "1.5 3",
+};
 
 interface EdgeGroupProps {
   edges: FlowEdge[];
   scale: number;
   color: string;
-  isDashed: boolean;
+  dashArray: string | undefined;
   isHighlighted: boolean;
 }
 
 /** Edges of one style share their path elements. A hollow dot marks a hotspot below the thumbnail. */
-function EdgeGroup({ edges, scale, color, isDashed, isHighlighted }: EdgeGroupProps): ReactNode {
+function EdgeGroup({ edges, scale, color, dashArray, isHighlighted }: EdgeGroupProps): ReactNode {
   if (edges.length === 0) return null;
   const data = { forwardLines: "", returnLines: "", arrowheads: "", dots: "", hollowDots: "" };
   for (const { route, isForward, startsBelowThumbnail } of edges) {
@@ -37,7 +43,7 @@ function EdgeGroup({ edges, scale, color, isDashed, isHighlighted }: EdgeGroupPr
     fill: "none",
     stroke: color,
     strokeWidth: isHighlighted ? HIGHLIGHTED_STROKE_WIDTH : clamp(3 * scale, 0.75, 1.5),
-    strokeDasharray: isDashed ? "5 4" : undefined,
+    strokeDasharray: dashArray,
   };
   return (
     <>
@@ -97,7 +103,7 @@ export const MapTile = memo(function MapTile({
                 scale={scale}
                 color={kind === "shared" ? colors.shared : colors.accent}
                 isHighlighted={isHighlighted}
-                isDashed={kind === "timer"}
+                dashArray={DASH_ARRAYS[kind]}
               />
             ))}
             {tileNodes.length > 0 && (

@@ -9,7 +9,7 @@ import { useScreenCommands } from "./commands/use-screen-commands";
 import { useGridState, useGridStore } from "./grid-store";
 import { useHardwareBack } from "@/platform/use-hardware-back";
 
-const MIN_LABELLED_WIDTH = 900;
+const MIN_LABELLED_WIDTH = 1040;
 
 /** The bulk actions for the selected screens. */
 export function SelectionBar(): ReactNode {
@@ -20,8 +20,8 @@ export function SelectionBar(): ReactNode {
   const [hasLabels, setHasLabels] = useState(false);
   useHardwareBack(resetMode);
 
-  const { selectAll, moveToSection, setBars, duplicate, copy, remove } = commands;
-  const allCommands = [selectAll, moveToSection, setBars, duplicate, copy, remove];
+  const { selectAll, moveToSection, setBars, makeCarousel, duplicate, copy, remove } = commands;
+  const allCommands = [selectAll, moveToSection, setBars, makeCarousel, duplicate, copy, remove];
   const Control = hasLabels ? Button : IconButton;
   return (
     <Row

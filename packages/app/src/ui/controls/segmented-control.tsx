@@ -14,7 +14,7 @@ export interface Option<Value extends string> {
 interface SegmentedControlProps<Value extends string> {
   label: string;
   options: readonly Option<Value>[];
-  value: Value;
+  value: Value | undefined;
   onChange(value: Value): void;
 }
 
@@ -39,7 +39,13 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.segment(controlHeight)}
           >
-            <View style={[styles.face, isSelected && styles.selectedFace]}>
+            <View
+              style={[
+                styles.face,
+                options.length > 4 && styles.narrowFace,
+                isSelected && styles.selectedFace,
+              ]}
+            >
               <Text size="label" tone={isSelected ? "text" : "muted"} numberOfLines={1}>
                 {option.label}
               </Text>
@@ -67,5 +73,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: 10,
     borderRadius: RADIUS.control,
   },
+  narrowFace: { paddingHorizontal: 4 },
   selectedFace: { backgroundColor: theme.colors.page, boxShadow: "0 1px 2px rgba(0, 0, 0, 0.12)" },
 }));

@@ -2,6 +2,7 @@ import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { getRectRegion, keepOffBars, transferRect } from "../../geometry/anchor";
 import { pickRect } from "../../geometry/rect-math";
+import { isScreenSwipe } from "../../play/prototype";
 import type { EditBatch } from "../edit-batch";
 import { pickFields } from "../field-groups";
 import { BAR_FIELDS, CONFIRMED_POSITION, requestAnalysis } from "../following";
@@ -58,7 +59,7 @@ export function reanchorScreen(batch: EditBatch, source: Screen, updatedScreen: 
 
   const hotspots = [...batch.tables.hotspot.values()]
     .filter((hotspot) => hotspot.screenId === source.id && hotspot.deletedAt === null)
-    .filter((hotspot) => !batch.isExplicit(hotspot.id, "y"))
+    .filter((hotspot) => !batch.isExplicit(hotspot.id, "y") && !isScreenSwipe(hotspot))
     .map((hotspot) =>
       batch.updateRow("hotspot", hotspot, reanchorHotspot(hotspot, source, target)),
     );

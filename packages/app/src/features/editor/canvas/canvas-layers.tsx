@@ -23,6 +23,8 @@ import { LAYER_STYLE } from "./layer-style";
 import { MarginNotes, ScrollThumb } from "./margin-notes";
 import { OverlayPainter } from "./overlay-painter";
 import { Pinned, PinnedLayer } from "./pinned-layer";
+import { PlacedOverlay } from "./placed-overlay";
+import { ScreenSwipeButtons } from "./screen-swipe-buttons";
 import { TimerButton } from "./timer-button";
 import type { LiveScene } from "./use-live-scene";
 
@@ -79,7 +81,7 @@ function PendingTapSpinner(): ReactNode {
   );
 }
 
-/** Everything that moves with the camera. Only the timer's button takes pointer input. */
+/** Everything that moves with the camera. Only the buttons and a placed overlay take pointer input. */
 export function CanvasLayers({ liveScene }: { liveScene: LiveScene }): ReactNode {
   const { camera, canEdit } = useEditor();
   const { view } = useStore(camera.store);
@@ -91,6 +93,9 @@ export function CanvasLayers({ liveScene }: { liveScene: LiveScene }): ReactNode
           <Picture {...view} />
           <HotspotMarkers />
         </CameraLayer>
+      </PlainView>
+      <PlacedOverlay view={view} />
+      <PlainView pointerEvents="none" style={{ position: "absolute", inset: 0 }}>
         <Overlay liveScene={liveScene} size={view.layout.canvas} />
         <PinnedLayer>
           <HotspotLabels frame={view.frame} gesture={liveScene.shownGesture} />
@@ -100,6 +105,7 @@ export function CanvasLayers({ liveScene }: { liveScene: LiveScene }): ReactNode
         <ScrollThumb scene={liveScene.preview} />
         {canEdit && <BarHandles frame={view.frame} liveScene={liveScene} />}
       </PlainView>
+      <ScreenSwipeButtons view={view} />
       <TimerButton canvasWidth={view.layout.canvas.width} />
     </>
   );

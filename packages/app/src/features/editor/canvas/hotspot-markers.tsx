@@ -1,5 +1,6 @@
 import { describeHotspot } from "@taptrail/core/editor/descriptions";
 import { includesId } from "@taptrail/core/editor/scene";
+import { omitScreenSwipes } from "@taptrail/core/screens/carousel";
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
@@ -54,7 +55,7 @@ const Marker = memo(function Marker({
 export function HotspotMarkers(): ReactNode {
   const view = useProjectView();
   const { hotspots, selection, store, camera } = useEditor();
-  return hotspots.map((hotspot) => (
+  return omitScreenSwipes(hotspots).map((hotspot) => (
     <Marker
       key={hotspot.id}
       hotspot={hotspot}

@@ -1,6 +1,7 @@
 import type { Drag, Gesture } from "@taptrail/core/editor/gestures/gesture";
 import { previewGesture } from "@taptrail/core/editor/gestures/preview";
 import type { Scene } from "@taptrail/core/editor/scene";
+import { omitScreenSwipes } from "@taptrail/core/screens/carousel";
 import { useEffect } from "react";
 import {
   useDerivedValue,
@@ -31,8 +32,8 @@ function useSceneContent(): SceneContent {
   const tool = useStore(store, (state) => state.tool);
   return {
     screen,
-    hotspots,
-    selection,
+    hotspots: omitScreenSwipes(hotspots),
+    selection: omitScreenSwipes(selection),
     elements,
     tool,
     isTouch: HAS_COARSE_POINTER,

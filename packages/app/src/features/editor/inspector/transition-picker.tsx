@@ -9,21 +9,15 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Ban from "lucide-react-native/icons/ban";
 import Blend from "lucide-react-native/icons/blend";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { useProject } from "@/data/page-scope";
 import { Field } from "@/ui/controls/field";
-import { Touchable } from "@/ui/controls/touchable";
 import { useDensity } from "@/ui/density";
-import { Icon } from "@/ui/icon";
-import { Row } from "@/ui/stack";
-import { Text } from "@/ui/text";
-import { RADIUS } from "@/ui/theme/tokens";
+import { Column, Row } from "@/ui/stack";
 import { useEditor } from "../state/editor-context";
 import { useEditorEdits } from "../state/use-editor-edits";
+import { OPTION_GAP, OptionGrid } from "./option-grid";
 import { TransitionPreview } from "./transition-preview";
 
-const GAP = 6;
 const PREVIEW_ASPECT_RATIO = 0.5;
 
 const TRANSITION_OPTIONS: Record<Transition, { shortLabel: string; icon: LucideIcon }> = {
@@ -43,35 +37,24 @@ export function TransitionPicker(): ReactNode {
   const { controlHeight } = useDensity();
   const [highlightedTransition, setHighlightedTransition] = useState<Transition | null>(null);
   const chosenTransition = getCommonValue(selection, "transition");
-  const previewHeight = 2 * controlHeight + GAP - 2;
+  const previewHeight = 2 * controlHeight + OPTION_GAP - 2;
 
   return (
     <Field label="Transition">
-      <Row gap={GAP}>
-        <View role="radiogroup" aria-label="Transition" style={styles.options}>
-          {TRANSITIONS.map((transition) => {
-            const isChosen = transition === chosenTransition;
-            return (
-              <Touchable
-                key={transition}
-                role="radio"
-                label={TRANSITION_LABELS[transition]}
-                aria-checked={isChosen}
-                onPress={() => isChosen || updateSelection({ transition })}
-                onHoverIn={() => setHighlightedTransition(transition)}
-                onHoverOut={() => setHighlightedTransition(null)}
-                onFocus={() => setHighlightedTransition(transition)}
-                onBlur={() => setHighlightedTransition(null)}
-                style={[styles.option(controlHeight), isChosen && styles.chosenOption]}
-              >
-                <Icon icon={TRANSITION_OPTIONS[transition].icon} size={15} />
-                <Text size="label" numberOfLines={1}>
-                  {TRANSITION_OPTIONS[transition].shortLabel}
-                </Text>
-              </Touchable>
-            );
-          })}
-        </View>
+      <Row gap={OPTION_GAP}>
+        <Column fill>
+          <OptionGrid<Transition>
+            label="Transition"
+            options={TRANSITIONS.map((value) => ({
+              value,
+              label: TRANSITION_LABELS[value],
+              ...TRANSITION_OPTIONS[value],
+            }))}
+            value={chosenTransition}
+            onChange={(transition) => updateSelection({ transition })}
+            onHighlight={setHighlightedTransition}
+          />
+        </Column>
         <TransitionPreview
           transition={highlightedTransition ?? chosenTransition ?? "none"}
           durationMs={getCommonValue(selection, "durationMs") ?? LIMITS.transitionMs.default}
@@ -83,20 +66,3 @@ export function TransitionPicker(): ReactNode {
     </Field>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  options: { flex: 1, flexDirection: "row", flexWrap: "wrap", gap: GAP },
-  option: (minHeight: number) => ({
-    minHeight,
-    flexBasis: "30%",
-    flexGrow: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 5,
-    borderWidth: 1,
-    borderRadius: RADIUS.control,
-    borderColor: theme.colors.outline,
-  }),
-  chosenOption: { borderColor: theme.colors.accent, backgroundColor: theme.colors.selected },
-}));

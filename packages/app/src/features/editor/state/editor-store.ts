@@ -23,6 +23,8 @@ interface EditorState {
   isInspectorOpen: boolean;
   /** Whether the inspector was opened for the timer's fields. */
   isTimerRequested: boolean;
+  /** Whether the selected hotspot's overlay is drawn over the picture. */
+  showsOverlay: boolean;
   /** The height that a bottom sheet covers, or 0. */
   sheetHeight: number;
   dialog: DialogName | null;
@@ -46,6 +48,7 @@ export function createEditorStore(initialTab: InspectorTab): EditorStore {
     tab: initialTab,
     isInspectorOpen: false,
     isTimerRequested: false,
+    showsOverlay: true,
     sheetHeight: 0,
     dialog: null,
     contextMenuAnchor: null,

@@ -1,3 +1,4 @@
+import { buildCarouselEdits } from "@taptrail/core/screens/carousel";
 import { buildPasteEdits, copyScreens, getPasteTarget } from "@taptrail/core/screens/duplicate";
 import { buildStepEdits } from "@taptrail/core/screens/move";
 import type { Screen } from "@taptrail/protocol/entities/screen";
@@ -10,6 +11,7 @@ import Copy from "lucide-react-native/icons/copy";
 import CopyPlus from "lucide-react-native/icons/copy-plus";
 import Flag from "lucide-react-native/icons/flag";
 import FolderInput from "lucide-react-native/icons/folder-input";
+import GalleryHorizontal from "lucide-react-native/icons/gallery-horizontal";
 import Pencil from "lucide-react-native/icons/pencil";
 import Play from "lucide-react-native/icons/play";
 import Rows from "lucide-react-native/icons/rows-3";
@@ -35,6 +37,7 @@ type ScreenCommandName =
   | "moveEarlier"
   | "moveLater"
   | "setBars"
+  | "makeCarousel"
   | "duplicate"
   | "copy"
   | "remove";
@@ -77,6 +80,12 @@ export function useScreenCommands(screens: Screen[]): ScreenCommands {
     );
     applyEdits(edits);
     store.resetMode();
+  }
+
+  function makeCarousel(): void {
+    const undoMessage = `Linked ${screens.length} screens by swipe`;
+    if (applyEdits(buildCarouselEdits(view, screens, generateId), { undoMessage }))
+      store.resetMode();
   }
 
   async function removeScreens(): Promise<void> {
@@ -152,6 +161,13 @@ export function useScreenCommands(screens: Screen[]): ScreenCommands {
       icon: Rows,
       isDisabled,
       run: () => store.openOverlay({ kind: "bars", screenIds }),
+    },
+    makeCarousel: {
+      id: "make-carousel",
+      label: "Make a carousel",
+      icon: GalleryHorizontal,
+      isDisabled: screens.length < 2,
+      run: makeCarousel,
     },
     duplicate: {
       id: "duplicate-screens",

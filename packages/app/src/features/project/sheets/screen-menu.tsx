@@ -25,6 +25,7 @@ export function ScreenMenu({ screens, anchor, onClose }: ScreenMenuProps): React
     commands.setAsStart,
     commands.moveToSection,
     ...(screen ? [...listReplaceCommands(screen), commands.toggleSelection] : [commands.setBars]),
+    commands.makeCarousel,
     commands.duplicate,
     commands.copy,
     paste,
