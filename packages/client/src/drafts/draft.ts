@@ -136,6 +136,12 @@ export class Draft<Values extends object> {
     this.discardFields();
   }
 
+  /** The saved values, with each typed field as it was when typing began. */
+  getBaseValues(): Values {
+    const baseValues = parseValues<Values>([...this.fields.values()], (field) => field.baseJson);
+    return { ...this.source.selectValues(this.getTables()), ...baseValues };
+  }
+
   private getTables(): Tables {
     return this.client.views.getEditableView(this.source.scope).tables;
   }

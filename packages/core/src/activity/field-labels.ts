@@ -39,10 +39,16 @@ const FIELD_LABELS: Record<string, string> = {
   params: "parameters",
   bodyExample: "body example",
   responseExample: "response example",
+  responseStatus: "response status",
+  otherResponses: "responses",
+  description: "description",
+  isDeprecated: "deprecated setting",
   pins: "pins",
   hotspotId: "hotspot",
   sequence: "order",
   variables: "variables",
+  variableChanges: "variables",
+  secretKeys: "variables",
 };
 
 /** The distinct labels of `fields`, in the order of the table above. */

@@ -1,9 +1,13 @@
 import type { Edit } from "@taptrail/protocol/edits";
 import type { EntityName, Row } from "@taptrail/protocol/entities/registry";
 import { dequal } from "dequal";
+import { getVariableField, listChangedKeys } from "../api-docs/variable-changes";
 import type { Tables } from "../documents/document";
 import type { Commit } from "./commit";
 import { listFieldGroups, pickFields } from "./field-groups";
+
+/** Variables conflict one by one, and `importState` holds nothing that a user typed. */
+const UNREPORTED_GROUPS = new Set(["variables", "importState"]);
 
 /** The version and client that last wrote one field group of one row. */
 export interface FieldStamp {
@@ -48,6 +52,31 @@ interface ConflictInput {
   clientId: string;
 }
 
+/** One conflict for all overwritten variables. Each side holds only those. */
+function findVariableConflict(
+  previousRow: Row<"environment">,
+  currentRow: Row<"environment">,
+  isUnseen: (field: string) => boolean,
+): Conflict[] {
+  const keys = listChangedKeys(previousRow.variables, currentRow.variables).filter((key) =>
+    isUnseen(getVariableField(key)),
+  );
+  if (keys.length === 0) return [];
+  const pickVariables = ({ variables, secretKeys }: Row<"environment">): Partial<Row> => ({
+    variables: Object.fromEntries(Object.entries(variables).filter(([key]) => keys.includes(key))),
+    ...(keys.some((key) => secretKeys.includes(key)) && { secretKeys }),
+  });
+  return [
+    {
+      entity: "environment",
+      rowId: currentRow.id,
+      field: "variables",
+      overwrittenValue: pickVariables(previousRow),
+      newValue: pickVariables(currentRow),
+    },
+  ];
+}
+
 /** A conflict is a newer, different value from another client that an edit has overwritten. */
 export function findConflicts({
   edits,
@@ -63,9 +92,15 @@ export function findConflicts({
     const previousRow = before[edit.entity].get(edit.id);
     const currentRow = after[edit.entity].get(edit.id);
     if (!previousRow || !currentRow) continue;
+    const seenVersion = edit.version;
+    const isUnseen = (field: string): boolean => {
+      const stamp = stampsByKey.get(`${edit.id}.${field}`);
+      return stamp !== undefined && stamp.version > seenVersion && stamp.clientId !== clientId;
+    };
+    if ("variables" in previousRow && "variables" in currentRow)
+      conflicts.push(...findVariableConflict(previousRow, currentRow, isUnseen));
     for (const group of listFieldGroups(edit.entity, Object.keys(edit.payload))) {
-      const stamp = stampsByKey.get(`${edit.id}.${group.name}`);
-      if (!stamp || stamp.version <= edit.version || stamp.clientId === clientId) continue;
+      if (UNREPORTED_GROUPS.has(group.name) || !isUnseen(group.name)) continue;
       const overwrittenValue = pickFields(previousRow, group.fields);
       const newValue = pickFields(currentRow, group.fields);
       if (dequal(overwrittenValue, newValue)) continue;

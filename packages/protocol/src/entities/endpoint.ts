@@ -3,6 +3,7 @@ import { createListSchema } from "../collections";
 import { createRequiredTextSchema, createTextSchema, idSchema } from "../fields";
 import { LIMITS } from "../limits";
 import { defineEntity } from "./descriptor";
+import { importStateSchema } from "./import-state";
 import { projectRowSchema } from "./row";
 
 export const HTTP_METHODS = ["GET", "POST", "PUT", "PATCH", "DELETE"] as const;
@@ -13,6 +14,10 @@ export const ENDPOINT_LIMITS = {
   valueLength: 8192,
   entryCount: 200,
   exampleLength: 200_000,
+  descriptionLength: 50_000,
+  entryDescriptionLength: 8192,
+  statusLength: 16,
+  responseCount: 30,
 } as const;
 
 /** An RFC 9110 token, which may contain `{{variables}}`. */
@@ -23,11 +28,25 @@ export const keyValueSchema = z.object({
   value: createTextSchema(ENDPOINT_LIMITS.valueLength),
 });
 
-export const headerSchema = keyValueSchema.extend({
+/** A header or a param. */
+export const documentedEntrySchema = keyValueSchema.extend({
+  description: createTextSchema(ENDPOINT_LIMITS.entryDescriptionLength).optional(),
+  isRequired: z.boolean().optional(),
+  isDeprecated: z.boolean().optional(),
+});
+
+export const headerSchema = documentedEntrySchema.extend({
   key: keyValueSchema.shape.key.regex(HEADER_NAME_PATTERN, "Use letters, digits and hyphens"),
 });
 
-export const paramSchema = keyValueSchema.extend({ in: z.enum(["path", "query"]) });
+export const paramSchema = documentedEntrySchema.extend({ in: z.enum(["path", "query"]) });
+
+const responseSchema = z.object({
+  /** Such as "404", "5XX" or "default". */
+  status: createRequiredTextSchema(ENDPOINT_LIMITS.statusLength, "Enter a status"),
+  description: createTextSchema(ENDPOINT_LIMITS.entryDescriptionLength),
+  example: createTextSchema(ENDPOINT_LIMITS.exampleLength),
+});
 
 const editableFields = {
   method: z.enum(HTTP_METHODS, "Choose GET, POST, PUT, PATCH or DELETE"),
@@ -40,7 +59,14 @@ const editableFields = {
   params: z.array(paramSchema).max(ENDPOINT_LIMITS.entryCount),
   bodyExample: createTextSchema(ENDPOINT_LIMITS.exampleLength),
   responseExample: createTextSchema(ENDPOINT_LIMITS.exampleLength),
+  /** The status that `responseExample` belongs to, or empty. */
+  responseStatus: createTextSchema(ENDPOINT_LIMITS.statusLength).trim(),
+  otherResponses: z.array(responseSchema).max(ENDPOINT_LIMITS.responseCount),
+  /** Markdown. */
+  description: createTextSchema(ENDPOINT_LIMITS.descriptionLength),
+  isDeprecated: z.boolean(),
 };
+const importFields = { importState: importStateSchema.nullable() };
 
 function convertObjectToEntries(input: unknown): unknown {
   if (typeof input !== "object" || input === null || Array.isArray(input)) return input;
@@ -59,9 +85,11 @@ function createEntriesSchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodType<En
 }
 
 export const endpointFieldsSchema = z.object(editableFields);
-export const endpointSchema = projectRowSchema.extend(editableFields);
+export const endpointSchema = projectRowSchema.extend({ ...editableFields, ...importFields });
 export const endpointPatchSchema = endpointFieldsSchema
   .extend({
+    ...importFields,
+    otherResponses: createListSchema(responseSchema, ENDPOINT_LIMITS.responseCount),
     headers: createEntriesSchema(headerSchema),
     params: createEntriesSchema(paramSchema.extend({ in: paramSchema.shape.in.default("query") })),
   })
@@ -76,6 +104,8 @@ export type Endpoint = z.infer<typeof endpointSchema>;
 export type EndpointFields = z.infer<typeof endpointFieldsSchema>;
 export type HttpMethod = Endpoint["method"];
 export type KeyValue = z.infer<typeof keyValueSchema>;
+export type DocumentedEntry = z.infer<typeof documentedEntrySchema>;
+export type EndpointResponse = z.infer<typeof responseSchema>;
 export type Param = z.infer<typeof paramSchema>;
 
 export const DEFAULT_ENDPOINT_FIELDS: EndpointFields = {
@@ -88,11 +118,15 @@ export const DEFAULT_ENDPOINT_FIELDS: EndpointFields = {
   params: [],
   bodyExample: "",
   responseExample: "",
+  responseStatus: "",
+  otherResponses: [],
+  description: "",
+  isDeprecated: false,
 };
 
 export const endpointEntity = defineEntity({
   schemas: { row: endpointSchema, create: endpointCreateSchema, patch: endpointPatchSchema },
-  defaults: DEFAULT_ENDPOINT_FIELDS,
+  defaults: { ...DEFAULT_ENDPOINT_FIELDS, importState: null },
   references: {},
   mergeGroups: {},
   scopeKind: "project",

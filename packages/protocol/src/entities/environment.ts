@@ -1,8 +1,9 @@
 import { z } from "zod";
-import { createDictionarySchema } from "../collections";
+import { createDictionarySchema, createListSchema } from "../collections";
 import { idSchema, nameSchema } from "../fields";
 import { defineEntity } from "./descriptor";
 import { keyValueSchema } from "./endpoint";
+import { importStateSchema } from "./import-state";
 import { projectRowSchema } from "./row";
 
 export const MAX_VARIABLE_COUNT = 500;
@@ -14,6 +15,13 @@ export const variableSchema = keyValueSchema.extend({
     .refine((name) => name !== "__proto__", "Choose another name"),
 });
 
+/** Sets one variable's value, its mark or both. A null `value` deletes it. */
+const variableChangeSchema = z.object({
+  key: variableSchema.shape.key,
+  value: variableSchema.shape.value.nullish(),
+  isSecret: z.boolean().optional(),
+});
+
 const editableFields = {
   name: nameSchema,
   variables: createDictionarySchema({
@@ -23,17 +31,27 @@ const editableFields = {
     invalidKeyMessage: "Check the variables' names",
     tooManyMessage: `Use ${MAX_VARIABLE_COUNT} variables or fewer`,
   }),
+  /** The variables whose values viewers receive as empty strings. */
+  secretKeys: createListSchema(variableSchema.shape.key, MAX_VARIABLE_COUNT),
 };
+const importFields = { importState: importStateSchema.nullable() };
 
-export const environmentSchema = projectRowSchema.extend(editableFields);
-const environmentPatchSchema = z.object(editableFields).partial();
+export const environmentSchema = projectRowSchema.extend({ ...editableFields, ...importFields });
+const environmentPatchSchema = z
+  .object({
+    ...editableFields,
+    ...importFields,
+    variableChanges: createListSchema(variableChangeSchema, 2 * MAX_VARIABLE_COUNT),
+  })
+  .partial();
 const environmentCreateSchema = environmentPatchSchema.extend({
   projectId: idSchema,
   name: nameSchema,
 });
 
 export type Environment = z.infer<typeof environmentSchema>;
-export type EnvironmentFields = Pick<Environment, keyof typeof editableFields>;
+export type EnvironmentFields = Pick<Environment, "name" | "variables">;
+export type VariableChange = z.infer<typeof variableChangeSchema>;
 export type Variables = Environment["variables"];
 
 export const environmentEntity = defineEntity({
@@ -42,7 +60,7 @@ export const environmentEntity = defineEntity({
     create: environmentCreateSchema,
     patch: environmentPatchSchema,
   },
-  defaults: { variables: {} },
+  defaults: { variables: {}, secretKeys: [], importState: null },
   references: {},
   mergeGroups: {},
   scopeKind: "project",

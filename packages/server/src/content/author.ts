@@ -12,6 +12,8 @@ export interface Author {
   userId: string;
   /** Edits from one client never conflict with each other. */
   clientId: string;
+  /** False when `clientId` is only the token's id, which several scripts may share. */
+  hasOwnClientId?: boolean;
   idempotencyKey?: string;
 }
 
@@ -23,6 +25,7 @@ export function getAuthor({
   return {
     userId: user.id,
     clientId: parseInput(headerSchema, request.get("Client-Id")) ?? tokenId,
+    hasOwnClientId: request.get("Client-Id") !== undefined,
     idempotencyKey: parseInput(headerSchema, request.get("Idempotency-Key")),
   };
 }

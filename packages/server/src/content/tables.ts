@@ -1,6 +1,7 @@
 import type { Rows } from "@taptrail/protocol/changes";
 import { HTTP_METHODS, type Endpoint } from "@taptrail/protocol/entities/endpoint";
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
+import type { ImportState } from "@taptrail/protocol/entities/import-state";
 import type { Screen, ScreenImage } from "@taptrail/protocol/entities/screen";
 import type { ErrorBody } from "@taptrail/protocol/errors";
 import { OVERLAY_KINDS, TARGET_TYPES, TRIGGERS } from "@taptrail/protocol/interactions";
@@ -167,6 +168,11 @@ export const endpoints = pgTable(
     params: jsonb().$type<Endpoint["params"]>().notNull(),
     bodyExample: text().notNull(),
     responseExample: text().notNull(),
+    responseStatus: text().notNull().default(""),
+    otherResponses: jsonb().$type<Endpoint["otherResponses"]>().notNull().default([]),
+    description: text().notNull().default(""),
+    isDeprecated: boolean().notNull().default(false),
+    importState: jsonb().$type<ImportState>(),
   },
   (table) => [index().on(table.projectId)],
 );
@@ -196,8 +202,25 @@ export const environments = pgTable(
     ...projectRowColumns,
     name: text().notNull(),
     variables: json().$type<Record<string, string>>().notNull(),
+    secretKeys: jsonb().$type<string[]>().notNull().default([]),
+    importState: jsonb().$type<ImportState>(),
   },
   (table) => [index().on(table.projectId)],
+);
+
+/** What each write to an environment replaced. It shows what the author of an older map changed. */
+export const variableRevisions = pgTable(
+  "variable_revisions",
+  {
+    environmentId: uuid()
+      .notNull()
+      .references(() => environments.id, CASCADE),
+    version: integer().notNull(),
+    clientId: text().notNull(),
+    /** A hash of the previous value by variable name, or null for a variable that was added. */
+    replacedHashes: jsonb().$type<Record<string, string | null>>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.environmentId, table.version] })],
 );
 
 /** The change log: the rows written by each version of each document. */

@@ -1,5 +1,4 @@
 import { findLiveRow } from "@taptrail/core/documents/document";
-import { DEFAULT_ENDPOINT_FIELDS } from "@taptrail/protocol/entities/endpoint";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
@@ -43,7 +42,7 @@ export function ApiDocsPage(): ReactNode {
 
   async function createEndpoint(): Promise<void> {
     const id = generateId();
-    if (await openEditor({ id, isNew: true, fields: DEFAULT_ENDPOINT_FIELDS })) openEndpoint(id);
+    if (await openEditor({ id, sourceId: null })) openEndpoint(id);
   }
 
   const actions = canEdit && endpoint && (

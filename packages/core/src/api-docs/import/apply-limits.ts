@@ -1,4 +1,5 @@
 import {
+  DEFAULT_ENDPOINT_FIELDS,
   ENDPOINT_LIMITS,
   headerSchema,
   HTTP_METHODS,
@@ -88,6 +89,7 @@ function limitEndpoint(
     .split(/[/?#]/)
     .find((segment) => !GENERIC_SEGMENT_PATTERN.test(segment));
   return {
+    ...DEFAULT_ENDPOINT_FIELDS,
     method: operation.method,
     path: operation.path,
     server: limitLine(operation.server, LIMITS.urlLength),

@@ -1,4 +1,4 @@
-import type { KeyValue, Param } from "@taptrail/protocol/entities/endpoint";
+import type { DocumentedEntry, Param } from "@taptrail/protocol/entities/endpoint";
 import { encodeLiterals } from "../variables";
 import { splitOnce } from "./query-string";
 
@@ -28,16 +28,15 @@ export function listPathParamNames(path: string): string[] {
 /** One path param for each placeholder in `path`, with its value from `pathEntries`, then the query. */
 export function buildParams(
   path: string,
-  pathEntries: readonly KeyValue[],
-  queryEntries: readonly KeyValue[],
+  pathEntries: readonly DocumentedEntry[],
+  queryEntries: readonly DocumentedEntry[],
 ): Param[] {
-  const pathValues = new Map(pathEntries.map(({ key, value }) => [key, value]));
+  const pathEntriesByKey = new Map(pathEntries.map((entry) => [entry.key, entry]));
   return [
     ...listPathParamNames(path).map((key): Param => ({
       in: "path",
-      key,
-      value: pathValues.get(key) ?? "",
+      ...(pathEntriesByKey.get(key) ?? { key, value: "" }),
     })),
-    ...queryEntries.map(({ key, value }): Param => ({ in: "query", key, value })),
+    ...queryEntries.map((entry): Param => ({ in: "query", ...entry })),
   ];
 }

@@ -1,4 +1,10 @@
+import { MAX_VARIABLE_COUNT } from "@taptrail/protocol/entities/environment";
 import { ApiError } from "@taptrail/protocol/errors";
+import {
+  applyVariablePatch,
+  getVariableField,
+  listChangedKeys,
+} from "../../api-docs/variable-changes";
 import type { EntityRules } from "./entity-rules";
 
 export const endpointRules: EntityRules<"endpoint"> = {
@@ -33,10 +39,24 @@ export const pinRules: EntityRules<"pin"> = {
 
 export const environmentRules: EntityRules<"environment"> = {
   createRow(batch, baseRow, payload) {
-    batch.requireRow("project", payload.projectId);
-    batch.insertRow("environment", { ...baseRow, ...payload });
+    const { projectId, name, importState = null } = payload;
+    batch.requireRow("project", projectId);
+    const variableSet = applyVariablePatch(baseRow, payload);
+    batch.insertRow("environment", { ...baseRow, ...variableSet, projectId, name, importState });
   },
   updateRow(batch, environment, patch) {
-    batch.updateRow("environment", environment, patch);
+    const { name = environment.name, importState = environment.importState } = patch;
+    const variableSet = applyVariablePatch(environment, patch);
+    batch.putRow("environment", { ...environment, ...variableSet, name, importState }, [
+      ...["name", "importState"].filter((field) => field in patch),
+      ...listChangedKeys(environment.variables, variableSet.variables).map(getVariableField),
+    ]);
+  },
+  validateRow(_batch, { name, variables }) {
+    if (Object.keys(variables).length <= MAX_VARIABLE_COUNT) return;
+    throw new ApiError(
+      "invalid",
+      `${name} would pass the limit of ${MAX_VARIABLE_COUNT} variables`,
+    );
   },
 };

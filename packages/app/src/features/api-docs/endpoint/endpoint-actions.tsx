@@ -33,12 +33,12 @@ export function EndpointActions({
   function editEndpoint(): void {
     // The first endpoint is selected only implicitly, and a new path or tag may move it.
     onSelect(id);
-    void openEditor({ id, isNew: false, fields: endpoint });
+    void openEditor({ id, sourceId: id });
   }
 
   async function duplicateEndpoint(): Promise<void> {
     const copyId = generateId();
-    if (await openEditor({ id: copyId, isNew: true, fields: endpoint })) onSelect(copyId);
+    if (await openEditor({ id: copyId, sourceId: id })) onSelect(copyId);
   }
 
   function deleteEndpoint(): void {

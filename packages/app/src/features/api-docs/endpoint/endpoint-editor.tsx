@@ -1,100 +1,110 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { diffEndpoints, formatEndpoint } from "@taptrail/core/api-docs/endpoint";
-import { listLiveRows } from "@taptrail/core/documents/document";
+import { diffEndpoints, formatEndpoint, getRouteKey } from "@taptrail/core/api-docs/endpoint";
+import { listLiveRows, type Tables } from "@taptrail/core/documents/document";
 import type { Edit } from "@taptrail/protocol/edits";
-import type { EndpointFields } from "@taptrail/protocol/entities/endpoint";
+import { DEFAULT_ENDPOINT_FIELDS, type EndpointFields } from "@taptrail/protocol/entities/endpoint";
+import { ApiError } from "@taptrail/protocol/errors";
+import { parseInput } from "@taptrail/protocol/parse-input";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
-import { AccountContext } from "@/data/account";
-import { ProjectContext, useProject, useProjectSettings, useProjectStore } from "@/data/page-scope";
-import { useApplyEdits } from "@/data/use-apply-edits";
-import { openDialog } from "@/ui/overlays/dialog-host";
+import { useStore } from "zustand";
+import { useProjectScope } from "@/data/page-scope";
 import { FormSheet } from "../forms/form-sheet";
 import { removeBlankEntries } from "../forms/key-value-field";
+import { useDraftForm } from "../forms/use-draft-form";
+import { useFormDialog } from "../forms/use-form-dialog";
 import { EndpointFormFields } from "./endpoint-form-fields";
 import {
   convertToFields,
   convertToFormValues,
+  describeFormValues,
   endpointFormSchema,
   type EndpointFormValues,
 } from "./endpoint-form-values";
 
-interface EndpointDraft {
+interface EditorTarget {
+  /** The endpoint that a save writes. It is created unless this equals `sourceId`. */
   id: string;
-  isNew: boolean;
-  /** The fields as they were when the editor opened. */
-  fields: EndpointFields;
+  /** The endpoint that the form starts from, or null for an empty form. */
+  sourceId: string | null;
 }
 
 interface EndpointEditorProps {
-  draft: EndpointDraft;
+  target: EditorTarget;
   onClose(isSaved: boolean): void;
 }
 
-/** An update holds only the fields that were changed, so a teammate's edit of another one stays. */
-function buildSaveEdits(
-  { id, isNew, fields: initialFields }: EndpointDraft,
-  fields: EndpointFields,
-  projectId: string,
-): Edit[] {
-  if (isNew) return [{ op: "create", entity: "endpoint", id, payload: { ...fields, projectId } }];
-  const payload = diffEndpoints(initialFields, fields);
-  return Object.keys(payload).length > 0 ? [{ op: "update", entity: "endpoint", id, payload }] : [];
+function selectFormValues({ sourceId }: EditorTarget, tables: Tables): EndpointFormValues {
+  return convertToFormValues(tables.endpoint.get(sourceId ?? "") ?? DEFAULT_ENDPOINT_FIELDS);
 }
 
-function EndpointEditor({ draft, onClose }: EndpointEditorProps): ReactNode {
-  const project = useProjectSettings();
-  const endpointTable = useProject((projectView) => projectView.tables.endpoint);
-  const applyEdits = useApplyEdits();
-  const { control, getValues, setValue, setError, handleSubmit } = useForm({
-    resolver: zodResolver(endpointFormSchema),
-    defaultValues: convertToFormValues(draft.fields),
-  });
+function checkRouteIsUnused(fields: EndpointFields, tables: Tables): void {
+  const routeKey = getRouteKey(fields);
+  const duplicate = listLiveRows(tables.endpoint).find((other) => getRouteKey(other) === routeKey);
+  if (duplicate) {
+    const message = `${formatEndpoint(duplicate)} is already documented`;
+    throw new ApiError("invalid", message, { field: "path" });
+  }
+}
 
-  function saveEndpoint(values: EndpointFormValues): void {
-    const label = formatEndpoint(values);
-    const isNewLabel = draft.isNew || label !== formatEndpoint(draft.fields);
-    if (
-      isNewLabel &&
-      listLiveRows(endpointTable).some((other) => formatEndpoint(other) === label)
-    ) {
-      setError("path", { message: `${label} is already documented` });
-    } else if (applyEdits(buildSaveEdits(draft, convertToFields(values), project.id))) {
-      onClose(true);
-    }
+function buildSaveEdits(
+  target: EditorTarget,
+  changes: Partial<EndpointFormValues>,
+  tables: Tables,
+  projectId: string,
+): Edit[] {
+  const { id } = target;
+  const savedValues = selectFormValues(target, tables);
+  const savedFields = convertToFields(savedValues);
+  const fields = convertToFields(parseInput(endpointFormSchema, { ...savedValues, ...changes }));
+  const isNew = id !== target.sourceId;
+  if (isNew || getRouteKey(fields) !== getRouteKey(savedFields)) checkRouteIsUnused(fields, tables);
+  return isNew
+    ? [{ op: "create", entity: "endpoint", id, payload: { ...fields, projectId } }]
+    : [{ op: "update", entity: "endpoint", id, payload: diffEndpoints(savedFields, fields) }];
+}
+
+function EndpointEditor({ target, onClose }: EndpointEditorProps): ReactNode {
+  const scope = useProjectScope();
+  const isNew = target.id !== target.sourceId;
+  const { form, draft } = useDraftForm<EndpointFormValues>(
+    {
+      key: `endpoint/${target.sourceId ?? scope.id}/${isNew ? "new" : "form"}`,
+      scope,
+      selectValues: (tables) => selectFormValues(target, tables),
+      buildEdits: (changes, { tables }) => buildSaveEdits(target, changes, tables, scope.id),
+    },
+    endpointFormSchema,
+  );
+  const remoteValues = useStore(draft.state, (state) => state.remoteValues);
+
+  function saveEndpoint(): void {
+    const refusal = draft.save();
+    if (!refusal) return onClose(true);
+    form.setError(refusal.body.field === "path" ? "path" : "root", { message: refusal.message });
   }
 
   function submitForm(): void {
     for (const name of ["queryParams", "headers"] as const)
-      setValue(name, removeBlankEntries(getValues(name)));
-    void handleSubmit(saveEndpoint)();
+      form.setValue(name, removeBlankEntries(form.getValues(name)));
+    void form.handleSubmit(saveEndpoint)();
   }
 
   return (
     <FormSheet
-      title={draft.isNew ? "New endpoint" : "Edit endpoint"}
+      title={isNew ? "New endpoint" : "Edit endpoint"}
       width={720}
-      control={control}
+      control={form.control}
+      draft={draft}
+      remoteChanges={describeFormValues(remoteValues)}
       onClose={() => onClose(false)}
       onSubmit={submitForm}
     >
-      <EndpointFormFields control={control} isNew={draft.isNew} />
+      <EndpointFormFields control={form.control} isNew={isNew} />
     </FormSheet>
   );
 }
 
-/**
- * Returns a function that opens the editor and resolves with whether the draft was saved. The editor
- * mounts at the app's root, so it outlasts a page that the browser's Back button removes.
- */
-export function useEndpointEditor(): (draft: EndpointDraft) => Promise<boolean> {
-  const projectStore = useProjectStore();
-  return (draft) =>
-    openDialog<boolean>((close) => (
-      <ProjectContext value={projectStore}>
-        <AccountContext.Consumer>
-          {(account) => account && <EndpointEditor draft={draft} onClose={close} />}
-        </AccountContext.Consumer>
-      </ProjectContext>
-    ));
+/** Returns a function that opens the editor and resolves with whether it was saved. */
+export function useEndpointEditor(): (target: EditorTarget) => Promise<boolean> {
+  const openForm = useFormDialog();
+  return (target) => openForm((close) => <EndpointEditor target={target} onClose={close} />);
 }

@@ -1,4 +1,5 @@
-import { BASE_VARIABLE, listVariableEntries } from "@taptrail/core/api-docs/variables";
+import { listVariables } from "@taptrail/core/api-docs/variable-changes";
+import { BASE_VARIABLE } from "@taptrail/core/api-docs/variables";
 import type { Environment } from "@taptrail/protocol/entities/environment";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Eye from "lucide-react-native/icons/eye";
@@ -10,33 +11,40 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { usePermission } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
+import { generateId } from "@/platform/generate-id";
 import type { Command } from "@/ui/command";
 import { Button } from "@/ui/controls/button";
 import { Menu } from "@/ui/overlays/menu";
 import { Sheet } from "@/ui/overlays/sheet";
 import { KeyValueTable } from "../code/key-value-table";
-import { EnvironmentEditor, type EnvironmentDraft } from "./environment-editor";
+import { useEnvironmentEditor } from "./environment-editor";
 import { selectEnvironment, useEnvironments } from "./use-environments";
 
 export function EnvironmentSwitcher(): ReactNode {
   const { environments, selectedEnvironment, variables } = useEnvironments();
   const canEdit = usePermission("content.write");
   const applyEdits = useApplyEdits();
-  const [draft, setDraft] = useState<EnvironmentDraft | null>(null);
-  const closeDraft = (): void => setDraft(null);
+  const openEditor = useEnvironmentEditor();
+  const [isViewing, setIsViewing] = useState(false);
 
-  /** A new environment starts with the current one's variable names. */
-  function createDraft(): void {
-    const suggestedKeys = [...new Set([BASE_VARIABLE, ...Object.keys(variables)])];
-    setDraft({ id: null, name: "", variables: {}, suggestedKeys });
+  /** A new environment starts with the current one's variable names, and its secrets stay secret. */
+  function createEnvironment(): void {
+    const suggestions = [...new Set([BASE_VARIABLE, ...Object.keys(variables)])].map((key) =>
+      selectedEnvironment?.secretKeys.includes(key) ? { key, isSecret: true } : { key },
+    );
+    openEditor({ id: generateId(), isNew: true, suggestions });
   }
 
-  function listEnvironmentCommands(environment: Environment): Command[] {
-    const { id, name } = environment;
-    const openEnvironment = (): void => setDraft(environment);
-    if (!canEdit) return [{ id: "view", label: "View variables", icon: Eye, run: openEnvironment }];
+  function listEnvironmentCommands({ id, name }: Environment): Command[] {
+    if (!canEdit)
+      return [{ id: "view", label: "View variables", icon: Eye, run: () => setIsViewing(true) }];
     return [
-      { id: "edit", label: "Edit variables", icon: Pencil, run: openEnvironment },
+      {
+        id: "edit",
+        label: "Edit variables",
+        icon: Pencil,
+        run: () => openEditor({ id, isNew: false }),
+      },
       {
         id: "delete",
         label: `Delete ${name}`,
@@ -59,7 +67,7 @@ export function EnvironmentSwitcher(): ReactNode {
       isChecked: id === selectedEnvironment?.id,
       run: () => selectEnvironment(projectId, id),
     })),
-    canEdit && { id: "create", label: "New environment", icon: Plus, run: createDraft },
+    canEdit && { id: "create", label: "New environment", icon: Plus, run: createEnvironment },
     ...(selectedEnvironment ? listEnvironmentCommands(selectedEnvironment) : []),
   ];
   return (
@@ -76,10 +84,9 @@ export function EnvironmentSwitcher(): ReactNode {
           />
         )}
       </Menu>
-      {draft && canEdit && <EnvironmentEditor draft={draft} onClose={closeDraft} />}
-      {draft && !canEdit && (
-        <Sheet title={draft.name} width={620} onClose={closeDraft}>
-          <KeyValueTable title="Variables" entries={listVariableEntries(draft.variables)} />
+      {isViewing && selectedEnvironment && (
+        <Sheet title={selectedEnvironment.name} width={620} onClose={() => setIsViewing(false)}>
+          <KeyValueTable title="Variables" entries={listVariables(selectedEnvironment)} />
         </Sheet>
       )}
     </>

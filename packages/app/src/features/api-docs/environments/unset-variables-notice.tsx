@@ -2,39 +2,46 @@ import { listUnsetVariables } from "@taptrail/core/api-docs/request/http-request
 import { formatReference } from "@taptrail/core/api-docs/variables";
 import type { Endpoint } from "@taptrail/protocol/entities/endpoint";
 import Braces from "lucide-react-native/icons/braces";
-import { useState, type ReactNode } from "react";
+import Lock from "lucide-react-native/icons/lock";
+import type { ReactNode } from "react";
 import { usePermission } from "@/data/page-scope";
+import { generateId } from "@/platform/generate-id";
 import { Button } from "@/ui/controls/button";
 import { Notice } from "@/ui/states";
-import { EnvironmentEditor, type EnvironmentDraft } from "./environment-editor";
+import { useEnvironmentEditor } from "./environment-editor";
 import { useEnvironments } from "./use-environments";
 
 const MAX_LISTED_COUNT = 3;
+
+function formatNames(names: readonly string[]): string {
+  return names.length > MAX_LISTED_COUNT
+    ? `${names.length} variables`
+    : names.map(formatReference).join(", ");
+}
 
 function describeUnsetVariables(
   names: readonly string[],
   environmentName: string | undefined,
 ): string {
-  const subject =
-    names.length > MAX_LISTED_COUNT
-      ? `${names.length} variables`
-      : names.map(formatReference).join(", ");
-  return `${subject} ${names.length === 1 ? "has" : "have"} no value ${environmentName ? `in ${environmentName}` : "yet"}`;
+  return `${formatNames(names)} ${names.length === 1 ? "has" : "have"} no value ${environmentName ? `in ${environmentName}` : "yet"}`;
 }
 
 /** Names the variables that `endpoint` needs and the selected environment lacks, and offers to define them. */
 export function UnsetVariablesNotice({ endpoint }: { endpoint: Endpoint }): ReactNode {
   const { selectedEnvironment, variables } = useEnvironments();
   const canEdit = usePermission("content.write");
-  const [draft, setDraft] = useState<EnvironmentDraft | null>(null);
-  const names = listUnsetVariables(endpoint, variables);
+  const openEditor = useEnvironmentEditor();
+  const unsetNames = listUnsetVariables(endpoint, variables);
+  const secretKeys = selectedEnvironment?.secretKeys ?? [];
+  const hiddenNames = canEdit ? [] : unsetNames.filter((name) => secretKeys.includes(name));
+  const names = unsetNames.filter((name) => !hiddenNames.includes(name));
 
   function defineVariables(): void {
-    setDraft({
-      id: selectedEnvironment?.id ?? null,
-      name: selectedEnvironment?.name ?? "Default",
-      variables,
-      suggestedKeys: names,
+    openEditor({
+      id: selectedEnvironment?.id ?? generateId(),
+      isNew: !selectedEnvironment,
+      defaultName: "Default",
+      suggestions: names.map((key) => ({ key })),
     });
   }
 
@@ -48,7 +55,9 @@ export function UnsetVariablesNotice({ endpoint }: { endpoint: Endpoint }): Reac
           action={canEdit && <Button label="Define" onPress={defineVariables} />}
         />
       )}
-      {draft && <EnvironmentEditor draft={draft} onClose={() => setDraft(null)} />}
+      {hiddenNames.length > 0 && (
+        <Notice icon={Lock} message={`Only editors can see ${formatNames(hiddenNames)}`} />
+      )}
     </>
   );
 }
