@@ -4,6 +4,7 @@ import { connectDatabase } from "@taptrail/server/database/connection";
 import { createLogger } from "@taptrail/server/logger";
 import { createSmtpMailer } from "@taptrail/server/mail/mailer";
 import { createDirectoryStore } from "@taptrail/server/media/directory-store";
+import { createScreenReader } from "@taptrail/server/screen-reading/screen-reader";
 import { startServer } from "@taptrail/server/server";
 import { startBundler } from "./bundler";
 import { createDatabaseIfMissing, exitWithConnectionError, getDatabaseUrl } from "./database";
@@ -45,6 +46,7 @@ const { context } = await startServer(httpServer, {
   mediaStore: createDirectoryStore(".data/media"),
   mailer: createSmtpMailer(mailCatcher.url, "Taptrail <hello@taptrail.test>"),
   identityProviders: [identityProvider.provider],
+  screenReader: createScreenReader(logger),
   serveWebApp: createDevRoutes(publicUrl, mailCatcher.mails).use(bundler.serveWebApp),
   clock: Date,
   logger,

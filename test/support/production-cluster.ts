@@ -59,6 +59,7 @@ export async function startProductionCluster(processCount: number) {
     PUBLIC_URL: "https://taptrail.test",
     PORT: "0",
     SECRET_KEY: "cluster-secret-key-of-at-least-32-characters",
+    READ_SCREENS: "false",
     SMTP_URL: mailCatcher.url,
     MAIL_FROM: "hello@taptrail.test",
     MEDIA_DIR: mediaDirectory,

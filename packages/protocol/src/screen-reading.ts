@@ -14,7 +14,7 @@ const appearanceSchema = z.object({
 
 const phraseSchema = rectSchema.extend({
   text: z.string(),
-  /** The tappable box around the text. Null for a line of running text. */
+  /** The tappable box around the text. Null for running text and for the heading of a menu. */
   control: rectSchema.extend(appearanceSchema.shape).nullable(),
 });
 
@@ -25,7 +25,7 @@ export const screenReadingSchema = z.object({
   title: z.string().nullable(),
   /** Runs of words on one line, in reading order. */
   phrases: z.array(phraseSchema),
-  icons: z.array(rectSchema.extend({ kind: z.enum(["back", "close"]) })),
+  icons: z.array(rectSchema.extend({ kind: z.enum(["back", "close", "logo"]) })),
   /** The items of a tab bar at the bottom, from left to right. */
   tabs: z.array(tabSchema),
   /** The heights of the top bar and the tab bar, or 0. */

@@ -10,6 +10,7 @@ import type { MediaStore } from "./media/store";
 import type { PlayDocumentReader } from "./public-prototype/play-documents";
 import type { PublicCache } from "./public-prototype/public-cache";
 import type { BusSubscriber, EventBus } from "./realtime/event-bus";
+import type { ScreenReader } from "./screen-reading/screen-reader";
 
 export interface Clock {
   /** Milliseconds since the Unix epoch. */
@@ -22,6 +23,8 @@ export interface ServerDependencies {
   mediaStore: MediaStore;
   mailer: Mailer;
   identityProviders: IdentityProvider[];
+  /** Omitted, no screen is read. */
+  screenReader?: ScreenReader;
   serveWebApp: RequestHandler;
   clock: Clock;
   logger: Logger;

@@ -9,6 +9,7 @@ import { createSmtpMailer } from "./mail/mailer";
 import { openMediaStore } from "./media/create-store";
 import { deleteOrphanedDirectories } from "./media/temporary-directory";
 import { WEB_APP_DIRECTORY } from "./paths";
+import { createScreenReader } from "./screen-reading/screen-reader";
 import { startServer } from "./server";
 import { parseSettings, serverSettingsSchema, SettingsError } from "./settings";
 
@@ -27,6 +28,7 @@ async function runServer(): Promise<void> {
     identityProviders: readIdentityProviders(process.env),
     database: connectDatabase(settings.DATABASE_URL, logger),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    screenReader: settings.READ_SCREENS ? createScreenReader(logger) : undefined,
     serveWebApp: createWebAppHandler(WEB_APP_DIRECTORY),
     clock: Date,
     logger,

@@ -60,6 +60,7 @@ export const serverSettingsSchema = z.object({
   // The default HOST is reachable only through a proxy on the same machine.
   TRUST_PROXY: trustProxySchema.default("loopback"),
   SIGN_UP: signUpSchema.optional(),
+  READ_SCREENS: z.stringbool("must be true or false").default(true),
   STORAGE_QUOTA_GB: z.coerce
     .number("must be a number of gigabytes")
     .positive()

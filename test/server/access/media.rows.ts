@@ -16,6 +16,19 @@ export const rows: AccessRow[] = [
     buildRequest: ({ imageKey }) => ({ path: `/media/${imageKey}/renditions/thumbnail` }),
   },
   {
+    route: "POST /projects/:id/screen-readings",
+    allowed: MEMBERS,
+    buildRequest: ({ projectId, imageKey }) => ({
+      path: `/projects/${projectId}/screen-readings`,
+      body: { imageKeys: [imageKey] },
+    }),
+  },
+  {
+    route: "GET /projects/:id/link-suggestions",
+    allowed: MEMBERS,
+    buildRequest: ({ projectId }) => ({ path: `/projects/${projectId}/link-suggestions` }),
+  },
+  {
     route: "GET /media/:key/changes/:previousKey",
     allowed: MEMBERS,
     buildRequest: ({ imageKey }) => ({ path: `/media/${imageKey}/changes/${imageKey}` }),

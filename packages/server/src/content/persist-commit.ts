@@ -2,12 +2,17 @@ import type { ContentDocument, Table } from "@taptrail/core/documents/document";
 import type { EditOptions } from "@taptrail/core/edits/apply-edits";
 import { commitEdits, type Commit } from "@taptrail/core/edits/commit";
 import { getEditImageKey } from "@taptrail/core/edits/images";
+import {
+  listRepositionedHotspots,
+  writeLabels,
+} from "@taptrail/core/screen-reading/hotspot-labels";
 import type { Edit } from "@taptrail/protocol/edits";
 import { eq } from "drizzle-orm";
 import { describeCommit } from "../activity/describe-commit";
 import { recordActivity, type ActivityEntry } from "../activity/record-activity";
 import type { Transaction } from "../database/connection";
 import { orgs } from "../orgs/tables";
+import { readLabelChanges } from "../screen-reading/stored-readings";
 import { saveAutomaticVersion } from "../versions/save-version";
 import { linkActivityToVersion } from "../versions/version-activity";
 import type { Author } from "./author";
@@ -22,6 +27,8 @@ export interface WritePlan extends Pick<EditOptions, "writeRows"> {
   imageKeys?: string[];
   /** Replaces the activity that would be derived from `edits`. */
   activity?: ActivityEntry[];
+  /** The project's last-edited time, for a write that is nobody's edit. Defaults to now. */
+  updatedAt?: string;
 }
 
 export interface PersistedCommit extends Commit {
@@ -47,6 +54,34 @@ async function readReferableFolders(
   return new Map(rows.folder?.map((folder) => [folder.id, folder]));
 }
 
+/** Applies `plan`, and labels the hotspots that it positions with the text under them. */
+async function buildCommit(transaction: Transaction, input: CommitInput): Promise<Commit> {
+  const { orgId, document, plan, timestamp } = input;
+  const { edits } = plan;
+  const imageKeys = [
+    ...edits.flatMap((edit) => getEditImageKey(edit) ?? []),
+    ...(plan.imageKeys ?? []),
+  ];
+  const options = {
+    timestamp: plan.updatedAt ?? timestamp,
+    writeRows: plan.writeRows,
+    images: await readStoredImages(transaction, orgId, imageKeys),
+    folders: await readReferableFolders(transaction, orgId, edits),
+  };
+  const commit = commitEdits(document, edits, options);
+  const { tables } = commit.document;
+  const hotspots = listRepositionedHotspots(tables, commit.writes);
+  const labelsById = await readLabelChanges(transaction, orgId, tables, hotspots);
+  if (labelsById.size === 0) return commit;
+  return commitEdits(document, edits, {
+    ...options,
+    writeRows(batch) {
+      plan.writeRows?.(batch);
+      writeLabels(batch, labelsById);
+    },
+  });
+}
+
 /** Applies `plan` to the locked `document`, and stores its rows, stamps, log entry and activity. */
 export async function persistCommit(
   transaction: Transaction,
@@ -54,17 +89,7 @@ export async function persistCommit(
 ): Promise<PersistedCommit> {
   const { orgId, author, document, plan, timestamp } = input;
   const { edits } = plan;
-  const imageKeys = [
-    ...edits.flatMap((edit) => getEditImageKey(edit) ?? []),
-    ...(plan.imageKeys ?? []),
-  ];
-  const commit = commitEdits(document, edits, {
-    timestamp,
-    writeRows: plan.writeRows,
-    images: await readStoredImages(transaction, orgId, imageKeys),
-    folders: await readReferableFolders(transaction, orgId, edits),
-  });
-
+  const commit = await buildCommit(transaction, input);
   const { version } = commit.change;
   await writeRows(transaction, commit.writes, version);
   if (document.scope.kind === "org")

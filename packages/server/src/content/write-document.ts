@@ -12,6 +12,7 @@ import { getTimestamp, type ServerContext } from "../context";
 import { acquireLock, type Transaction } from "../database/connection";
 import { translateDatabaseError } from "../database/errors";
 import { checkPermission, findRole } from "../orgs/access";
+import { enqueueReadingJob } from "../screen-reading/reading-jobs";
 import { createVersionsChangedEvent } from "../versions/version-changes";
 import type { Author } from "./author";
 import { findChange } from "./change-log";
@@ -78,6 +79,7 @@ async function commitRequest(
   });
   await enqueueFollowJobs(context.jobQueue, transaction, commit);
   await enqueuePinJobs(context.jobQueue, transaction, commit);
+  await enqueueReadingJob(context, transaction, commit);
   await storeReceipt(transaction, author, { scopeId: scope.id, version: commit.change.version });
   return { type: "committed", orgId: head.orgId, commit };
 }

@@ -8,6 +8,8 @@ import { readProject } from "../content/read-document";
 import type { Feature, ServerContext } from "../context";
 import { handleGuardedUserRoute, handleUserRoute } from "../http/route-handler";
 import { authorizeImage } from "../media/image-access";
+import { createReadingHandlers } from "../screen-reading/job-handlers";
+import { createReadingRoutes } from "../screen-reading/routes";
 import { createElementFinder } from "./element-finder";
 import { createFollowHandler } from "./follow-screen";
 import { findMatchingScreenIds } from "./matching-screens";
@@ -18,13 +20,19 @@ export function createImageAnalysisFeature(context: ServerContext): Feature {
   const pairAnalyzer = createPairAnalyzer(context);
   return {
     async close() {
-      await Promise.all([elementFinder.close(), pairAnalyzer.close()]);
+      await Promise.all([
+        elementFinder.close(),
+        pairAnalyzer.close(),
+        context.screenReader?.close(),
+      ]);
     },
     jobs: [
       createFollowHandler(context, pairAnalyzer),
+      ...createReadingHandlers(context, elementFinder),
       createPinFollowHandler(context, pairAnalyzer),
     ],
     routes: [
+      ...createReadingRoutes(context),
       handleUserRoute(listElementsRoute, async ({ user, params }) => {
         const image = await authorizeImage(context.database, params.key, user.id);
         return { items: await elementFinder.listElements(image), nextCursor: null };

@@ -5,7 +5,28 @@ import { and, eq } from "drizzle-orm";
 import { projects } from "../content/tables";
 import type { Executor } from "../database/connection";
 import { images } from "../media/tables";
+import { readLabelChanges } from "../screen-reading/stored-readings";
 import { isRowInSnapshot, snapshotRows, snapshots } from "./tables";
+
+/** A snapshot can be saved before its images are read. Their hotspots then have no labels in it. */
+async function addMissingLabels(executor: Executor, view: ProjectView): Promise<ProjectView> {
+  const { project, sections, screens, tables } = view;
+  const unlabeledHotspots = [...view.hotspotsByScreenId.values()]
+    .filter((hotspots) => hotspots.every(({ label }) => label === null))
+    .flat();
+  const labelsById = await readLabelChanges(executor, project.orgId, tables, unlabeledHotspots);
+  if (labelsById.size === 0) return view;
+  const hotspot = [...tables.hotspot.values()].map((row) => ({
+    ...row,
+    label: labelsById.get(row.id) ?? row.label,
+  }));
+  return createSnapshotView(project.id, {
+    project: [project],
+    section: sections,
+    screen: screens,
+    hotspot,
+  });
+}
 
 /** Reads a snapshot as a project, with no role check. A field added since then has its default. */
 export async function findSnapshot(executor: Executor, id: string): Promise<ProjectView | null> {
@@ -31,5 +52,8 @@ export async function findSnapshot(executor: Executor, id: string): Promise<Proj
       .filter((entry) => entry.entity === entity)
       .map(({ row, image }) => ({ ...ENTITIES[entity].defaults, ...row, ...image })),
   ]);
-  return createSnapshotView(projectId, Object.fromEntries(rowsByEntity));
+  return addMissingLabels(
+    executor,
+    createSnapshotView(projectId, Object.fromEntries(rowsByEntity)),
+  );
 }

@@ -1,0 +1,105 @@
+import type { Rect } from "@taptrail/protocol/entities/hotspot";
+import type { ScreenReading } from "@taptrail/protocol/screen-reading";
+import { containsPoint, getCenter, type Size } from "../geometry/rect";
+import { getBounds, sortInReadingOrder } from "../geometry/rect-math";
+import {
+  clusterRects,
+  getGap,
+  growToSize,
+  inflateRect,
+  isInside,
+  scaleRect,
+} from "../image-analysis/box-math";
+import type { Glyph } from "./glyphs";
+import { classifyIcon } from "./icons";
+
+// Sizes and rectangles are in points.
+const TOUCH_TARGET_SIZE = 44;
+const ICON_CORNER = { width: 64, height: 130 };
+const LOGO_CORNER = { width: 260, height: 72 };
+const LOGO = { maxLeft: 56, minWidth: 56, maxGap: 20 };
+const SIDEBAR = { maxLabelLeft: 90, maxWidth: 290 };
+const DISCLOSURE_MARK = { maxSize: 13, minGap: 12 };
+const MAX_CONTROL_HEIGHT = 96;
+const CARD_PICTURE = { maxSize: 300, maxGap: 24, maxIndent: 16 };
+
+type Icon = ScreenReading["icons"][number];
+
+/** The button, row or card that `label` names. `elements` is sorted smallest first. */
+export function findControlBox(
+  label: Rect,
+  phrases: readonly Rect[],
+  elements: readonly Rect[],
+): Rect {
+  const holdsOnlyLabel = (box: Rect): boolean =>
+    phrases.every(
+      (phrase) => !containsPoint(box, getCenter(phrase)) || getGap(phrase, label).y < label.h,
+    );
+  const picture = elements.find(
+    (element) =>
+      Math.min(element.w, element.h) > MAX_CONTROL_HEIGHT &&
+      Math.max(element.w, element.h) <= CARD_PICTURE.maxSize &&
+      element.y < label.y - MAX_CONTROL_HEIGHT &&
+      getGap(element, label).y < CARD_PICTURE.maxGap &&
+      Math.abs(label.x - element.x) < CARD_PICTURE.maxIndent &&
+      holdsOnlyLabel(element),
+  );
+  if (picture) return getBounds([picture, inflateRect(label, 0, 6)]);
+  const box = elements.find((element) => isInside(label, element));
+  return box && box.h <= MAX_CONTROL_HEIGHT && holdsOnlyLabel(box)
+    ? box
+    : inflateRect(label, 10, 8);
+}
+
+/** True for a sidebar row that ends in a small chevron. It unfolds a menu, and opens no screen. */
+export function hasDisclosureMark(label: Rect, glyphs: readonly Rect[]): boolean {
+  if (label.x > SIDEBAR.maxLabelLeft) return false;
+  return glyphs
+    .filter(
+      (glyph) =>
+        glyph.x < SIDEBAR.maxWidth && Math.abs(getCenter(glyph).y - getCenter(label).y) < 5,
+    )
+    .filter((glyph) => glyph.x > label.x && getGap(glyph, label).x > DISCLOSURE_MARK.minGap)
+    .filter((glyph, _index, row) =>
+      row.every((other) => other === glyph || getGap(glyph, other).x > 3),
+    )
+    .some((glyph) => Math.max(glyph.w, glyph.h) <= DISCLOSURE_MARK.maxSize);
+}
+
+/** A back arrow in the top left corner, or a close button in either top corner. `glyphs` are in pixels. */
+export function findCornerIcon(
+  glyphs: readonly Glyph[],
+  phrases: readonly Rect[],
+  page: Size,
+  pixelsPerPoint: number,
+): Icon | undefined {
+  const icons = glyphs.flatMap((glyph): Icon[] => {
+    const rect = scaleRect(glyph, 1 / pixelsPerPoint);
+    const center = getCenter(rect);
+    const isLeft = center.x < ICON_CORNER.width;
+    const isInCorner =
+      center.y < ICON_CORNER.height && (isLeft || center.x > page.width - ICON_CORNER.width);
+    if (!isInCorner || phrases.some((phrase) => containsPoint(phrase, center))) return [];
+    const kind = classifyIcon(glyph, pixelsPerPoint);
+    if (kind === null || (kind === "back" && !isLeft)) return [];
+    // On iOS the previous screen's name directly follows the arrow, and is part of the button.
+    const captions = phrases.filter(
+      (phrase) => getGap(phrase, rect).y < 0 && getGap(phrase, rect).x < 10,
+    );
+    return [{ ...getBounds([growToSize(rect, TOUCH_TARGET_SIZE), ...captions]), kind }];
+  });
+  // A second one is a carousel's arrow or a field's clear button.
+  return sortInReadingOrder(icons)[0];
+}
+
+/** A mark with a name beside it, or a name alone, in the top left corner. */
+export function findLogo(glyphs: readonly Rect[]): Icon | undefined {
+  const cornerGlyphs = glyphs.filter(
+    ({ x, y, w, h }) => x + w < LOGO_CORNER.width && y + h < LOGO_CORNER.height,
+  );
+  const logo = clusterRects(
+    cornerGlyphs,
+    (first, second) => getGap(first, second).y < 0 && getGap(first, second).x < LOGO.maxGap,
+  ).find(({ x, w }) => x < LOGO.maxLeft && w >= LOGO.minWidth);
+  return logo && { ...growToSize(inflateRect(logo, 8), TOUCH_TARGET_SIZE), kind: "logo" };
+}

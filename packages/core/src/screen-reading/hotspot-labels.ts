@@ -1,0 +1,78 @@
+import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
+import type { Phrase, ScreenReading, ScreenReadings } from "@taptrail/protocol/screen-reading";
+import { listLiveRows, type Tables } from "../documents/document";
+import { isWriteOf, type EditBatch, type RowWrite } from "../edits/edit-batch";
+import { RECT_FIELDS } from "../edits/following";
+import { containsPoint, getCenter } from "../geometry/rect";
+import { getArea, getOverlap } from "../geometry/rect-math";
+import { getTextSize } from "./title";
+
+const MIN_COVERED_FRACTION = 0.6;
+/** A hotspot over more text than this is a region, which no one phrase names. */
+const MAX_PHRASE_COUNT = 8;
+const MAX_LABEL_LENGTH = 60;
+const SIMILAR_SIZE_RATIO = 0.85;
+const ICON_LABELS = { back: "Back", close: "Close", logo: "Logo" };
+
+export function listPhrasesIn({ phrases }: ScreenReading, rect: Rect): Phrase[] {
+  return phrases.filter(
+    (phrase) => getArea(getOverlap(phrase, rect)) >= MIN_COVERED_FRACTION * getArea(phrase),
+  );
+}
+
+/** The first of the largest phrases in `rect`, or the name of the icon there. */
+export function findLabel(reading: ScreenReading, rect: Rect): string | null {
+  const phrases = listPhrasesIn(reading, rect).filter(({ text }) => /\p{L}/u.test(text));
+  if (phrases.length > MAX_PHRASE_COUNT) return null;
+  const maxSize = Math.max(...phrases.map(getTextSize));
+  const text = phrases.find((phrase) => getTextSize(phrase) >= SIMILAR_SIZE_RATIO * maxSize)?.text;
+  if (text) return text.length > MAX_LABEL_LENGTH ? `${text.slice(0, MAX_LABEL_LENGTH)}…` : text;
+  const icon = reading.icons.find((candidate) => containsPoint(rect, getCenter(candidate)));
+  return icon ? ICON_LABELS[icon.kind] : null;
+}
+
+/** The live hotspots that `writes` created, restored, moved or put on another image. */
+export function listRepositionedHotspots(tables: Tables, writes: readonly RowWrite[]): Hotspot[] {
+  const movedHotspots = writes
+    .filter((write) => isWriteOf(write, "hotspot"))
+    .filter(({ after }) => after.deletedAt === null)
+    .filter(
+      ({ before, after }) =>
+        before?.deletedAt !== null || RECT_FIELDS.some((field) => before[field] !== after[field]),
+    )
+    .map((write: RowWrite<"hotspot">) => write.after);
+  const replacedScreenIds = new Set(
+    writes
+      .filter((write) => isWriteOf(write, "screen"))
+      .filter(({ before, after }) => before !== null && before.imageKey !== after.imageKey)
+      .map(({ after }) => after.id),
+  );
+  if (replacedScreenIds.size === 0) return movedHotspots;
+  return [
+    ...movedHotspots,
+    ...listLiveRows(tables.hotspot).filter(({ screenId }) => replacedScreenIds.has(screenId)),
+  ];
+}
+
+/** The new label, by id, of each of `hotspots` whose label is out of date. */
+export function findLabelChanges(
+  tables: Tables,
+  hotspots: readonly Hotspot[],
+  readings: ScreenReadings,
+): Map<string, string | null> {
+  const labelsById = new Map<string, string | null>();
+  for (const hotspot of hotspots) {
+    const reading = readings.get(tables.screen.get(hotspot.screenId)?.imageKey ?? "");
+    const label = reading ? findLabel(reading, hotspot) : null;
+    if (label !== hotspot.label) labelsById.set(hotspot.id, label);
+  }
+  return labelsById;
+}
+
+export function writeLabels(
+  batch: EditBatch,
+  labelsById: ReadonlyMap<string, string | null>,
+): void {
+  for (const [id, label] of labelsById)
+    batch.putRow("hotspot", { ...batch.requireRow("hotspot", id), label }, []);
+}

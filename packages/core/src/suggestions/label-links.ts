@@ -1,0 +1,122 @@
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import type { Phrase } from "@taptrail/protocol/screen-reading";
+import { containsPoint, getCenter } from "../geometry/rect";
+import { isInSameRow, pickRect } from "../geometry/rect-math";
+import { isInSidebar } from "./sidebars";
+import { createLabelKey, type ReadScreen, type SuggestedLink, type Suggestion } from "./suggestion";
+import { EXACT_SCORE, PARTIAL_SCORE, type TargetIndex, type TargetMatch } from "./target-index";
+
+const NEXT_PATTERN =
+  /^(continue|next|get started|start|proceed|submit|confirm|pay|place order|finish|let'?s go|skip|log ?in|sign (in|up)|register|create account)\b/i;
+/** A verb that only introduces the name of a screen, as in "Explore recipes". */
+const ACTION_PATTERN =
+  /^(meet|explore|browse|discover|visit|read|manage|(continue|proceed|return) to) /i;
+const VALUE_PATTERN = /^([£$€¥]\d|\d+[.,]\d\d|free$)/i;
+const COUNT_PATTERN = /^\d{1,2} /;
+/** In heights of its label. */
+const MIN_CARD_HEIGHT = 8;
+const BACK_PATTERN = /^(go )?back$/i;
+const CLOSE_PATTERN = /^(close|cancel|dismiss|not now|no,? thanks)$/i;
+/** In fractions of the image's width. */
+const TOP_BAR_HEIGHT = 0.3;
+/** Separates alternatives, as in "Chips / Tags", and a question from its action. */
+const CLAUSE_SEPARATOR = /[?!.:] | [/|·–—-] /;
+
+export interface LabelLink extends SuggestedLink, Pick<Suggestion, "kind" | "isConfident"> {
+  score: number;
+}
+
+export interface LabelContext {
+  findTargets: TargetIndex;
+  /** By label. */
+  selectedSidebarItems: ReadonlyMap<string, Screen>;
+  nextScreen: Screen | undefined;
+}
+
+type Decision = Pick<LabelLink, "kind" | "isConfident" | "score" | "target">;
+
+export function isNextLabel(label: string): boolean {
+  return NEXT_PATTERN.test(label);
+}
+
+/** The matches of `label` and of each of its clauses, best first. */
+export function matchLabel(label: string, findTargets: TargetIndex): TargetMatch[] {
+  const clauses = label.split(CLAUSE_SEPARATOR);
+  if (clauses.length === 1) return findTargets(label);
+  return [label, ...clauses]
+    .flatMap(findTargets)
+    .sort((first, second) => second.score - first.score);
+}
+
+/** False for what is more likely data: a count, a repeated caption, or the name of a value beside it. */
+function isLikelyControl({ screen, reading }: ReadScreen, phrase: Phrase): boolean {
+  if (isInSidebar(screen, phrase)) return true;
+  const others = reading.phrases.filter((other) => other !== phrase && !isInSidebar(screen, other));
+  const isRepeated = others.some(({ text }) => text === phrase.text);
+  const isCard = (phrase.control?.h ?? 0) > MIN_CARD_HEIGHT * phrase.h;
+  const hasValue = others.some(
+    (other) => other.x > phrase.x && isInSameRow(other, phrase) && VALUE_PATTERN.test(other.text),
+  );
+  return !isRepeated && !COUNT_PATTERN.test(phrase.text) && (isCard || !hasValue);
+}
+
+function decideByMatch(source: ReadScreen, phrase: Phrase, context: LabelContext): Decision | null {
+  const matches = matchLabel(phrase.text, context.findTargets);
+  const [best] = matches;
+  if (!best || best.score < PARTIAL_SCORE) return null;
+  const rivals = matches.filter(
+    (match) => match.screen !== best.screen && match.score >= best.score - 0.05,
+  );
+  if ([best, ...rivals].some(({ screen }) => screen === source.screen)) return null;
+  const isExact = best.score >= EXACT_SCORE;
+  if (!isExact && rivals.length > 0) return null;
+  const isCallToAction = best.isComplete && ACTION_PATTERN.test(phrase.text);
+  const isConfident = (isExact || isCallToAction) && isLikelyControl(source, phrase);
+  return { kind: best.source, target: best.screen, score: best.score, isConfident };
+}
+
+function decideLink(source: ReadScreen, phrase: Phrase, context: LabelContext): Decision | null {
+  const { screen, reading } = source;
+  const { text } = phrase;
+  if (BACK_PATTERN.test(text) || CLOSE_PATTERN.test(text)) {
+    const isConfident = (phrase.y * screen.height) / screen.width < TOP_BAR_HEIGHT;
+    return {
+      kind: BACK_PATTERN.test(text) ? "back" : "close",
+      target: null,
+      score: 1,
+      isConfident,
+    };
+  }
+  const match = decideByMatch(source, phrase, context);
+  if (match?.isConfident) return match;
+  const selectedOn = isInSidebar(screen, phrase) && context.selectedSidebarItems.get(text);
+  if (selectedOn && selectedOn !== screen)
+    return { kind: "sidebar", target: selectedOn, score: PARTIAL_SCORE, isConfident: true };
+  const isTitle = reading.phrases.find((other) => other.text === reading.title) === phrase;
+  if (match || isTitle || !context.nextScreen || !isNextLabel(text)) return match;
+  return { kind: "next", target: context.nextScreen, score: 0, isConfident: false };
+}
+
+/** The links that the text of one screen suggests. */
+export function listLabelLinks(source: ReadScreen, context: LabelContext): LabelLink[] {
+  const candidates = source.reading.phrases.flatMap((phrase): LabelLink[] => {
+    const decision = phrase.control && decideLink(source, phrase, context);
+    if (!phrase.control || !decision) return [];
+    const identity = {
+      screen: source.screen,
+      key: createLabelKey(phrase.text),
+      label: phrase.text,
+    };
+    return [{ ...pickRect(phrase.control), ...identity, ...decision, shareKey: null }];
+  });
+  const links: LabelLink[] = [];
+  for (const link of [...candidates].sort((first, second) => second.score - first.score)) {
+    const isSuperseded = links.some(
+      (better) =>
+        containsPoint(better, getCenter(link)) ||
+        (better.target === link.target && !link.isConfident),
+    );
+    if (!isSuperseded) links.push(link);
+  }
+  return candidates.filter((link) => links.includes(link));
+}

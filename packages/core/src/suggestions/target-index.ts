@@ -1,0 +1,86 @@
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import type { ScreenReadings } from "@taptrail/protocol/screen-reading";
+import { memoizeByIdentity } from "../documents/row-index";
+import { isGenericName } from "../screen-reading/screen-name";
+import { groupBy } from "../collections/group-by";
+import { listTerms } from "./terms";
+
+/** A label and a name or title have the same terms. */
+export const EXACT_SCORE = 0.95;
+/** All the terms of one are among those of the other, and make up half of them. */
+export const PARTIAL_SCORE = 0.6;
+/** A designer chose the name, while the title may be shared by several states of one screen. */
+const TITLE_WEIGHT = 0.97;
+/** A term that more screens have tells them apart no better, and would make matching quadratic. */
+const MAX_SCREENS_PER_TERM = 40;
+
+export interface TargetMatch {
+  screen: Screen;
+  source: "name" | "title";
+  /** From 0 to 1. */
+  score: number;
+  /** True when the label has every term of the name or title. */
+  isComplete: boolean;
+}
+
+interface Alias extends Pick<TargetMatch, "screen" | "source"> {
+  terms: string[];
+}
+
+/** Returns the screens that share a term with `label`, best first. */
+export type TargetIndex = (label: string) => TargetMatch[];
+
+function listAliases(screen: Screen, readings: ScreenReadings): Alias[] {
+  const title = readings.get(screen.imageKey)?.title ?? "";
+  // The "Photo" of "Photo 12" names nothing, but a number such as "404" can.
+  const name = isGenericName(screen.name) && /\D/.test(screen.name) ? "" : screen.name;
+  return [
+    { screen, source: "name", terms: listTerms(name) },
+    { screen, source: "title", terms: listTerms(title) },
+  ];
+}
+
+/** Includes the joined form, by which "Search bar" finds "Searchbar". */
+function listKeys(terms: string[]): string[] {
+  return terms.length > 1 ? [...terms, terms.join("")] : terms;
+}
+
+function matchAlias(labelTerms: string[], { screen, source, terms }: Alias): TargetMatch {
+  const isSameWord = labelTerms.join("") === terms.join("");
+  const commonCount = terms.filter((term) => labelTerms.includes(term)).length;
+  const similarity = isSameWord ? 1 : (2 * commonCount) / (terms.length + labelTerms.length);
+  const score = similarity * (source === "title" ? TITLE_WEIGHT : 1);
+  return { screen, source, score, isComplete: isSameWord || commonCount === terms.length };
+}
+
+function createTargetIndex(screens: readonly Screen[], readings: ScreenReadings): TargetIndex {
+  const entries = screens
+    .flatMap((screen) => listAliases(screen, readings))
+    .flatMap((alias) => listKeys(alias.terms).map((key) => ({ key, alias })));
+  const entriesByKey = groupBy(entries, ({ key }) => key);
+  const matchesByLabel = new Map<string, TargetMatch[]>();
+
+  function findMatches(label: string): TargetMatch[] {
+    const terms = listTerms(label);
+    const matches = listKeys(terms)
+      .flatMap((key) => entriesByKey.get(key)?.slice(0, MAX_SCREENS_PER_TERM) ?? [])
+      .map(({ alias }) => matchAlias(terms, alias))
+      .sort((first, second) => second.score - first.score);
+    return [...groupBy(matches, ({ screen }) => screen.id).values()].map(([best]) => best);
+  }
+
+  return (label) => {
+    const matches = matchesByLabel.get(label) ?? findMatches(label);
+    matchesByLabel.set(label, matches);
+    return matches;
+  };
+}
+
+export const getTargetIndex = memoizeByIdentity((screens: readonly Screen[]) =>
+  memoizeByIdentity((readings: ScreenReadings) => createTargetIndex(screens, readings)),
+);
+
+/** The screen that is named or titled as an app's home. */
+export function findHomeScreen(findTargets: TargetIndex): Screen | undefined {
+  return ["home", "dashboard"].flatMap(findTargets).find(({ isComplete }) => isComplete)?.screen;
+}

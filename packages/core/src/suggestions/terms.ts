@@ -1,0 +1,39 @@
+import { foldText } from "../text/search";
+
+/** Wordings that name the same screen, each with the one term that stands for them. */
+const SYNONYMS: [RegExp, string][] = [
+  [/\b(sign|log) ?(in|on)\b/g, "login"],
+  [/\b(sign ?up|registration|create (an |a new |your )?account)\b/g, "register"],
+  [/\bcheck out\b/g, "checkout"],
+  [/\b(shopping )?(basket|bag|cart)\b/g, "cart"],
+  [/^index\d*$/, "home"],
+  [/\bpreferences\b/g, "settings"],
+  [/\bfavourite/g, "favorite"],
+  [/\bforgotten\b/g, "forgot"],
+];
+
+const STOP_WORDS = new Set(
+  "a an the my your our to go back see view show open all page screen and of".split(" "),
+);
+
+function removePlural(word: string): string {
+  if (word.length <= 3) return word;
+  return word
+    .replace(/ies$/, "y")
+    .replace(/(x|ch|sh|ss)es$/, "$1")
+    .replace(/([^s])s$/, "$1");
+}
+
+/** The distinct words by which a label and a screen's name or title are compared. */
+export function listTerms(text: string): string[] {
+  const spacedText = foldText(text.replace(/(\p{Ll})(\p{Lu})/gu, "$1 $2"))
+    .replace(/[^\p{L}\p{N}]+/gu, " ")
+    .trim();
+  const words = SYNONYMS.reduce(
+    (result, [pattern, term]) => result.replace(pattern, term),
+    spacedText,
+  ).split(" ");
+  // Short numbers are prices, counts and the ordering prefixes of file names.
+  const terms = words.filter((word) => !STOP_WORDS.has(word) && !/^\d{0,2}$|^0\d+$/.test(word));
+  return [...new Set(terms.map(removePlural))];
+}
