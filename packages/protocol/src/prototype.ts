@@ -14,6 +14,7 @@ const prototypeHotspotSchema = hotspotSchema
     overlayKind: z.enum(OVERLAY_KINDS).optional(),
     overlayOffset: z.object({ x: z.number(), y: z.number() }).optional(),
     keepInView: z.boolean().optional(),
+    label: z.string().optional(),
     target: z.discriminatedUnion("type", [
       z.object({ type: z.literal("screen"), screenId: idSchema }),
       z.object({ type: z.literal("back") }),

@@ -37,11 +37,19 @@ export function describeSharing(view: ProjectView, hotspots: readonly Hotspot[])
   return `Shared on ${formatCount(listSharedScreenIds(view, hotspots).length, "screen")}`;
 }
 
+/** "“Check out” to Delivery", or `targetName` alone for a hotspot whose label is missing or repeats it. */
+export function prefixLabel({ label, targetType }: Hotspot, targetName: string): string {
+  if (label === null || label === targetName) return targetName;
+  const isLink = targetType === "url" || (targetType === "screen" && targetName !== "Unlinked");
+  return `“${label}”${isLink ? " to" : ":"} ${targetName}`;
+}
+
 /** The accessible name of a hotspot on the canvas. */
 export function describeHotspot(view: ProjectView, hotspot: Hotspot): string {
-  if (isUnlinked(hotspot, view.screensById)) return "Unlinked hotspot";
+  if (isUnlinked(hotspot, view.screensById))
+    return hotspot.label ? `Unlinked hotspot: “${hotspot.label}”` : "Unlinked hotspot";
   const noun = isShared(view, hotspot) ? "Shared hotspot" : "Hotspot";
-  const name = `${noun}: ${getHotspotTargetName(view, hotspot)}`;
+  const name = `${noun}: ${prefixLabel(hotspot, getHotspotTargetName(view, hotspot))}`;
   return hotspot.needsCheck ? `${name}, button not found` : name;
 }
 

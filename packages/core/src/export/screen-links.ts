@@ -2,6 +2,7 @@ import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { MARK_COLORS } from "../brand/mark-colors";
 import { isUnlinked, type ProjectView } from "../documents/project-view";
+import { prefixLabel } from "../editor/descriptions";
 import { listInteractionDetails } from "../editor/interaction-labels";
 import { sortInReadingOrder } from "../geometry/rect-math";
 import { isScreenSwipe } from "../play/prototype";
@@ -47,11 +48,16 @@ export function listScreenLinks(
     return describeScreenTarget(targetId, details.join(" · "));
   }
 
+  function describeLabeledTarget(hotspot: Hotspot): LinkTarget {
+    const target = describeTarget(hotspot);
+    return { ...target, title: prefixLabel(hotspot, target.title) };
+  }
+
   const hotspots = (view.hotspotsByScreenId.get(screen.id) ?? []).filter(
     (hotspot) => !isUnlinked(hotspot, view.screensById),
   );
   const links = sortInReadingOrder(hotspots).map<ScreenLink>((hotspot, index) => ({
-    ...describeTarget(hotspot),
+    ...describeLabeledTarget(hotspot),
     badge: {
       label: String(index + 1),
       color: hotspot.sharedId ? MARK_COLORS.shared : MARK_COLORS.hotspot,

@@ -12,9 +12,10 @@ export function getScreenLabel(screen: PrototypeScreen): string {
 
 export function getHotspotLabel(
   prototype: Prototype,
-  { target }: PrototypeHotspot,
+  { target, label }: PrototypeHotspot,
   index: number,
 ): string {
+  if (label) return label;
   if (target.type === "back") return "Go back";
   if (target.type === "url") return `Open ${target.url}`;
   if (target.type === "toggle") return `Switch ${index + 1}`;

@@ -29,6 +29,8 @@ export interface PrototypeHotspot extends Rect {
   overlayKind?: OverlayKind;
   overlayOffset?: Point;
   keepInView?: boolean;
+  /** The text under the hotspot, which anyone who has the image can read. */
+  label?: string;
 }
 
 export interface PrototypeScreen extends ScreenImage {
@@ -90,6 +92,7 @@ function serializeHotspot(hotspot: Hotspot, isLinked: boolean): PrototypeHotspot
     ...(isOverlay && overlayKind !== "full" && { overlayKind }),
     ...(isOverlay && hasOffset && { overlayOffset: { x: overlayOffsetX, y: overlayOffsetY } }),
     ...(keepInView && { keepInView }),
+    ...(hotspot.label && { label: hotspot.label }),
   };
 }
 

@@ -14,7 +14,17 @@ const MAX_TITLE_LENGTH = 40;
 
 /** The height of the capitals of `text`, whose box also holds its descenders. */
 export function getTextSize({ text, h }: TextRun): number {
-  return /[gjpqy]/.test(text) ? 0.79 * h : h;
+  return /[gjpqy/()]/.test(text) ? 0.79 * h : h;
+}
+
+function appendSecondLine(title: TextRun, labels: readonly TextRun[]): TextRun {
+  const secondLine = labels.find((label) => {
+    const gap = getGap(title, label);
+    const isBelow = label.y > title.y && gap.x < 0 && gap.y < title.h / 2;
+    return isBelow && /^\p{Ll}/u.test(label.text) && label.h > 0.8 * title.h;
+  });
+  const text = secondLine ? `${title.text} ${secondLine.text}` : title.text;
+  return text.length <= 2 * MAX_TITLE_LENGTH ? { ...title, text } : title;
 }
 
 /** The label in the top bar, or else the largest heading that shows without scrolling. */
@@ -31,16 +41,18 @@ export function findTitle(
 
   function getMinSize(label: TextRun): number {
     if (isInBar(label)) return MIN_TITLE_SIZE;
-    return label.y < MAX_TITLE_TOP ? MIN_HEADING_SIZE : MIN_LOW_HEADING_SIZE;
+    if (label.y < MAX_TITLE_TOP) return MIN_HEADING_SIZE;
+    return MIN_LOW_HEADING_SIZE;
   }
 
   function getScore(label: TextRun): number {
     return (getTextSize(label) * (isInBar(label) ? 2 : 1)) / (1 + label.y / (2 * MAX_TITLE_TOP));
   }
 
-  return labels
+  const [title] = labels
     .filter((label) => label.y < viewport.height && getTextSize(label) >= getMinSize(label))
     .filter(({ text }) => text.length <= MAX_TITLE_LENGTH && /^\p{Lu}.*\p{L}{2}/u.test(text))
     .filter(({ text }) => !/^(back|cancel|done|edit|skip|close|save)$|[.,]$/i.test(text))
-    .sort((first, second) => getScore(second) - getScore(first))[0];
+    .sort((first, second) => getScore(second) - getScore(first));
+  return title && appendSecondLine(title, labels);
 }

@@ -1,13 +1,14 @@
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { Phrase } from "@taptrail/protocol/screen-reading";
-import { containsPoint, getCenter } from "../geometry/rect";
+import { clampRect, containsPoint, getCenter } from "../geometry/rect";
 import { isInSameRow, pickRect } from "../geometry/rect-math";
+import { inflateRect } from "../image-analysis/box-math";
 import { isInSidebar } from "./sidebars";
 import { createLabelKey, type ReadScreen, type SuggestedLink, type Suggestion } from "./suggestion";
 import { EXACT_SCORE, PARTIAL_SCORE, type TargetIndex, type TargetMatch } from "./target-index";
 
 const NEXT_PATTERN =
-  /^(continue|next|get started|start|proceed|submit|confirm|pay|place order|finish|let'?s go|skip|log ?in|sign (in|up)|register|create account)\b/i;
+  /^(continue|next|get started|start( now)?$|proceed|submit|confirm|pay|place order|finish|let'?s go|skip|log ?in|sign (in|up)|register|create account)\b/i;
 /** A verb that only introduces the name of a screen, as in "Explore recipes". */
 const ACTION_PATTERN =
   /^(meet|explore|browse|discover|visit|read|manage|(continue|proceed|return) to) /i;
@@ -70,8 +71,12 @@ function decideByMatch(source: ReadScreen, phrase: Phrase, context: LabelContext
   if ([best, ...rivals].some(({ screen }) => screen === source.screen)) return null;
   const isExact = best.score >= EXACT_SCORE;
   if (!isExact && rivals.length > 0) return null;
+  // A sidebar says "Colors" for the screen "Color utilities".
+  const isShortenedItem =
+    !best.isComplete && !phrase.text.includes(" ") && isInSidebar(source.screen, phrase);
   const isCallToAction = best.isComplete && ACTION_PATTERN.test(phrase.text);
-  const isConfident = (isExact || isCallToAction) && isLikelyControl(source, phrase);
+  const isConfident =
+    (isExact || isCallToAction || isShortenedItem) && isLikelyControl(source, phrase);
   return { kind: best.source, target: best.screen, score: best.score, isConfident };
 }
 
@@ -99,15 +104,25 @@ function decideLink(source: ReadScreen, phrase: Phrase, context: LabelContext): 
 
 /** The links that the text of one screen suggests. */
 export function listLabelLinks(source: ReadScreen, context: LabelContext): LabelLink[] {
-  const candidates = source.reading.phrases.flatMap((phrase): LabelLink[] => {
+  const linkedPhrases = source.reading.phrases.flatMap((phrase) => {
     const decision = phrase.control && decideLink(source, phrase, context);
-    if (!phrase.control || !decision) return [];
+    return phrase.control && decision ? { phrase, box: phrase.control, decision } : [];
+  });
+  const candidates = linkedPhrases.map(({ phrase, box, decision }): LabelLink => {
+    // Text links on adjacent lines look like one element.
+    const isBoxShared = linkedPhrases.some(
+      (other) =>
+        other.decision.isConfident &&
+        other.decision.target !== decision.target &&
+        containsPoint(box, getCenter(other.phrase)),
+    );
+    const rect = isBoxShared ? clampRect(inflateRect(phrase, 0, 0.3 * phrase.h)) : box;
     const identity = {
       screen: source.screen,
       key: createLabelKey(phrase.text),
       label: phrase.text,
     };
-    return [{ ...pickRect(phrase.control), ...identity, ...decision, shareKey: null }];
+    return { ...pickRect(rect), ...identity, ...decision, shareKey: null };
   });
   const links: LabelLink[] = [];
   for (const link of [...candidates].sort((first, second) => second.score - first.score)) {

@@ -2,6 +2,7 @@ import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { ProjectVersion } from "@taptrail/protocol/versions";
 import { listFieldLabels } from "../activity/field-labels";
 import { getHotspotTargetName, isUnlinked, type ProjectView } from "../documents/project-view";
+import { prefixLabel } from "../editor/descriptions";
 import { countCalendarDays, formatCount, formatTime, joinWords } from "../text/format";
 import type { ScreenComparison } from "./compare";
 import { countHotspotChanges, listHotspotChanges } from "./hotspot-changes";
@@ -41,9 +42,11 @@ export function describeVersionChanges({ reason, changes, screenCount }: Project
   return `${differences || "No screens changed"} since the version before`;
 }
 
-/** "Hotspot to Basket", "Back hotspot" or "Unlinked hotspot". */
+/** "“Check out” to Delivery". With no label, "Hotspot to Basket", "Back hotspot" or "Unlinked hotspot". */
 export function getHotspotLabel(view: ProjectView, hotspot: Hotspot): string {
   const targetName = getHotspotTargetName(view, hotspot);
+  if (hotspot.label === targetName) return `“${targetName}” hotspot`;
+  if (hotspot.label) return prefixLabel(hotspot, targetName);
   const isLink = hotspot.targetType === "screen" || hotspot.targetType === "url";
   return isLink && !isUnlinked(hotspot, view.screensById)
     ? `Hotspot to ${targetName}`

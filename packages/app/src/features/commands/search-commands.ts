@@ -6,6 +6,8 @@ const MAX_MATCHES_PER_GROUP = 20;
 interface Searchable {
   label: string;
   description?: string;
+  /** True for an item that the caller has already matched, by text that is not shown. */
+  isMatched?: boolean;
 }
 
 interface Group<Item> {
@@ -36,7 +38,10 @@ export function searchCommands<Item extends Searchable>(
     .map(({ title, commands }) => ({
       title,
       commands: commands
-        .filter(({ label, description = "" }) => isMatch(`${label} ${description}`))
+        .filter(
+          ({ label, description = "", isMatched }) =>
+            isMatched || isMatch(`${label} ${description}`),
+        )
         .sort((first, second) => getRank(first) - getRank(second))
         .slice(0, MAX_MATCHES_PER_GROUP),
     }))

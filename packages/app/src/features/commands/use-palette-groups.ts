@@ -4,11 +4,14 @@ import {
   searchOrgContents,
   type OrgTables,
 } from "@taptrail/core/projects/project-list";
+import { searchScreens } from "@taptrail/core/screen-reading/search-screens";
+import type { ScreenReadings } from "@taptrail/protocol/screen-reading";
 import { router } from "expo-router";
 import FolderIcon from "lucide-react-native/icons/folder";
 import { useMemo } from "react";
 import { paths } from "@/data/paths";
 import { useDocument } from "@/data/use-document";
+import { useProjectReadings } from "@/data/use-readings";
 import type { Command } from "@/ui/command";
 import type { PaletteCommand } from "./palette-option";
 import { searchCommands } from "./search-commands";
@@ -28,15 +31,23 @@ interface PaletteGroup {
   commands: PaletteCommand[];
 }
 
-function listScreenCommands({ project, screenGroups }: ProjectView): PaletteCommand[] {
+function listScreenCommands(
+  { project, screenGroups }: ProjectView,
+  readings: ScreenReadings,
+  query: string,
+): PaletteCommand[] {
   return screenGroups.flatMap(({ section, screens }) =>
-    screens.map((screen) => ({
-      id: screen.id,
-      label: screen.name,
-      description: section?.name,
-      image: screen,
-      run: () => router.navigate(paths.editor(project.id, screen.id)),
-    })),
+    screens.map((screen) => {
+      const excerpt = searchScreens([screen], readings, query)[0]?.excerpt;
+      return {
+        id: screen.id,
+        label: screen.name,
+        description: excerpt ? `“${excerpt}”` : section?.name,
+        image: screen,
+        isMatched: Boolean(excerpt),
+        run: () => router.navigate(paths.editor(project.id, screen.id)),
+      };
+    }),
   );
 }
 
@@ -64,11 +75,15 @@ export function usePaletteGroups(
   query: string,
 ): PaletteGroup[] {
   const orgTables = useDocument({ kind: "org", id: orgId }).document?.tables;
+  const readings = useProjectReadings(view?.project.id);
   return useMemo(() => {
     const limit = query.trim() === "" ? SUGGESTION_COUNT : undefined;
     return searchCommands<PaletteCommand>(
       [
-        { title: "Screens", commands: view ? listScreenCommands(view).slice(0, limit) : [] },
+        {
+          title: "Screens",
+          commands: view ? listScreenCommands(view, readings, query).slice(0, limit) : [],
+        },
         {
           title: "Projects",
           commands: orgTables ? listOrgCommands(orgTables).slice(0, limit) : [],
@@ -77,5 +92,5 @@ export function usePaletteGroups(
       ],
       query,
     );
-  }, [orgTables, view, actions, query]);
+  }, [orgTables, view, readings, actions, query]);
 }

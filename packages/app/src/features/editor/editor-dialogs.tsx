@@ -1,5 +1,5 @@
 import { getCommonValue } from "@taptrail/core/editor/descriptions";
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { useStore } from "zustand";
 import { ScreenPickerSheet } from "@/features/screen-picker/screen-picker-sheet";
 import { Sheet } from "@/ui/overlays/sheet";
@@ -7,9 +7,14 @@ import { openScreen } from "./navigation/open-screen";
 import { ApplyBarsForm } from "./sharing/apply-bars-form";
 import { ShareHotspotsForm } from "./sharing/share-hotspots-form";
 import { useEditor } from "./state/editor-context";
+import { useRankedTargets } from "./suggestions/use-ranked-targets";
 import { useLinkSelection } from "./state/use-link-selection";
 
 const DIALOG_WIDTH = 600;
+
+function TargetPickerSheet(props: ComponentProps<typeof ScreenPickerSheet>): ReactNode {
+  return <ScreenPickerSheet {...props} screens={useRankedTargets()} />;
+}
 
 export function EditorDialogs(): ReactNode {
   const { screen, selection, elements, store } = useEditor();
@@ -42,7 +47,7 @@ export function EditorDialogs(): ReactNode {
       );
     case "link-screen":
       return (
-        <ScreenPickerSheet
+        <TargetPickerSheet
           title="Link to a screen"
           selectedId={getCommonValue(selection, "targetId")}
           onPick={(targetId) => linkSelection(targetId)}

@@ -1,16 +1,19 @@
 import type { FlowNode } from "@taptrail/core/flow/node-layout";
-import { createTextMatcher } from "@taptrail/core/text/search";
+import { searchScreens } from "@taptrail/core/screen-reading/search-screens";
+import type { ScreenReadings } from "@taptrail/protocol/screen-reading";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useReadings } from "@/data/use-readings";
 import { IconButton } from "@/ui/controls/button";
 import { SearchField } from "@/ui/controls/search-field";
 import { Text } from "@/ui/text";
 
-function findMatches(nodes: FlowNode[], query: string): FlowNode[] {
-  const isMatch = createTextMatcher(query);
-  return query.trim() === "" ? [] : nodes.filter((node) => isMatch(node.screen.name));
+function findMatches(nodes: FlowNode[], readings: ScreenReadings, query: string): FlowNode[] {
+  if (query.trim() === "") return [];
+  const screens = nodes.map((node) => ({ ...node.screen, node }));
+  return searchScreens(screens, readings, query).map(({ screen }) => screen.node);
 }
 
 interface MapSearchProps {
@@ -21,11 +24,12 @@ interface MapSearchProps {
 
 export function MapSearch({ nodes, onMatch }: MapSearchProps): ReactNode {
   const [{ query, index }, setSearch] = useState({ query: "", index: 0 });
-  const matchCount = findMatches(nodes, query).length;
+  const readings = useReadings();
+  const matchCount = findMatches(nodes, readings, query).length;
 
   function showMatch(nextQuery: string, nextIndex: number): void {
     setSearch({ query: nextQuery, index: nextIndex });
-    onMatch(findMatches(nodes, nextQuery)[nextIndex]);
+    onMatch(findMatches(nodes, readings, nextQuery)[nextIndex]);
   }
 
   const showNextMatch = (): void => showMatch(query, index + 1 < matchCount ? index + 1 : 0);

@@ -3,19 +3,26 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
 import { useProjectView } from "@/data/page-scope";
+import { useSuggestionOffer } from "@/features/suggestions/use-suggestions";
 import { useCommands } from "@/layout/command-registry";
 import { useIsNarrow } from "@/layout/use-is-narrow";
 import { Button, IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { CheckSheet } from "./check-sheet";
 
+interface CheckButtonProps {
+  /** Hides the count while the page offers links, since unlinked screens then make up most of it. */
+  yieldsToSuggestions?: boolean;
+}
+
 /** The header control that counts the Prototype check's findings and opens them. */
-export function CheckButton(): ReactNode {
+export function CheckButton({ yieldsToSuggestions }: CheckButtonProps): ReactNode {
   const isCompact = useIsCompact();
   const isNarrow = useIsNarrow();
   // The check reads the whole project, so it runs after the edit itself has been rendered.
   const view = useDeferredValue(useProjectView());
   const findings = useMemo(() => checkPrototype(view), [view]);
+  const hasOffer = useSuggestionOffer() !== null;
   const [isOpen, setIsOpen] = useState(false);
   const openSheet = (): void => setIsOpen(true);
   useCommands("Project", [
@@ -29,7 +36,9 @@ export function CheckButton(): ReactNode {
   const Control = isCompact || isNarrow ? IconButton : Button;
   return (
     <>
-      <Control {...appearance} variant="ghost" onPress={openSheet} />
+      {!(yieldsToSuggestions && hasOffer) && (
+        <Control {...appearance} variant="ghost" onPress={openSheet} />
+      )}
       {isOpen && <CheckSheet findings={findings} onClose={() => setIsOpen(false)} />}
     </>
   );

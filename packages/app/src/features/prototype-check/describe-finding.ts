@@ -16,11 +16,13 @@ export const FINDING_GROUP_TITLES: Record<Finding["kind"], string> = {
 export function describeFinding(finding: Finding): string {
   switch (finding.kind) {
     case "needs-check":
-      return `Move, keep or delete the hotspot “${finding.targetName}”`;
-    case "unlinked":
+      return `Move, keep or delete the hotspot “${finding.hotspot.label ?? finding.targetName}”`;
+    case "unlinked": {
+      const subject = finding.hotspot.label ? `“${finding.hotspot.label}”` : "A hotspot";
       return finding.screenCount > 1
-        ? `A hotspot shared on ${formatCount(finding.screenCount, "screen")} needs a target`
-        : "A hotspot needs a target";
+        ? `${subject} shared on ${formatCount(finding.screenCount, "screen")} needs a target`
+        : `${subject} needs a target`;
+    }
     case "unlinked-timer":
       return "Its timer needs a target";
     case "stuck-loading":

@@ -11,6 +11,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleX from "lucide-react-native/icons/circle-x";
 import Flag from "lucide-react-native/icons/flag";
 import Hand from "lucide-react-native/icons/hand";
+import Pointer from "lucide-react-native/icons/pointer";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import TextCursorInput from "lucide-react-native/icons/text-cursor-input";
 import ToggleRight from "lucide-react-native/icons/toggle-right";
@@ -46,10 +47,14 @@ function describeEvent(
   const name = findScreen(prototype, screenId)?.name;
   const hotspot = findEventHotspot(prototype, event, [screenId]);
   if (event.isMiss) return { t, label: "Missed tap", icon: CircleX, tone: "danger" };
-  if (type === "input") return { t, label: "Typed in a field", icon: TextCursorInput };
-  if (hotspot?.target.type === "toggle") return { t, label: "Flipped a switch", icon: ToggleRight };
+  const control = hotspot?.label && `“${hotspot.label}”`;
+  if (type === "input")
+    return { t, label: `Typed in ${control || "a field"}`, icon: TextCursorInput };
+  if (hotspot?.target.type === "toggle")
+    return { t, label: `Flipped ${control || "a switch"}`, icon: ToggleRight };
   if (type === "swipe")
     return { t, label: SWIPE_LABELS[hotspot?.trigger ?? ""] ?? `Swiped ${name} away`, icon: Hand };
+  if (type === "tap" && control) return { t, label: `Tapped ${control}`, icon: Pointer };
   if (type !== "navigate" || cause === "dismiss") return null;
   if (screenId === goalScreenId)
     return { t, label: `Reached ${name}`, icon: CircleCheck, tone: "success" };

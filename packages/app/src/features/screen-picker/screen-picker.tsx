@@ -1,7 +1,8 @@
-import { createTextMatcher } from "@taptrail/core/text/search";
+import { searchScreens } from "@taptrail/core/screen-reading/search-screens";
 import { useState, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { useProjectView } from "@/data/page-scope";
+import { useReadings } from "@/data/use-readings";
 import { SearchField } from "@/ui/controls/search-field";
 import { useIsLandscapePhone } from "@/ui/density";
 import { PlainView } from "@/ui/plain-view";
@@ -56,8 +57,7 @@ export function ScreenPicker({
   const [width, setWidth] = useState<number | null>(null);
 
   const choices = screens ?? view.screens;
-  const isMatch = createTextMatcher(query);
-  const matches = choices.filter((screen) => isMatch(screen.name));
+  const matches = searchScreens(choices, useReadings(), query).map(({ screen }) => screen);
   const metrics = measurePicker({
     layout,
     width,

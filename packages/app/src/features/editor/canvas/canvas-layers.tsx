@@ -16,6 +16,7 @@ import { PlainView } from "@/ui/plain-view";
 import { RADIUS } from "@/ui/theme/tokens";
 import { isMeasured, type EditorView } from "../state/camera";
 import { useEditor } from "../state/editor-context";
+import { SuggestionBoxes, SuggestionLabels } from "../suggestions/suggestion-marks";
 import { BarHandles } from "./bar-handles";
 import { HotspotLabels } from "./hotspot-labels";
 import { HotspotMarkers } from "./hotspot-markers";
@@ -91,6 +92,7 @@ export function CanvasLayers({ liveScene }: { liveScene: LiveScene }): ReactNode
       <PlainView pointerEvents="none" style={{ position: "absolute", inset: 0 }}>
         <CameraLayer camera={camera} view={view} pointerEvents="none">
           <Picture {...view} />
+          <SuggestionBoxes />
           <HotspotMarkers />
         </CameraLayer>
       </PlainView>
@@ -98,6 +100,7 @@ export function CanvasLayers({ liveScene }: { liveScene: LiveScene }): ReactNode
       <PlainView pointerEvents="none" style={{ position: "absolute", inset: 0 }}>
         <Overlay liveScene={liveScene} size={view.layout.canvas} />
         <PinnedLayer>
+          <SuggestionLabels frame={view.frame} />
           <HotspotLabels frame={view.frame} gesture={liveScene.shownGesture} />
           <MarginNotes {...view} />
           <PendingTapSpinner />

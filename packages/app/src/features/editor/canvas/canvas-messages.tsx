@@ -14,6 +14,7 @@ import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
 import { useEditor } from "../state/editor-context";
 import { useEditorEdits } from "../state/use-editor-edits";
+import { useScreenSuggestions } from "../suggestions/use-screen-suggestions";
 
 const HINT_HEIGHT = 22;
 
@@ -22,6 +23,8 @@ const TOOL_HINTS = {
   pan: "Drag to scroll, or tap a button to fit a hotspot",
   select: "Tap hotspots, or drag across them",
 };
+
+const SUGGESTION_HINT = `${HAS_COARSE_POINTER ? "Tap" : "Click"} a dashed box to add its link`;
 
 function describeFollowing({ placeholder }: Screen): string {
   return placeholder === null
@@ -37,6 +40,8 @@ export function ToolHint(): ReactNode {
     camera.store,
     ({ view }) => view.frame.top + view.frame.height > view.layout.canvas.height - HINT_HEIGHT,
   );
+  const hasSuggestions = useScreenSuggestions().length > 0;
+  const hint = hasSuggestions && tool !== "select" ? SUGGESTION_HINT : TOOL_HINTS[tool];
   const isUnneeded = selection.length > 0 || (coversPicture && hotspots.length > 0);
   const isFollowing = screen.isAnalyzing && hotspots.length > 0;
   if (tool === "draw" && isUnneeded && !isFollowing) return null;
@@ -44,7 +49,7 @@ export function ToolHint(): ReactNode {
     <View pointerEvents="none" style={styles.hintContainer}>
       <View style={styles.hint}>
         <Text size="caption" tone="muted" numberOfLines={1}>
-          {isFollowing ? describeFollowing(screen) : TOOL_HINTS[tool]}
+          {isFollowing ? describeFollowing(screen) : hint}
         </Text>
       </View>
     </View>

@@ -5,15 +5,19 @@ import { showToast } from "@/ui/overlays/toast";
 import { getErrorMessage } from "@/ui/error-message";
 import { useEditor } from "../state/editor-context";
 import { useEditorEdits } from "../state/use-editor-edits";
+import { useSuggestionActions } from "../suggestions/use-screen-suggestions";
 
 const FALLBACK_HINT = "You can still drag to draw a hotspot.";
 
-/** Returns a function that fits a hotspot to the element at a point, once the elements have loaded. */
+/** Returns a function that accepts the suggestion at a point, or else fits a hotspot to the element there. */
 export function useTapToFit(): (point: Point) => Promise<void> {
   const { screen, store, loadElements } = useEditor();
   const { createHotspot } = useEditorEdits();
+  const { findSuggestionAt, acceptSuggestion } = useSuggestionActions();
 
   return async (point) => {
+    const suggestion = findSuggestionAt(point);
+    if (suggestion) return acceptSuggestion(suggestion);
     if (screen.placeholder === null)
       return showToast(`Tap to fit works once the image has uploaded. ${FALLBACK_HINT}`);
     store.setState({ pendingTap: point });

@@ -28,7 +28,9 @@ function Header(): ReactNode {
     <Row gap={0} style={styles.header}>
       <Column fill>
         <Text role="heading" aria-level={2} font="medium" numberOfLines={1}>
-          {selection.length > 1 ? `${selection.length} hotspots` : "Hotspot"}
+          {selection.length > 1
+            ? `${selection.length} hotspots`
+            : (selection[0]?.label ?? "Hotspot")}
         </Text>
       </Column>
       {canEdit && (

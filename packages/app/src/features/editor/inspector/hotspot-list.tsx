@@ -1,5 +1,5 @@
 import { getHotspotTargetName } from "@taptrail/core/documents/project-view";
-import { describeHotspotOptions } from "@taptrail/core/editor/descriptions";
+import { describeHotspotOptions, prefixLabel } from "@taptrail/core/editor/descriptions";
 import { getMarkKind } from "@taptrail/core/editor/overlay/mark-kind";
 import { formatCount } from "@taptrail/core/text/format";
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
@@ -46,7 +46,7 @@ export function HotspotRow({
   };
   return (
     <CardRow
-      title={getHotspotTargetName(view, hotspot)}
+      title={prefixLabel(hotspot, getHotspotTargetName(view, hotspot))}
       description={describeHotspotOptions(view, hotspot)}
       tone={kind === "unlinked" ? "danger" : "text"}
       leading={icons[kind]}

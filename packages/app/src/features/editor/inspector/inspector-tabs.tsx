@@ -7,6 +7,7 @@ import { SegmentedControl, type Option } from "@/ui/controls/segmented-control";
 import { Column } from "@/ui/stack";
 import { useEditor } from "../state/editor-context";
 import type { InspectorTab } from "../state/editor-store";
+import { SuggestedLinkList } from "../suggestions/suggested-link-list";
 import { HotspotList } from "./hotspot-list";
 import { HotspotOptions } from "./hotspot-options";
 import { HotspotDetails, ScreenDetails } from "./read-only-details";
@@ -41,13 +42,21 @@ export function InspectorTabContent(): ReactNode {
   const tab = useStore(store, (state) => state.tab);
   if (tab === "api") return <ScreenApiPanel screenId={screen.id} />;
   if (tab === "screen") return canEdit ? <ScreenSettings key={screen.id} /> : <ScreenDetails />;
-  if (selection.length === 0) return <HotspotList />;
+  if (selection.length === 0) {
+    return (
+      <Column gap={16}>
+        <SuggestedLinkList />
+        <HotspotList />
+      </Column>
+    );
+  }
   if (!canEdit) return <HotspotDetails />;
+  const singleLabel = selection[0]?.label ? `“${selection[0].label}” goes to` : "Goes to";
   return (
     <Column key={selectionKey} gap={16}>
       <NeedsCheckNotice />
       <SharingNotice />
-      <Field label={selection.length > 1 ? `${selection.length} hotspots go to` : "Goes to"}>
+      <Field label={selection.length > 1 ? `${selection.length} hotspots go to` : singleLabel}>
         <TargetFields />
       </Field>
       <HotspotOptions />

@@ -10,6 +10,7 @@ import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { useEditor } from "../state/editor-context";
 import { useEditorEdits } from "../state/use-editor-edits";
+import { useRankedTargets } from "../suggestions/use-ranked-targets";
 import { useLinkSelection } from "../state/use-link-selection";
 import { createHotspotSource } from "./field-sources";
 
@@ -36,6 +37,7 @@ export function TargetFields(): ReactNode {
   const { updateSelection } = useEditorEdits();
   const linkSelection = useLinkSelection();
   const [isPickingEnterTarget, setIsPickingEnterTarget] = useState(false);
+  const rankedTargets = useRankedTargets();
   const [pendingType, setPendingType] = useState<TargetType | null>(null);
   const targetType = pendingType ?? getCommonValue(selection, "targetType") ?? "screen";
   const targetId = getCommonValue(selection, "targetId");
@@ -81,6 +83,7 @@ export function TargetFields(): ReactNode {
           label="Target screen"
           layout={isCompact ? "strip" : "grid"}
           maxHeight={GRID_MAX_HEIGHT}
+          screens={rankedTargets}
           selectedIds={targetId ? [targetId] : []}
           onPick={pickScreen}
         />
