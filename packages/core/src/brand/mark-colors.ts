@@ -6,5 +6,7 @@ export const MARK_COLORS = {
   needsCheck: "#d97706",
   added: "#16a34a",
   removed: "#dc2626",
+  comment: "#0d5ce8",
+  resolvedComment: "#55555e",
   halo: "#ffffff",
 } as const;

@@ -66,3 +66,57 @@ export function getScreenCommentsPath(
 ): string {
   return `/project/${projectId}/comments/${screenId}${threadId ? `?thread=${threadId}` : ""}`;
 }
+
+/** Replies outlive a thread's first comment. A thread goes with its last one. */
+export function removeComment(threads: readonly Thread[], commentId: string): Thread[] {
+  return threads
+    .map((thread) => {
+      if (thread.id === commentId) return { ...thread, text: "", authorName: null, isOwn: false };
+      const replies = thread.replies.filter(({ id }) => id !== commentId);
+      return replies.length === thread.replies.length ? thread : { ...thread, replies };
+    })
+    .filter(hasComments);
+}
+
+export function groupThreadsByScreen(threads: readonly Thread[]): Map<string, Thread[]> {
+  const threadsByScreenId = new Map<string, Thread[]>();
+  for (const thread of threads) {
+    const group = threadsByScreenId.get(thread.screenId) ?? [];
+    group.push(thread);
+    threadsByScreenId.set(thread.screenId, group);
+  }
+  return threadsByScreenId;
+}
+
+/** Unread threads first, and then those with the latest comment. */
+export function sortThreadsForReview(threads: readonly Thread[]): Thread[] {
+  return threads
+    .map((thread) => ({ thread, time: Date.parse(getLastComment(thread).createdAt) }))
+    .sort(
+      (first, second) =>
+        Number(second.thread.isUnread) - Number(first.thread.isUnread) || second.time - first.time,
+    )
+    .map(({ thread }) => thread);
+}
+
+export interface ThreadAudience {
+  isPublic: boolean;
+  label: string;
+  /** Says who will read a reply. */
+  notice: string;
+}
+
+/** An expired link counts as public, because it can be extended. A revoked one cannot come back. */
+export function describeAudience(link: Thread["link"]): ThreadAudience {
+  if (!link)
+    return { isPublic: false, label: "Team only", notice: "Only your team will read this." };
+  const label = link.name ?? "Share link";
+  if (link.revoked)
+    return {
+      isPublic: false,
+      label,
+      notice: "This link was revoked, so only your team will read your reply.",
+    };
+  const linkPhrase = link.name === null ? "the share link" : `the link “${link.name}”`;
+  return { isPublic: true, label, notice: `Everyone with ${linkPhrase} can read your reply.` };
+}

@@ -45,6 +45,8 @@ export interface BasicEngine extends PlayNavigator {
   setViewport(viewport: Size): void;
   /** `point` is in viewport points. */
   handleTap(point: Point): void;
+  /** While set, `handler` gets every tap. The screens still scroll, but hotspots and timers wait. */
+  interceptTaps(handler: ((point: Point) => void) | null): void;
   /** Activation by keyboard or screen reader. */
   handleHotspotPress(hotspot: PrototypeHotspot): void;
   handleScroll(layerKey: string, scrollY: number): void;
@@ -73,16 +75,24 @@ export function createBasicEngine(prototype: Prototype, options: PlayOptions = {
   });
   const { getPrototype, getHistory, getScene } = navigator;
   const { navigate, storeScroll } = commands;
-  const acceptsInput = (): boolean => !isPassive && commands.acceptsInput();
+  let tapInterceptor: ((point: Point) => void) | null = null;
+  let isPaused = false;
+  const isInteractive = (): boolean => !isPassive && !tapInterceptor;
+  const acceptsInput = (): boolean => isInteractive() && commands.acceptsInput();
   const context: InputContext = {
     ...navigator,
     ...commands,
-    isPassive,
+    isInteractive,
     acceptsInput,
     getViewport,
     emit,
   };
   const tapHandlers = createTapHandlers(context, showHints);
+
+  function setPaused(value: boolean): void {
+    isPaused = value;
+    navigator.setPaused(isPaused || tapInterceptor !== null);
+  }
 
   function scrollTo(scrollY: number): void {
     const layerKey = getScene().activeLayerKey;
@@ -114,7 +124,12 @@ export function createBasicEngine(prototype: Prototype, options: PlayOptions = {
     showHints,
     scrollTo,
     showHistory,
-    handleTap: tapHandlers.handleTap,
+    setPaused,
+    handleTap: (point) => (tapInterceptor ?? tapHandlers.handleTap)(point),
+    interceptTaps(handler) {
+      tapInterceptor = handler;
+      setPaused(isPaused);
+    },
     handleHotspotPress: tapHandlers.handleHotspotPress,
     handleScroll,
     subscribe(listener) {
@@ -140,7 +155,7 @@ export function createBasicEngine(prototype: Prototype, options: PlayOptions = {
     },
     handleDrag(distance) {
       const screen = listInputScreens(context).at(-1);
-      if (!screen || !acceptsInput()) return;
+      if (!screen || isPassive || !commands.acceptsInput()) return;
       const { layer, layout, scrollOffset } = screen;
       const scrollY =
         clamp(scrollOffset - distance, 0, layout.maxScrollOffset) / layout.imageHeight;

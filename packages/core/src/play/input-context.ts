@@ -10,7 +10,8 @@ import { getLayerKey, type ScreenLayer } from "./scene";
 
 /** What the handlers of taps, swipes, hover and typing share. */
 export interface InputContext extends PlayNavigator, NavigatorCommands {
-  isPassive: boolean;
+  /** False in a replay, and while taps are intercepted. */
+  isInteractive(): boolean;
   getViewport(): Size;
   emit: PlayListener;
 }

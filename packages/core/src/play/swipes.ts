@@ -119,7 +119,7 @@ export function createSwipeHandlers(
     beginSwipe(point, offset) {
       const direction = getSwipeDirection(offset);
       const screen = listInputScreens(context).at(-1);
-      if (!direction || !screen || context.isPassive || getScene().phase === "loading")
+      if (!direction || !screen || !context.isInteractive() || getScene().phase === "loading")
         return undefined;
       const triggers = direction === "swipe-down" ? [] : [direction];
       const { hotspot, imagePoint } = hitTest(screen.layout, screen.scrollOffset, point, triggers);
@@ -134,7 +134,7 @@ export function createSwipeHandlers(
           candidate.hotspot.trigger === direction && y + h > 0 && y < context.getViewport().height
         );
       });
-      if (!screen || !box) return false;
+      if (!screen || !box || !context.isInteractive()) return false;
       createSwipe(screen, box.hotspot, getCenter(box.hotspot), direction).release(
         COMPLETION_DISTANCE,
         0,

@@ -3,14 +3,19 @@ import {
   type LinkPageData,
   type OpenLinkData,
 } from "@taptrail/core/play/link-page";
+import { COMMENTS_TOPIC } from "@taptrail/protocol/comment-limits";
 import type { ErrorCode } from "@taptrail/protocol/errors";
 import { Link2Off, SearchX } from "lucide";
+import type { GetImageUrl } from "../stage/picture";
 import { readPageData, showMessagePage } from "../ui/page";
 import { showViewer } from "../viewer/viewer";
+import { mountLinkControls } from "./link-controls";
 import { watchPrototype } from "./watch-prototype";
 import "../ui/fonts.css";
 
 const linkPath = location.pathname.replace(/\/$/, "");
+
+const getImageUrl: GetImageUrl = (imageKey, name) => getLinkImageUrl(linkPath, imageKey, name);
 
 function showRevokedPage(): void {
   showMessagePage({
@@ -27,22 +32,29 @@ function closePage(code: ErrorCode): void {
   location.reload();
 }
 
-async function playPrototype({ prototype, screenId }: OpenLinkData): Promise<void> {
+async function playPrototype(link: OpenLinkData): Promise<void> {
   // The first screen has the connection to itself: the web font and the other screens wait.
   document.body.style.fontFamily = "system-ui, sans-serif";
-  const viewer = showViewer(
-    prototype,
-    (imageKey, name) => getLinkImageUrl(linkPath, imageKey, name),
-    screenId,
-  );
+  const viewer = showViewer(link.prototype, getImageUrl, link);
   await viewer?.started;
   document.body.style.fontFamily = "";
+  const refreshComments = viewer && mountLinkControls(viewer, linkPath, getImageUrl);
+  let hasComments = link.commentsEnabled;
+
+  function handleInvalidation(topic?: string): void {
+    hasComments ||= topic === COMMENTS_TOPIC;
+    // Offline, the prototype plays on without its comments.
+    if (hasComments) void Promise.allSettled([refreshComments?.()]);
+  }
+
   watchPrototype(linkPath, {
     onAccessEnded: closePage,
+    onInvalidated: handleInvalidation,
     onChange(nextPrototype) {
       const hasScreens = nextPrototype.screens.length > 0;
       if (viewer && hasScreens) viewer.updatePrototype(nextPrototype);
       else if (viewer || hasScreens) location.reload();
+      handleInvalidation();
     },
   });
 }

@@ -8,6 +8,8 @@ const REQUEST_TIMEOUT_MS = 60_000;
 
 interface PrototypeWatcher {
   onChange(prototype: Prototype): void;
+  /** Data apart from the prototype has changed. With no `topic`, any of it may have. */
+  onInvalidated(topic?: string): void;
   /** The link was revoked, or its password changed. */
   onAccessEnded(code: ErrorCode): void;
 }
@@ -15,7 +17,7 @@ interface PrototypeWatcher {
 /** Fetches the whole prototype, and then each new version for as long as the page is visible. */
 export function watchPrototype(
   linkPath: string,
-  { onChange, onAccessEnded }: PrototypeWatcher,
+  { onChange, onInvalidated, onAccessEnded }: PrototypeWatcher,
 ): void {
   let knownVersion = 0;
   /** The newest announcement that no fetch has answered. "unknown" asks for a fetch regardless. */
@@ -56,9 +58,14 @@ export function watchPrototype(
   void followLink(linkPath, {
     onEvent(event) {
       if (event.type === "prototype") void syncVersion(event.version);
+      if (event.type === "ready") onInvalidated();
+      if (event.type === "invalidated") onInvalidated(event.topic);
       if (event.type === "ended") onAccessEnded(event.code);
     },
     // Behind a proxy that buffers the stream, this becomes polling.
-    onInterrupted: () => void syncVersion("unknown"),
+    onInterrupted() {
+      void syncVersion("unknown");
+      onInvalidated();
+    },
   });
 }

@@ -1,24 +1,35 @@
 import { createBasicEngine } from "@taptrail/core/play/basic-engine";
 import { bindHistory } from "@taptrail/core/play/browser/history";
+import type { ExtensibleEngine } from "@taptrail/core/play/engine";
 import { createHistory } from "@taptrail/core/play/history";
 import type { Prototype } from "@taptrail/core/play/prototype";
 import { Images, LayoutGrid, RotateCcw } from "lucide";
 import { showMessagePage } from "../ui/page";
-import { createDevice } from "../stage/device";
+import { createDevice, type Device } from "../stage/device";
 import type { GetImageUrl } from "../stage/picture";
 import { mountStage } from "../stage/stage";
 import { createBrand, createButton, createElement } from "../ui/dom";
 import type { ScreenList } from "./screen-list.lazy";
 import "./viewer.css";
 
-interface Viewer {
+export interface Viewer {
+  engine: ExtensibleEngine;
+  element: HTMLElement;
+  title: HTMLElement;
+  device: Device;
   /** Resolves when the first screen is on show. */
   started: Promise<void>;
   updatePrototype(prototype: Prototype): void;
 }
 
+interface ViewerOptions {
+  /** The screen to open at. Restart still leads to the start screen. */
+  screenId?: string;
+  linkName?: string | null;
+}
+
 function isRestartKey({ key, altKey, ctrlKey, metaKey }: KeyboardEvent): boolean {
-  const isTyping = document.activeElement?.matches("input, textarea");
+  const isTyping = document.activeElement?.closest('input, textarea, [role="dialog"]');
   return !isTyping && !altKey && !ctrlKey && !metaKey && (key === "r" || key === "R");
 }
 
@@ -26,7 +37,7 @@ function isRestartKey({ key, altKey, ctrlKey, metaKey }: KeyboardEvent): boolean
 export function showViewer(
   prototype: Prototype,
   getImageUrl: GetImageUrl,
-  screenId?: string,
+  { screenId, linkName }: ViewerOptions = {},
 ): Viewer | null {
   if (prototype.screens.length === 0) {
     showMessagePage({
@@ -40,7 +51,8 @@ export function showViewer(
   const engine = createBasicEngine(prototype, { history: createHistory(prototype, screenId) });
   const device = createDevice(prototype.viewport);
   let screenList: ScreenList | undefined;
-  const title = createElement("h1", { class: "ellipsis" }, prototype.name);
+  const titleSuffix = linkName ? ` · ${linkName}` : "";
+  const title = createElement("h1", { class: "ellipsis" }, prototype.name + titleSuffix);
   const listButton = createButton({
     label: "Screens",
     variant: "ghost",
@@ -68,18 +80,23 @@ export function showViewer(
     listButton,
   );
 
-  document.body.replaceChildren(createElement("div", { class: "viewer" }, toolbar, device.element));
+  const element = createElement("div", { class: "viewer" }, toolbar, device.element);
+  document.body.replaceChildren(element);
   mountStage(device.screen, engine, getImageUrl);
   bindHistory(engine);
   document.addEventListener("keydown", (event) => isRestartKey(event) && engine.restart());
 
   return {
+    engine,
+    element,
+    title,
+    device,
     started: new Promise((resolve) =>
       engine.subscribe(({ type }) => type === "navigate" && resolve()),
     ),
     updatePrototype(nextPrototype) {
       document.title = nextPrototype.name;
-      title.textContent = nextPrototype.name;
+      title.textContent = nextPrototype.name + titleSuffix;
       device.setViewport(nextPrototype.viewport);
       engine.updatePrototype(nextPrototype);
     },
