@@ -4,6 +4,7 @@ import type { Edit } from "@taptrail/protocol/edits";
 import { applyEditsRoute, getProjectRoute } from "@taptrail/protocol/routes/content";
 import { createVersionRoute } from "@taptrail/protocol/routes/versions";
 import { PLANT_SHOP_FIRST_DRAFT, REVISED_SCREENS } from "./artwork/plant-shop/first-draft";
+import { seedSampleComments } from "./sample-comments";
 import type { SeedContext } from "./seed-context";
 import { seedDesign, uploadScreen } from "./seed-design";
 
@@ -43,11 +44,12 @@ async function waitForAnalysis({ backend }: SeedContext, id: string): Promise<vo
 
 /**
  * Creates the plant shop from its first draft and a second export, in which the hotspots follow
- * their buttons. Returns its project id.
+ * their buttons, and the comments their spots. Returns its project id.
  */
 export async function seedSampleHistory(context: SeedContext): Promise<string> {
   const projectId = await seedDesign(context, PLANT_SHOP_FIRST_DRAFT, null);
   await saveVersion(context, projectId, "First review");
+  await seedSampleComments(context, projectId);
   await updateImages(context, projectId);
   await waitForAnalysis(context, projectId);
   return projectId;

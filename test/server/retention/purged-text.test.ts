@@ -5,6 +5,7 @@ import { RESTORE_WINDOW_MS } from "@taptrail/core/edits/apply-edits";
 import { purgeTombstones } from "@taptrail/server/retention/purge-tombstones";
 import { expect, test } from "vitest";
 import { createAdmin, createMember } from "../../support/accounts";
+import { createCommenter, createCommentLink } from "../../support/comments";
 import { addScreen, uploadImage } from "../../support/images";
 import { startTester } from "../../support/usability";
 import { useTestServer } from "../../support/use-test-server";
@@ -84,6 +85,9 @@ async function createContent() {
     { startScreenId: screen.id, folderId: folder.id },
     { startScreenId: home.id, folderId: null },
   ]);
+  const commentText = `${marker}-screens-comment`;
+  const visitor = createCommenter(await createCommentLink(admin, projectId), commentText);
+  await visitor.postComment(screen.id, { text: commentText });
   // A new image saves an automatic version.
   await sendRequest("PATCH", `/screens/${screen.id}`, await uploadImage(admin, { color: "red" }));
   await sendRequest("POST", "/share-links", { id: randomUUID(), projectId });

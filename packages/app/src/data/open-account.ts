@@ -1,5 +1,6 @@
 import type { AccountStorage } from "@taptrail/client/access/account-storage";
 import type { StorageOwner } from "@taptrail/client/access/sign-out-queue";
+import { openCommentOutbox, type CommentOutbox } from "@taptrail/client/comments/comment-outbox";
 import { ImageCache } from "@taptrail/client/images/image-cache";
 import { openSyncClient, type SyncClient } from "@taptrail/client/sync-client";
 import { openUploads, type Uploads } from "@taptrail/client/uploads/open-uploads";
@@ -19,6 +20,7 @@ export interface Account extends AccountIdentity {
   client: SyncClient;
   imageCache: ImageCache;
   uploads: Uploads;
+  commentOutbox: CommentOutbox;
   /** Stops syncing and keeps everything that is stored. */
   close(): void;
 }
@@ -60,7 +62,10 @@ export async function openAccount(
     onUnauthorized,
   });
   const imageCache = new ImageCache(client, files, services.createDownloader(identity));
-  const uploads = await openUploads({ client, files, imageCache, onFailure: showErrorToast });
+  const [uploads, commentOutbox] = await Promise.all([
+    openUploads({ client, files, imageCache, onFailure: showErrorToast }),
+    openCommentOutbox(client, generateId),
+  ]);
 
   const stopNetworkWatch = services.watchNetwork(identity.serverUrl, (isDeviceOnline) => {
     const wasOffline = !client.connectivity.getState().isDeviceOnline;
@@ -76,6 +81,7 @@ export async function openAccount(
     stopNetworkWatch();
     appStateSubscription.remove();
     uploads.close();
+    commentOutbox.close();
     imageCache.close();
     client.close();
   }
@@ -86,6 +92,7 @@ export async function openAccount(
     client,
     imageCache,
     uploads,
+    commentOutbox,
     close,
   };
 }

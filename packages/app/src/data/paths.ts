@@ -1,3 +1,5 @@
+import { getScreenCommentsPath } from "@taptrail/core/comments/threads";
+
 /** The app's page URLs. They use singular nouns, so they never collide with the REST resources. */
 export const paths = {
   signIn: "/sign-in",
@@ -22,6 +24,8 @@ export const paths = {
   /** With no `versionId`, compares the version from before the user's latest update. */
   compare: (projectId: string, versionId?: string): string =>
     `/project/${projectId}/history/compare${versionId ? `?from=${versionId}` : ""}`,
+  comments: (projectId: string): string => `/project/${projectId}/comments`,
+  screenComments: getScreenCommentsPath,
   flowMap: (projectId: string): string => `/project/${projectId}/flow`,
   tests: (projectId: string): string => `/project/${projectId}/tests`,
   test: (projectId: string, testId: string): string => `/project/${projectId}/tests/${testId}`,

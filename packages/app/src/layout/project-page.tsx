@@ -20,7 +20,7 @@ import { ProjectRail } from "./project-rail";
 import { PROJECT_TAB_NAMES, PROJECT_TABS, type ProjectTabName } from "./project-tabs";
 import { useIsNarrow } from "./use-is-narrow";
 
-// A phone has room for four tabs, and opens History from the menu.
+// A phone has room for five tabs, and opens History from the menu.
 const TAB_OPTIONS = PROJECT_TAB_NAMES.filter((name) => name !== "history").map((value) => ({
   value,
   label: PROJECT_TABS[value].label,

@@ -4,11 +4,19 @@ import type { LucideIcon } from "lucide-react-native";
 import Braces from "lucide-react-native/icons/braces";
 import FlaskConical from "lucide-react-native/icons/flask-conical";
 import History from "lucide-react-native/icons/history";
+import MessageCircle from "lucide-react-native/icons/message-circle";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Workflow from "lucide-react-native/icons/workflow";
 import { paths } from "@/data/paths";
 
-export const PROJECT_TAB_NAMES = ["screens", "flow", "tests", "api", "history"] as const;
+export const PROJECT_TAB_NAMES = [
+  "screens",
+  "flow",
+  "comments",
+  "tests",
+  "api",
+  "history",
+] as const;
 
 export type ProjectTabName = (typeof PROJECT_TAB_NAMES)[number];
 
@@ -27,6 +35,7 @@ export const PROJECT_TABS: Record<ProjectTabName, ProjectTab> = {
     countItems: (view) => view.screens.length,
   },
   flow: { label: "Flow map", icon: Workflow, getHref: paths.flowMap },
+  comments: { label: "Comments", icon: MessageCircle, getHref: paths.comments },
   tests: {
     label: "Tests",
     icon: FlaskConical,

@@ -1,5 +1,7 @@
 import { createElement, type ReactNode } from "react";
 import { ApiDocsPage } from "@/features/api-docs/api-docs-page";
+import { CommentsPage } from "@/features/comments/comments-page";
+import { ScreenCommentsPage } from "@/features/comments/screen-comments-page";
 import { EditorPage } from "@/features/editor/editor-page";
 import { FlowMapPage } from "@/features/flow-map/flow-map-page";
 import { PlayPage } from "@/features/play/play-page";
@@ -20,11 +22,13 @@ import { ProjectCommands } from "./project-commands";
  */
 const DEFERRED_PAGES = {
   ApiDocsPage,
+  CommentsPage,
   ComparePage,
   EditorPage,
   FlowMapPage,
   HistoryPage,
   PlayPage,
+  ScreenCommentsPage,
   ScreensPage,
   ReplayPage,
   PreviewPage,

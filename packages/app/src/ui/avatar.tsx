@@ -22,6 +22,11 @@ export function getIdentityColor(id: string): string {
   return IDENTITY_COLORS[hash % IDENTITY_COLORS.length] ?? IDENTITY_COLORS[0];
 }
 
+export function getInitial(name: string): string {
+  const [initial = ""] = /[\p{L}\p{N}]/u.exec(name) ?? name;
+  return initial.toUpperCase();
+}
+
 interface AvatarProps {
   id: string;
   name: string;
@@ -31,7 +36,6 @@ interface AvatarProps {
 }
 
 export function Avatar({ id, name, size = 20, shape = "square" }: AvatarProps): ReactNode {
-  const [initial = ""] = /[\p{L}\p{N}]/u.exec(name) ?? name;
   const borderRadius = shape === "circle" ? RADIUS.full : Math.round(size / 4);
   return (
     <View aria-hidden style={styles.avatar(size, borderRadius, getIdentityColor(id))}>
@@ -41,7 +45,7 @@ export function Avatar({ id, name, size = 20, shape = "square" }: AvatarProps): 
         tone="onDestructive"
         allowFontScaling={false}
       >
-        {initial.toUpperCase()}
+        {getInitial(name)}
       </Text>
     </View>
   );

@@ -29,7 +29,7 @@ export function Pill({ label, tone = "muted", icon }: PillProps): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   // Keeps the pill at its own width inside a column.
-  container: { flexDirection: "row" },
+  container: { flexDirection: "row", maxWidth: "100%" },
   pill: (tone: PillTone) => ({
     flexDirection: "row",
     flexShrink: 1,

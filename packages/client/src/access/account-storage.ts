@@ -1,3 +1,4 @@
+import { COMMENT_KEY_PREFIX } from "../comments/comment-outbox";
 import { DRAFT_KEY_PREFIX } from "../drafts/draft-store";
 import { OP_KEY_PREFIX } from "../edits/pending-op";
 import type { FileStore } from "../storage/file-store";
@@ -6,7 +7,12 @@ import { CLIENT_ID_KEY } from "../sync-client";
 import { UPLOAD_DIRECTORY } from "../uploads/pending-upload";
 import { UPLOAD_KEY_PREFIX } from "../uploads/upload-store";
 
-const UNSENT_KEY_PREFIXES = [OP_KEY_PREFIX, DRAFT_KEY_PREFIX, UPLOAD_KEY_PREFIX];
+const UNSENT_KEY_PREFIXES = [
+  OP_KEY_PREFIX,
+  DRAFT_KEY_PREFIX,
+  UPLOAD_KEY_PREFIX,
+  COMMENT_KEY_PREFIX,
+];
 
 /** Everything that a device stores for one user on one server. */
 export interface AccountStorage {

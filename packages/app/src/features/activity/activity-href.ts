@@ -8,6 +8,8 @@ export function getActivityHref(event: ActivityEvent): string | null {
   if (objectType === "org" || objectType === "membership") return paths.members(orgId);
   if (objectType === "folder") return hasOwnPage ? paths.folder(orgId, objectId) : null;
   if (!project?.isAvailable) return null;
+  if (event.details.threadId && hasOwnPage)
+    return paths.screenComments(project.id, objectId, event.details.threadId);
   if (event.details.versionId) return paths.compare(project.id, event.details.versionId);
 
   switch (objectType) {

@@ -59,7 +59,12 @@ function EventLine({ event }: { event: ActivityEvent }): ReactNode {
   const content = (
     <>
       <View style={styles.avatar}>
-        <Avatar id={event.actorId ?? ""} name={event.actorName ?? "?"} size={28} shape="circle" />
+        <Avatar
+          id={event.actorId ?? ""}
+          name={event.actorName ?? (event.verb === "visitor-commented" ? "Visitor" : "?")}
+          size={28}
+          shape="circle"
+        />
       </View>
       <Column gap={2} fill>
         <Sentence parts={parts} />

@@ -8,16 +8,14 @@ import type { Endpoint } from "@taptrail/protocol/entities/endpoint";
 import Braces from "lucide-react-native/icons/braces";
 import { useMemo, useRef, useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { usePermission, useProjectView } from "@/data/page-scope";
 import { Divider, LabeledGroup } from "@/ui/card";
-import { Touchable } from "@/ui/controls/touchable";
+import { EdgeTabButton } from "@/ui/controls/edge-tab";
 import { useIsCompact } from "@/ui/density";
-import { Icon } from "@/ui/icon";
 import { Sheet } from "@/ui/overlays/sheet";
 import { Text } from "@/ui/text";
-import { LAYOUT, RADIUS } from "@/ui/theme/tokens";
+import { LAYOUT } from "@/ui/theme/tokens";
 import { EndpointSheet } from "./endpoint/endpoint-sheet";
 import { CallList } from "./pins/call-list";
 import { CallLog } from "./pins/call-log";
@@ -76,24 +74,15 @@ function EdgeTab({
   callCount,
 }: PanelSections & { callCount: number }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const { right } = useSafeAreaInsets();
   return (
     <>
-      <Touchable
+      <EdgeTabButton
         label={TITLE}
-        feedback="fade"
+        icon={Braces}
+        count={callCount}
+        top="38%"
         onPress={() => setIsOpen(true)}
-        style={styles.tabTarget}
-      >
-        <View style={styles.tab(right)}>
-          <Icon icon={Braces} size={14} />
-          {callCount > 0 && (
-            <Text size="caption" tone="accent" font="medium" isTabular>
-              {callCount}
-            </Text>
-          )}
-        </View>
-      </Touchable>
+      />
       {isOpen && (
         <Sheet title={TITLE} onClose={() => setIsOpen(false)}>
           {screenCalls}
@@ -146,17 +135,4 @@ const styles = StyleSheet.create((theme) => ({
   screenSection: { flex: 2 },
   logSection: { flex: 3 },
   sectionContent: { padding: 16 },
-  tabTarget: { position: "absolute", top: "38%", right: 0, minWidth: 44, alignItems: "flex-end" },
-  tab: (rightInset: number) => ({
-    minWidth: 24 + rightInset,
-    paddingRight: rightInset,
-    minHeight: 48,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 2,
-    borderTopLeftRadius: RADIUS.card,
-    borderBottomLeftRadius: RADIUS.card,
-    backgroundColor: theme.colors.card,
-    boxShadow: "0 1px 6px rgba(0, 0, 0, 0.3)",
-  }),
 }));

@@ -5,6 +5,7 @@ import { getVersionTitle } from "@taptrail/core/versions/describe";
 import type { ProjectVersion } from "@taptrail/protocol/versions";
 import { router, Stack, useIsFocused, useLocalSearchParams } from "expo-router";
 import Images from "lucide-react-native/icons/images";
+import MessageCircle from "lucide-react-native/icons/message-circle";
 import Pencil from "lucide-react-native/icons/pencil";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import X from "lucide-react-native/icons/x";
@@ -22,6 +23,9 @@ import { StyleSheet } from "react-native-unistyles";
 import { usePermission, useProjectSettings, useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { PlayApiPanel } from "@/features/api-docs/play-api-panel";
+import { CommentPanel, CommentSheet } from "@/features/comments/comment-panel";
+import { CommentModeBar, PlayPinLayer } from "@/features/comments/play-comments";
+import { useCommentSelection } from "@/features/comments/use-comment-selection";
 import { VersionLoader } from "@/features/versions/version-loader";
 import { useCommands } from "@/layout/command-registry";
 import { goBack } from "@/layout/go-back";
@@ -29,6 +33,7 @@ import { Page } from "@/layout/page";
 import { useDocumentTitle } from "@/layout/use-document-title";
 import { compactCommands } from "@/ui/command";
 import { Button } from "@/ui/controls/button";
+import { EdgeTabButton } from "@/ui/controls/edge-tab";
 import { dismissStatusToasts } from "@/ui/overlays/toast";
 import { Column } from "@/ui/stack";
 import { EmptyState } from "@/ui/states";
@@ -72,6 +77,14 @@ function Player({ view, version, startScreenId }: PlayerProps): ReactNode {
   const [tappedHotspotIds, setTappedHotspotIds] = useState<string[]>([]);
   const leavePage = useCallback(() => goBack(paths.project(project.id)), [project.id]);
   const exitPlay = useSystemBack(engine, leavePage);
+  const [isCommenting, setIsCommenting] = useState(false);
+  const [threadId, setThreadId] = useState<string>();
+  const selection = useCommentSelection(threadId, setThreadId);
+
+  function toggleCommenting(): void {
+    selection.selectThread();
+    setIsCommenting(!isCommenting);
+  }
 
   function restartPlay(): void {
     setTappedHotspotIds([]);
@@ -79,6 +92,13 @@ function Player({ view, version, startScreenId }: PlayerProps): ReactNode {
   }
 
   const commands = compactCommands([
+    !version && {
+      id: "comment",
+      label: isCommenting ? "Stop commenting" : "Comment",
+      icon: MessageCircle,
+      shortcuts: isCommenting ? ["c", "escape"] : ["c"],
+      run: toggleCommenting,
+    },
     canEdit &&
       !version &&
       screen && {
@@ -95,6 +115,7 @@ function Player({ view, version, startScreenId }: PlayerProps): ReactNode {
   useDocumentTitle("Play", subtitle);
   useEffect(() => dismissStatusToasts(), []);
   usePlayEvent(engine, (event) => {
+    if (event.type === "navigate") selection.selectThread();
     const hotspotId = event.type === "tap" ? event.hotspotId : null;
     if (hotspotId !== null) setTappedHotspotIds((ids) => [...ids, hotspotId]);
   });
@@ -108,11 +129,29 @@ function Player({ view, version, startScreenId }: PlayerProps): ReactNode {
           <PlayToolbar screenName={screen?.name ?? ""} subtitle={subtitle} commands={commands} />
         )}
         <Column gap={0} fill>
-          <PlayStage engine={engine} onExit={exitPlay} />
+          <PlayStage engine={engine} onExit={exitPlay}>
+            {isCommenting && <PlayPinLayer engine={engine} selection={selection} />}
+          </PlayStage>
           <ExitHint />
+          {!isFramed && !isCommenting && !version && (
+            <EdgeTabButton
+              label="Comment"
+              icon={MessageCircle}
+              top="62%"
+              count={
+                selection.pinnedThreads.filter(({ screenId }) => screenId === screen?.id).length
+              }
+              onPress={toggleCommenting}
+            />
+          )}
         </Column>
+        {isCommenting && !isFramed && <CommentModeBar onDone={toggleCommenting} />}
       </Column>
-      {screen && !version && (
+      {isCommenting && !isFramed && <CommentSheet selection={selection} />}
+      {isCommenting && isFramed && screen && (
+        <CommentPanel selection={selection} screenId={screen.id} />
+      )}
+      {screen && !version && !isCommenting && (
         <PlayApiPanel screenId={screen.id} tappedHotspotIds={tappedHotspotIds} />
       )}
     </View>

@@ -21,8 +21,13 @@ function WakeLock(): ReactNode {
   return null;
 }
 
+interface PlayStageProps extends Omit<PlaySurfaceProps, "size"> {
+  /** Drawn above the surface, in its coordinates. */
+  children?: ReactNode;
+}
+
 /** Fills its parent with the prototype: edge to edge on a phone, and in a device frame when wide. */
-export function PlayStage({ engine, onExit }: Omit<PlaySurfaceProps, "size">): ReactNode {
+export function PlayStage({ engine, onExit, children }: PlayStageProps): ReactNode {
   const { viewport } = useSyncExternalStore(engine.subscribe, engine.getPrototype);
   const isFramed = useIsFramed();
   const isForeground = useIsForeground();
@@ -45,6 +50,7 @@ export function PlayStage({ engine, onExit }: Omit<PlaySurfaceProps, "size">): R
             size={isFramed ? fitFrame(area) : fillArea(viewport, area)}
             onExit={onExit}
           />
+          {children}
           {isFramed && <View pointerEvents="none" style={styles.rim(screenRadius)} />}
         </View>
       )}

@@ -5,6 +5,7 @@ import { usePermission, useProject, useProjectScope } from "@/data/page-scope";
 import { ScreenDropZone } from "@/features/add-screens/screen-drop-zone";
 import { useAddScreens } from "@/features/add-screens/use-add-screens";
 import { useHistoryCommands } from "@/features/commands/use-history-commands";
+import { OpenCountProvider } from "@/features/comments/open-counts";
 import { CheckButton } from "@/features/prototype-check/check-button";
 import { ProjectPage } from "@/layout/project-page";
 import { useIsNarrow } from "@/layout/use-is-narrow";
@@ -86,7 +87,9 @@ export function ScreensPage(): ReactNode {
   const store = useMemo(() => createGridStore(projectId), [projectId]);
   return (
     <GridStoreContext value={store}>
-      <ScreensFrame />
+      <OpenCountProvider>
+        <ScreensFrame />
+      </OpenCountProvider>
     </GridStoreContext>
   );
 }

@@ -11,6 +11,7 @@ import { Text } from "@/ui/text";
 import { useThemePreference } from "@/ui/theme/preference";
 import { AccountCard } from "./account-card";
 import { DevicesCard } from "./devices-card";
+import { NotificationsCard } from "./notifications-card";
 import { StorageCard } from "./storage-card";
 
 const THEME_OPTIONS = [
@@ -34,6 +35,7 @@ export function SettingsPage(): ReactNode {
             onChange={setTheme}
           />
         </LabeledGroup>
+        <NotificationsCard />
         <StorageCard />
         <DevicesCard />
         <LabeledGroup title="Your data">

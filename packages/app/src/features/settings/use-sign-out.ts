@@ -1,3 +1,4 @@
+import { isUserChange } from "@taptrail/client/comments/comment-outbox";
 import { DRAFT_KEY_PREFIX } from "@taptrail/client/drafts/draft-store";
 import { formatCount } from "@taptrail/core/text/format";
 import { useAccount } from "@/data/account";
@@ -6,11 +7,17 @@ import { useSignOutDevice } from "@/data/sign-out";
 import { confirmAction } from "@/ui/overlays/confirm";
 
 /** Asks when the device holds unsent work of `account`, and otherwise resolves with true. */
-export async function confirmSignOut({ client, uploads }: Account): Promise<boolean> {
+export async function confirmSignOut({
+  client,
+  uploads,
+  commentOutbox,
+}: Account): Promise<boolean> {
   // Unreadable storage must not prevent signing out.
   const drafts = await client.storage.list(DRAFT_KEY_PREFIX).catch(() => []);
   const { unreadableCount } = client.opStore.state.getState();
-  const editCount = client.opStore.listOps().length + unreadableCount + drafts.length;
+  const commentCount = commentOutbox.items.getState().filter(isUserChange).length;
+  const editCount =
+    client.opStore.listOps().length + unreadableCount + drafts.length + commentCount;
   const imageCount = [...uploads.state.getState().values()].filter(
     ({ refusal }) => !refusal,
   ).length;

@@ -1,3 +1,4 @@
+import type { QueuedComment } from "@taptrail/client/comments/comment-outbox";
 import type { PendingOp } from "@taptrail/client/edits/pending-op";
 import type { Tables } from "@taptrail/core/documents/document";
 import { getNewProjectOrgId } from "@taptrail/core/edits/edit-scope";
@@ -5,19 +6,23 @@ import { hasPermission } from "@taptrail/protocol/roles";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
-import { useClient } from "@/data/account";
+import { useAccount, useClient } from "@/data/account";
 import { useOrgs } from "@/data/use-orgs";
 import { useUploadSummary } from "@/features/images/use-uploads";
 import { Card, CardRow, LabeledGroup } from "@/ui/card";
 import { Button, IconButton } from "@/ui/controls/button";
+import { CopyButton } from "@/ui/controls/copy-button";
 import { SheetActions } from "@/ui/overlays/sheet";
 import { describeEdits } from "./describe-edits";
+import { useQueuedComments } from "./use-queued-comments";
 
 interface Refusal {
   id: string;
   title: string;
   message: string | undefined;
   canRetry: boolean;
+  /** Typed text that dismissing would lose. */
+  text?: string;
   dismiss(): void;
 }
 
@@ -31,6 +36,8 @@ function useRefusals(): Refusal[] {
   const { data: orgs = [] } = useOrgs();
   const refusedOps = useStore(opStore.state, (state) => state.refusedOps);
   const { refusals: refusedUploads } = useUploadSummary();
+  const { commentOutbox } = useAccount();
+  const { refusedItems: refusedComments } = useQueuedComments();
   const readOnlyOrgs = orgs.filter(({ role }) => !hasPermission(role, "content.write"));
 
   function describeRefusedOp(op: PendingOp): Refusal {
@@ -45,8 +52,21 @@ function useRefusals(): Refusal[] {
     };
   }
 
+  function describeRefusedComment(item: QueuedComment): Refusal {
+    const text = "text" in item.action ? item.action.text : undefined;
+    return {
+      id: item.key,
+      title: text ? `Comment “${text}”` : "Change a comment",
+      message: item.refusal,
+      canRetry: false,
+      text,
+      dismiss: () => void commentOutbox.deleteItem(item),
+    };
+  }
+
   return [
     ...refusedOps.map(describeRefusedOp),
+    ...refusedComments.map(describeRefusedComment),
     ...refusedUploads.map((refusal) => ({ ...refusal, title: "Upload image", canRetry: false })),
   ];
 }
@@ -69,7 +89,7 @@ export function RefusedChanges(): ReactNode {
     <>
       <LabeledGroup title="Refused changes">
         <Card>
-          {refusals.map(({ id, title, message, canRetry, dismiss }) => (
+          {refusals.map(({ id, title, message, canRetry, text, dismiss }) => (
             <CardRow
               key={id}
               title={title}
@@ -84,6 +104,7 @@ export function RefusedChanges(): ReactNode {
                       onPress={() => retryRefusedOps([id])}
                     />
                   )}
+                  {text !== undefined && <CopyButton variant="ghost" text={text} />}
                   <IconButton icon={X} label="Dismiss" tone="muted" onPress={dismiss} />
                 </>
               }

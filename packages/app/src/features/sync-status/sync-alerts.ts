@@ -1,7 +1,7 @@
 import { describeProtocolMismatch } from "@taptrail/client/transport/backend";
 import { formatCount } from "@taptrail/core/text/format";
 import { useEffect } from "react";
-import { useClient, useMismatchedProtocol } from "@/data/account";
+import { useAccount, useClient, useMismatchedProtocol } from "@/data/account";
 import { showErrorToast } from "@/ui/overlays/toast";
 import { confirmUnload } from "./confirm-unload";
 import { STORAGE_FAILURE_MESSAGE } from "./sync-sheet";
@@ -24,6 +24,7 @@ function useProtocolAlert(hasStorageFailure: boolean): void {
 /** Announces refused edits and a protocol mismatch, and guards edits that exist only in memory. */
 export function SyncAlerts(): null {
   const { opStore, opsDiscarded } = useClient();
+  const { commentOutbox } = useAccount();
   const { hasStorageFailure, isStalled } = useQueueSummary();
 
   useEffect(
@@ -42,6 +43,15 @@ export function SyncAlerts(): null {
         ),
       ),
     [opsDiscarded],
+  );
+  useEffect(
+    () =>
+      commentOutbox.items.subscribe((items, previousItems) => {
+        const announcedKeys = new Set(previousItems.map(({ key, refusal }) => refusal && key));
+        for (const { key, refusal } of items)
+          if (refusal && !announcedKeys.has(key)) showErrorToast(refusal);
+      }),
+    [commentOutbox],
   );
   useProtocolAlert(hasStorageFailure);
   useEffect(() => (hasStorageFailure ? confirmUnload() : undefined), [hasStorageFailure]);

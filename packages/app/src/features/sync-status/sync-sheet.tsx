@@ -1,13 +1,19 @@
 import { getSendError } from "@taptrail/client/edits/op-store";
 import { describeProtocolMismatch } from "@taptrail/client/transport/backend";
-import { formatCount } from "@taptrail/core/text/format";
+import { formatCount, joinWords } from "@taptrail/core/text/format";
 import { reloadAppAsync } from "expo";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
-import { useClient, useIsOnline, useMismatchedProtocol, useOfflineCause } from "@/data/account";
+import {
+  useAccount,
+  useClient,
+  useIsOnline,
+  useMismatchedProtocol,
+  useOfflineCause,
+} from "@/data/account";
 import { useUploadSummary } from "@/features/images/use-uploads";
 import { openAccountDialog } from "@/layout/open-account-dialog";
 import { Card, CardRow } from "@/ui/card";
@@ -17,6 +23,7 @@ import { Sheet } from "@/ui/overlays/sheet";
 import { Notice } from "@/ui/states";
 import { RefusedChanges } from "./refused-changes";
 import { CAN_UPDATE_APP } from "./update-app";
+import { useQueuedComments } from "./use-queued-comments";
 
 export const STORAGE_FAILURE_MESSAGE =
   "This device couldn't store your latest changes. Keep Taptrail open until they are saved.";
@@ -46,19 +53,22 @@ function ConnectionNotice(): ReactNode {
 }
 
 function QueueStatus(): ReactNode {
-  const client = useClient();
+  const { client, commentOutbox } = useAccount();
+  const comments = useQueuedComments();
   const isOnline = useIsOnline();
   const uploads = useUploadSummary();
   const { pendingOps, hasStorageFailure, unreadableCount } = useStore(client.opStore.state);
   const queuedParts = [
     pendingOps.length > 0 && formatCount(pendingOps.length, "edit"),
     uploads.pendingCount > 0 && formatCount(uploads.pendingCount, "image"),
-  ].filter(Boolean);
+    comments.pendingCount > 0 && formatCount(comments.pendingCount, "comment"),
+  ].filter((part) => part !== false);
   const hasQueuedWork = queuedParts.length > 0;
 
   function retryNow(): void {
     client.reconnect();
     uploads.retry();
+    commentOutbox.retryNow();
   }
 
   return (
@@ -75,7 +85,7 @@ function QueueStatus(): ReactNode {
         <CardRow
           icon={hasQueuedWork ? CloudUpload : CloudCheck}
           title={
-            hasQueuedWork ? `${queuedParts.join(" and ")} to send` : "Nothing is waiting to be sent"
+            hasQueuedWork ? `${joinWords(queuedParts)} to send` : "Nothing is waiting to be sent"
           }
           actions={(hasQueuedWork || !isOnline) && <Button label="Retry" onPress={retryNow} />}
         />

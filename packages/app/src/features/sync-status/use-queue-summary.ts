@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import { useClient, useIsOnline } from "@/data/account";
 import { useUploadSummary } from "@/features/images/use-uploads";
 import type { QueueSummary } from "./save-state";
+import { useQueuedComments } from "./use-queued-comments";
 
 const STALL_TIMEOUT_MS = 5000;
 
@@ -28,14 +29,15 @@ function useDraftCount(status: DraftStatus): number {
 export function useQueueSummary(): QueueSummary {
   const { pendingOps, refusedOps, hasStorageFailure } = useStore(useClient().opStore.state);
   const uploads = useUploadSummary();
+  const comments = useQueuedComments();
   const isOnline = useIsOnline();
   const isOverdue = useIsOpOverdue(pendingOps[0]?.id);
   return {
-    editCount: pendingOps.length + useDraftCount("saving"),
+    editCount: pendingOps.length + comments.pendingCount + useDraftCount("saving"),
     invalidDraftCount: useDraftCount("refused"),
     uploadCount: uploads.pendingCount,
-    refusedCount: refusedOps.length + uploads.refusals.length,
-    isStalled: !isOnline || isOverdue || uploads.stalledCount > 0,
+    refusedCount: refusedOps.length + uploads.refusals.length + comments.refusedItems.length,
+    isStalled: !isOnline || isOverdue || uploads.stalledCount > 0 || comments.isStalled,
     hasStorageFailure,
   };
 }

@@ -8,6 +8,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { ProjectContext, useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { useDocument } from "@/data/use-document";
+import { useThreads } from "@/features/comments/use-threads";
 import { useCreateCommands } from "@/features/projects/use-create-commands";
 import { findProjectTab, PROJECT_TAB_NAMES, PROJECT_TABS } from "@/layout/project-tabs";
 import { Avatar } from "@/ui/avatar";
@@ -21,9 +22,12 @@ const RECENT_PROJECT_COUNT = 8;
 function ProjectTabItems(): ReactNode {
   const view = useProjectView();
   const currentTabName = findProjectTab(view.project.id, usePathname());
+  const openThreads = useThreads().threads.filter(
+    (thread) => !thread.isResolved && view.screensById.has(thread.screenId),
+  );
   return PROJECT_TAB_NAMES.map((name) => {
     const { label, icon, getHref, countItems } = PROJECT_TABS[name];
-    const itemCount = countItems?.(view) ?? 0;
+    const itemCount = name === "comments" ? openThreads.length : (countItems?.(view) ?? 0);
     return (
       <SidebarItem
         key={name}

@@ -25,8 +25,9 @@ export function useScreenMenu(): CommandList {
   const { add } = useHotspotCommands();
   const { rename, setAsStart, replaceCommands, remove } = useScreenCommands();
   const { selectAll } = useSelectionCommands();
-  if (!canEdit) return [];
-  return [add, paste, selectAll, rename, setAsStart, ...replaceCommands, remove].filter(
+  const { comment } = useNavigationCommands();
+  if (!canEdit) return [comment];
+  return [add, paste, selectAll, comment, rename, setAsStart, ...replaceCommands, remove].filter(
     (command) => !command.isDisabled,
   );
 }

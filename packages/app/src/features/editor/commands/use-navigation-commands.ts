@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import MessageCircle from "lucide-react-native/icons/message-circle";
 import Play from "lucide-react-native/icons/play";
 import { getCommonValue } from "@taptrail/core/editor/descriptions";
 import type { Screen } from "@taptrail/protocol/entities/screen";
@@ -16,7 +17,7 @@ function createOpenAction(screen: Screen | undefined): Pick<Command, "isDisabled
 }
 
 export function useNavigationCommands(): Record<
-  "previous" | "next" | "openTarget" | "play",
+  "previous" | "next" | "openTarget" | "comment" | "play",
   Command
 > {
   const project = useProjectSettings();
@@ -46,6 +47,13 @@ export function useNavigationCommands(): Record<
       icon: ArrowUpRight,
       shortcuts: ["g"],
       ...createOpenAction(screensById.get(getCommonValue(selection, "targetId") ?? "")),
+    },
+    comment: {
+      id: "comment-on-screen",
+      label: "Comment",
+      icon: MessageCircle,
+      shortcuts: ["c"],
+      run: () => router.push(paths.screenComments(project.id, screen.id)),
     },
     play: {
       id: "play-from-here",

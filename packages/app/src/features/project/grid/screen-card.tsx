@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { usePermission } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { UploadStatus } from "@/features/add-screens/upload-status";
+import { OpenCountBadge } from "@/features/comments/open-counts";
 import { FramedThumbnail } from "@/features/screen-picker/framed-thumbnail";
 import { CheckMark } from "@/ui/controls/check-mark";
 import { Touchable } from "@/ui/controls/touchable";
@@ -119,6 +120,7 @@ export const ScreenCard = memo(function ScreenCard({
             <CheckMark isChecked={false} />
           </Touchable>
         )}
+        {!isSelecting && <OpenCountBadge screen={screen} />}
         <UploadStatus screen={screen} />
       </PlainView>
       <View style={styles.caption}>
