@@ -1,7 +1,7 @@
 import { advanceGesture } from "@taptrail/core/editor/gestures/advance-gesture";
 import { IDLE } from "@taptrail/core/editor/gestures/gesture";
 import { NO_MODIFIERS } from "@taptrail/core/editor/scene";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitForElementToBeRemoved } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Profiler } from "react";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
@@ -138,6 +138,6 @@ test("a long press inside a prototype plays no haptic", async () => {
 
   touchSurface([0.5, 0.5]);
 
-  await waitFor(() => expect(screen.queryByTestId("play-surface")).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByTestId("play-surface"));
   expect(playedHaptics).toEqual([]);
 });
