@@ -1,6 +1,5 @@
 import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
-import { dequal } from "dequal";
 import type { ProjectView } from "../documents/project-view";
 import { getRectRegion } from "../geometry/anchor";
 import { containsPoint } from "../geometry/rect";
@@ -21,14 +20,15 @@ interface BarSuggestion {
 }
 
 /**
- * The other hotspots in the row of `selection`. One that is shared on other screens than the
- * selection is left out, because sharing them together would change where it appears.
+ * The other hotspots in the row of `selection`. A shared one that has no other screen in common
+ * with the selection belongs to another bar, and is left out.
  */
 export function listRowNeighbors(view: ProjectView, selection: readonly Hotspot[]): Hotspot[] {
   const hotspots = view.hotspotsByScreenId.get(selection[0]?.screenId ?? "") ?? [];
   const screenIds = new Set(listSharedScreenIds(view, selection));
   const canJoin = (hotspot: Hotspot): boolean =>
-    !isShared(view, hotspot) || dequal(new Set(listSharedScreenIds(view, [hotspot])), screenIds);
+    !isShared(view, hotspot) ||
+    listSharedScreenIds(view, [hotspot]).some((id) => id !== hotspot.screenId && screenIds.has(id));
   return hotspots.filter(
     (hotspot) =>
       !includesId(selection, hotspot.id) &&

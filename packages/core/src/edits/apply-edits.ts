@@ -7,6 +7,7 @@ import { EditBatch, type RowWrite } from "./edit-batch";
 import { attachImages, resolveImageSize, type StoredImages } from "./images";
 import { refreshProject } from "./rules/project";
 import { ENTITY_RULES } from "./rules/registry";
+import { reconcileSharedBehavior } from "./rules/shared-behavior";
 import { propagateSharedHotspots } from "./rules/shared-hotspot";
 
 export const RESTORE_WINDOW_MS = LIMITS.restoreDays * 24 * 60 * 60 * 1000;
@@ -98,6 +99,7 @@ export function applyEdits(
     applyEdit(batch, resolveImageSize(edit, images));
   }
   propagateSharedHotspots(batch, edits);
+  reconcileSharedBehavior(batch);
   options.writeRows?.(batch);
   attachImages(batch, images);
   refreshProject(batch, document.tables.project.get(document.scope.id)?.startScreenId ?? null);

@@ -1,7 +1,8 @@
 import type { Edit } from "@taptrail/protocol/edits";
-import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
+import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { ProjectView } from "../documents/project-view";
+import { pickRect } from "../geometry/rect-math";
 import { buildCopyEdit, createCopyName, generateCopyIds } from "./copy-rows";
 
 /** Screens and their hotspots, as they were when they were copied. */
@@ -21,6 +22,18 @@ export interface PasteTarget {
 export function copyScreens(view: ProjectView, screens: Screen[]): CopiedScreens {
   const hotspots = screens.flatMap((screen) => view.hotspotsByScreenId.get(screen.id) ?? []);
   return { projectId: view.project.id, orgId: view.project.orgId, screens, hotspots };
+}
+
+/** The rectangle of a shared `hotspot`, which may have been moved on its image since it was copied. */
+function getCurrentRect(
+  { tables }: ProjectView,
+  copiedImageKeys: ReadonlyMap<string, string>,
+  hotspot: Hotspot,
+): Rect {
+  const row = tables.hotspot.get(hotspot.id);
+  const hasSameImage =
+    tables.screen.get(hotspot.screenId)?.imageKey === copiedImageKeys.get(hotspot.screenId);
+  return pickRect(hasSameImage && row?.sharedId === hotspot.sharedId ? row : hotspot);
 }
 
 /**
@@ -59,11 +72,15 @@ export function buildPasteEdits(
     screenEdits.push(buildCopyEdit("screen", copy, copyIds));
   }
 
+  const copiedImageKeys = new Map(copied.screens.map(({ id, imageKey }) => [id, imageKey]));
   const hotspotEdits = copied.hotspots.map((hotspot) => {
     // A copy that joins an existing shared hotspot must keep the target of its other rows.
     const link =
       isSameProject && hotspot.sharedId !== null
-        ? { targetId: keepTarget(hotspot.targetId) }
+        ? {
+            ...getCurrentRect(view, copiedImageKeys, hotspot),
+            targetId: keepTarget(hotspot.targetId),
+          }
         : {
             targetId: mapTarget(hotspot.targetId),
             sharedId: copyIds.get(hotspot.sharedId) ?? null,

@@ -9,7 +9,7 @@ import { listFieldGroups, pickFields } from "../field-groups";
 import { CONFIRMED_POSITION, RECT_FIELDS } from "../following";
 
 /** Field groups that each row has for itself. */
-const UNSHARED_GROUPS = new Set(["sharedId", "needsCheck", "origin"]);
+export const UNSHARED_GROUPS = new Set(["sharedId", "needsCheck", "origin"]);
 const ALIGNMENT_TOLERANCE = 1e-6;
 
 interface ScreenPair {

@@ -5,8 +5,13 @@ import {
   suggestAnchor,
   suggestBar,
 } from "@taptrail/core/editor/share-suggestions";
-import { buildShareEdits, listSharedScreenIds } from "@taptrail/core/editor/sharing";
+import {
+  buildShareEdits,
+  listSharedScreenIds,
+  previewSharing,
+} from "@taptrail/core/editor/sharing";
 import { clampRect } from "@taptrail/core/geometry/rect";
+import { describeScreens } from "@taptrail/core/screens/delete";
 import { formatCount } from "@taptrail/core/text/format";
 import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
@@ -51,10 +56,11 @@ export function ShareHotspotsForm({
   const [includesRow, setIncludesRow] = useState(true);
   const [anchor, setAnchor] = useState(() => suggestAnchor(screen, selection));
   const [barChoice, setBarChoice] = useState<boolean | null>(null);
+  const [replacesConflicts, setReplacesConflicts] = useState(false);
 
   const hotspots = includesRow ? [...selection, ...neighbors] : selection;
   const region = clampRect(getBounds(hotspots));
-  const currentIds = listSharedScreenIds(view, hotspots);
+  const currentIds = listSharedScreenIds(view, selection);
   const isAlreadyShared = currentIds.length > 1;
   const choice = useScreenChoice(
     screen,
@@ -62,7 +68,6 @@ export function ShareHotspotsForm({
     isAlreadyShared ? currentIds : undefined,
   );
   const targets = choice.chosenScreens;
-  const screenCountText = formatCount(targets.length + 1, "screen");
 
   const suggestion = suggestBar(screen, region, anchor, elements);
   const includesBar =
@@ -70,11 +75,23 @@ export function ShareHotspotsForm({
     (barChoice ??
       (screen[suggestion.bar] === suggestion.heightPx || hotspots.length >= MIN_TAB_COUNT));
 
+  const request = {
+    source: screen,
+    hotspots: selection,
+    neighbors: includesRow ? neighbors : [],
+    targets,
+    anchor,
+    barHeights: includesBar ? { [suggestion.bar]: suggestion.heightPx } : {},
+    replacesConflicts,
+  };
+  const { screenCount, conflicts } = previewSharing(view, request);
+  const screenCountText = formatCount(screenCount, "screen");
+  const conflictScreenIds = new Set(conflicts.map(({ screenId }) => screenId));
+  const conflictScreens = view.screens.filter(({ id }) => conflictScreenIds.has(id));
+
   function shareHotspots(): void {
-    const barHeights = includesBar ? { [suggestion.bar]: suggestion.heightPx } : {};
-    const request = { source: screen, hotspots, targets, anchor, barHeights };
     const undoMessage =
-      targets.length > 0 ? `Shared on ${screenCountText}` : "Removed from the other screens";
+      screenCount > 1 ? `Shared on ${screenCountText}` : "Removed from the other screens";
     if (applyEdits(buildShareEdits(view, request, generateId), { undoMessage })) onShared();
   }
 
@@ -82,6 +99,14 @@ export function ShareHotspotsForm({
     <>
       <ScreenChoicePicker choice={choice} />
       <Column>
+        {conflicts.length > 0 && (
+          <Switch
+            label={`Replace ${formatCount(conflicts.length, "hotspot")} already there`}
+            hint={`On ${describeScreens(conflictScreens)}. Otherwise what is there stays.`}
+            value={replacesConflicts}
+            onChange={setReplacesConflicts}
+          />
+        )}
         {neighbors.length > 0 && (
           <Switch
             label="Include the rest of the row"
@@ -116,7 +141,7 @@ export function ShareHotspotsForm({
           {
             label: `Use on ${screenCountText}`,
             variant: "primary",
-            disabled: targets.length === 0 && !isAlreadyShared,
+            disabled: screenCount === 1 && !isAlreadyShared,
             onPress: shareHotspots,
           },
         ]}
