@@ -26,6 +26,7 @@ export const paths = {
     `/project/${projectId}/history/compare${versionId ? `?from=${versionId}` : ""}`,
   comments: (projectId: string): string => `/project/${projectId}/comments`,
   screenComments: getScreenCommentsPath,
+  suggestions: (projectId: string): string => `/project/${projectId}/suggestions`,
   flowMap: (projectId: string): string => `/project/${projectId}/flow`,
   tests: (projectId: string): string => `/project/${projectId}/tests`,
   test: (projectId: string, testId: string): string => `/project/${projectId}/tests/${testId}`,

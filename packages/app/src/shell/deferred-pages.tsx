@@ -7,6 +7,7 @@ import { FlowMapPage } from "@/features/flow-map/flow-map-page";
 import { PlayPage } from "@/features/play/play-page";
 import { ScreensPage } from "@/features/project/screens-page";
 import { ReplayPage } from "@/features/replay/replay-page";
+import { SuggestionsPage } from "@/features/suggestions/suggestions-page";
 import { PreviewPage } from "@/features/tester/preview-page";
 import { TesterPage } from "@/features/tester/tester-page";
 import { TestPage } from "@/features/tests/test-page";
@@ -30,6 +31,7 @@ const DEFERRED_PAGES = {
   PlayPage,
   ScreenCommentsPage,
   ScreensPage,
+  SuggestionsPage,
   ReplayPage,
   PreviewPage,
   TesterPage,

@@ -3,6 +3,7 @@ import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import Download from "lucide-react-native/icons/download";
 import Link from "lucide-react-native/icons/link";
 import Play from "lucide-react-native/icons/play";
+import WandSparkles from "lucide-react-native/icons/wand-sparkles";
 import { useState, type ReactNode } from "react";
 import { usePermission, useProject } from "@/data/page-scope";
 import { paths } from "@/data/paths";
@@ -39,6 +40,13 @@ export function ProjectCommands({ children }: ProjectCommandsProps): ReactNode {
         run: () => router.push(paths.history(project.id)),
       },
       !isCompact && saveVersionCommand,
+      canEdit && {
+        id: "suggested-links",
+        label: "Suggested links",
+        icon: WandSparkles,
+        isDisabled: isEmpty,
+        run: () => router.push(paths.suggestions(project.id)),
+      },
       canEdit && {
         id: "recently-deleted-in-project",
         label: "Recently deleted",

@@ -11,6 +11,7 @@ const MIN_TAB_HEIGHT = 16;
 const TAB_COUNTS = { min: 3, max: 6 };
 const TAB_PADDING = 6;
 const MAX_PITCH_DEVIATION = 0.16;
+const SIDEBAR_WIDTHS = { min: 150, max: 330 };
 const MIN_BORDER_MAGNITUDE = 4;
 
 /** The lines from `top` to `bottom` at which a border or a change of colour spans the image. */
@@ -28,6 +29,22 @@ export function listBorders(
     if (edgePixels.length >= 0.96 * width) borders.push(row / pixelsPerPoint);
   }
   return borders;
+}
+
+/** The position of the vertical border at which a sidebar on the left ends, or 0. */
+export function findSidebarWidth(
+  { width, height, magnitudes }: GradientMap,
+  pixelsPerPoint: number,
+): number {
+  const rowCount = Math.min(height, width / 2);
+  const endColumn = Math.min(SIDEBAR_WIDTHS.max * pixelsPerPoint, width);
+  for (let column = Math.round(SIDEBAR_WIDTHS.min * pixelsPerPoint); column < endColumn; column++) {
+    let edgePixelCount = 0;
+    for (let row = 0; row < rowCount; row++)
+      if ((magnitudes[row * width + column] ?? 0) >= MIN_BORDER_MAGNITUDE) edgePixelCount += 1;
+    if (edgePixelCount >= 0.8 * rowCount) return column / pixelsPerPoint;
+  }
+  return 0;
 }
 
 /** The distance between the centres of `items`, or null unless they spread evenly across `page`. */

@@ -18,7 +18,7 @@ const TOUCH_TARGET_SIZE = 44;
 const ICON_CORNER = { width: 64, height: 130 };
 const LOGO_CORNER = { width: 260, height: 72 };
 const LOGO = { maxLeft: 56, minWidth: 56, maxGap: 20 };
-const SIDEBAR = { maxLabelLeft: 90, maxWidth: 290 };
+const SIDEBAR = { maxLabelLeft: 90, maxWidth: 290, padding: 8 };
 const DISCLOSURE_MARK = { maxSize: 13, minGap: 12 };
 const MAX_CONTROL_HEIGHT = 96;
 const CARD_PICTURE = { maxSize: 300, maxGap: 24, maxIndent: 16 };
@@ -49,6 +49,12 @@ export function findControlBox(
   return box && box.h <= MAX_CONTROL_HEIGHT && holdsOnlyLabel(box)
     ? box
     : inflateRect(label, 10, 8);
+}
+
+/** Widens `box` to the whole row when it lies in a sidebar that is `sidebarWidth` wide. */
+export function widenToSidebar(box: Rect, sidebarWidth: number): Rect {
+  if (getCenter(box).x >= sidebarWidth) return box;
+  return { x: SIDEBAR.padding, y: box.y, w: sidebarWidth - 2 * SIDEBAR.padding, h: box.h };
 }
 
 /** True for a sidebar row that ends in a small chevron. It unfolds a menu, and opens no screen. */

@@ -9,8 +9,14 @@ import { getArea, getOverlap } from "../geometry/rect-math";
 import { inflateRect, isInside, scaleRect } from "../image-analysis/box-math";
 import { computeGradientMap, type RgbImage } from "../image-analysis/gradient-map";
 import { resolveViewport } from "../play/viewport";
-import { findTabs, listBorders } from "./bars";
-import { findControlBox, findCornerIcon, findLogo, hasDisclosureMark } from "./controls";
+import { findSidebarWidth, findTabs, listBorders } from "./bars";
+import {
+  findControlBox,
+  findCornerIcon,
+  findLogo,
+  hasDisclosureMark,
+  widenToSidebar,
+} from "./controls";
 import { drawGlyphs, findGlyphs, removeEnclosedGlyphs, type Glyph } from "./glyphs";
 import { groupPhrases, isRunningText, type RecognizedWord } from "./phrases";
 import { findTitle } from "./title";
@@ -91,6 +97,7 @@ export async function readScreen(
     cornerIcon,
     viewport,
   );
+  const sidebarWidth = isDesktop ? findSidebarWidth(map, pixelsPerPoint) : 0;
   const tabs = isDesktop ? [] : findTabs(glyphBoxes, page);
 
   const barContent = cornerIcon ?? title;
@@ -106,7 +113,9 @@ export async function readScreen(
       text: phrase.text,
       control: labels.includes(phrase)
         ? {
-            ...toFractions(findControlBox(phrase, phrases, elementBoxes)),
+            ...toFractions(
+              widenToSidebar(findControlBox(phrase, phrases, elementBoxes), sidebarWidth),
+            ),
             ...measureAppearance(glyphs, phrase, pixelsPerPoint),
           }
         : null,

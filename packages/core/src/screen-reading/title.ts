@@ -34,7 +34,9 @@ export function findTitle(
   viewport: Viewport,
 ): TextRun | undefined {
   function isInBar(label: TextRun): boolean {
-    if (Math.abs(getCenter(label).x - viewport.width / 2) < 12) return label.y < MAX_BAR_TITLE_TOP;
+    const isCentered = Math.abs(getCenter(label).x - viewport.width / 2) < 12;
+    // The middle of a desktop's top bar holds navigation or a search field.
+    if (isCentered && viewport.kind !== "desktop") return label.y < MAX_BAR_TITLE_TOP;
     if (!barIcon || label.x > viewport.width / 3) return false;
     return getGap(label, barIcon).y < 0 && !isInside(label, barIcon);
   }

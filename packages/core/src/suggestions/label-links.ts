@@ -3,7 +3,7 @@ import type { Phrase } from "@taptrail/protocol/screen-reading";
 import { clampRect, containsPoint, getCenter } from "../geometry/rect";
 import { isInSameRow, pickRect } from "../geometry/rect-math";
 import { inflateRect } from "../image-analysis/box-math";
-import { isInSidebar } from "./sidebars";
+import { isInSidebar, isSidebarRow } from "./sidebars";
 import { createLabelKey, type ReadScreen, type SuggestedLink, type Suggestion } from "./suggestion";
 import { EXACT_SCORE, PARTIAL_SCORE, type TargetIndex, type TargetMatch } from "./target-index";
 
@@ -51,7 +51,6 @@ export function matchLabel(label: string, findTargets: TargetIndex): TargetMatch
 
 /** False for what is more likely data: a count, a repeated caption, or the name of a value beside it. */
 function isLikelyControl({ screen, reading }: ReadScreen, phrase: Phrase): boolean {
-  if (isInSidebar(screen, phrase)) return true;
   const others = reading.phrases.filter((other) => other !== phrase && !isInSidebar(screen, other));
   const isRepeated = others.some(({ text }) => text === phrase.text);
   const isCard = (phrase.control?.h ?? 0) > MIN_CARD_HEIGHT * phrase.h;
@@ -71,12 +70,15 @@ function decideByMatch(source: ReadScreen, phrase: Phrase, context: LabelContext
   if ([best, ...rivals].some(({ screen }) => screen === source.screen)) return null;
   const isExact = best.score >= EXACT_SCORE;
   if (!isExact && rivals.length > 0) return null;
-  // A sidebar says "Colors" for the screen "Color utilities".
-  const isShortenedItem =
-    !best.isComplete && !phrase.text.includes(" ") && isInSidebar(source.screen, phrase);
   const isCallToAction = best.isComplete && ACTION_PATTERN.test(phrase.text);
+  // On the screen "Sign in with email", "Sign in" submits the form.
+  const namesOwnScreen = matches.some(
+    ({ screen, score }) => screen === source.screen && score >= PARTIAL_SCORE,
+  );
+  // All of a sidebar is navigation, and it may say "Colors" for the screen "Color utilities".
   const isConfident =
-    (isExact || isCallToAction || isShortenedItem) && isLikelyControl(source, phrase);
+    (isInSidebar(source.screen, phrase) && (isExact || isSidebarRow(phrase))) ||
+    ((isExact || isCallToAction) && !namesOwnScreen && isLikelyControl(source, phrase));
   return { kind: best.source, target: best.screen, score: best.score, isConfident };
 }
 

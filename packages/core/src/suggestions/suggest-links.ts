@@ -156,7 +156,7 @@ function isDismissed({ screen, key }: SuggestionPart): boolean {
 function isBarOpen(suggestedBar: SuggestedBar): boolean {
   const { screen, bar, heightPx } = suggestedBar;
   const hasRoom = screen.headerPx + screen.footerPx + heightPx < screen.height / 2;
-  return screen[bar] === 0 && hasRoom && !isDismissed(suggestedBar);
+  return heightPx > 0 && screen[bar] === 0 && hasRoom && !isDismissed(suggestedBar);
 }
 
 function isLinkOpen(view: ProjectView, link: SuggestedLink): boolean {

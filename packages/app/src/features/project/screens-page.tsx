@@ -7,6 +7,7 @@ import { useAddScreens } from "@/features/add-screens/use-add-screens";
 import { useHistoryCommands } from "@/features/commands/use-history-commands";
 import { OpenCountProvider } from "@/features/comments/open-counts";
 import { CheckButton } from "@/features/prototype-check/check-button";
+import { SuggestionsCard } from "@/features/suggestions/suggestions-card";
 import { ProjectPage } from "@/layout/project-page";
 import { useIsNarrow } from "@/layout/use-is-narrow";
 import { Button, IconButton } from "@/ui/controls/button";
@@ -68,12 +69,13 @@ function ScreensFrame(): ReactNode {
           {!undo.isDisabled && (
             <IconButton icon={Undo} label="Undo last change" onPress={undo.run} />
           )}
-          {hasScreens && <CheckButton />}
+          {hasScreens && <CheckButton yieldsToSuggestions />}
           {!isCompact && <AddScreensButton />}
         </>
       }
     >
       <ScreenDropZone>
+        {mode !== "reordering" && <SuggestionsCard />}
         {hasScreens || sections.length > 0 ? screenList : <EmptyProject />}
       </ScreenDropZone>
       {canEdit && <GridCommands />}

@@ -1,0 +1,103 @@
+import { EMPTY_READING } from "@taptrail/protocol/screen-reading";
+import { describe, expect, test } from "vitest";
+import { buildScreen, createProjectDocument, TEST_TIMESTAMP } from "../../../../test/support/edits";
+import { buildPhrase, createReadProject } from "../../../../test/support/readings";
+import { applyEdits } from "../edits/apply-edits";
+import { createUndoStep, invertStep } from "../edits/invert";
+import { findLabel } from "./hotspot-labels";
+import { groupPhrases } from "./phrases";
+import { findTitleName, isGenericName } from "./screen-name";
+import { searchScreens } from "./search-screens";
+
+describe("phrases", () => {
+  function readLine(...words) {
+    const line = words.map(([text, x, confidence = 95]) => ({
+      text,
+      confidence,
+      x,
+      y: 0,
+      w: 40,
+      h: 20,
+    }));
+    return groupPhrases([line]).map(({ text }) => text);
+  }
+
+  test("a wide gap separates two labels", () => {
+    expect(readLine(["Low", 0], ["light", 48], ["Shade", 150])).toEqual(["Low light", "Shade"]);
+  });
+
+  test("an icon that was read as letters is left off its label", () => {
+    expect(readLine(["EB", 0, 41], ["Tables", 48], [">", 96])).toEqual(["Tables"]);
+  });
+
+  test("unreliable words give no phrase", () => {
+    expect(readLine(["BEHR", 0, 64], ["iE", 48, 30])).toEqual([]);
+  });
+});
+
+test("a card's label is its largest words, and not its price", () => {
+  const phrases = [
+    buildPhrase("New", { y: 0.4, h: 0.01 }),
+    buildPhrase("£38", { y: 0.45, h: 0.03 }),
+    buildPhrase("Monstera"),
+  ];
+  expect(findLabel({ ...EMPTY_READING, phrases }, { x: 0, y: 0.3, w: 1, h: 0.3 })).toBe("Monstera");
+});
+
+describe("names", () => {
+  test.each([
+    "IMG_2041",
+    "7",
+    "Untitled",
+    "Frame 12",
+    "Screen 3",
+    "Screenshot 2026-03-01 at 9.41.02 AM",
+    "PXL_20260301_094102",
+    "image (2)",
+  ])("%s is generic", (name) => expect(isGenericName(name)).toBe(true));
+
+  test.each(["Photos", "Group", "Step 2", "Home screen", "設定 1"])("%s is a real name", (name) =>
+    expect(isGenericName(name)).toBe(false),
+  );
+
+  const reading = { ...EMPTY_READING, title: "Basket" };
+  const screen = { name: "IMG_1", sourceName: "IMG_1.png", recognizedName: null };
+
+  test("a title that is in use gets a number", () => {
+    expect(findTitleName(screen, reading, [{ name: "Basket" }])).toBe("Basket 2");
+  });
+
+  test("a name that a user typed stays", () => {
+    expect(findTitleName({ ...screen, name: "12" }, reading, [])).toBeNull();
+  });
+
+  test("undoing an import removes a screen that has since been named after its title", () => {
+    const document = createProjectDocument();
+    const edit = buildScreen(document.scope.id, { name: "IMG_1" });
+    const result = applyEdits(document, [edit], { timestamp: TEST_TIMESTAMP });
+    const namedScreen = {
+      ...result.tables.screen.get(edit.id),
+      name: "Basket",
+      recognizedName: "Basket",
+    };
+    const tables = { ...result.tables, screen: new Map([[edit.id, namedScreen]]) };
+    expect(invertStep(createUndoStep(document.tables, result), tables)).toContainEqual({
+      op: "delete",
+      entity: "screen",
+      id: edit.id,
+    });
+  });
+});
+
+test("a search lists matching names before matching words", () => {
+  const { getView, readings } = createReadProject({
+    Menu: { phrases: [buildPhrase("Crème brûlée")] },
+    Help: {},
+    Creme: {},
+  });
+  const matches = searchScreens(getView().screens, readings, "creme");
+  expect(matches.map(({ screen, excerpt }) => [screen.name, excerpt])).toEqual([
+    ["Creme", null],
+    ["Menu", "Crème brûlée"],
+  ]);
+});

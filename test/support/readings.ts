@@ -1,0 +1,43 @@
+import { selectProjectView } from "@taptrail/core/documents/project-view";
+import { EMPTY_READING } from "@taptrail/protocol/screen-reading";
+import { buildScreen, commitToDocument, createProjectDocument } from "./edits";
+
+const PLAIN = { color: [110, 110, 110], background: [255, 255, 255], inkArea: 200 };
+
+export function buildPhrase(text: string, { x = 0.3, y = 0.5, h = 0.02, ...appearance } = {}) {
+  const rect = { x, y, w: 0.1, h };
+  return { ...rect, text, control: { ...rect, ...PLAIN, ...appearance } };
+}
+
+/** Three tabs, of which the one at `selectedIndex` has `emphasis`. */
+export function buildTabs(selectedIndex: number, emphasis: object = { color: [0, 90, 220] }) {
+  return [0, 1, 2].map((index) => ({
+    x: index / 3,
+    y: 0.9,
+    w: 1 / 3,
+    h: 0.06,
+    ...PLAIN,
+    ...(index === selectedIndex && emphasis),
+  }));
+}
+
+/** A project with one screen for each entry of `readingsByName`. */
+export function createReadProject(readingsByName: Record<string, object>, screenFields = {}) {
+  let document = createProjectDocument();
+  const readings = new Map();
+  const ids: Record<string, string> = {};
+  for (const [name, reading] of Object.entries(readingsByName)) {
+    const edit = buildScreen(document.scope.id, { name, ...screenFields });
+    readings.set(edit.payload.imageKey, { ...EMPTY_READING, ...reading });
+    ids[name] = edit.id;
+    document = commitToDocument(document, [edit]);
+  }
+  return {
+    ids,
+    readings,
+    getView: () => selectProjectView(document)!,
+    commit(edits) {
+      document = commitToDocument(document, edits);
+    },
+  };
+}
