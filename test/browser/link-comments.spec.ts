@@ -34,7 +34,7 @@ const test = base.extend({
 
 const getThreadCard = (page) => page.getByRole("dialog", { name: "Comment 1" });
 
-test("a visitor pins a comment and reads the team's reply live @journey", async ({
+test("a visitor pins a comment and reads the team's reply live @touch @journey", async ({
   page,
   admin,
   openLink,
@@ -84,6 +84,30 @@ test("a comment on a fixed footer stays in sight above its sheet @touch", async 
   const pinBox = await page.getByRole("button", { name: "Comment 1" }).boundingBox();
   expect(pinBox.y + pinBox.height).toBeLessThan((await getThreadCard(page).boundingBox()).y);
   expect((await listThreads(admin, projectId))[0].y).toBeGreaterThan(2340 / 2400);
+});
+
+test("a comment on an overlay belongs to the overlay's screen @touch", async ({
+  page,
+  admin,
+  surface,
+  openLink,
+  startCommenting,
+  writeComment,
+}) => {
+  const { Red } = buildLinkedScreens({ isOverlay: true, overlayKind: "sheet" });
+  const { projectId, screenIds } = await openLink({
+    Red,
+    Blue: { image: { color: "blue", height: 300 } },
+  });
+  await surface.tap(ON_BUTTON);
+  await surface.expectScreen("Blue");
+  await startCommenting();
+  await writeComment([0.5, 0.81]);
+
+  await expect(page.getByRole("button", { name: "Comment 1" })).toBeVisible();
+  expect(await listThreads(admin, projectId)).toMatchObject([
+    { screenId: screenIds.Blue, y: expect.closeTo(0.5, 1) },
+  ]);
 });
 
 test("the list leads to a pin far down another screen", async ({

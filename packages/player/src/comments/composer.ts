@@ -55,13 +55,29 @@ export function createComposer(options: ComposerOptions): HTMLFormElement {
     maxlength: String(COMMENT_LIMITS.authorNameLength),
   });
   const nameField = createElement("label", { class: "muted" }, "Your name", nameInput);
+  const nameButton = createElement("button", {
+    type: "button",
+    class: "author-name comment-meta ellipsis",
+  });
   const errorMessage = createElement("p", { class: "comment-error", role: "alert" });
   const submitButton = createElement("button", { class: "button primary" }, submitLabel);
-  const actions = createElement("div", { class: "comment-actions" }, nameField, submitButton);
+  const actions = createElement(
+    "div",
+    { class: "comment-actions" },
+    nameField,
+    nameButton,
+    submitButton,
+  );
   const form = createElement("form", { class: "composer" }, textInput, errorMessage, actions);
   textInput.value = draft.text;
   nameInput.value = readVisitorValue("name");
-  nameField.hidden = nameInput.value !== "";
+  showNameField(nameInput.value === "");
+
+  function showNameField(isShown: boolean): void {
+    nameField.hidden = !isShown;
+    nameButton.hidden = isShown || options.initialText !== undefined;
+    nameButton.textContent = `As ${nameInput.value} · Change`;
+  }
 
   function showError(message: string, input: HTMLElement): void {
     errorMessage.textContent = message;
@@ -90,7 +106,7 @@ export function createComposer(options: ComposerOptions): HTMLFormElement {
     try {
       writeVisitorValue("name", authorName);
       await onSubmit({ id: draft.id, text, authorName });
-      nameField.hidden = true;
+      showNameField(false);
       clearDraft();
     } catch (error) {
       showError(describeFailure(error), textInput);
@@ -109,6 +125,10 @@ export function createComposer(options: ComposerOptions): HTMLFormElement {
   );
   textInput.addEventListener("keydown", ({ key, ctrlKey, metaKey }) => {
     if (key === "Enter" && (ctrlKey || metaKey)) submitButton.click();
+  });
+  nameButton.addEventListener("click", () => {
+    showNameField(true);
+    nameInput.focus();
   });
   form.addEventListener("submit", (event) => {
     event.preventDefault();

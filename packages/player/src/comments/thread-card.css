@@ -57,6 +57,7 @@
 
 .composer {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 8px;
   padding: 6px 16px 16px;
 }
@@ -95,6 +96,16 @@
   font-size: 12px;
 }
 
+.author-name {
+  min-height: var(--control-height);
+  margin-right: auto;
+  cursor: pointer;
+}
+
+.author-name:is(:hover, :active) {
+  text-decoration: underline;
+}
+
 .comment-actions {
   display: flex;
   align-items: end;
@@ -103,6 +114,7 @@
 }
 
 .comment-actions .button {
+  flex: none;
   min-width: 72px;
 }
 

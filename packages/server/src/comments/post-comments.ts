@@ -1,5 +1,6 @@
 import { COMMENT_LIMITS } from "@taptrail/protocol/comment-limits";
 import type { NewReply, NewThread } from "@taptrail/protocol/comments";
+import type { Screen } from "@taptrail/protocol/entities/screen";
 import { ApiError } from "@taptrail/protocol/errors";
 import { and, count, eq, isNotNull, isNull, max, type SQL } from "drizzle-orm";
 import { recordActivity } from "../activity/record-activity";
@@ -81,6 +82,20 @@ async function resolveImageKey(
   return (await transaction.$count(snapshotRows, isEarlierState)) > 0 ? imageKey : screen.imageKey;
 }
 
+/** A link that holds a version still shows a deleted screen, where the team would see no comment. */
+async function readLiveScreen(
+  transaction: Transaction,
+  id: string,
+): Promise<Pick<Screen, "name" | "imageKey">> {
+  const [screen] = await transaction
+    .select({ name: screens.name, imageKey: screens.imageKey })
+    .from(screens)
+    .where(and(eq(screens.id, id), isNull(screens.deletedAt)));
+  if (!screen)
+    throw new ApiError("invalid", "This screen has been deleted, so it takes no more comments");
+  return screen;
+}
+
 async function insertComment(
   { clock }: ServerContext,
   transaction: Transaction,
@@ -108,8 +123,8 @@ async function insertThread(
   const { orgId, projectId, linkId, userId } = participant;
   const { id, screenId, x, y } = newThread;
   const visibleScreen = participant.screensById.get(screenId);
-  const [screen] = await transaction.select().from(screens).where(eq(screens.id, screenId));
-  if (!visibleScreen || !screen) throw createMissingScreenError();
+  if (!visibleScreen) throw createMissingScreenError();
+  const screen = await readLiveScreen(transaction, screenId);
   await checkAudienceLimit(transaction, matchAudience(participant));
 
   const imageKey = await resolveImageKey(transaction, visibleScreen, newThread.imageKey);
@@ -160,6 +175,7 @@ export async function postReply(
   await runThreadTransaction(context, participant, async (transaction) => {
     const { thread } = await readCommentRecord(transaction, participant, threadId);
     if (await isRepeat(transaction, participant, reply)) return [];
+    await readLiveScreen(transaction, thread.screenId);
     const isThread = eq(commentThreads.id, threadId);
     const commentCount = await countComments(transaction, isThread);
     if (commentCount === 0) throw createMissingCommentError();

@@ -173,18 +173,20 @@ export function readThreadChanges(
   async function readChanges(executor: Executor): Promise<ThreadChanges> {
     const contextHash = await computeContextHash(executor, participant);
     const [, knownHash, knownRevision] = REVISION_PATTERN.exec(since) ?? [];
-    const isComplete = knownHash !== contextHash;
-    const isChanged = gt(commentThreads.revision, isComplete ? 0 : Number(knownRevision));
-    const threads = await listThreads(executor, participant, isChanged);
     const [latest] = await executor
       .select({ revision: max(commentThreads.revision) })
       .from(commentThreads)
       .where(matchReadableThreads(participant));
+    const latestRevision = latest?.revision ?? 0;
+    // A reader is ahead of a database that was restored from a backup.
+    const isComplete = knownHash !== contextHash || Number(knownRevision) > latestRevision;
+    const isChanged = gt(commentThreads.revision, isComplete ? 0 : Number(knownRevision));
+    const threads = await listThreads(executor, participant, isChanged);
     const removedThreads = isComplete ? [] : threads.filter((thread) => !hasComments(thread));
     return {
       items: threads.filter(hasComments),
       nextCursor: null,
-      revision: `${contextHash}-${latest?.revision ?? 0}`,
+      revision: `${contextHash}-${latestRevision}`,
       isComplete,
       removedIds: removedThreads.map(({ id }) => id),
     };

@@ -31,6 +31,11 @@ function readDraftText(drafts: DraftStore, draftKey: string): string | null {
   return parseJson(z.string(), drafts.readFields(draftKey)[0]?.valueJson ?? "") ?? null;
 }
 
+/** Only a browser reports the modifier keys. */
+function isSubmitShortcut(press: { key: string; ctrlKey?: boolean; metaKey?: boolean }): boolean {
+  return press.key === "Enter" && Boolean(press.ctrlKey || press.metaKey);
+}
+
 export function CommentForm({
   draftKey,
   label,
@@ -86,6 +91,9 @@ export function CommentForm({
         error={error}
         autoFocus={autoFocus}
         onChangeText={changeText}
+        onKeyPress={({ nativeEvent }) =>
+          isSubmitShortcut(nativeEvent) && !isPending && submitText()
+        }
       />
       <SheetActions
         notice={

@@ -73,6 +73,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: 10,
     borderRadius: RADIUS.control,
   },
-  narrowFace: { paddingHorizontal: 4 },
+  narrowFace: { paddingHorizontal: 1 },
   selectedFace: { backgroundColor: theme.colors.page, boxShadow: "0 1px 2px rgba(0, 0, 0, 0.12)" },
 }));
