@@ -1,5 +1,6 @@
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import { isSwipeTrigger, type OverlayKind, type Trigger } from "@taptrail/protocol/interactions";
+import { getHotspotTargetName, isUnlinked, type ProjectView } from "../documents/project-view";
 import { describeTransition } from "./descriptions";
 
 export const TRIGGER_LABELS: Record<Trigger, string> = {
@@ -49,4 +50,21 @@ export function listInteractionDetails(hotspot: Hotspot): string[] {
     isLink && isOverlay && overlayKind === "full" && OVERLAY_LABELS.full,
     keepInView && "Kept in view",
   ].filter((detail) => detail !== false);
+}
+
+const TRIGGER_PREFIXES: Record<Trigger, string> = {
+  tap: "",
+  "swipe-left": "← ",
+  "swipe-right": "→ ",
+  hover: "Hover: ",
+};
+
+/** The short text on a hotspot in the editor. */
+export function getCanvasLabel(view: ProjectView, hotspot: Hotspot): string {
+  const targetName = getHotspotTargetName(view, hotspot);
+  if (isUnlinked(hotspot, view.screensById)) return targetName;
+  if (hotspot.targetType === "input") return "Text field";
+  return (
+    TRIGGER_PREFIXES[hotspot.trigger] + (hotspot.targetType === "toggle" ? "Toggle" : targetName)
+  );
 }

@@ -36,6 +36,22 @@ test.each([
     { A: { links: [BACK] }, B: { links: ["A"] } },
     ["dead-end: A", "orphan: B"],
   ],
+  [
+    "a toggle's other state is neither an orphan nor a dead end",
+    { A: { links: ["B", { to: "On", targetType: "toggle" }] }, B: { links: [BACK] }, On: {} },
+    [],
+  ],
+  [
+    "a toggle is no way out, and the links of its other state lead nowhere",
+    { A: { links: [{ to: "On", targetType: "toggle" }] }, On: { links: ["C"] }, C: {} },
+    ["dead-end: A", "orphan: C"],
+  ],
+  [
+    "a toast is no way out",
+    { A: { links: [{ to: "B", isOverlay: true, overlayKind: "toast" }] }, B: {} },
+    ["dead-end: A"],
+  ],
+  ["a text field needs no link", { A: { links: [{ targetType: "input" }] } }, []],
   ["a timer makes its target reachable", { A: { timer: "B" }, B: { links: ["A"] } }, []],
   [
     "screens that link only to each other are orphans",

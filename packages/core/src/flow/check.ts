@@ -1,7 +1,7 @@
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { getHotspotTargetName, isUnlinked, type ProjectView } from "../documents/project-view";
-import { findTimerTarget, listOutgoingLinks } from "./links";
+import { findTimerTarget, isToggleLink, listOutgoingLinks, type FlowLink } from "./links";
 import { findReachableScreens } from "./reachability";
 
 type ScreenFindingKind = "unlinked-timer" | "stuck-loading" | "dead-end" | "resized" | "orphan";
@@ -59,10 +59,21 @@ function findTimerLoops(view: ProjectView): Finding[] {
   return findings;
 }
 
-/** Reachable screens that have no link, no usable Back, and are not only ever shown as an overlay. */
+/** A toast or a hovered overlay closes by itself, so it leads on only through links of its own. */
+function leadsOnward(view: ProjectView, { hotspot, targetId }: FlowLink): boolean {
+  const isModeless =
+    hotspot?.isOverlay && (hotspot.overlayKind === "toast" || hotspot.trigger === "hover");
+  return !isModeless || listOutgoingLinks(view, targetId).length > 0;
+}
+
+/** Opened screens that have no link, no usable Back, and are not only ever shown as an overlay. */
 function findDeadEndIds(view: ProjectView, reachableIds: string[]): Set<string> {
-  const links = reachableIds.flatMap((id) => listOutgoingLinks(view, id));
-  const sourceIds = new Set(links.map((link) => link.sourceId));
+  const links = reachableIds
+    .flatMap((id) => listOutgoingLinks(view, id))
+    .filter((link) => !isToggleLink(link));
+  const sourceIds = new Set(
+    links.filter((link) => leadsOnward(view, link)).map((link) => link.sourceId),
+  );
   const targetIds = new Set(
     links.filter((link) => !link.hotspot?.isOverlay).map((link) => link.targetId),
   );
@@ -76,7 +87,10 @@ function findDeadEndIds(view: ProjectView, reachableIds: string[]): Set<string> 
 /** Lists what would stop or confuse someone playing the prototype, grouped by kind. */
 export function checkPrototype(view: ProjectView): Finding[] {
   const reachableScreens = findReachableScreens(view, view.project.startScreenId);
-  const deadEndIds = findDeadEndIds(view, [...reachableScreens.keys()]);
+  const openedIds = [...reachableScreens.keys()].filter(
+    (id) => !isToggleLink(reachableScreens.get(id)),
+  );
+  const deadEndIds = findDeadEndIds(view, openedIds);
   const findScreens = (
     kind: ScreenFindingKind,
     predicate: (screen: Screen) => boolean,

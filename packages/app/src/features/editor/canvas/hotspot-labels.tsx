@@ -1,11 +1,12 @@
 import { MARK_COLORS } from "@taptrail/core/brand/mark-colors";
-import { getHotspotTargetName } from "@taptrail/core/documents/project-view";
 import type { Gesture } from "@taptrail/core/editor/gestures/gesture";
 import { findDraggedRect } from "@taptrail/core/editor/gestures/preview";
+import { getCanvasLabel } from "@taptrail/core/editor/interaction-labels";
 import { getMarkKind, type MarkKind } from "@taptrail/core/editor/overlay/mark-kind";
 import { includesId } from "@taptrail/core/editor/scene";
 import { toCanvasRect, type CanvasRect } from "@taptrail/core/geometry/canvas-space";
 import type { Point } from "@taptrail/core/geometry/rect";
+import { omitScreenSwipes } from "@taptrail/core/screens/carousel";
 import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import { memo, type ReactNode } from "react";
 import { View, type ViewStyle } from "react-native";
@@ -94,7 +95,7 @@ export function HotspotLabels({ frame, gesture }: HotspotLabelsProps): ReactNode
   const view = useProjectView();
   const { hotspots, selection, store } = useEditor();
   const hoveredRect = useStore(store, (state) => state.hoveredRect);
-  return hotspots.map((hotspot) => {
+  return omitScreenSwipes(hotspots).map((hotspot) => {
     const kind = getMarkKind(view, hotspot);
     const { width, height } = toCanvasRect(hotspot, frame);
     const hasRoom = width >= MIN_LABELLED_SIZE.width && height >= MIN_LABELLED_SIZE.height;
@@ -104,7 +105,7 @@ export function HotspotLabels({ frame, gesture }: HotspotLabelsProps): ReactNode
       <Label
         key={hotspot.id}
         hotspot={hotspot}
-        text={getHotspotTargetName(view, hotspot)}
+        text={getCanvasLabel(view, hotspot)}
         kind={kind}
         insideWidth={hasRoom ? Math.min(width - 2 * LABEL_INSET, MAX_LABEL_WIDTH) : null}
         gesture={gesture}

@@ -13,7 +13,11 @@ import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { useLayoutEffect, useRef, type ReactNode } from "react";
 import { View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import {
+  Gesture,
+  GestureDetector,
+  type PanGestureHandlerEventPayload,
+} from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import { scheduleOnRN } from "react-native-worklets";
@@ -53,6 +57,7 @@ function OverlayPicture({
   const isMovable = canEdit && isOverlayMovable(hotspot);
   const handleRef = useRef<View>(null);
   const position = useSharedValue({ x, y });
+  const pressPoint = useSharedValue({ left: 0, top: 0 });
   useLayoutEffect(() => position.set({ x, y }), [position, x, y]);
   useWheel(handleRef, { onPan: camera.motion.panBy, onZoom: (factor) => camera.zoomBy(factor) });
 
@@ -60,22 +65,26 @@ function OverlayPicture({
     updateSelection(preview.getMovedOffset({ x: movedX - x, y: movedY - y }));
   }
 
+  // The pan's own translation omits the movement before it activates.
+  function followPointer({ absoluteX, absoluteY }: PanGestureHandlerEventPayload): void {
+    "worklet";
+    const deltaX = (absoluteX - pressPoint.get().left) / cameraFrame.get().width;
+    const deltaY = (absoluteY - pressPoint.get().top) / cameraFrame.get().height;
+    position.set({
+      x: clamp(x + deltaX, 0, viewport.w - content.w),
+      y: clamp(y + deltaY, viewport.y, viewport.y + viewport.h - content.h),
+    });
+  }
+
   const pan = Gesture.Pan()
     .withTestId("placed-overlay")
     .minDistance(1)
-    .onUpdate(({ translationX, translationY }) => {
-      position.set({
-        x: clamp(x + translationX / cameraFrame.get().width, 0, viewport.w - content.w),
-        y: clamp(
-          y + translationY / cameraFrame.get().height,
-          viewport.y,
-          viewport.y + viewport.h - content.h,
-        ),
-      });
-    })
-    .onEnd((_event, isCompleted) => {
-      if (isCompleted) scheduleOnRN(savePosition, position.get().x, position.get().y);
-      else position.set({ x, y });
+    .onBegin(({ absoluteX, absoluteY }) => pressPoint.set({ left: absoluteX, top: absoluteY }))
+    .onUpdate(followPointer)
+    .onEnd((event, isCompleted) => {
+      if (!isCompleted) return position.set({ x, y });
+      followPointer(event);
+      scheduleOnRN(savePosition, position.get().x, position.get().y);
     });
   const positionStyle = useAnimatedStyle(() => ({
     transform: [
