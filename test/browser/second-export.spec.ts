@@ -17,6 +17,7 @@ import {
   addFromFiles,
   createImageFile,
   fetchUploadedNames,
+  getScreenCard,
   readCardColor,
 } from "./support/add-screens";
 import { expect, test as base } from "./support/fixtures";
@@ -77,6 +78,7 @@ test("after a second export one hotspot follows its row, and one whose row is go
     buildHotspot(screen.id, { ...first.rects[name], targetType: "back" }),
   );
   await sendEdits(admin, projectId, [logOut, account]);
+  await expect(getScreenCard(page, "Settings")).toBeVisible();
   const fetchHotspot = async ({ id }) =>
     (await fetchProject(admin, projectId)).hotspots.find((hotspot) => hotspot.id === id);
 
@@ -179,6 +181,7 @@ test("a renamed frame is new by default, and updates its screen on request @touc
   projectId,
 }) => {
   await addScreen(admin, projectId, { name: "Settings", image: await renderBlocks(SETTINGS) });
+  await expect(getScreenCard(page, "Settings")).toBeVisible();
   await addFromFiles(page, press, [
     createImageFile("Preferences.png", await renderBlocks([createBanner(), ...SETTINGS])),
   ]);
@@ -200,6 +203,7 @@ test("a file can be matched to another screen @touch", async ({
   projectId,
 }) => {
   for (const name of ["Home", "Cart"]) await addScreen(admin, projectId, { name });
+  await expect(getScreenCard(page, "Cart")).toBeVisible();
   await addFromFiles(page, press, [createImageFile("Home.png", { color: "red" })]);
 
   await press(page.getByRole("button", { name: "Change match: Home.png" }));

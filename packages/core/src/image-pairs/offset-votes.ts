@@ -15,6 +15,9 @@ const MAX_DESCRIPTOR_DISTANCE = 10;
 const MIN_VOTE_CORRELATION = 0.7;
 /** Keypoints searched above and below a region: many screens' worth, yet a bound on a long page. */
 const SEARCH_KEYPOINT_COUNT = 10_000;
+/** A keypoint with more equals is part of a pattern, such as a dot grid, and identifies nothing. */
+const MAX_SIMILAR_KEYPOINT_COUNT = 1000;
+const MAX_VOTE_COUNT = 96;
 const HALF_WEIGHT_DISTANCE = 20_000;
 /** The least weight of a candidate, as a fraction of the best one's. */
 const MIN_RELATIVE_WEIGHT = 0.2;
@@ -44,18 +47,25 @@ function getVoteWeight(correlation: number, { x, y }: Point): number {
   return correlation ** 4 / (1 + (Math.abs(x) + Math.abs(y)) / HALF_WEIGHT_DISTANCE);
 }
 
-function listVotes(pair: ImagePair, voter: Keypoint): Vote[] {
-  const cache = getVoteCache(pair.target);
-  const cachedVotes = cache.get(voter);
-  if (cachedVotes) return cachedVotes;
-  const votes: Vote[] = [];
+function computeVotes(pair: ImagePair, voter: Keypoint): Vote[] {
+  const offsets: Point[] = [];
   for (const candidate of listKeypointsAround(pair.target, voter.y, SEARCH_KEYPOINT_COUNT)) {
     if (getDescriptorDistance(voter, candidate) > MAX_DESCRIPTOR_DISTANCE) continue;
-    const offset = { x: candidate.x - voter.x, y: candidate.y - voter.y };
+    if (offsets.length === MAX_SIMILAR_KEYPOINT_COUNT) return [];
+    offsets.push({ x: candidate.x - voter.x, y: candidate.y - voter.y });
+  }
+  const votes: Vote[] = [];
+  for (const offset of offsets) {
     const correlation = correlatePatch(pair, voter, offset);
     if (correlation >= MIN_VOTE_CORRELATION)
       votes.push({ offset, weight: getVoteWeight(correlation, offset) });
   }
+  return votes.sort((first, second) => second.weight - first.weight).slice(0, MAX_VOTE_COUNT);
+}
+
+function listVotes(pair: ImagePair, voter: Keypoint): Vote[] {
+  const cache = getVoteCache(pair.target);
+  const votes = cache.get(voter) ?? computeVotes(pair, voter);
   cache.set(voter, votes);
   return votes;
 }

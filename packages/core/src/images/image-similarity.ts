@@ -2,16 +2,19 @@ import { clamp, type Size } from "../geometry/rect";
 import type { Pixels } from "../play/pixels";
 import { getThumbnailCoverage } from "./renditions";
 
-const SIGNATURE_WIDTH = 48;
-/** Rows are finer than columns, because content mostly moves vertically. */
-const ROWS_PER_COLUMN = 2;
+const COLUMN_COUNT = 48;
+/**
+ * The pixels that are averaged into one value, which evens out the platforms' scaling filters.
+ * Rows are finer than columns, because content mostly moves vertically.
+ */
+const CELL_SIZE = { width: 4, height: 2 };
 /** Clipping makes a recoloured edge equal the original. */
 const MAX_EDGE_MAGNITUDE = 24;
 const NOISE_MAGNITUDE = 2;
 const MIN_ROW_DETAIL = 12;
 /** Rows of unrelated text with the same margins reach the first value, and equal rows the second. */
 const ROW_SIMILARITY_RANGE = { min: 0.55, max: 0.8 };
-const COLOR_GRID = { columnCount: 8, rowCount: 16 };
+export const COLOR_GRID_SIZE = { width: 8, height: 16 };
 const COLOR_WEIGHT = 0.1;
 
 interface SignatureRow {
@@ -32,17 +35,27 @@ export interface ImageSignature {
 /** The size to which the thumbnail's part of `image` is scaled before `computeSignature`. */
 export function getSignatureSize(image: Size): Size {
   const aspectRatio = (image.height * getThumbnailCoverage(image)) / image.width;
-  return {
-    width: SIGNATURE_WIDTH,
-    height: Math.ceil(SIGNATURE_WIDTH * ROWS_PER_COLUMN * aspectRatio),
-  };
+  const width = COLUMN_COUNT * CELL_SIZE.width;
+  return { width, height: Math.ceil(width * aspectRatio) };
 }
 
-function computeRow({ width, data }: Pixels, y: number): SignatureRow {
-  const getLuminance = (index: number): number =>
-    ((data[4 * index] ?? 0) + 2 * (data[4 * index + 1] ?? 0) + (data[4 * index + 2] ?? 0)) / 4;
-  const edges = Array.from({ length: width - 1 }, (_, x) => {
-    const step = getLuminance(y * width + x + 1) - getLuminance(y * width + x);
+function getCellLuminance({ width, data }: Pixels, column: number, row: number): number {
+  let sum = 0;
+  for (let y = row * CELL_SIZE.height; y < (row + 1) * CELL_SIZE.height; y++) {
+    for (let x = column * CELL_SIZE.width; x < (column + 1) * CELL_SIZE.width; x++) {
+      const index = 4 * (y * width + x);
+      sum += ((data[index] ?? 0) + 2 * (data[index + 1] ?? 0) + (data[index + 2] ?? 0)) / 4;
+    }
+  }
+  return sum / (CELL_SIZE.width * CELL_SIZE.height);
+}
+
+function computeRow(pixels: Pixels, row: number): SignatureRow {
+  const values = Array.from({ length: COLUMN_COUNT }, (_, column) =>
+    getCellLuminance(pixels, column, row),
+  );
+  const edges = values.slice(1).map((value, index) => {
+    const step = value - (values[index] ?? 0);
     return Math.abs(step) <= NOISE_MAGNITUDE
       ? 0
       : clamp(step, -MAX_EDGE_MAGNITUDE, MAX_EDGE_MAGNITUDE);
@@ -52,7 +65,7 @@ function computeRow({ width, data }: Pixels, y: number): SignatureRow {
 
 /** RGB values on a coarse grid. A placeholder has enough pixels for it. */
 export function sampleColors({ width, height, data }: Pixels): number[] {
-  const { columnCount, rowCount } = COLOR_GRID;
+  const { width: columnCount, height: rowCount } = COLOR_GRID_SIZE;
   return Array.from({ length: columnCount * rowCount }).flatMap((_, cell) => {
     const x = Math.floor((((cell % columnCount) + 0.5) * width) / columnCount);
     const y = Math.floor(((Math.floor(cell / columnCount) + 0.5) * height) / rowCount);
@@ -61,11 +74,12 @@ export function sampleColors({ width, height, data }: Pixels): number[] {
 }
 
 export function computeSignature(pixels: Pixels): ImageSignature {
-  const rows = Array.from({ length: pixels.height }, (_, y) => computeRow(pixels, y)).filter(
+  const rowCount = Math.floor(pixels.height / CELL_SIZE.height);
+  const rows = Array.from({ length: rowCount }, (_, row) => computeRow(pixels, row)).filter(
     ({ detail }) => detail >= MIN_ROW_DETAIL,
   );
   const profile = [1, -1].flatMap((sign) =>
-    Array.from({ length: pixels.width - 1 }, (_, x) =>
+    Array.from({ length: COLUMN_COUNT - 1 }, (_, x) =>
       rows.reduce((sum, { edges }) => sum + Math.max(sign * (edges[x] ?? 0), 0), 0),
     ),
   );

@@ -10,7 +10,7 @@ import {
 } from "./name-candidates";
 
 /** Two exports of one screen mostly exceed this. So do two states of one screen. */
-const MIN_SIMILARITY = 0.7;
+const MIN_SIMILARITY = 0.68;
 /** One pair of similar images, such as two empty states, does not identify a directory. */
 const MIN_CONFIRMED_IMAGE_COUNT = 2;
 /** How far the best of several screens must lead to be suggested. */

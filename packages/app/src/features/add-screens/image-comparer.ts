@@ -1,5 +1,6 @@
 import { memoizeByIdentity } from "@taptrail/core/documents/row-index";
 import {
+  COLOR_GRID_SIZE,
   compareColors,
   compareProfiles,
   compareSignatures,
@@ -33,7 +34,7 @@ async function readFileSignature(image: PickedImage): Promise<ImageSignature> {
 
 async function readPlaceholderColors(screen: Screen): Promise<number[] | null> {
   if (screen.placeholder === null) return null;
-  return sampleColors(await readThumbnailPixels(screen.placeholder, getSignatureSize(screen)));
+  return sampleColors(await readThumbnailPixels(screen.placeholder, COLOR_GRID_SIZE));
 }
 
 const getScreenColors = memoizeByIdentity((screen: Screen) =>

@@ -1,6 +1,6 @@
 /** A file from a picker, a drop or the clipboard. */
 export interface PickedFile {
-  /** Empty when the source gives none, as for a pasted picture. */
+  /** A path such as "Cart/Empty.png" inside a directory or a ZIP. Empty for a pasted picture. */
   name: string;
   size: number;
   readBytes(): Promise<Uint8Array<ArrayBuffer>>;
