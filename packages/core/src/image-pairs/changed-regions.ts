@@ -6,7 +6,7 @@ import { getGap, scaleRect } from "../image-analysis/box-math";
 import type { RgbImage } from "../image-analysis/gradient-map";
 import { scoreContent } from "./content-score";
 import { reversePair, type ImagePair } from "./correlation";
-import { listKeypointsIn, type FeatureMap } from "./feature-map";
+import { listKeypointsIn, sampleEvenly, type FeatureMap } from "./feature-map";
 import { createEqualWidthPair, type DecodedPair } from "./image-pair";
 import { STRONG_SCORE } from "./match-rect";
 import { voteForOffsets } from "./offset-votes";
@@ -15,6 +15,7 @@ import { voteForOffsets } from "./offset-votes";
 const CELL_SIZE = { w: 16, h: 8 };
 const BLOCK_SIZE = { w: 96, h: 48 };
 const MIN_BLOCK_KEYPOINT_COUNT = 2;
+const BLOCK_VOTER_COUNT = 8;
 const MAX_OFFSET_COUNT = 8;
 /** How far from a block that moved the same offset is tried. */
 const OFFSET_RANGE = 500;
@@ -112,7 +113,7 @@ function* splitIntoTiles(area: Rect, size: Pick<Rect, "w" | "h">): Generator<Rec
 function findBlockOffset(pair: ImagePair, block: Rect): Point | undefined {
   const keypoints = listKeypointsIn(pair.source, block);
   if (keypoints.length < MIN_BLOCK_KEYPOINT_COUNT) return undefined;
-  return voteForOffsets(pair, keypoints, 1).find(
+  return voteForOffsets(pair, sampleEvenly(keypoints, BLOCK_VOTER_COUNT), 1).find(
     (offset) => scoreContent(pair, block, offset) >= STRONG_SCORE,
   );
 }

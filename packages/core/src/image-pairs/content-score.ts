@@ -14,11 +14,11 @@ const LUMINANCE_TOLERANCE = 16;
 const RECOLORING_PENALTY = 0.08;
 
 /** Treats `rect` as a control with fully rounded ends. */
-function getKeypointWeight(rect: Rect, { x, y }: Point): number {
+export function isOnOutline(rect: Rect, { x, y }: Point): boolean {
   const radius = Math.min(rect.w / 2, rect.h / 2, MAX_CORNER_RADIUS);
   const distanceX = Math.max(rect.x + radius - x, x - (rect.x + rect.w - radius), 0);
   const distanceY = Math.max(rect.y + radius - y, y - (rect.y + rect.h - radius), 0);
-  return Math.hypot(distanceX, distanceY) > radius - OUTLINE_WIDTH ? OUTLINE_WEIGHT : 1;
+  return Math.hypot(distanceX, distanceY) > radius - OUTLINE_WIDTH;
 }
 
 function isRecolored({ source, target }: ImagePair, { x, y }: Point, offset: Point): boolean {
@@ -30,7 +30,7 @@ function isRecolored({ source, target }: ImagePair, { x, y }: Point, offset: Poi
 function sumScores(pair: ImagePair, rect: Rect, offset: Point): { score: number; weight: number } {
   const total = { score: 0, weight: 0 };
   for (const keypoint of sampleEvenly(listKeypointsIn(pair.source, rect), MAX_KEYPOINT_COUNT)) {
-    const weight = getKeypointWeight(rect, keypoint);
+    const weight = isOnOutline(rect, keypoint) ? OUTLINE_WEIGHT : 1;
     const colorFactor = isRecolored(pair, keypoint, offset) ? 1 - RECOLORING_PENALTY : 1;
     total.score += weight * colorFactor * scorePatch(pair, keypoint, offset);
     total.weight += weight;

@@ -14,7 +14,7 @@ const NEIGHBORHOODS = [
   { horizontalWeight: 1, share: 0.32 },
 ];
 
-interface WeightedKeypoint {
+export interface WeightedKeypoint {
   keypoint: Keypoint;
   weight: number;
 }
@@ -63,12 +63,9 @@ export function sumValues(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-/** Per keypoint of `context`, its weight if it reappears at `offset`. */
-export function scoreContext(pair: ImagePair, context: RegionContext, offset: Point): number[] {
-  return context.samples.map(({ keypoint, weight }) => weight * scorePatch(pair, keypoint, offset));
-}
-
-/** The weight of the keypoints that clearly match in `scores` and not in `otherScores`. */
-export function getExclusiveSupport(scores: number[], otherScores: number[]): number {
-  return sumValues(scores.filter((score, index) => score > 3 * (otherScores[index] ?? 0)));
+/** The weight of the keypoints of `context` that reappear at `offset`, from 0 to 1. */
+export function scoreContext(pair: ImagePair, context: RegionContext, offset: Point): number {
+  return sumValues(
+    context.samples.map(({ keypoint, weight }) => weight * scorePatch(pair, keypoint, offset)),
+  );
 }

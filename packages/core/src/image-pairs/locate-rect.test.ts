@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { decodeImagePair } from "../../../../test/support/image-pairs";
 import { renderImage } from "../../../../test/support/images";
 import {
@@ -73,6 +73,23 @@ test.each([
 test("a removed switch is not confused with the twin that took its position", async () => {
   const blocks = SWITCHES.filter((_, index) => index !== 2);
   expect(await findProblems({ blocks: SWITCHES }, { blocks })).toEqual({ Sounds: "flagged" });
+});
+
+describe.each([
+  ["rows", createRow],
+  ["switches", createSwitch],
+])("%s whose labels differ by one digit", (_title, createBlock) => {
+  const blocks = [1, 2, 3, 4, 5, 6].map((number) => createBlock(`Option ${number}`));
+
+  test("are followed into the reverse order", async () => {
+    expect(await findProblems({ blocks }, { blocks: [...blocks].reverse() })).toEqual({});
+  });
+
+  test("do not stand in for a removed one", async () => {
+    expect(await findProblems({ blocks }, { blocks: blocks.slice(1) })).toEqual({
+      "Option 1": "flagged",
+    });
+  });
 });
 
 test("a switch whose row was replaced by another is not found", async () => {

@@ -3,16 +3,17 @@ import { containsPoint, getCenter, type Point } from "../geometry/rect";
 import { translateRect } from "../geometry/rect-math";
 import { getIntersectionOverUnion } from "../image-analysis/box-math";
 import { scoreContent } from "./content-score";
-import {
-  collectContext,
-  getExclusiveSupport,
-  scoreContext,
-  sumValues,
-  type RegionContext,
-} from "./context";
+import { collectContext, scoreContext, type RegionContext } from "./context";
 import { negateOffset, reversePair, type ImagePair } from "./correlation";
 import { listKeypointsIn, type FeatureMap } from "./feature-map";
 import { reappearsInRow, voteForOffsets } from "./offset-votes";
+import {
+  collectEvidence,
+  CONTENT_KEYPOINT_WEIGHT,
+  getExclusiveSupport,
+  listEvidenceKeypoints,
+  type Evidence,
+} from "./twin-evidence";
 
 const MAX_CONTENT_OFFSET_COUNT = 16;
 const MAX_CONTEXT_OFFSET_COUNT = 4;
@@ -39,7 +40,7 @@ interface RectMatch {
 }
 
 interface Candidate extends RectMatch {
-  contextScores: number[];
+  evidence: Evidence[];
 }
 
 interface Ranking {
@@ -47,6 +48,8 @@ interface Ranking {
   /** Other positions that show the same content. */
   twins: Candidate[];
   context: RegionContext;
+  /** At the offset of `best`. */
+  contextScore: number;
 }
 
 function isSamePosition(rect: Rect, first: Point, second: Point): boolean {
@@ -82,7 +85,7 @@ function scoreOffsets(
 
 function getSupport(candidate: Candidate, twin: Candidate): number {
   const contentAdvantage = Math.max(candidate.score - twin.score - SCORE_NOISE, 0);
-  return contentAdvantage + getExclusiveSupport(candidate.contextScores, twin.contextScores);
+  return contentAdvantage + getExclusiveSupport(candidate.evidence, twin.evidence);
 }
 
 /** Finds the positions that show the content of `rect`, and lets the context choose among them. */
@@ -93,20 +96,28 @@ function rankCandidates(pair: ImagePair, rect: Rect, expectedOffset: Point): Ran
     ...voteForOffsets(pair, listKeypointsIn(pair.source, rect), MAX_CONTENT_OFFSET_COUNT),
     ...voteWithContext(pair, context),
   ]);
+  const evidenceKeypoints = listEvidenceKeypoints(pair.source, rect, context);
   const candidates = matches
     .filter(({ score }) => score >= (matches[0]?.score ?? 0) - TWIN_SCORE_MARGIN)
-    .map((match) => ({ ...match, contextScores: scoreContext(pair, context, match.offset) }));
+    .map((match) => ({
+      ...match,
+      evidence: collectEvidence(pair, evidenceKeypoints, match.offset),
+    }));
   if (candidates.length === 0) return null;
   const best = candidates.reduce((leader, candidate) =>
     getSupport(candidate, leader) > getSupport(leader, candidate) ? candidate : leader,
   );
   const twins = candidates.filter(({ offset }) => !isSamePosition(rect, offset, best.offset));
-  return { best, twins, context };
+  return { best, twins, context, contextScore: scoreContext(pair, context, best.offset) };
 }
 
-function isDecisive({ best, twins }: Ranking): boolean {
-  const hasEqualTwin = twins.some(({ score }) => score > best.score - TWIN_SCORE_MARGIN / 2);
-  if (hasEqualTwin && sumValues(best.contextScores) < MIN_CONTEXT_SCORE) return false;
+function isDecisive({ best, twins, contextScore }: Ranking): boolean {
+  const hasEqualTwin = twins.some(
+    (twin) =>
+      twin.score > best.score - TWIN_SCORE_MARGIN / 2 &&
+      getSupport(best, twin) < CONTENT_KEYPOINT_WEIGHT,
+  );
+  if (hasEqualTwin && contextScore < MIN_CONTEXT_SCORE) return false;
   return twins.every((twin) => getSupport(best, twin) > MIN_SUPPORT_RATIO * getSupport(twin, best));
 }
 
@@ -137,7 +148,7 @@ export function isOccupied(pair: ImagePair, rect: Rect, targetRect: Rect): boole
 /** A changed label shifts sideways within its control, so the context may share only `offset.y`. */
 function getContextScore(pair: ImagePair, context: RegionContext, offset: Point): number {
   const offsets = [offset, { x: 0, y: offset.y }];
-  return Math.max(...offsets.map((shift) => sumValues(scoreContext(pair, context, shift))));
+  return Math.max(...offsets.map((shift) => scoreContext(pair, context, shift)));
 }
 
 /** True when only the surroundings of `rect` can identify it. */
@@ -188,7 +199,7 @@ export function matchByContent(pair: ImagePair, rect: Rect): RectMatch | null {
 export function matchByContext(pair: ImagePair, rect: Rect): RectMatch | null {
   const context = collectContext(pair.source, rect);
   const matches = scoreOffsets(pair, rect, voteWithContext(pair, context), MIN_STATE_CHANGE_SCORE)
-    .filter(({ offset }) => sumValues(scoreContext(pair, context, offset)) >= STRONG_CONTEXT_SCORE)
+    .filter(({ offset }) => scoreContext(pair, context, offset) >= STRONG_CONTEXT_SCORE)
     .filter((match) => match.score >= MIN_SCORE || rect.w <= MAX_TOGGLE_WIDTH)
     .filter(({ offset }) => !isOccupied(pair, rect, translateRect(rect, offset)));
   return selectUniqueMatch(rect, matches);

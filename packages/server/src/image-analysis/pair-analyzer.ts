@@ -36,7 +36,9 @@ function getChangesPath({ source, target }: ImageRowPair): string {
 
 export function createPairAnalyzer(context: ServerContext): PairAnalyzer {
   const { mediaStore, logger } = context;
-  const limitAnalysis = pLimit(CONCURRENCY);
+  // Separate limits, so that requests for changed regions never delay the jobs.
+  const limitLocating = pLimit(CONCURRENCY);
+  const limitComparing = pLimit(CONCURRENCY);
   const limits = { maxThreads: CONCURRENCY };
   const regionPool = createWorkerPool<DecodedPair & RegionQuery, LocatedRegions>(
     "locate-regions",
@@ -56,12 +58,12 @@ export function createPairAnalyzer(context: ServerContext): PairAnalyzer {
 
   return {
     locateRegions: (images, query) =>
-      limitAnalysis(async () => regionPool.run({ ...(await decodePair(images)), ...query })),
+      limitLocating(async () => regionPool.run({ ...(await decodePair(images)), ...query })),
     async listChangedRegions(images) {
       const path = getChangesPath(images);
       const storedResult = await mediaStore.readObject(path);
       if (storedResult) return changedRegionsSchema.parse(await json(storedResult.stream));
-      const changes = await limitAnalysis(async () => changePool.run(await decodePair(images)));
+      const changes = await limitComparing(async () => changePool.run(await decodePair(images)));
       await writeDerivedFile(
         context,
         images.target.key,
