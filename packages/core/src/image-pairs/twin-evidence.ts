@@ -7,7 +7,7 @@ import { listKeypointsIn, sampleEvenly, type FeatureMap } from "./feature-map";
 
 const MAX_CONTENT_KEYPOINT_COUNT = 96;
 /** One differing digit in a control, or else in its row, outweighs the other surroundings. */
-export const CONTENT_KEYPOINT_WEIGHT = 1;
+export const CONTENT_KEYPOINT_WEIGHT = 4;
 const SAME_ROW_FACTOR = 16;
 const MAX_MATCH_ERROR = 0.15;
 /** A patch prefers one position when its error at the other exceeds this multiple, plus the margin. */
