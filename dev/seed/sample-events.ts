@@ -41,6 +41,7 @@ export function generateEvents(
     const defaults = { x: null, y: null, hotspotId: null, isMiss: false, cause: null };
     events.push({
       ...defaults,
+      stepIndex: 0,
       seq: events.length,
       t,
       screenId: sample.getScreen(screenName).id,

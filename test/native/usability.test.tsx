@@ -57,7 +57,14 @@ test("a link pasted on Sign in opens the test on the link's own server", async (
 test("a replay seeks its audio by the recording's offset", async () => {
   const { server, member, projectId, prototype } = await createStudyServer();
   const audioTracks = [{ audioKey: randomUUID(), t: 1200, durationMs: 8000 }];
-  const details = { ...SESSION, elapsedMs: 10_000, viewport: null, audioTracks, levels: [] };
+  const details = {
+    ...SESSION,
+    elapsedMs: 10_000,
+    viewport: null,
+    viewports: [],
+    audioTracks,
+    levels: [],
+  };
   server.handleUserRoute(getSessionRoute, () => details);
   server.handleUserRoute(getTestPrototypeRoute, () => prototype);
   server.handleUserRoute(listEventsRoute, () => ({ items: [], nextCursor: null }));
@@ -79,7 +86,7 @@ test("a replay seeks its audio by the recording's offset", async () => {
 
 test("results show the answer, the participants and a heatmap", async () => {
   const { server, member, projectId, prototype } = await createStudyServer();
-  const participant = { ...getTaskAttempt(createVisits(0), 1, 5000), outcome: "left" };
+  const participant = { ...getTaskAttempt(createVisits(0), [1], 5000), outcome: "left" };
   const screenIds = prototype.screens.map(({ id }) => id);
   server.handleUserRoute(getTestPrototypeRoute, () => prototype);
   server.handleUserRoute(getResultsRoute, () => summarizeResults([participant], screenIds));

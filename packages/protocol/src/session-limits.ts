@@ -7,12 +7,25 @@ export const SESSION_LIMITS = {
   uploadWindowMs: 7 * 24 * 60 * MINUTE_MS,
   eventCount: 20_000,
   eventsPerBatch: 200,
+  viewportCount: 100,
   audioBytes: 120 * 1024 * 1024,
   audioClipCount: 5000,
   recordingBytes: 20 * 1024 * 1024,
   pcmClipMs: 30_000,
   /** Per link and client address. */
   startsPerHour: 600,
+} as const;
+
+export const STUDY_LIMITS = {
+  stepCount: 20,
+  choiceCount: 12,
+  choiceLength: 200,
+  /** A task's short name, and the caption of a scale's end. */
+  labelLength: 60,
+  /** A scale runs from 1 to this. */
+  maxRating: 7,
+  answerLength: 2000,
+  testerLabelLength: 120,
 } as const;
 
 /** The tester page's audio is 16-bit little-endian mono at this rate. */

@@ -37,6 +37,9 @@ export const SESSION = {
   missCount: 0,
   path: [],
   pathLength: 0,
+  isUnaided: false,
+  attempts: [],
+  answers: [],
 };
 
 /** A server with a test from Home to Paid. `received` collects what the tester sends. */

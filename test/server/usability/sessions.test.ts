@@ -58,7 +58,15 @@ describe("events", () => {
     await tester.sendEvents([buildTap(home, 100)]);
     await tester.sendEvents([buildTap(home, 100, { seq: 0 }), buildTap(home, 200, { seq: 1 })]);
 
-    const tap = { type: "tap", screenId: home.id, x: 0.5, y: 0.5, hotspotId: null, cause: null };
+    const tap = {
+      type: "tap",
+      stepIndex: 0,
+      screenId: home.id,
+      x: 0.5,
+      y: 0.5,
+      hotspotId: null,
+      cause: null,
+    };
     expect(await readEvents(tester)).toEqual([
       { ...tap, seq: 0, t: 100, isMiss: true },
       { ...tap, seq: 1, t: 200, isMiss: true },

@@ -3,7 +3,7 @@ import type { PlayEvent } from "../play/events";
 
 const SCROLL_SAMPLE_INTERVAL_MS = 80;
 
-export type RecordedEvent = Omit<SessionEvent, "seq">;
+export type RecordedEvent = Omit<SessionEvent, "seq" | "stepIndex">;
 
 interface EventRecorder {
   handlePlayEvent(event: PlayEvent): void;

@@ -35,6 +35,7 @@ export interface EventBatch {
 export interface SessionEnding {
   reason: EndReason;
   t: number;
+  hiddenMs?: number;
 }
 
 /** Each call rejects with ApiError for an answer of our server, and with anything else otherwise. */

@@ -75,7 +75,7 @@ export function startSessionRecorder(
     const { eventCount, unsentEvents } = outbox.getSession();
     if (eventCount === SESSION_LIMITS.eventCount) return listener.onLimitReached();
     outbox.updateSession({
-      unsentEvents: [...unsentEvents, { ...event, seq: eventCount }],
+      unsentEvents: [...unsentEvents, { ...event, seq: eventCount, stepIndex: 0 }],
       eventCount: eventCount + 1,
       elapsedMs: getSessionTime(),
       history: engine.getHistory(),

@@ -262,6 +262,7 @@ describe("events", () => {
       {
         seq: 0,
         t: 300,
+        stepIndex: 0,
         type: "tap",
         screenId: "home",
         x: 0.25,

@@ -1,10 +1,8 @@
-import type { Test } from "@taptrail/protocol/entities/test";
+import type { Test, TestSettings } from "@taptrail/protocol/entities/test";
 import { omitNames, type Prototype } from "../play/prototype";
 
-type TestSettings = Pick<Test, "title" | "task" | "goalScreenId" | "voiceEnabled" | "showHints">;
-
 /** All that a tester may know of a test. */
-export interface TesterTest extends TestSettings {
+export interface TesterTest extends TestSettings, Pick<Test, "task" | "goalScreenId" | "steps"> {
   orgName: string;
   /** False once the test is closed. Only a running session still gets it then. */
   isOpen: boolean;
@@ -16,18 +14,17 @@ export type TesterPageData =
   | { status: "open"; test: TesterTest; linkToken: string; workletUrl: string }
   | { status: "closed" | "unknown" };
 
-export function createTesterTest(
-  test: TestSettings & Pick<Test, "status">,
-  prototype: Prototype,
-  orgName: string,
-): TesterTest {
-  const { title, task, goalScreenId, voiceEnabled, showHints } = test;
+export function createTesterTest(test: Test, prototype: Prototype, orgName: string): TesterTest {
+  const { title, task, goalScreenId, voiceEnabled, showHints, announcesSuccess, finishUrl } = test;
   return {
     title,
     task,
     goalScreenId,
     voiceEnabled,
     showHints,
+    announcesSuccess,
+    finishUrl,
+    steps: test.steps.map((step) => (step.type === "task" ? { ...step, name: "" } : step)),
     orgName,
     isOpen: test.status !== "closed",
     prototype: omitNames(prototype),

@@ -1,13 +1,13 @@
-import type { GoalRoute, SessionEvent } from "@taptrail/protocol/sessions";
+import type { SessionEvent } from "@taptrail/protocol/sessions";
 
 /**
- * A session's stays on screens, as parallel arrays with one entry per visit. Results read every
+ * An attempt's stays on screens, as parallel arrays with one entry per visit. Results read every
  * visit of every session, and columns parse several times faster than one object per visit.
  */
 export interface Visits {
   /** Indexes into the frozen prototype's screens. */
   screenIndexes: number[];
-  /** Session times. */
+  /** Milliseconds from the start of the task. */
   startTimes: number[];
   tapCounts: number[];
   missCounts: number[];
@@ -33,13 +33,18 @@ function pushVisit(visits: Visits, screenIndex: number, t: number): void {
   visits.missCounts.push(0);
 }
 
-function incrementLast(counts: number[]): void {
-  counts.push((counts.pop() ?? 0) + 1);
+function incrementCount(counts: number[], index: number): void {
+  counts[index] = (counts[index] ?? 0) + 1;
+}
+
+/** Such a tap falls on a screen beneath the overlay that it dismisses, and starts no visit. */
+function isDismissingTap({ type, hotspotId, isMiss }: SessionEvent): boolean {
+  return type === "tap" && hotspotId === null && !isMiss;
 }
 
 interface VisitUpdate {
   visits: Visits;
-  /** The `seq` of each tap that was the session's first on its screen. */
+  /** The `seq` of each tap that was the attempt's first on its screen. */
   firstTapSeqs: Set<number>;
 }
 
@@ -55,17 +60,21 @@ export function appendVisits(
   for (const event of events) {
     if (event.type === "scroll") continue;
     const screenIndex = screenIds.indexOf(event.screenId);
-    if (screenIndex !== visits.screenIndexes.at(-1)) pushVisit(visits, screenIndex, event.t);
+    const isOnShow = isDismissingTap(event)
+      ? visits.screenIndexes.includes(screenIndex)
+      : screenIndex === visits.screenIndexes.at(-1);
+    if (!isOnShow) pushVisit(visits, screenIndex, event.t);
     if (event.type !== "tap") continue;
-    incrementLast(visits.tapCounts);
-    if (event.isMiss) incrementLast(visits.missCounts);
+    const visitIndex = visits.screenIndexes.lastIndexOf(screenIndex);
+    incrementCount(visits.tapCounts, visitIndex);
+    if (event.isMiss) incrementCount(visits.missCounts, visitIndex);
     if (!tappedIndexes.has(screenIndex)) firstTapSeqs.add(event.seq);
     tappedIndexes.add(screenIndex);
   }
   return { visits, firstTapSeqs };
 }
 
-/** The part of a session that is measured: all of it, or up to its arrival at the goal. */
+/** The part of an attempt that is measured: all of it, or up to its arrival at a goal. */
 export interface TaskAttempt {
   visits: Visits;
   durationMs: number;
@@ -86,21 +95,22 @@ function createAttempt(visits: Visits, durationMs: number): TaskAttempt {
   };
 }
 
-/** `goalIndex` is -1 for a test with no goal. */
-export function getTaskAttempt(visits: Visits, goalIndex: number, elapsedMs: number): TaskAttempt {
-  const stepCount = visits.screenIndexes.indexOf(goalIndex);
-  if (stepCount === -1) return createAttempt(visits, elapsedMs);
-  const arrivalTime = visits.startTimes[stepCount] ?? 0;
-  const taskVisits = copyVisits(visits, stepCount);
-  pushVisit(taskVisits, goalIndex, arrivalTime);
-  return createAttempt(taskVisits, arrivalTime);
+/** The index of the first visit to one of the screens `goalIndexes`, or -1. */
+export function findGoalVisit({ screenIndexes }: Visits, goalIndexes: readonly number[]): number {
+  return screenIndexes.findIndex((screenIndex) => goalIndexes.includes(screenIndex));
 }
 
-/** A route is direct when no screen was revisited before the goal. Null until the goal is reached. */
-export function getGoalRoute({ screenIndexes }: Visits, goalIndex: number): GoalRoute | null {
-  const stepCount = screenIndexes.indexOf(goalIndex);
-  if (stepCount === -1) return null;
-  return new Set(screenIndexes.slice(0, stepCount)).size === stepCount ? "direct" : "indirect";
+export function getTaskAttempt(
+  visits: Visits,
+  goalIndexes: readonly number[],
+  elapsedMs: number,
+): TaskAttempt {
+  const goalVisit = findGoalVisit(visits, goalIndexes);
+  if (goalVisit === -1) return createAttempt(visits, elapsedMs);
+  const arrivalTime = visits.startTimes[goalVisit] ?? 0;
+  const taskVisits = copyVisits(visits, goalVisit);
+  pushVisit(taskVisits, visits.screenIndexes[goalVisit] ?? 0, arrivalTime);
+  return createAttempt(taskVisits, arrivalTime);
 }
 
 const MAX_LISTED_PATH_LENGTH = 24;

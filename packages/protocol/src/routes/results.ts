@@ -11,6 +11,7 @@ import {
   levelsSchema,
   sessionEventSchema,
   sessionSchema,
+  timedViewportSchema,
   viewportSizeSchema,
 } from "../sessions";
 
@@ -90,6 +91,7 @@ export const getSessionRoute = defineRoute({
   response: sessionSchema.extend({
     elapsedMs: z.int(),
     viewport: viewportSizeSchema.nullable(),
+    viewports: z.array(timedViewportSchema),
     audioTracks: z.array(audioTrackSchema),
     levels: levelsSchema,
   }),

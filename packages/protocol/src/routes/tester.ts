@@ -1,17 +1,21 @@
 import { z } from "zod";
 import { createListSchema } from "../collections";
 import { mediaKeySchema } from "../entities/screen";
-import { testFormSchema } from "../entities/test";
+import { testSchema, testSettingsSchema } from "../entities/test";
 import { idSchema } from "../fields";
 import { prototypeSchema } from "../prototype";
 import { defineRoute, idParamsSchema } from "../route";
-import { SESSION_LIMITS } from "../session-limits";
+import { SESSION_LIMITS, STUDY_LIMITS } from "../session-limits";
 import {
+  answerSchema,
+  attemptReportSchema,
   END_REASONS,
   levelsSchema,
   sentEventSchema,
   sessionSchema,
   sessionTimeSchema,
+  testerLabelSchema,
+  timedViewportSchema,
   viewportSizeSchema,
 } from "../sessions";
 
@@ -32,10 +36,11 @@ export const getTesterPageRoute = defineRoute({
 export const getTesterTestRoute = defineRoute({
   method: "GET",
   path: "/t/:token/test",
-  summary: "Get a test's task and its frozen prototype, without screen names",
+  summary: "Get a test's steps and its frozen prototype, without screen names",
   params: linkParamsSchema,
-  response: testFormSchema
-    .omit({ startScreenId: true })
+  response: testSchema
+    .pick({ task: true, goalScreenId: true, steps: true })
+    .extend(testSettingsSchema.shape)
     .extend({ orgName: z.string(), isOpen: z.boolean(), prototype: prototypeSchema }),
 });
 
@@ -51,7 +56,12 @@ export const startSessionRoute = defineRoute({
   method: "POST",
   path: "/sessions",
   summary: "Start a session, and get the append-only token for its other calls",
-  body: z.object({ id: idSchema, linkToken: linkTokenSchema, consentVoice: z.boolean() }),
+  body: z.object({
+    id: idSchema,
+    linkToken: linkTokenSchema,
+    consentVoice: z.boolean(),
+    testerLabel: testerLabelSchema.optional(),
+  }),
   response: sessionSchema.extend({ token: z.string() }),
   status: 201,
 });
@@ -59,16 +69,20 @@ export const startSessionRoute = defineRoute({
 export const appendEventsRoute = defineRoute({
   method: "POST",
   path: "/sessions/:id/events",
-  summary: "Append numbered events. An empty batch only reports that the tester is still there.",
+  summary: "Append events, tasks' progress and answers. An empty batch only reports presence.",
   params: idParamsSchema,
   body: z.object({
     events: createListSchema(sentEventSchema, SESSION_LIMITS.eventsPerBatch),
+    attempts: createListSchema(attemptReportSchema, STUDY_LIMITS.stepCount).default([]),
+    answers: createListSchema(answerSchema, 2 * STUDY_LIMITS.stepCount).default([]),
+    /** Every size that the prototype has had so far. */
+    viewports: createListSchema(timedViewportSchema, SESSION_LIMITS.viewportCount).default([]),
     t: sessionTimeSchema.default(0),
     isHidden: z.boolean().default(false),
     viewport: viewportSizeSchema.nullable().default(null),
   }),
   response: z.object({ eventCount: z.int() }),
-  maxBodyBytes: 128 * 1024,
+  maxBodyBytes: 640 * 1024,
 });
 
 export const appendAudioRoute = defineRoute({
@@ -90,6 +104,8 @@ export const finishSessionRoute = defineRoute({
     reason: z.enum(END_REASONS).default("finished"),
     /** Defaults to the time since the session started. */
     t: sessionTimeSchema.optional(),
+    /** The time that `t` leaves out. It counts only towards `endedAt`. */
+    hiddenMs: sessionTimeSchema.default(0),
   }),
   response: sessionSchema,
 });

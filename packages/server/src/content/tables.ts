@@ -5,6 +5,7 @@ import type { ImportState } from "@taptrail/protocol/entities/import-state";
 import type { Screen, ScreenImage } from "@taptrail/protocol/entities/screen";
 import type { ErrorBody } from "@taptrail/protocol/errors";
 import { OVERLAY_KINDS, TARGET_TYPES, TRIGGERS } from "@taptrail/protocol/interactions";
+import type { TestStep } from "@taptrail/protocol/test-steps";
 import { TRANSITIONS } from "@taptrail/protocol/transitions";
 import { VIEWPORT_KINDS } from "@taptrail/protocol/viewports";
 import { sql } from "drizzle-orm";
@@ -148,6 +149,12 @@ export const tests = pgTable(
     goalScreenId: uuid(),
     voiceEnabled: boolean().notNull(),
     showHints: boolean().notNull(),
+    announcesSuccess: boolean().notNull().default(true),
+    finishUrl: text(),
+    steps: jsonb().$type<TestStep[]>().notNull().default([]),
+    firstRoundId: uuid(),
+    round: integer().notNull().default(1),
+    publishedAt: isoTimestamp(),
     status: text({ enum: ["draft", "live", "closed"] }).notNull(),
     linkToken: text().unique("tests_link_token_unique"),
     createdAt: isoTimestamp().notNull(),

@@ -1,6 +1,7 @@
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { backfillVariableRevisions, markStoredSecrets } from "../api-docs/migrate-environments";
 import { MIGRATIONS_DIRECTORY } from "../paths";
+import { reclassifyGoalRoutes } from "../usability/reclassify-routes";
 import { acquireLock, runTransaction, type Database } from "./connection";
 import { dataMigrations } from "./tables";
 
@@ -8,6 +9,7 @@ import { dataMigrations } from "./tables";
 const DATA_MIGRATIONS = {
   "mark-stored-secrets": markStoredSecrets,
   "backfill-variable-revisions": backfillVariableRevisions,
+  "reclassify-goal-routes": reclassifyGoalRoutes,
 };
 
 /** Runs `run` in one process at a time, for schema changes at start-up. */

@@ -1,12 +1,14 @@
 import { findScreen, type Prototype } from "@taptrail/core/play/prototype";
-import { appendVisits, getGoalRoute } from "@taptrail/core/results/visits";
+import { getFirstTaskIndex } from "@taptrail/core/studies/steps";
 import { ApiError } from "@taptrail/protocol/errors";
 import type { appendEventsRoute } from "@taptrail/protocol/routes/tester";
 import type { SessionEvent } from "@taptrail/protocol/sessions";
 import { getTimestamp, type Clock, type ServerContext } from "../context";
 import type { RouteCall } from "../http/route-handler";
-import { readFrozenPrototype, readTestScreens } from "./frozen-prototypes";
+import { readFrozenPrototype } from "./frozen-prototypes";
 import { changeSession } from "./session-rows";
+import { storeAnswers } from "./store-answers";
+import { storeAttempts } from "./store-attempts";
 import { sessionEvents, type SessionRow } from "./tables";
 import type { OwnedSession } from "./test-rows";
 
@@ -28,35 +30,46 @@ function checkEvents(session: SessionRow, prototype: Prototype, events: SessionE
   });
 }
 
-/** Skips the events that are already stored. Returns how many the session now has. */
+/** Skips whatever is already stored. Returns how many events the session now has. */
 export async function appendEvents(
   context: ServerContext,
   owned: OwnedSession,
   batch: RouteCall<typeof appendEventsRoute>["body"],
 ): Promise<number> {
   const { clock, database } = context;
-  const prototype = await readFrozenPrototype(database, owned.test);
-  const { screenIds, goalIndex } = await readTestScreens(database, owned.test);
+  const { test } = owned;
+  const { attempts: reports, answers, viewports } = batch;
+  const prototype = await readFrozenPrototype(database, test);
   const updated = await changeSession(context, owned, async (session, transaction) => {
+    const sessionId = session.id;
     const events = batch.events
-      .map((event, index) => ({ ...event, seq: event.seq ?? session.eventCount + index }))
+      .map((event, index) => ({
+        ...event,
+        seq: event.seq ?? session.eventCount + index,
+        stepIndex: event.stepIndex ?? getFirstTaskIndex(test.steps),
+      }))
       .filter((event) => event.seq >= session.eventCount);
     checkEvents(session, prototype, events);
     if (session.endedAt !== null) return {};
-    const { visits, firstTapSeqs } = appendVisits(session.visits, events, screenIds);
+    const update = { test, prototype, sessionId, reports, events };
+    const firstTapSeqs = await storeAttempts(transaction, update);
+    await storeAnswers(transaction, test, sessionId, answers);
     const eventRows = events.map((event) => ({
       ...event,
-      sessionId: session.id,
-      testId: session.testId,
+      sessionId,
+      testId: test.id,
       isFirstTap: firstTapSeqs.has(event.seq),
     }));
     if (eventRows.length > 0) await transaction.insert(sessionEvents).values(eventRows);
+    const times = [
+      ...events.map((event) => event.t),
+      ...[...reports, ...answers].map(({ startT, endT }) => endT ?? startT),
+    ];
     return {
-      visits,
-      goalRoute: getGoalRoute(visits, goalIndex),
       eventCount: session.eventCount + events.length,
-      elapsedMs: Math.max(session.elapsedMs, batch.t, ...events.map((event) => event.t)),
+      elapsedMs: Math.max(session.elapsedMs, batch.t, ...times),
       viewport: batch.viewport ?? session.viewport,
+      viewports: viewports.length < session.viewports.length ? session.viewports : viewports,
       presentUntil: batch.isHidden ? getTimestamp(clock) : getPresenceDeadline(clock),
     };
   });

@@ -18,7 +18,7 @@ const prototypesByLinkToken = new LRUCache<string, Prototype>({
   maxSize: MAX_CACHED_SCREEN_COUNT,
   sizeCalculation: (prototype) => prototype.screens.length,
 });
-const shareLoad = createSingleFlight<Prototype>();
+const shareLoad = createSingleFlight<Prototype | null>();
 
 /** Saves what `test` shows of `view`. `transaction` must hold the project's document lock. */
 export async function freezePrototype(
@@ -26,7 +26,7 @@ export async function freezePrototype(
   test: Test,
   view: ProjectView,
 ): Promise<void> {
-  const { screens, viewport } = createTestPrototype(view, test.startScreenId);
+  const { screens, viewport } = createTestPrototype(view, test.steps);
   const screenIds = screens.map((screen) => screen.id);
   const sectionIds = new Set(screenIds.flatMap((id) => view.screensById.get(id)?.sectionId ?? []));
   await transaction.insert(publications).values({
@@ -38,13 +38,16 @@ export async function freezePrototype(
   });
 }
 
-async function loadFrozenPrototype(executor: Executor, test: Test): Promise<Prototype> {
+export async function findFrozenPrototype(
+  executor: Executor,
+  test: Test,
+): Promise<Prototype | null> {
   const [publication] = await executor
     .select()
     .from(publications)
     .where(eq(publications.testId, test.id));
   const snapshot = publication && (await findSnapshot(executor, publication.snapshotId));
-  if (!snapshot) throw new ApiError("not_found", "This test no longer exists");
+  if (!snapshot) return null;
   const wholePrototype = createPrototype(snapshot);
   const screensById = new Map(wholePrototype.screens.map((screen) => [screen.id, screen]));
   return {
@@ -59,24 +62,14 @@ export async function readFrozenPrototype(executor: Executor, test: Test): Promi
   if (test.linkToken === null) throw new ApiError("not_found", "This test isn't published yet");
   const prototype =
     prototypesByLinkToken.get(test.linkToken) ??
-    (await shareLoad(test.linkToken, () => loadFrozenPrototype(executor, test)));
+    (await shareLoad(test.linkToken, () => findFrozenPrototype(executor, test)));
+  if (!prototype) throw new ApiError("not_found", "This test no longer exists");
   prototypesByLinkToken.set(test.linkToken, prototype);
   return prototype;
 }
 
-/** What gives meaning to the screen indexes in a session's visits. */
-export interface TestScreens {
-  screenIds: string[];
-  /** -1 for a test with no goal. */
-  goalIndex: number;
-}
-
-/** A draft has no frozen screens, and no sessions either. */
-export async function readTestScreens(executor: Executor, test: Test): Promise<TestScreens> {
-  const screens =
-    test.status === "draft" ? [] : (await readFrozenPrototype(executor, test)).screens;
-  return {
-    screenIds: screens.map((screen) => screen.id),
-    goalIndex: screens.findIndex((screen) => screen.id === test.goalScreenId),
-  };
+/** What the screen indexes in visits refer to. A draft has no frozen screens, and no sessions. */
+export async function readTestScreenIds(executor: Executor, test: Test): Promise<string[]> {
+  if (test.status === "draft") return [];
+  return (await readFrozenPrototype(executor, test)).screens.map((screen) => screen.id);
 }

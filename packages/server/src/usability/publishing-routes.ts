@@ -1,7 +1,7 @@
 import { findLiveRow } from "@taptrail/core/documents/document";
 import { selectProjectView, type ProjectView } from "@taptrail/core/documents/project-view";
 import { createWriteResponse } from "@taptrail/core/documents/responses";
-import { findPublishProblem } from "@taptrail/core/recording/publishing";
+import { describeProblem, listPublishProblems } from "@taptrail/core/recording/publishing";
 import type { Test } from "@taptrail/protocol/entities/test";
 import { ApiError } from "@taptrail/protocol/errors";
 import type { RouteResponse } from "@taptrail/protocol/route";
@@ -25,8 +25,11 @@ const publishTest: StatusChange = async (test, view, transaction) => {
   if (test.status === "live") return test;
   if (test.status === "closed")
     throw new ApiError("invalid", "This test is closed. Use Run again to publish a new one.");
-  const problem = findPublishProblem(view, test);
-  if (problem) throw new ApiError("invalid", problem.message, { field: problem.field });
+  const problem = listPublishProblems(view, test.steps).find(({ isWarning }) => !isWarning);
+  if (problem)
+    throw new ApiError("invalid", describeProblem(problem, test.steps.length), {
+      field: problem.field,
+    });
   await freezePrototype(transaction, test, view);
   return { status: "live", linkToken: generateToken() };
 };
@@ -55,7 +58,10 @@ async function writeStatus(
       const object = { objectType: "test", objectId: id, objectName: test.title } as const;
       return {
         edits: [],
-        writeRows: (batch) => batch.putRow("test", { ...test, status, linkToken }, []),
+        writeRows(batch) {
+          const publishedAt = test.publishedAt ?? batch.timestamp;
+          batch.putRow("test", { ...test, status, linkToken, publishedAt }, []);
+        },
         activity: status === test.status ? [] : [{ verb, projectId, ...object }],
       };
     },

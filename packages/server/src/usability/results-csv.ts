@@ -1,11 +1,12 @@
+import { listGoalIndexes, measureAttempt } from "@taptrail/core/results/attempts";
 import { isCompleted, OUTCOME_LABELS } from "@taptrail/core/results/outcomes";
+import { findTask } from "@taptrail/core/studies/steps";
 import type { Test } from "@taptrail/protocol/entities/test";
 import { stringify } from "csv-stringify/sync";
 import { eq } from "drizzle-orm";
 import { getTimestamp, type ServerContext } from "../context";
-import { readFrozenPrototype, readTestScreens } from "./frozen-prototypes";
-import { createParticipant } from "./session-rows";
-import { sessions } from "./tables";
+import { readFrozenPrototype, readTestScreenIds } from "./frozen-prototypes";
+import { sessions, taskAttempts } from "./tables";
 
 /** Excel splits a longer cell over several rows. */
 const MAX_CELL_LENGTH = 32_000;
@@ -30,15 +31,19 @@ export async function createResultsCsv(
   test: Test,
 ): Promise<string> {
   const prototype = await readFrozenPrototype(database, test);
-  const screens = await readTestScreens(database, test);
+  const screenIds = await readTestScreenIds(database, test);
   const now = getTimestamp(clock);
   const rows = await database
-    .select()
+    .select({ row: sessions, attempt: taskAttempts })
     .from(sessions)
+    .innerJoin(taskAttempts, eq(taskAttempts.sessionId, sessions.id))
     .where(eq(sessions.testId, test.id))
-    .orderBy(sessions.participantNumber);
-  const records = rows.map((row) => {
-    const participant = createParticipant({ ...row, isPresent: row.presentUntil > now }, screens);
+    .orderBy(sessions.participantNumber, taskAttempts.stepIndex);
+  const records = rows.map(({ row, attempt }) => {
+    const participant = measureAttempt(
+      { ...attempt, elapsedMs: row.elapsedMs, isPresent: row.presentUntil > now },
+      listGoalIndexes(screenIds, findTask(test.steps, attempt.stepIndex)),
+    );
     const path = participant.visits.screenIndexes.map((index) => prototype.screens[index]?.name);
     return [
       row.testerLabel,

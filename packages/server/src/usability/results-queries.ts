@@ -1,5 +1,7 @@
+import { listGoalIndexes, measureAttempt } from "@taptrail/core/results/attempts";
 import { createOutcomeCounts, getOutcome } from "@taptrail/core/results/outcomes";
 import { summarizeResults } from "@taptrail/core/results/summarize";
+import { listTasks } from "@taptrail/core/studies/steps";
 import type { Test } from "@taptrail/protocol/entities/test";
 import type { OutcomeCounts, TestResults } from "@taptrail/protocol/results";
 import type { Page } from "@taptrail/protocol/route";
@@ -7,9 +9,9 @@ import type { Session } from "@taptrail/protocol/sessions";
 import { and, count, eq, gt, isNull, sql, type SQL } from "drizzle-orm";
 import { tests } from "../content/tables";
 import { getTimestamp, type Clock, type ServerContext } from "../context";
-import { readTestScreens } from "./frozen-prototypes";
-import { createParticipant, serializeSession } from "./session-rows";
-import { sessions } from "./tables";
+import { readTestScreenIds } from "./frozen-prototypes";
+import { readSessionDetails, serializeSession } from "./session-rows";
+import { sessions, taskAttempts } from "./tables";
 
 const SESSION_PAGE_SIZE = 100;
 
@@ -21,35 +23,45 @@ export async function readResults(
   { database, clock }: ServerContext,
   test: Test,
 ): Promise<TestResults> {
-  const screens = await readTestScreens(database, test);
-  const { visits, elapsedMs, goalRoute, endReason, isExcluded } = sessions;
+  const screenIds = await readTestScreenIds(database, test);
+  const [task] = listTasks(test.steps);
+  const goalIndexes = listGoalIndexes(screenIds, task);
+  const { visits, goalRoute, startT, endT, endReason, hintT } = taskAttempts;
+  const { elapsedMs, isExcluded } = sessions;
   const isPresent = selectIsPresent(clock);
   const rows = await database
-    .select({ visits, elapsedMs, goalRoute, endReason, isExcluded, isPresent })
-    .from(sessions)
-    .where(eq(sessions.testId, test.id))
+    .select({ visits, goalRoute, startT, endT, endReason, hintT, elapsedMs, isExcluded, isPresent })
+    .from(taskAttempts)
+    .innerJoin(sessions, eq(sessions.id, taskAttempts.sessionId))
+    .where(and(eq(taskAttempts.testId, test.id), eq(taskAttempts.stepIndex, task?.stepIndex ?? 0)))
     .orderBy(sessions.participantNumber);
-  const participants = rows.map((row) => createParticipant(row, screens));
-  return summarizeResults(participants, screens.screenIds);
+  const participants = rows.map((row) => ({
+    ...measureAttempt(row, goalIndexes),
+    isExcluded: row.isExcluded,
+  }));
+  return summarizeResults(participants, screenIds);
 }
 
 /** `cursor` is the participant number after which the page starts. */
 export async function listSessions(
-  { database, clock }: ServerContext,
+  context: ServerContext,
   test: Test,
   cursor = "0",
 ): Promise<Page<Session>> {
-  const screens = await readTestScreens(database, test);
-  const rows = await database
+  const rows = await context.database
     .select()
     .from(sessions)
     .where(and(eq(sessions.testId, test.id), gt(sessions.participantNumber, Number(cursor))))
     .orderBy(sessions.participantNumber)
     .limit(SESSION_PAGE_SIZE + 1);
   const pageRows = rows.slice(0, SESSION_PAGE_SIZE);
-  const now = getTimestamp(clock);
+  const details = await readSessionDetails(
+    context,
+    test,
+    pageRows.map(({ id }) => id),
+  );
   return {
-    items: pageRows.map((row) => serializeSession(row, screens, now)),
+    items: pageRows.map((row) => serializeSession(row, details)),
     nextCursor: rows.length > SESSION_PAGE_SIZE ? String(pageRows.at(-1)?.participantNumber) : null,
   };
 }
@@ -58,21 +70,24 @@ export async function listTestOutcomes(
   { database, clock }: ServerContext,
   projectId: string,
 ): Promise<{ testId: string; outcomeCounts: OutcomeCounts }[]> {
-  const { testId, goalRoute, endReason } = sessions;
-  const { goalScreenId } = tests;
+  const { testId, stepIndex, goalRoute, endReason } = taskAttempts;
+  const { steps } = tests;
   const isPresent = selectIsPresent(clock);
   const groups = await database
-    .select({ testId, goalScreenId, goalRoute, endReason, isPresent, sessionCount: count() })
-    .from(sessions)
+    .select({ testId, steps, stepIndex, goalRoute, endReason, isPresent, sessionCount: count() })
+    .from(taskAttempts)
+    .innerJoin(sessions, eq(sessions.id, taskAttempts.sessionId))
     .innerJoin(tests, eq(tests.id, testId))
     .where(
       and(eq(tests.projectId, projectId), isNull(tests.deletedAt), eq(sessions.isExcluded, false)),
     )
-    .groupBy(testId, goalScreenId, goalRoute, endReason, isPresent);
+    .groupBy(tests.id, testId, stepIndex, goalRoute, endReason, isPresent);
   const countsByTestId = new Map<string, OutcomeCounts>();
   for (const group of groups) {
+    const [firstTask] = listTasks(group.steps);
+    if (firstTask?.stepIndex !== group.stepIndex) continue;
     const counts = countsByTestId.get(group.testId) ?? createOutcomeCounts();
-    counts[getOutcome(group, group.goalScreenId !== null)] += group.sessionCount;
+    counts[getOutcome(group, firstTask.goalScreenIds.length > 0)] += group.sessionCount;
     countsByTestId.set(group.testId, counts);
   }
   return [...countsByTestId].map(([id, outcomeCounts]) => ({ testId: id, outcomeCounts }));

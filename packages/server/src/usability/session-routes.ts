@@ -38,14 +38,15 @@ export function createSessionRoutes(context: ServerContext): RouteHandler[] {
         elapsedMs,
         audioTracks,
         viewport: session.viewport,
+        viewports: session.viewports,
         levels: mergeLevels(clips, elapsedMs),
       };
     }),
     handleUserRoute(listEventsRoute, async (call) => {
       const { session } = await authorizeSession(context, call, "content.read");
-      const { seq, t, type, screenId, x, y, hotspotId, isMiss, cause } = sessionEvents;
+      const { seq, t, stepIndex, type, screenId, x, y, hotspotId, isMiss, cause } = sessionEvents;
       const items = await context.database
-        .select({ seq, t, type, screenId, x, y, hotspotId, isMiss, cause })
+        .select({ seq, t, stepIndex, type, screenId, x, y, hotspotId, isMiss, cause })
         .from(sessionEvents)
         .where(eq(sessionEvents.sessionId, session.id))
         .orderBy(seq);

@@ -1,14 +1,23 @@
-import { getOutcome, isCompleted } from "@taptrail/core/results/outcomes";
-import type { Participant } from "@taptrail/core/results/summarize";
-import { describePath, getTaskAttempt } from "@taptrail/core/results/visits";
+import { listGoalIndexes, measureAttempt } from "@taptrail/core/results/attempts";
+import { isCompleted } from "@taptrail/core/results/outcomes";
+import { describePath } from "@taptrail/core/results/visits";
+import { findTask, getFirstTaskIndex, listTasks } from "@taptrail/core/studies/steps";
+import type { Test } from "@taptrail/protocol/entities/test";
 import { ApiError } from "@taptrail/protocol/errors";
-import type { Session } from "@taptrail/protocol/sessions";
-import { eq } from "drizzle-orm";
+import type { Measures, Session } from "@taptrail/protocol/sessions";
+import { eq, inArray } from "drizzle-orm";
 import { getTimestamp, type ServerContext } from "../context";
 import { runTransaction, type Transaction } from "../database/connection";
-import { readTestScreens, type TestScreens } from "./frozen-prototypes";
+import { readTestScreenIds } from "./frozen-prototypes";
 import { publishResultsChanged } from "./live-results";
-import { sessions, type SessionRow } from "./tables";
+import {
+  sessionAnswers,
+  sessions,
+  taskAttempts,
+  type AnswerRow,
+  type AttemptRow,
+  type SessionRow,
+} from "./tables";
 import type { OwnedSession } from "./test-rows";
 
 type SessionChanges = Partial<SessionRow>;
@@ -32,23 +41,67 @@ export async function changeSession(
   return { ...owned, session };
 }
 
-type ParticipantRow = Pick<
-  SessionRow,
-  "visits" | "elapsedMs" | "goalRoute" | "endReason" | "isExcluded"
-> & { isPresent: boolean };
-
-export function createParticipant(row: ParticipantRow, { goalIndex }: TestScreens): Participant {
-  return {
-    outcome: getOutcome(row, goalIndex !== -1),
-    isExcluded: row.isExcluded,
-    ...getTaskAttempt(row.visits, goalIndex, row.elapsedMs),
-  };
+/** What serialising some sessions of one test needs beside their rows. */
+interface SessionDetails {
+  test: Test;
+  screenIds: string[];
+  attempts: AttemptRow[];
+  answers: AnswerRow[];
+  now: string;
 }
 
-export function serializeSession(row: SessionRow, screens: TestScreens, now: string): Session {
-  const { id, testId, testerLabel, consentVoice, startedAt, endedAt, audioKey } = row;
-  const isPresent = row.presentUntil > now;
-  const { visits, ...participant } = createParticipant({ ...row, isPresent }, screens);
+const UNSTARTED_MEASURES = {
+  isUnaided: false,
+  durationMs: 0,
+  tapCount: 0,
+  missCount: 0,
+  path: [],
+  pathLength: 0,
+};
+
+export async function readSessionDetails(
+  { database, clock }: ServerContext,
+  test: Test,
+  sessionIds: string[],
+): Promise<SessionDetails> {
+  const screenIds = await readTestScreenIds(database, test);
+  const attempts = await database
+    .select()
+    .from(taskAttempts)
+    .where(inArray(taskAttempts.sessionId, sessionIds))
+    .orderBy(taskAttempts.stepIndex);
+  const answers = await database
+    .select()
+    .from(sessionAnswers)
+    .where(inArray(sessionAnswers.sessionId, sessionIds))
+    .orderBy(sessionAnswers.stepIndex, sessionAnswers.startT);
+  return { test, screenIds, attempts, answers, now: getTimestamp(clock) };
+}
+
+function measureTask(
+  { test, screenIds, now }: SessionDetails,
+  { elapsedMs, endedAt, presentUntil }: SessionRow,
+  attempt: AttemptRow | undefined,
+): Measures {
+  const isPresent = endedAt === null && presentUntil > now;
+  if (!attempt) return { ...UNSTARTED_MEASURES, outcome: isPresent ? "active" : "left" };
+  const goalIndexes = listGoalIndexes(screenIds, findTask(test.steps, attempt.stepIndex));
+  const { visits, ...measures } = measureAttempt({ ...attempt, elapsedMs, isPresent }, goalIndexes);
+  return { ...measures, ...describePath(visits, screenIds) };
+}
+
+export function serializeSession(row: SessionRow, details: SessionDetails): Session {
+  const { id, testId, testerLabel, consentVoice, startedAt, endedAt, audioKey, isExcluded } = row;
+  const { steps } = details.test;
+  const attemptRows = details.attempts.filter(({ sessionId }) => sessionId === id);
+  const firstAttemptRow = attemptRows.find(
+    ({ stepIndex }) => stepIndex === getFirstTaskIndex(steps),
+  );
+  const attempts = attemptRows.map((attempt) => {
+    const { stepIndex, startT, endT } = attempt;
+    return { stepIndex, startT, endT, ...measureTask(details, row, attempt) };
+  });
+  const completedCount = attempts.filter(({ outcome }) => isCompleted(outcome)).length;
   return {
     id,
     testId,
@@ -57,15 +110,19 @@ export function serializeSession(row: SessionRow, screens: TestScreens, now: str
     startedAt,
     endedAt,
     audioKey,
-    completed: isCompleted(participant.outcome),
-    ...participant,
-    ...describePath(visits, screens.screenIds),
+    isExcluded,
+    completed: completedCount === listTasks(steps).length,
+    ...measureTask(details, row, firstAttemptRow),
+    attempts,
+    answers: details.answers
+      .filter(({ sessionId }) => sessionId === id)
+      .map(({ sessionId: _sessionId, testId: _testId, ...answer }) => answer),
   };
 }
 
 export async function createSessionResponse(
-  { database, clock }: ServerContext,
+  context: ServerContext,
   { session, test }: OwnedSession,
 ): Promise<Session> {
-  return serializeSession(session, await readTestScreens(database, test), getTimestamp(clock));
+  return serializeSession(session, await readSessionDetails(context, test, [session.id]));
 }

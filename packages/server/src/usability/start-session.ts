@@ -1,4 +1,4 @@
-import { createVisits } from "@taptrail/core/results/visits";
+import { createAttempt } from "@taptrail/core/results/attempts";
 import { ApiError } from "@taptrail/protocol/errors";
 import { eq, sql } from "drizzle-orm";
 import { hashToken } from "../auth/tokens";
@@ -7,7 +7,8 @@ import { acquireLock, runTransaction } from "../database/connection";
 import { getPresenceDeadline } from "./append-events";
 import { readFrozenPrototype } from "./frozen-prototypes";
 import { publishResultsChanged } from "./live-results";
-import { publications, sessions, type SessionRow } from "./tables";
+import { requireAttemptContext } from "./store-attempts";
+import { publications, sessions, taskAttempts, type SessionRow } from "./tables";
 import type { OwnedTest } from "./test-rows";
 import { createTestEndedError } from "./tester-access";
 
@@ -15,17 +16,18 @@ interface NewSession {
   id: string;
   token: string;
   consentVoice: boolean;
+  testerLabel?: string;
 }
 
 /** A repeat with the same `id` and `token` returns the existing session. */
 export async function startSession(
   context: ServerContext,
   owned: OwnedTest,
-  { id, token, consentVoice }: NewSession,
+  { id, token, consentVoice, testerLabel }: NewSession,
 ): Promise<SessionRow> {
   const { test } = owned;
   const tokenHash = hashToken(token);
-  const { screens, startScreenId } = await readFrozenPrototype(context.database, test);
+  const prototype = await readFrozenPrototype(context.database, test);
   const session = await runTransaction(context.database, async (transaction) => {
     await acquireLock(transaction, `session/${id}`);
     const [existingSession] = await transaction.select().from(sessions).where(eq(sessions.id, id));
@@ -44,15 +46,20 @@ export async function startSession(
         consentVoice,
         testId: test.id,
         participantNumber: publication.participantNumber,
-        testerLabel: `Participant ${publication.participantNumber}`,
+        testerLabel: testerLabel ?? `Participant ${publication.participantNumber}`,
         startedAt: getTimestamp(context.clock),
         presentUntil: getPresenceDeadline(context.clock),
-        visits: createVisits(screens.findIndex((screen) => screen.id === startScreenId)),
       })
       .onConflictDoNothing()
       .returning();
-    if (insertedSession) return insertedSession;
-    throw new ApiError("invalid", "This session already exists", { field: "id" });
+    if (!insertedSession)
+      throw new ApiError("invalid", "This session already exists", { field: "id" });
+    // The intro of a test with one step shows its task, so that task starts with the session.
+    if (test.steps.length === 1) {
+      const attempt = createAttempt(requireAttemptContext(test, prototype, 0), 0, 0);
+      await transaction.insert(taskAttempts).values({ ...attempt, sessionId: id, testId: test.id });
+    }
+    return insertedSession;
   });
   publishResultsChanged(context, owned);
   return session;

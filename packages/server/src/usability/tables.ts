@@ -2,10 +2,12 @@ import type { Size } from "@taptrail/core/geometry/rect";
 import type { Viewport } from "@taptrail/core/play/viewport";
 import type { Visits } from "@taptrail/core/results/visits";
 import {
+  ANSWER_KINDS,
   END_REASONS,
   GOAL_ROUTES,
   NAVIGATION_CAUSES,
   SESSION_EVENT_TYPES,
+  type TimedViewport,
 } from "@taptrail/protocol/sessions";
 import { sql } from "drizzle-orm";
 import {
@@ -34,7 +36,7 @@ export const publications = pgTable(
     snapshotId: uuid()
       .notNull()
       .references(() => snapshots.id, { onDelete: "cascade" }),
-    /** The snapshot's screens that the test shows. A session's visits index into this list. */
+    /** The snapshot's screens that the test shows. An attempt's visits index into this list. */
     screenIds: uuid().array().notNull(),
     /** The sections of `screenIds`. */
     sectionIds: uuid().array().notNull(),
@@ -56,6 +58,7 @@ export const sessions = pgTable(
     tokenHash: text().notNull().unique("sessions_token_hash_unique"),
     consentVoice: boolean().notNull(),
     viewport: json().$type<Size>(),
+    viewports: json().$type<TimedViewport[]>().notNull().default([]),
     startedAt: isoTimestamp().notNull(),
     /** Until this time the tester counts as still taking the test. */
     presentUntil: isoTimestamp().notNull(),
@@ -63,9 +66,6 @@ export const sessions = pgTable(
     endReason: text({ enum: END_REASONS }),
     elapsedMs: integer().notNull().default(0),
     eventCount: integer().notNull().default(0),
-    /** This and `goalRoute` are derived as events arrive, so that results read no events. */
-    visits: json().$type<Visits>().notNull(),
-    goalRoute: text({ enum: GOAL_ROUTES }),
     audioKey: text(),
     audioByteCount: integer().notNull().default(0),
     audioClipCount: integer().notNull().default(0),
@@ -79,6 +79,48 @@ const sessionId = uuid()
   .notNull()
   .references(() => sessions.id, { onDelete: "cascade" });
 
+/** One participant's run of one task. It exists from the start of that task. */
+export const taskAttempts = pgTable(
+  "task_attempts",
+  {
+    sessionId,
+    /** A copy of the session's, for the results index. */
+    testId: uuid().notNull(),
+    stepIndex: integer().notNull(),
+    startT: integer().notNull(),
+    endT: integer(),
+    endReason: text({ enum: END_REASONS }),
+    hintT: integer(),
+    /** This and `goalRoute` are derived as events arrive, so that results read no events. */
+    visits: json().$type<Visits>().notNull(),
+    goalRoute: text({ enum: GOAL_ROUTES }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.sessionId, table.stepIndex] }),
+    index().on(table.testId, table.stepIndex),
+  ],
+);
+
+export const sessionAnswers = pgTable(
+  "session_answers",
+  {
+    sessionId,
+    /** A copy of the session's, for the results index. */
+    testId: uuid().notNull(),
+    stepIndex: integer().notNull(),
+    kind: text({ enum: ANSWER_KINDS }).notNull(),
+    startT: integer().notNull(),
+    endT: integer().notNull(),
+    rating: integer(),
+    choiceIndexes: integer().array().notNull(),
+    text: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.sessionId, table.stepIndex, table.kind] }),
+    index().on(table.testId, table.stepIndex),
+  ],
+);
+
 export const sessionEvents = pgTable(
   "session_events",
   {
@@ -87,6 +129,7 @@ export const sessionEvents = pgTable(
     testId: uuid().notNull(),
     seq: integer().notNull(),
     t: integer().notNull(),
+    stepIndex: integer().notNull().default(0),
     type: text({ enum: SESSION_EVENT_TYPES }).notNull(),
     screenId: uuid().notNull(),
     x: doublePrecision(),
@@ -120,4 +163,6 @@ export const audioClips = pgTable(
 );
 
 export type SessionRow = typeof sessions.$inferSelect;
+export type AttemptRow = typeof taskAttempts.$inferSelect;
+export type AnswerRow = typeof sessionAnswers.$inferSelect;
 export type AudioClipRow = typeof audioClips.$inferSelect;

@@ -9,6 +9,7 @@ import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
 import { computeKeyedHash } from "../auth/keyed-hash";
 import { generateToken } from "../auth/tokens";
 import type { ServerContext } from "../context";
+import type { Transaction } from "../database/connection";
 import {
   handleGuardedPublicRoute,
   handlePublicRoute,
@@ -20,6 +21,7 @@ import { appendEvents } from "./append-events";
 import { receivePcm } from "./receive-audio";
 import { changeSession, createSessionResponse } from "./session-rows";
 import { startSession } from "./start-session";
+import { endOpenAttempts } from "./store-attempts";
 import type { SessionRow } from "./tables";
 import {
   authorizeTester,
@@ -28,11 +30,16 @@ import {
   setSessionCookie,
 } from "./tester-access";
 
-/** The end time is read from the session clock, since an ending may arrive days after it. */
-function planEnding(session: SessionRow, { reason, t }: SessionEnding): Partial<SessionRow> {
+/** The end time is read from the tester's clock, since an ending may arrive days after it. */
+async function endSession(
+  transaction: Transaction,
+  session: SessionRow,
+  { reason, t, hiddenMs = 0 }: SessionEnding,
+): Promise<Partial<SessionRow>> {
   if (session.endedAt !== null) return {};
   const elapsedMs = Math.max(session.elapsedMs, t);
-  const endedAt = new Date(Date.parse(session.startedAt) + elapsedMs).toISOString();
+  const endedAt = new Date(Date.parse(session.startedAt) + elapsedMs + hiddenMs).toISOString();
+  await endOpenAttempts(transaction, session.id, { endT: elapsedMs, endReason: reason });
   return { elapsedMs, endedAt, endReason: reason };
 }
 
@@ -53,7 +60,7 @@ export function createTesterRoutes(context: ServerContext): RouteHandler[] {
       const idempotencyKey = request.get("Idempotency-Key") || generateToken();
       const token = computeKeyedHash(context.secretKey, "session", linkToken, id, idempotencyKey);
       const consentVoice = body.consentVoice && owned.test.voiceEnabled;
-      const session = await startSession(context, owned, { id, token, consentVoice });
+      const session = await startSession(context, owned, { ...body, token, consentVoice });
       setSessionCookie(context, response, body);
       return { ...(await createSessionResponse(context, { ...owned, session })), token };
     }),
@@ -72,8 +79,8 @@ export function createTesterRoutes(context: ServerContext): RouteHandler[] {
       async ({ body }, owned) => {
         const t =
           body.t ?? Math.min(getSessionAge(context, owned.session), SESSION_LIMITS.durationMs);
-        const ended = await changeSession(context, owned, (session) =>
-          planEnding(session, { ...body, t }),
+        const ended = await changeSession(context, owned, (session, transaction) =>
+          endSession(transaction, session, { ...body, t }),
         );
         return createSessionResponse(context, ended);
       },

@@ -48,7 +48,7 @@ function Preview({ draft }: { draft: Test }): ReactNode {
   const view = useProjectView();
   const org = useOrg();
   const [test] = useState(() =>
-    createTesterTest(draft, createTestPrototype(view, draft.startScreenId), org.name),
+    createTesterTest(draft, createTestPrototype(view, draft.steps), org.name),
   );
   const flow = useTesterFlow(test, { serverUrl: "", linkToken: "" }, DISCARDING_PORTS);
   const exitPreview = (): void =>

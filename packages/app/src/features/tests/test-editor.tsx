@@ -1,4 +1,4 @@
-import { findPublishProblem } from "@taptrail/core/recording/publishing";
+import { listPublishProblems } from "@taptrail/core/recording/publishing";
 import type { Test } from "@taptrail/protocol/entities/test";
 import { publishTestRoute } from "@taptrail/protocol/routes/results";
 import { router } from "expo-router";
@@ -61,7 +61,17 @@ export function TestEditor({ testId, test }: { testId: string; test?: Test }): R
   const draft = useTestDraft(testId);
   const { values } = useStore(draft.state);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const problem = findPublishProblem(view, values);
+  const [problem = null] = listPublishProblems(view, [
+    {
+      id: testId,
+      type: "task",
+      name: "",
+      asksEase: false,
+      text: values.task,
+      startScreenId: values.startScreenId,
+      goalScreenIds: values.goalScreenId ? [values.goalScreenId] : [],
+    },
+  ]);
   // An empty task is no fault while the test is being written.
   const visibleProblem = problem?.field === "task" && !isSubmitted ? null : problem;
 

@@ -1,4 +1,5 @@
-import { testFormSchema, type Test } from "@taptrail/protocol/entities/test";
+import { buildNextRound } from "@taptrail/core/studies/rounds";
+import type { Test } from "@taptrail/protocol/entities/test";
 import { LIMITS } from "@taptrail/protocol/limits";
 import { closeTestRoute } from "@taptrail/protocol/routes/results";
 import { router } from "expo-router";
@@ -36,15 +37,7 @@ export function useTestCommands(test: Test, onDeleted?: () => void): TestCommand
 
   function runAgain(): void {
     const draftId = generateId();
-    // A purged screen can no longer be referred to.
-    const findScreenId = (screenId: string | null): string | null =>
-      screenTable.get(screenId ?? "")?.id ?? null;
-    const payload = {
-      ...testFormSchema.parse(test),
-      projectId,
-      startScreenId: findScreenId(test.startScreenId),
-      goalScreenId: findScreenId(test.goalScreenId),
-    };
+    const payload = buildNextRound(test, screenTable);
     if (applyEdits([{ op: "create", entity: "test", id: draftId, payload }]))
       router.push(paths.test(projectId, draftId));
   }
@@ -86,7 +79,7 @@ export function useTestCommands(test: Test, onDeleted?: () => void): TestCommand
       runAgain: {
         id: "run-again",
         label: "Run again",
-        description: "Makes a draft on the current screens",
+        description: "Drafts the next round on the current screens",
         icon: Repeat,
         run: runAgain,
       },

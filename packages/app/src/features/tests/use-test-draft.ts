@@ -1,12 +1,15 @@
 import type { Draft } from "@taptrail/client/drafts/draft";
 import type { Tables } from "@taptrail/core/documents/document";
-import { testEntity, type testFormSchema } from "@taptrail/protocol/entities/test";
+import {
+  testEntity,
+  type FirstTaskFields,
+  type TestSettings,
+} from "@taptrail/protocol/entities/test";
 import { LIMITS } from "@taptrail/protocol/limits";
-import type { z } from "zod";
 import { useProjectScope } from "@/data/page-scope";
 import { useDraft } from "@/features/drafts/use-draft";
 
-export type TestValues = z.infer<typeof testFormSchema>;
+export type TestValues = TestSettings & FirstTaskFields;
 
 const TITLE_SUFFIX = " test";
 

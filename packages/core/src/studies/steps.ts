@@ -1,0 +1,26 @@
+import type { TaskStep, TestStep } from "@taptrail/protocol/test-steps";
+
+export interface NumberedTask extends TaskStep {
+  stepIndex: number;
+  /** Counts the tasks alone, from 1. */
+  taskNumber: number;
+}
+
+export function listTasks(steps: readonly TestStep[]): NumberedTask[] {
+  return steps
+    .flatMap((step, stepIndex) => (step.type === "task" ? { ...step, stepIndex } : []))
+    .map((task, index) => ({ ...task, taskNumber: index + 1 }));
+}
+
+export function getFirstTaskIndex(steps: readonly TestStep[]): number {
+  return steps.findIndex((step) => step.type === "task");
+}
+
+export function findTask(steps: readonly TestStep[], stepIndex: number): TaskStep | undefined {
+  const step = steps[stepIndex];
+  return step?.type === "task" ? step : undefined;
+}
+
+export function hasChoices(step: TestStep): boolean {
+  return step.type === "question" && (step.format === "single" || step.format === "multiple");
+}

@@ -1,0 +1,2 @@
+ALTER TABLE "sessions" DROP COLUMN "visits";--> statement-breakpoint
+ALTER TABLE "sessions" DROP COLUMN "goal_route";
