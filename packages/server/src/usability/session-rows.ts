@@ -4,7 +4,7 @@ import { describePath } from "@taptrail/core/results/visits";
 import { findTask, getFirstTaskIndex, listTasks } from "@taptrail/core/studies/steps";
 import type { Test } from "@taptrail/protocol/entities/test";
 import { ApiError } from "@taptrail/protocol/errors";
-import type { Measures, Session } from "@taptrail/protocol/sessions";
+import { answerSchema, type Measures, type Session } from "@taptrail/protocol/sessions";
 import { eq, inArray } from "drizzle-orm";
 import { getTimestamp, type ServerContext } from "../context";
 import { runTransaction, type Transaction } from "../database/connection";
@@ -116,7 +116,7 @@ export function serializeSession(row: SessionRow, details: SessionDetails): Sess
     attempts,
     answers: details.answers
       .filter(({ sessionId }) => sessionId === id)
-      .map(({ sessionId: _sessionId, testId: _testId, ...answer }) => answer),
+      .map((answer) => answerSchema.parse(answer)),
   };
 }
 

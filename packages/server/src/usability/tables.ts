@@ -44,6 +44,8 @@ export const publications = pgTable(
     viewport: json().$type<Viewport>().notNull(),
     /** Numbers the participants. Deleting a session does not lower it. */
     startedSessionCount: integer().notNull().default(0),
+    /** Names the public report. Null while none is shared. */
+    reportToken: text().unique("publications_report_token_unique"),
   },
   (table) => [primaryKey({ columns: [table.testId] }), index().on(table.snapshotId)],
 );
@@ -114,11 +116,28 @@ export const sessionAnswers = pgTable(
     rating: integer(),
     choiceIndexes: integer().array().notNull(),
     text: text().notNull(),
+    isInReport: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.sessionId, table.stepIndex, table.kind] }),
     index().on(table.testId, table.stepIndex),
   ],
+);
+
+/** What a member wrote at one moment of a replay. */
+export const sessionNotes = pgTable(
+  "session_notes",
+  {
+    id: uuid().notNull(),
+    sessionId,
+    t: integer().notNull(),
+    /** The step and the screen at `t`. A question has no screen. */
+    stepIndex: integer().notNull(),
+    screenId: uuid(),
+    text: text().notNull(),
+    isInReport: boolean().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.sessionId, table.id] })],
 );
 
 export const sessionEvents = pgTable(
