@@ -7,7 +7,7 @@ import { loadSampleProject } from "./sample-project";
 import type { SeedContext } from "./seed-context";
 
 /** Production has no token, which shows how an undefined variable looks. */
-const SAMPLE_ENVIRONMENTS: EnvironmentFields[] = [
+const SAMPLE_ENVIRONMENTS: Omit<EnvironmentFields, "secretKeys">[] = [
   {
     name: "Development",
     variables: { base: "https://dev.frond.test/v1", token: "guest-token", locale: "en-GB" },

@@ -172,3 +172,53 @@ test("a file is sent as the whole body", async () => {
     { mediaType: "application/octet-stream", body: "line 1\r\nline 2" },
   );
 });
+
+async function expectAllToSendVerbatim(fields: object, variables: object, expected: object) {
+  const params = [{ in: "query", key: "verbatim", value: "1" }];
+  expect(await runner.runSnippets({ ...fields, params }, variables)).toMatchObject({
+    curl: expected,
+    fetch: expected,
+    python: expected,
+  });
+}
+
+test("each part of an upload has the same type in every snippet", async () => {
+  await writeFile(join(runner.directory, "photo (1).png"), "pixels");
+  const bodyExample = 'pot={"glaze":"ash"};type=application/json\nphoto=<file:photo (1).png>';
+
+  await expectAllToSendVerbatim(
+    { method: "POST", headers: buildContentType("multipart/form-data"), bodyExample },
+    {},
+    {
+      partHeaders: [
+        'Content-Disposition: form-data; name="pot"',
+        "Content-Type: application/json",
+        'Content-Disposition: form-data; name="photo"; filename="photo (1).png"',
+        "Content-Type: image/png",
+      ],
+    },
+  );
+});
+
+test("a part with a type stays data", () =>
+  checkProperty((text) =>
+    expectAllToSend(
+      {
+        method: "POST",
+        headers: buildContentType("multipart/form-data"),
+        bodyExample: "pot={{text}};type=application/json",
+      },
+      { text },
+      { mediaType: "multipart/form-data", body: [["pot", text.replace(/\r\n?|\n/g, "\r\n")]] },
+    ),
+  ));
+
+test("an unfilled path param is sent alike", () =>
+  expectAllToSendVerbatim({ path: "/pots/{id}" }, {}, { url: "/pots/%7Bid%7D?verbatim=1" }));
+
+test("credentials in the base are sent alike", () =>
+  expectAllToSendVerbatim(
+    {},
+    { base: runner.base.replace("//", "//ada:made-up@") },
+    { authorization: `Basic ${btoa("ada:made-up")}` },
+  ));

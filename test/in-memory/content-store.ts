@@ -1,3 +1,4 @@
+import { hideDocumentSecrets, hideRowSecrets } from "@taptrail/core/api-docs/secrets/hide-secrets";
 import {
   createEmptyDocument,
   mergeRows,
@@ -11,7 +12,7 @@ import { listWritePermissions, type Edit } from "@taptrail/protocol/edits";
 import { ApiError, isRefusal } from "@taptrail/protocol/errors";
 
 /** Maps over the rules in `core`. `authorize(orgId, userId, permission)` throws to refuse. */
-export function createContentStore({ authorize, onCommit }) {
+export function createContentStore({ authorize, canReadSecrets, onCommit }) {
   const documents = new Map<string, ContentDocument>();
   const images = new Map<string, StoredImage>();
   const receipts = new Map<string, Change | ApiError>();
@@ -64,7 +65,10 @@ export function createContentStore({ authorize, onCommit }) {
       const document = documents.get(scope.id);
       if (!document) throw new ApiError("not_found", "This project no longer exists");
       authorize(getOrgId(document), userId, "content.read");
-      if (scope.kind === "project") return document;
+      if (scope.kind === "project")
+        return canReadSecrets(getOrgId(document), userId)
+          ? document
+          : hideDocumentSecrets(document);
       const projects = [...documents.values()].flatMap(({ tables }) => [
         ...tables.project.values(),
       ]);
@@ -80,7 +84,10 @@ export function createContentStore({ authorize, onCommit }) {
       const outcome = receipts.get(receiptKey) ?? attemptWrite(scope, edits, userId);
       if (idempotencyKey) receipts.set(receiptKey, outcome);
       if (outcome instanceof ApiError) throw outcome;
-      return outcome;
+      const orgId = getOrgId(documents.get(outcome.scope.id)!);
+      return canReadSecrets(orgId, userId)
+        ? outcome
+        : { ...outcome, rows: hideRowSecrets(outcome.rows) };
     },
     resolveScope(edit: Edit): Scope {
       const source = getScopeSource(edit);

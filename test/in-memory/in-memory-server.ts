@@ -1,3 +1,4 @@
+import { hasSecrets } from "@taptrail/core/api-docs/secrets/hide-secrets";
 import { randomUUID } from "node:crypto";
 import type { Backend, ServerAccess } from "@taptrail/client/transport/backend";
 import { ApiError } from "@taptrail/protocol/errors";
@@ -45,7 +46,12 @@ export function createInMemoryServer() {
       if (!hasPermission(getRole(orgId, userId), permission))
         throw new ApiError("forbidden", "Your role doesn't allow this");
     },
-    onCommit: (orgId, change) => emit(createDocumentEvent(orgId, change)),
+    canReadSecrets: (orgId, userId) => hasPermission(getRole(orgId, userId), "secrets.read"),
+    onCommit: (orgId, change) =>
+      emit({
+        ...createDocumentEvent(orgId, change),
+        ...(hasSecrets(change.rows) && { rows: null }),
+      }),
   });
 
   function sendHeartbeat(socket: FakeSocket) {

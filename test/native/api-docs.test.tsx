@@ -31,7 +31,7 @@ test("a picked file is uploaded from disk and its endpoints are listed", async (
     const [, { uri }] = appendPart.mock.lastCall;
     const { edits, summary } = planImport(
       readView(),
-      readContent(await new File(uri).text()),
+      [readContent(await new File(uri).text())],
       randomUUID,
     );
     return { ...summary, change: await sendEdits(member, projectId, edits) };

@@ -39,20 +39,25 @@ async function decodeBody(bytes: Buffer, contentType: string) {
   );
 }
 
-/** What a server sees of a request, without the headers that each client adds itself. */
+/** What a server sees of a request, without the headers that each client adds itself. `?verbatim` asks for the undecoded parts. */
 async function decodeRequest(request: IncomingMessage) {
   const url = new URL(request.url!, "http://echo.invalid");
   const contentType = request.headers["content-type"] ?? "";
   const customHeaders = Object.entries(request.headers)
     .filter(([name]) => name.startsWith("x-"))
     .map(([name, value]) => [name, String(Buffer.from(String(value), "latin1"))]);
+  const bytes = await buffer(request);
+  if (url.searchParams.has("verbatim")) {
+    const partHeaders = String(bytes).match(/^Content-(?:Disposition|Type): [^\r]*/gm) ?? [];
+    return { url: request.url, authorization: request.headers.authorization, partHeaders };
+  }
   return {
     method: request.method,
     segments: url.pathname.split("/").slice(1).map(decodeURIComponent),
     query: [...url.searchParams],
     headers: Object.fromEntries(customHeaders),
     mediaType: contentType.split(";")[0],
-    body: await decodeBody(await buffer(request), contentType),
+    body: await decodeBody(bytes, contentType),
   };
 }
 
@@ -74,11 +79,12 @@ export async function startSnippetRunner() {
 
   return {
     directory,
+    base,
     /** Resolves with what the server received from each client. */
     async runSnippets(fields: object, variables = {}) {
       const request = buildHttpRequest(
         { ...DEFAULT_ENDPOINT_FIELDS, path: "/echo", ...fields },
-        { ...variables, base },
+        { base, ...variables },
       );
       return Object.fromEntries(
         await Promise.all(CLIENTS.map((client) => runSnippet(client, request))),

@@ -2,6 +2,7 @@ import type { QueryClient } from "@tanstack/query-core";
 import type { Scope } from "@taptrail/protocol/changes";
 import type { Edit } from "@taptrail/protocol/edits";
 import { removeOrg } from "./access/remove-org";
+import { watchSecretAccess } from "./access/remove-secrets";
 import { createDocumentLog } from "./documents/document-log";
 import { DocumentStore } from "./documents/document-store";
 import { openDraftStore, type DraftStore } from "./drafts/draft-store";
@@ -173,11 +174,13 @@ export async function openSyncClient(dependencies: SyncClientDependencies): Prom
         queue.stop,
         stopTabWatch,
         stopOrgWatch,
+        stopSecretWatch,
         stopPersistence,
       ])
         stop();
       queryClient.clear();
     },
   };
+  const stopSecretWatch = watchSecretAccess(client);
   return client;
 }

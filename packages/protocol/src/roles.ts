@@ -11,6 +11,7 @@ const ROLES_BY_PERMISSION = {
   "results.manage": ["admin", "editor"],
   "recordings.read": ["admin", "editor"],
   "api-panel.read": ["admin", "editor"],
+  "secrets.read": ["admin", "editor"],
   "org.manage": ["admin"],
 } satisfies Record<string, Role[]>;
 

@@ -43,7 +43,7 @@ test("refuses a file that passes the memory cap, and reads the next one", async 
 
   expect(outcomes).toMatchObject([
     { reason: { status: 422, body: { detail: expect.stringContaining("too complex") } } },
-    { value: { endpoints: { length: 4 } } },
+    { value: [{ endpoints: { length: 4 } }] },
   ]);
 });
 
@@ -57,6 +57,6 @@ test("a cancelled file frees the worker for the next one", async () => {
 
   expect(outcomes).toMatchObject([
     { reason: { body: { detail: "The import was cancelled." } } },
-    { value: { endpoints: { length: 4 } } },
+    { value: [{ endpoints: { length: 4 } }] },
   ]);
 });

@@ -21,6 +21,7 @@ export interface DocumentLog {
   appendChange(change: Change): void;
   /** Updates the copy of `project` in its org's document. */
   writeListedProject(project: Project): void;
+  listOrgScopes(orgId: string): Promise<Scope[]>;
   /** Returns the scopes of the deleted documents. */
   deleteOrgDocuments(orgId: string): Promise<Scope[]>;
   /** Resolves when every write made so far has ended. */
@@ -86,7 +87,13 @@ export function createDocumentLog(storage: KeyValueStore): DocumentLog {
     return document;
   }
 
+  async function listOrgScopes(orgId: string): Promise<Scope[]> {
+    const entries = await storage.list(getIndexPrefix(orgId));
+    return entries.flatMap(({ value }) => parseJson(scopeSchema, value) ?? []);
+  }
+
   return {
+    listOrgScopes,
     readDocument: (scope) => readDocument(scope).catch(() => null),
     writeSnapshot,
     appendChange(change) {
@@ -102,8 +109,7 @@ export function createDocumentLog(storage: KeyValueStore): DocumentLog {
       write({ type: "put", key, value: JSON.stringify(project) });
     },
     async deleteOrgDocuments(orgId) {
-      const entries = await storage.list(getIndexPrefix(orgId));
-      const scopes = entries.flatMap(({ value }) => parseJson(scopeSchema, value) ?? []);
+      const scopes = await listOrgScopes(orgId);
       const prefixes = [getIndexPrefix(orgId), ...scopes.map(getPrefix)];
       await storage.write(prefixes.map((prefix) => ({ type: "delete-prefix", prefix })));
       return scopes;

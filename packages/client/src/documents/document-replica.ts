@@ -74,6 +74,16 @@ export class DocumentReplica {
     );
   }
 
+  /** Replaces the document in memory and on disk, where its earlier changes are deleted too. */
+  async rewriteDocument(transform: (document: ContentDocument) => ContentDocument): Promise<void> {
+    await Promise.allSettled([this.hydrate(), this.activeFetch]);
+    if (!this.document) return;
+    const document = transform(this.document);
+    this.dependencies.log.writeSnapshot(document);
+    this.publishDocument(document);
+    this.invalidate();
+  }
+
   receiveChange(change: Change): void {
     const baseDocument =
       this.document ?? (isProjectCreation(change) ? createEmptyDocument(this.scope) : null);

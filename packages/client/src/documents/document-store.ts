@@ -1,3 +1,4 @@
+import type { ContentDocument } from "@taptrail/core/documents/document";
 import type { Change, Scope } from "@taptrail/protocol/changes";
 import type { DocumentEvent } from "@taptrail/protocol/socket-events";
 import { DocumentReplica, type ReplicaDependencies } from "./document-replica";
@@ -78,6 +79,18 @@ export class DocumentStore {
       const replica = this.replicas.get(`project/${scopeId}`);
       if (replica?.document && replica.document.version < version) replica.invalidate();
     }
+  }
+
+  /** Applies `transform` to each stored project of an org, and returns their scopes. */
+  async rewriteOrgProjects(
+    orgId: string,
+    transform: (document: ContentDocument) => ContentDocument,
+  ): Promise<Scope[]> {
+    const { log } = this.dependencies;
+    const scopes = (await log.listOrgScopes(orgId)).filter(({ kind }) => kind === "project");
+    await Promise.all(scopes.map((scope) => this.getReplica(scope).rewriteDocument(transform)));
+    await log.flush();
+    return scopes;
   }
 
   /** Removes an org's documents from memory and from disk, and returns their scopes. */

@@ -31,7 +31,8 @@ export interface DraftStore {
   statuses: StoreApi<Record<string, DraftStatus>>;
   readFields(key: string): DraftField[];
   writeFields(key: string, fields: DraftField[], scopeId?: string): void;
-  deleteScopes(scopeIds: ReadonlySet<string>): void;
+  /** Deletes the drafts of those documents, or only the ones whose key starts with `keyPrefix`. */
+  deleteScopes(scopeIds: ReadonlySet<string>, keyPrefix?: string): void;
 }
 
 export async function openDraftStore(storage: KeyValueStore): Promise<DraftStore> {
@@ -56,9 +57,11 @@ export async function openDraftStore(storage: KeyValueStore): Promise<DraftStore
       const draft = storedDraftSchema.parse({ format: 1, scopeId, fields });
       writeText(DRAFT_KEY_PREFIX + key, fields.length > 0 ? JSON.stringify(draft) : null);
     },
-    deleteScopes(scopeIds) {
-      for (const [key, text] of textsByKey)
+    deleteScopes(scopeIds, keyPrefix = "") {
+      for (const [key, text] of textsByKey) {
+        if (!key.startsWith(DRAFT_KEY_PREFIX + keyPrefix)) continue;
         if (scopeIds.has(parseJson(storedDraftSchema, text)?.scopeId ?? "")) writeText(key, null);
+      }
     },
   };
 }

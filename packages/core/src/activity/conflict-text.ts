@@ -75,12 +75,18 @@ export function formatConflictValue(
   }
 }
 
-/** True when `describeConflict` shortens the overwritten value. */
+function holdsSecret({ overwrittenValue, newValue }: ActivityConflict): boolean {
+  return "secretKeys" in overwrittenValue || "secretKeys" in newValue;
+}
+
+/** True when `describeConflict` shortens or hides the overwritten value. */
 export function isConflictTruncated(conflict: ActivityConflict): boolean {
+  if (holdsSecret(conflict)) return true;
   return formatConflictValue(conflict, conflict.overwrittenValue).length > MAX_QUOTE_LENGTH;
 }
 
 export function describeConflict(conflict: ActivityConflict): string {
+  if (holdsSecret(conflict)) return "A secret value was replaced";
   const overwrittenText = quoteText(formatConflictValue(conflict, conflict.overwrittenValue));
   const newText = quoteText(formatConflictValue(conflict, conflict.newValue));
   return `${overwrittenText} was replaced by ${newText}`;

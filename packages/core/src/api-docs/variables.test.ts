@@ -4,7 +4,7 @@ import { createSubstitute } from "./variables";
 test.each([
   ["a defined variable", "{{a}}/x", { a: "1" }, "1/x"],
   ["a reference with spaces", "{{ a }}", { a: "1" }, "1"],
-  ["an empty variable", "[{{a}}]", { a: "" }, "[]"],
+  ["an empty variable with itself", "[{{a}}]", { a: "" }, "[{{a}}]"],
   ["a variable in another's value", "{{a}}", { a: "{{b}}/v1", b: "host" }, "host/v1"],
   ["a value that looks like a replacement pattern", "{{a}}", { a: "$& $1" }, "$& $1"],
   ["a reference that ends a JSON object", '{"n":{{a}}}', { a: "1" }, '{"n":1}'],

@@ -1,7 +1,9 @@
 import type { KeyValue } from "@taptrail/protocol/entities/endpoint";
 import type { Variables } from "@taptrail/protocol/entities/environment";
+import { findDynamicValue } from "./dynamic-variables";
 
 export const BASE_VARIABLE = "base";
+export const SECRET_MASK = "•••";
 
 /** The one capture group makes `split` return references at the odd indexes. */
 const REFERENCE_PATTERN = /(\{\{[^{}"\n]{1,256}\}\})/;
@@ -62,13 +64,13 @@ export function collectReferences(templates: readonly string[], variables: Varia
   return names;
 }
 
-/** A value may refer to other variables. An undefined or circular reference stays literal. */
+/** A value may refer to other variables. An undefined, empty or circular reference stays literal. */
 export function createSubstitute(variables: Variables): Substitute {
   const resolvedValues = new Map<string, string | undefined>();
   let remainingLength = MAX_SUBSTITUTED_LENGTH;
 
   function resolveVariable(name: string): string | undefined {
-    const template = findVariable(variables, name);
+    const template = findVariable(variables, name) || findDynamicValue(name);
     if (template !== undefined && !resolvedValues.has(name)) {
       resolvedValues.set(name, undefined);
       resolvedValues.set(name, substituteVariables(template));

@@ -9,6 +9,7 @@ import { refreshProject } from "./rules/project";
 import { ENTITY_RULES } from "./rules/registry";
 import { reconcileSharedBehavior } from "./rules/shared-behavior";
 import { propagateSharedHotspots } from "./rules/shared-hotspot";
+import { distributeSharedPins } from "./rules/shared-pins";
 
 export const RESTORE_WINDOW_MS = LIMITS.restoreDays * 24 * 60 * 60 * 1000;
 
@@ -100,6 +101,7 @@ export function applyEdits(
   }
   propagateSharedHotspots(batch, edits);
   reconcileSharedBehavior(batch);
+  distributeSharedPins(batch, edits);
   options.writeRows?.(batch);
   attachImages(batch, images);
   refreshProject(batch, document.tables.project.get(document.scope.id)?.startScreenId ?? null);

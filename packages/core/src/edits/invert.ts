@@ -6,6 +6,7 @@ import {
   type Row,
 } from "@taptrail/protocol/entities/registry";
 import { dequal } from "dequal";
+import { invertVariables } from "../api-docs/variable-changes";
 import { listLiveRows, sortByOrder, type Tables } from "../documents/document";
 import type { EditResult } from "./apply-edits";
 import type { RowWrite } from "./edit-batch";
@@ -99,10 +100,13 @@ function invertFields({ entity, after, fields }: RowWrite, before: Row, current:
   const groups = listFieldGroups(entity, fields).filter((group) =>
     hasSameValues(current, after, group.fields),
   );
-  const payload = pickFields(
-    before,
-    groups.flatMap((group) => group.fields),
-  );
+  const isEnvironment = "variables" in before && "variables" in after && "variables" in current;
+  const variableChanges = isEnvironment ? invertVariables(before, after, current) : [];
+  const revertedFields = groups.flatMap((group) => group.fields);
+  const payload = {
+    ...pickFields(before, revertedFields),
+    ...(variableChanges.length > 0 && { variableChanges }),
+  };
   if (Object.keys(payload).length === 0) return [];
   // A default that no update can write, such as a test's empty task, is not restored.
   const edit = editSchema.safeParse({

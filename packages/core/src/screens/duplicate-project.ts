@@ -1,4 +1,5 @@
 import type { Edit } from "@taptrail/protocol/edits";
+import { buildPinCopyEdits } from "../api-docs/copy-pins";
 import { listLiveRows } from "../documents/document";
 import type { ProjectView } from "../documents/project-view";
 import { buildCopyEdit, generateCopyIds } from "./copy-rows";
@@ -13,8 +14,7 @@ export function buildProjectCopyEdits(
   const hotspots = [...view.hotspotsByScreenId.values()].flat();
   const endpoints = listLiveRows(tables.endpoint);
   const environments = listLiveRows(tables.environment);
-  const pins = listLiveRows(tables.pin);
-  const rows = [...sections, ...screens, ...hotspots, ...endpoints, ...environments, ...pins];
+  const rows = [...sections, ...screens, ...hotspots, ...endpoints, ...environments];
   const copyIds = generateCopyIds(
     [...rows.map((row) => row.id), ...hotspots.map((hotspot) => hotspot.sharedId)],
     generateId,
@@ -34,14 +34,6 @@ export function buildProjectCopyEdits(
     targetId: mapId(hotspot.targetId),
     sharedId: mapId(hotspot.sharedId),
   }));
-  const pinCopies = pins
-    .filter((pin) => copyIds.has(pin.endpointId) && copyIds.has(pin.screenId))
-    .map((pin) => ({
-      ...pin,
-      endpointId: mapId(pin.endpointId),
-      screenId: mapId(pin.screenId),
-      hotspotId: mapId(pin.hotspotId),
-    }));
   const { orgId, folderId, viewport } = project;
   const startScreenId = mapId(project.startScreenId);
   return [
@@ -55,7 +47,7 @@ export function buildProjectCopyEdits(
     ...screenCopies.map((row) => buildCopyEdit("screen", row, copyIds)),
     ...hotspotCopies.map((row) => buildCopyEdit("hotspot", row, copyIds)),
     ...endpoints.map((row) => buildCopyEdit("endpoint", { ...row, projectId }, copyIds)),
-    ...pinCopies.map((row) => buildCopyEdit("pin", row, copyIds)),
+    ...buildPinCopyEdits(view, { screens, hotspots }, copyIds, generateId),
     ...environments.map((row) => buildCopyEdit("environment", { ...row, projectId }, copyIds)),
   ];
 }

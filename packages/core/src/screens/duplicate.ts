@@ -1,6 +1,7 @@
 import type { Edit } from "@taptrail/protocol/edits";
 import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
+import { buildPinCopyEdits } from "../api-docs/copy-pins";
 import type { ProjectView } from "../documents/project-view";
 import { pickRect } from "../geometry/rect-math";
 import { buildCopyEdit, createCopyName, generateCopyIds } from "./copy-rows";
@@ -88,7 +89,7 @@ export function buildPasteEdits(
     const copy = { ...hotspot, ...link, screenId: copyIds.get(hotspot.screenId) };
     return buildCopyEdit("hotspot", copy, copyIds);
   });
-  return [...screenEdits, ...hotspotEdits];
+  return [...screenEdits, ...hotspotEdits, ...buildPinCopyEdits(view, copied, copyIds, generateId)];
 }
 
 /** The position after the last of `screens`, or the end of the project if there are none. */

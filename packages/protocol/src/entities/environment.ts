@@ -50,7 +50,7 @@ const environmentCreateSchema = environmentPatchSchema.extend({
 });
 
 export type Environment = z.infer<typeof environmentSchema>;
-export type EnvironmentFields = Pick<Environment, "name" | "variables">;
+export type EnvironmentFields = Pick<Environment, keyof typeof editableFields>;
 export type VariableChange = z.infer<typeof variableChangeSchema>;
 export type Variables = Environment["variables"];
 

@@ -3,7 +3,7 @@ import { createDictionarySchema } from "../collections";
 import { createTextSchema } from "../fields";
 import { LIMITS } from "../limits";
 
-const MAX_PART_COUNT = 1000;
+const MAX_PART_COUNT = 4000;
 
 const digestsSchema = createDictionarySchema({
   keySchema: createTextSchema(300),

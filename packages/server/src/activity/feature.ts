@@ -3,7 +3,7 @@ import { listActivityRoute } from "@taptrail/protocol/routes/activity";
 import type { Feature, ServerContext } from "../context";
 import { handleUserRoute } from "../http/route-handler";
 import { authorizeOrg } from "../orgs/access";
-import { hideVariableValues } from "./hide-variable-values";
+import { hideConflictSecrets } from "./hide-conflict-secrets";
 import { readActivityPage } from "./read-activity";
 
 export function createActivityFeature({ database }: ServerContext): Feature {
@@ -16,8 +16,8 @@ export function createActivityFeature({ database }: ServerContext): Feature {
           permission: "content.read",
         });
         const page = await readActivityPage(database, params.id, query.cursor);
-        if (hasPermission(role, "content.write")) return page;
-        return { ...page, items: page.items.map(hideVariableValues) };
+        if (hasPermission(role, "secrets.read")) return page;
+        return { ...page, items: page.items.map(hideConflictSecrets) };
       }),
     ],
   };

@@ -28,11 +28,11 @@ export function createApiDocsFeature(context: ServerContext): Feature {
         await readProject(context, params.id, { userId: user.id, permission: "content.write" });
         const cancellation = new AbortController();
         response.once("close", () => cancellation.abort());
-        const file = await receiveFile(
+        const files = await receiveFile(
           { request, response, senderKey: user.id, ...UPLOAD_LIMIT },
           ({ path }) => fileReader.readFile(path, cancellation.signal),
         );
-        return commitImport(context, { projectId: params.id, author, file });
+        return commitImport(context, { projectId: params.id, author, files });
       }),
     ],
     close: fileReader.close,

@@ -19,7 +19,7 @@ const DEFAULT_LIMITS: ReaderLimits = { timeoutMs: IMPORT_LIMITS.timeoutMs, maxHe
 
 export interface ApiFileReader {
   /** Rejects with an `invalid` ApiError for a file that cannot be read within the limits. */
-  readFile(filePath: string, cancellation: AbortSignal): Promise<ApiFile>;
+  readFile(filePath: string, cancellation: AbortSignal): Promise<ApiFile[]>;
   close(): Promise<void>;
 }
 
@@ -62,7 +62,7 @@ export function createApiFileReader(logger: Logger, limits = DEFAULT_LIMITS): Ap
       }
       const outcome = await runExclusively(runWorker, filePath, cancellation);
       if (outcome.type === "refused") throw createUnreadableError(outcome.cause);
-      return outcome.file;
+      return outcome.files;
     },
     close: () => pool.destroy(),
   };

@@ -20,6 +20,7 @@ import { appendChange } from "./change-log";
 import { stampFields } from "./field-stamps";
 import { readRows, writeRows } from "./row-store";
 import { readStoredImages } from "./stored-images";
+import { mergeStaleVariables, recordVariableRevisions } from "./variable-revisions";
 
 export interface WritePlan extends Pick<EditOptions, "writeRows"> {
   edits: readonly Edit[];
@@ -88,8 +89,10 @@ export async function persistCommit(
   input: CommitInput,
 ): Promise<PersistedCommit> {
   const { orgId, author, document, plan, timestamp } = input;
-  const { edits } = plan;
-  const commit = await buildCommit(transaction, input);
+  const edits = author
+    ? await mergeStaleVariables(transaction, document, plan.edits, author)
+    : plan.edits;
+  const commit = await buildCommit(transaction, { ...input, plan: { ...plan, edits } });
   const { version } = commit.change;
   await writeRows(transaction, commit.writes, version);
   if (document.scope.kind === "org")
@@ -103,6 +106,7 @@ export async function persistCommit(
     timestamp,
   });
   if (author) {
+    await recordVariableRevisions(transaction, commit, author.clientId);
     const conflicts = await stampFields(transaction, {
       orgId,
       clientId: author.clientId,

@@ -1,8 +1,9 @@
+import { hideDocumentSecrets } from "@taptrail/core/api-docs/secrets/hide-secrets";
 import type { ContentDocument } from "@taptrail/core/documents/document";
 import { selectProjectView, type ProjectView } from "@taptrail/core/documents/project-view";
 import type { Scope } from "@taptrail/protocol/changes";
 import { ApiError } from "@taptrail/protocol/errors";
-import type { Permission } from "@taptrail/protocol/roles";
+import { hasPermission, type Permission } from "@taptrail/protocol/roles";
 import { createSingleFlight } from "../concurrency/single-flight";
 import type { ServerContext } from "../context";
 import { runTransaction } from "../database/connection";
@@ -43,7 +44,7 @@ async function loadDocument(
   );
 }
 
-/** Reads a document at one instant, after checking that `reader` has the permission in its org. */
+/** Reads a document at one instant, as `reader` may see it, after checking the permission in its org. */
 export async function readDocument(
   context: ServerContext,
   scope: Scope,
@@ -51,8 +52,9 @@ export async function readDocument(
 ): Promise<ContentDocument> {
   const head = await findDocumentHead(context.database, scope);
   if (!head) throw createNotFoundError(scope);
-  await authorizeOrg(context.database, { orgId: head.orgId, ...reader });
-  return loadDocument(context, head);
+  const role = await authorizeOrg(context.database, { orgId: head.orgId, ...reader });
+  const document = await loadDocument(context, head);
+  return hasPermission(role, "secrets.read") ? document : hideDocumentSecrets(document);
 }
 
 export async function readProject(

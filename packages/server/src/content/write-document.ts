@@ -1,3 +1,4 @@
+import { hideRowSecrets } from "@taptrail/core/api-docs/secrets/hide-secrets";
 import {
   createEmptyDocument,
   createSnapshot,
@@ -5,7 +6,7 @@ import {
 } from "@taptrail/core/documents/document";
 import type { Change, Scope } from "@taptrail/protocol/changes";
 import { ApiError, isRefusal } from "@taptrail/protocol/errors";
-import type { Permission } from "@taptrail/protocol/roles";
+import { hasPermission, type Permission } from "@taptrail/protocol/roles";
 import { createDocumentEvent } from "@taptrail/protocol/socket-events";
 import { enqueuePinJobs } from "../comments/follow-pins";
 import { getTimestamp, type ServerContext } from "../context";
@@ -95,14 +96,15 @@ async function replayReceipt(
   if (receipt.scopeId !== request.scope.id)
     throw new ApiError("invalid", "This Idempotency-Key was used for another request");
   const head = await requireHead(transaction, request);
-  if (request.author)
-    checkPermission(await findRole(transaction, head.orgId, request.author.userId), "content.read");
+  const role = request.author && (await findRole(transaction, head.orgId, request.author.userId));
+  checkPermission(role, "content.read");
   // Receipts outlive the change log. The current snapshot contains the expired change.
   const loggedChange = await findChange(transaction, { ...head, version: receipt.version });
-  return {
-    type: "repeated",
-    change: loggedChange ?? createSnapshot(await context.documentCache.load(transaction, head)),
-  };
+  const change =
+    loggedChange ?? createSnapshot(await context.documentCache.load(transaction, head));
+  // The author may have been demoted since.
+  const rows = hasPermission(role, "secrets.read") ? change.rows : hideRowSecrets(change.rows);
+  return { type: "repeated", change: { ...change, rows } };
 }
 
 async function resolveRequest(

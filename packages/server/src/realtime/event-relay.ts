@@ -1,3 +1,4 @@
+import { hasSecrets } from "@taptrail/core/api-docs/secrets/hide-secrets";
 import type { DocumentEvent } from "@taptrail/protocol/socket-events";
 import { findChange } from "../content/change-log";
 import type { ServerContext } from "../context";
@@ -18,7 +19,8 @@ export function createEventRelay(
     try {
       const rows = event.rows ?? (await findChange(database, event))?.rows ?? null;
       const text = JSON.stringify({ ...event, rows });
-      if (text.length <= MAX_BROADCAST_LENGTH) return text;
+      // Viewers get the same text. Without rows, each client fetches what its role may see.
+      if (text.length <= MAX_BROADCAST_LENGTH && !hasSecrets(rows ?? {})) return text;
     } catch (error) {
       logger.warn({ err: error }, "change log read failed");
     }

@@ -1,10 +1,11 @@
 import {
-  DEFAULT_ENDPOINT_FIELDS,
   ENDPOINT_LIMITS,
   headerSchema,
   HTTP_METHODS,
   paramSchema,
+  type DocumentedEntry,
   type EndpointFields,
+  type EndpointResponse,
   type HttpMethod,
 } from "@taptrail/protocol/entities/endpoint";
 import {
@@ -33,6 +34,7 @@ const GENERIC_SEGMENT_PATTERN = /^(?:api|v?\d[\d.]*|[{:].*|)$/i;
 
 /** A file's content within the protocol's limits. No two endpoints have the same method and path. */
 export interface ApiFile {
+  name: string;
   endpoints: EndpointFields[];
   skipped: SkippedOperation[];
   environments: EnvironmentFields[];
@@ -45,6 +47,13 @@ export function checkOperationCount(operationCount: number): void {
   if (operationCount <= MAX_OPERATION_COUNT) return;
   throw new UnreadableFileError(
     `It has more than the ${formatCount(ENTITIES.endpoint.maxRowCount, "endpoint")} that a project can hold.`,
+  );
+}
+
+export function checkImportedLength(importedLength: number): void {
+  if (importedLength <= MAX_IMPORTED_LENGTH) return;
+  throw new UnreadableFileError(
+    "Its endpoints and examples are too large to import at once. Split it into several files.",
   );
 }
 
@@ -64,6 +73,50 @@ function limitExample(text: string, reportOmission: ReportOmission): string {
     `an example of more than ${formatCount(ENDPOINT_LIMITS.exampleLength, "character")}`,
   );
   return "";
+}
+
+function limitDescription(text: string, maxLength: number, reportOmission: ReportOmission): string {
+  if (text.length <= maxLength) return replaceUnstorable(text.trim());
+  // SecretFilter does not read text that is too long for an example.
+  const isRedacted = text.length <= ENDPOINT_LIMITS.exampleLength;
+  reportOmission(
+    `${isRedacted ? "the end of " : ""}a description of more than ${formatCount(maxLength, "character")}`,
+  );
+  return isRedacted ? replaceUnstorable(`${text.slice(0, maxLength - 1)}…`) : "";
+}
+
+function limitEntryDescriptions<Entry extends DocumentedEntry>(
+  entries: readonly Entry[],
+  reportOmission: ReportOmission,
+): Entry[] {
+  const maxLength = ENDPOINT_LIMITS.entryDescriptionLength;
+  return entries.map((entry) =>
+    entry.description
+      ? { ...entry, description: limitDescription(entry.description, maxLength, reportOmission) }
+      : entry,
+  );
+}
+
+function limitResponses(
+  responses: readonly EndpointResponse[],
+  reportOmission: ReportOmission,
+): EndpointResponse[] {
+  const { responseCount, statusLength, entryDescriptionLength } = ENDPOINT_LIMITS;
+  if (responses.length > responseCount)
+    reportOmission(`the responses after the first ${responseCount}`);
+  return responses.slice(0, responseCount).map(({ status, description, example }) => ({
+    status: limitLine(status, statusLength) || "default",
+    description: limitDescription(description, entryDescriptionLength, reportOmission),
+    example: limitExample(example, reportOmission),
+  }));
+}
+
+/** Names a request whose method and path another request has too. */
+export function formatSkippedLabel(
+  request: Pick<Operation, "method" | "path" | "summary">,
+): string {
+  const route = formatEndpoint(request);
+  return limitLine(request.summary ? `${request.summary} (${route})` : route, MAX_LABEL_LENGTH);
 }
 
 function limitEntries<Entry>(
@@ -89,24 +142,31 @@ function limitEndpoint(
     .split(/[/?#]/)
     .find((segment) => !GENERIC_SEGMENT_PATTERN.test(segment));
   return {
-    ...DEFAULT_ENDPOINT_FIELDS,
     method: operation.method,
     path: operation.path,
     server: limitLine(operation.server, LIMITS.urlLength),
     summary: limitLine(operation.summary, ENDPOINT_LIMITS.summaryLength),
     tag: limitLine(operation.tag.trim() || (pathTag ?? ""), LIMITS.nameLength),
     headers: limitEntries(
-      operation.headers,
+      limitEntryDescriptions(operation.headers, reportOmission),
       { schema: headerSchema, noun: "header", maxCount },
       reportOmission,
     ),
     params: limitEntries(
-      operation.params,
+      limitEntryDescriptions(operation.params, reportOmission),
       { schema: paramSchema, noun: "param", maxCount },
       reportOmission,
     ),
     bodyExample: limitExample(operation.bodyExample, reportOmission),
     responseExample: limitExample(operation.responseExample, reportOmission),
+    responseStatus: limitLine(operation.responseStatus, ENDPOINT_LIMITS.statusLength),
+    otherResponses: limitResponses(operation.otherResponses, reportOmission),
+    description: limitDescription(
+      operation.description,
+      ENDPOINT_LIMITS.descriptionLength,
+      reportOmission,
+    ),
+    isDeprecated: operation.isDeprecated,
   };
 }
 
@@ -117,10 +177,12 @@ function limitEnvironment(environment: EnvironmentFields, warnings: string[]): E
     { schema: variableSchema, noun: "variable", maxCount: MAX_VARIABLE_COUNT },
     (omittedPart) => warnings.push(`${name}: left out ${omittedPart}`),
   );
-  return { name, variables: Object.fromEntries(entries.map(({ key, value }) => [key, value])) };
+  const variables = Object.fromEntries(entries.map(({ key, value }) => [key, value]));
+  const secretKeys = environment.secretKeys.filter((key) => Object.hasOwn(variables, key));
+  return { name, variables, secretKeys };
 }
 
-function limitWarnings(warnings: readonly string[]): string[] {
+export function limitWarnings(warnings: readonly string[]): string[] {
   const hiddenCount = warnings.length - MAX_WARNING_COUNT;
   const shownWarnings = warnings.slice(0, MAX_WARNING_COUNT);
   return hiddenCount > 0 ? [...shownWarnings, `And ${hiddenCount} more like these`] : shownWarnings;
@@ -141,7 +203,11 @@ export function applyLimits(description: ApiDescription): ApiFile {
     if (path === "") skipped.push({ label, reason: "no-url" });
     else if (!method) skipped.push({ label, reason: "method" });
     else if (path.length > LIMITS.urlLength) skipped.push({ label, reason: "path-length" });
-    else if (endpoints.has(key)) skipped.push({ label, reason: "repeated" });
+    else if (endpoints.has(key))
+      skipped.push({
+        label: formatSkippedLabel({ ...operation, method, path }),
+        reason: "repeated",
+      });
     else {
       const endpoint = limitEndpoint({ ...operation, method, path }, (omittedPart) =>
         warnings.push(`${label}: left out ${omittedPart}`),
@@ -149,17 +215,14 @@ export function applyLimits(description: ApiDescription): ApiFile {
       endpoints.set(key, endpoint);
       importedLength += JSON.stringify(endpoint).length;
     }
-    if (importedLength > MAX_IMPORTED_LENGTH) {
-      throw new UnreadableFileError(
-        "Its endpoints and examples are too large to import at once. Split it into several files.",
-      );
-    }
+    checkImportedLength(importedLength);
   }
 
   const environments = description.environments.map((environment) =>
     limitEnvironment(environment, warnings),
   );
   return {
+    name: limitLine(description.name, LIMITS.nameLength) || "Imported",
     endpoints: [...endpoints.values()],
     skipped,
     environments,

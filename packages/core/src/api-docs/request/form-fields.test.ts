@@ -4,6 +4,10 @@ import { formatFormFields, parseFormFields } from "./form-fields";
 
 test.each([
   ["one URL-encoded line", "a=1+2&b=%26", { a: "1 2", b: "&" }],
+  ["one field with a plus", "phone=+44 20", { phone: "+44 20" }],
+  ["one field with an ampersand", "note=Salt & pepper", { note: "Salt & pepper" }],
+  ["one field with a URL", "url=https://a.test?b=1&c=2", { url: "https://a.test?b=1&c=2" }],
+  ["a typed line of fields", "email=a+b@c.test&d=e f", { email: "a+b@c.test", d: "e f" }],
   ["literal lines", "a=1+2&3\r\n\r\nb=100%\n", { a: "1+2&3", b: "100%" }],
   [
     "a JSON object",

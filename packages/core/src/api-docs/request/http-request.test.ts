@@ -106,3 +106,32 @@ test("lists the undefined and empty variables that a request needs, nested ones 
     "host",
   ]);
 });
+
+test("an empty variable stays literal", () => {
+  expect(buildRequest({ path: "/users/{{user}}/login" }, { base, user: "" }).url).toBe(
+    `${base}/users/{{user}}/login`,
+  );
+});
+
+test("credentials in the base are sent as a header", () => {
+  expect(buildRequest({}, { base: "https://ada:p%40ss@api.example.test" })).toMatchObject({
+    url: `${base}/pets`,
+    headers: [{ key: "Authorization", value: `Basic ${btoa("ada:p@ss")}` }],
+  });
+});
+
+test("a typed JSON body is sent without its comments", () => {
+  const { body } = buildRequest({ method: "POST", bodyExample: '{\n  "a": "//",\n  // "b": 2\n}' });
+
+  expect(JSON.parse(body.text)).toEqual({ a: "//" });
+});
+
+test.each([
+  ["photo (1).png", true],
+  ["../photo.png", false],
+  [".env", false],
+])("<file:%s> is a file: %s", (fileName, expected) => {
+  const { body } = buildRequest({ method: "POST", bodyExample: `<file:${fileName}>` });
+
+  expect(body.type === "file").toBe(expected);
+});

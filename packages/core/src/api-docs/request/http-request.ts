@@ -1,9 +1,11 @@
 import type { EndpointFields, HttpMethod, KeyValue } from "@taptrail/protocol/entities/endpoint";
 import type { Variables } from "@taptrail/protocol/entities/environment";
+import { findDynamicValue } from "../dynamic-variables";
 import { collectReferences, createSubstitute, findVariable, type Substitute } from "../variables";
 import { getContentType, getMediaTypeFormat, replaceContentType } from "./media-type";
 import { buildRequestBody, type RequestBody } from "./request-body";
 import { buildRequestUrl, getUrlTemplate } from "./request-url";
+import { extractCredentials } from "./url-credentials";
 
 /** What every snippet sends: an endpoint with an environment's variables substituted. */
 export interface HttpRequest {
@@ -26,13 +28,14 @@ const TRANSPORT_HEADERS = new Set([
   "upgrade",
 ]);
 
-/** A header without a value is optional, and is left out. */
+/** A header or a cookie without a value is optional, and is left out. */
 function resolveHeaders(headers: readonly KeyValue[], substitute: Substitute): KeyValue[] {
   const headersByName = new Map<string, KeyValue>();
   for (const header of headers) {
     const key = substitute(header.key, (text) => text.trim().replace(/[^\w.-]+/g, "-"));
     const name = key.toLowerCase();
     if (name === "" || header.value === "" || TRANSPORT_HEADERS.has(name)) continue;
+    if (name === "cookie" && /^[^=;]+=$/.test(header.value)) continue;
     const value = substitute(header.value)
       .replace(/\p{Cc}+/gu, " ")
       .trim();
@@ -59,23 +62,24 @@ export function buildHttpRequest(endpoint: EndpointFields, variables: Variables)
   // The client writes a multipart Content-Type itself, because that holds the boundary.
   const sentContentType = body?.type === "multipart" ? "" : contentType;
   const headers = body ? replaceContentType(endpoint.headers, sentContentType) : endpoint.headers;
-  return {
-    method: endpoint.method,
-    url: buildRequestUrl(endpoint, substitute),
-    headers: resolveHeaders(headers, substitute),
-    body,
-  };
+  const sentHeaders = resolveHeaders(headers, substitute);
+  const { url, authorization } = extractCredentials(buildRequestUrl(endpoint, substitute));
+  if (authorization && !sentHeaders.some(({ key }) => key.toLowerCase() === "authorization"))
+    sentHeaders.unshift({ key: "Authorization", value: authorization });
+  return { method: endpoint.method, url, headers: sentHeaders, body };
 }
 
-/** The variables that the endpoint's request needs, and that are undefined or empty. */
-export function listUnsetVariables(endpoint: EndpointFields, variables: Variables): string[] {
+/** Each text of the endpoint's request that can hold `{{variables}}`. */
+export function listRequestTemplates(endpoint: EndpointFields): string[] {
   const entries = [...endpoint.params, ...endpoint.headers].flatMap(({ key, value }) => [
     key,
     value,
   ]);
-  const names = collectReferences(
-    [getUrlTemplate(endpoint), ...entries, getSentBody(endpoint)],
-    variables,
-  );
-  return [...names].filter((name) => !findVariable(variables, name));
+  return [getUrlTemplate(endpoint), ...entries, getSentBody(endpoint)];
+}
+
+/** The variables that the endpoint's request needs, and that are undefined or empty. */
+export function listUnsetVariables(endpoint: EndpointFields, variables: Variables): string[] {
+  const names = collectReferences(listRequestTemplates(endpoint), variables);
+  return [...names].filter((name) => !findVariable(variables, name) && !findDynamicValue(name));
 }

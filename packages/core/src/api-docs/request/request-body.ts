@@ -1,12 +1,17 @@
 import type { KeyValue } from "@taptrail/protocol/entities/endpoint";
+import mime from "mime/lite";
 import type { Substitute } from "../variables";
 import { parseFileMarker } from "./file-marker";
 import { parseFormFields } from "./form-fields";
-import type { BodyFormat } from "./media-type";
+import { removeJsonComments } from "./json-comments";
+import { MEDIA_TYPES, type BodyFormat } from "./media-type";
+import { parsePartType } from "./part-type";
 
 export interface MultipartField extends KeyValue {
   /** When true, `value` is the name of the file to upload. */
   isFile: boolean;
+  /** Always set for a file, because each client would guess another type. */
+  contentType?: string;
 }
 
 export type RequestBody =
@@ -16,7 +21,7 @@ export type RequestBody =
   | { type: "multipart"; fields: MultipartField[] };
 
 /** Splits JSON text, valid or not, so that its string literals are at the odd indexes. */
-export function splitJsonStrings(text: string): string[] {
+function splitJsonStrings(text: string): string[] {
   return text.split(/("[^"\\]*(?:\\.[^"\\]*)*"?)/);
 }
 
@@ -34,14 +39,17 @@ export function substituteInBody(
 }
 
 /** FormData turns every line break into CRLF, and curl ends a field's name at "=". */
-function buildMultipartField({ key, value }: KeyValue, substitute: Substitute): MultipartField {
+function buildMultipartField(field: KeyValue, substitute: Substitute): MultipartField {
+  const { value, contentType } = parsePartType(field.value);
   const resolveText = (template: string): string =>
     substitute(template).replace(/\r\n?|\n/g, "\r\n");
   const fileName = parseFileMarker(value);
   return {
-    key: resolveText(key).replaceAll("=", "%3D"),
+    key: resolveText(field.key).replaceAll("=", "%3D"),
     value: fileName ?? resolveText(value),
     isFile: fileName !== null,
+    contentType:
+      contentType ?? (fileName ? (mime.getType(fileName) ?? MEDIA_TYPES.binary) : undefined),
   };
 }
 
@@ -54,8 +62,10 @@ export function buildRequestBody(
   if (example.trim() === "") return null;
   const fileName = parseFileMarker(example);
   if (fileName) return { type: "file", fileName };
-  if (format !== "form" && format !== "multipart")
-    return { type: "text", text: substituteInBody(example, format, substitute) };
+  if (format !== "form" && format !== "multipart") {
+    const template = format === "json" ? removeJsonComments(example) : example;
+    return { type: "text", text: substituteInBody(template, format, substitute) };
+  }
 
   const fields = parseFormFields(example);
   if (fields.length === 0) return null;

@@ -38,6 +38,8 @@ const ANNOUNCED_SECRET_PATTERNS = [
   ["webhookPath", /(hooks\.slack\.com\/services\/|discord\.com\/api\/webhooks\/)[\w/-]{20,}/g],
 ] as const;
 
+export type EntryContext = "setting" | "data";
+
 /** "X-API-Key" and "xApiKey2" both give x, api and key. */
 export function splitWords(name: string): string[] {
   return (name.match(/[A-Z]+(?![a-z])|[A-Z]?[a-z]+/g) ?? []).map((word) => word.toLowerCase());
@@ -78,6 +80,11 @@ function classifyName(name: string): "secret" | "qualified" | "ambiguous" | "ord
   return qualifier !== "" && words[index] !== "session" ? "qualified" : "ambiguous";
 }
 
+/** True when `name` is a secret's, whatever its value. */
+export function isSecretName(name: string): boolean {
+  return classifyName(name) === "secret";
+}
+
 /** False for `Bearer {{token}}` and for stand-ins such as "string". */
 function holdsLiteral(value: string): boolean {
   const parts = splitTemplate(value);
@@ -85,14 +92,14 @@ function holdsLiteral(value: string): boolean {
   const harmlessPattern = parts.some((part) => part.variableName)
     ? /^(?:[a-z-]{2,20}\d{0,3} |AWS4-HMAC-SHA256 )?(?:[\w-]+=|[\s:;,"])*$/i
     : /^\s*(?:true|false|null|none|string|<secret>|<string>|<file:.*>)?$/i;
-  return harmlessPattern.test(literal);
+  return !harmlessPattern.test(literal);
 }
 
 /**
  * True when the words of `name` make `value` a secret. A name such as `STRIPE_KEY` is enough in a
  * setting (a variable or a header). In data (a param or a body) the value must also look generated.
  */
-export function isSecretEntry(name: string, value: string, context: "setting" | "data"): boolean {
+export function isSecretEntry(name: string, value: string, context: EntryContext): boolean {
   const kind = classifyName(name);
   if (kind === "ordinary" || !holdsLiteral(value)) return false;
   return (

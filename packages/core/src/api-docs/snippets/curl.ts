@@ -1,6 +1,7 @@
 import type { HttpRequest } from "../request/http-request";
 import { encodeComponent } from "../request/query-string";
-import type { RequestBody } from "../request/request-body";
+import type { MultipartField, RequestBody } from "../request/request-body";
+import { encodeLiterals } from "../variables";
 import { replaceControlCharacters } from "./string-literals";
 
 /** Linux limits one argument to 128 KiB, and a UTF-16 code unit takes up to three bytes. */
@@ -10,6 +11,13 @@ const MAX_ARGUMENT_LENGTH = 40_000;
 function quoteWord(text: string): string {
   const escapedText = text.replaceAll("'", "'\\''");
   return `'${replaceControlCharacters(escapedText, (code) => `'"$(printf '\\${code.toString(8)}')"'`)}'`;
+}
+
+/** --form reads ";", "," and a leading "@" or "<" as syntax, except within double quotes. */
+function formatFormOption({ key, value, isFile, contentType }: MultipartField): string {
+  if (contentType === undefined) return `--form-string ${quoteWord(`${key}=${value}`)}`;
+  const content = /^[\w.-]+$/.test(value) ? value : `"${value.replace(/["\\]/g, "\\$&")}"`;
+  return `--form ${quoteWord(`${key}=${isFile ? "@" : ""}${content};type=${contentType}`)}`;
 }
 
 function listBodyOptions(body: RequestBody): string[] {
@@ -24,15 +32,14 @@ function listBodyOptions(body: RequestBody): string[] {
         ({ key, value }) => `--data-urlencode ${quoteWord(`${encodeComponent(key)}=${value}`)}`,
       );
     case "multipart":
-      return body.fields.map(({ key, value, isFile }) =>
-        isFile
-          ? `--form ${quoteWord(`${key}=@${value}`)}`
-          : `--form-string ${quoteWord(`${key}=${value}`)}`,
-      );
+      return body.fields.map(formatFormOption);
   }
 }
 
-function formatCommand({ method, url, headers }: HttpRequest, bodyOptions: string[]): string {
+function formatCommand(request: HttpRequest, bodyOptions: string[]): string {
+  const { method, headers } = request;
+  // fetch and requests encode the braces of an unfilled `{id}` themselves.
+  const url = encodeLiterals(request.url, (text) => text.replace(/[{}]/g, encodeURIComponent));
   const words = ["curl"];
   if (/[[\]{}]/.test(url)) words.push("--globoff");
   if (method !== "GET") words.push("-X", method);

@@ -14,9 +14,18 @@ function formatHeader({ key, value }: KeyValue): string {
   return `    ${quoteString(key)}: ${expression},`;
 }
 
-function formatAppend({ key, value, isFile }: KeyValue & Partial<MultipartField>): string {
+function formatPart({ value, isFile, contentType }: KeyValue & Partial<MultipartField>): string {
   const literal = quoteString(value);
-  return `body.append(${quoteString(key)}, ${isFile ? `await openAsBlob(${literal}), ${literal}` : literal});`;
+  if (contentType === undefined) return literal;
+  const options = `{ type: ${quoteString(contentType)} }`;
+  // Without the empty file name, a server would receive a file called "blob".
+  return isFile
+    ? `await openAsBlob(${literal}, ${options}), ${literal}`
+    : `new Blob([${literal}], ${options}), ""`;
+}
+
+function formatAppend(field: KeyValue): string {
+  return `body.append(${quoteString(field.key)}, ${formatPart(field)});`;
 }
 
 function listBodyLines(body: RequestBody): string[] {

@@ -12,9 +12,11 @@ function formatHeader({ key, value }: KeyValue): string {
   return `        ${quoteString(key)}: ${quoteString(value)}${getEncodeSuffix(value)},`;
 }
 
-function formatMultipartField({ key, value, isFile }: MultipartField): string {
+function formatMultipartField({ key, value, isFile, contentType }: MultipartField): string {
   const literal = quoteString(value);
-  return `    (${quoteString(key)}, ${isFile ? `open(${literal}, "rb")` : `(None, ${literal})`}),`;
+  const items = isFile ? [literal, `open(${literal}, "rb")`] : ["None", literal];
+  if (contentType !== undefined) items.push(quoteString(contentType));
+  return `    (${quoteString(key)}, (${items.join(", ")})),`;
 }
 
 function listBodyLines(body: RequestBody): string[] {

@@ -8,6 +8,7 @@ import { CopyButton } from "@/ui/controls/copy-button";
 import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
+import { useEnvironments } from "../environments/use-environments";
 import { CodeTokens } from "./code-tokens";
 
 const MAX_UNFOLDED_LINE_COUNT = 32;
@@ -19,11 +20,20 @@ interface CodeBlockProps {
   title: string;
   caption?: string;
   code: string;
+  /** What Copy takes, when `code` hides a secret. */
+  copyText?: string;
   language: CodeLanguage;
 }
 
-export function CodeBlock({ title, caption, code, language }: CodeBlockProps): ReactNode {
+export function CodeBlock({
+  title,
+  caption,
+  code,
+  copyText = code,
+  language,
+}: CodeBlockProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
+  const { variables } = useEnvironments();
   const lines = code.split("\n");
   const isFoldable = lines.length > MAX_UNFOLDED_LINE_COUNT;
   const visibleLines = isFoldable && !isExpanded ? lines.slice(0, FOLDED_LINE_COUNT) : lines;
@@ -31,7 +41,7 @@ export function CodeBlock({ title, caption, code, language }: CodeBlockProps): R
     language === "text" || visibleLines.some((line) => line.length > MAX_SCROLLED_LINE_LENGTH);
   const content = (
     <Text size="small" font="mono" selectable style={styles.code}>
-      <CodeTokens code={visibleLines.join("\n")} language={language} />
+      <CodeTokens code={visibleLines.join("\n")} language={language} variables={variables} />
     </Text>
   );
   return (
@@ -45,7 +55,7 @@ export function CodeBlock({ title, caption, code, language }: CodeBlockProps): R
             {caption}
           </Text>
         </Row>
-        <CopyButton variant="ghost" tone="muted" text={code} />
+        <CopyButton variant="ghost" tone="muted" text={copyText} />
       </Row>
       <View style={styles.well}>
         {isWrapped ? (

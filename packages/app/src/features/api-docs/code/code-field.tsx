@@ -10,6 +10,8 @@ const MAX_HEIGHT = 320;
 
 interface CodeFieldProps {
   label: string;
+  isLabelHidden?: boolean;
+  placeholder?: string;
   hint?: string;
   error?: string;
   language: CodeLanguage;

@@ -5,6 +5,7 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useIsCompact } from "@/ui/density";
+import { Pill } from "@/ui/pill";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { MethodPill } from "../method-pill";
@@ -48,6 +49,7 @@ export function EndpointDetail({
                 {endpoint.summary}
               </Text>
             ) : null}
+            {endpoint.isDeprecated && <Pill tone="warning" label="Deprecated" />}
           </Column>
           {actions}
         </Row>

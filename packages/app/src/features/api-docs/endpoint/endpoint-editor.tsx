@@ -85,6 +85,11 @@ function EndpointEditor({ target, onClose }: EndpointEditorProps): ReactNode {
   function submitForm(): void {
     for (const name of ["queryParams", "headers"] as const)
       form.setValue(name, removeBlankEntries(form.getValues(name)));
+    const responses = form.getValues("otherResponses");
+    form.setValue(
+      "otherResponses",
+      responses.filter((response) => Object.values(response).some(Boolean)),
+    );
     void form.handleSubmit(saveEndpoint)();
   }
 

@@ -13,13 +13,14 @@ import { StyleSheet } from "react-native-unistyles";
 import { Field } from "@/ui/controls/field";
 import { FormField } from "@/ui/controls/form-field";
 import { Select } from "@/ui/controls/select";
-import { TextField } from "@/ui/controls/text-field";
-import { Column, Row } from "@/ui/stack";
-import { Text } from "@/ui/text";
+import { Switch } from "@/ui/controls/switch";
+import { Row } from "@/ui/stack";
 import { CodeField } from "../code/code-field";
 import { CODE_FIELD_PROPS } from "../forms/code-field-props";
+import { EntryRow } from "../forms/entry-row";
 import { KeyValueField } from "../forms/key-value-field";
 import type { EndpointFormValues } from "./endpoint-form-values";
+import { OtherResponsesField } from "./other-responses-field";
 
 const METHOD_OPTIONS = HTTP_METHODS.map((method) => ({ value: method, label: method }));
 const OPTIONAL_ENTRY_HINT = "One with no value is documented, but left out of snippets.";
@@ -48,6 +49,11 @@ function MethodField({ control }: ControlProps): ReactNode {
   );
 }
 
+function DeprecatedField({ control }: ControlProps): ReactNode {
+  const { field } = useController({ control, name: "isDeprecated" });
+  return <Switch label="Deprecated" value={field.value} onChange={field.onChange} />;
+}
+
 /** One field for each placeholder in the path. */
 function PathParamFields({ control }: ControlProps): ReactNode {
   const names = listPathParamNames(useWatch({ control, name: "path" }));
@@ -57,29 +63,23 @@ function PathParamFields({ control }: ControlProps): ReactNode {
     <Field label="Path params">
       {names.map((key) => {
         const index = field.value.findIndex((entry) => entry.key === key);
+        const entry = field.value[index] ?? { key, value: "" };
+        const errors = formState.errors.pathParams?.[index];
         return (
-          <Row key={key}>
-            <Column style={styles.paramName}>
-              <Text size="label" font="mono">
-                {key}
-              </Text>
-            </Column>
-            <TextField
-              {...CODE_FIELD_PROPS}
-              fill
-              label={`Path param ${key}`}
-              isLabelHidden
-              placeholder="Example value"
-              value={field.value[index]?.value ?? ""}
-              error={formState.errors.pathParams?.[index]?.value?.message}
-              onChangeText={(value) =>
-                field.onChange([
-                  ...field.value.filter((entry) => entry.key !== key),
-                  { key, value },
-                ])
-              }
-            />
-          </Row>
+          <EntryRow
+            key={key}
+            entry={entry}
+            kind="documented"
+            label={`Path param ${key}`}
+            valueError={errors?.value?.message}
+            descriptionError={errors?.description?.message}
+            onChange={(patch) =>
+              field.onChange([
+                ...field.value.filter((other) => other !== entry),
+                { ...entry, ...patch },
+              ])
+            }
+          />
         );
       })}
     </Field>
@@ -136,6 +136,13 @@ export function EndpointFormFields({
         label="Summary"
         placeholder="What this endpoint does"
       />
+      <FormField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="Markdown"
+        lineCount={3}
+      />
       <Row style={styles.fieldRow}>
         <FormField fill control={control} name="tag" label="Tag" placeholder="Orders" />
         <FormField
@@ -161,6 +168,15 @@ export function EndpointFormFields({
         hint="Write a variable as {{name}}."
       />
       <ExampleFields control={control} />
+      <FormField
+        {...CODE_FIELD_PROPS}
+        control={control}
+        name="responseStatus"
+        label="Response status"
+        placeholder="200"
+      />
+      <OtherResponsesField control={control} />
+      <DeprecatedField control={control} />
     </>
   );
 }
@@ -168,5 +184,4 @@ export function EndpointFormFields({
 const styles = StyleSheet.create({
   fieldRow: { alignItems: "flex-start" },
   method: { minWidth: 104 },
-  paramName: { width: "37%" },
 });

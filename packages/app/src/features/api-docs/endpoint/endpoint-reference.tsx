@@ -1,25 +1,27 @@
 import { buildHttpRequest } from "@taptrail/core/api-docs/request/http-request";
-import {
-  getContentType,
-  getMediaTypeFormat,
-  inferBodyFormat,
-} from "@taptrail/core/api-docs/request/media-type";
+import { getContentType, getMediaTypeFormat } from "@taptrail/core/api-docs/request/media-type";
+import { listPathParamNames } from "@taptrail/core/api-docs/request/params";
 import { substituteInBody } from "@taptrail/core/api-docs/request/request-body";
 import { generateCurlSnippet } from "@taptrail/core/api-docs/snippets/curl";
 import { generateFetchSnippet } from "@taptrail/core/api-docs/snippets/fetch";
 import { generatePythonSnippet } from "@taptrail/core/api-docs/snippets/python";
+import { createSubstitute } from "@taptrail/core/api-docs/variables";
 import type { Endpoint } from "@taptrail/protocol/entities/endpoint";
+import Lock from "lucide-react-native/icons/lock";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Button } from "@/ui/controls/button";
 import { SegmentedControl, type Option } from "@/ui/controls/segmented-control";
 import { Column, Row } from "@/ui/stack";
 import { Notice } from "@/ui/states";
 import { CodeBlock } from "../code/code-block";
 import { KeyValueTable } from "../code/key-value-table";
+import { Markdown } from "../code/markdown";
 import { EnvironmentSwitcher } from "../environments/environment-switcher";
 import { UnsetVariablesNotice } from "../environments/unset-variables-notice";
-import { useDisplaySubstitute, useEnvironments } from "../environments/use-environments";
+import { useEnvironments } from "../environments/use-environments";
+import { EndpointResponses } from "./endpoint-responses";
 
 type Tab = "docs" | "snippets";
 
@@ -28,15 +30,36 @@ const TAB_OPTIONS: Option<Tab>[] = [
   { value: "snippets", label: "Snippets" },
 ];
 
+const SNIPPETS = [
+  { title: "curl", caption: undefined, language: "shell", generateSnippet: generateCurlSnippet },
+  {
+    title: "fetch",
+    caption: "JavaScript",
+    language: "javascript",
+    generateSnippet: generateFetchSnippet,
+  },
+  {
+    title: "Python",
+    caption: "requests",
+    language: "python",
+    generateSnippet: generatePythonSnippet,
+  },
+] as const;
+
 function DocsTab({ endpoint }: { endpoint: Endpoint }): ReactNode {
-  const { url } = buildHttpRequest(endpoint, useEnvironments().variables);
-  const substitute = useDisplaySubstitute();
-  const { params, headers, bodyExample, responseExample } = endpoint;
+  const { variables, visibleVariables } = useEnvironments();
+  const substitute = createSubstitute(visibleVariables);
+  const { params, headers, bodyExample } = endpoint;
   const contentType = substitute(getContentType(endpoint));
   const bodyFormat = getMediaTypeFormat(contentType);
   return (
     <>
-      <CodeBlock title="URL" code={url} language="text" />
+      <CodeBlock
+        title="URL"
+        code={buildHttpRequest(endpoint, visibleVariables).url}
+        copyText={buildHttpRequest(endpoint, variables).url}
+        language="text"
+      />
       <KeyValueTable title="Path params" entries={params.filter((param) => param.in === "path")} />
       <KeyValueTable
         title="Query params"
@@ -48,40 +71,52 @@ function DocsTab({ endpoint }: { endpoint: Endpoint }): ReactNode {
           title="Body example"
           caption={contentType}
           code={substituteInBody(bodyExample, bodyFormat, substitute)}
+          copyText={substituteInBody(bodyExample, bodyFormat, createSubstitute(variables))}
           language={bodyFormat}
         />
       )}
-      {responseExample !== "" && (
-        <CodeBlock
-          title="Response example"
-          code={responseExample}
-          language={inferBodyFormat(responseExample)}
-        />
-      )}
+      <EndpointResponses endpoint={endpoint} />
     </>
   );
 }
 
 function SnippetsTab({ endpoint }: { endpoint: Endpoint }): ReactNode {
-  const request = buildHttpRequest(endpoint, useEnvironments().variables);
+  const { variables, visibleVariables } = useEnvironments();
+  const [isRevealed, setIsRevealed] = useState(false);
+  const request = buildHttpRequest(endpoint, variables);
+  const maskedRequest = buildHttpRequest(endpoint, visibleVariables);
+  const unfilledNames = listPathParamNames(endpoint.path).filter(
+    (name) =>
+      !endpoint.params.some((param) => param.in === "path" && param.key === name && param.value),
+  );
   return (
     <>
       {endpoint.method === "GET" && endpoint.bodyExample !== "" && (
         <Notice message="A GET request has no body, so these leave the body example out." />
       )}
-      <CodeBlock title="curl" code={generateCurlSnippet(request)} language="shell" />
-      <CodeBlock
-        title="fetch"
-        caption="JavaScript"
-        code={generateFetchSnippet(request)}
-        language="javascript"
-      />
-      <CodeBlock
-        title="Python"
-        caption="requests"
-        code={generatePythonSnippet(request)}
-        language="python"
-      />
+      {unfilledNames.length > 0 && (
+        <Notice message={`The path has no example value for {${unfilledNames.join("} or {")}}.`} />
+      )}
+      {JSON.stringify(request) !== JSON.stringify(maskedRequest) && (
+        <Notice
+          icon={Lock}
+          message="Copy includes the secret values."
+          action={
+            <Button
+              label={isRevealed ? "Hide" : "Show"}
+              onPress={() => setIsRevealed(!isRevealed)}
+            />
+          }
+        />
+      )}
+      {SNIPPETS.map(({ generateSnippet, ...snippet }) => (
+        <CodeBlock
+          key={snippet.title}
+          {...snippet}
+          code={generateSnippet(isRevealed ? request : maskedRequest)}
+          copyText={generateSnippet(request)}
+        />
+      ))}
     </>
   );
 }
@@ -110,6 +145,9 @@ export function EndpointReference({ endpoint, children }: EndpointReferenceProps
       </Row>
       <UnsetVariablesNotice endpoint={endpoint} />
       <Column key={endpoint.id} gap={tab === "docs" ? 24 : 16}>
+        {tab === "docs" && endpoint.description !== endpoint.summary && (
+          <Markdown text={endpoint.description} />
+        )}
         {tab === "docs" && children}
         {tab === "docs" ? <DocsTab endpoint={endpoint} /> : <SnippetsTab endpoint={endpoint} />}
       </Column>

@@ -1,5 +1,5 @@
-import { createSubstitute, type Substitute } from "@taptrail/core/api-docs/variables";
 import { listLiveRows } from "@taptrail/core/documents/document";
+import { memoizeByIdentity } from "@taptrail/core/documents/row-index";
 import type { Environment, Variables } from "@taptrail/protocol/entities/environment";
 import { useMemo } from "react";
 import { createStore, useStore } from "zustand";
@@ -22,7 +22,13 @@ interface Environments {
   /** Null only when the project has no environment. */
   selectedEnvironment: Environment | null;
   variables: Variables;
+  /** `variables` without the secret ones, which then stay `{{references}}` on screen. */
+  visibleVariables: Variables;
 }
+
+const omitSecrets = memoizeByIdentity(({ variables, secretKeys }: Environment) =>
+  Object.fromEntries(Object.entries(variables).filter(([key]) => !secretKeys.includes(key))),
+);
 
 export function selectEnvironment(projectId: string, environmentId: string): void {
   selectionStore.setState({ [projectId]: environmentId });
@@ -43,17 +49,6 @@ export function useEnvironments(): Environments {
     environments,
     selectedEnvironment,
     variables: selectedEnvironment?.variables ?? NO_VARIABLES,
+    visibleVariables: selectedEnvironment ? omitSecrets(selectedEnvironment) : NO_VARIABLES,
   };
-}
-
-/** For the docs, where an empty variable says more as `{{token}}` than as nothing. */
-export function useDisplaySubstitute(): Substitute {
-  const { variables } = useEnvironments();
-  return useMemo(
-    () =>
-      createSubstitute(
-        Object.fromEntries(Object.entries(variables).filter(([, value]) => value !== "")),
-      ),
-    [variables],
-  );
 }

@@ -15,6 +15,7 @@ import { Switch } from "@/ui/controls/switch";
 import { TextField } from "@/ui/controls/text-field";
 import { useIsCompact } from "@/ui/density";
 import { Column, Row } from "@/ui/stack";
+import { Text } from "@/ui/text";
 import { CODE_FIELD_PROPS } from "./code-field-props";
 
 export type FormEntry = DocumentedEntry & Variable;
@@ -30,7 +31,8 @@ export interface EntryRowProps {
   valueError?: string;
   descriptionError?: string;
   onChange(patch: Partial<FormEntry>): void;
-  onRemove(): void;
+  /** Without it the entry is fixed, as a path param is, and so is its name. */
+  onRemove?(): void;
 }
 
 function EntryDetails({ entry, label, descriptionError, onChange }: EntryRowProps): ReactNode {
@@ -78,24 +80,30 @@ export function EntryRow(props: EntryRowProps): ReactNode {
   );
   return (
     <Column gap={6} style={isCompact && styles.compactEntry}>
-      <Row gap={6} style={styles.entry}>
+      <Row gap={6} style={onRemove ? styles.entry : styles.fixedEntry}>
         <View style={styles.cells(isCompact)}>
           <Column style={!isCompact && styles.cell(2)}>
-            <TextField
-              {...CODE_FIELD_PROPS}
-              label={`${label} name`}
-              isLabelHidden
-              placeholder="Name"
-              autoFocus={focusedCell === "key"}
-              value={entry.key}
-              error={keyError}
-              onChangeText={(key) => onChange({ key })}
-            />
+            {onRemove ? (
+              <TextField
+                {...CODE_FIELD_PROPS}
+                label={`${label} name`}
+                isLabelHidden
+                placeholder="Name"
+                autoFocus={focusedCell === "key"}
+                value={entry.key}
+                error={keyError}
+                onChangeText={(key) => onChange({ key })}
+              />
+            ) : (
+              <Text size="label" font="mono" style={styles.fixedName}>
+                {entry.key}
+              </Text>
+            )}
           </Column>
           <Column style={!isCompact && styles.cell(3)}>
             <TextField
               {...CODE_FIELD_PROPS}
-              label={`${label} value`}
+              label={onRemove ? `${label} value` : label}
               isLabelHidden
               placeholder="Value"
               autoFocus={focusedCell === "value"}
@@ -126,7 +134,9 @@ export function EntryRow(props: EntryRowProps): ReactNode {
               onPress={() => setIsExpanded(!isExpanded)}
             />
           )}
-          <IconButton icon={X} tone="muted" label={`Remove ${name}`} onPress={onRemove} />
+          {onRemove && (
+            <IconButton icon={X} tone="muted" label={`Remove ${name}`} onPress={onRemove} />
+          )}
         </View>
       </Row>
       {(isExpanded || props.descriptionError !== undefined) && <EntryDetails {...props} />}
@@ -136,6 +146,8 @@ export function EntryRow(props: EntryRowProps): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   entry: { alignItems: "flex-start" },
+  fixedEntry: { alignItems: "flex-end" },
+  fixedName: { marginVertical: "auto" },
   compactEntry: { paddingBottom: 8 },
   cells: (isCompact: boolean) => ({
     flex: 1,

@@ -1,10 +1,10 @@
 import { File, Paths } from "expo-file-system";
-import type { PickedFile } from "@/features/add-screens/picked-file";
+import type { ImportFile } from "./bundle-files";
 import { generateId } from "@/platform/generate-id";
 import type { UploadForm } from "./upload-form";
 
 /** React Native uploads a file part only from a URI, so the bytes go to a temporary file. */
-export async function createUploadForm(file: PickedFile): Promise<UploadForm> {
+export async function createUploadForm(file: ImportFile): Promise<UploadForm> {
   const temporaryFile = new File(Paths.cache, `import-${generateId()}`);
   temporaryFile.create();
   temporaryFile.write(await file.readBytes());

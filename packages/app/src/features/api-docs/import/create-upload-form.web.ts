@@ -1,7 +1,7 @@
-import type { PickedFile } from "@/features/add-screens/picked-file";
+import type { ImportFile } from "./bundle-files";
 import type { UploadForm } from "./upload-form";
 
-export async function createUploadForm(file: PickedFile): Promise<UploadForm> {
+export async function createUploadForm(file: ImportFile): Promise<UploadForm> {
   const form = new FormData();
   form.append("file", new Blob([await file.readBytes()]));
   return { form };

@@ -7,9 +7,9 @@ import type { ReactNode } from "react";
 import { Card, CardRow } from "@/ui/card";
 import { Icon } from "@/ui/icon";
 import { Notice } from "@/ui/states";
-import { ChangedEndpoints } from "./changed-endpoints";
 import { ExpandableList } from "./expandable-list";
 import { StatusLine } from "./status-line";
+import { UpdateReview } from "./update-review";
 
 const SKIP_REASONS: Record<SkippedOperation["reason"], string> = {
   exists: "already in this project",
@@ -20,9 +20,9 @@ const SKIP_REASONS: Record<SkippedOperation["reason"], string> = {
 };
 
 const ENVIRONMENT_OUTCOMES = {
-  created: "New environment. Any secrets are left empty.",
-  extended: "New variables added. Existing values are kept.",
-  kept: "Already here. Its values are kept.",
+  created: "New environment. Values that look like secrets are left empty.",
+  extended: "New variables added",
+  kept: "Already here",
 };
 
 function getHeadline({ imported, skipped, environments }: ImportSummary): string {
@@ -43,7 +43,7 @@ function describeSkipped({ duplicates, unsupported }: ImportSummary): string | u
 }
 
 export function ImportReport({ summary }: { summary: ImportSummary }): ReactNode {
-  const { imported, skipped, changed, environments, warnings } = summary;
+  const { imported, skipped, updates, missing, environments, warnings } = summary;
   const hasAdded = imported > 0 || environments.some(({ outcome }) => outcome !== "kept");
   return (
     <>
@@ -58,7 +58,15 @@ export function ImportReport({ summary }: { summary: ImportSummary }): ReactNode
         title={getHeadline(summary)}
         description={describeSkipped(summary)}
       />
-      {changed.length > 0 && <ChangedEndpoints changed={changed} />}
+      <UpdateReview updates={updates} />
+      {missing.length > 0 && (
+        <Card>
+          <ExpandableList
+            title={`${formatCount(missing.length, "endpoint")} no longer in the file, and kept here`}
+            lines={missing.map(({ label }) => label)}
+          />
+        </Card>
+      )}
       {skipped.length > 0 && (
         <Card>
           {Object.entries(SKIP_REASONS).map(([reason, text]) => {

@@ -8,7 +8,7 @@ import {
   UNREADABLE_FILE_MESSAGE,
   type ImportSummary,
 } from "@taptrail/protocol/routes/api-docs";
-import type { PickedFile } from "@/features/add-screens/picked-file";
+import type { ImportFile } from "./bundle-files";
 import { createUploadForm } from "./create-upload-form";
 
 /** Covers a slow upload, the server's queue and its own timeout. */
@@ -18,7 +18,7 @@ const REQUEST_TIMEOUT_MS = 10 * 60_000;
 export async function uploadApiFile(
   client: SyncClient,
   projectId: string,
-  file: PickedFile,
+  file: ImportFile,
   options: Pick<CallOptions, "signal" | "onUploadProgress">,
 ): Promise<ImportSummary> {
   if (file.size > IMPORT_LIMITS.fileBytes)

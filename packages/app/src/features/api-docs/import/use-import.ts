@@ -3,12 +3,12 @@ import { useRef, useState } from "react";
 import { useClient } from "@/data/account";
 import { useProjectScope } from "@/data/page-scope";
 import { pickDocuments } from "@/features/add-screens/pick-files";
-import type { PickedFile } from "@/features/add-screens/picked-file";
 import { showErrorToast } from "@/ui/overlays/toast";
 import { selectEnvironment } from "../environments/use-environments";
+import { bundleFiles, type ImportFile } from "./bundle-files";
 import { uploadApiFile } from "./upload-api-file";
 
-export type ImportJob = { file: PickedFile } & (
+export type ImportJob = { file: ImportFile } & (
   | { status: "running"; uploadedFraction: number }
   | { status: "succeeded"; summary: ImportSummary }
   | { status: "failed"; error: unknown }
@@ -18,7 +18,7 @@ export interface FileImport {
   /** One for each file of the current batch; empty when there is none. */
   jobs: ImportJob[];
   pickFiles(): void;
-  importFiles(files: PickedFile[]): void;
+  importFiles(files: ImportFile[]): void;
   /** Cancels what is still running and clears `jobs`. */
   clearJobs(): void;
 }
@@ -29,7 +29,7 @@ export function useImport(): FileImport {
   const [jobs, setJobs] = useState<ImportJob[]>([]);
   const batchController = useRef<AbortController | null>(null);
 
-  async function runJob(file: PickedFile, signal: AbortSignal): Promise<void> {
+  async function runJob(file: ImportFile, signal: AbortSignal): Promise<void> {
     const updateJob = (job: ImportJob): void =>
       setJobs((currentJobs) => currentJobs.map((other) => (other.file === file ? job : other)));
     try {
@@ -46,12 +46,14 @@ export function useImport(): FileImport {
     }
   }
 
-  async function importFiles(files: PickedFile[]): Promise<void> {
-    if (files.length === 0) return;
+  async function importFiles(pickedFiles: ImportFile[]): Promise<void> {
+    if (pickedFiles.length === 0) return;
     if (jobs.some((job) => job.status === "running"))
       return showErrorToast("Wait for this import to finish, then try again.");
     const controller = new AbortController();
     batchController.current = controller;
+    // A file that cannot be read fails in its own job.
+    const files = await bundleFiles(pickedFiles).catch(() => pickedFiles);
     setJobs(files.map((file) => ({ file, status: "running", uploadedFraction: 0 })));
     for (const file of files) await runJob(file, controller.signal);
   }

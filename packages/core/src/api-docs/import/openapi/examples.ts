@@ -1,11 +1,13 @@
+import type { KeyValue } from "@taptrail/protocol/entities/endpoint";
 import { stringify } from "lossless-json";
 import { formatFileMarker, parseFileMarker } from "../../request/file-marker";
 import { flattenDeepValue, flattenFormValue, formatFormFields } from "../../request/form-fields";
 import { getMediaTypeFormat, MEDIA_TYPES, type BodyFormat } from "../../request/media-type";
-import { lenientRecordSchema } from "../lenient-schemas";
+import { appendPartType } from "../../request/part-type";
+import { isRecord, lenientRecordSchema, lenientTextSchema } from "../lenient-schemas";
 import { createSchemaFlattener, type FlattenSchema } from "./flatten-schema";
 import type { ReferenceResolver } from "./references";
-import { buildSchemaExample, type Direction } from "./schema-example";
+import { buildSchemaExample, createFileExample, type Direction } from "./schema-example";
 
 const PREFERRED_FORMATS: BodyFormat[] = ["json", "form", "multipart", "text", "xml"];
 const BINARY_MEDIA_TYPE_PATTERN = /^(?:image|audio|video)\/|\/(?:octet-stream|pdf|zip)$/;
@@ -24,13 +26,35 @@ function rankMediaType(mediaType: string): number {
   return PREFERRED_FORMATS.indexOf(getMediaTypeFormat(normalizeMediaType(mediaType)));
 }
 
-function formatFormExample(value: unknown, encoding: unknown): string {
+/** OpenAPI sends an object as one JSON part, unless its encoding has a style. */
+function listMultipartFields(value: unknown, key: string, contentType: string): KeyValue[] {
+  const isJson = contentType.includes("json") && typeof value === "object";
+  if (isJson || [value].flat().some(isRecord))
+    return [
+      {
+        key,
+        value: appendPartType(stringify(value) ?? "", isJson ? contentType : MEDIA_TYPES.json),
+      },
+    ];
+  return flattenFormValue(value, key).map((field) => {
+    if (contentType === "") return field;
+    const isFile = parseFileMarker(field.value) !== null;
+    return {
+      key,
+      value: isFile ? createFileExample(contentType) : appendPartType(field.value, contentType),
+    };
+  });
+}
+
+function formatFormExample(value: unknown, format: BodyFormat, encoding: unknown): string {
   const encodings = lenientRecordSchema.parse(encoding);
-  const fields = Object.entries(lenientRecordSchema.parse(value)).flatMap(([key, child]) =>
-    lenientRecordSchema.parse(encodings[key]).style === "deepObject"
-      ? flattenDeepValue(child, key)
-      : flattenFormValue(child, key),
-  );
+  const fields = Object.entries(lenientRecordSchema.parse(value)).flatMap(([key, child]) => {
+    const { style, contentType } = lenientRecordSchema.parse(encodings[key]);
+    if (style === "deepObject") return flattenDeepValue(child, key);
+    return format === "multipart" && style === undefined
+      ? listMultipartFields(child, key, lenientTextSchema.parse(contentType))
+      : flattenFormValue(child, key);
+  });
   return formatFormFields(fields);
 }
 
@@ -43,7 +67,8 @@ function formatExample(value: unknown, format: BodyFormat, encoding: unknown): s
   )
     return value;
   if (format === "json") return stringify(value, undefined, 2) ?? "";
-  if (format === "form" || format === "multipart") return formatFormExample(value, encoding);
+  if (format === "form" || format === "multipart")
+    return formatFormExample(value, format, encoding);
   return typeof value === "object" ? "" : String(value);
 }
 
@@ -70,6 +95,17 @@ export class ExampleReader {
       serializedValue ??
       this.flattenSchema(schema).example
     );
+  }
+
+  /** The properties of an object parameter that has no example, each as a parameter of its own. */
+  listProperties(parameter: Record<string, unknown>): Record<string, unknown>[] {
+    if (this.findDeclaredValue(parameter) !== undefined) return [];
+    const { properties = {}, requiredNames } = this.flattenSchema(parameter.schema);
+    return Object.entries(properties).map(([name, schema]) => {
+      const { description, deprecated } = this.references.resolveRecord(schema);
+      const required = parameter.required && requiredNames.includes(name);
+      return { name, in: parameter.in, schema, description, deprecated, required };
+    });
   }
 
   readValue(holder: Record<string, unknown>, direction: Direction): unknown {

@@ -7,8 +7,13 @@ const MAX_COMPOSITION_DEPTH = 32;
 export interface FlatSchema {
   type?: string;
   format?: unknown;
-  /** The schema's own example, constant, default or first enum value. */
+  /** The schema's own example, constant or default. */
   example?: unknown;
+  /** Serves only where a value is needed, since nobody chose it. */
+  firstEnumValue?: unknown;
+  /** The type of the file that a string holds. */
+  fileType?: string;
+  requiredNames: unknown[];
   minimum?: number;
   items?: unknown;
   properties?: Record<string, unknown>;
@@ -22,17 +27,26 @@ function listValues(value: unknown): unknown[] {
   return Array.isArray(value) ? value : [];
 }
 
+/** A string that is Base64 or embedded JSON has a `contentMediaType` too, but is no file. */
+function readFileType({
+  contentMediaType,
+  contentEncoding,
+}: Record<string, unknown>): string | undefined {
+  if (typeof contentMediaType !== "string" || contentMediaType.endsWith("json")) return undefined;
+  return contentEncoding === undefined || contentEncoding === "binary"
+    ? contentMediaType
+    : undefined;
+}
+
 function readOwnKeywords(schema: Record<string, unknown>): FlatSchema {
   const types = [schema.type].flat().filter((type) => typeof type === "string");
   return {
     type: types.find((type) => type !== "null") ?? types[0],
     format: schema.format,
-    example:
-      schema.example ??
-      listValues(schema.examples)[0] ??
-      schema.const ??
-      schema.default ??
-      listValues(schema.enum)[0],
+    example: schema.example ?? listValues(schema.examples)[0] ?? schema.const ?? schema.default,
+    firstEnumValue: listValues(schema.enum)[0],
+    fileType: readFileType(schema),
+    requiredNames: listValues(schema.required),
     minimum: typeof schema.minimum === "object" ? undefined : Number(schema.minimum) || undefined,
     items: listValues(schema.prefixItems ?? schema.items)[0] ?? schema.items,
     properties: isRecord(schema.properties) ? schema.properties : undefined,
@@ -48,6 +62,9 @@ function mergeSchemas(base: FlatSchema, extension: FlatSchema): FlatSchema {
     type: extension.type ?? base.type,
     format: extension.format ?? base.format,
     example: extendsProperties ? undefined : (extension.example ?? base.example),
+    firstEnumValue: extension.firstEnumValue ?? base.firstEnumValue,
+    fileType: extension.fileType ?? base.fileType,
+    requiredNames: [...new Set([...base.requiredNames, ...extension.requiredNames])],
     minimum: extension.minimum ?? base.minimum,
     items: extension.items ?? base.items,
     properties: extendsProperties

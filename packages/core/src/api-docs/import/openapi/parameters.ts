@@ -1,6 +1,11 @@
-import type { EndpointFields, KeyValue } from "@taptrail/protocol/entities/endpoint";
+import type {
+  DocumentedEntry,
+  EndpointFields,
+  KeyValue,
+} from "@taptrail/protocol/entities/endpoint";
 import { flattenDeepValue, flattenFormValue } from "../../request/form-fields";
 import { buildParams } from "../../request/params";
+import { createEntryDocs } from "../api-description";
 import { isRecord } from "../lenient-schemas";
 import type { ExampleReader } from "./examples";
 import type { ReferenceResolver } from "./references";
@@ -46,21 +51,46 @@ function serializeParameter(parameter: OpenApiParameter, value: unknown): KeyVal
   return [{ key: name, value: items.join(SEPARATORS_BY_STYLE.get(style) ?? ",") }];
 }
 
+/** An object in the query, such as Spring's `pageable`, is sent as its properties. */
+function expandParameter(parameter: OpenApiParameter, examples: ExampleReader): OpenApiParameter[] {
+  const { name, style = "form", explode = true, required } = parameter;
+  const isExpandable = style === "deepObject" ? required : style === "form" && explode;
+  const properties =
+    parameter.in === "query" && isExpandable ? examples.listProperties(parameter) : [];
+  if (properties.length === 0) return [parameter];
+  return properties
+    .map((property) => parameterSchema.parse(property))
+    .map((property) =>
+      style === "form" ? property : { ...property, style, name: `${name}[${property.name}]` },
+    );
+}
+
+function readEntries(parameter: OpenApiParameter, examples: ExampleReader): DocumentedEntry[] {
+  const docs = createEntryDocs({
+    description: parameter.description,
+    isRequired: parameter.required && parameter.in !== "path",
+    isDeprecated: parameter.deprecated,
+  });
+  const entries = serializeParameter(parameter, readParameterValue(parameter, examples));
+  return entries.map((entry) => ({ ...entry, ...docs }));
+}
+
 export function readParameters(
   path: string,
   parameters: readonly OpenApiParameter[],
   examples: ExampleReader,
 ): Pick<EndpointFields, "headers" | "params"> {
-  const listEntries = (location: string): KeyValue[] =>
+  const listEntries = (location: string): DocumentedEntry[] =>
     parameters
       .filter((parameter) => parameter.in === location && parameter.name !== "")
-      .flatMap((parameter) =>
-        serializeParameter(parameter, readParameterValue(parameter, examples)),
-      );
+      .flatMap((parameter) => expandParameter(parameter, examples))
+      .flatMap((parameter) => readEntries(parameter, examples));
 
-  const cookieHeaders = listEntries("cookie")
-    .filter(({ value }) => value !== "")
-    .map(({ key, value }) => ({ key: "Cookie", value: `${key}=${value}` }));
+  const cookieHeaders = listEntries("cookie").map((entry) => ({
+    ...entry,
+    key: "Cookie",
+    value: `${entry.key}=${entry.value}`,
+  }));
   return {
     params: buildParams(path, listEntries("path"), listEntries("query")),
     headers: [...listEntries("header"), ...cookieHeaders],

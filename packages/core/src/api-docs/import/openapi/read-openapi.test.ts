@@ -11,6 +11,10 @@ test("reads every field of an operation", () => {
   expect(readContent(SHOP_API).endpoints[2]).toEqual({
     method: "POST",
     path: "/orders",
+    description: "",
+    isDeprecated: false,
+    responseStatus: "201",
+    otherResponses: [],
     server: "",
     summary: "Place an order",
     tag: "orders",
@@ -130,7 +134,11 @@ describe("servers", () => {
 
   test("give an environment with an empty variable for the credential", () => {
     expect(readContent(SHOP_API).environments).toEqual([
-      { name: "Shop", variables: { base: "https://api.example.test", token: "" } },
+      {
+        name: "Shop",
+        secretKeys: ["token"],
+        variables: { base: "https://api.example.test", token: "" },
+      },
     ]);
   });
 
@@ -145,8 +153,12 @@ describe("servers", () => {
     ];
 
     expect(readEnvironments(servers)).toEqual([
-      { name: "Live (Shop)", variables: { base: "https://eu.example.test" } },
-      { name: "http://localhost:3000 (Shop)", variables: { base: "http://localhost:3000" } },
+      { name: "Live (Shop)", secretKeys: [], variables: { base: "https://eu.example.test" } },
+      {
+        name: "http://localhost:3000 (Shop)",
+        secretKeys: [],
+        variables: { base: "http://localhost:3000" },
+      },
     ]);
   });
 

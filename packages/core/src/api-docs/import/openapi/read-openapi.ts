@@ -1,12 +1,16 @@
+import type { EndpointResponse } from "@taptrail/protocol/entities/endpoint";
 import { formatCount } from "../../../text/format";
 import { replaceContentType } from "../../request/media-type";
+import { SecretFilter } from "../../secrets/secret-filter";
 import type { ApiDescription, Operation } from "../api-description";
 import { checkOperationCount } from "../apply-limits";
-import { SecretFilter } from "../secrets";
+import { addCredentials } from "../credentials";
+import { lenientTextSchema } from "../lenient-schemas";
+import { selectResponses } from "../responses";
 import { parsePart } from "../unreadable-file";
 import { ExampleReader } from "./examples";
 import { mergeParameters, readParameters } from "./parameters";
-import { ReferenceResolver } from "./references";
+import { ReferenceResolver, type DataByPath } from "./references";
 import {
   documentSchema,
   operationSchema,
@@ -41,10 +45,9 @@ interface OperationSource {
   operation: OpenApiOperation;
 }
 
-interface Messages {
+interface RequestSource {
   parameters: OpenApiParameter[];
   requestContent: unknown;
-  responseContent: unknown;
 }
 
 function listOperationSources({ document, references }: ReaderContext): OperationSource[] {
@@ -71,24 +74,38 @@ function listOperationSources({ document, references }: ReaderContext): Operatio
   return sources;
 }
 
-function readMessages(
+function readRequestSource(
   { pathItem, operation }: OperationSource,
   { document, isSwagger, references }: ReaderContext,
-): Messages {
+): RequestSource {
   const parameters = mergeParameters([...pathItem.parameters, ...operation.parameters], references);
-  const successStatus = Object.keys(operation.responses).find((status) => status.startsWith("2"));
-  const response = references.resolveRecord(operation.responses[successStatus ?? "default"]);
   if (!isSwagger) {
     const requestContent = references.resolveRecord(operation.requestBody).content;
-    return { parameters, requestContent, responseContent: response.content };
+    return { parameters, requestContent };
   }
   const { consumes } = operation.consumes.length > 0 ? operation : document;
-  const { produces } = operation.produces.length > 0 ? operation : document;
   return {
     parameters: parameters.map(convertSwaggerParameter),
     requestContent: convertSwaggerRequest(parameters, consumes),
-    responseContent: convertSwaggerContent(response, produces),
   };
+}
+
+function readResponses(
+  operation: OpenApiOperation,
+  { document, isSwagger, references, examples }: ReaderContext,
+): EndpointResponse[] {
+  const { produces } = operation.produces.length > 0 ? operation : document;
+  return Object.entries(references.resolveRecord(operation.responses))
+    .filter(([status]) => !status.startsWith("x-"))
+    .map(([status, node]) => {
+      const response = references.resolveRecord(node);
+      const content = isSwagger ? convertSwaggerContent(response, produces) : response.content;
+      return {
+        status,
+        description: lenientTextSchema.parse(response.description),
+        example: examples.readBody(content, "response")?.text ?? "",
+      };
+    });
 }
 
 /** The first sentence of a Markdown or HTML description. */
@@ -103,7 +120,7 @@ function summarizeDescription(description: string): string {
 
 function readOperation(source: OperationSource, context: ReaderContext): Operation {
   const { method, path, pathItem, operation } = source;
-  const { parameters, requestContent, responseContent } = readMessages(source, context);
+  const { parameters, requestContent } = readRequestSource(source, context);
   const { headers, params } = readParameters(path, parameters, context.examples);
   const body = context.examples.readBody(requestContent, "request");
   const server = operation.servers[0] ?? pathItem.servers[0];
@@ -120,7 +137,9 @@ function readOperation(source: OperationSource, context: ReaderContext): Operati
     headers: body ? replaceContentType(headers, body.mediaType) : headers,
     params,
     bodyExample: body?.text ?? "",
-    responseExample: context.examples.readBody(responseContent, "response")?.text ?? "",
+    description: operation.description || pathItem.description,
+    isDeprecated: operation.deprecated,
+    ...selectResponses(readResponses(operation, context)),
   };
 }
 
@@ -138,25 +157,33 @@ function listWarnings({ document, references }: ReaderContext): string[] {
   return warnings;
 }
 
-export function readOpenApi(data: unknown, dialect: "openapi" | "swagger"): ApiDescription {
-  const document = parsePart(documentSchema, data);
-  const references = new ReferenceResolver(data);
+export function readOpenApi(
+  data: Record<string, unknown>,
+  dialect: "openapi" | "swagger",
+  files: DataByPath,
+): ApiDescription {
+  const references = new ReferenceResolver(data, files);
+  // A split description often keeps each of these in a file of its own.
+  const sections = ["info", "servers", "paths", "components"].map((key) => [
+    key,
+    references.resolveNode(data[key]),
+  ]);
+  const document = parsePart(documentSchema, { ...data, ...Object.fromEntries(sections) });
   const isSwagger = dialect === "swagger";
   const context = { document, isSwagger, references, examples: new ExampleReader(references) };
 
   const secrets = new SecretFilter();
   const operations = listOperationSources(context).map((source) => {
     const credentials = listCredentials(source.operation, document, references);
-    return secrets.redactOperation(readOperation(source, context), credentials);
+    for (const { value } of credentials) secrets.markSecret(value);
+    return secrets.redactEndpoint(addCredentials(readOperation(source, context), credentials));
   });
   const servers = isSwagger ? convertSwaggerServers(document) : document.servers;
   const title = document.info.title || "Imported API";
   return {
+    name: title,
     operations,
-    environments:
-      operations.length > 0
-        ? createServerEnvironments(title, servers, secrets.redactVariables({}))
-        : [],
+    environments: operations.length > 0 ? createServerEnvironments(title, servers, secrets) : [],
     warnings: listWarnings(context),
   };
 }

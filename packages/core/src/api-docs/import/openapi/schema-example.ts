@@ -1,3 +1,4 @@
+import mime from "mime/lite";
 import { formatFileMarker } from "../../request/file-marker";
 import type { FlatSchema, FlattenSchema } from "./flatten-schema";
 
@@ -50,8 +51,15 @@ function listChildSchemas(node: ExampleNode): [string, unknown][] {
   return Object.entries(schema.properties ?? {}).slice(0, MAX_PROPERTY_COUNT);
 }
 
+/** A file marker whose extension gives the first of `mediaTypes`. */
+export function createFileExample(mediaTypes: string): string {
+  return formatFileMarker(`upload.${mime.getExtension(mediaTypes.split(",")[0] ?? "") ?? "bin"}`);
+}
+
 function createValue({ schema, children }: ExampleNode): unknown {
   if (schema.example !== undefined) return schema.example;
+  if (schema.firstEnumValue !== undefined) return schema.firstEnumValue;
+  if (schema.fileType !== undefined) return createFileExample(schema.fileType);
   if (isArraySchema(schema)) return children.map(createValue);
   switch (schema.type) {
     case "string":

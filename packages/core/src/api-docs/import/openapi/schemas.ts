@@ -9,6 +9,8 @@ import {
 
 const textListSchema = createLenientListSchema(lenientTextSchema);
 
+const locationSchema = lenientTextSchema.transform((text) => text.toLowerCase());
+
 const serverSchema = z.object({
   url: z.string(),
   description: lenientTextSchema,
@@ -35,6 +37,7 @@ export const documentSchema = z.object({
 
 export const pathItemSchema = z.looseObject({
   summary: lenientTextSchema,
+  description: lenientTextSchema,
   parameters: lenientListSchema,
   servers: serverListSchema,
   additionalOperations: lenientRecordSchema,
@@ -43,6 +46,7 @@ export const pathItemSchema = z.looseObject({
 export const operationSchema = z.object({
   summary: lenientTextSchema,
   description: lenientTextSchema,
+  deprecated: lenientFlagSchema,
   operationId: lenientTextSchema,
   tags: textListSchema,
   parameters: lenientListSchema,
@@ -57,15 +61,17 @@ export const operationSchema = z.object({
 /** Loose, because a Swagger 2.0 parameter carries its schema's keywords itself. */
 export const parameterSchema = z.looseObject({
   name: lenientTextSchema,
-  in: lenientTextSchema,
+  in: locationSchema,
+  description: lenientTextSchema,
   required: lenientFlagSchema,
+  deprecated: lenientFlagSchema,
 });
 
 export const securitySchemeSchema = z.object({
   type: lenientTextSchema,
   scheme: lenientTextSchema,
   name: lenientTextSchema,
-  in: lenientTextSchema,
+  in: locationSchema,
 });
 
 export type OpenApiDocument = z.infer<typeof documentSchema>;

@@ -1,4 +1,5 @@
-import type { EnvironmentFields, Variables } from "@taptrail/protocol/entities/environment";
+import type { EnvironmentFields } from "@taptrail/protocol/entities/environment";
+import type { SecretFilter } from "../../secrets/secret-filter";
 import { BASE_VARIABLE, encodeLiterals, formatReference } from "../../variables";
 import { lenientRecordSchema, lenientTextSchema } from "../lenient-schemas";
 import type { OpenApiServer } from "./schemas";
@@ -19,18 +20,18 @@ export function getServerUrl({ url, variables }: OpenApiServer): string {
   return resolvedUrl.startsWith("/") ? formatReference("origin") + resolvedUrl : resolvedUrl;
 }
 
-/** One environment for each server, with its URL as `base` beside `secretVariables`. */
+/** One environment for each server, with its URL as `base` beside the variables of `secrets`. */
 export function createServerEnvironments(
   title: string,
   servers: readonly OpenApiServer[],
-  secretVariables: Variables,
+  secrets: SecretFilter,
 ): EnvironmentFields[] {
   const serversByUrl = new Map(servers.map((server) => [getServerUrl(server), server]));
   serversByUrl.delete("");
-  if (serversByUrl.size === 0)
-    return Object.keys(secretVariables).length > 0
-      ? [{ name: title, variables: secretVariables }]
-      : [];
+  if (serversByUrl.size === 0) {
+    const secretVariables = secrets.redactVariables({});
+    return secretVariables.secretKeys.length > 0 ? [{ name: title, ...secretVariables }] : [];
+  }
 
   return [...serversByUrl].slice(0, MAX_SERVER_COUNT).map(([url, server]) => {
     const isDescriptionUnique = servers.every(
@@ -39,7 +40,7 @@ export function createServerEnvironments(
     const label = (isDescriptionUnique && server.description) || url;
     return {
       name: serversByUrl.size === 1 ? title : `${label} (${title})`,
-      variables: { [BASE_VARIABLE]: url, ...secretVariables },
+      ...secrets.redactVariables({ [BASE_VARIABLE]: url }),
     };
   });
 }

@@ -46,7 +46,7 @@ export function convertSwaggerRequest(
 ): unknown {
   const bodyParameter = parameters.find((parameter) => parameter.in === "body");
   if (bodyParameter) return convertSwaggerContent(bodyParameter, mediaTypes);
-  const fields = parameters.filter((parameter) => parameter.in === "formData");
+  const fields = parameters.filter((parameter) => parameter.in === "formdata");
   const isMultipart =
     fields.some((field) => field.type === "file") ||
     mediaTypes.some((type) => getMediaTypeFormat(type) === "multipart");

@@ -1,10 +1,8 @@
+import { isSecretName } from "../../secrets/recognize";
+import { isReference, type SecretFilter } from "../../secrets/secret-filter";
 import { createApiKey, createAuthorization, type Credential } from "../credentials";
 import { isRecord, lenientTextSchema } from "../lenient-schemas";
-import { isReference, type SecretFilter } from "../secrets";
 import { entryListSchema, type PostmanAuth } from "./schemas";
-
-/** OAuth 2.0 settings such as `accessTokenUrl` often refer to the collection's base URL. */
-const PUBLIC_SETTING_PATTERN = /ur[il]$|^(?:audience|realm|region|resource|scope|service)$/i;
 
 const SCHEMES_BY_AUTH_TYPE = new Map([
   ["awsv4", "AWS4-HMAC-SHA256"],
@@ -35,7 +33,7 @@ export function readPostmanAuth(
 
   const settings = readSettings(auth[type]);
   for (const [key, value] of settings) {
-    if (!PUBLIC_SETTING_PATTERN.test(key)) secrets.markSecret(value);
+    if (key === "value" || isSecretName(key)) secrets.markSecret(value);
   }
   const scheme = SCHEMES_BY_AUTH_TYPE.get(type);
   if (scheme) return [createAuthorization(scheme)];

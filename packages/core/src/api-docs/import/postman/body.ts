@@ -1,8 +1,11 @@
+import { stringify } from "lossless-json";
 import { formatFileMarker } from "../../request/file-marker";
 import { formatFormFields } from "../../request/form-fields";
+import { removeJsonComments } from "../../request/json-comments";
 import { inferBodyFormat, type BodyFormat } from "../../request/media-type";
-import { lenientRecordSchema, lenientTextSchema } from "../lenient-schemas";
-import { replaceJsonSecrets, type SecretFilter } from "../secrets";
+import { appendPartType } from "../../request/part-type";
+import type { SecretFilter } from "../../secrets/secret-filter";
+import { isRecord, lenientRecordSchema, lenientTextSchema } from "../lenient-schemas";
 import { bodySchema, type PostmanEntry } from "./schemas";
 
 export interface PostmanBodyExample {
@@ -15,16 +18,21 @@ export interface PostmanBodyExample {
 function formatFields(entries: readonly PostmanEntry[], secrets: SecretFilter): string {
   const fields = entries
     .filter(({ key, disabled }) => key !== "" && !disabled)
-    .map(({ key, value, type, src }) =>
-      type === "file" ? { key, value: formatFileMarker(src) } : secrets.redactEntry({ key, value }),
-    );
+    .map(({ key, value, type, src, contentType }) => {
+      const content =
+        type === "file" ? formatFileMarker(src) : secrets.redactValue({ key, value }, "data");
+      return { key, value: appendPartType(content, contentType) };
+    });
   return formatFormFields(fields);
 }
 
 /** `variables` is JSON text that may hold unquoted `{{references}}`, so it is not parsed. */
 function formatGraphqlBody({ query, variables }: Record<string, unknown>): string {
   const queryText = JSON.stringify(lenientTextSchema.parse(query));
-  const variablesText = lenientTextSchema.parse(variables).trim() || "{}";
+  const variablesText =
+    removeJsonComments(
+      lenientTextSchema.parse(isRecord(variables) ? stringify(variables) : variables),
+    ).trim() || "{}";
   return `{\n  "query": ${queryText},\n  "variables": ${variablesText.replaceAll("\n", "\n  ")}\n}`;
 }
 
@@ -46,9 +54,12 @@ export function readPostmanBody(
     default: {
       const { language } = lenientRecordSchema.parse(body.options.raw);
       const isDeclared = language === "json" || language === "xml" || language === "text";
+      const uncommentedText = removeJsonComments(body.raw);
+      const isJson = isDeclared ? language === "json" : inferBodyFormat(uncommentedText) === "json";
+      const text = isJson ? uncommentedText : body.raw;
       return {
-        format: isDeclared ? language : inferBodyFormat(body.raw),
-        text: replaceJsonSecrets(body.raw, (member) => secrets.redactEntry(member).value),
+        format: isDeclared ? language : inferBodyFormat(text),
+        text,
       };
     }
   }

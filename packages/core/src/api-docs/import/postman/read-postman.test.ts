@@ -23,6 +23,10 @@ test("reads every field of a request", () => {
   expect(readContent(SHOP_COLLECTION).endpoints[0]).toEqual({
     method: "PUT",
     path: "/orders/{id}",
+    description: "",
+    isDeprecated: false,
+    responseStatus: "200",
+    otherResponses: [{ status: "404", description: "", example: "{}" }],
     server: "",
     summary: "Update an order",
     tag: "Orders",
@@ -44,6 +48,7 @@ test("turns the collection's variables into an environment", () => {
   expect(readContent(SHOP_COLLECTION).environments).toEqual([
     {
       name: "Shop",
+      secretKeys: ["session"],
       variables: { base: "{{host}}", host: "https://api.example.test", session: "" },
     },
   ]);
@@ -177,6 +182,10 @@ test("an environment file gives its enabled variables, with secrets empty", () =
   ];
 
   expect(readContent({ name: "Staging", values }).environments).toEqual([
-    { name: "Staging", variables: { region: "eu", signer: "", accessToken: "" } },
+    {
+      name: "Staging",
+      secretKeys: ["signer", "accessToken"],
+      variables: { region: "eu", signer: "", accessToken: "" },
+    },
   ]);
 });

@@ -1,11 +1,13 @@
 import type { KeyValue } from "@taptrail/protocol/entities/endpoint";
 import type { Variables } from "@taptrail/protocol/entities/environment";
+import { mapRequestTemplates } from "../../endpoint";
 import { isContentTypeHeader, MEDIA_TYPES, replaceContentType } from "../../request/media-type";
-import { BASE_VARIABLE, formatReference, listReferences } from "../../variables";
+import { SecretFilter } from "../../secrets/secret-filter";
+import { BASE_VARIABLE, createSubstitute, formatReference, listReferences } from "../../variables";
 import type { ApiDescription, Operation } from "../api-description";
 import { checkOperationCount } from "../apply-limits";
-import type { Credential } from "../credentials";
-import { replaceJsonSecrets, SecretFilter } from "../secrets";
+import { addCredentials, createAuthorization, type Credential } from "../credentials";
+import { selectResponses } from "../responses";
 import { parsePart } from "../unreadable-file";
 import { readPostmanAuth } from "./auth";
 import { readPostmanBody, type PostmanBodyExample } from "./body";
@@ -13,6 +15,7 @@ import {
   collectionSchema,
   environmentFileSchema,
   itemSchema,
+  readDocumentedEntry,
   type PostmanEntry,
   type PostmanItem,
 } from "./schemas";
@@ -30,20 +33,27 @@ interface Folder {
 function readHeaders(entries: readonly PostmanEntry[], body: PostmanBodyExample): KeyValue[] {
   const headers = entries
     .filter(({ key, disabled }) => key !== "" && !disabled)
-    .map(({ key, value }) => ({ key, value }));
+    .map(readDocumentedEntry);
   if (body.text === "" || (!body.isForm && headers.some(isContentTypeHeader))) return headers;
   return replaceContentType(headers, MEDIA_TYPES[body.format]);
 }
 
 function readRequest(
-  { name, request, response }: PostmanItem,
+  { name, description, request, response }: PostmanItem,
   folder: Folder,
   secrets: SecretFilter,
+  variables: Variables,
 ): Operation {
-  const { server, path, params } = readPostmanUrl(request.url);
+  const { server, path, params, hasCredentials } = readPostmanUrl(request.url, variables);
   const body = readPostmanBody(request.body, secrets);
-  const credentials = readPostmanAuth(request.auth, folder.credentials, secrets);
-  const savedResponse = response.find(({ code }) => code.startsWith("2")) ?? response[0];
+  const inheritedCredentials = hasCredentials ? [createAuthorization("Basic")] : folder.credentials;
+  const credentials = readPostmanAuth(request.auth, inheritedCredentials, secrets);
+  for (const { value } of credentials) secrets.markSecret(value);
+  const responses = response.map((saved) => ({
+    status: saved.code || "default",
+    description: saved.name,
+    example: saved.body,
+  }));
   const operation = {
     method: request.method || "GET",
     path,
@@ -53,9 +63,13 @@ function readRequest(
     headers: readHeaders(request.header, body),
     params,
     bodyExample: body.text,
-    responseExample: replaceJsonSecrets(savedResponse?.body ?? "", () => "<secret>"),
+    description: request.description || description,
+    isDeprecated: false,
+    ...selectResponses(responses),
   };
-  return secrets.redactOperation(operation, credentials);
+  // With no variables, only those such as `{{$guid}}` are substituted.
+  const sampledOperation = mapRequestTemplates(operation, createSubstitute({}));
+  return secrets.redactEndpoint(addCredentials(sampledOperation, credentials));
 }
 
 function readVariables(entries: readonly PostmanEntry[], secrets: SecretFilter): Variables {
@@ -66,7 +80,7 @@ function readVariables(entries: readonly PostmanEntry[], secrets: SecretFilter):
     if (type === "secret") secrets.markSecret(formatReference(variableName));
     variables.set(variableName, value);
   }
-  return secrets.redactVariables(Object.fromEntries(variables));
+  return Object.fromEntries(variables);
 }
 
 function findMostUsedServer(operations: readonly Operation[]): string {
@@ -84,6 +98,7 @@ export function readPostmanCollection(data: unknown): ApiDescription {
   const secrets = new SecretFilter();
   const operations: Operation[] = [];
   const itemVariables: PostmanEntry[][] = [];
+  const collectionVariables = readVariables(collection.variable, secrets);
 
   function visitItems(nodes: readonly unknown[], folder: Folder): void {
     nodes.forEach((node, index) => {
@@ -96,7 +111,7 @@ export function readPostmanCollection(data: unknown): ApiDescription {
         const name = /^(?:[{:]|$)/.test(item.name) ? folder.name : item.name;
         visitItems(item.item, { name, credentials, location });
       } else {
-        operations.push(readRequest(item, folder, secrets));
+        operations.push(readRequest(item, folder, secrets, collectionVariables));
         checkOperationCount(operations.length);
       }
     });
@@ -107,19 +122,23 @@ export function readPostmanCollection(data: unknown): ApiDescription {
     location: [],
   });
 
-  const variables = readVariables([...itemVariables.flat(), ...collection.variable], secrets);
+  const { variables, secretKeys } = secrets.redactVariables(
+    readVariables([...itemVariables.flat(), ...collection.variable], secrets),
+  );
   const mostUsedServer = findMostUsedServer(operations);
   const hasOwnBase =
     BASE_VARIABLE in variables || listReferences(mostUsedServer).includes(BASE_VARIABLE);
   const baseServer = hasOwnBase ? formatReference(BASE_VARIABLE) : mostUsedServer;
   const environment = {
     name: collection.info.name,
+    secretKeys,
     variables:
       hasOwnBase || mostUsedServer === ""
         ? variables
         : { [BASE_VARIABLE]: mostUsedServer, ...variables },
   };
   return {
+    name: collection.info.name,
     operations: operations.map((operation) =>
       operation.server === baseServer ? { ...operation, server: "" } : operation,
     ),
@@ -131,9 +150,11 @@ export function readPostmanCollection(data: unknown): ApiDescription {
 
 export function readPostmanEnvironment(data: unknown): ApiDescription {
   const { name, values } = parsePart(environmentFileSchema, data);
+  const secrets = new SecretFilter();
   return {
+    name,
     operations: [],
-    environments: [{ name, variables: readVariables(values, new SecretFilter()) }],
+    environments: [{ name, ...secrets.redactVariables(readVariables(values, secrets)) }],
     warnings: [],
   };
 }

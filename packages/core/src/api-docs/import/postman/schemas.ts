@@ -1,11 +1,20 @@
+import type { DocumentedEntry } from "@taptrail/protocol/entities/endpoint";
 import { z } from "zod";
 import { splitOnce } from "../../request/query-string";
+import { createEntryDocs } from "../api-description";
 import {
   createLenientListSchema,
+  isRecord,
   lenientFlagSchema,
   lenientRecordSchema,
   lenientTextSchema,
 } from "../lenient-schemas";
+
+/** Text, or an object with the text as its `content`. */
+const descriptionSchema = z
+  .unknown()
+  .optional()
+  .transform((value) => lenientTextSchema.parse(isRecord(value) ? value.content : value));
 
 /** A header, param, form field or variable. */
 const entrySchema = z.object({
@@ -15,6 +24,8 @@ const entrySchema = z.object({
   value: lenientTextSchema,
   type: lenientTextSchema,
   src: lenientTextSchema,
+  contentType: lenientTextSchema,
+  description: descriptionSchema,
   disabled: lenientFlagSchema,
   /** An environment file has this in place of `disabled`. */
   enabled: z.unknown().optional(),
@@ -61,9 +72,13 @@ const requestSchema = z.preprocess(
     method: lenientTextSchema,
     url: z.preprocess((url) => (typeof url === "string" ? { raw: url } : (url ?? {})), urlSchema),
     header: z.preprocess(
-      (header) => (typeof header === "string" ? parseHeaderLines(header) : header),
+      (header) =>
+        [header]
+          .flat()
+          .flatMap((item) => (typeof item === "string" ? parseHeaderLines(item) : item)),
       entryListSchema,
     ),
+    description: descriptionSchema,
     body: lenientRecordSchema,
     auth: lenientRecordSchema,
   }),
@@ -73,8 +88,11 @@ const requestSchema = z.preprocess(
 export const itemSchema = z.object({
   name: lenientTextSchema,
   item: z.array(z.unknown()).nullish(),
+  description: descriptionSchema,
   request: requestSchema,
-  response: createLenientListSchema(z.object({ code: lenientTextSchema, body: lenientTextSchema })),
+  response: createLenientListSchema(
+    z.object({ name: lenientTextSchema, code: lenientTextSchema, body: lenientTextSchema }),
+  ),
   auth: lenientRecordSchema,
   variable: entryListSchema,
 });
@@ -90,6 +108,24 @@ export const environmentFileSchema = z.object({
   name: lenientTextSchema,
   values: z.array(entrySchema),
 });
+
+/**
+ * A collection that was generated from OpenAPI starts a description with "(Required)", and fills
+ * optional entries with a type such as `<string>`, which nobody means to send.
+ */
+export function readDocumentedEntry({ key, value, description }: PostmanEntry): DocumentedEntry {
+  const text = description.replace(/^\(Required\) ?/, "");
+  const isRequired = text !== description;
+  const isStandIn =
+    /^<(?:boolean|date(?:Time)?|double|float|integer|long|number|string|uuid)>(?:,<\w+>)*$/.test(
+      value,
+    );
+  return {
+    key,
+    value: isStandIn && !isRequired ? "" : value,
+    ...createEntryDocs({ description: text, isRequired, isDeprecated: false }),
+  };
+}
 
 export type PostmanEntry = z.infer<typeof entrySchema>;
 export type PostmanItem = z.infer<typeof itemSchema>;

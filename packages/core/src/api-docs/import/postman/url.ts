@@ -1,8 +1,10 @@
-import type { KeyValue, Param } from "@taptrail/protocol/entities/endpoint";
+import type { DocumentedEntry, Param } from "@taptrail/protocol/entities/endpoint";
+import type { Variables } from "@taptrail/protocol/entities/environment";
 import { decodeComponent, parseQueryString, splitOnce } from "../../request/query-string";
 import { buildParams } from "../../request/params";
+import { findVariable, splitTemplate } from "../../variables";
 import { isRecord, lenientTextSchema } from "../lenient-schemas";
-import type { PostmanUrl } from "./schemas";
+import { readDocumentedEntry, type PostmanUrl } from "./schemas";
 
 interface Location {
   /** The scheme and host, or a variable such as `{{baseUrl}}`. */
@@ -32,25 +34,60 @@ function readLocation(url: PostmanUrl, rawLocation: string): Location {
   return { server, path: rawLocation && (rawLocation.slice(server.length) || "/") };
 }
 
+/** In `{{url}}pots` the variable ends with a slash, so `pots` starts the path and is not the host. */
+function splitAfterVariable({ server, path }: Location, variables: Variables): Location {
+  const [first] = splitTemplate(server);
+  if (!first?.variableName || first.text === server) return { server, path };
+  const remainder = server.slice(first.text.length);
+  const value = findVariable(variables, first.variableName);
+  const startsPath = value
+    ? /[^/]\/$/.test(value)
+    : /^[a-z][\w-]*(?:\.(?:aspx?|json|php))?$/i.test(remainder);
+  if (!startsPath) return { server, path };
+  return { server: first.text, path: `/${remainder}${path === "/" ? "" : path}` };
+}
+
+/** Postman ends a path variable at the first dot, so `:id.json` is `{id}.json`. */
+function convertPathVariables(path: string, { variable }: PostmanUrl): string {
+  return path.replace(/\/:([^/.]+)([^/]*)/g, (_match, name: string, suffix: string) =>
+    variable.some(({ key }) => key === name + suffix)
+      ? `/{${name}${suffix}}`
+      : `/{${name}}${suffix}`,
+  );
+}
+
 /** A disabled param stays in the docs without its value, so that snippets leave it out. */
-function readQuery(url: PostmanUrl, rawQuery: string): KeyValue[] {
+function readQuery(url: PostmanUrl, rawQuery: string): DocumentedEntry[] {
   if (url.query.length === 0) return parseQueryString(rawQuery);
   return url.query
     .filter(({ key }) => key !== "")
-    .map(({ key, value, disabled }) => ({
-      key: decodeComponent(key),
-      value: disabled ? "" : decodeComponent(value.replaceAll("+", " ")),
-    }));
+    .map((entry) =>
+      readDocumentedEntry({
+        ...entry,
+        key: decodeComponent(entry.key),
+        value: entry.disabled ? "" : decodeComponent(entry.value.replaceAll("+", " ")),
+      }),
+    );
 }
 
-export function readPostmanUrl(url: PostmanUrl): Location & { params: Param[] } {
+export function readPostmanUrl(
+  url: PostmanUrl,
+  variables: Variables,
+): Location & { params: Param[]; hasCredentials: boolean } {
   const [rawLocation, rawQuery] = splitOnce(splitOnce(url.raw.trim(), "#")[0], "?");
-  const location = readLocation(url, rawLocation);
-  const path = location.path.replace(/\/:([^/]+)/g, "/{$1}");
+  const location = splitAfterVariable(readLocation(url, rawLocation), variables);
+  const path = convertPathVariables(location.path, url);
+  const pathEntries = url.variable.map((entry) =>
+    readDocumentedEntry({
+      ...entry,
+      description: entry.description.replace(/^\(Required\) ?/, ""),
+    }),
+  );
   return {
     // Drops `user:password@`.
     server: location.server.replace(/(?<=^|\/\/)[^/]*@/, ""),
+    hasCredentials: location.server.includes("@"),
     path,
-    params: buildParams(path, url.variable, readQuery(url, rawQuery)),
+    params: buildParams(path, pathEntries, readQuery(url, rawQuery)),
   };
 }
