@@ -25,7 +25,11 @@ const environment = buildCreate("environment", {
   variables: { base: "https://a.test", door: SECRET },
   secretKeys: ["door"],
 });
-const endpoint = buildCreate("endpoint", { projectId, method: "POST", path: "/login" });
+const endpoint = buildCreate("endpoint", {
+  projectId,
+  method: "POST",
+  path: `/login?token=${SECRET}`,
+});
 const { version } = await sendEdits(admin, projectId, [environment, endpoint]);
 
 /** Writes a secret to a variable and to a header. The second user to do so causes two conflicts. */

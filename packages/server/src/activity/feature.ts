@@ -3,7 +3,7 @@ import { listActivityRoute } from "@taptrail/protocol/routes/activity";
 import type { Feature, ServerContext } from "../context";
 import { handleUserRoute } from "../http/route-handler";
 import { authorizeOrg } from "../orgs/access";
-import { hideConflictSecrets } from "./hide-conflict-secrets";
+import { hideEventSecrets } from "./hide-event-secrets";
 import { readActivityPage } from "./read-activity";
 
 export function createActivityFeature({ database }: ServerContext): Feature {
@@ -17,7 +17,7 @@ export function createActivityFeature({ database }: ServerContext): Feature {
         });
         const page = await readActivityPage(database, params.id, query.cursor);
         if (hasPermission(role, "secrets.read")) return page;
-        return { ...page, items: page.items.map(hideConflictSecrets) };
+        return { ...page, items: page.items.map(hideEventSecrets) };
       }),
     ],
   };

@@ -1,20 +1,46 @@
 import { isSecretVariable } from "@taptrail/core/api-docs/secrets/recognize";
+import { SecretFilter } from "@taptrail/core/api-docs/secrets/secret-filter";
 import { getVariableField } from "@taptrail/core/api-docs/variable-changes";
 import { and, eq, sql } from "drizzle-orm";
-import { changes, environments, fieldStamps, projects, variableRevisions } from "../content/tables";
+import {
+  changes,
+  endpoints,
+  environments,
+  fieldStamps,
+  projects,
+  variableRevisions,
+} from "../content/tables";
 import { hashReplacedValues } from "../content/variable-revisions";
 import type { Transaction } from "../database/connection";
 
-/** Marks the secrets among variables that were stored before a variable could be marked. */
+/**
+ * Marks the secrets among variables that were stored before a variable could be marked: by their
+ * names and values, and by their use, as in `Authorization: Bearer {{live}}`.
+ */
 export async function markStoredSecrets(transaction: Transaction): Promise<void> {
-  const rows = await transaction
-    .select({ id: environments.id, variables: environments.variables })
+  const projectRows = await transaction
+    .selectDistinct({ projectId: environments.projectId })
     .from(environments);
-  for (const { id, variables } of rows) {
-    const secretKeys = Object.entries(variables)
-      .filter(([key, value]) => isSecretVariable(key, value))
-      .map(([key]) => key);
-    await transaction.update(environments).set({ secretKeys }).where(eq(environments.id, id));
+  for (const { projectId } of projectRows) {
+    const { headers, params, bodyExample } = endpoints;
+    const requests = await transaction
+      .select({ headers, params, bodyExample })
+      .from(endpoints)
+      .where(eq(endpoints.projectId, projectId));
+    const secrets = new SecretFilter();
+    for (const request of requests) secrets.redactEndpoint(request);
+
+    const rows = await transaction
+      .select({ id: environments.id, variables: environments.variables })
+      .from(environments)
+      .where(eq(environments.projectId, projectId));
+    for (const { id, variables } of rows) {
+      const usedKeys = secrets.redactVariables(variables).secretKeys;
+      const secretKeys = Object.entries(variables)
+        .filter(([key, value]) => usedKeys.includes(key) || isSecretVariable(key, value))
+        .map(([key]) => key);
+      await transaction.update(environments).set({ secretKeys }).where(eq(environments.id, id));
+    }
   }
 }
 

@@ -18,7 +18,7 @@ function hideEndpointValues(values: FieldValues): FieldValues {
 }
 
 /** A conflict keeps overwritten values so that an editor can recover them. They may be secrets. */
-export function hideConflictSecrets(event: ActivityEvent): ActivityEvent {
+function hideConflictSecrets(event: ActivityEvent): ActivityEvent {
   const { conflict } = event.details;
   if (!conflict || (conflict.entity !== "endpoint" && conflict.field !== "variables")) return event;
   const hideValues = conflict.entity === "endpoint" ? hideEndpointValues : hideVariableValues;
@@ -28,4 +28,21 @@ export function hideConflictSecrets(event: ActivityEvent): ActivityEvent {
     newValue: hideValues(conflict.newValue),
   };
   return { ...event, details: { ...event.details, conflict: hiddenConflict } };
+}
+
+/** An endpoint is named by its path, whose query may hold a key. */
+function hideNameSecrets(event: ActivityEvent): ActivityEvent {
+  if (event.objectType !== "endpoint") return event;
+  const redactName = (path: string): string => new SecretFilter().redactEndpoint({ path }).path;
+  const { previousName } = event.details;
+  const details = {
+    ...event.details,
+    ...(previousName && { previousName: redactName(previousName) }),
+  };
+  return { ...event, objectName: redactName(event.objectName), details };
+}
+
+/** `event` as a member without `secrets.read` may see it. */
+export function hideEventSecrets(event: ActivityEvent): ActivityEvent {
+  return hideNameSecrets(hideConflictSecrets(event));
 }
