@@ -33,10 +33,17 @@ function sortById(rows) {
   return rows.toSorted((first, second) => first.id.localeCompare(second.id));
 }
 
+/** The captured tester's only detour was a closed overlay, which release 1.0.0 scored as indirect. */
+function correctOutcomes(responses) {
+  return JSON.parse(JSON.stringify(responses), (key, value) =>
+    key === "outcome" && value === "indirect" ? "direct" : value,
+  );
+}
+
 describe.each(Object.entries(RELEASES))("%s", (_path, release) => {
   test("its database gives the same content", async () => {
     const { fetchPath } = await restoreRelease(release);
-    for (const [path, body] of Object.entries(release.responses))
+    for (const [path, body] of Object.entries(correctOutcomes(release.responses)))
       expect(await fetchPath(path)).toMatchObject({ status: 200, body });
   });
 
