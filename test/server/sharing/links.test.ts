@@ -30,6 +30,7 @@ test("a created link is listed, without its password's hash", async () => {
       revoked: false,
       createdAt: expect.any(String),
       creatorId: expect.any(String),
+      creatorName: "Test Admin",
       name: null,
       startScreenId: null,
       sectionIds: null,

@@ -45,4 +45,5 @@ export interface ProjectCommandsProps {
 /** Separate from FrameParts, so that Share and Export stay out of the web app's first load. */
 export const ProjectPartsContext = createContext<{
   ProjectCommands: ComponentType<ProjectCommandsProps>;
+  ShareButton: ComponentType;
 } | null>(null);

@@ -46,14 +46,19 @@ export function PageHeader({
       <Row style={styles.titleArea(isCompact)}>
         <Column gap={0} style={styles.titleBlock}>
           <Row style={styles.titles}>
+            {subtitle && !isCompact ? (
+              <>
+                <Text size="title" tone="muted" numberOfLines={1} style={styles.parent}>
+                  {subtitle}
+                </Text>
+                <Text aria-hidden size="title" tone="muted">
+                  /
+                </Text>
+              </>
+            ) : null}
             {title ? (
               <Text role="heading" size="title" numberOfLines={1} style={styles.title}>
                 {title}
-              </Text>
-            ) : null}
-            {subtitle && !isCompact ? (
-              <Text size="title" tone="muted" numberOfLines={1}>
-                {subtitle}
               </Text>
             ) : null}
           </Row>
@@ -92,6 +97,7 @@ const styles = StyleSheet.create((theme) => ({
   titleBlock: { flexShrink: 1, paddingHorizontal: 8, paddingVertical: 1 },
   titles: { minHeight: 22 },
   // The subtitle is truncated first.
-  title: { flexShrink: 0, maxWidth: "100%" },
+  parent: { flexShrink: 1000, minWidth: 24 },
+  title: { flexShrink: 1 },
   wideActions: { flexShrink: 1, flexWrap: "wrap", marginLeft: "auto", paddingVertical: 3 },
 }));

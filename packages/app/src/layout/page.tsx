@@ -1,5 +1,5 @@
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
@@ -7,7 +7,7 @@ import { IconButton } from "@/ui/controls/button";
 import { useIsCompact, useIsLandscapePhone } from "@/ui/density";
 import { Column, Row } from "@/ui/stack";
 import { LAYOUT } from "@/ui/theme/tokens";
-import { useFrameParts } from "./frame-parts";
+import { ProjectPartsContext, useFrameParts } from "./frame-parts";
 import { goBack } from "./go-back";
 import { PageHeader } from "./page-header";
 import { useCurrentOrg } from "./use-current-org";
@@ -15,11 +15,13 @@ import { useDocumentTitle } from "./use-document-title";
 
 interface PageProps {
   title: string;
-  /** The muted parent after the title, in the wide layout. */
+  /** The muted parent before the title, in the wide layout. */
   subtitle?: string;
   /** The parent page. With it a phone shows Back, and without it the drawer button. */
   backHref?: string;
   actions?: ReactNode;
+  /** True when `actions` has Share. Any other page of a project gets it before its actions. */
+  hasShareAction?: boolean;
   /** Actions docked at the bottom, within reach of a thumb. In landscape they end the header. */
   dock?: ReactNode;
   /** Replaces the sidebar in the wide layout. */
@@ -35,12 +37,14 @@ export function Page({
   subtitle,
   backHref,
   actions,
+  hasShareAction,
   dock,
   leftPanel,
   rightPanel,
   children,
 }: PageProps): ReactNode {
   const { Sidebar, DrawerFrame, DrawerButton, PageCommands } = useFrameParts();
+  const projectParts = use(ProjectPartsContext);
   const isCompact = useIsCompact();
   const isLandscape = useIsLandscapePhone();
   const insets = useSafeAreaInsets();
@@ -64,7 +68,12 @@ export function Page({
             <PageHeader
               title={title}
               subtitle={subtitle}
-              actions={actions}
+              actions={
+                <>
+                  {projectParts && !hasShareAction && <projectParts.ShareButton />}
+                  {actions}
+                </>
+              }
               dock={isLandscape && dock}
               hasSaveState={!hasSidebar}
               navigationButton={isCompact && navigationButton}

@@ -58,9 +58,8 @@ function ProjectFrame({
   const projectsHref = paths.projects(project.orgId);
   const menuCommands = [...commands, ...projectCommands.menuCommands];
   useCommands("Project", [playCommand, shareCommand, exportCommand, ...menuCommands]);
-  // Where the header has no room for these two, they are in the menu.
-  const hasShareButton = tab === "screens" && !isNarrow;
-  const hasExportButton = hasShareButton && !isCompact;
+  // Where the header has no room for Export, it is in the menu.
+  const hasExportButton = tab === "screens" && !isNarrow && !isCompact;
 
   const tabLabel = PROJECT_TABS[tab].label;
   const playButton = (
@@ -96,21 +95,18 @@ function ProjectFrame({
       title={isCompact ? project.name : tabLabel}
       subtitle={isCompact ? tabLabel : project.name}
       backHref={projectsHref}
+      hasShareAction
       rightPanel={rightPanel}
       dock={overridingDock || compactDock}
       actions={
         <>
           {actions}
-          {hasShareButton && shareCommand && <HeaderButton command={shareCommand} />}
+          {shareCommand && <HeaderButton command={shareCommand} />}
           {hasExportButton && exportCommand && <HeaderButton command={exportCommand} />}
           <MenuButton
             title={project.name}
             label="Project actions"
-            commands={[
-              !hasShareButton && shareCommand,
-              !hasExportButton && exportCommand,
-              ...menuCommands,
-            ]}
+            commands={[!hasExportButton && exportCommand, ...menuCommands]}
           />
           {!isCompact && playButton}
         </>

@@ -7,6 +7,7 @@ import { FlowMapPage } from "@/features/flow-map/flow-map-page";
 import { PlayPage } from "@/features/play/play-page";
 import { ScreensPage } from "@/features/project/screens-page";
 import { ReplayPage } from "@/features/replay/replay-page";
+import { ShareButton } from "@/features/share/share-sheet";
 import { SuggestionsPage } from "@/features/suggestions/suggestions-page";
 import { PreviewPage } from "@/features/tester/preview-page";
 import { TesterPage } from "@/features/tester/tester-page";
@@ -39,7 +40,7 @@ const DEFERRED_PAGES = {
   TestsPage,
 };
 
-const PROJECT_PARTS = { ProjectCommands };
+const PROJECT_PARTS = { ProjectCommands, ShareButton };
 
 export interface DeferredPageProps {
   name: keyof typeof DEFERRED_PAGES;

@@ -17,7 +17,7 @@ export interface OpenLinkData {
 export type LinkPageData =
   | OpenLinkData
   | { status: "locked"; retryAfter: number }
-  | { status: "revoked" | "unknown" };
+  | { status: "revoked" | "expired" | "unknown" };
 
 export interface PrototypeVersion {
   version: number;

@@ -7,12 +7,13 @@ export interface PrototypeScope {
   /** Null, or a screen that is missing or out of scope, falls back to the project's start screen. */
   startScreenId: string | null;
   /** Null for every screen, those in no section included. */
-  sectionIds: readonly string[] | null;
+  sectionIds: string[] | null;
 }
 
 export const WHOLE_PROJECT_SCOPE: PrototypeScope = { startScreenId: null, sectionIds: null };
 
-function restrictView(view: ProjectView, scope: PrototypeScope): ProjectView {
+/** `view` without the screens outside `scope`. Its hotspots and tables are not filtered. */
+export function restrictView(view: ProjectView, scope: PrototypeScope): ProjectView {
   const screenGroups = view.screenGroups.filter(
     ({ section }) => scope.sectionIds?.some((id) => id === section?.id) ?? true,
   );
@@ -36,4 +37,29 @@ export function createScopedPrototype(view: ProjectView, scope: PrototypeScope):
   // The viewport is guessed from the first screens, and must not depend on the scope.
   const viewport = resolveViewport(view.project.viewport, view.screens);
   return { ...createPrototype(restrictView(view, scope)), viewport };
+}
+
+/** `scope` without the sections and the start screen that `view` does not have. */
+export function normalizeScope(view: ProjectView, scope: PrototypeScope): PrototypeScope {
+  const { sections, screensById } = restrictView(view, scope);
+  return {
+    startScreenId: screensById.get(scope.startScreenId ?? "")?.id ?? null,
+    sectionIds: scope.sectionIds && sections.map((section) => section.id),
+  };
+}
+
+/** Counts what leads from a screen inside `scope` to one outside it. */
+export function countLinksOutOfScope(
+  view: ProjectView,
+  scope: PrototypeScope,
+): { hotspotCount: number; timerCount: number } {
+  const { screens, screensById } = restrictView(view, scope);
+  const isOutside = (id: string | null): boolean =>
+    id !== null && view.screensById.has(id) && !screensById.has(id);
+  const hotspots = screens.flatMap((screen) => view.hotspotsByScreenId.get(screen.id) ?? []);
+  return {
+    hotspotCount: hotspots.filter((hotspot) => isOutside(hotspot.targetId)).length,
+    timerCount: screens.filter(({ timerMs, timerTargetId }) => timerMs && isOutside(timerTargetId))
+      .length,
+  };
 }

@@ -17,17 +17,17 @@ const linkPath = location.pathname.replace(/\/$/, "");
 
 const getImageUrl: GetImageUrl = (imageKey, name) => getLinkImageUrl(linkPath, imageKey, name);
 
-function showRevokedPage(): void {
+function showEndedPage(title = "This link is no longer active"): void {
   showMessagePage({
     icon: Link2Off,
-    title: "This link is no longer active",
+    title,
     description: "Ask the person who shared it for a new one.",
   });
 }
 
 /** The prototype is removed first, because the reload may hang. */
 function closePage(code: ErrorCode): void {
-  if (code === "gone") showRevokedPage();
+  if (code === "gone") showEndedPage();
   else document.body.replaceChildren();
   location.reload();
 }
@@ -70,7 +70,10 @@ switch (page.status) {
     );
     break;
   case "revoked":
-    showRevokedPage();
+    showEndedPage();
+    break;
+  case "expired":
+    showEndedPage("This link has expired");
     break;
   case "unknown":
     showMessagePage({

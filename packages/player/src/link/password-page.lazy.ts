@@ -11,7 +11,13 @@ const UNREACHABLE_ERROR: ErrorBody = {
   message: "Couldn't reach the server. Check your connection and try again.",
 };
 
-/** Resolves to null when the server accepts `password`. */
+const BLOCKED_COOKIE_ERROR: ErrorBody = {
+  code: "forbidden",
+  message:
+    "The password is right, but this browser blocks the cookie that opens the link. Allow cookies for this site and try again.",
+};
+
+/** Resolves to null when the server accepts `password` and the browser keeps its cookie. */
 async function submitPassword(linkPath: string, password: string): Promise<ErrorBody | null> {
   try {
     const response = await fetch(`${linkPath}/unlock`, {
@@ -19,7 +25,9 @@ async function submitPassword(linkPath: string, password: string): Promise<Error
       headers: { "Content-Type": "application/json" },
       body: JSON.stringify({ password }),
     });
-    return response.ok ? null : await response.json();
+    if (!response.ok) return await response.json();
+    const { status } = await fetch(`${linkPath}/prototype`, { method: "HEAD" });
+    return status === 403 ? BLOCKED_COOKIE_ERROR : null;
   } catch {
     return UNREACHABLE_ERROR;
   }

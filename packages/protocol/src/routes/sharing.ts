@@ -1,4 +1,6 @@
 import { z } from "zod";
+import { createListSchema } from "../collections";
+import { sectionEntity } from "../entities/section";
 import { idSchema, nameSchema, timestampSchema, versionSchema } from "../fields";
 import { createPageSchema, defineRoute, idParamsSchema } from "../route";
 
@@ -20,10 +22,10 @@ function hasPasswordLength(password: string): boolean {
 /** Keyboards differ in how they encode an accented letter, so passwords are compared in NFC. */
 const passwordTextSchema = z.string("Enter a password").normalize("NFC");
 
-export const linkPasswordSchema = passwordTextSchema.refine(
-  hasPasswordLength,
-  "Use 4 to 64 characters",
-);
+/** Spaces around a password are invisible to whoever passes it on, so they are dropped. */
+export const linkPasswordSchema = passwordTextSchema
+  .trim()
+  .refine(hasPasswordLength, "Use 4 to 64 characters");
 
 const shareLinkSchema = z.object({
   id: idSchema,
@@ -34,8 +36,9 @@ const shareLinkSchema = z.object({
   hasPassword: z.boolean(),
   revoked: z.boolean(),
   createdAt: timestampSchema,
-  /** Null for a link of release 1.0.0, and once the creator's data has been deleted. */
+  /** Null, like `creatorName`, once the creator's data has been deleted. */
   creatorId: idSchema.nullable().default(null),
+  creatorName: z.string().nullable().default(null),
   name: z.string().nullable().default(null),
   startScreenId: idSchema.nullable().default(null),
   /** Null for every screen. */
@@ -46,6 +49,24 @@ const shareLinkSchema = z.object({
 });
 
 export type ShareLink = z.infer<typeof shareLinkSchema>;
+
+/** Null gives an option its default again. */
+const linkOptionsSchema = z.object({
+  password: linkPasswordSchema.nullish(),
+  name: nameSchema.nullish(),
+  startScreenId: idSchema.nullish(),
+  sectionIds: createListSchema(idSchema, sectionEntity.maxRowCount)
+    .refine((sectionIds) => sectionIds.length > 0, "Choose at least one section")
+    .nullish(),
+  versionId: idSchema.nullish(),
+  expiresAt: z.iso
+    .datetime({ offset: true, abort: true, error: "Give a time such as 2030-01-31T18:00:00Z" })
+    .overwrite((text) => new Date(text).toISOString())
+    .nullish(),
+  commentsEnabled: z.boolean().optional(),
+});
+
+export type LinkOptions = z.infer<typeof linkOptionsSchema>;
 
 export function getShareLinksQueryKey(projectId: string): string[] {
   return ["share-links", projectId];
@@ -62,14 +83,8 @@ export const listShareLinksRoute = defineRoute({
 export const createShareLinkRoute = defineRoute({
   method: "POST",
   path: "/share-links",
-  summary: "Create a share link, optionally with a password",
-  body: z.object({
-    id: idSchema.optional(),
-    projectId: idSchema,
-    password: linkPasswordSchema.nullish(),
-    name: nameSchema.nullish(),
-    commentsEnabled: z.boolean().optional(),
-  }),
+  summary: "Create a share link. By default it plays the latest of every screen, with no comments.",
+  body: linkOptionsSchema.extend({ id: idSchema.optional(), projectId: idSchema }),
   response: shareLinkSchema,
   status: 201,
 });
@@ -77,9 +92,12 @@ export const createShareLinkRoute = defineRoute({
 export const updateShareLinkRoute = defineRoute({
   method: "PATCH",
   path: "/share-links/:id",
-  summary: "Set a link's password, or remove it with null. Visitors must enter a new one again.",
+  summary: "Change the given options of a link. Visitors must enter a new password again.",
   params: idParamsSchema,
-  body: z.object({ password: linkPasswordSchema.nullable() }),
+  body: linkOptionsSchema.refine(
+    (options) => Object.keys(options).length > 0,
+    "Give an option to change",
+  ),
   response: shareLinkSchema,
 });
 

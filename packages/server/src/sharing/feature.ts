@@ -23,13 +23,7 @@ import { sendLinkPage } from "./link-page";
 import { readLinkPrototype } from "./link-prototype";
 import { createLinkStreams } from "./link-streams";
 import { purgeOldAttempts } from "./lockout";
-import {
-  authorizeLinkEditor,
-  createLink,
-  listLinks,
-  revokeLink,
-  setLinkPassword,
-} from "./share-links";
+import { authorizeLinkEditor, createLink, listLinks, revokeLink, updateLink } from "./share-links";
 import { sendPlayerAsset } from "./player-assets";
 import { unlockLink } from "./unlock-link";
 
@@ -58,7 +52,7 @@ export function createSharingFeature(context: ServerContext): Feature {
       handleGuardedUserRoute(
         updateShareLinkRoute,
         ({ user, params }) => authorizeLinkEditor(context, user.id, params.id),
-        ({ body }, editedLink) => setLinkPassword(context, editedLink, body.password),
+        ({ body }, editedLink) => updateLink(context, editedLink, body),
       ),
       handleUserRoute(revokeShareLinkRoute, ({ user, params }) =>
         revokeLink(context, user.id, params.id),

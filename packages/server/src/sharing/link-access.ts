@@ -21,6 +21,7 @@ type LinkAccess =
   | ({ status: "open" } & LinkRecord)
   | { status: "locked"; link: ShareLinkRow; passwordHash: string }
   | { status: "revoked" }
+  | { status: "expired" }
   | { status: "unknown" };
 
 export function getLinkPath({ token }: ShareLinkRow): string {
@@ -68,6 +69,8 @@ export function evaluateLinkAccess(
   if (!record) return { status: "unknown" };
   const { link, project } = record;
   if (link.revoked || project.deletedAt !== null) return { status: "revoked" };
+  if (link.expiresAt !== null && Date.parse(link.expiresAt) <= context.clock.now())
+    return { status: "expired" };
   const { passwordHash } = link;
   if (passwordHash !== null && !hasGrant(context, link, request))
     return { status: "locked", link, passwordHash };
@@ -87,6 +90,7 @@ export async function resolveLinkAccess(
 export function createAccessError(status: Exclude<LinkAccess["status"], "open">): ApiError {
   if (status === "locked") return new ApiError("forbidden", "This link needs its password");
   if (status === "revoked") return new ApiError("gone", "This link is no longer active");
+  if (status === "expired") return new ApiError("gone", "This link has expired");
   return new ApiError("not_found", "This link doesn't exist");
 }
 

@@ -1,20 +1,16 @@
-import type { ContentDocument } from "@taptrail/core/documents/document";
-import { selectProjectView } from "@taptrail/core/documents/project-view";
-import {
-  createScopedPrototype,
-  WHOLE_PROJECT_SCOPE,
-  type PrototypeScope,
-} from "@taptrail/core/play/prototype-scope";
+import { selectProjectView, type ProjectView } from "@taptrail/core/documents/project-view";
+import { createScopedPrototype } from "@taptrail/core/play/prototype-scope";
 import type { DocumentHead } from "../content/document-head";
 import type { ServerContext } from "../context";
 import type { PublicPrototype } from "../public-prototype/public-cache";
 import { createAccessError, type LinkRecord } from "./link-access";
+import { findHeldView } from "./link-options";
 
 /** The rows that a link plays. */
 interface PrototypeSource {
   /** Names one immutable state of the rows. */
   key: string;
-  readDocument(): Promise<ContentDocument | null>;
+  readView(): Promise<ProjectView | null>;
 }
 
 function createLiveSource(context: ServerContext, { link, project }: LinkRecord): PrototypeSource {
@@ -22,22 +18,22 @@ function createLiveSource(context: ServerContext, { link, project }: LinkRecord)
   const head: DocumentHead = { scope: { kind: "project", id: link.projectId }, orgId, version };
   return {
     key: `project/${orgId}/${link.projectId}/${version}`,
-    readDocument: () => context.readPlayDocument(head),
+    async readView() {
+      const document = await context.readPlayDocument(head);
+      return document && selectProjectView(document);
+    },
   };
 }
 
-function readScopedPrototype(
-  { publicCache }: ServerContext,
-  source: PrototypeSource,
-  scope: PrototypeScope,
-): Promise<PublicPrototype> {
-  const sourceKey = JSON.stringify([source.key, scope.startScreenId, scope.sectionIds]);
-  return publicCache.readPrototype(sourceKey, async () => {
-    const document = await source.readDocument();
-    const view = document && selectProjectView(document);
-    if (!view) throw createAccessError("revoked");
-    return createScopedPrototype(view, scope);
-  });
+function createHeldSource(
+  { database }: ServerContext,
+  projectId: string,
+  versionId: string,
+): PrototypeSource {
+  return {
+    key: `version/${projectId}/${versionId}`,
+    readView: () => findHeldView(database, projectId, versionId),
+  };
 }
 
 /** Decides what a link shows. Its page, prototype, images and events all read this. */
@@ -45,5 +41,14 @@ export function readLinkPrototype(
   context: ServerContext,
   record: LinkRecord,
 ): Promise<PublicPrototype> {
-  return readScopedPrototype(context, createLiveSource(context, record), WHOLE_PROJECT_SCOPE);
+  const { projectId, versionId, startScreenId, sectionIds } = record.link;
+  const source = versionId
+    ? createHeldSource(context, projectId, versionId)
+    : createLiveSource(context, record);
+  const sourceKey = JSON.stringify([source.key, startScreenId, sectionIds]);
+  return context.publicCache.readPrototype(sourceKey, async () => {
+    const view = await source.readView();
+    if (!view) throw createAccessError("revoked");
+    return createScopedPrototype(view, { startScreenId, sectionIds });
+  });
 }

@@ -3,16 +3,19 @@ import { hash } from "@node-rs/argon2";
 import type { ProjectView } from "@taptrail/core/documents/project-view";
 import { createHistory } from "@taptrail/core/play/history";
 import { listScreensToPreload } from "@taptrail/core/play/nearest-screens";
-import { createPrototype } from "@taptrail/core/play/prototype";
+import { createScopedPrototype } from "@taptrail/core/play/prototype-scope";
 import type { ActivityVerb } from "@taptrail/protocol/activity";
+import { COMMENTS_TOPIC } from "@taptrail/protocol/comment-limits";
 import { ApiError } from "@taptrail/protocol/errors";
 import {
   getShareLinksQueryKey,
   SHARE_LIMITS,
+  type LinkOptions,
   type ShareLink,
 } from "@taptrail/protocol/routes/sharing";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import { recordActivity } from "../activity/record-activity";
+import { users } from "../auth/tables";
 import { generateToken } from "../auth/tokens";
 import { runDocumentTransaction } from "../content/document-transaction";
 import { findProjectUnchecked, readProject } from "../content/read-document";
@@ -21,6 +24,7 @@ import { acquireLock, type Transaction } from "../database/connection";
 import { requestAvifTiles } from "../media/avif-tiles";
 import { authorizeOrg } from "../orgs/access";
 import { getLinkPath } from "./link-access";
+import { checkLinkOptions } from "./link-options";
 import { shareLinks, type ShareLinkRow } from "./tables";
 
 /** A user who may manage the links of one project. */
@@ -34,17 +38,31 @@ interface EditedLink {
   editor: LinkEditor;
 }
 
-interface NewLink {
+interface NewLink extends LinkOptions {
   id?: string;
   projectId: string;
-  password?: string | null;
-  name?: string | null;
-  commentsEnabled?: boolean;
 }
 
-function serializeLink({ publicUrl }: ServerContext, row: ShareLinkRow): ShareLink {
-  const { passwordHash, ...fields } = row;
-  return { ...fields, url: publicUrl + getLinkPath(row), hasPassword: passwordHash !== null };
+/** Oldest first. */
+async function selectLinks(
+  { database, publicUrl }: ServerContext,
+  condition: SQL | undefined,
+): Promise<ShareLink[]> {
+  const rows = await database
+    .select({ link: shareLinks, creatorName: users.displayName })
+    .from(shareLinks)
+    .leftJoin(users, eq(users.id, shareLinks.creatorId))
+    .where(condition)
+    .orderBy(shareLinks.createdAt);
+  return rows.map(({ link, creatorName }) => {
+    const { passwordHash, ...fields } = link;
+    return {
+      ...fields,
+      creatorName,
+      url: publicUrl + getLinkPath(link),
+      hasPassword: passwordHash !== null,
+    };
+  });
 }
 
 function matchActiveLinks(projectId: string): SQL | undefined {
@@ -64,8 +82,12 @@ async function authorizeEditor(
 }
 
 /** Covers the screens that a visitor loads first. The others are encoded on their first request. */
-function requestPreloadedAvifTiles(context: ServerContext, view: ProjectView): Promise<void> {
-  const prototype = createPrototype(view);
+function requestPreloadedAvifTiles(
+  context: ServerContext,
+  view: ProjectView,
+  link: ShareLink,
+): Promise<void> {
+  const prototype = createScopedPrototype(view, link);
   const screens = listScreensToPreload(prototype, createHistory(prototype));
   return requestAvifTiles(
     context,
@@ -74,9 +96,9 @@ function requestPreloadedAvifTiles(context: ServerContext, view: ProjectView): P
 }
 
 async function readLink(context: ServerContext, id: string): Promise<ShareLink> {
-  const [row] = await context.database.select().from(shareLinks).where(eq(shareLinks.id, id));
-  if (!row) throw new ApiError("invalid", "This link no longer exists");
-  return serializeLink(context, row);
+  const [link] = await selectLinks(context, eq(shareLinks.id, id));
+  if (!link) throw new ApiError("invalid", "This link no longer exists");
+  return link;
 }
 
 export async function authorizeLinkEditor(
@@ -115,12 +137,7 @@ export async function listLinks(
   projectId: string,
 ): Promise<ShareLink[]> {
   await readProject(context, projectId, { userId, permission: "share-links.manage" });
-  const rows = await context.database
-    .select()
-    .from(shareLinks)
-    .where(matchActiveLinks(projectId))
-    .orderBy(shareLinks.createdAt);
-  return rows.map((row) => serializeLink(context, row));
+  return selectLinks(context, matchActiveLinks(projectId));
 }
 
 export async function createLink(
@@ -129,6 +146,7 @@ export async function createLink(
   { id = randomUUID(), projectId, password, ...settings }: NewLink,
 ): Promise<ShareLink> {
   const editor = await authorizeEditor(context, userId, projectId);
+  await checkLinkOptions(context, editor.view, settings);
   const passwordHash = password ? await hash(password) : null;
   await commitLinkChange(context, editor, "created", async (transaction) => {
     await acquireLock(transaction, `share-links/${projectId}`);
@@ -151,8 +169,9 @@ export async function createLink(
       })
       .returning();
   });
-  await requestPreloadedAvifTiles(context, editor.view);
-  return readLink(context, id);
+  const link = await readLink(context, id);
+  await requestPreloadedAvifTiles(context, editor.view, link);
+  return link;
 }
 
 function updateActiveLink(
@@ -167,17 +186,25 @@ function updateActiveLink(
     .returning();
 }
 
-export async function setLinkPassword(
+function getUpdateVerb(password: LinkOptions["password"]): ActivityVerb {
+  if (password === undefined) return "updated";
+  return password === null ? "password-removed" : "password-set";
+}
+
+export async function updateLink(
   context: ServerContext,
   { link, editor }: EditedLink,
-  password: string | null,
+  { password, ...settings }: LinkOptions,
 ): Promise<ShareLink> {
   if (link.revoked) throw new ApiError("invalid", "This link has been revoked");
-  const passwordHash = password === null ? null : await hash(password);
-  const verb = password === null ? "password-removed" : "password-set";
-  await commitLinkChange(context, editor, verb, (transaction) =>
-    updateActiveLink(transaction, link, { passwordHash }),
+  await checkLinkOptions(context, editor.view, settings, link);
+  // Drizzle leaves a column alone when its value is undefined.
+  const passwordHash = password && (await hash(password));
+  await commitLinkChange(context, editor, getUpdateVerb(password), (transaction) =>
+    updateActiveLink(transaction, link, { ...settings, passwordHash }),
   );
+  if (link.commentsEnabled || settings.commentsEnabled)
+    context.eventBus.publish({ type: "link.changed", linkId: link.id, topic: COMMENTS_TOPIC });
   return readLink(context, link.id);
 }
 

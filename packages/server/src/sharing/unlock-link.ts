@@ -11,7 +11,15 @@ function createLockoutError(retryAfter: number): ApiError {
   return new ApiError("rate_limited", message, { retryAfter });
 }
 
-/** The attempt is counted before the password is hashed, so a flood costs at most five hashes. */
+/** Release 1.0.0 hashed a password untrimmed, usually with the space that a phone keyboard appends. */
+async function verifyPassword(passwordHash: string, password: string): Promise<boolean> {
+  for (const candidate of new Set([password.trim(), `${password.trim()} `, password])) {
+    if (await verify(passwordHash, candidate)) return true;
+  }
+  return false;
+}
+
+/** The attempt is counted before the password is hashed, so a flood has five passwords checked. */
 export async function unlockLink(
   context: ServerContext,
   { params, body, request, response }: RouteCall<typeof unlockLinkRoute>,
@@ -24,7 +32,7 @@ export async function unlockLink(
   const remainingCount = await claimAttempt(context, visitor);
   if (remainingCount === null)
     throw createLockoutError(Math.max(await readLockoutSeconds(context, visitor), 1));
-  if (!(await verify(access.passwordHash, body.password))) {
+  if (!(await verifyPassword(access.passwordHash, body.password))) {
     if (remainingCount === 0) throw createLockoutError(SHARE_LIMITS.lockoutSeconds);
     throw new ApiError("forbidden", "That password isn't right. Try again.", { field: "password" });
   }

@@ -10,6 +10,7 @@ import { runDocumentTransaction } from "../content/document-transaction";
 import { projects } from "../content/tables";
 import { getTimestamp, type ServerContext } from "../context";
 import { acquireLock, type Transaction } from "../database/connection";
+import { shareLinks } from "../sharing/tables";
 import { pruneSnapshots } from "../snapshots/prune-snapshots";
 import { saveVersion } from "./save-version";
 import { versions } from "./tables";
@@ -125,7 +126,17 @@ function deleteVersions(
   });
 }
 
-export function deleteVersion(context: ServerContext, version: OwnedVersion): Promise<void> {
+export async function deleteVersion(context: ServerContext, version: OwnedVersion): Promise<void> {
+  const isHolder = and(
+    eq(shareLinks.projectId, version.projectId),
+    eq(shareLinks.versionId, version.id),
+    eq(shareLinks.revoked, false),
+  );
+  if ((await context.database.$count(shareLinks, isHolder)) > 0)
+    throw new ApiError(
+      "invalid",
+      "A share link is held at this version. Change or revoke the link first.",
+    );
   return deleteVersions(context, version, eq(versions.id, version.id));
 }
 

@@ -36,7 +36,7 @@ export function ScreenField({
   const screensById = useProject((view) => view.screensById);
   const { controlHeight } = useDensity();
   const [isOpen, setIsOpen] = useState(false);
-  const screen = value === null ? undefined : screensById.get(value);
+  const screen = screens?.find(({ id }) => id === value) ?? screensById.get(value ?? "");
   const { label, error } = fieldProps;
   const text = screen?.name ?? placeholder;
   return (
@@ -56,7 +56,7 @@ export function ScreenField({
           </Column>
           <Icon icon={ChevronDown} size={16} />
         </Touchable>
-        {screen && onClear && (
+        {value !== null && onClear && (
           <IconButton
             icon={X}
             label={`Clear ${label.toLowerCase()}`}

@@ -1,13 +1,21 @@
-import { revokeShareLinkRoute, type ShareLink } from "@taptrail/protocol/routes/sharing";
+import {
+  revokeShareLinkRoute,
+  updateShareLinkRoute,
+  type ShareLink,
+} from "@taptrail/protocol/routes/sharing";
 import type { ReactNode } from "react";
-import { useProjectSettings } from "@/data/page-scope";
+import { useOrg, useProjectSettings } from "@/data/page-scope";
+import { useMembers } from "@/features/members/use-members";
 import { Divider } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
+import { Switch } from "@/ui/controls/switch";
 import { getErrorMessage } from "@/ui/error-message";
 import { confirmAction } from "@/ui/overlays/confirm";
 import { Column, Row } from "@/ui/stack";
 import { Notice } from "@/ui/states";
 import { Text } from "@/ui/text";
+import { useNow } from "@/ui/use-now";
+import { describeCreator, describeOptions } from "./describe-link";
 import { LinkCard } from "./link-card";
 import { PasswordSetting } from "./password-setting";
 import { useLinkMutation } from "./use-share-links";
@@ -15,12 +23,41 @@ import { useLinkMutation } from "./use-share-links";
 interface LinkSettingsProps {
   link: ShareLink;
   isDisabled: boolean;
+  onEditOptions(): void;
   onRevoked(): void;
 }
 
-/** One active link, with its password and Revoke. */
-export function LinkSettings({ link, isDisabled, onRevoked }: LinkSettingsProps): ReactNode {
+function CommentsSetting({
+  link,
+  isDisabled,
+}: Pick<LinkSettingsProps, "link" | "isDisabled">): ReactNode {
+  const { mutate, isPending, error } = useLinkMutation((backend, commentsEnabled: boolean) =>
+    backend.call(updateShareLinkRoute, { params: { id: link.id }, body: { commentsEnabled } }),
+  );
+  return (
+    <>
+      <Switch
+        label="Allow comments"
+        value={link.commentsEnabled}
+        disabled={isDisabled || isPending}
+        onChange={mutate}
+      />
+      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+    </>
+  );
+}
+
+/** One active link, with its settings and Revoke. */
+export function LinkSettings({
+  link,
+  isDisabled,
+  onEditOptions,
+  onRevoked,
+}: LinkSettingsProps): ReactNode {
   const project = useProjectSettings();
+  const { data: members } = useMembers(useOrg().id);
+  const now = useNow();
+  const isExpired = link.expiresAt !== null && Date.parse(link.expiresAt) <= now;
   const { mutate, isPending, error } = useLinkMutation(async (backend) => {
     const revokedLink = await backend.call(revokeShareLinkRoute, { params: { id: link.id } });
     onRevoked();
@@ -40,15 +77,31 @@ export function LinkSettings({ link, isDisabled, onRevoked }: LinkSettingsProps)
 
   return (
     <>
+      {isExpired && (
+        <Notice
+          tone="warning"
+          message="This link has expired. Give it a new expiry under Options."
+        />
+      )}
       <LinkCard url={link.url} title={project.name} />
       <Column gap={12}>
         <Divider />
+        <Row gap={16}>
+          <Column gap={2} fill>
+            <Text numberOfLines={2}>{link.name ?? "Name, screens and expiry"}</Text>
+            <Text size="small" tone="muted">
+              {describeOptions(link, now)}
+            </Text>
+          </Column>
+          <Button label="Options" disabled={isDisabled} onPress={onEditOptions} />
+        </Row>
+        <CommentsSetting link={link} isDisabled={isDisabled} />
         <PasswordSetting link={link} isDisabled={isDisabled} />
         <Divider />
         <Row gap={16}>
           <Column fill>
             <Text size="small" tone="muted">
-              Revoking ends access for everyone at once.
+              {describeCreator(link, members, now)}
             </Text>
           </Column>
           <Button

@@ -12,6 +12,7 @@ import { Button } from "@/ui/controls/button";
 import { FormField } from "@/ui/controls/form-field";
 import { Switch } from "@/ui/controls/switch";
 import { getErrorMessage } from "@/ui/error-message";
+import { confirmAction } from "@/ui/overlays/confirm";
 import { FormActions } from "@/ui/overlays/sheet";
 import { Column } from "@/ui/stack";
 import { Notice } from "@/ui/states";
@@ -69,9 +70,16 @@ export function PasswordSetting({
   );
   const stopEditing = (): void => setIsEditing(false);
 
-  function togglePassword(isOn: boolean): void {
+  async function togglePassword(isOn: boolean): Promise<void> {
     setIsEditing(isOn);
-    if (!isOn && link.hasPassword) mutate(null);
+    if (isOn || !link.hasPassword) return;
+    const isConfirmed = await confirmAction({
+      title: "Remove the password?",
+      message: "Anyone who has the link can then open the prototype.",
+      confirmLabel: "Remove password",
+      isDestructive: true,
+    });
+    if (isConfirmed) mutate(null);
   }
 
   return (

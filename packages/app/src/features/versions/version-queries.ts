@@ -53,12 +53,14 @@ export function useVersions(): UseInfiniteQueryResult<ProjectVersion[]> {
   });
 }
 
+/** An empty `id` loads nothing. */
 export function useVersion(id: string): UseQueryResult<LoadedVersion> {
   const backend = useBackend();
   return useQuery({
     queryKey: [...getVersionsQueryKey(useProjectScope().id), "content", id],
     queryFn: () => backend.call(getVersionRoute, { params: { id } }),
     select: createLoadedVersion,
+    enabled: id !== "",
     gcTime: VERSION_CACHE_TIME_MS,
   });
 }

@@ -1,7 +1,7 @@
-import { setStringAsync } from "expo-clipboard";
 import Check from "lucide-react-native/icons/check";
 import Copy from "lucide-react-native/icons/copy";
 import { useEffect, useState, type ReactNode } from "react";
+import { copyText } from "@/platform/copy-text";
 import { showErrorToast } from "../overlays/toast";
 import { Button, type ButtonProps } from "./button";
 
@@ -19,8 +19,8 @@ export function CopyButton({
     return () => clearTimeout(timer);
   }, [isCopied]);
 
-  async function copyText(): Promise<void> {
-    if (await setStringAsync(text)) setIsCopied(true);
+  async function handlePress(): Promise<void> {
+    if (await copyText(text)) setIsCopied(true);
     else showErrorToast("Couldn't copy. Select the text and copy it yourself.");
   }
 
@@ -30,7 +30,7 @@ export function CopyButton({
       {...props}
       {...(isCopied && { icon: Check })}
       label={isCopied ? "Copied" : label}
-      onPress={copyText}
+      onPress={handlePress}
     />
   );
 }

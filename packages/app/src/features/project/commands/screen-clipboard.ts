@@ -8,11 +8,11 @@ import {
 } from "@taptrail/core/screens/duplicate";
 import { formatCount } from "@taptrail/core/text/format";
 import type { Screen } from "@taptrail/protocol/entities/screen";
-import { setStringAsync } from "expo-clipboard";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import { createStore, useStore } from "zustand";
 import { useProjectView } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
+import { copyText } from "@/platform/copy-text";
 import { generateId } from "@/platform/generate-id";
 import type { Command } from "@/ui/command";
 import { showToast } from "@/ui/overlays/toast";
@@ -22,7 +22,7 @@ const clipboardStore = createStore<{ copied: CopiedScreens | null }>(() => ({ co
 export function copyToClipboard(view: ProjectView, screens: Screen[]): void {
   clipboardStore.setState({ copied: copyScreens(view, screens) });
   // Replaces any image on the system clipboard, which the next paste would otherwise import.
-  void setStringAsync(screens.map((screen) => screen.name).join("\n"));
+  void copyText(screens.map((screen) => screen.name).join("\n"));
   showToast(`Copied ${describeScreens(screens)}`);
 }
 
