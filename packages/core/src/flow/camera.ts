@@ -5,8 +5,10 @@ import type { CanvasRect } from "../geometry/canvas-space";
 import { clamp, type Size, type PixelRect } from "../geometry/rect";
 
 /** Keeps nodes clear of their captions and of the controls in the corners. */
-const PADDING = { x: 24, top: 88, bottom: 40 };
-const MIN_LEGIBLE_SCALE = 0.6;
+const PADDING = { x: 24, top: 100, bottom: 40 };
+/** From this scale, a caption has room for two lines. */
+export const MIN_LEGIBLE_SCALE = 0.42;
+const INITIAL_SCALE = 0.6;
 const COMFORTABLE_SCALE = 0.8;
 const MAX_SCALE = 2.5;
 /** The zoom goes below this only as far as a large map needs to fit. */
@@ -70,7 +72,7 @@ export function fitMap(layout: MapLayout): CanvasRect {
 /** Shows the whole map if it stays legible, and otherwise `startNode` and what follows it. */
 export function getInitialFrame(layout: MapLayout, startNode: PixelRect | undefined): CanvasRect {
   if (!startNode || getFittedScale(layout) >= MIN_LEGIBLE_SCALE) return fitMap(layout);
-  const frame = centerRect(startNode, MIN_LEGIBLE_SCALE, layout);
+  const frame = centerRect(startNode, INITIAL_SCALE, layout);
   return { ...frame, left: PADDING.x, top: Math.min(frame.top, PADDING.top) };
 }
 

@@ -4,7 +4,7 @@ import type { EdgeRoute } from "./edge-routing";
 
 const ARROW_LENGTH = 8;
 const DOT_RADIUS = 4;
-const CORNER_RADIUS = 10;
+const CORNER_RADIUS = 14;
 
 /** SVG path data, in pixels. */
 export interface EdgePaths {
@@ -26,11 +26,12 @@ function moveToward(point: PixelPoint, target: PixelPoint, distance: number): Pi
   };
 }
 
+/** Continues a path that is at the first of `points`. */
 function formatRoundedPolyline(points: PixelPoint[], radius: number): string {
   const commands = points.map((point, index) => {
     const previous = points[index - 1];
     const next = points[index + 1];
-    if (!previous) return `M${formatPoint(point)}`;
+    if (!previous) return "";
     if (!next) return `L${formatPoint(point)}`;
     const cornerStart = formatPoint(moveToward(point, previous, radius));
     return `L${cornerStart}Q${formatPoint(point)} ${formatPoint(moveToward(point, next, radius))}`;
@@ -38,10 +39,10 @@ function formatRoundedPolyline(points: PixelPoint[], radius: number): string {
   return commands.join("");
 }
 
-function formatCurve(start: PixelPoint, gapX: number, end: PixelPoint): string {
-  const middleX = (gapX + end.x) / 2;
+function formatCurve(start: PixelPoint, end: PixelPoint): string {
+  const middleX = (start.x + end.x) / 2;
   const curvePoints = [{ x: middleX, y: start.y }, { x: middleX, y: end.y }, end];
-  return `M${formatPoint(start)}H${gapX.toFixed(1)}C${curvePoints.map(formatPoint).join(" ")}`;
+  return `C${curvePoints.map(formatPoint).join(" ")}`;
 }
 
 function formatArrowhead(base: PixelPoint, tip: PixelPoint): string {
@@ -64,21 +65,17 @@ export function formatEdgePaths(route: EdgeRoute, scale: number): EdgePaths {
   const arrowLength = ARROW_LENGTH * markerScale;
   const start = { x: route.start.x * scale, y: route.start.y * scale };
   const tip = { x: route.end.x * scale, y: route.end.y * scale };
-  const gapX = route.gapX * scale;
+  const exit = { x: route.exit.x * scale, y: route.exit.y * scale };
+  const lead = `M${formatPoint(start)}${formatCurve(start, exit)}`;
   const dot = formatCircle(start, DOT_RADIUS * markerScale);
   if (route.shape === "curve") {
     const base = { x: tip.x - arrowLength, y: tip.y };
-    return { line: formatCurve(start, gapX, base), arrowhead: formatArrowhead(base, tip), dot };
+    return { line: lead + formatCurve(exit, base), arrowhead: formatArrowhead(base, tip), dot };
   }
+  const gapX = route.gapX * scale;
   const gapY = route.gapY * scale;
   const base = { x: tip.x, y: tip.y + arrowLength };
-  const points = [
-    start,
-    { x: gapX, y: start.y },
-    { x: gapX, y: gapY },
-    { x: tip.x, y: gapY },
-    base,
-  ];
-  const line = formatRoundedPolyline(points, CORNER_RADIUS * scale);
+  const points = [exit, { x: gapX, y: exit.y }, { x: gapX, y: gapY }, { x: tip.x, y: gapY }, base];
+  const line = lead + formatRoundedPolyline(points, CORNER_RADIUS * scale);
   return { line, arrowhead: formatArrowhead(base, tip), dot };
 }

@@ -5,6 +5,7 @@ import { fitMap, getInitialFrame } from "./camera";
 import { formatEdgePaths } from "./edge-paths";
 import { layOutFlow } from "./layout";
 import { findNeighbour } from "./neighbours";
+import { CAPTION_OVERHANG } from "./node-layout";
 
 const PHONE_RATIO = 2;
 const SIZE = { width: 400, height: 800 };
@@ -53,11 +54,55 @@ test("a screen's column is its distance from the start screen", () => {
   expect(listCells(layout)).toEqual({ A: [0, 1], B: [1, 0], C: [1, 1], D: [1, 2], E: [2, 1] });
 });
 
-test("orphans get a row of their own below the rest", () => {
-  const layout = layOutOutline({ A: { links: ["B"] }, B: {}, C: { links: ["A"] }, D: {} });
+test("orphans without links get a row of their own below the rest", () => {
+  const layout = layOutOutline({ A: { links: ["B"] }, B: {}, C: {}, D: {} });
 
   expect(listCells(layout)).toEqual({ A: [0, 0], B: [1, 0], C: [0, 1], D: [1, 1] });
   expect(layout.nodes.map((node) => node.isOrphan)).toEqual([false, false, true, true]);
+});
+
+const HUB_TARGETS = Array.from({ length: 28 }, (_, index) => `S${index}`);
+const HUB_OUTLINE = {
+  Hub: { links: HUB_TARGETS },
+  ...Object.fromEntries(HUB_TARGETS.map((name) => [name, {}])),
+};
+
+test.each(["Hub", "S0", "S10", "S27"])("an orphan that links to %s is adjacent to it", (name) => {
+  const cells = listCells(layOutOutline({ ...HUB_OUTLINE, Orphan: { links: [name] } }));
+
+  const distances = cells.Orphan.map((index, axis) => Math.abs(index - cells[name][axis]));
+  expect(Math.max(...distances)).toBe(1);
+});
+
+test("orphans that link only to each other are adjacent", () => {
+  const layout = layOutOutline({ A: {}, B: {}, C: {}, D: { links: ["B"] } });
+
+  expect(listCells(layout)).toMatchObject({ B: [0, 1], D: [1, 1] });
+});
+
+test("a map of 30 screens opens whole on a laptop", () => {
+  const layout = { canvas: { width: 1176, height: 852 }, map: layOutOutline(HUB_OUTLINE) };
+
+  expect(getInitialFrame(layout, layout.map.nodes[0])).toEqual(fitMap(layout));
+});
+
+test("edges to different screens never run along one line", () => {
+  const listSegments = ({ targetId, route: { exit, gapX, gapY, end } }) => [
+    { targetId, line: `y ${exit.y}`, range: [exit.x, gapX] },
+    { targetId, line: `x ${gapX}`, range: [exit.y, gapY] },
+    { targetId, line: `y ${gapY}`, range: [gapX, end.x] },
+  ];
+  const areMerged = (first, second) =>
+    first.targetId !== second.targetId &&
+    first.line === second.line &&
+    Math.min(...first.range) < Math.max(...second.range) &&
+    Math.max(...first.range) > Math.min(...second.range);
+  assertForAnyLayout(({ edges }) => {
+    const segments = edges.filter(({ route }) => route.shape === "polyline").flatMap(listSegments);
+    expect(segments.filter((first) => segments.some((second) => areMerged(first, second)))).toEqual(
+      [],
+    );
+  });
 });
 
 test("an edge leaves from the side of its hotspot", () => {
@@ -65,7 +110,10 @@ test("an edge leaves from the side of its hotspot", () => {
 
   const [edge] = layOutOutline({ A: { ...SIZE, links: [link] }, B: {} }).edges;
 
-  expect(edge).toMatchObject({ route: { start: { x: 50, y: 50 } }, startsBelowThumbnail: false });
+  expect(edge).toMatchObject({
+    route: { start: { x: CAPTION_OVERHANG + 50, y: 50 } },
+    startsBelowThumbnail: false,
+  });
 });
 
 test("an edge from below the thumbnail of a tall screen leaves from the node's bottom", () => {

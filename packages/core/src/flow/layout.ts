@@ -2,9 +2,9 @@ import { isSwipeTrigger } from "@taptrail/protocol/interactions";
 import type { ProjectView } from "../documents/project-view";
 import { createRectFromCorners } from "../geometry/rect-math";
 import type { Size, PixelRect } from "../geometry/rect";
-import { createEdgeRouter, isBelowThumbnail, type EdgeRoute } from "./edge-routing";
+import { routeGrid, type EdgeRoute } from "./edge-routing";
 import { listOutgoingLinks, type FlowLink } from "./links";
-import { layOutNodes, type FlowNode } from "./node-layout";
+import { placeNodes, type FlowNode } from "./node-layout";
 
 const NODE_LONGER_SIDE = 200;
 
@@ -36,13 +36,14 @@ function getEdgeKind({ hotspot }: FlowLink): FlowEdge["kind"] {
 }
 
 function listSegmentBounds(route: EdgeRoute): PixelRect[] {
-  const { start, gapX, end } = route;
-  const gapEntry = { x: gapX, y: start.y };
-  const firstSegment = createRectFromCorners(start, gapEntry);
-  if (route.shape === "curve") return [firstSegment, createRectFromCorners(gapEntry, end)];
-  const corner = { x: gapX, y: route.gapY };
+  const { start, exit, end } = route;
+  const firstSegment = createRectFromCorners(start, exit);
+  if (route.shape === "curve") return [firstSegment, createRectFromCorners(exit, end)];
+  const gapEntry = { x: route.gapX, y: exit.y };
+  const corner = { x: route.gapX, y: route.gapY };
   return [
     firstSegment,
+    createRectFromCorners(exit, gapEntry),
     createRectFromCorners(gapEntry, corner),
     createRectFromCorners(corner, end),
   ];
@@ -51,37 +52,29 @@ function listSegmentBounds(route: EdgeRoute): PixelRect[] {
 /** `thumbnailRatio` is each node's height over its width. */
 export function layOutFlow(view: ProjectView, thumbnailRatio: number): FlowLayout {
   const nodeWidth = Math.round(NODE_LONGER_SIDE / Math.max(thumbnailRatio, 1));
-  const nodes = layOutNodes(view, {
-    width: nodeWidth,
-    height: Math.floor(nodeWidth * thumbnailRatio),
-  });
-  const nodesById = new Map(nodes.map((node) => [node.screen.id, node]));
+  const nodeSize = { width: nodeWidth, height: Math.floor(nodeWidth * thumbnailRatio) };
+  const { nodes, routedLinks, width, height } = routeGrid(
+    placeNodes(view, nodeSize),
+    (screenId) => listOutgoingLinks(view, screenId),
+    nodeSize,
+  );
 
-  const routeEdge = createEdgeRouter();
   const seenSharedIds = new Set<string>();
   const edges: FlowEdge[] = [];
-  for (const source of nodes) {
-    for (const link of listOutgoingLinks(view, source.screen.id)) {
-      const { sourceId, targetId, hotspot } = link;
-      const target = nodesById.get(targetId);
-      if (!target) continue;
-      const sharedId = hotspot?.sharedId ?? null;
-      const route = routeEdge(source, target, hotspot);
-      edges.push({
-        sourceId,
-        targetId,
-        kind: getEdgeKind(link),
-        isRepeat: sharedId !== null && seenSharedIds.has(sharedId),
-        isForward: target.column > source.column,
-        startsBelowThumbnail: isBelowThumbnail(source, hotspot),
-        route,
-        segmentBounds: listSegmentBounds(route),
-      });
-      if (sharedId !== null) seenSharedIds.add(sharedId);
-    }
+  for (const { link, route, isForward, startsBelowThumbnail } of routedLinks) {
+    const sharedId = link.hotspot?.sharedId ?? null;
+    edges.push({
+      sourceId: link.sourceId,
+      targetId: link.targetId,
+      kind: getEdgeKind(link),
+      isRepeat: sharedId !== null && seenSharedIds.has(sharedId),
+      isForward,
+      startsBelowThumbnail,
+      route,
+      segmentBounds: listSegmentBounds(route),
+    });
+    if (sharedId !== null) seenSharedIds.add(sharedId);
   }
-
-  const width = Math.max(0, ...nodes.map((node) => node.x + node.w));
-  const height = Math.max(0, ...nodes.map((node) => node.y + node.h));
+  const nodesById = new Map(nodes.map((node) => [node.screen.id, node]));
   return { nodes, nodesById, edges, width, height };
 }

@@ -2,7 +2,7 @@ import { stratify, type HierarchyNode } from "d3-hierarchy";
 import type { FlowLink } from "./links";
 
 /** A tree of up to this many rows is never wrapped. */
-const MIN_ROW_LIMIT = 6;
+const MAX_UNWRAPPED_ROW_COUNT = 6;
 const ROW_LIMIT_GROWTH = 1.25;
 /** Width over height of the window that the map should fill. */
 const TARGET_ASPECT_RATIO = 1.5;
@@ -21,6 +21,14 @@ interface Block {
   columnCount: number;
   rowCount: number;
   children: (Cell & { block: Block })[];
+}
+
+/** Reassigns the cells of childless screens row by row, so that edges keep their hotspots' order. */
+function sortLeavesByRow({ children }: Block): void {
+  const leaves = children.filter(({ block }) => block.children.length === 0);
+  const blocks = leaves.map(({ block }) => block);
+  leaves.sort((first, second) => first.row - second.row || first.column - second.column);
+  for (const [index, leaf] of leaves.entries()) leaf.block = blocks[index] ?? leaf.block;
 }
 
 /** Stacks `childBlocks` right of their parent, and starts a new stack when one reaches `rowLimit`. */
@@ -42,6 +50,7 @@ function stackBlocks(screenId: string, childBlocks: Block[], rowLimit: number): 
   const firstStack = parent.children.filter((child) => child.column === 1);
   const middleChild = firstStack[Math.floor((firstStack.length - 1) / 2)];
   if (middleChild) parent.rootRow = middleChild.row + middleChild.block.rootRow;
+  sortLeavesByRow(parent);
   return parent;
 }
 
@@ -65,7 +74,8 @@ function findBestPacking(root: TreeNode, cellAspectRatio: number): Block {
   const gaplessRowCount = Math.sqrt(
     (root.descendants().length * cellAspectRatio) / TARGET_ASPECT_RATIO,
   );
-  let rowLimit = Math.max(gaplessRowCount, MIN_ROW_LIMIT);
+  if (root.leaves().length <= MAX_UNWRAPPED_ROW_COUNT) return packSubtree(root, Infinity);
+  let rowLimit = Math.max(gaplessRowCount, 1);
   let bestBlock = packSubtree(root, rowLimit);
   while (rowLimit * ROW_LIMIT_GROWTH < getExtent(bestBlock)) {
     rowLimit *= ROW_LIMIT_GROWTH;

@@ -10,7 +10,7 @@ import { MapNode, MIN_CAPTION_SCALE } from "./map-node";
 import { MapTile } from "./map-tile";
 import type { NodeHandlers } from "./use-node-interaction";
 
-const ORPHAN_HEADING_OFFSET = 56;
+const ORPHAN_HEADING_OFFSET = 64;
 const NO_NODES: FlowNode[] = [];
 
 interface MapContentProps {
@@ -53,7 +53,7 @@ export const MapContent = memo(function MapContent({
   const mountedNodes = layout.nodes.filter(
     (node) => thumbnailNodes.has(node) || node.screen.id === focusedId,
   );
-  const firstOrphan = layout.nodes.find((node) => node.isOrphan);
+  const firstIsolatedNode = layout.nodes.find((node) => node.isIsolated);
 
   const renderTiles = (tileEdges: FlowEdge[], tileNodes: FlowNode[]): ReactNode =>
     listTileOrigins(region).map(({ x, y }) => (
@@ -96,12 +96,12 @@ export const MapContent = memo(function MapContent({
       >
         {hasHighlight && renderTiles(highlightedEdges, NO_NODES)}
       </PlainView>
-      {firstOrphan && scale >= MIN_CAPTION_SCALE && (
+      {firstIsolatedNode && scale >= MIN_CAPTION_SCALE && (
         <PlainView
           style={{
             position: "absolute",
-            top: firstOrphan.y * scale - ORPHAN_HEADING_OFFSET,
-            left: -4,
+            top: firstIsolatedNode.y * scale - ORPHAN_HEADING_OFFSET,
+            left: 0,
             width: 320,
           }}
         >

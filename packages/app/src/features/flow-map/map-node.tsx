@@ -1,7 +1,9 @@
-import { COLUMN_GAP, type FlowNode } from "@taptrail/core/flow/node-layout";
+import { MIN_LEGIBLE_SCALE } from "@taptrail/core/flow/camera";
+import { CAPTION_OVERHANG, type FlowNode } from "@taptrail/core/flow/node-layout";
 import { formatSeconds } from "@taptrail/core/text/format";
 import Flag from "lucide-react-native/icons/flag";
 import Timer from "lucide-react-native/icons/timer";
+import Unlink from "lucide-react-native/icons/unlink";
 import { memo, useEffect, useRef, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -15,7 +17,7 @@ import { RADIUS } from "@/ui/theme/tokens";
 import { isFocusVisible } from "@/platform/focus-visible";
 import type { NodeHandlers } from "./use-node-interaction";
 
-export const MIN_CAPTION_SCALE = 0.35;
+export const MIN_CAPTION_SCALE = 0.3;
 const MIN_PILL_SCALE = 0.85;
 
 interface MapNodeProps {
@@ -42,16 +44,25 @@ function NodeCaption({
       style={{
         position: "absolute",
         bottom: node.h * scale + 6,
-        width: (node.w + COLUMN_GAP) * scale - 8,
+        left: -CAPTION_OVERHANG * scale,
+        width: (node.w + 2 * CAPTION_OVERHANG) * scale,
+        paddingHorizontal: 2,
         minHeight: hasPills ? 20 : 0,
         flexDirection: "row",
         alignItems: "center",
+        justifyContent: "center",
         gap: hasPills ? 6 : 2,
       }}
     >
       {isStart && !hasPills && <Icon icon={Flag} tone="accent" size={12} />}
       {timerMs !== null && !hasPills && <Icon icon={Timer} tone="muted" size={12} />}
-      <Text size="caption" numberOfLines={1}>
+      {node.isOrphan && !node.isIsolated && <Icon icon={Unlink} tone="warning" size={12} />}
+      <Text
+        size="caption"
+        font="medium"
+        isCentered
+        numberOfLines={scale >= MIN_LEGIBLE_SCALE ? 2 : 1}
+      >
         {node.screen.name}
       </Text>
       {isStart && hasPills && <Pill tone="accent" label="Start" />}
