@@ -74,6 +74,30 @@ test.each([
     { A: { links: [{ ...BACK, needsCheck: true }] } },
     ["needs-check: A"],
   ],
+  [
+    "a shared hotspot under a screen's own is covered",
+    {
+      A: {
+        links: [
+          { ...BACK, y: 0.5, shared: "Tab" },
+          { ...BACK, y: 0.5 },
+        ],
+      },
+    },
+    ["covered: A"],
+  ],
+  [
+    "a card around a smaller hotspot is not covered",
+    {
+      A: {
+        links: [
+          { ...BACK, y: 0.5, h: 0.3 },
+          { ...BACK, y: 0.5 },
+        ],
+      },
+    },
+    [],
+  ],
   ["a screen whose image changed size is listed", { A: { isResized: true } }, ["resized: A"]],
 ])("%s", (_title, outline, expectedFindings) => {
   expect(listFindings(createOutlineProject(outline))).toEqual(expectedFindings);

@@ -1,6 +1,7 @@
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { getHotspotTargetName, isUnlinked, type ProjectView } from "../documents/project-view";
+import { listCoveredHotspots } from "../editor/covered-hotspots";
 import { findTimerTarget, isToggleLink, listOutgoingLinks, type FlowLink } from "./links";
 import { findReachableScreens } from "./reachability";
 
@@ -10,6 +11,7 @@ type ScreenFindingKind = "unlinked-timer" | "stuck-loading" | "dead-end" | "resi
 export type Finding =
   | { kind: "unlinked"; screen: Screen; hotspot: Hotspot; screenCount: number }
   | { kind: "needs-check"; screen: Screen; hotspot: Hotspot; targetName: string }
+  | { kind: "covered"; screen: Screen; hotspot: Hotspot; targetName: string }
   | { kind: "timer-loop"; screen: Screen; cycle: Screen[] }
   | { kind: ScreenFindingKind; screen: Screen };
 
@@ -38,6 +40,17 @@ function findHotspotsToCheck(view: ProjectView): Finding[] {
         hotspot,
         targetName: getHotspotTargetName(view, hotspot),
       })),
+  );
+}
+
+function findCoveredHotspots(view: ProjectView): Finding[] {
+  return view.screens.flatMap((screen) =>
+    listCoveredHotspots(view.hotspotsByScreenId.get(screen.id) ?? []).map((hotspot): Finding => ({
+      kind: "covered",
+      screen,
+      hotspot,
+      targetName: getHotspotTargetName(view, hotspot),
+    })),
   );
 }
 
@@ -103,6 +116,7 @@ export function checkPrototype(view: ProjectView): Finding[] {
   return [
     ...findHotspotsToCheck(view),
     ...findUnlinkedHotspots(view),
+    ...findCoveredHotspots(view),
     ...findScreens(
       "unlinked-timer",
       (screen) => hasUnlinkedTimer(screen) && !isStuckLoading(screen),

@@ -4,6 +4,7 @@ import { formatCount } from "@taptrail/core/text/format";
 export const FINDING_GROUP_TITLES: Record<Finding["kind"], string> = {
   "needs-check": "Buttons not found in a new image",
   unlinked: "Unlinked hotspots",
+  covered: "Covered hotspots",
   "unlinked-timer": "Unlinked timers",
   "stuck-loading": "Loading screens with no way on",
   "timer-loop": "Timer loops",
@@ -23,6 +24,8 @@ export function describeFinding(finding: Finding): string {
         ? `${subject} shared on ${formatCount(finding.screenCount, "screen")} needs a target`
         : `${subject} needs a target`;
     }
+    case "covered":
+      return `Another hotspot takes the taps meant for “${finding.hotspot.label ?? finding.targetName}”`;
     case "unlinked-timer":
       return "Its timer needs a target";
     case "stuck-loading":
