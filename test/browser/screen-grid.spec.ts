@@ -187,3 +187,26 @@ test("returning from the editor restores the scroll offset and the keyboard focu
   await expect(getCard(page, "Screen 68")).toBeFocused();
   await expect(getGrid(page)).toHaveJSProperty("scrollTop", 4700);
 });
+
+test("after Delete, the next card has the focus @mouse", async ({ page, admin }) => {
+  await page.goto((await sendOutline(admin, SHOP)).url);
+  await getCard(page, "Home").press("ArrowRight");
+  await expect(getCard(page, "Cart")).toBeFocused();
+
+  await page.keyboard.press("Delete");
+  await getButton(page.getByRole("dialog"), "Delete").press("Enter");
+
+  await expect(getCard(page, "Done")).toBeFocused();
+});
+
+test("the thumbnail size is kept after a reload @mouse", async ({ page, admin }) => {
+  await page.goto((await sendOutline(admin, SHOP)).url);
+  const measureWidth = async () => (await getCard(page, "Home").boundingBox())!.width;
+  const mediumWidth = await measureWidth();
+
+  await getButton(page, "Thumbnail size").click();
+  await page.getByRole("menu").getByText("Large").click();
+  await page.reload();
+
+  await expect.poll(measureWidth).toBeGreaterThan(1.3 * mediumWidth);
+});

@@ -66,3 +66,19 @@ export function findVerticalNeighbour(
   const adjacentRow = screenRows[rowIndex + step];
   return adjacentRow?.[column] ?? adjacentRow?.at(-1);
 }
+
+/** The visible screen that takes the focus when `removedScreens` go: the next, or else the previous. */
+export function findFocusSuccessor(
+  groups: ScreenGroup[],
+  collapsedKeys: ReadonlySet<string>,
+  removedScreens: Screen[],
+): Screen | undefined {
+  const removedIds = new Set(removedScreens.map(({ id }) => id));
+  const screens = groups
+    .filter((group) => groups.length === 1 || !collapsedKeys.has(getGroupKey(group)))
+    .flatMap((group) => group.screens);
+  const remainingScreens = screens.filter(({ id }) => !removedIds.has(id));
+  return (
+    remainingScreens[screens.findIndex(({ id }) => removedIds.has(id))] ?? remainingScreens.at(-1)
+  );
+}

@@ -1,6 +1,6 @@
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import Undo from "lucide-react-native/icons/undo-2";
-import { useMemo, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { usePermission, useProject, useProjectScope } from "@/data/page-scope";
 import { ScreenDropZone } from "@/features/add-screens/screen-drop-zone";
 import { useAddScreens } from "@/features/add-screens/use-add-screens";
@@ -17,6 +17,7 @@ import { GridCommands } from "./commands/grid-commands";
 import { usePageCommands } from "./commands/use-page-commands";
 import { EmptyProject } from "./empty-project";
 import { createGridStore, GridStoreContext, useGridState, useGridStore } from "./grid-store";
+import { CARD_SIZE_APPEARANCE, CardSizeButton, CardSizeSheet } from "./grid/card-size-menu";
 import { ScreenGrid } from "./grid/screen-grid";
 import { ReorderBar } from "./reorder/reorder-bar";
 import { ReorderList } from "./reorder/reorder-list";
@@ -50,6 +51,14 @@ function ScreensFrame(): ReactNode {
   const { undo, redo } = useHistoryCommands();
   // `Page` already offers Redo to the keyboard and the palette.
   const menuRedo = { ...redo, id: "redo-from-menu", shortcuts: undefined, isKeyboardOnly: true };
+  const hasSizeButton = !useIsNarrow() && !isCompact;
+  const [isChoosingSize, setIsChoosingSize] = useState(false);
+  const sizeCommand = hasScreens &&
+    !hasSizeButton && {
+      ...CARD_SIZE_APPEARANCE,
+      id: "card-size",
+      run: () => setIsChoosingSize(true),
+    };
   const { resetMode } = useGridStore();
   const mode = useGridState((state) => (canEdit && hasScreens ? state.mode : "browsing"));
   const docksByMode = {
@@ -61,7 +70,7 @@ function ScreensFrame(): ReactNode {
   return (
     <ProjectPage
       tab="screens"
-      commands={[!redo.isDisabled && menuRedo, ...usePageCommands()]}
+      commands={[!redo.isDisabled && menuRedo, ...usePageCommands(), sizeCommand]}
       dock={<AddScreensButton />}
       dockOverride={docksByMode[mode]}
       actions={
@@ -70,6 +79,7 @@ function ScreensFrame(): ReactNode {
             <IconButton icon={Undo} label="Undo last change" onPress={undo.run} />
           )}
           {hasScreens && <CheckButton yieldsToSuggestions />}
+          {hasScreens && hasSizeButton && <CardSizeButton />}
           {!isCompact && <AddScreensButton />}
         </>
       }
@@ -78,6 +88,7 @@ function ScreensFrame(): ReactNode {
         {mode !== "reordering" && <SuggestionsCard />}
         {hasScreens || sections.length > 0 ? screenList : <EmptyProject />}
       </ScreenDropZone>
+      {isChoosingSize && <CardSizeSheet onClose={() => setIsChoosingSize(false)} />}
       {canEdit && <GridCommands />}
       {canEdit && <GridOverlays />}
     </ProjectPage>

@@ -1,5 +1,6 @@
 import { buildCarouselEdits } from "@taptrail/core/screens/carousel";
 import { buildPasteEdits, copyScreens, getPasteTarget } from "@taptrail/core/screens/duplicate";
+import { findFocusSuccessor } from "@taptrail/core/screens/grid-rows";
 import { buildStepEdits } from "@taptrail/core/screens/move";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { router } from "expo-router";
@@ -89,7 +90,14 @@ export function useScreenCommands(screens: Screen[]): ScreenCommands {
   }
 
   async function removeScreens(): Promise<void> {
-    if (await deleteScreens(view, screens, applyEdits)) store.resetMode();
+    const successor = findFocusSuccessor(
+      view.screenGroups,
+      store.getState().collapsedKeys,
+      screens,
+    );
+    if (!(await deleteScreens(view, screens, applyEdits))) return;
+    store.resetMode();
+    if (successor) store.focusScreen(successor.id);
   }
 
   return {

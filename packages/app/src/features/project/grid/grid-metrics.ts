@@ -5,7 +5,9 @@ import { useWindowDimensions } from "react-native";
 import { useThumbnailRatio } from "@/features/screen-picker/use-thumbnail-ratio";
 import { useIsCompact } from "@/ui/density";
 import { LAYOUT } from "@/ui/theme/tokens";
+import { useCardSize, type CardSize } from "./card-size";
 
+const WIDTH_FACTORS: Record<CardSize, number> = { small: 0.72, medium: 1, large: 1.6 };
 const COMPACT_SPACING = { padding: 16, gap: 12, minWidth: { portrait: 100, landscape: 160 } };
 const WIDE_SPACING = { padding: 32, gap: 24, minWidth: { portrait: 140, landscape: 240 } };
 
@@ -26,13 +28,15 @@ export interface GridMetrics extends GridRowOptions {
 /** Until the grid has been measured, `measuredWidth` is 0 and the width is derived from the window. */
 export function useGridMetrics(measuredWidth: number): GridMetrics {
   const isCompact = useIsCompact();
+  const cardSize = useCardSize();
   const thumbnailRatio = useThumbnailRatio();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const width = measuredWidth || windowWidth - (isCompact ? 0 : LAYOUT.sidebarWidth);
   return useMemo(() => {
     const { padding, gap, minWidth } = isCompact ? COMPACT_SPACING : WIDE_SPACING;
     const textScale = clamp(fontScale, 1, MAX_FONT_SCALE);
-    const minCardWidth = minWidth[thumbnailRatio > 1 ? "portrait" : "landscape"] * textScale;
+    const minCardWidth =
+      minWidth[thumbnailRatio > 1 ? "portrait" : "landscape"] * WIDTH_FACTORS[cardSize] * textScale;
     const availableWidth = width - 2 * padding + gap;
     const columnCount = Math.max(Math.floor(availableWidth / (minCardWidth + gap)), 1);
     const cardWidth = Math.floor(availableWidth / columnCount) - gap;
@@ -43,5 +47,5 @@ export function useGridMetrics(measuredWidth: number): GridMetrics {
       empty: EMPTY_ROW_HEIGHT,
     };
     return { padding, gap, columnCount, cardWidth, thumbnailHeight, rowHeights };
-  }, [isCompact, thumbnailRatio, fontScale, width]);
+  }, [isCompact, cardSize, thumbnailRatio, fontScale, width]);
 }
