@@ -3,7 +3,8 @@ import { fetchProject, sendEdits } from "../support/content";
 import { buildUpdate } from "../support/edits";
 import { generateOutline } from "../support/outline";
 import { expect, test } from "./support/fixtures";
-import { sendOutline } from "./support/project-pages";
+import { openTouchScreen } from "./support/gestures";
+import { getPoint, sendOutline } from "./support/project-pages";
 
 function getTile(page: Page, name: string) {
   return page.getByRole("radio", { name, exact: true });
@@ -44,4 +45,25 @@ test("Enter picks the screen whose name was typed, and ends the search @mouse", 
 
   await expect(getTile(page, "Screen 7")).toBeChecked();
   await expect(searchField).toBeEmpty();
+});
+
+test("hovering over a tile enlarges its screen @mouse", async ({ page, admin }) => {
+  await openTargetPicker(page, admin);
+
+  await getTile(page, "Screen 40").hover();
+
+  await expect(page.getByTestId("enlarged-screen")).toContainText("Screen 40");
+});
+
+test("a long press enlarges a screen without picking it @touch", async ({ page, admin }) => {
+  await openTargetPicker(page, admin);
+  const touchScreen = await openTouchScreen(page);
+  await getTile(page, "Screen 41").tap({ trial: true });
+
+  await touchScreen.start(await getPoint(getTile(page, "Screen 41")));
+  await expect(page.getByTestId("enlarged-screen")).toContainText("Screen 41");
+  await touchScreen.end();
+
+  await expect(page.getByTestId("enlarged-screen")).toBeHidden();
+  await expect(getTile(page, "Screen 40")).toBeChecked();
 });

@@ -4,6 +4,7 @@ import { RING_OUTSET } from "./framed-thumbnail";
 /** The inspector's content width, assumed until the picker has been measured. */
 const DEFAULT_WIDTH = 312;
 const MIN_CELL_WIDTH = { portrait: 72, landscape: 132 };
+export const NAME_LINE_COUNT = 2;
 const TEXT_LINE_HEIGHT = 16;
 const TEXT_GAP = 6;
 /** The fraction of a cell that shows at the end of a strip, as a sign that it scrolls. */

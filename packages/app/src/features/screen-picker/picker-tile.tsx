@@ -8,7 +8,10 @@ import { Touchable } from "@/ui/controls/touchable";
 import { PlainView } from "@/ui/plain-view";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
+import { EnlargedScreen } from "./enlarged-screen";
 import { FramedThumbnail, RING_OUTSET } from "./framed-thumbnail";
+import { NAME_LINE_COUNT } from "./measure-picker";
+import { useEnlargement } from "./use-enlargement";
 
 export type PickableScreen = ScreenImage & Pick<Screen, "id" | "name">;
 
@@ -29,9 +32,12 @@ export function PickerTile({
   isMultiple,
   onPress,
 }: PickerTileProps): ReactNode {
+  const { anchor, tileRef, handlers } = useEnlargement();
   return (
     <PlainView style={{ width: thumbnailSize.width + 2 * RING_OUTSET }}>
       <Touchable
+        ref={tileRef}
+        {...handlers}
         role={isMultiple ? "checkbox" : "radio"}
         label={screen.name}
         accessibilityHint={caption}
@@ -48,7 +54,13 @@ export function PickerTile({
           )}
         </FramedThumbnail>
         <View>
-          <Text size="caption" tone={isSelected ? "text" : "muted"} isCentered numberOfLines={1}>
+          <Text
+            size="caption"
+            tone={isSelected ? "text" : "muted"}
+            isCentered
+            numberOfLines={NAME_LINE_COUNT}
+            style={styles.name}
+          >
             {screen.name}
           </Text>
           {caption ? (
@@ -58,11 +70,13 @@ export function PickerTile({
           ) : null}
         </View>
       </Touchable>
+      {anchor && <EnlargedScreen image={screen} name={screen.name} anchor={anchor} />}
     </PlainView>
   );
 }
 
 const styles = StyleSheet.create({
   tile: { gap: 6, padding: RING_OUTSET, borderRadius: RADIUS.dialog, _web: { outlineOffset: -2 } },
+  name: { marginHorizontal: 1 - RING_OUTSET },
   checkMark: { position: "absolute", top: 6, right: 6 },
 });

@@ -9,7 +9,7 @@ import { PlainView } from "@/ui/plain-view";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { RING_OUTSET } from "./framed-thumbnail";
-import { measurePicker, type PickerLayout } from "./measure-picker";
+import { measurePicker, NAME_LINE_COUNT, type PickerLayout } from "./measure-picker";
 import { PickerTile, type PickableScreen } from "./picker-tile";
 import { TileList } from "./tile-list";
 import { useThumbnailRatio } from "./use-thumbnail-ratio";
@@ -65,7 +65,7 @@ export function ScreenPicker({
     fontScale,
     thumbnailRatio: Math.min(useThumbnailRatio(), isLandscape ? MAX_LANDSCAPE_RATIO : Infinity),
     screenCount: choices.length,
-    textLineCount: describeScreen ? 2 : 1,
+    textLineCount: NAME_LINE_COUNT + (describeScreen ? 1 : 0),
   });
 
   function pickTypedScreen(): void {
