@@ -22,7 +22,10 @@ function matchDetectedBox(box: number[]) {
 }
 
 test.describe("with a mouse and a keyboard @mouse", () => {
-  test("a click fits a button, and Widen takes its card", async ({ page, admin }) => {
+  test("a click fits a button, and Widen takes its row and then its card", async ({
+    page,
+    admin,
+  }) => {
     const { projectId, screenIds } = await openNewProject(page, admin, {
       Home: { image: CARD_IMAGE },
     });
@@ -32,8 +35,26 @@ test.describe("with a mouse and a keyboard @mouse", () => {
     await pressPicture(page, [140, 390]);
     await expect.poll(fetchBoxes).toEqual([matchDetectedBox(BUTTON_BOX)]);
     await page.getByRole("button", { name: "Widen" }).click();
+    const rowBox = [CARD_BOX[0], BUTTON_BOX[1], CARD_BOX[2], BUTTON_BOX[3]];
+    await expect.poll(fetchBoxes).toEqual([matchDetectedBox(rowBox)]);
+    await page.getByRole("button", { name: "Widen" }).click();
 
     await expect.poll(fetchBoxes).toEqual([matchDetectedBox(CARD_BOX)]);
+  });
+
+  test("Narrow reverses Widen", async ({ page, admin }) => {
+    const { projectId, screenIds } = await openNewProject(page, admin, {
+      Home: { image: CARD_IMAGE },
+    });
+    const fetchBoxes = () => fetchHotspotBoxes(admin, projectId, screenIds.Home);
+    await pressPicture(page, [140, 390]);
+    await page.getByRole("button", { name: "Widen" }).click();
+    await page.keyboard.press("w");
+    await expect.poll(fetchBoxes).toEqual([matchDetectedBox(CARD_BOX)]);
+
+    await page.getByRole("button", { name: "Narrow" }).click();
+
+    await expect.poll(fetchBoxes).toEqual([matchDetectedBox(BUTTON_BOX)]);
   });
 
   test("a move and a resize are one undo step each", async ({ page, admin }) => {
@@ -76,13 +97,15 @@ test.describe("with a mouse and a keyboard @mouse", () => {
       .toEqual([[40, 60, 120, 60], SECOND_BOX]);
   });
 
-  test("an undo opens the screen that it changes", async ({ page, admin }) => {
+  test("an undo on another screen says so and offers to go there", async ({ page, admin }) => {
     await openNewProject(page, admin, LINKED_SCREENS);
     await dragOnPicture(page, [100, 90], [120, 530]);
     await page.keyboard.press("]");
     await expect(getPicture(page)).toHaveAccessibleName("Picture of Detail");
 
     await page.keyboard.press("Control+z");
+    await expect(page.getByText("Undid a change on Home")).toBeVisible();
+    await page.getByRole("button", { name: "Go there" }).click();
 
     await expect(getPicture(page)).toHaveAccessibleName("Picture of Home");
   });

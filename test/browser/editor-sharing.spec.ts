@@ -124,3 +124,34 @@ test("a footer is applied to the screens that have the same bar @mouse", async (
     )
     .toEqual([footerPx, footerPx, 0]);
 });
+
+async function shareOverOwnHotspot(page, admin, press) {
+  const buildScreenWithTab = (fields) => ({
+    hotspots: [buildHotspotAt([0, 770, 390, 60], fields)],
+  });
+  const project = await openNewProject(page, admin, {
+    First: buildScreenWithTab({ to: "First" }),
+    Second: buildScreenWithTab({ targetType: "back" }),
+  });
+  await pressPicture(page, [100, 800]);
+  await press(page.getByRole("button", { name: "Use on other screens" }));
+  await press(page.getByRole("checkbox", { name: "Second" }));
+  await press(page.getByRole("switch", { name: "Replace 1 hotspot already there" }));
+  await press(page.getByRole("button", { name: "Use on 2 screens" }));
+  return project;
+}
+
+test("sharing offers to replace a screen's own hotspot @mouse", async ({ page, admin, press }) => {
+  const { projectId, screenIds } = await shareOverOwnHotspot(page, admin, press);
+
+  await expect
+    .poll(async () => (await fetchProject(admin, projectId)).hotspots)
+    .toMatchObject([{ targetId: screenIds.First }, { targetId: screenIds.First }]);
+});
+
+test("the toast stays clear of the bar that was just shared", async ({ page, admin, press }) => {
+  await shareOverOwnHotspot(page, admin, press);
+
+  const toast = page.getByRole("status").filter({ hasText: "Shared on 2 screensUndo" });
+  await expect.poll(async () => (await toast.boundingBox()).y).toBeLessThan(200);
+});

@@ -42,8 +42,8 @@ describe("tap to fit", async () => {
       ${drawTabBar(844)}`,
   });
 
-  function listBoxesAt(x, y) {
-    return elements
+  function listBoxesAt(x, y, candidates = elements) {
+    return candidates
       .filter((element) => containsPoint(element, { x: x / 390, y: y / 844 }))
       .map((element) => [element.x * 390, element.y * 844, element.w * 390, element.h * 844]);
   }
@@ -63,6 +63,30 @@ describe("tap to fit", async () => {
 
   test("a tab gets its share of the bar", () => {
     expect(listBoxesAt(150, 788)).toEqual([expectBox(130, 764, 130, 48)]);
+  });
+
+  test.each([
+    [
+      "a drawer's row with no dividers",
+      `<rect width="280" height="844" fill="#eee"/>${[200, 248, 296].map((y) => drawText(24, y, "#222")).join("")}`,
+      [60, 248],
+      [0, 224, 280, 48],
+    ],
+    [
+      "an icon in a toolbar",
+      `<rect x="20" y="300" width="350" height="56" rx="8" fill="#eee"/>${[50, 100, 340].map((x) => drawIcon(x, 328)).join("")}`,
+      [100, 328],
+      [78, 306, 44, 44],
+    ],
+    [
+      "a blue link in a card",
+      `<rect x="20" y="300" width="350" height="200" rx="8" fill="#eee"/>${drawText(40, 330, "#222")}${drawText(40, 460, "#06f")}`,
+      [80, 460],
+      [28, 438, 101, 44],
+    ],
+  ])("%s gets its own box", async (_name, shapes, [x, y], expectedBox) => {
+    const [box] = listBoxesAt(x, y, await listElements({ color: "#fff", shapes }));
+    expect(box).toEqual(expectBox(...expectedBox));
   });
 
   test("an empty area has no box", () => {

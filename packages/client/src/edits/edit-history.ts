@@ -17,9 +17,16 @@ const EMPTY_STACKS: Stacks = { undo: [], redo: [] };
 /** `superseded` means that later edits overwrote all of the step, so nothing was reverted. */
 export type RevertResult = "reverted" | "superseded" | "empty";
 
+interface Revert {
+  kind: keyof Stacks;
+  /** What the undo or redo wrote. */
+  step: UndoStep;
+}
+
 /** Applies gestures and keeps undo and redo stacks per document. An undo is an ordinary op. */
 export interface EditHistory {
   state: StoreApi<Record<string, Stacks>>;
+  lastRevert: StoreApi<Revert | null>;
   /** While `openStep` is still the latest step, `edits` become part of it. */
   applyEdits(scope: Scope, edits: readonly Edit[], openStep?: UndoStep): UndoStep;
   /** Reverts `step`, by default the latest. */
@@ -29,6 +36,7 @@ export interface EditHistory {
 
 export function createEditHistory(dispatch: Dispatch, views: OptimisticViews): EditHistory {
   const state = createStore<Record<string, Stacks>>(() => ({}));
+  const lastRevert = createStore<Revert | null>(() => null);
   const getStacks = (scope: Scope): Stacks => state.getState()[scope.id] ?? EMPTY_STACKS;
 
   function setStack(scope: Scope, name: keyof Stacks, steps: UndoStep[]): void {
@@ -49,12 +57,15 @@ export function createEditHistory(dispatch: Dispatch, views: OptimisticViews): E
     const edits = invertStep(step, views.getEditableView(scope).tables);
     if (edits.length === 0) return "superseded";
     const destination = source === "undo" ? "redo" : "undo";
-    setStack(scope, destination, [...getStacks(scope)[destination], dispatch(scope, edits)]);
+    const inverseStep = dispatch(scope, edits);
+    setStack(scope, destination, [...getStacks(scope)[destination], inverseStep]);
+    lastRevert.setState({ kind: source, step: inverseStep });
     return "reverted";
   }
 
   return {
     state,
+    lastRevert,
     applyEdits(scope, edits, openStep) {
       const newStep = dispatch(scope, edits);
       const { undo } = getStacks(scope);

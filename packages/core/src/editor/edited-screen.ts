@@ -1,10 +1,12 @@
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import type { ProjectView } from "../documents/project-view";
 import { isWriteOf } from "../edits/edit-batch";
 import type { UndoStep } from "../edits/invert";
 
-/** The one screen whose hotspots `step` wrote, or null when there are none or several. */
-export function findEditedScreenId({ writes }: UndoStep): string | null {
-  const [screenId = null, ...otherIds] = new Set(
-    writes.flatMap((write) => (isWriteOf(write, "hotspot") ? write.after.screenId : [])),
+/** The live screens whose settings or hotspots `step` wrote, in project order. */
+export function listEditedScreens(view: ProjectView, { writes }: UndoStep): Screen[] {
+  const ids = new Set(
+    writes.map((write) => (isWriteOf(write, "hotspot") ? write.after.screenId : write.after.id)),
   );
-  return otherIds.length === 0 ? screenId : null;
+  return view.screens.filter(({ id }) => ids.has(id));
 }

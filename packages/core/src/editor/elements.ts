@@ -6,7 +6,6 @@ import { getArea, getOverlap, isInSameRow, sortInReadingOrder } from "../geometr
 
 /** Below 1, because the finger-sized box of an icon can protrude from its row. */
 const MIN_ENCLOSED_FRACTION = 0.75;
-const MIN_WIDENING_RATIO = 1.1;
 
 function isEnclosedBy(rect: Rect, container: Rect): boolean {
   return getArea(getOverlap(rect, container)) >= getArea(rect) * MIN_ENCLOSED_FRACTION;
@@ -23,14 +22,6 @@ export function findElementAt(elements: readonly Rect[], point: Point): Rect | u
 /** True when `element` is next to `hotspot` in a row, as the tabs of a tab bar are. */
 export function isBesideHotspot(element: Rect, hotspot: Rect): boolean {
   return isInSameRow(hotspot, element) && !isEnclosedBy(hotspot, element);
-}
-
-/** The smallest element around `rect`. `elements` is sorted smallest first. */
-export function findEnclosingElement(elements: readonly Rect[], rect: Rect): Rect | undefined {
-  return elements.find(
-    (element) =>
-      getArea(element) > getArea(rect) * MIN_WIDENING_RATIO && isEnclosedBy(rect, element),
-  );
 }
 
 /** The element after or before `rect` in reading order that has no hotspot. Wraps at the ends. */

@@ -3,9 +3,11 @@ import { getArea, getOverlap } from "../geometry/rect-math";
 import { clampRect, getCenter, type Size } from "../geometry/rect";
 import { resolveViewport } from "../play/viewport";
 import { removeDuplicateRects, scaleRect } from "./box-math";
+import { findVerticalEdges } from "./columns";
 import { computeGradientMap, type RgbImage } from "./gradient-map";
 import { findLabels, hasPlainBackground, MAX_ICON_SIZE } from "./labels";
-import { selectElements } from "./layout";
+import { listAlternatives, selectElements, type PageFeatures } from "./layout";
+import { findLinks } from "./link-labels";
 import { findDividers } from "./rows";
 import { findSurfaces } from "./surfaces";
 
@@ -15,7 +17,7 @@ const MAX_ANALYSIS_PIXELS = 24_000_000;
 const WINDOW_HEIGHT = 1400;
 const WINDOW_MARGIN = 400;
 
-/** The size to which `image` is scaled before `findElements`. */
+/** The size to which `image` is scaled before `findBoxes`. */
 export function getAnalysisSize(image: Size): Size {
   const preferredScale =
     (resolveViewport(null, [image]).width * ANALYSIS_PIXELS_PER_POINT) / image.width;
@@ -27,7 +29,16 @@ export function getAnalysisSize(image: Size): Size {
   return { width: Math.ceil(image.width * scale), height: Math.ceil(image.height * scale) };
 }
 
-function findWindowElements(window: RgbImage, pixelsPerPoint: number): Rect[] {
+/** Boxes in image fractions, each list smallest first. */
+export interface ImageBoxes {
+  /** What a tap selects. */
+  elements: Rect[];
+  /** What only Narrow and Widen select. */
+  alternatives: Rect[];
+}
+
+/** In the pixels of `window`. */
+function findWindowBoxes(window: RgbImage, pixelsPerPoint: number): ImageBoxes {
   const map = computeGradientMap(window);
   const page = scaleRect({ x: 0, y: 0, w: window.width, h: window.height }, 1 / pixelsPerPoint);
   const surfaces = findSurfaces(map, pixelsPerPoint).filter(
@@ -35,42 +46,45 @@ function findWindowElements(window: RgbImage, pixelsPerPoint: number): Rect[] {
       Math.max(surface.w, surface.h) > MAX_ICON_SIZE && getArea(surface) < 0.98 * getArea(page),
   );
   const labels = findLabels(map, pixelsPerPoint, surfaces);
-  const dividers = findDividers(map, pixelsPerPoint, surfaces);
-  const elements = selectElements({
+  const features: PageFeatures = {
     page,
     surfaces,
     labels,
-    dividers,
+    links: findLinks(window, pixelsPerPoint, labels),
+    dividers: findDividers(map, pixelsPerPoint, surfaces),
+    verticalEdges: findVerticalEdges(map, pixelsPerPoint),
     hasPlainBackground: (label) => hasPlainBackground(map, pixelsPerPoint, label),
-  });
-  return removeDuplicateRects(elements).map((rect) =>
+  };
+  const elements = removeDuplicateRects(selectElements(features));
+  const boxes = removeDuplicateRects([...elements, ...listAlternatives(features)]).map((rect) =>
     scaleRect(getOverlap(rect, page), pixelsPerPoint),
   );
+  return { elements: boxes.slice(0, elements.length), alternatives: boxes.slice(elements.length) };
 }
 
-/** The tappable boxes of `image`, which shows `sourceSize`, in image fractions and smallest first. */
-export function findElements(image: RgbImage, sourceSize: Size): Rect[] {
+/** The boxes of `image`, which shows `sourceSize`. */
+export function findBoxes(image: RgbImage, sourceSize: Size): ImageBoxes {
   const { width, height } = image;
   const pixelsPerPoint = width / resolveViewport(null, [sourceSize]).width;
-  if (pixelsPerPoint < 1) return [];
+  if (pixelsPerPoint < 1) return { elements: [], alternatives: [] };
   const stridePx = Math.round(WINDOW_HEIGHT * pixelsPerPoint);
   const marginPx = Math.round(WINDOW_MARGIN * pixelsPerPoint);
-  const elements: Rect[] = [];
-  for (let startPx = 0; startPx < height; startPx += stridePx) {
-    const topPx = Math.max(startPx - marginPx, 0);
-    const bottomPx = Math.min(startPx + stridePx + marginPx, height);
+  const windows = Array.from({ length: Math.ceil(height / stridePx) }, (_, index) => {
+    const topPx = Math.max(index * stridePx - marginPx, 0);
+    const bottomPx = Math.min((index + 1) * stridePx + marginPx, height);
     const pixels = image.pixels.subarray(topPx * width * 3, bottomPx * width * 3);
-    const rects = findWindowElements(
-      { width, height: bottomPx - topPx, pixels },
-      pixelsPerPoint,
-    ).map((rect) => ({ ...rect, y: rect.y + topPx }));
-    elements.push(
-      ...rects.filter(
-        (rect) => getCenter(rect).y >= startPx && getCenter(rect).y < startPx + stridePx,
-      ),
-    );
-  }
-  return elements
-    .sort((first, second) => getArea(first) - getArea(second))
-    .map((rect) => clampRect(scaleRect(rect, 1 / width, 1 / height)));
+    const boxes = findWindowBoxes({ width, height: bottomPx - topPx, pixels }, pixelsPerPoint);
+    return { topPx, boxes };
+  });
+  const mergeWindows = (kind: keyof ImageBoxes): Rect[] =>
+    windows
+      .flatMap(({ topPx, boxes }, index) =>
+        boxes[kind]
+          .map((rect) => ({ ...rect, y: rect.y + topPx }))
+          .filter((rect) => Math.floor(getCenter(rect).y / stridePx) === index),
+      )
+      .filter((rect) => getArea(rect) > 0)
+      .sort((first, second) => getArea(first) - getArea(second))
+      .map((rect) => clampRect(scaleRect(rect, 1 / width, 1 / height)));
+  return { elements: mergeWindows("elements"), alternatives: mergeWindows("alternatives") };
 }

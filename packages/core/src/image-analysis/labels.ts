@@ -1,9 +1,21 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import { clusterRects, getGap, getIntersectionOverUnion, inflateRect, scaleRect } from "./box-math";
-import { findComponents } from "./components";
+import {
+  clusterRects,
+  getGap,
+  getIntersectionOverUnion,
+  inflateRect,
+  scaleRect,
+  type Cluster,
+} from "./box-math";
+import { findComponents, type Component } from "./components";
 import type { GradientMap } from "./gradient-map";
 
 const GLYPH_THRESHOLD = 50;
+/** Finds pale icons and captions. Only small marks count at this threshold, because shadows reach it too. */
+const FAINT_GLYPH_THRESHOLD = 20;
+const MAX_FAINT_STRONG_FRACTION = 0.4;
+const MIN_BLOCK_SIZE = 19;
+export const MAX_WORD_GAP = 9.5;
 const MAX_GLYPH_HEIGHT = 38;
 const MAX_WORD_WIDTH = 200;
 const CLEARANCE = 3;
@@ -18,16 +30,37 @@ function isGlyph({ w, h }: Rect): boolean {
   return Math.max(w, h) >= 1.5 && h <= MAX_GLYPH_HEIGHT && w <= MAX_WORD_WIDTH && !isDivider;
 }
 
+/** A square or round icon. Letters of that size stand closer to their neighbours. */
+function isBlock({ w, h }: Rect): boolean {
+  return h >= MIN_BLOCK_SIZE && Math.abs(w - h) <= 2;
+}
+
 function areInSameLabel(first: Rect, second: Rect): boolean {
   const gap = getGap(first, second);
-  if (gap.y < 0) return gap.x <= Math.max(0.5 * Math.max(first.h, second.h), 7.5);
+  if (gap.x > 4 && (isBlock(first) || isBlock(second))) return false;
+  if (gap.y < 0) return gap.x <= Math.max(0.5 * Math.max(first.h, second.h), MAX_WORD_GAP);
   // The dots and strokes of one icon.
   return gap.x < 0 && gap.y <= (Math.max(first.h, second.h) <= 6 ? 6 : 1.5);
 }
 
+/** True when most of `component` is below the normal threshold. A sliver is part of a shadow. */
+function isFaintMark({ width, magnitudes }: GradientMap, { bounds, runs }: Component): boolean {
+  const values = runs.flatMap(({ y, start, end }) => [
+    ...magnitudes.subarray(y * width + start, y * width + end),
+  ]);
+  const strongCount = values.filter((value) => value > GLYPH_THRESHOLD).length;
+  return bounds.h < 3 * bounds.w && strongCount < MAX_FAINT_STRONG_FRACTION * values.length;
+}
+
 /** Lines of text and icons, in points. */
-export function findLabels(map: GradientMap, pixelsPerPoint: number, surfaces: Rect[]): Rect[] {
-  const glyphs = findComponents(map, GLYPH_THRESHOLD)
+export function findLabels(map: GradientMap, pixelsPerPoint: number, surfaces: Rect[]): Cluster[] {
+  const faintComponents = findComponents(map, FAINT_GLYPH_THRESHOLD).filter(
+    (component) =>
+      Math.max(component.bounds.w, component.bounds.h) <= MAX_ICON_SIZE * pixelsPerPoint &&
+      component.isEdge &&
+      isFaintMark(map, component),
+  );
+  const glyphs = [...findComponents(map, GLYPH_THRESHOLD), ...faintComponents]
     .filter((component) => component.isEdge)
     .map(({ bounds }) => scaleRect(inflateRect(bounds, -1), 1 / pixelsPerPoint))
     .filter(
@@ -35,8 +68,12 @@ export function findLabels(map: GradientMap, pixelsPerPoint: number, surfaces: R
         isGlyph(rect) && surfaces.every((surface) => getIntersectionOverUnion(rect, surface) < 0.7),
     );
   return clusterRects(glyphs.slice(0, MAX_GLYPH_COUNT), areInSameLabel).filter(
-    ({ w, h }) => Math.max(w, h) >= 7 && (h >= 6.5 || (w <= MAX_ICON_SIZE && h >= 2.5)),
+    ({ w, h }) => Math.max(w, h) >= 7 && (h >= 6 || (w <= MAX_ICON_SIZE && h >= 2.5)),
   );
+}
+
+export function isText({ w, h }: Rect): boolean {
+  return w >= 22 && h >= 6.5 && w > (h > 15 ? 1.9 : 1.5) * h;
 }
 
 export function isIcon({ w, h }: Rect): boolean {

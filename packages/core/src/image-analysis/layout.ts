@@ -1,23 +1,30 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import { getArea } from "../geometry/rect-math";
-import { clusterRects, getGap, growToSize, inflateRect, isInside } from "./box-math";
-import { isIcon } from "./labels";
+import { getArea, getOverlap } from "../geometry/rect-math";
+import { getGap, inflateRect, isInside } from "./box-math";
+import { splitIntoColumns } from "./columns";
+import {
+  FINGER_SIZE,
+  groupLabels,
+  isAmongPlainText,
+  padLabel,
+  selectActionLabels,
+} from "./label-boxes";
+import { findMediaRows, findMenuRows } from "./lists";
 import { findRows } from "./rows";
 import { findTabs } from "./tabs";
 
-const FINGER_SIZE = 44;
 const MAX_CONTROL_HEIGHT = 68;
 const MAX_BAR_HEIGHT = 100;
 const MAX_CARD_HEIGHT = 360;
-/** An icon this close to text belongs to that text. */
-const ICON_TEXT_GAP = 24;
 
 /** What the pixels of `page` show, in points. */
 export interface PageFeatures {
   page: Rect;
   surfaces: Rect[];
   labels: Rect[];
+  links: Rect[];
   dividers: Rect[];
+  verticalEdges: Rect[];
   hasPlainBackground(label: Rect): boolean;
 }
 
@@ -49,7 +56,33 @@ function hasEqualSections(surface: Rect, parent: Rect): boolean {
   );
 }
 
-function findStructures({ page, surfaces, labels, dividers }: PageFeatures): {
+/** True for a segment or a cell of a grid, which a thumbnail resembles when it comes first. */
+function hasAdjacentCell(surface: Rect, surfaces: Rect[]): boolean {
+  return surfaces.some(
+    (other) =>
+      Math.abs(other.y - surface.y) <= 2 &&
+      Math.abs(other.h - surface.h) <= 2 &&
+      Math.abs(getGap(other, surface).x - 3) <= 6,
+  );
+}
+
+/** All rows of a grouped list. Its rounded corners keep the first and the last from being surfaces. */
+function completeSections(container: Rect, children: Rect[]): Rect[] {
+  const [section, nextSection] = children.filter(
+    (child) => child.w >= container.w - 4 && hasEqualSections(child, container),
+  );
+  if (!section || !nextSection || container.h > MAX_CARD_HEIGHT) return [];
+  const sectionCount = Math.round(container.h / section.h);
+  if (children.length < sectionCount - 2) return [];
+  const h = container.h / sectionCount;
+  return [container.y, container.y + container.h - h].map((y) => ({ ...container, y, h }));
+}
+
+function isSameRow(first: Rect, second: Rect): boolean {
+  return getArea(getOverlap(first, second)) > Math.min(getArea(first), getArea(second)) / 2;
+}
+
+function findStructures({ page, surfaces, labels, dividers, verticalEdges }: PageFeatures): {
   tabs: Rect[];
   rows: Rect[];
 } {
@@ -65,52 +98,43 @@ function findStructures({ page, surfaces, labels, dividers }: PageFeatures): {
     const childSurfaces = listChildren(surfaces, container);
     // The selected tab's label lies on an indicator, which is a surface of its own.
     const indicatorLabels = childSurfaces
-      .filter(({ h }) => h <= FINGER_SIZE)
+      .filter(
+        ({ w, h }) =>
+          h <= (w < container.w / 2 && container.h <= MAX_BAR_HEIGHT ? container.h : FINGER_SIZE),
+      )
       .flatMap((surface) => listChildren(labels, surface));
     const cells = findTabs([...childLabels, ...indicatorLabels], container);
     const hasBareLabel = (cell: Rect): boolean =>
       childLabels.some((label) => getGap(label, cell).y < 0);
     tabs.push(...cells.filter(hasBareLabel));
     const thumbnails = childSurfaces.filter(({ w }) => w < container.w / 2);
-    if (container.h > MAX_CONTROL_HEIGHT + 20)
-      rows.push(
-        ...findRows([...childLabels, ...thumbnails], dividers, container).filter(
-          (row) => row.h < 0.6 * container.h,
-        ),
-      );
+    if (container.h <= MAX_CONTROL_HEIGHT + 20) continue;
+    for (const column of splitIntoColumns(
+      [...childLabels, ...thumbnails],
+      verticalEdges,
+      container,
+    )) {
+      const rowSets = [
+        findMediaRows(column, childLabels),
+        findRows(column.items, dividers, column).filter((row) => row.h < 0.6 * container.h),
+        findMenuRows(column),
+        completeSections(container, childSurfaces),
+      ];
+      for (const rowSet of rowSets)
+        rows.push(...rowSet.filter((row) => !rows.some((other) => isSameRow(row, other))));
+    }
   }
   return { tabs, rows };
 }
 
-/** An icon inside a card, a field or a toolbar that acts on its own. A leading icon is decoration. */
-function isActionIcon(label: Rect, control: Rect, labels: Rect[]): boolean {
-  const isChevron = label.w < 0.7 * label.h && label.w > 0.35 * label.h;
-  if (!isIcon(label) || isChevron || control.w <= 2 * FINGER_SIZE) return false;
-  const texts = labels.filter((other) => !isIcon(other) && isInside(other, control));
-  return texts.every(
-    (text) =>
-      text.x + FINGER_SIZE < label.x &&
-      (getGap(label, text).x >= ICON_TEXT_GAP || getGap(label, text).y >= 4),
-  );
-}
-
 /** A full-width surface is a bar or a section background, unless it is a button with one label. */
 function isBackground(surface: Rect, { page, labels }: PageFeatures): boolean {
-  if (surface.w < page.w - 2) return false;
+  const isTopBar =
+    surface.y <= 1 && surface.x + surface.w >= page.w - 1 && surface.w > 0.7 * page.w;
+  if (surface.w < page.w - 2 && !isTopBar) return false;
   const isAtPageEdge = surface.y <= 1 || surface.y + surface.h >= page.h - 1;
   const labelCount = labels.filter((label) => isInside(label, surface)).length;
   return surface.h > MAX_BAR_HEIGHT || labelCount === 0 || (isAtPageEdge && labelCount > 1);
-}
-
-/** Text outside any control can still be a link. A title and its subtitle are one box. */
-function createLabelBoxes(labels: Rect[], { hasPlainBackground }: PageFeatures): Rect[] {
-  const blocks = clusterRects(
-    labels,
-    (first, second) => Math.abs(first.x - second.x) <= 3 && getGap(first, second).y < 12,
-  );
-  return blocks
-    .filter(hasPlainBackground)
-    .map((block) => growToSize(inflateRect(block, 8, 4), FINGER_SIZE));
 }
 
 /** Decides which boxes a tap should select: a label gives its button, and a thumbnail its row. */
@@ -126,11 +150,28 @@ export function selectElements(features: PageFeatures): Rect[] {
 
   const selectableSurfaces = surfaces.filter((surface) => {
     const parent = findSmallestEnclosing(surface, controls);
-    return !parent || !isPartOf(surface, parent);
+    return !parent || !isPartOf(surface, parent) || hasAdjacentCell(surface, surfaces);
   });
-  const selectableLabels = labels.filter((label) => {
-    const control = findSmallestEnclosing(label, controls);
-    return !control || isActionIcon(label, control, labels);
+  const parents = new Map(labels.map((label) => [label, findSmallestEnclosing(label, controls)]));
+  const listLabelsIn = (control: Rect | undefined): Rect[] =>
+    labels.filter((label) => parents.get(label) === control);
+  const actionLabels = controls.flatMap((control) =>
+    selectActionLabels(control, listLabelsIn(control), rows.includes(control)),
+  );
+  // Text outside any control can still be a link.
+  const labelGroups = groupLabels([...listLabelsIn(undefined), ...actionLabels]);
+  const links = features.links.filter(isOutsideTabs).filter((link) => {
+    const parent = findSmallestEnclosing(link, [...controls, ...labelGroups]);
+    return parent && isAmongPlainText(inflateRect(parent, 1), labels, features.links);
   });
-  return [...tabs, ...selectableSurfaces, ...rows, ...createLabelBoxes(selectableLabels, features)];
+  const labelBoxes = [...labelGroups.filter(features.hasPlainBackground), ...links].map((label) =>
+    padLabel(label, features.page),
+  );
+  return [...tabs, ...selectableSurfaces, ...rows, ...labelBoxes];
+}
+
+/** Boxes that Narrow and Widen can reach: the labels and pictures in controls, and the bars around them. */
+export function listAlternatives({ surfaces, labels, hasPlainBackground }: PageFeatures): Rect[] {
+  const labelBoxes = labels.filter(hasPlainBackground).map((label) => inflateRect(label, 6));
+  return [...surfaces, ...labelBoxes];
 }

@@ -1,6 +1,7 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getCenter } from "../geometry/rect";
-import { clusterRects, getGap, growToSize, inflateRect, isInside } from "./box-math";
+import { getBounds } from "../geometry/rect-math";
+import { clusterRects, getGap, growToSize, inflateRect, isInside, type Cluster } from "./box-math";
 
 const MIN_TAB_HEIGHT = 48;
 const MAX_TAB_CONTENT_HEIGHT = 60;
@@ -9,10 +10,18 @@ const MIN_TAB_GAP = 10;
 /** The largest gap between a tab's icon and its caption. */
 const CAPTION_GAP = 16;
 const CENTER_TOLERANCE = 3;
+/** A badge moves the centre of a tab's icon by up to this. */
+const BADGE_OFFSET = 8;
+
+/** The centre of the caption, if `item` has one below its icon. */
+function getItemCenterX(item: Cluster): number {
+  const captions = item.members.filter(({ y }) => y > getCenter(item).y);
+  return getCenter(captions.length > 0 ? getBounds(captions) : item).x;
+}
 
 /** Equal cells around `items` when they are evenly spread across `container`. */
-function divideIntoCells(items: Rect[], band: Rect, container: Rect): Rect[] {
-  const centers = items.map((item) => getCenter(item).x).sort((first, second) => first - second);
+function divideIntoCells(items: Cluster[], band: Rect, container: Rect): Rect[] {
+  const centers = items.map(getItemCenterX).sort((first, second) => first - second);
   const [firstCenter = 0] = centers;
   const cellWidth = ((centers.at(-1) ?? 0) - firstCenter) / (centers.length - 1);
   const totalWidth = cellWidth * centers.length;
@@ -34,7 +43,7 @@ function divideIntoCells(items: Rect[], band: Rect, container: Rect): Rect[] {
 export function findTabs(labels: Rect[], container: Rect): Rect[] {
   const containedLabels = labels.filter((label) => isInside(label, container));
   const bands = clusterRects(containedLabels, (first, second) => {
-    const isStacked = Math.abs(getCenter(first).x - getCenter(second).x) <= CENTER_TOLERANCE;
+    const isStacked = Math.abs(getCenter(first).x - getCenter(second).x) <= BADGE_OFFSET;
     return getGap(first, second).y < (isStacked ? CAPTION_GAP : 0);
   });
   return bands.flatMap((band) => {

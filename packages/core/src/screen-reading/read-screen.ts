@@ -30,7 +30,7 @@ export interface ScreenInput {
   /** Scaled to `getAnalysisSize(sourceSize)`. */
   image: RgbImage;
   sourceSize: Size;
-  /** The result of `findElements`. */
+  /** The elements from `findBoxes`. */
   elements: Rect[];
 }
 

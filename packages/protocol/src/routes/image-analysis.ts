@@ -2,14 +2,19 @@ import { z } from "zod";
 import { hotspotSchema, rectSchema } from "../entities/hotspot";
 import { mediaKeySchema } from "../entities/screen";
 import { idSchema } from "../fields";
-import { createPageSchema, defineRoute, idParamsSchema } from "../route";
+import { defineRoute, idParamsSchema } from "../route";
 
 export const listElementsRoute = defineRoute({
   method: "GET",
   path: "/media/:key/elements",
   summary: "List the boxes of an image's elements. The first box that holds a tap fits it best.",
   params: z.object({ key: mediaKeySchema }),
-  response: createPageSchema(rectSchema),
+  response: z.object({
+    items: z.array(rectSchema),
+    nextCursor: z.string().nullable(),
+    /** Labels inside the elements and bars around them, which a tap does not select. */
+    alternatives: z.array(rectSchema).default([]),
+  }),
 });
 
 export const changedRegionsSchema = z.object({

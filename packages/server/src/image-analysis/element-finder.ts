@@ -1,7 +1,8 @@
 import { json } from "node:stream/consumers";
-import { getAnalysisSize } from "@taptrail/core/image-analysis/find-elements";
+import { getAnalysisSize, type ImageBoxes } from "@taptrail/core/image-analysis/find-elements";
 import { rectSchema, type Rect } from "@taptrail/protocol/entities/hotspot";
 import pLimit from "p-limit";
+import { z } from "zod";
 import type { ServerContext } from "../context";
 import { getImagePrefix } from "../media/image-paths";
 import type { ImageRow } from "../media/image-rows";
@@ -12,53 +13,62 @@ import type { ElementTask } from "./find-elements.worker";
 
 const CONCURRENCY = 2;
 
+const storedBoxesSchema = z.object({
+  elements: rectSchema.array(),
+  alternatives: rectSchema.array(),
+});
+
 export interface ElementFinder {
   /** Analyses an image once, and afterwards reads the stored result. */
+  loadBoxes(image: ImageRow): Promise<ImageBoxes>;
   listElements(image: ImageRow): Promise<Rect[]>;
   close(): Promise<void>;
 }
 
 // Raise the number when the analysis changes, so that stored results are computed again.
 function getResultPath({ orgId, key }: ImageRow): string {
-  return `${getImagePrefix({ orgId, imageKey: key })}/elements-1.json`;
+  return `${getImagePrefix({ orgId, imageKey: key })}/elements-2.json`;
 }
 
 export function createElementFinder(context: ServerContext): ElementFinder {
   const { mediaStore, logger } = context;
   const limitAnalysis = pLimit(CONCURRENCY);
-  const activeRequests = new Map<string, Promise<Rect[]>>();
-  const pool = createWorkerPool<ElementTask, Rect[]>("find-elements", logger, {
+  const activeRequests = new Map<string, Promise<ImageBoxes>>();
+  const pool = createWorkerPool<ElementTask, ImageBoxes>("find-elements", logger, {
     maxThreads: CONCURRENCY,
   });
 
-  async function analyzeImage(row: ImageRow): Promise<Rect[]> {
+  async function analyzeImage(row: ImageRow): Promise<ImageBoxes> {
     const image = await decodeOriginal(mediaStore, row, getAnalysisSize(row));
-    const elements = await pool.run({
+    const boxes = await pool.run({
       image,
       sourceSize: { width: row.width, height: row.height },
     });
-    const content = Buffer.from(JSON.stringify(elements));
+    const content = Buffer.from(JSON.stringify(boxes));
     await writeDerivedFile(context, row.key, getResultPath(row), content).catch((error: unknown) =>
       logger.warn({ err: error }, "storing elements failed"),
     );
-    return elements;
+    return boxes;
   }
 
-  async function loadElements(row: ImageRow): Promise<Rect[]> {
+  async function readOrAnalyze(row: ImageRow): Promise<ImageBoxes> {
     const storedResult = await mediaStore.readObject(getResultPath(row));
     return storedResult
-      ? rectSchema.array().parse(await json(storedResult.stream))
+      ? storedBoxesSchema.parse(await json(storedResult.stream))
       : limitAnalysis(() => analyzeImage(row));
   }
 
+  function loadBoxes(row: ImageRow): Promise<ImageBoxes> {
+    const request =
+      activeRequests.get(row.key) ??
+      readOrAnalyze(row).finally(() => activeRequests.delete(row.key));
+    activeRequests.set(row.key, request);
+    return request;
+  }
+
   return {
-    listElements(row) {
-      const request =
-        activeRequests.get(row.key) ??
-        loadElements(row).finally(() => activeRequests.delete(row.key));
-      activeRequests.set(row.key, request);
-      return request;
-    },
+    loadBoxes,
+    listElements: async (row) => (await loadBoxes(row)).elements,
     close: () => pool.destroy(),
   };
 }

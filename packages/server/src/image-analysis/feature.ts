@@ -35,7 +35,8 @@ export function createImageAnalysisFeature(context: ServerContext): Feature {
       ...createReadingRoutes(context),
       handleUserRoute(listElementsRoute, async ({ user, params }) => {
         const image = await authorizeImage(context.database, params.key, user.id);
-        return { items: await elementFinder.listElements(image), nextCursor: null };
+        const { elements, alternatives } = await elementFinder.loadBoxes(image);
+        return { items: elements, alternatives, nextCursor: null };
       }),
       handleUserRoute(listChangedRegionsRoute, async ({ user, params }) => {
         const source = await authorizeImage(context.database, params.previousKey, user.id);

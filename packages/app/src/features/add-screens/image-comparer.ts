@@ -14,13 +14,12 @@ import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { Account } from "@/data/open-account";
 import type { PickedImage } from "./inspect-files";
 import { readThumbnailPixels } from "./read-pixels";
+import { createSignatureReader } from "./screen-signatures";
 
 const LIKELY_SCREEN_COUNT = 4;
 /** Among more screens than this, the placeholders select those whose thumbnails are decoded. */
 const MAX_THUMBNAIL_COUNT = 100;
 const DECODE_BATCH_SIZE = 8;
-/** For all thumbnails together, so that a slow connection does not hold up an import. */
-const DOWNLOAD_TIMEOUT_MS = 5000;
 
 async function readFileSignature(image: PickedImage): Promise<ImageSignature> {
   const controller = new AbortController();
@@ -64,33 +63,14 @@ async function selectBestScreens(
 
 /** For one import. An image that cannot be read resembles nothing, so the names decide alone. */
 export function createImageComparer(
-  { imageCache, uploads }: Account,
+  account: Account,
   onDecodeFile: () => void,
 ): ImageComparer<PickedImage> {
-  let downloadTimeout: Promise<null> | undefined;
-
-  async function findScreenUri({ imageKey }: Screen): Promise<string | null> {
-    const storedUri =
-      (await uploads.findLocalUri(imageKey)) ?? (await imageCache.findUri(imageKey, "thumbnail"));
-    if (storedUri) return storedUri;
-    downloadTimeout ??= new Promise((resolve) =>
-      setTimeout(() => resolve(null), DOWNLOAD_TIMEOUT_MS),
-    );
-    return Promise.race([imageCache.loadUri(imageKey, "thumbnail"), downloadTimeout]);
-  }
-
-  async function readScreenSignature(screen: Screen): Promise<ImageSignature | null> {
-    const uri = await findScreenUri(screen);
-    return uri ? computeSignature(await readThumbnailPixels(uri, getSignatureSize(screen))) : null;
-  }
-
   const getFileSignature = memoizeByIdentity((image: PickedImage) => {
     onDecodeFile();
     return readFileSignature(image).catch(() => null);
   });
-  const getScreenSignature = memoizeByIdentity((screen: Screen) =>
-    readScreenSignature(screen).catch(() => null),
-  );
+  const getScreenSignature = createSignatureReader(account);
 
   return {
     async measureSimilarity(image, screen) {

@@ -20,7 +20,7 @@ import { EditorDialogs } from "./editor-dialogs";
 import { HeaderActions } from "./header-actions";
 import { Inspector } from "./inspector/inspector";
 import { Filmstrip } from "./navigation/filmstrip";
-import { useFollowHistory } from "./navigation/use-follow-history";
+import { useRevertNotice } from "./navigation/use-revert-notice";
 import { EditorProvider } from "./state/editor-context";
 
 // iOS would take a drawing that starts towards the right for its swipe-back gesture.
@@ -52,7 +52,7 @@ export function EditorPage(): ReactNode {
   const isCompact = useIsCompact();
   const screen = screensById.get(screenId);
   const projectHref = paths.project(project.id);
-  useFollowHistory(screenId);
+  useRevertNotice(screenId);
   useEffect(() => dismissStatusToasts(), []);
   if (!screen) return <MissingScreenPage projectHref={projectHref} />;
 

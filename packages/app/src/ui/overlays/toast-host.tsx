@@ -56,15 +56,16 @@ function ToastView({ toast }: { toast: Toast }): ReactNode {
 }
 
 export function ToastHost(): ReactNode {
-  const { toasts, openPanelCount } = useStore(toastStore);
+  const { toasts, openPanelCount, pinnedTop } = useStore(toastStore);
   const insets = useSafeAreaInsets();
   const bottom = insets.bottom + (useIsCompact() ? COMPACT_BOTTOM_OFFSET : 24);
+  const pagePosition = pinnedTop === null ? { bottom } : { top: pinnedTop + 8 };
   if (toasts.length === 0) return null;
   return (
     <TopLayer>
       <View
         pointerEvents="box-none"
-        style={[styles.stack, openPanelCount > 0 ? { top: insets.top + 4 } : { bottom }]}
+        style={[styles.stack, openPanelCount > 0 ? { top: insets.top + 4 } : pagePosition]}
       >
         {toasts.map((toast) => (
           <ToastView key={toast.id} toast={toast} />

@@ -15,9 +15,17 @@ export interface Toast {
   actions: ToastAction[];
 }
 
-export const toastStore = createStore<{ toasts: Toast[]; openPanelCount: number }>(() => ({
+interface ToastState {
+  toasts: Toast[];
+  openPanelCount: number;
+  /** The distance from the window's top at which a page wants its toasts, or null for the bottom. */
+  pinnedTop: number | null;
+}
+
+export const toastStore = createStore<ToastState>(() => ({
   toasts: [],
   openPanelCount: 0,
+  pinnedTop: null,
 }));
 
 let lastToastId = 0;
@@ -48,6 +56,12 @@ export function dismissToast(id: number): void {
 /** For a page that the previous page's confirmations would cover. Error toasts stay. */
 export function dismissStatusToasts(): void {
   toastStore.setState(({ toasts }) => ({ toasts: toasts.filter(({ kind }) => kind === "error") }));
+}
+
+/** Shows toasts `top` points from the window's top, until the returned function is called. */
+export function pinToastsAt(top: number): () => void {
+  toastStore.setState({ pinnedTop: top });
+  return () => toastStore.setState({ pinnedTop: null });
 }
 
 /** Moves toasts to the top, clear of a bottom panel, until the returned function is called. */

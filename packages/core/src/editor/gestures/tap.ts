@@ -2,19 +2,31 @@
 
 import type { Point } from "../../geometry/rect";
 import { isWithinRect, toImagePoint } from "../../geometry/canvas-space";
+import { getArea } from "../../geometry/rect-math";
 import { findElementAt, isBesideHotspot } from "../elements";
 import { findHotspotAt } from "../press-target";
 import { listIds, type Scene } from "../scene";
 import type { GestureOutcome, Pressing } from "./gesture";
 
+/** As a fraction of the image. A click on a larger element is taken for one on the background. */
+const MAX_CONTROL_AREA = 0.12;
+
 function toggleId(ids: readonly string[], id: string): string[] {
   return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
 }
 
-/** While hotspots are selected a tap only clears the selection, unless it continues their row. */
-function isClearingTap(point: Point, { elements, selection }: Scene): boolean {
+/**
+ * While hotspots are selected a tap only clears the selection, unless it continues their row. A
+ * mouse shows the box beforehand, so it also goes from a linked hotspot straight to the next control.
+ */
+function isClearingTap(point: Point, { elements, selection, isTouch }: Scene): boolean {
   const element = findElementAt(elements, point);
-  return selection.some((hotspot) => !element || !isBesideHotspot(element, hotspot));
+  if (!element) return selection.length > 0;
+  const isPreviewedControl = !isTouch && getArea(element) <= MAX_CONTROL_AREA;
+  return selection.some((hotspot) => {
+    const isLinked = hotspot.targetType !== "screen" || hotspot.targetId !== null;
+    return !isBesideHotspot(element, hotspot) && !(isLinked && isPreviewedControl);
+  });
 }
 
 /** The outcome of a press that is released without moving. */

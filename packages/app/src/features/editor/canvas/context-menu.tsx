@@ -11,8 +11,8 @@ export function ContextMenu(): ReactNode {
   const { screen, selection, store } = useEditor();
   const anchor = useStore(store, (state) => state.contextMenuAnchor);
   const { share, remove } = useHotspotCommands();
-  const { widen } = useGeometryCommands();
-  const selectionCommands = [widen, share, ...useSelectionMenu(), remove];
+  const { narrow, widen } = useGeometryCommands();
+  const selectionCommands = [narrow, widen, share, ...useSelectionMenu(), remove];
   const screenCommands = useScreenMenu();
   if (!anchor) return null;
   return (

@@ -7,6 +7,7 @@ import { CanvasLayers } from "./canvas-layers";
 import { GestureSurface } from "./gesture-surface";
 import { useCameraLayout } from "./use-camera-layout";
 import { useLiveScene } from "./use-live-scene";
+import { useToastPlacement } from "./use-toast-placement";
 
 export function EditorCanvas({ children }: { children: ReactNode }): ReactNode {
   const canvasRef = useRef<View>(null);
@@ -15,6 +16,7 @@ export function EditorCanvas({ children }: { children: ReactNode }): ReactNode {
   const [bottom, setBottom] = useState(windowHeight);
   const liveScene = useLiveScene();
   useCameraLayout(size, Math.max(windowHeight - bottom, 0));
+  useToastPlacement(bottom - (size?.height ?? 0));
 
   function measureCanvas({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A browser reports a size of 0 while Play covers the page.

@@ -2,12 +2,12 @@ import { MARK_COLORS } from "@taptrail/core/brand/mark-colors";
 import type { Gesture } from "@taptrail/core/editor/gestures/gesture";
 import { findDraggedRect } from "@taptrail/core/editor/gestures/preview";
 import { getCanvasLabel } from "@taptrail/core/editor/interaction-labels";
+import { layOutLabels } from "@taptrail/core/editor/overlay/label-layout";
 import { getMarkKind, type MarkKind } from "@taptrail/core/editor/overlay/mark-kind";
-import { includesId } from "@taptrail/core/editor/scene";
-import { toCanvasRect, type CanvasRect } from "@taptrail/core/geometry/canvas-space";
+import type { CanvasRect } from "@taptrail/core/geometry/canvas-space";
 import type { Point } from "@taptrail/core/geometry/rect";
 import { omitScreenSwipes } from "@taptrail/core/screens/carousel";
-import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
+import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import { memo, type ReactNode } from "react";
 import { View, type ViewStyle } from "react-native";
 import { useDerivedValue, type DerivedValue } from "react-native-reanimated";
@@ -19,17 +19,6 @@ import { THEMES } from "@/ui/theme/tokens";
 import { useEditor } from "../state/editor-context";
 import { Pinned } from "./pinned-layer";
 
-/** A smaller hotspot has its label above it, and only while selected, hovered or faulty. */
-const MIN_LABELLED_SIZE = { width: 84, height: 26 };
-const MAX_LABEL_WIDTH = 114;
-const LABEL_INSET = 4;
-const ABOVE_STYLE: ViewStyle = {
-  left: -MAX_LABEL_WIDTH / 2,
-  top: -25,
-  width: MAX_LABEL_WIDTH,
-  alignItems: "center",
-};
-
 // White text on the blue and the amber of the marks has a contrast below 4.5.
 const LABEL_COLORS = {
   ...MARK_COLORS,
@@ -37,18 +26,15 @@ const LABEL_COLORS = {
   needsCheck: THEMES.light.colors.warning,
 };
 
-/** The top right corner for a label inside `rect`, and otherwise the middle of the top edge. */
-function getLabelAnchor({ x, y, w }: Rect, isInside: boolean): Point {
-  "worklet";
-  return { x: x + (isInside ? w : w / 2), y };
-}
-
 interface LabelProps {
   hotspot: Hotspot;
   text: string;
   kind: MarkKind;
-  /** The room inside the hotspot, or null to put the label above it. */
-  insideWidth: number | null;
+  /** The label's slot, in points from the hotspot's top left corner. */
+  left: number;
+  top: number;
+  width: number;
+  alignItems: ViewStyle["alignItems"];
   gesture: DerivedValue<Gesture>;
 }
 
@@ -57,25 +43,13 @@ const Label = memo(function Label({
   hotspot,
   text,
   kind,
-  insideWidth,
   gesture,
+  ...slotStyle
 }: LabelProps): ReactNode {
   const { id } = hotspot;
-  const isInside = insideWidth !== null;
-  const draggedPoint = useDerivedValue(() => {
-    const rect = findDraggedRect(gesture.get(), id);
-    return rect && getLabelAnchor(rect, isInside);
-  });
-  const style: ViewStyle = isInside
-    ? {
-        left: -insideWidth - LABEL_INSET,
-        top: LABEL_INSET,
-        width: insideWidth,
-        alignItems: "flex-end",
-      }
-    : ABOVE_STYLE;
+  const draggedPoint = useDerivedValue<Point | null>(() => findDraggedRect(gesture.get(), id));
   return (
-    <Pinned point={getLabelAnchor(hotspot, isInside)} draggedPoint={draggedPoint} style={style}>
+    <Pinned point={hotspot} draggedPoint={draggedPoint} style={slotStyle}>
       <View aria-hidden style={styles.label(LABEL_COLORS[kind])}>
         <Text font="medium" numberOfLines={1} allowFontScaling={false} style={styles.labelText}>
           {text}
@@ -93,25 +67,35 @@ interface HotspotLabelsProps {
 /** The name of each hotspot's target. */
 export function HotspotLabels({ frame, gesture }: HotspotLabelsProps): ReactNode {
   const view = useProjectView();
-  const { hotspots, selection, store } = useEditor();
-  const hoveredRect = useStore(store, (state) => state.hoveredRect);
-  return omitScreenSwipes(hotspots).map((hotspot) => {
-    const kind = getMarkKind(view, hotspot);
-    const { width, height } = toCanvasRect(hotspot, frame);
-    const hasRoom = width >= MIN_LABELLED_SIZE.width && height >= MIN_LABELLED_SIZE.height;
-    const isActive = includesId(selection, hotspot.id) || hotspot === hoveredRect;
-    if (!hasRoom && !isActive && kind !== "unlinked" && kind !== "needsCheck") return null;
-    return (
-      <Label
-        key={hotspot.id}
-        hotspot={hotspot}
-        text={getCanvasLabel(view, hotspot)}
-        kind={kind}
-        insideWidth={hasRoom ? Math.min(width - 2 * LABEL_INSET, MAX_LABEL_WIDTH) : null}
-        gesture={gesture}
-      />
-    );
-  });
+  const { hotspots, camera } = useEditor();
+  const canvasWidth = useStore(camera.store, (state) => state.view.layout.canvas.width);
+  const { width, height } = frame;
+  const margin = Math.max(canvasWidth - width, 0) / 2;
+  const requests = omitScreenSwipes(hotspots).map((hotspot) => ({
+    hotspot,
+    text: getCanvasLabel(view, hotspot),
+    box: {
+      x: hotspot.x * width,
+      y: hotspot.y * height,
+      w: hotspot.w * width,
+      h: hotspot.h * height,
+    },
+  }));
+  // The left margin holds the handles of the header and the footer.
+  const bounds = { x: 0, y: 0, w: width + margin, h: height };
+  return layOutLabels(requests, bounds).map(({ hotspot, text, box, slot }) => (
+    <Label
+      key={hotspot.id}
+      hotspot={hotspot}
+      text={text}
+      kind={getMarkKind(view, hotspot)}
+      left={Math.round(slot.x - box.x)}
+      top={Math.round(slot.y - box.y)}
+      width={slot.w}
+      alignItems={slot.alignment}
+      gesture={gesture}
+    />
+  ));
 }
 
 const styles = StyleSheet.create({

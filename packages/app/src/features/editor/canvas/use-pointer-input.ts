@@ -31,6 +31,7 @@ export function usePointerInput({ content, releasedDrag }: LiveScene): SendInput
         return store.selectHotspots(outcome.ids);
       case "fit-element": {
         const closesSheet = isCompact && store.getState().isInspectorOpen;
+        store.setState({ fitPoint: outcome.point });
         return closesSheet ? store.selectHotspots([]) : void fitElement(outcome.point);
       }
       case "create-hotspot":

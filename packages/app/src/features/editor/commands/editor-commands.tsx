@@ -12,12 +12,13 @@ import { useViewCommands } from "./use-view-commands";
 export function EditorCommands(): null {
   const { canEdit } = useEditor();
   const { selectAll, deselect } = useSelectionCommands();
-  const { widen, keyboardCommands } = useGeometryCommands();
+  const { narrow, widen, keyboardCommands } = useGeometryCommands();
   const { replaceCommands, ...screenCommands } = useScreenCommands();
   const { zoomCommands, scroll } = useViewCommands();
   const hotspotEditCommands = [
     ...Object.values(useHotspotCommands()),
     ...Object.values(useClipboardCommands()),
+    narrow,
     widen,
     ...keyboardCommands,
     selectAll,

@@ -1,9 +1,12 @@
-import { findAdjacentElement, findEnclosingElement } from "@taptrail/core/editor/elements";
+import { findAdjacentElement } from "@taptrail/core/editor/elements";
+import { findNarrowerBox, findWiderBox } from "@taptrail/core/editor/refit";
 import { growRect, moveRects } from "@taptrail/core/editor/transform";
-import type { Point } from "@taptrail/core/geometry/rect";
+import { containsPoint, getCenter, type Point } from "@taptrail/core/geometry/rect";
 import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import Expand from "lucide-react-native/icons/expand";
 import Scan from "lucide-react-native/icons/scan";
+import Shrink from "lucide-react-native/icons/shrink";
+import { useStore } from "zustand";
 import type { Command } from "@/ui/command";
 import { useEditor } from "../state/editor-context";
 import { useEditorEdits } from "../state/use-editor-edits";
@@ -16,15 +19,20 @@ const ARROW_DIRECTIONS: Record<string, Point> = {
 };
 
 interface GeometryCommands {
+  narrow: Command;
   widen: Command;
   /** What a pointer does by dragging or tapping. */
   keyboardCommands: Command[];
 }
 
 export function useGeometryCommands(): GeometryCommands {
-  const { screen, hotspots, selection, elements } = useEditor();
+  const { screen, hotspots, selection, elements, alternatives, store } = useEditor();
   const { updateRects } = useEditorEdits();
   const hotspot = selection.length === 1 ? selection[0] : undefined;
+  const boxes = [...elements, ...alternatives];
+  const fitPoint = useStore(store, (state) => state.fitPoint);
+  const focus =
+    hotspot && (fitPoint && containsPoint(hotspot, fitPoint) ? fitPoint : getCenter(hotspot));
 
   const moveSelection = (offset: Point): Hotspot[] => moveRects(selection, offset);
   const growSelection = (offset: Point): Hotspot[] =>
@@ -33,7 +41,11 @@ export function useGeometryCommands(): GeometryCommands {
   function createFitAction(element: Rect | undefined): Pick<Command, "isDisabled" | "run"> {
     return {
       isDisabled: !element,
-      run: () => hotspot && updateRects([{ ...hotspot, ...element }]),
+      run() {
+        if (!hotspot) return;
+        store.setState({ fitPoint: focus });
+        updateRects([{ ...hotspot, ...element }]);
+      },
     };
   }
 
@@ -58,12 +70,19 @@ export function useGeometryCommands(): GeometryCommands {
   }
 
   return {
+    narrow: {
+      id: "narrow-hotspot",
+      label: "Narrow to an element inside",
+      icon: Shrink,
+      shortcuts: ["shift+w"],
+      ...createFitAction(hotspot && focus && findNarrowerBox(boxes, hotspot, focus)),
+    },
     widen: {
       id: "widen-hotspot",
       label: "Widen to the enclosing element",
       icon: Expand,
       shortcuts: ["w"],
-      ...createFitAction(hotspot && findEnclosingElement(elements, hotspot)),
+      ...createFitAction(hotspot && findWiderBox(boxes, hotspot)),
     },
     keyboardCommands: [
       {

@@ -22,7 +22,7 @@ import { EditorPanel } from "./editor-panel";
 function Header(): ReactNode {
   const { selection, canEdit } = useEditor();
   const { share, remove } = useHotspotCommands();
-  const { widen } = useGeometryCommands();
+  const { narrow, widen } = useGeometryCommands();
   const menuCommands = useSelectionMenu();
   return (
     <Row gap={0} style={styles.header}>
@@ -35,7 +35,12 @@ function Header(): ReactNode {
       </Column>
       {canEdit && (
         <>
-          {!widen.isDisabled && <CommandIconButton command={widen} />}
+          {selection.length === 1 && (
+            <>
+              <CommandIconButton command={narrow} />
+              <CommandIconButton command={widen} />
+            </>
+          )}
           {!share.isDisabled && <CommandIconButton command={share} />}
           <CommandIconButton command={remove} />
           <MenuButton title="Hotspot" label="More actions" commands={menuCommands} />

@@ -18,15 +18,16 @@ import { InspectorTabBar, InspectorTabContent } from "./inspector-tabs";
 function SelectionActions(): ReactNode {
   const { isTouch } = useDensity();
   const { share, remove } = useHotspotCommands();
-  const { widen } = useGeometryCommands();
+  const { narrow, widen } = useGeometryCommands();
   const menuCommands = useSelectionMenu();
   return (
-    <Row gap={6} style={styles.actions}>
+    <Row gap={4} style={styles.actions}>
       {isTouch ? (
         <CommandIconButton command={share} variant="secondary" />
       ) : (
         <CommandButton command={share} icon={undefined} fill />
       )}
+      <CommandIconButton command={narrow} variant="secondary" />
       <CommandIconButton command={widen} variant="secondary" />
       <CommandIconButton command={remove} variant="secondary" />
       <MenuButton

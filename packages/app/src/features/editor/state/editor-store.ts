@@ -17,6 +17,8 @@ interface EditorState {
   hoveredRect: Rect | null;
   /** A tap that waits for the image's elements. A later tap or selection supersedes it. */
   pendingTap: Point | null;
+  /** The point around which Narrow and Widen work: the last tap that fitted a hotspot. */
+  fitPoint: Point | null;
   tool: Tool;
   tab: InspectorTab;
   /** Whether the compact layout shows the inspector's tabs in a sheet. */
@@ -44,6 +46,7 @@ export function createEditorStore(initialTab: InspectorTab): EditorStore {
     outcomeCount: 0,
     hoveredRect: null,
     pendingTap: null,
+    fitPoint: null,
     tool: "draw",
     tab: initialTab,
     isInspectorOpen: false,

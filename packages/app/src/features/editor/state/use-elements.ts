@@ -10,6 +10,8 @@ const NO_ELEMENTS: Rect[] = [];
 export interface ScreenElements {
   /** The boxes detected in the screen's image. Empty until they have loaded. */
   elements: Rect[];
+  /** Further boxes, which only Narrow and Widen select. */
+  alternatives: Rect[];
   /** Resolves from the cache when it can. */
   loadElements(): Promise<Rect[]>;
 }
@@ -18,15 +20,15 @@ export function useElements({ imageKey, placeholder }: Screen): ScreenElements {
   const { backend, queryClient } = useClient();
   const canEdit = usePermission("content.write");
   const options = queryOptions({
-    queryKey: ["elements", imageKey],
-    queryFn: async () =>
-      (await backend.call(listElementsRoute, { params: { key: imageKey } }, { timeoutMs: 60_000 }))
-        .items,
+    queryKey: ["boxes", imageKey],
+    queryFn: () =>
+      backend.call(listElementsRoute, { params: { key: imageKey } }, { timeoutMs: 60_000 }),
     staleTime: Infinity,
   });
   const { data } = useQuery({ ...options, enabled: canEdit && placeholder !== null });
   return {
-    elements: data ?? NO_ELEMENTS,
-    loadElements: () => queryClient.ensureQueryData(options),
+    elements: data?.items ?? NO_ELEMENTS,
+    alternatives: data?.alternatives ?? NO_ELEMENTS,
+    loadElements: async () => (await queryClient.ensureQueryData(options)).items,
   };
 }

@@ -1,16 +1,19 @@
 import { buildUpdateEdits } from "@taptrail/core/editor/hotspot-edits";
+import { acceptsLinkDefaults, isOnTab, TAB_DEFAULTS } from "@taptrail/core/editor/link-defaults";
 import {
   buildPresentationPatch,
   hasTransparency,
   suggestOverlayKind,
 } from "@taptrail/core/editor/overlay-kind";
 import { measureOverlayShape } from "@taptrail/core/play/overlay-shape";
+import { resolveViewport } from "@taptrail/core/play/viewport";
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { useProjectStore } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { readPixels } from "@/features/play/surface/read-pixels";
 import { useEditor } from "./editor-context";
+import { useStateDefaults } from "./use-state-defaults";
 
 const SAMPLE_SIZE = { width: 96, height: 96 };
 
@@ -31,9 +34,10 @@ export function useLinkSelection(): (
   targetId: string,
   targetType?: "screen" | "input",
 ) => Promise<void> {
-  const { selection } = useEditor();
+  const { screen, selection, elements } = useEditor();
   const projectStore = useProjectStore();
   const applyEdits = useApplyEdits();
+  const applyStateDefaults = useStateDefaults();
 
   return async (targetId, targetType = "screen") => {
     const view = projectStore.getView();
@@ -42,13 +46,24 @@ export function useLinkSelection(): (
     const bounds = hasTransparency(target)
       ? await readSolidBounds(target).catch(() => undefined)
       : undefined;
+    const isDesktop = resolveViewport(view.project.viewport, view.screens).kind === "desktop";
+    const plainLinks = selection.filter(
+      (hotspot) =>
+        acceptsLinkDefaults(hotspot) && !suggestOverlayKind(view, hotspot, target, bounds),
+    );
+    const tabs = plainLinks.filter((hotspot) => isOnTab(screen, elements, hotspot, isDesktop));
     const edits = selection.flatMap((hotspot) => {
       const presentation = buildPresentationPatch(
         hotspot,
         suggestOverlayKind(view, hotspot, target, bounds),
       );
-      return buildUpdateEdits([hotspot], { targetType, targetId, ...presentation });
+      return buildUpdateEdits([hotspot], {
+        targetType,
+        targetId,
+        ...(tabs.includes(hotspot) && TAB_DEFAULTS),
+        ...presentation,
+      });
     });
-    applyEdits(edits);
+    if (applyEdits(edits)) void applyStateDefaults(plainLinks, screen, target);
   };
 }

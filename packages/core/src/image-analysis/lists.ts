@@ -1,0 +1,88 @@
+import type { Rect } from "@taptrail/protocol/entities/hotspot";
+import { getCenter } from "../geometry/rect";
+import { clusterRects, getGap, type Cluster } from "./box-math";
+import type { Column } from "./columns";
+import { isText } from "./labels";
+
+const MENU_WIDTH = { min: 120, max: 430 };
+const MENU_PITCH = { min: 24, max: 66 };
+const MAX_MENU_ITEM_HEIGHT = 34;
+const MAX_MENU_INDENT = 56;
+/** The lines of a paragraph are closer together than this. */
+const MIN_ITEM_GAP = 9;
+const MIN_ROW_COUNT = 3;
+const PITCH_TOLERANCE = 0.15;
+/** In a shorter container, lines that do not fill it are a card's text. */
+const MAX_CARD_HEIGHT = 360;
+const MIN_FILLED_FRACTION = 0.65;
+const MEDIA_ROW_HEIGHT = { min: 36, max: 140 };
+
+/** Groups `items` into horizontal bands at least `MIN_ITEM_GAP` apart, from the top. */
+function listBands(items: Rect[]): Cluster[] {
+  return clusterRects(items, (first, second) => getGap(first, second).y < MIN_ITEM_GAP).sort(
+    (first, second) => first.y - second.y,
+  );
+}
+
+function getPitch(first: Rect, second: Rect): number {
+  return Math.abs(getCenter(first).y - getCenter(second).y);
+}
+
+function createRow(band: Rect, { x, w }: Column, h: number): Rect {
+  return { x, y: getCenter(band).y - h / 2, w, h };
+}
+
+/** The median distance between adjacent `bands` that satisfy `isItem`, if it repeats. */
+function findRepeatedPitch(bands: Cluster[], isItem: (band: Cluster) => boolean): number | null {
+  const pitches = bands
+    .flatMap((band, index) => {
+      const nextBand = bands[index + 1];
+      return nextBand && isItem(band) && isItem(nextBand) ? getPitch(band, nextBand) : [];
+    })
+    .sort((first, second) => first - second);
+  const median = pitches[Math.floor(pitches.length / 2)] ?? 0;
+  const repeats = pitches.filter((pitch) => Math.abs(pitch - median) <= PITCH_TOLERANCE * median);
+  return repeats.length >= MIN_ROW_COUNT - 1 ? median : null;
+}
+
+/** Evenly spaced single lines with no dividers: a sidebar, a drawer or a menu. */
+export function findMenuRows(column: Column): Rect[] {
+  if (column.w < MENU_WIDTH.min || column.w > MENU_WIDTH.max) return [];
+  const isCard = column.h <= MAX_CARD_HEIGHT;
+  function isItem(band: Cluster): boolean {
+    const isCentered = Math.abs(getCenter(band).x - getCenter(column).x) <= 2;
+    const textCount = band.members.filter(isText).length;
+    return (
+      band.h <= MAX_MENU_ITEM_HEIGHT &&
+      (band.x - column.x <= MAX_MENU_INDENT || (isCard && isCentered)) &&
+      isText(band) &&
+      textCount <= 2 &&
+      band.members.every((member) => getPitch(member, band) <= 5)
+    );
+  }
+
+  const bands = listBands(column.items);
+  const pitch = findRepeatedPitch(bands, isItem);
+  if (pitch === null || pitch < MENU_PITCH.min || pitch > MENU_PITCH.max) return [];
+  const items = bands.filter(isItem);
+  if (items.length < MIN_FILLED_FRACTION * (isCard ? column.h / pitch : bands.length)) return [];
+  return items.map((band) => createRow(band, column, pitch));
+}
+
+/** Evenly spaced rows with no dividers, each a picture followed by several lines of text. */
+export function findMediaRows(column: Column, labels: Rect[]): Rect[] {
+  const texts = new Set(labels.filter(isText));
+  function isItem(band: Cluster): boolean {
+    const lines = band.members.filter(
+      (member) => texts.has(member) && member.x - band.x >= MEDIA_ROW_HEIGHT.min,
+    );
+    const hasAlignedLines = lines.some((line) =>
+      lines.some((other) => other.y > line.y + line.h && Math.abs(other.x - line.x) <= 2),
+    );
+    return band.h >= MEDIA_ROW_HEIGHT.min && band.h <= MEDIA_ROW_HEIGHT.max && hasAlignedLines;
+  }
+
+  const bands = listBands(column.items);
+  const pitch = column.w <= MENU_WIDTH.max ? findRepeatedPitch(bands, isItem) : null;
+  return pitch === null ? [] : bands.filter(isItem).map((band) => createRow(band, column, pitch));
+}
