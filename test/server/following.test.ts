@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { listChangedRegionsRoute } from "@taptrail/protocol/routes/image-analysis";
 import { createLogger } from "@taptrail/server/logger";
-import { afterEach, expect, test, vi } from "vitest";
+import { afterEach, expect, onTestFinished, test, vi } from "vitest";
 import { createAdmin } from "../support/accounts";
 import { createProject, fetchProject, sendEdits } from "../support/content";
 import { buildHotspot, buildScreen, buildUpdate } from "../support/edits";
@@ -125,4 +125,17 @@ test("changed regions need access to the earlier image too", async () => {
     `/media/${secondImage.imageKey}/changes/${foreignImage.imageKey}`,
   );
   expect(status).toBe(403);
+});
+
+test("a job whose last attempt fails marks the hotspots for a check", async () => {
+  const setRetryLimit = (limit) =>
+    server.context.database.$client.query("update pgboss.queue set retry_limit = $1", [limit]);
+  await setRetryLimit(0);
+  onTestFinished(() => setRetryLimit(14));
+  const { projectId, buildReplacement } = await createLinkedScreen();
+  vi.spyOn(server.context.mediaStore, "readObject").mockRejectedValue(new Error("EIO"));
+
+  await sendEdits(admin, projectId, [buildReplacement()]);
+
+  expect((await waitForAnalysis(projectId)).hotspot.needsCheck).toBe(true);
 });

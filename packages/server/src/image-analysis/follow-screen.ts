@@ -124,5 +124,14 @@ async function followScreen(
 }
 
 export function createFollowHandler(context: ServerContext, analyzer: PairAnalyzer): JobHandler {
-  return handleJob(followScreenJob, ({ screenId }) => followScreen(context, analyzer, screenId));
+  return handleJob(followScreenJob, async ({ screenId }, isLastAttempt) => {
+    try {
+      await followScreen(context, analyzer, screenId);
+    } catch (error) {
+      if (!isLastAttempt) throw error;
+      // No region counts as found, so the hotspots are marked for a check and the analysis ends.
+      const locateRegions = () => Promise.resolve({ rects: [], bars: null });
+      await followScreen(context, { ...analyzer, locateRegions }, screenId);
+    }
+  });
 }

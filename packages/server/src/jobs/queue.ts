@@ -22,14 +22,14 @@ export interface Job<Data extends object> {
 }
 
 export interface JobHandler extends Omit<Job<object>, "dataSchema"> {
-  run(data: unknown): Promise<void>;
+  run(data: unknown, isLastAttempt: boolean): Promise<void>;
 }
 
 export function handleJob<Data extends object>(
   job: Job<Data>,
-  run: (data: Data) => Promise<void>,
+  run: (data: Data, isLastAttempt: boolean) => Promise<void>,
 ): JobHandler {
-  return { ...job, run: (data) => run(job.dataSchema.parse(data)) };
+  return { ...job, run: (data, isLastAttempt) => run(job.dataSchema.parse(data), isLastAttempt) };
 }
 
 export interface JobQueue {
@@ -49,10 +49,12 @@ export function createJobQueue(database: Database, logger: Logger): JobQueue {
   boss.on("error", (error) => logger.warn({ err: error }, "job queue error"));
 
   async function startWorker({ name, run, pollingIntervalSeconds = 2 }: JobHandler): Promise<void> {
-    const workerId = await boss.work(name, { pollingIntervalSeconds }, async ([job]) => {
+    const options = { pollingIntervalSeconds, includeMetadata: true } as const;
+    const workerId = await boss.work(name, options, async ([job]) => {
       // Skips the polling delay after this job, so a backlog drains without a pause per job.
       boss.notifyWorker(workerId);
-      await run(job?.data).catch((error: unknown) => {
+      const isLastAttempt = job?.retryCount === job?.retryLimit;
+      await run(job?.data, isLastAttempt).catch((error: unknown) => {
         logger.warn({ err: error, job: name }, "job failed");
         throw unwrapQueryError(error);
       });
