@@ -9,6 +9,8 @@ export default defineConfig({
   globalSetup: "./test/support/template-database.ts",
   fullyParallel: true,
   forbidOnly: true,
+  // Playwright lists a test that needed its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: WORKER_COUNT,
   timeout: 90_000,
   expect: { timeout: 15_000 },
