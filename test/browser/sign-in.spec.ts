@@ -83,6 +83,30 @@ test("the emailed link switches to its account @mouse", async ({ page, server, a
   await expect(page).toHaveURL(`${server.url}/org`);
 });
 
+test("a new code clears the old one's error @touch", async ({ page, server }) => {
+  const email = generateEmail();
+  await page.goto(server.url);
+  await requestCode(page, email);
+  await enterCode(page, getWrongCode(readLatestCode(server, email)));
+  await expect(page.getByText("That code isn't right")).toBeVisible();
+
+  await page.getByRole("button", { name: "Send a new code" }).tap();
+
+  await expect(page.getByText("That code isn't right")).toBeHidden();
+});
+
+test("the emailed link leads to the requested page @mouse", async ({ page, server }) => {
+  const { orgId, user } = await createAdmin(server);
+  const membersUrl = `${server.url}/org/${orgId}/members`;
+  await page.goto(membersUrl);
+  await requestCode(page, user.email);
+
+  await page.goto(readLatestLink(server, user.email));
+  await page.getByRole("button", { name: "Sign in" }).click();
+
+  await expect(page).toHaveURL(membersUrl);
+});
+
 test("a revoked token leads to Sign in, and then back to the page @mouse", async ({
   page,
   server,

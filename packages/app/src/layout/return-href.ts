@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { paths } from "@/data/paths";
+import { preferenceStore } from "@/platform/preference-store";
 
 /** A path inside the app. It excludes "//host" and "/\host", which browsers read as another site. */
 const APP_PATH_PATTERN = /^\/[a-z]/;
@@ -16,4 +17,19 @@ export function getSignInHref(requestedHref: string): string {
 export function useReturnHref(): string {
   const { next } = useLocalSearchParams();
   return typeof next === "string" && APP_PATH_PATTERN.test(next) ? next : "/";
+}
+
+const RETURN_HREF_KEY = "taptrail.return-href";
+
+/** A mailed link opens in a new tab, which reads `href` from the device. */
+export function storeReturnHref(href: string): void {
+  preferenceStore.setItem(RETURN_HREF_KEY, href);
+}
+
+export function readReturnHref(): string {
+  return preferenceStore.getItem(RETURN_HREF_KEY) ?? "/";
+}
+
+export function clearReturnHref(): void {
+  preferenceStore.removeItem(RETURN_HREF_KEY);
 }

@@ -31,6 +31,8 @@ export function CodeForm({
   return (
     <Column>
       <SingleFieldForm
+        // A new code starts an empty form.
+        key={resend.submittedAt}
         label={`${digitCount}-digit code`}
         hint={`It works for ${ACCOUNT_LIMITS.codeLifetimeMinutes} minutes. No email? Check your spam folder.`}
         font="mono"

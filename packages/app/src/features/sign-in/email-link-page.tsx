@@ -1,11 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
 import { ApiError } from "@taptrail/protocol/errors";
 import { Redirect, useLocalSearchParams } from "expo-router";
-import { use, type ReactNode } from "react";
+import { use, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { AccountContext } from "@/data/account";
 import { useAuthStore } from "@/data/auth-store";
 import { confirmSignOut } from "@/features/settings/use-sign-out";
+import { readReturnHref } from "@/layout/return-href";
 import { Button } from "@/ui/controls/button";
 import { getErrorMessage } from "@/ui/error-message";
 import { Column } from "@/ui/stack";
@@ -22,6 +23,7 @@ export function EmailLinkPage(): ReactNode {
   const { "#": fragment = "" } = useLocalSearchParams<{ "#"?: string }>();
   const [, email = "", code = ""] = FRAGMENT_PATTERN.exec(fragment) ?? [];
   const currentEmail = useStore(useAuthStore(), (state) => state.credentials?.user.email);
+  const [returnHref] = useState(readReturnHref);
   const { submitCode } = useSignIn();
   const account = use(AccountContext);
   const isAccountOpening = currentEmail !== undefined && !account;
@@ -31,7 +33,7 @@ export function EmailLinkPage(): ReactNode {
     if (!account || (await confirmSignOut(account))) signIn.mutate();
   }
 
-  if (currentEmail === email) return <Redirect href="/" />;
+  if (currentEmail === email) return <Redirect href={returnHref} />;
   if (!code)
     return (
       <SignInFailure error="This link is incomplete. Open it from the email again, or use the code." />

@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { paths } from "@/data/paths";
 import { OpenTestLinkButton } from "@/features/tester/open-test-link";
-import { useReturnHref } from "@/layout/return-href";
+import { storeReturnHref, useReturnHref } from "@/layout/return-href";
 import { Button } from "@/ui/controls/button";
 import { useDensity } from "@/ui/density";
 import { Column } from "@/ui/stack";
@@ -35,9 +35,11 @@ export function EmailStep({
 }: EmailStepProps): ReactNode {
   const { isTouch } = useDensity();
   const { requestCode } = useSignIn();
-  const isInvited = useReturnHref().startsWith(`${paths.orgPicker}?join=`);
+  const returnHref = useReturnHref();
+  const isInvited = returnHref.startsWith(`${paths.orgPicker}?join=`);
   const request = useMutation({
     mutationFn: requestCode,
+    onMutate: () => storeReturnHref(returnHref),
     onSuccess: (codeLength, email) => onCodeSent(email, codeLength),
   });
   const isRateLimited = request.error instanceof ApiError && request.error.code === "rate_limited";

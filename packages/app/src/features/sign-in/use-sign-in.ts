@@ -7,6 +7,7 @@ import { useAuthStore } from "@/data/auth-store";
 import { useServices } from "@/data/services";
 import { useSignOutDevice } from "@/data/sign-out";
 import { clearLastOrgId } from "@/layout/last-org";
+import { clearReturnHref } from "@/layout/return-href";
 import { DEVICE_NAME } from "./device-name";
 
 interface SignIn {
@@ -30,6 +31,7 @@ export function useSignIn(): SignIn {
       const previousUser = authStore.getState().credentials?.user;
       if (previousUser) signOutDevice({ keepsUnsentWork: previousUser.id === credentials.user.id });
       clearLastOrgId();
+      clearReturnHref();
       authStore.setState({ credentials });
     }
 
