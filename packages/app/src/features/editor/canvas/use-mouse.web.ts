@@ -32,6 +32,7 @@ export function useMouse(
   });
 
   const openContextMenu = useEffectEvent((event: MouseEvent) => {
+    event.preventDefault();
     const hotspot = findHotspotAt(getScene(), getPointer(event));
     if (!hotspot) store.selectHotspots([]);
     else if (!includesId(selection, hotspot.id)) store.selectHotspots([hotspot.id]);

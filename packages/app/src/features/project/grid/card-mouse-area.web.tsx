@@ -46,7 +46,7 @@ function DraggableCard({ screenId, children }: CardMouseAreaProps): ReactNode {
     <div
       ref={setNodeRef}
       {...listeners}
-      style={{ userSelect: "none" }}
+      style={{ userSelect: "none", WebkitUserSelect: "none" }}
       onMouseDownCapture={hideCtrlPress}
       onMouseUpCapture={hideCtrlPress}
       onClickCapture={handleModifierClick}

@@ -1,0 +1,2 @@
+/** A phone has everything that the libraries read at start. */
+export {};
