@@ -44,7 +44,7 @@ export function findControlBox(
       Math.abs(label.x - element.x) < CARD_PICTURE.maxIndent &&
       holdsOnlyLabel(element),
   );
-  if (picture) return getBounds([picture, inflateRect(label, 0, 6)]);
+  if (picture) return inflateRect(getBounds([picture, label]), 6);
   const box = elements.find((element) => isInside(label, element));
   return box && box.h <= MAX_CONTROL_HEIGHT && holdsOnlyLabel(box)
     ? box
@@ -58,12 +58,17 @@ export function widenToSidebar(box: Rect, sidebarWidth: number): Rect {
 }
 
 /** True for a sidebar row that ends in a small chevron. It unfolds a menu, and opens no screen. */
-export function hasDisclosureMark(label: Rect, glyphs: readonly Rect[]): boolean {
+export function hasDisclosureMark(
+  label: Rect,
+  glyphs: readonly Rect[],
+  sidebarWidth: number,
+): boolean {
   if (label.x > SIDEBAR.maxLabelLeft) return false;
   return glyphs
     .filter(
       (glyph) =>
-        glyph.x < SIDEBAR.maxWidth && Math.abs(getCenter(glyph).y - getCenter(label).y) < 5,
+        glyph.x < (sidebarWidth || SIDEBAR.maxWidth) &&
+        Math.abs(getCenter(glyph).y - getCenter(label).y) < 5,
     )
     .filter((glyph) => glyph.x > label.x && getGap(glyph, label).x > DISCLOSURE_MARK.minGap)
     .filter((glyph, _index, row) =>

@@ -84,9 +84,11 @@ export async function readScreen(
     .slice(0, MAX_PHRASE_COUNT);
   const glyphBoxes = glyphs.map(toPoints);
   const isDesktop = viewport.kind === "desktop";
+  const sidebarWidth = isDesktop ? findSidebarWidth(map, pixelsPerPoint) : 0;
   const labels = phrases.filter(
     (phrase) =>
-      !isRunningText(phrase, phrases) && !(isDesktop && hasDisclosureMark(phrase, glyphBoxes)),
+      !isRunningText(phrase, phrases) &&
+      !(isDesktop && hasDisclosureMark(phrase, glyphBoxes, sidebarWidth)),
   );
   const elementBoxes = elements.map((element) => scaleRect(element, page.width, page.height));
   const cornerIcon = findCornerIcon(allGlyphs, phrases, page, pixelsPerPoint);
@@ -97,7 +99,6 @@ export async function readScreen(
     cornerIcon,
     viewport,
   );
-  const sidebarWidth = isDesktop ? findSidebarWidth(map, pixelsPerPoint) : 0;
   const tabs = isDesktop ? [] : findTabs(glyphBoxes, page);
 
   const barContent = cornerIcon ?? title;

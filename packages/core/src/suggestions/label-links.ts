@@ -13,6 +13,8 @@ const NEXT_PATTERN =
 const ACTION_PATTERN =
   /^(meet|explore|browse|discover|visit|read|manage|(continue|proceed|return) to) /i;
 const VALUE_PATTERN = /^([£$€¥]\d|\d+[.,]\d\d|free$)/i;
+/** Longer than an acronym such as "FAQ". */
+const CAPITALS_PATTERN = /^[A-Z &-]{5,}$/;
 const COUNT_PATTERN = /^\d{1,2} /;
 /** In heights of its label. */
 const MIN_CARD_HEIGHT = 8;
@@ -82,6 +84,14 @@ function decideByMatch(source: ReadScreen, phrase: Phrase, context: LabelContext
   return { kind: best.source, target: best.screen, score: best.score, isConfident };
 }
 
+/** True for a label that ends in a colon, and for one in capitals among a sidebar's ordinary items. */
+function isHeading({ screen, reading }: ReadScreen, phrase: Phrase): boolean {
+  if (phrase.text.endsWith(":")) return true;
+  if (!CAPITALS_PATTERN.test(phrase.text) || !isInSidebar(screen, phrase)) return false;
+  const items = reading.phrases.filter((other) => isInSidebar(screen, other));
+  return items.filter(({ text }) => CAPITALS_PATTERN.test(text)).length < items.length / 2;
+}
+
 function decideLink(source: ReadScreen, phrase: Phrase, context: LabelContext): Decision | null {
   const { screen, reading } = source;
   const { text } = phrase;
@@ -94,6 +104,7 @@ function decideLink(source: ReadScreen, phrase: Phrase, context: LabelContext): 
       isConfident,
     };
   }
+  if (isHeading(source, phrase)) return null;
   const match = decideByMatch(source, phrase, context);
   if (match?.isConfident) return match;
   const selectedOn = isInSidebar(screen, phrase) && context.selectedSidebarItems.get(text);
@@ -124,7 +135,8 @@ export function listLabelLinks(source: ReadScreen, context: LabelContext): Label
       key: createLabelKey(phrase.text),
       label: phrase.text,
     };
-    return { ...pickRect(rect), ...identity, ...decision, shareKey: null };
+    const isSidebarItem = isInSidebar(source.screen, phrase);
+    return { ...pickRect(rect), ...identity, ...decision, isSidebarItem, shareKey: null };
   });
   const links: LabelLink[] = [];
   for (const link of [...candidates].sort((first, second) => second.score - first.score)) {

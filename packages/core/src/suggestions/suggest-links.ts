@@ -1,7 +1,7 @@
-import type { Rect } from "@taptrail/protocol/entities/hotspot";
+import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { ScreenReadings } from "@taptrail/protocol/screen-reading";
-import type { ProjectView } from "../documents/project-view";
+import { isUnlinked, type ProjectView } from "../documents/project-view";
 import { memoizeByIdentity } from "../documents/row-index";
 import { transferRect } from "../geometry/anchor";
 import { getArea, getOverlap, pickRect } from "../geometry/rect-math";
@@ -10,7 +10,7 @@ import { isScreenSwipe } from "../play/prototype";
 import { isOneViewportHigh, resolveViewport } from "../play/viewport";
 import { groupBy } from "../collections/group-by";
 import { listLabelLinks, type LabelLink } from "./label-links";
-import { findSelectedSidebarItems, isInSidebar } from "./sidebars";
+import { findSelectedSidebarItems } from "./sidebars";
 import type {
   ReadScreen,
   SuggestedBar,
@@ -77,28 +77,16 @@ function shareAlignedLinks(links: readonly SuggestedLink[]): SuggestedLink[] {
   );
 }
 
-/** A control that several screens repeat is one suggestion, and so is a whole sidebar. */
+/** A control that several screens repeat is one suggestion. */
 function mergeRepeatedLinks(links: readonly LabelLink[]): Suggestion[] {
-  const getControlId = ({ key, target, isConfident }: LabelLink): string =>
-    `${key}/${target?.id ?? "back"}/${isConfident}`;
-  const sidebarCopies = groupBy(
-    links.filter(
-      (link) => link.isConfident && link.label && link.target && isInSidebar(link.screen, link),
-    ),
-    getControlId,
+  const groups = groupBy(
+    links,
+    ({ key, target, isConfident }) => `${key}/${target?.id ?? "back"}/${isConfident}`,
   );
-  const hasSidebar = [...sidebarCopies.values()].filter((copies) => copies.length > 1).length > 1;
-  const sidebarLinks = new Set(hasSidebar ? [...sidebarCopies.values()].flat() : []);
-  const groups = groupBy(links, (link) =>
-    sidebarLinks.has(link) ? "sidebar" : getControlId(link),
-  );
-  return [...groups].map(([id, copies]) => ({
-    id,
-    kind: id === "sidebar" ? id : copies[0].kind,
-    isConfident: copies[0].isConfident,
-    links: shareAlignedLinks(copies),
-    bars: [],
-  }));
+  return [...groups].map(([id, copies]) => {
+    const [{ kind, isConfident }] = copies;
+    return { id, kind, isConfident, links: shareAlignedLinks(copies), bars: [] };
+  });
 }
 
 /** Only a screen that scrolls needs its top bar fixed. */
@@ -159,18 +147,33 @@ function isBarOpen(suggestedBar: SuggestedBar): boolean {
   return heightPx > 0 && screen[bar] === 0 && hasRoom && !isDismissed(suggestedBar);
 }
 
-function isLinkOpen(view: ProjectView, link: SuggestedLink): boolean {
+function findHotspotOn(view: ProjectView, link: SuggestedLink): Hotspot | undefined {
   const hotspots = view.hotspotsByScreenId.get(link.screen.id) ?? [];
-  return (
-    // Until they have followed their controls, hotspots say nothing about what is linked.
-    !link.screen.isAnalyzing &&
-    !isDismissed(link) &&
-    !hotspots.some((hotspot) => !isScreenSwipe(hotspot) && areOverlapping(hotspot, link))
-  );
+  return hotspots.find((hotspot) => !isScreenSwipe(hotspot) && areOverlapping(hotspot, link));
+}
+
+function isLinkOpen(view: ProjectView, link: SuggestedLink): boolean {
+  // Until they have followed their controls, hotspots say nothing about what is linked.
+  return !link.screen.isAnalyzing && !isDismissed(link) && !findHotspotOn(view, link);
+}
+
+/** The open `copies` of one control. They join the shared hotspot that its other copies have. */
+function listOpenCopies(view: ProjectView, copies: readonly SuggestedLink[]): SuggestedLink[] {
+  const openCopies = copies.filter((link) => isLinkOpen(view, link));
+  const sharedHotspot = copies
+    .flatMap((link) => findHotspotOn(view, link) ?? [])
+    .find(
+      ({ sharedId, targetType }) => sharedId && (targetType === "screen" || targetType === "back"),
+    );
+  if (!sharedHotspot || isUnlinked(sharedHotspot, view.screensById)) return openCopies;
+  const target = view.screensById.get(sharedHotspot.targetId ?? "") ?? null;
+  return openCopies.map((link) => ({ ...link, target, sharedHotspot }));
 }
 
 function keepOpenParts(view: ProjectView, suggestion: Suggestion): Suggestion[] {
-  const links = suggestion.links.filter((link) => isLinkOpen(view, link));
+  const links = [...groupBy(suggestion.links, ({ shareKey }) => shareKey).values()].flatMap(
+    (copies) => listOpenCopies(view, copies),
+  );
   const bars = suggestion.bars.filter(isBarOpen);
   const isOpen =
     suggestion.kind === "header"
@@ -206,7 +209,7 @@ export function suggestScreenLinks(
         const links = candidate.links.filter(({ shareKey }) => shareKey === link.shareKey);
         return keepOpenParts(view, { ...candidate, links }).map((suggestion) => ({
           id: `${link.x}/${link.y}/${link.key}`,
-          link,
+          link: suggestion.links.find(({ screen }) => screen === link.screen) ?? link,
           suggestion,
         }));
       }),

@@ -6,18 +6,18 @@ import { groupBy } from "../collections/group-by";
 import type { Suggestion, SuggestionPart } from "./suggestion";
 
 function buildLinkEdits({ kind, links }: Suggestion, generateId: () => string): Edit[] {
-  const isNavigationBar = kind === "tab-bar" || kind === "sidebar";
   return [...groupBy(links, (link) => link.shareKey ?? link).values()].flatMap((copies) => {
     const sharedId = copies.length > 1 ? generateId() : null;
     return copies.map((link) =>
       buildCreateEdit(generateId(), {
-        ...pickRect(link),
-        screenId: link.screen.id,
         targetType: link.target ? "screen" : "back",
         targetId: link.target?.id ?? null,
         sharedId,
         anchor: kind === "tab-bar" ? "bottom" : "top",
-        ...(isNavigationBar && { transition: "none" }),
+        ...((kind === "tab-bar" || link.isSidebarItem) && { transition: "none" }),
+        ...link.sharedHotspot,
+        ...pickRect(link),
+        screenId: link.screen.id,
       }),
     );
   });

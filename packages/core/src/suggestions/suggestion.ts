@@ -1,4 +1,4 @@
-import type { Rect } from "@taptrail/protocol/entities/hotspot";
+import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { ScreenReading } from "@taptrail/protocol/screen-reading";
 import type { Bar } from "../editor/bars";
@@ -21,6 +21,10 @@ export interface SuggestedLink extends SuggestionPart, Rect {
   target: Screen | null;
   /** The links of one suggestion that have the same value become one shared hotspot. */
   shareKey: string | null;
+  /** A row of the shared hotspot that the same control already has on other screens. */
+  sharedHotspot?: Hotspot;
+  /** Like a tab, such an item opens its screen with no transition. */
+  isSidebarItem?: boolean;
 }
 
 export interface SuggestedBar extends SuggestionPart {

@@ -70,6 +70,7 @@ export function SuggestionsCard(): ReactNode {
 const styles = StyleSheet.create({
   container: (isCompact: boolean) => ({
     paddingHorizontal: isCompact ? 16 : 24,
-    paddingTop: isCompact ? 8 : 16,
+    paddingTop: isCompact ? 4 : 16,
+    paddingBottom: isCompact ? 8 : 0,
   }),
 });

@@ -19,7 +19,9 @@ export function SuggestionBoxes(): ReactNode {
 
 /** The target of each suggestion, on its top edge, where it leaves the control's own text clear. */
 export function SuggestionLabels({ frame }: { frame: CanvasRect }): ReactNode {
-  return useScreenSuggestions().map(({ id, link: { x, y, w, target } }) => {
+  return useScreenSuggestions().map(({ id, link: { x, y, w, h, target } }) => {
+    // Zoomed out, the labels of adjacent rows would cover each other.
+    if (h * frame.height < LABEL_HEIGHT) return null;
     const width = clamp(w * frame.width, LABEL_WIDTHS.min, LABEL_WIDTHS.max);
     return (
       <Pinned
