@@ -36,7 +36,6 @@ export const screenReadingSchema = z.object({
 export type Color = z.infer<typeof colorSchema>;
 export type Appearance = z.infer<typeof appearanceSchema>;
 export type Phrase = z.infer<typeof phraseSchema>;
-export type Tab = z.infer<typeof tabSchema>;
 export type ScreenReading = z.infer<typeof screenReadingSchema>;
 
 /** By image key. An image that has not been read has no entry. */

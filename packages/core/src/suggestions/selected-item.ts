@@ -13,7 +13,7 @@ export function compareColors(first: Appearance, second: Appearance): number {
 }
 
 /** 1 or more when `item` is noticeably bolder than `baseline`, or has other colours. */
-export function measureEmphasis(item: Appearance, baseline: Appearance): number {
+function measureEmphasis(item: Appearance, baseline: Appearance): number {
   const inkGain = item.inkArea / Math.max(baseline.inkArea, 1) - 1;
   return Math.max(compareColors(item, baseline), inkGain / NOTICEABLE.inkRatio);
 }

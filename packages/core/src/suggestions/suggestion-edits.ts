@@ -1,6 +1,7 @@
 import type { Edit } from "@taptrail/protocol/edits";
 import { MAX_DISMISSED_SUGGESTION_COUNT } from "@taptrail/protocol/entities/screen";
 import { buildCreateEdit } from "../editor/hotspot-edits";
+import { TAB_DEFAULTS } from "../editor/link-defaults";
 import { pickRect } from "../geometry/rect-math";
 import { groupBy } from "../collections/group-by";
 import type { Suggestion, SuggestionPart } from "./suggestion";
@@ -14,7 +15,7 @@ function buildLinkEdits({ kind, links }: Suggestion, generateId: () => string): 
         targetId: link.target?.id ?? null,
         sharedId,
         anchor: kind === "tab-bar" ? "bottom" : "top",
-        ...((kind === "tab-bar" || link.isSidebarItem) && { transition: "none" }),
+        ...((kind === "tab-bar" || link.isSidebarItem) && TAB_DEFAULTS),
         ...link.sharedHotspot,
         ...pickRect(link),
         screenId: link.screen.id,

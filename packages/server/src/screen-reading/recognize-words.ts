@@ -4,12 +4,13 @@ import type { Size } from "@taptrail/core/geometry/rect";
 import type { RecognizedWord } from "@taptrail/core/screen-reading/phrases";
 import Tesseract from "tesseract.js";
 
-const LANGUAGE_FILE = "@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz";
+const require = createRequire(import.meta.url);
+const LANGUAGE_FILE = require.resolve("@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz");
 
 export async function startTesseract(): Promise<Tesseract.Worker> {
   const worker = await Tesseract.createWorker("eng", Tesseract.OEM.LSTM_ONLY, {
     // Without these two, tesseract.js downloads its data and writes it to the working directory.
-    langPath: dirname(createRequire(import.meta.url).resolve(LANGUAGE_FILE)),
+    langPath: dirname(LANGUAGE_FILE),
     cacheMethod: "none",
   });
   await worker.setParameters({
