@@ -1,4 +1,5 @@
 import { checkPrototype } from "@taptrail/core/flow/check";
+import { TARGET_TYPES, TRIGGERS } from "@taptrail/protocol/interactions";
 import { TRANSITIONS } from "@taptrail/protocol/transitions";
 import { readProject } from "@taptrail/server/content/read-document";
 import { expect, test } from "vitest";
@@ -19,6 +20,17 @@ test("the sample project uses every transition", async () => {
   const screenLinks = hotspots.filter((hotspot) => hotspot.targetType === "screen");
 
   expect(new Set(screenLinks.map((hotspot) => hotspot.transition))).toEqual(new Set(TRANSITIONS));
+});
+
+test.each([
+  ["trigger", TRIGGERS],
+  ["targetType", TARGET_TYPES],
+  ["overlayKind", ["dialog", "sheet", "drawer-right", "menu", "toast", "full"]],
+  ["keepInView", [true, false]],
+])("the sample project shows each %s", async (field, expectedValues) => {
+  const { hotspots } = await fetchProject(admin, projectId);
+
+  expect(new Set(hotspots.map((hotspot) => hotspot[field]))).toEqual(new Set(expectedValues));
 });
 
 test("the sample project passes the Prototype check", async () => {

@@ -4,7 +4,10 @@ import type { Markup } from "./shapes";
 /** All design coordinates are points of a phone of this size. */
 export const PHONE = { width: 390, height: 844 };
 
-type LinkOptions = Pick<Hotspot, "targetType" | "url" | "transition" | "isOverlay">;
+type LinkOptions = Pick<
+  Hotspot,
+  "targetType" | "url" | "transition" | "isOverlay" | "overlayKind" | "trigger" | "keepInView"
+>;
 
 interface HotspotDesign<ScreenName extends string> extends Partial<LinkOptions> {
   rect: Rect;
@@ -19,6 +22,7 @@ export interface ScreenDesign<ScreenName extends string = string> {
   background: string;
   markup: Markup;
   hotspots: Record<string, HotspotDesign<ScreenName>>;
+  width?: number;
   height?: number;
   headerHeight?: number;
   footerHeight?: number;
@@ -32,6 +36,9 @@ export interface ProjectDesign {
 }
 
 /** Converts `rect` from points to fractions of the image of `screen`. */
-export function normalizeRect({ x, y, w, h }: Rect, { height = PHONE.height }: ScreenDesign): Rect {
-  return { x: x / PHONE.width, y: y / height, w: w / PHONE.width, h: h / height };
+export function normalizeRect(
+  { x, y, w, h }: Rect,
+  { width = PHONE.width, height = PHONE.height }: ScreenDesign,
+): Rect {
+  return { x: x / width, y: y / height, w: w / width, h: h / height };
 }

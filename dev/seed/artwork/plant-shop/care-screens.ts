@@ -1,16 +1,23 @@
+import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { drawIcon } from "../icons";
 import { createRect, drawCircle, drawPanel, drawPath, drawRect } from "../shapes";
 import { drawText, drawTextLines } from "../text";
 import { drawButton, drawCaptionedLabel, drawIconButton, RIGHT_BUTTON } from "./controls";
 import { drawPlant, drawPlantTile, PLANTS } from "./plants";
 import { createTabScreen } from "./tab-screen";
-import { COLORS, TEXT } from "./theme";
+import { COLORS, TEXT, type PlantShopScreen } from "./theme";
 
 const WATERING_SCHEDULE = [
   { plant: PLANTS.palm, caption: "Bedroom · Today", moisture: 0.12 },
   { plant: PLANTS.rubberPlant, caption: "Living room · In 3 days", moisture: 0.5 },
   { plant: PLANTS.cactus, caption: "Kitchen · In 2 weeks", moisture: 0.86 },
 ];
+
+const WATER_BUTTONS = WATERING_SCHEDULE.map((_, index) => getWaterButton(index));
+
+function getWaterButton(index: number): Rect {
+  return createRect(326, 464 + index * 100, 44, 44);
+}
 
 export const MY_PLANTS_SCREEN = createTabScreen({
   name: "My plants",
@@ -27,7 +34,7 @@ export const MY_PLANTS_SCREEN = createTabScreen({
     WATERING_SCHEDULE.map(({ plant, caption, moisture }, index) => {
       const y = 444 + index * 100;
       const isDue = index === 0;
-      const button = createRect(326, y + 20, 44, 44);
+      const button = getWaterButton(index);
       return [
         drawPlantTile(plant, createRect(20, y, 84, 84)),
         drawCaptionedLabel(plant.name, caption, 120, y + 30),
@@ -43,8 +50,36 @@ export const MY_PLANTS_SCREEN = createTabScreen({
       ];
     }),
   ],
-  hotspots: { "Add a plant": { rect: RIGHT_BUTTON, target: "Shop", transition: "slide-right" } },
+  hotspots: {
+    "Add a plant": { rect: RIGHT_BUTTON, target: "Shop", transition: "slide-right" },
+    Palm: {
+      rect: createRect(20, 444, 290, 84),
+      target: "Plant menu",
+      isOverlay: true,
+      overlayKind: "menu",
+    },
+    ...Object.fromEntries(
+      WATER_BUTTONS.map((rect, index) => [
+        `Water ${index + 1}`,
+        { rect, targetType: "toggle", target: "Watered plants" },
+      ]),
+    ),
+  },
 });
+
+/** The other state of the three toggles in My plants. */
+export const WATERED_PLANTS_SCREEN: PlantShopScreen = {
+  ...MY_PLANTS_SCREEN,
+  name: "Watered plants",
+  markup: [
+    MY_PLANTS_SCREEN.markup,
+    WATER_BUTTONS.map((rect) => [
+      drawRect(rect, COLORS.white),
+      drawIconButton("check", rect, COLORS.green, COLORS.white),
+    ]),
+  ],
+  hotspots: {},
+};
 
 const FEATURED_GUIDE = createRect(20, 114, 350, 316);
 
@@ -76,5 +111,9 @@ export const GUIDES_SCREEN = createTabScreen({
   ],
   hotspots: {
     "Read guide": { rect: FEATURED_GUIDE, url: "https://en.wikipedia.org/wiki/Houseplant_care" },
+    Search: { rect: RIGHT_BUTTON, target: "Search", transition: "fade" },
+    "Dark corners": { rect: createRect(20, 492, 350, 72), target: "Dark corners" },
+    Repotting: { rect: createRect(20, 576, 350, 72), target: "Repotting" },
+    Winter: { rect: createRect(20, 660, 350, 72), target: "Winter" },
   },
 });

@@ -88,6 +88,15 @@ export const PRODUCT_SCREEN: PlantShopScreen = {
       target: "Added to basket",
       transition: "slide-up",
       isOverlay: true,
+      overlayKind: "sheet",
+    },
+    Save: { rect: RIGHT_BUTTON, target: "Saved", isOverlay: true, overlayKind: "toast" },
+    Light: {
+      rect: createRect(20, 600, 110, 84),
+      trigger: "hover",
+      target: "Light tip",
+      isOverlay: true,
+      overlayKind: "menu",
     },
   },
 };

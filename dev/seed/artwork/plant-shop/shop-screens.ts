@@ -46,6 +46,8 @@ export const WELCOME_SCREEN: PlantShopScreen = {
 
 const BANNER = createRect(20, 114, 350, 172);
 
+const FILTER_BUTTON = createRect(314, 1140, 56, 56);
+
 const FILTERS = [
   { label: "All", x: 20, width: 54 },
   { label: "Low light", x: 82, width: 94 },
@@ -59,7 +61,7 @@ function getProductRect(index: number): Rect {
 
 export const SHOP_SCREEN = createTabScreen({
   name: "Shop",
-  height: 1232,
+  height: 1300,
   markup: [
     drawIconButton("basket", RIGHT_BUTTON),
     drawPanel(BANNER, COLORS.violet, 24, [
@@ -87,8 +89,16 @@ export const SHOP_SCREEN = createTabScreen({
         drawPrice(plant.price, x + w - 4, y + 215),
       ];
     }),
+    drawIconButton("filter", FILTER_BUTTON, COLORS.ink, COLORS.white),
   ],
   hotspots: {
+    Filters: {
+      rect: FILTER_BUTTON,
+      target: "Filters",
+      isOverlay: true,
+      overlayKind: "drawer-right",
+      keepInView: true,
+    },
     Basket: { rect: RIGHT_BUTTON, target: "Basket", transition: "slide-left" },
     Banner: { rect: BANNER, target: "Monstera" },
     Monstera: { rect: getProductRect(0), target: "Monstera" },

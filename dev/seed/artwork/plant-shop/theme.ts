@@ -13,7 +13,17 @@ export type PlantShopScreenName =
   | "Payment"
   | "Placing order"
   | "Order placed"
-  | "Track order";
+  | "Track order"
+  | "Filters"
+  | "Saved"
+  | "Light tip"
+  | "Plant menu"
+  | "Remove plant"
+  | "Watered plants"
+  | "Search"
+  | "Dark corners"
+  | "Repotting"
+  | "Winter";
 
 export type PlantShopScreen = ScreenDesign<PlantShopScreenName>;
 

@@ -1,8 +1,10 @@
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
+import { isSwipeTrigger } from "@taptrail/protocol/interactions";
 import type { Transition } from "@taptrail/protocol/transitions";
 import { getHotspotTargetName, isUnlinked, type ProjectView } from "../documents/project-view";
 import { formatCount, formatSeconds } from "../text/format";
+import { opensScreen, OVERLAY_LABELS, TRIGGER_LABELS, usesTransition } from "./interaction-labels";
 import { isShared, listSharedScreenIds } from "./sharing";
 
 export const TRANSITION_LABELS: Record<Transition, string> = {
@@ -23,13 +25,32 @@ export function getCommonValue<Field extends keyof Hotspot>(
   return hotspots.every((hotspot) => hotspot[field] === value) ? value : undefined;
 }
 
-/** "Push, 300 ms". */
+function getMotionLabel(hotspot: Hotspot): string {
+  if (usesTransition(hotspot)) return TRANSITION_LABELS[hotspot.transition];
+  return hotspot.isOverlay ? OVERLAY_LABELS[hotspot.overlayKind] : TRIGGER_LABELS[hotspot.trigger];
+}
+
+/** "Push, 300 ms", "Dialog, 300 ms" or "Swipe left, 300 ms". */
 export function describeTransition(hotspots: readonly Hotspot[]): string {
-  const transition = getCommonValue(hotspots, "transition");
+  const [label, otherLabel] = new Set(hotspots.map(getMotionLabel));
   const durationMs = getCommonValue(hotspots, "durationMs");
-  if (transition === "none") return "No transition";
-  if (!transition || !durationMs) return "Mixed transitions";
-  return `${TRANSITION_LABELS[transition]}, ${durationMs} ms`;
+  if (label === TRANSITION_LABELS.none && !otherLabel) return "No transition";
+  return otherLabel || !durationMs ? "Mixed transitions" : `${label}, ${durationMs} ms`;
+}
+
+/** How a linked hotspot acts, such as ["Hover", "Menu, 300 ms"]. */
+export function listInteractionDetails(hotspot: Hotspot): string[] {
+  const { trigger, targetType, isOverlay, overlayKind, keepInView } = hotspot;
+  const isLink = opensScreen(hotspot);
+  const isSwipeMotion = isLink && !isOverlay && isSwipeTrigger(trigger);
+  return [
+    targetType === "toggle" && "Toggle",
+    targetType === "input" && isLink && "Text field, on Enter",
+    targetType !== "input" && trigger !== "tap" && !isSwipeMotion && TRIGGER_LABELS[trigger],
+    isLink && describeTransition([hotspot]),
+    isLink && isOverlay && overlayKind === "full" && OVERLAY_LABELS.full,
+    keepInView && "Kept in view",
+  ].filter((detail) => detail !== false);
 }
 
 /** "Shared on 25 screens". */
@@ -55,12 +76,10 @@ export function describeHotspot(view: ProjectView, hotspot: Hotspot): string {
 
 /** What a hotspot does besides going to its target, such as "Fade, 300 ms · Overlay". */
 export function describeHotspotOptions(view: ProjectView, hotspot: Hotspot): string {
-  const opensScreen = hotspot.targetType === "screen" && !isUnlinked(hotspot, view.screensById);
+  const isLinked = !isUnlinked(hotspot, view.screensById);
   return [
-    hotspot.needsCheck && "Button not found",
-    opensScreen && describeTransition([hotspot]),
-    opensScreen && hotspot.isOverlay && "Overlay",
-    opensScreen && hotspot.keepScroll && "Keeps scroll position",
+    ...(isLinked ? listInteractionDetails(hotspot) : []),
+    isLinked && opensScreen(hotspot) && hotspot.keepScroll && "Keeps scroll position",
     isShared(view, hotspot) && describeSharing(view, [hotspot]),
   ]
     .filter(Boolean)

@@ -1,7 +1,6 @@
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import { isSwipeTrigger, type OverlayKind, type Trigger } from "@taptrail/protocol/interactions";
 import { getHotspotTargetName, isUnlinked, type ProjectView } from "../documents/project-view";
-import { describeTransition } from "./descriptions";
 
 export const TRIGGER_LABELS: Record<Trigger, string> = {
   tap: "Tap",
@@ -28,28 +27,6 @@ export function opensScreen({ targetType, targetId }: Hotspot): boolean {
 /** False for a swipe and for an overlay kind, which have their own motion. */
 export function usesTransition({ trigger, isOverlay, overlayKind }: Hotspot): boolean {
   return isOverlay ? overlayKind === "full" : !isSwipeTrigger(trigger);
-}
-
-/** "Push, 300 ms", "Dialog, 300 ms" or "Swipe left, 300 ms". */
-function describeMotion(hotspot: Hotspot): string {
-  const { isOverlay, overlayKind, trigger, durationMs } = hotspot;
-  if (usesTransition(hotspot)) return describeTransition([hotspot]);
-  return `${isOverlay ? OVERLAY_LABELS[overlayKind] : TRIGGER_LABELS[trigger]}, ${durationMs} ms`;
-}
-
-/** How a linked hotspot acts, such as ["Hover", "Menu, 300 ms"]. */
-export function listInteractionDetails(hotspot: Hotspot): string[] {
-  const { trigger, targetType, isOverlay, overlayKind, keepInView } = hotspot;
-  const isLink = opensScreen(hotspot);
-  const isSwipeMotion = isLink && !isOverlay && isSwipeTrigger(trigger);
-  return [
-    targetType === "toggle" && "Toggle",
-    targetType === "input" && isLink && "Text field, on Enter",
-    targetType !== "input" && trigger !== "tap" && !isSwipeMotion && TRIGGER_LABELS[trigger],
-    isLink && describeMotion(hotspot),
-    isLink && isOverlay && overlayKind === "full" && OVERLAY_LABELS.full,
-    keepInView && "Kept in view",
-  ].filter((detail) => detail !== false);
 }
 
 const TRIGGER_PREFIXES: Record<Trigger, string> = {

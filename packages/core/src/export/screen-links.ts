@@ -3,7 +3,7 @@ import type { Screen } from "@taptrail/protocol/entities/screen";
 import { MARK_COLORS } from "../brand/mark-colors";
 import { isUnlinked, type ProjectView } from "../documents/project-view";
 import { prefixLabel } from "../editor/descriptions";
-import { listInteractionDetails } from "../editor/interaction-labels";
+import { listInteractionDetails } from "../editor/descriptions";
 import { sortInReadingOrder } from "../geometry/rect-math";
 import { isScreenSwipe } from "../play/prototype";
 import { formatSeconds } from "../text/format";

@@ -1,6 +1,6 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { containsPoint, getCenter, type Point } from "../../geometry/rect";
-import { getOverlap } from "../../geometry/rect-math";
+import { getBounds, getOverlap } from "../../geometry/rect-math";
 import { layOutLayer } from "../layer-layout";
 import { scaleRect } from "../layout";
 import { WHOLE_IMAGE } from "../overlay-shape";
@@ -65,13 +65,20 @@ function createRay(pixels: Pixels, origin: Point, stepX: number, stepY: number):
     });
 }
 
-/** Moves each side of `rect` inwards by what `measure` returns for the ray from its middle. */
-function insetSides(pixels: Pixels, rect: Rect, measure: (inwardRay: Ray) => number): Rect {
+/** The inward rays from the middle of the left, right, top and bottom sides. */
+function listSideRays(pixels: Pixels, rect: Rect): Ray[] {
   const center = getCenter(rect);
-  const left = measure(createRay(pixels, { ...center, x: rect.x }, 1, 0));
-  const right = measure(createRay(pixels, { ...center, x: rect.x + rect.w }, -1, 0));
-  const top = measure(createRay(pixels, { ...center, y: rect.y }, 0, 1));
-  const bottom = measure(createRay(pixels, { ...center, y: rect.y + rect.h }, 0, -1));
+  return [
+    createRay(pixels, { ...center, x: rect.x }, 1, 0),
+    createRay(pixels, { ...center, x: rect.x + rect.w }, -1, 0),
+    createRay(pixels, { ...center, y: rect.y }, 0, 1),
+    createRay(pixels, { ...center, y: rect.y + rect.h }, 0, -1),
+  ];
+}
+
+/** Moves each side of `rect` inwards by what `measure` returns for its ray. */
+function insetSides(pixels: Pixels, rect: Rect, measure: (inwardRay: Ray) => number): Rect {
+  const [left = 0, right = 0, top = 0, bottom = 0] = listSideRays(pixels, rect).map(measure);
   return { x: rect.x + left, y: rect.y + top, w: rect.w - left - right, h: rect.h - top - bottom };
 }
 
@@ -164,12 +171,17 @@ export function measureFloatingElement(
   const element = insetSides(pixels, box, (ray) =>
     findEdge(ray, -tolerance, Math.min(box.w, box.h) / 6),
   );
-  const hole = insetSides(pixels, element, (ray) => -measureShadow(ray));
+  // The outline can lie inside a rim, so the whole hotspot is erased.
+  const erasedRect = getBounds([box, element]);
+  const shadowExtent = Math.max(
+    ...[erasedRect, element].flatMap((outline) => listSideRays(pixels, outline)).map(measureShadow),
+  );
+  const hole = insetSides(pixels, erasedRect, () => -shadowExtent);
   const rect = scaleRect(element, 1 / scaleX, 1 / scaleY);
   return {
     rect: { ...rect, x: region.rect.x + rect.x, y: region.rect.y + rect.y },
     radius: measureRadius(pixels, element) / element.w,
-    hasShadow: hole.h - element.h > 2 * tolerance,
-    patch: createPatch(pixels, hole, element),
+    hasShadow: shadowExtent > tolerance,
+    patch: createPatch(pixels, hole, erasedRect),
   };
 }

@@ -27,8 +27,10 @@ const INK_THRESHOLD = 28;
 const MIN_TEXT_CONTRAST = 10;
 /** A shape that spans more than this fraction of the field is its border. */
 const MAX_GLYPH_EXTENT = 0.8;
-/** A gap wider than this many line heights separates text from an icon. */
-const MAX_WORD_GAP = 0.45;
+/** Anything lower is a full stop or a speck of a shadow. */
+const MIN_GLYPH_HEIGHT_PX = 7;
+/** A gap wider than this many letter heights separates text from an icon. */
+const MAX_WORD_GAP = 0.6;
 const LINE_HEIGHT = 1.4;
 /** In points. */
 const FONT_SIZE = { min: 13, max: 22, default: 16 };
@@ -65,9 +67,16 @@ function raiseContrast(color: Color, background: Color): Color {
   );
 }
 
+/** The height of a typical letter, which neither an icon nor a full stop affects. */
+function getMedianHeight(glyphs: Rect[]): number {
+  const heights = glyphs.map(({ h }) => h).sort((first, second) => first - second);
+  return heights[Math.floor(heights.length / 2)] ?? 0;
+}
+
 /** The glyphs and icons of the lowest line, from left to right. A label above it is left alone. */
 function listGlyphs({ width, height }: Pixels, magnitudes: Uint8Array): Rect[] {
   const isGlyph = ({ x, y, w, h }: Rect): boolean =>
+    h >= MIN_GLYPH_HEIGHT_PX &&
     x > 0 &&
     y > 0 &&
     x + w < width &&
@@ -77,8 +86,8 @@ function listGlyphs({ width, height }: Pixels, magnitudes: Uint8Array): Rect[] {
   const glyphs = findComponents({ width, height, magnitudes }, INK_THRESHOLD)
     .filter(({ isEdge, bounds }) => isEdge && isGlyph(bounds))
     .map(({ bounds }) => bounds);
-  const maxHeight = Math.max(...glyphs.map(({ h }) => h));
-  const lowestGlyph = glyphs.filter(({ h }) => h * 2 >= maxHeight).at(-1);
+  const medianHeight = getMedianHeight(glyphs);
+  const lowestGlyph = glyphs.filter(({ h }) => h >= 0.75 * medianHeight).at(-1);
   return glyphs
     .filter((glyph) => lowestGlyph && getOverlap(glyph, lowestGlyph).h > 0)
     .sort((first, second) => first.x - second.x);
@@ -86,7 +95,7 @@ function listGlyphs({ width, height }: Pixels, magnitudes: Uint8Array): Rect[] {
 
 /** Joins `glyphs` into runs of text and separate icons. */
 function joinGlyphs(glyphs: Rect[]): Rect[] {
-  const maxGap = Math.max(...glyphs.map(({ h }) => h)) * MAX_WORD_GAP;
+  const maxGap = getMedianHeight(glyphs) * MAX_WORD_GAP;
   const runs: Rect[] = [];
   for (const glyph of glyphs) {
     const run = runs.at(-1);

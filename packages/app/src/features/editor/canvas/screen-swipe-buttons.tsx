@@ -52,7 +52,7 @@ export function ScreenSwipeButtons({ view }: { view: EditorView }): ReactNode {
   const swipes = hotspots.filter(isScreenSwipe);
   if (swipes.length === 0) return null;
   const firstTop =
-    (view.frame.height * Math.min(getFoldFraction(view.layout), 1) - BUTTON_SIZE) / 2;
+    (view.frame.height * Math.min(getFoldFraction(view.layout), 1) - BUTTON_SIZE) / 3;
   return (
     <CameraLayer camera={camera} view={view} pointerEvents="box-none">
       {swipes.map((hotspot) => {
