@@ -30,6 +30,8 @@ function PinnedPicture({
   const scrollRef = useRef<ScrollView>(null);
   const pictureRef = useRef<View>(null);
   const [scrollOffset, setScrollOffset] = useState(0);
+  // A native scroll view ignores scrollTo until its content has a size.
+  const [isLaidOut, setIsLaidOut] = useState(false);
   const width = Math.min(designWidth, area.width - 2 * MARGIN);
   const height = (width * screen.height) / screen.width;
   const visibleRange = { y: scrollOffset / height, h: Math.min(area.height / height, 1) };
@@ -41,8 +43,8 @@ function PinnedPicture({
       scrollRef.current?.scrollTo({ y: y * height - area.height / 3, animated: false });
   });
   useEffect(() => {
-    if (selectedY !== undefined) revealPin(selectedY);
-  }, [selectedY]);
+    if (isLaidOut && selectedY !== undefined) revealPin(selectedY);
+  }, [isLaidOut, selectedY]);
 
   function handlePress({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
     pictureRef.current?.measure((_x, _y, _width, _height, left, top) => {
@@ -68,6 +70,7 @@ function PinnedPicture({
     <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
+      onContentSizeChange={() => setIsLaidOut(true)}
       scrollEventThrottle={SCROLL_THROTTLE_MS}
       onScroll={({ nativeEvent }) => setScrollOffset(Math.max(nativeEvent.contentOffset.y, 0))}
       contentContainerStyle={{
