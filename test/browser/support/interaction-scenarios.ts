@@ -19,7 +19,7 @@ export const CAROUSEL = {
 };
 
 /** A dark field at BUTTON with a grey placeholder, whose Enter leads to Blue. */
-export const FORM = {
+const FORM = {
   Form: {
     image: {
       color: "white",
