@@ -51,7 +51,7 @@ test("Update takes the ticked changes and keeps typed values @journey @mouse", a
   await pickFixtures(page, "update/shop-v2.yaml");
 
   await page.getByRole("checkbox", { name: "GET /cart: Summary" }).click();
-  await getButton(page, "Update 4 endpoints and 1 environment").click();
+  await getButton(page, "Update").click();
 
   await expect(page.getByText("Left out 1 change.")).toBeVisible();
   await expect

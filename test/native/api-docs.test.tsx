@@ -11,6 +11,9 @@ import { buildCreate, buildHotspot, buildScreen } from "../support/edits";
 import { choosePickedFiles } from "./support/picked-files";
 import { renderApp } from "./support/render-app";
 
+// The stand-in server reads files in this process, where Expo's TextDecoder knows only UTF-8.
+jest.mock("@exodus/bytes/encoding-lite.js", () => ({ getBOMEncoding: () => null }));
+
 async function createFixture() {
   const server = createInMemoryServer();
   const member = server.createAdmin();

@@ -11,7 +11,7 @@ const moduleDoubles = readdirSync(doublesDirectory).map((fileName) => [
 ]);
 
 const UNTRANSPILED_PACKAGES =
-  "react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|lucide|yaml|d3-|uqr|p-limit|yocto-queue|@noble|image-meta|mime|strip-json-comments|@exodus";
+  "react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|lucide|yaml|d3-|uqr|p-limit|yocto-queue|@noble|image-meta|mime|strip-json-comments";
 
 /** Only the files whose behaviour depends on the platform run twice. */
 const TEST_FILE_PATTERNS = { ios: "*.test.{ts,tsx}", android: "*platform.test.{ts,tsx}" };

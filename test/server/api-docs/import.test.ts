@@ -104,7 +104,11 @@ test("a Postman environment gets a base that refers to its own URL variable", as
   });
 
   const staging = (await fetchRows()).environment.find(({ name }) => name === "Staging");
-  expect(staging.variables).toEqual({ base: "{{host}}", host: "https://staging.test" });
+  expect(staging.variables).toEqual({
+    base: "{{host}}",
+    host: "https://staging.test",
+    session: "",
+  });
 });
 
 test("a bad file is refused with its cause and line", async () => {

@@ -40,6 +40,7 @@ export function listReferences(template: string): string[] {
 
 /** Applies `encodeText` to everything in `template` but its `{{references}}`. */
 export function encodeLiterals(template: string, encodeText: (text: string) => string): string {
+  if (template !== "" && !template.includes("{{")) return encodeText(template);
   return splitTemplate(template)
     .map(({ text, variableName }) => (variableName ? text : encodeText(text)))
     .join("");

@@ -30,7 +30,7 @@ export function belongsToApi({ importState }: Endpoint | Environment, api: ApiId
 }
 
 /** "shop" and "base" give "shopBase". */
-export function prefixName(prefix: string, name: string): string {
+function prefixName(prefix: string, name: string): string {
   return prefix === "" ? name : prefix + name.charAt(0).toUpperCase() + name.slice(1);
 }
 

@@ -27,6 +27,8 @@ import { UnreadableFileError } from "./unreadable-file";
 const MAX_OPERATION_COUNT = 2 * ENTITIES.endpoint.maxRowCount;
 /** References let a small file repeat one example for every operation. */
 const MAX_IMPORTED_LENGTH = 24_000_000;
+/** A JSON member's key and punctuation. */
+const MEMBER_OVERHEAD_LENGTH = 12;
 const MAX_LABEL_LENGTH = 200;
 const MAX_WARNING_COUNT = 20;
 /** Path segments that say nothing about the resource: "api", a version or a placeholder. */
@@ -55,6 +57,16 @@ export function checkImportedLength(importedLength: number): void {
   throw new UnreadableFileError(
     "Its endpoints and examples are too large to import at once. Split it into several files.",
   );
+}
+
+/** Several times faster than serializing, which would copy every example. */
+function estimateJsonLength(value: unknown): number {
+  if (typeof value === "string") return value.length;
+  if (typeof value !== "object" || value === null) return 0;
+  let length = 0;
+  for (const child of Object.values(value))
+    length += MEMBER_OVERHEAD_LENGTH + estimateJsonLength(child);
+  return length;
 }
 
 /** PostgreSQL stores neither NUL nor an unpaired surrogate. */
@@ -213,7 +225,7 @@ export function applyLimits(description: ApiDescription): ApiFile {
         warnings.push(`${label}: left out ${omittedPart}`),
       );
       endpoints.set(key, endpoint);
-      importedLength += JSON.stringify(endpoint).length;
+      importedLength += estimateJsonLength(endpoint);
     }
     checkImportedLength(importedLength);
   }

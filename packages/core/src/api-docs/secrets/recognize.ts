@@ -14,7 +14,7 @@ const ORDINARY_QUALIFIER_PATTERN =
   /^(?:boarding|cache|continuation|cursor|field|file|filter|foreign|group|idempotency|idempotent|image|issue|item|lookup|next|object|order|page|pagination|partition|prev|previous|primary|project|public|publishable|range|row|search|sort|sync|translation)$/;
 /** After a secret word these name a fact about the secret, as in `token_url`. */
 const DESCRIPTOR_PATTERN =
-  /^(?:address|algorithm|at|count|domain|enabled|endpoint|expiration|expires|expiry|format|hint|host|ids?|label|length|lifetime|limit|method|mode|name|path|policy|prefix|provider|required|scheme|scopes?|server|size|status|symbol|ttl|type|ur[il]|user|username|version)$/;
+  /^(?:address|algo|algorithm|at|count|domain|enabled|endpoint|expiration|expires|expiry|format|hint|host|ids?|label|length|lifetime|limit|method|mode|name|path|policy|prefix|provider|required|scheme|scopes?|server|size|status|symbol|ttl|type|ur[il]|user|username|version)$/;
 
 const TOKEN_SHAPES = [
   /(?:[sr]k_(?:live|test)|whsec)_\w{8,}/,
@@ -37,6 +37,10 @@ const ANNOUNCED_SECRET_PATTERNS = [
   ["token", /(\bBearer )(?=[\w.~+/-]{0,64}\d)[\w.~+/=-]{12,}/g],
   ["webhookPath", /(hooks\.slack\.com\/services\/|discord\.com\/api\/webhooks\/)[\w/-]{20,}/g],
 ] as const;
+/** One scan that rules out all of the patterns above, as it does for nearly every text. */
+const SHAPE_HINT_PATTERN = new RegExp(
+  [...TOKEN_SHAPES, /@|Bearer |hooks[./]/].map(({ source }) => source).join("|"),
+);
 
 export type EntryContext = "setting" | "data";
 
@@ -56,6 +60,7 @@ export function replaceSecretShapes(
   text: string,
   getReplacement: (kind: string) => string,
 ): string {
+  if (!SHAPE_HINT_PATTERN.test(text)) return text;
   return encodeLiterals(text, (literal) =>
     ANNOUNCED_SECRET_PATTERNS.reduce(
       (result, [kind, pattern]) =>

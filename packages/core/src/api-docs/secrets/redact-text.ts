@@ -14,12 +14,17 @@ const ASSIGNMENT_PATTERNS = [
   String.raw`(${MEMBER}\\")((?:[^"\\\n]|\\[^"])+)(?=\\")`,
   String.raw`(${MEMBER}')([^'\n]+)(?=')`,
   // XML elements.
-  String.raw`(<(?:[\w-]{1,32}:)?${NAME}(?:\s[^<>]{0,500})?(?<!/)><!\[CDATA\[)(.{1,8192}?)(?=\]\]>)`,
+  String.raw`(<(?:[\w-]{1,32}:)?${NAME}(?:\s[^<>]{0,500})?(?<!/)><!\[CDATA\[)((?:(?!<!\[|\]\]>)[^])+)(?=\]\]>)`,
   String.raw`(<(?:[\w-]{1,32}:)?${NAME}(?:\s[^<>]{0,500})?(?<!/)>)([^<]+)(?=</(?:[\w-]{1,32}:)?\2>)`,
   // Form fields, and the query of a URL.
   String.raw`(^${NAME}=)(?!["&])(.+?)(?=&[\w.%[\]-]{1,80}=|$)`,
   String.raw`([?&]${NAME}=)((?:[^&\s"\\<{]|\{\{[^{}"\n]{1,256}\}\})+)`,
 ].map((source) => new RegExp(source, "gim"));
+/** Rules out prose that only mentions a key or a token, in one scan. */
+const ASSIGNMENT_HINT_PATTERN = new RegExp(
+  String.raw`(?:${SECRET_HINT_PATTERN.source})[\w.%[\]-]{0,80}(?:\\?["']?\s{0,20}[:=>]|\s{1,80}[\w:-]{1,80}\s?=)`,
+  "i",
+);
 const NUMERIC_PASSWORD_PATTERN = /("(\w{0,64}(?:password|passcode|pwd|secret))"\s*:\s*)(\d{3,})/gi;
 
 /** Rewrites each value in `text` whose name might be a secret's. The rest is kept as typed. */
@@ -27,7 +32,7 @@ export function replaceNamedValues(
   text: string,
   replaceValue: (entry: KeyValue) => string,
 ): string {
-  if (!SECRET_HINT_PATTERN.test(text)) return text;
+  if (!ASSIGNMENT_HINT_PATTERN.test(text)) return text;
   return ASSIGNMENT_PATTERNS.reduce(
     (result, pattern) =>
       result.replace(

@@ -1,9 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { Draft, DraftSource } from "@taptrail/client/drafts/draft";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useForm, type FieldValues, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
-import { useStore } from "zustand";
 import { useDraft } from "@/features/drafts/use-draft";
 
 interface DraftForm<Values extends FieldValues> {
@@ -17,12 +16,18 @@ export function useDraftForm<Values extends FieldValues>(
   schema: z.ZodType<Values, Values>,
 ): DraftForm<Values> {
   const draft = useDraft({ ...source, isAutosaved: false });
-  const form = useForm<Values>({
-    resolver: zodResolver(schema),
-    values: useStore(draft.state, (state) => state.values),
-    resetOptions: { keepErrors: true, keepIsSubmitted: true },
-  });
-  const { subscribe } = form;
+  const [initialValues] = useState(draft.state.getState().values);
+  const form = useForm<Values>({ resolver: zodResolver(schema), values: initialValues });
+  const { getValues, reset, subscribe } = form;
+  useEffect(
+    () =>
+      draft.state.subscribe(({ values }) => {
+        // A reset cancels a submit that is under way, so the form's own changes must not cause one.
+        if (JSON.stringify(values) !== JSON.stringify(getValues()))
+          reset(values, { keepErrors: true, keepFieldsRef: true, keepIsSubmitted: true });
+      }),
+    [draft, getValues, reset],
+  );
   useEffect(
     () =>
       subscribe({

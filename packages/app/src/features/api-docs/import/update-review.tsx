@@ -28,6 +28,13 @@ function formatRowCounts(updates: readonly RowUpdate[]): string {
     .join(" and ");
 }
 
+function formatButtonLabel(takenUpdates: readonly RowUpdate[]): string {
+  const entityCount = new Set(takenUpdates.map(({ entity }) => entity)).size;
+  if (entityCount === 0) return "Keep everything as it is";
+  // Two counts do not fit a phone's button.
+  return entityCount === 1 ? `Update ${formatRowCounts(takenUpdates)}` : "Update";
+}
+
 function getChangeKey({ id }: RowUpdate, { partIds }: OfferedChange): string {
   return [id, ...partIds].join("\n");
 }
@@ -83,7 +90,7 @@ export function UpdateReview({ updates: offers }: Pick<ImportSummary, "updates">
         <Row style={styles.actions}>
           <Button
             icon={RefreshCw}
-            label={takenRowsText ? `Update ${takenRowsText}` : "Keep everything as it is"}
+            label={formatButtonLabel(takenUpdates)}
             onPress={applyChoices}
             style={styles.updateButton}
           />

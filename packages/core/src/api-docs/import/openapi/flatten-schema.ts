@@ -38,10 +38,15 @@ function readFileType({
     : undefined;
 }
 
+function readType(declaredType: unknown): string | undefined {
+  if (typeof declaredType === "string") return declaredType;
+  const types = listValues(declaredType).filter((type) => typeof type === "string");
+  return types.find((type) => type !== "null") ?? types[0];
+}
+
 function readOwnKeywords(schema: Record<string, unknown>): FlatSchema {
-  const types = [schema.type].flat().filter((type) => typeof type === "string");
   return {
-    type: types.find((type) => type !== "null") ?? types[0],
+    type: readType(schema.type),
     format: schema.format,
     example: schema.example ?? listValues(schema.examples)[0] ?? schema.const ?? schema.default,
     firstEnumValue: listValues(schema.enum)[0],
@@ -87,6 +92,7 @@ export function createSchemaFlattener(references: ReferenceResolver): FlattenSch
     const ownKeywords = readOwnKeywords(schema);
     // Stored first, which ends a composition that includes itself.
     flatSchemas.set(schema, ownKeywords);
+    if (!schema.allOf && !schema.oneOf && !schema.anyOf) return ownKeywords;
     const variants = listValues(schema.oneOf ?? schema.anyOf).filter(
       (variant) => isRecord(variant) && variant.type !== "null",
     );

@@ -40,6 +40,7 @@ function readParameterValue(parameter: OpenApiParameter, examples: ExampleReader
 
 function serializeParameter(parameter: OpenApiParameter, value: unknown): KeyValue[] {
   const { name, style = "form", explode = style === "form" } = parameter;
+  if (value === undefined) return [{ key: name, value: "" }];
   if (style === "deepObject") return flattenDeepValue(value, name);
   const fields = Object.entries(isRecord(value) ? value : { [name]: value }).flatMap(
     ([key, child]) => flattenFormValue(child, key),
