@@ -44,12 +44,17 @@ async function waitForAnalysis({ backend }: SeedContext, id: string): Promise<vo
 
 /**
  * Creates the plant shop from its first draft and a second export, in which the hotspots follow
- * their buttons, and the comments their spots. Returns its project id.
+ * their buttons, and the comments their spots. `onFirstDraft` runs between the two. Returns its
+ * project id.
  */
-export async function seedSampleHistory(context: SeedContext): Promise<string> {
+export async function seedSampleHistory(
+  context: SeedContext,
+  onFirstDraft?: (projectId: string) => Promise<void>,
+): Promise<string> {
   const projectId = await seedDesign(context, PLANT_SHOP_FIRST_DRAFT, null);
   await saveVersion(context, projectId, "First review");
   await seedSampleComments(context, projectId);
+  await onFirstDraft?.(projectId);
   await updateImages(context, projectId);
   await waitForAnalysis(context, projectId);
   return projectId;

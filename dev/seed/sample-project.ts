@@ -34,9 +34,10 @@ export interface SampleProject {
 export async function loadSampleProject(
   { backend }: SeedContext,
   projectId: string,
+  projectDesign = PLANT_SHOP,
 ): Promise<SampleProject> {
   const { screens, hotspots } = await backend.call(getProjectRoute, { params: { id: projectId } });
-  const designs = PLANT_SHOP.sections.flatMap((section) => section.screens);
+  const designs = projectDesign.sections.flatMap((section) => section.screens);
 
   function getScreen(screenName: PlantShopScreenName): Screen {
     const screen = screens.find(({ name }) => name === screenName);

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { createHttpBackend } from "@taptrail/client/transport/http-backend";
 import { ROLES } from "@taptrail/protocol/roles";
 import { signOutRoute } from "@taptrail/protocol/routes/auth";
@@ -10,7 +11,8 @@ import { SAMPLE_ACCOUNTS } from "../sample-accounts";
 import { seedSampleApi } from "./sample-api";
 import { seedSampleHistory } from "./sample-history";
 import { seedDraftProject } from "./sample-project";
-import { seedSampleTest } from "./sample-test";
+import { FIRST_ROUND, SECOND_ROUND } from "./sample-sessions";
+import { seedSampleRound } from "./sample-test";
 import type { SeedContext } from "./seed-context";
 
 const SAMPLE_ORG_ID = "5a3b1e00-0000-4000-8000-000000000001";
@@ -52,9 +54,12 @@ export async function seedDatabaseOnce(server: ServerContext): Promise<void> {
   console.log("Adding the sample data…");
   const context = await createSampleOrg(server);
   await seedDraftProject(context);
-  const projectId = await seedSampleHistory(context);
+  const firstRoundId = randomUUID();
+  const projectId = await seedSampleHistory(context, (draftProjectId) =>
+    seedSampleRound(context, FIRST_ROUND, { id: firstRoundId, projectId: draftProjectId }),
+  );
   await seedSampleApi(context, projectId);
-  await seedSampleTest(context, projectId);
+  await seedSampleRound(context, SECOND_ROUND, { id: randomUUID(), projectId, firstRoundId });
   await context.backend.call(signOutRoute, {});
   await pool.query("create schema dev_seeded");
 }

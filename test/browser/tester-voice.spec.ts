@@ -193,7 +193,9 @@ test.describe("with voice @mouse", () => {
     await reachGoal(testerPage);
     await finishTask(testerPage);
 
-    await expect(page.getByRole("heading", { name: "2 of 2 reached Paid" })).toBeVisible();
+    await expect(
+      page.getByRole("heading", { name: "2 of 2 completed “Pay for the plant in your basket”" }),
+    ).toBeVisible();
     await expect(getButton(page, /^Participant \d, Direct/)).toHaveCount(2);
     const [tap] = await listTaps(admin, session);
     await expect.poll(() => readHeatOpacity(page, tap)).toBeGreaterThan(150);

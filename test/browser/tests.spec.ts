@@ -64,7 +64,9 @@ test("an editor writes a test and publishes it @journey", async ({
 
 test("results and the replay pass axe", async ({ page, admin, press, hasTouch }) => {
   await page.goto(getTestUrl(admin, await createAnsweredStudy(admin)));
-  await expect(page.getByRole("heading", { name: "1 of 2 reached Paid" })).toBeVisible();
+  await expect(
+    page.getByRole("heading", { name: "1 of 2 completed “Pay for the plant in your basket”" }),
+  ).toBeVisible();
   expect(await findAccessibilityViolations(page)).toEqual([]);
   if (hasTouch) await press(page.getByRole("tab", { name: "Participants" }));
   await press(getButton(page, /^Participant 1,/));
@@ -139,21 +141,25 @@ test.describe("in a wide window @mouse", () => {
     await page.goto(getTestUrl(admin, await createAnsweredStudy(admin)));
     await getButton(page, "Actions for Participant 2").click();
     await getMenuItem(page, "Exclude from results").click();
-    await expect(page.getByRole("heading", { name: "1 of 1 reached Paid" })).toBeVisible();
+    await expect(
+      page.getByRole("heading", { name: "1 of 1 completed “Pay for the plant in your basket”" }),
+    ).toBeVisible();
   });
 
   test("Export CSV downloads the participants", async ({ page, admin }) => {
     await page.goto(getTestUrl(admin, await createAnsweredStudy(admin)));
+    await getButton(page, "Test actions").click();
     const [download] = await Promise.all([
       page.waitForEvent("download"),
-      getButton(page, "Export CSV").click(),
+      getMenuItem(page, "Export CSV").click(),
     ]);
     expect(await readFile(await download.path(), "utf8")).toContain("Home > Basket > Paid");
   });
 
   test("a closed test can be run again as a draft", async ({ page, admin }) => {
     await page.goto(getTestUrl(admin, await createStudy(admin)));
-    await getButton(page, "Close test").click();
+    await getButton(page, "Test actions").click();
+    await getMenuItem(page, "Close test").click();
     await page.getByRole("dialog").getByRole("button", { name: "Close test" }).click();
     await expect(page.getByText("Closed", { exact: true })).toBeVisible();
     await getButton(page, "Test actions").click();
@@ -193,8 +199,13 @@ test.describe("in a wide window @mouse", () => {
     await signIn(context, await createMember(server, owner.orgId, "viewer"));
     await page.goto(getTestUrl(owner, study));
 
-    await expect(page.getByRole("heading", { name: "1 of 2 reached Paid" })).toBeVisible();
-    await expect(getButton(page, /Export CSV|Close test|Actions for Participant/)).toHaveCount(0);
+    await expect(
+      page.getByRole("heading", { name: "1 of 2 completed “Pay for the plant in your basket”" }),
+    ).toBeVisible();
+    await expect(getButton(page, /Share report|Actions for Participant/)).toHaveCount(0);
+    await getButton(page, "Test actions").click();
+    await expect(page.getByRole("menuitem")).toHaveText(["Show task and tester link"]);
+    await page.keyboard.press("Escape");
     await getButton(page, /^Participant 1,/).click();
     await expect(page.getByText("Only editors and admins can hear the voice")).toBeVisible();
   });

@@ -1,9 +1,10 @@
 /** @jest-environment <rootDir>/test/native/support/skia-environment.cjs */
 import { randomUUID } from "node:crypto";
 import { formatTestLink } from "@taptrail/core/recording/test-link";
+import { createAttempt } from "@taptrail/core/results/attempts";
 import { buildHeatmap } from "@taptrail/core/results/heatmap";
-import { summarizeResults } from "@taptrail/core/results/summarize";
-import { createVisits, getTaskAttempt } from "@taptrail/core/results/visits";
+import { summarizeStudy } from "@taptrail/core/results/summarize-study";
+import { listNotesRoute } from "@taptrail/protocol/routes/findings";
 import {
   getHeatmapRoute,
   getResultsRoute,
@@ -12,6 +13,7 @@ import {
   listEventsRoute,
   listSessionsRoute,
 } from "@taptrail/protocol/routes/results";
+import { taskStepSchema } from "@taptrail/protocol/test-steps";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { createAudioPlayer } from "./doubles/expo-audio";
@@ -63,6 +65,8 @@ test("a replay seeks its audio by the recording's offset", async () => {
     viewport: null,
     viewports: [],
     audioTracks,
+    previousSessionId: null,
+    nextSessionId: null,
     levels: [],
   };
   server.handleUserRoute(getSessionRoute, () => details);
@@ -86,15 +90,26 @@ test("a replay seeks its audio by the recording's offset", async () => {
 
 test("results show the answer, the participants and a heatmap", async () => {
   const { server, member, projectId, prototype } = await createStudyServer();
-  const participant = { ...getTaskAttempt(createVisits(0), [1], 5000), outcome: "left" };
-  const screenIds = prototype.screens.map(({ id }) => id);
+  const task = taskStepSchema.parse({
+    id: SESSION.testId,
+    type: "task",
+    startScreenId: prototype.startScreenId,
+  });
+  const results = summarizeStudy({
+    steps: [task],
+    prototype,
+    attempts: [{ ...createAttempt({ prototype, task }, 0, 0), elapsedMs: 5000, isPresent: false }],
+    answerGroups: [],
+    sessions: { sessionCount: 1, activeCount: 0, excludedCount: 0, period: null },
+  });
+  server.handleUserRoute(listNotesRoute, () => ({ items: [], nextCursor: null }));
   server.handleUserRoute(getTestPrototypeRoute, () => prototype);
-  server.handleUserRoute(getResultsRoute, () => summarizeResults([participant], screenIds));
+  server.handleUserRoute(getResultsRoute, () => results);
   server.handleUserRoute(listSessionsRoute, () => ({ items: [SESSION], nextCursor: null }));
   server.handleUserRoute(getHeatmapRoute, () => buildHeatmap([{ x: 0.5, y: 0.5, isMiss: true }]));
   await renderApp(server, { url: `/project/${projectId}/tests/${SESSION.testId}`, member });
 
-  expect(await screen.findByText("0 of 1 reached Paid")).toBeOnTheScreen();
+  expect(await screen.findByText("0 of 1 completed “Pay”")).toBeOnTheScreen();
   fireEvent.press(screen.getByRole("tab", { name: "Participants" }));
   expect(await screen.findByText("Participant 1")).toBeOnTheScreen();
   fireEvent.press(screen.getByRole("tab", { name: "Heatmaps" }));

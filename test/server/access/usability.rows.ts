@@ -24,6 +24,32 @@ function buildRow(route: string, allowed: Actor[], body?: object, query = ""): A
   };
 }
 
+const NOTE = { id: randomUUID(), t: 0, text: "Hesitates" };
+const REASON = { stepIndex: 0, kind: "give-up" };
+
+/** Fills the route's parameters from a test with a report, whose one session has a note and a quote. */
+function buildFindingsRow(route: string, allowed: Actor[], body?: object): AccessRow {
+  return {
+    route,
+    allowed,
+    async buildRequest({ owner, projectId, imageKey }) {
+      const test = await publishTest(owner, projectId);
+      const tester = await startTester(test);
+      await tester.sendEvents([], { answers: [{ ...REASON, startT: 0, endT: 0, text: "Lost" }] });
+      await tester.finish({ reason: "gave-up" });
+      await owner.request("POST", `/sessions/${tester.id}/notes`, NOTE);
+      const report = await owner.request("POST", `/tests/${test.testId}/report`);
+      const path = route
+        .split(" ")[1]!
+        .replace("/r/:token", new URL(report.body.url).pathname)
+        .replace(":id", tester.id)
+        .replace(":noteId", NOTE.id)
+        .replace(":key/:name", `${imageKey}/thumbnail`);
+      return { path, body };
+    },
+  };
+}
+
 /** Only the session's own token is accepted, and no account's. */
 const NO_ACCOUNT: Actor[] = [];
 
@@ -59,6 +85,17 @@ export const rows: AccessRow[] = [
   buildRow("GET /sessions/:id", MEMBERS),
   buildRow("GET /sessions/:id/events", MEMBERS),
   buildRow("GET /sessions/:id/audio", EDITORS),
+  buildRow("GET /tests/:id/quotes", MEMBERS, undefined, "?stepIndex=0"),
+  buildRow("GET /tests/:id/notes", MEMBERS),
+  buildRow("GET /tests/:id/report", EDITORS),
+  buildRow("POST /tests/:id/report", EDITORS),
+  buildRow("DELETE /tests/:id/report", EDITORS),
+  buildFindingsRow("GET /r/:token", EVERYONE),
+  buildFindingsRow("GET /r/:token/media/:key/:name", EVERYONE),
+  buildFindingsRow("PATCH /sessions/:id/answers", EDITORS, { ...REASON, isInReport: true }),
+  buildFindingsRow("POST /sessions/:id/notes", EDITORS, NOTE),
+  buildFindingsRow("PATCH /sessions/:id/notes/:noteId", EDITORS, { isInReport: true }),
+  buildFindingsRow("DELETE /sessions/:id/notes/:noteId", EDITORS),
   buildRow("PATCH /sessions/:id", EDITORS, { isExcluded: true }),
   buildRow("DELETE /sessions/:id", EDITORS),
   buildRow("DELETE /sessions/:id/audio", EDITORS),

@@ -74,7 +74,11 @@ async function createContent() {
   const home = await addScreen(admin, projectId);
   const study = await createRow("tests", { projectId });
   const { linkToken } = await sendRequest("POST", `/tests/${study.id}/publish`);
-  await startTester({ serverUrl: server.url, linkToken });
+  const tester = await startTester({ serverUrl: server.url, linkToken });
+  const answer = { stepIndex: 0, kind: "give-up", startT: 0, endT: 1 };
+  await tester.sendEvents([], { answers: [{ ...answer, text: `${marker}-tests-answer` }] });
+  const note = { id: randomUUID(), t: 0, text: `${marker}-tests-note` };
+  await sendRequest("POST", `/sessions/${tester.id}/notes`, note);
   const screen = await createRow("screens", { projectId, ...(await uploadImage(admin)) });
   await createRow("hotspots", { screenId: home.id, x: 0, y: 0, w: 0.5, h: 0.5 });
   await createRow("sections", { projectId });

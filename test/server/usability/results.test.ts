@@ -9,6 +9,7 @@ import {
   createStudyProject,
   publishTest,
   startTester,
+  STUDY_TASK,
 } from "../../support/usability";
 import { useTestServer } from "../../support/use-test-server";
 
@@ -123,16 +124,25 @@ describe("an excluded session", async () => {
   });
 });
 
-test("sessions are listed in pages", async () => {
+describe("101 sessions", async () => {
   const target = await createStudy(admin);
   await Promise.all(Array.from({ length: 101 }, () => startTester(target)));
   const firstPage = await read(`/tests/${target.testId}/sessions`);
-  expect(firstPage.items).toHaveLength(100);
-  expect(
-    await read(`/tests/${target.testId}/sessions?cursor=${firstPage.nextCursor}`),
-  ).toMatchObject({
-    items: [{ testerLabel: "Participant 101" }],
-    nextCursor: null,
+  const secondPage = await read(`/tests/${target.testId}/sessions?cursor=${firstPage.nextCursor}`);
+
+  test("are listed in pages", () => {
+    expect(firstPage.items).toHaveLength(100);
+    expect(secondPage).toMatchObject({
+      items: [{ testerLabel: "Participant 101" }],
+      nextCursor: null,
+    });
+  });
+
+  test("name their neighbours across pages", async () => {
+    expect(await read(`/sessions/${firstPage.items[99].id}`)).toMatchObject({
+      previousSessionId: firstPage.items[98].id,
+      nextSessionId: secondPage.items[0].id,
+    });
   });
 });
 
@@ -145,10 +155,10 @@ describe("the CSV", () => {
         .split("\r\n")
         .slice(1),
     ).toEqual([
-      `"Participant 1","Direct",Yes,2,2,0,3,"Home > Basket > Paid",No,,No`,
-      `"Participant 2","Indirect",Yes,6,5,1,5,"Home > Help > Home > Basket > Paid",No,,No`,
-      `"Participant 3","Gave up",No,8,2,2,1,"Home",No,,No`,
-      `"Participant 4","Left",No,0,0,0,1,"Home",No,,No`,
+      `"Participant 1","Direct",Yes,2,2,0,3,"Home > Basket > Paid",No,,No,1,"${STUDY_TASK}",Yes,,,`,
+      `"Participant 2","Indirect",Yes,6,5,1,5,"Home > Help > Home > Basket > Paid",No,,No,1,"${STUDY_TASK}",No,,,`,
+      `"Participant 3","Gave up",No,8,2,2,1,"Home",No,,No,1,"${STUDY_TASK}",No,,,`,
+      `"Participant 4","Left",No,0,0,0,1,"Home",No,,No,1,"${STUDY_TASK}",No,,,`,
       "",
     ]);
   });

@@ -34,8 +34,11 @@ export const paths = {
     `/project/${projectId}/tests/${testId}?new=1`,
   testPreview: (projectId: string, testId: string): string =>
     `/project/${projectId}/tests/${testId}/preview`,
-  replay: (projectId: string, testId: string, sessionId: string): string =>
-    `/project/${projectId}/tests/${testId}/replay/${sessionId}`,
+  testSection: (projectId: string, testId: string, section: string): string =>
+    `/project/${projectId}/tests/${testId}?section=${section}`,
+  /** `t` is the session time at which the replay opens. */
+  replay: (projectId: string, testId: string, sessionId: string, t?: number): string =>
+    `/project/${projectId}/tests/${testId}/replay/${sessionId}${t ? `?t=${t}` : ""}`,
   apiDocs: (projectId: string): string => `/project/${projectId}/api`,
   endpoint: (projectId: string, endpointId: string): string =>
     `/project/${projectId}/api?endpoint=${endpointId}`,

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { ScrollColumn } from "@/ui/scroll-column";
+import { ScrollColumn, type ScrollColumnProps } from "@/ui/scroll-column";
 import { useRefreshControl } from "./use-refresh-control";
 
 /** A ScrollColumn with pull to refresh. */
-export function RefreshableColumn({ children }: { children: ReactNode }): ReactNode {
-  return <ScrollColumn refreshControl={useRefreshControl()}>{children}</ScrollColumn>;
+export function RefreshableColumn(props: Omit<ScrollColumnProps, "refreshControl">): ReactNode {
+  return <ScrollColumn {...props} refreshControl={useRefreshControl()} />;
 }

@@ -6,11 +6,17 @@ import { FormScrollView } from "@/platform/keyboard";
 import { useIsCompact } from "./density";
 import { LAYOUT } from "./theme/tokens";
 
+export interface ScrollColumnProps extends Pick<ScrollViewProps, "refreshControl" | "children"> {
+  /** The maximum width of the content. */
+  width?: number;
+}
+
 /** The centred, scrolling column for forms and short lists. */
 export function ScrollColumn({
   refreshControl,
+  width = LAYOUT.columnWidth,
   children,
-}: Pick<ScrollViewProps, "refreshControl" | "children">): ReactNode {
+}: ScrollColumnProps): ReactNode {
   const padding = useIsCompact() ? 16 : 32;
   const { bottom } = useSafeAreaInsets();
   return (
@@ -19,17 +25,17 @@ export function ScrollColumn({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1 }}
     >
-      <View style={styles.column(padding, bottom)}>{children}</View>
+      <View style={styles.column(width, padding, bottom)}>{children}</View>
     </FormScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  column: (padding: number, bottomInset: number) => ({
+  column: (width: number, padding: number, bottomInset: number) => ({
     flexGrow: 1,
     alignSelf: "center",
     width: "100%",
-    maxWidth: LAYOUT.columnWidth + 2 * padding,
+    maxWidth: width + 2 * padding,
     gap: 24,
     paddingHorizontal: padding,
     paddingTop: padding,

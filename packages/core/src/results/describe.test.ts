@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { formatPercent } from "../text/format";
-import { describeCompletion } from "./describe";
+import { getTaskHeadline } from "./headlines";
 import { createOutcomeCounts, estimateSuccessInterval } from "./outcomes";
 
 const counts = {
@@ -13,7 +13,8 @@ const counts = {
 };
 
 test("those who left are in the denominator, and those in progress are not", () => {
-  expect(describeCompletion(counts, "Booked")).toBe("9 of 12 reached Booked");
+  const findings = { task: { name: "Book" }, results: { outcomeCounts: counts } };
+  expect(getTaskHeadline(findings)).toBe("9 of 12 completed “Book”");
 });
 
 test("9 of 12 gives an adjusted Wald interval from 46% to 92%", () => {

@@ -1,6 +1,6 @@
-import type { OutcomeCounts, ScreenResult } from "@taptrail/protocol/results";
+import type { ScreenResult } from "@taptrail/protocol/results";
 import { formatCount } from "../text/format";
-import { countCompleted, countParticipants } from "./outcomes";
+import type { Proportion } from "./significance";
 
 /** "0:48", "12:05". */
 export function formatClock(durationMs: number): string {
@@ -12,11 +12,9 @@ export function formatPeople(count: number): string {
   return formatCount(count, "person", "people");
 }
 
-/** "9 of 12 reached Booked". `goalName` is null for a test with no goal. */
-export function describeCompletion(counts: OutcomeCounts, goalName: string | null): string {
-  const [completed, total] = [countCompleted(counts), countParticipants(counts)];
-  const ratio = `${completed.toLocaleString("en")} of ${total.toLocaleString("en")}`;
-  return goalName === null ? `${ratio} completed the task` : `${ratio} reached ${goalName}`;
+/** "9 of 12". */
+export function formatRatio({ count, total }: Proportion): string {
+  return `${count.toLocaleString("en")} of ${total.toLocaleString("en")}`;
 }
 
 interface Trouble {
@@ -49,5 +47,6 @@ export function describeTroubles(screen: ScreenResult): string {
   const troubles = listTroubles(screen).map(
     ({ count, shortAction }) => `${count}\u00a0${shortAction}`,
   );
+  if (troubles.length === 0) return `Seen by ${formatPeople(screen.visitorCount)}`;
   return [`Of ${formatPeople(screen.visitorCount)}`, ...troubles].join(", ");
 }

@@ -1,5 +1,10 @@
 import type { OutcomeCounts } from "@taptrail/protocol/results";
-import type { EndReason, GoalRoute, Outcome } from "@taptrail/protocol/sessions";
+import {
+  OUTCOMES,
+  type EndReason,
+  type GoalRoute,
+  type Outcome,
+} from "@taptrail/protocol/sessions";
 
 export const OUTCOME_LABELS: Record<Outcome, string> = {
   direct: "Direct",
@@ -44,7 +49,16 @@ export function countParticipants(counts: OutcomeCounts): number {
   return countCompleted(counts) + counts.elsewhere + counts["gave-up"] + counts.left;
 }
 
-const Z_SCORE_95 = 1.96;
+export function listFinalOutcomes(counts: OutcomeCounts): Outcome[] {
+  return OUTCOMES.filter((outcome) => outcome !== "active" && counts[outcome] > 0);
+}
+
+/** "3 gave up". */
+export function describeOutcomeCount(counts: OutcomeCounts, outcome: Outcome): string {
+  return `${counts[outcome].toLocaleString("en")} ${OUTCOME_LABELS[outcome].toLowerCase()}`;
+}
+
+export const Z_SCORE_95 = 1.96;
 
 /** The 95% adjusted Wald (Agresti-Coull) interval of a success rate, which suits small samples. */
 export function estimateSuccessInterval(counts: OutcomeCounts): { low: number; high: number } {

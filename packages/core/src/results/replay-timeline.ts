@@ -21,6 +21,7 @@ import {
 } from "../play/history";
 import { findScreen, type Prototype, type PrototypeHotspot } from "../play/prototype";
 import { NO_MOTION } from "../play/transitions";
+import { compareEvents } from "./chapters";
 
 /** Stands for whatever a tester typed. */
 const MASKED_TEXT = "••••••";
@@ -49,7 +50,8 @@ function repeatNavigation(
   { screenId, cause, hotspotId }: SessionEvent,
   hotspot: PrototypeHotspot | undefined,
 ): Navigation | null {
-  if (cause === "restart") return { history: createHistory(prototype), motion: NO_MOTION };
+  if (cause === "restart")
+    return { history: createHistory(prototype, screenId), motion: NO_MOTION };
   if (cause === "timer") return followLink(prototype, history, { ...TIMER_LINK, screenId });
   if (cause === "dismiss") return dismissOverlay(history, hotspotId ?? undefined);
   const remainingLength = history.map((visit) => visit.screenId).lastIndexOf(screenId) + 1;
@@ -91,9 +93,7 @@ export function listReplaySteps(prototype: Prototype, events: SessionEvent[]): R
   const steps: ReplayStep[] = [];
   let history = createHistory(prototype);
   let controlValues = INITIAL_CONTROL_VALUES;
-  for (const event of [...events].sort(
-    (first, second) => first.t - second.t || first.seq - second.seq,
-  )) {
+  for (const event of [...events].sort(compareEvents)) {
     const visibleScreenIds = listVisibleVisits(history).map((visit) => visit.screenId);
     const hotspot = findEventHotspot(prototype, event, visibleScreenIds.reverse());
     let navigation: Navigation | null = null;

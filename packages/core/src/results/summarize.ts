@@ -1,13 +1,12 @@
-import type { PathResult, ScreenResult, TestResults } from "@taptrail/protocol/results";
+import type { PathResult, ScreenResult, TaskSummary } from "@taptrail/protocol/results";
 import type { Outcome } from "@taptrail/protocol/sessions";
 import { createOutcomeCounts, isCompleted } from "./outcomes";
 import { describePath, sumCounts, type TaskAttempt } from "./visits";
 
 const MAX_PATH_COUNT = 5;
 
-export interface Participant extends TaskAttempt {
+interface Participant extends TaskAttempt {
   outcome: Outcome;
-  isExcluded: boolean;
 }
 
 interface ScreenTally {
@@ -19,7 +18,7 @@ interface ScreenTally {
   lastVisitorWithMiss?: Participant;
 }
 
-function summarizeDurations(durations: number[]): TestResults["duration"] {
+function summarizeDurations(durations: number[]): TaskSummary["duration"] {
   if (durations.length === 0) return null;
   const sorted = new Int32Array(durations).sort();
   const middle = (sorted.length - 1) / 2;
@@ -106,15 +105,13 @@ function listCommonestPaths(participants: Participant[], screenIds: string[]): P
     }));
 }
 
-export function summarizeResults(allParticipants: Participant[], screenIds: string[]): TestResults {
-  const includedParticipants = allParticipants.filter((participant) => !participant.isExcluded);
-  const participants = includedParticipants.filter(({ outcome }) => outcome !== "active");
+export function summarizeResults(allParticipants: Participant[], screenIds: string[]): TaskSummary {
+  const participants = allParticipants.filter(({ outcome }) => outcome !== "active");
   const completers = participants.filter(({ outcome }) => isCompleted(outcome));
   const outcomeCounts = createOutcomeCounts();
-  for (const { outcome } of includedParticipants) outcomeCounts[outcome] += 1;
+  for (const { outcome } of allParticipants) outcomeCounts[outcome] += 1;
   return {
     outcomeCounts,
-    excludedCount: allParticipants.length - includedParticipants.length,
     duration: summarizeDurations(completers.map((participant) => participant.durationMs)),
     tapCount: sumCounts(participants.map((participant) => participant.tapCount)),
     missCount: sumCounts(participants.map((participant) => participant.missCount)),

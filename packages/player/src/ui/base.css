@@ -15,7 +15,7 @@
   --control-height: 44px;
 }
 
-@media (prefers-color-scheme: dark) {
+@media screen and (prefers-color-scheme: dark) {
   :root {
     --page: #1e1e23;
     --card: #25262c;

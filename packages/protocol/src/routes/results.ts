@@ -4,13 +4,20 @@ import { mediaKeySchema } from "../entities/screen";
 import { testSchema } from "../entities/test";
 import { idSchema } from "../fields";
 import { prototypeSchema } from "../prototype";
-import { heatmapSchema, outcomeCountsSchema, tapFilterSchema, testResultsSchema } from "../results";
+import {
+  heatmapSchema,
+  outcomeCountsSchema,
+  stepIndexTextSchema,
+  tapFilterSchema,
+  testResultsSchema,
+} from "../results";
 import { createPageSchema, cursorQuerySchema, defineRoute, idParamsSchema } from "../route";
 import {
   audioTrackSchema,
   levelsSchema,
   sessionEventSchema,
   sessionSchema,
+  testerLabelSchema,
   timedViewportSchema,
   viewportSizeSchema,
 } from "../sessions";
@@ -52,7 +59,7 @@ export const getTestPrototypeRoute = defineRoute({
 export const getResultsRoute = defineRoute({
   method: "GET",
   path: "/tests/:id/results",
-  summary: "Get a test's outcomes, times, troubled screens and commonest paths",
+  summary: "Get each task's outcomes, times, troubled screens and paths, and the answers' counts",
   params: idParamsSchema,
   response: testResultsSchema,
 });
@@ -60,7 +67,7 @@ export const getResultsRoute = defineRoute({
 export const getResultsCsvRoute = defineRoute({
   method: "GET",
   path: "/tests/:id/results.csv",
-  summary: "Export one row per participant",
+  summary: "Export one row per participant and task, with the answers",
   params: idParamsSchema,
   responseType: "text/csv",
 });
@@ -68,9 +75,12 @@ export const getResultsCsvRoute = defineRoute({
 export const getHeatmapRoute = defineRoute({
   method: "GET",
   path: "/tests/:id/heatmaps/:screenId",
-  summary: "Count one screen's taps on a 40 by 40 grid",
+  summary: "Count one screen's taps in one task, by default the first, on a 40 by 40 grid",
   params: idParamsSchema.extend({ screenId: idSchema }),
-  query: z.object({ filter: tapFilterSchema.default("all") }),
+  query: z.object({
+    filter: tapFilterSchema.default("all"),
+    stepIndex: stepIndexTextSchema.optional(),
+  }),
   response: heatmapSchema,
 });
 
@@ -94,6 +104,8 @@ export const getSessionRoute = defineRoute({
     viewports: z.array(timedViewportSchema),
     audioTracks: z.array(audioTrackSchema),
     levels: levelsSchema,
+    previousSessionId: idSchema.nullable(),
+    nextSessionId: idSchema.nullable(),
   }),
 });
 
@@ -117,9 +129,9 @@ export const getAudioRoute = defineRoute({
 export const updateSessionRoute = defineRoute({
   method: "PATCH",
   path: "/sessions/:id",
-  summary: "Exclude a session from the results, or include it again",
+  summary: "Rename a session, exclude it from the results, or include it again",
   params: idParamsSchema,
-  body: sessionSchema.pick({ isExcluded: true }),
+  body: z.object({ isExcluded: z.boolean(), testerLabel: testerLabelSchema }).partial(),
   response: sessionSchema,
 });
 

@@ -1,6 +1,8 @@
 import type { Feature, ServerContext } from "../context";
+import { createExcerptRoutes } from "./excerpt-routes";
 import { createLinkRoutes } from "./link-routes";
 import { createPublishingRoutes } from "./publishing-routes";
+import { createReportRoutes } from "./report-routes";
 import { createResultsRoutes } from "./results-routes";
 import { createSessionRoutes } from "./session-routes";
 import { createTesterRoutes } from "./tester-routes";
@@ -13,6 +15,8 @@ export function createUsabilityFeature(context: ServerContext): Feature {
       ...createTesterRoutes(context),
       ...createResultsRoutes(context),
       ...createSessionRoutes(context),
+      ...createExcerptRoutes(context),
+      ...createReportRoutes(context),
     ],
   };
 }

@@ -1,3 +1,4 @@
+import { getFirstTaskIndex } from "@taptrail/core/studies/steps";
 import {
   getHeatmapRoute,
   getResultsCsvRoute,
@@ -38,10 +39,12 @@ export function createResultsRoutes(context: ServerContext): RouteHandler[] {
     handleUserRoute(getHeatmapRoute, async (call) => {
       const { test } = await authorizeTest(context, call, "content.read");
       const { screenId } = call.params;
-      return readHeatmap(context.database, { testId: test.id, screenId, ...call.query });
+      const { filter, stepIndex = getFirstTaskIndex(test.steps) } = call.query;
+      return readHeatmap(context, { testId: test.id, stepIndex, screenId, filter });
     }),
     handleUserRoute(getResultsCsvRoute, async (call) => {
       const { test } = await authorizeTest(context, call, "results.manage");
+      await acquireTransferPermit(call.user.id, call.response);
       const csv = await createResultsCsv(context, test);
       call.response.attachment("results.csv").send(csv);
     }),

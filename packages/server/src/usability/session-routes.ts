@@ -15,6 +15,7 @@ import { handleGuardedUserRoute, handleUserRoute, type RouteHandler } from "../h
 import { listClips, listTracks } from "./audio-clips";
 import { deleteAudio, deleteSession } from "./deletion";
 import { authorizeSession } from "./member-access";
+import { findAdjacentSessionId } from "./results-queries";
 import { sendAudioTrack } from "./send-audio";
 import { changeSession, createSessionResponse } from "./session-rows";
 import { sessionEvents } from "./tables";
@@ -40,6 +41,8 @@ export function createSessionRoutes(context: ServerContext): RouteHandler[] {
         viewport: session.viewport,
         viewports: session.viewports,
         levels: mergeLevels(clips, elapsedMs),
+        previousSessionId: await findAdjacentSessionId(context, session, "previous"),
+        nextSessionId: await findAdjacentSessionId(context, session, "next"),
       };
     }),
     handleUserRoute(listEventsRoute, async (call) => {

@@ -1,9 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
 import { findScreen, type Prototype } from "@taptrail/core/play/prototype";
+import { isGoalArrival, isTaskStart } from "@taptrail/core/results/chapters";
 import { formatClock } from "@taptrail/core/results/describe";
 import type { ReplayPlayer } from "@taptrail/core/results/replay-player";
 import { findEventHotspot } from "@taptrail/core/results/replay-timeline";
 import type { SessionEvent } from "@taptrail/protocol/sessions";
+import type { TestStep } from "@taptrail/protocol/test-steps";
 import type { LucideIcon } from "lucide-react-native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
@@ -29,7 +31,9 @@ import type { Recording } from "./waveform";
 interface Moment {
   t: number;
   label: string;
-  icon: LucideIcon;
+  /** A chapter has a `result` in place of an icon. */
+  icon?: LucideIcon;
+  result?: string;
   tone?: Tone;
 }
 
@@ -41,11 +45,12 @@ const SWIPE_LABELS: Record<string, string> = {
 function describeEvent(
   event: SessionEvent,
   prototype: Prototype,
-  goalScreenId: string | null,
+  steps: TestStep[],
 ): Moment | null {
   const { t, type, screenId, cause } = event;
   const name = findScreen(prototype, screenId)?.name;
   const hotspot = findEventHotspot(prototype, event, [screenId]);
+  if (isTaskStart(event)) return { t, label: `Started on ${name}`, icon: Flag };
   if (event.isMiss) return { t, label: "Missed tap", icon: CircleX, tone: "danger" };
   const control = hotspot?.label && `“${hotspot.label}”`;
   if (type === "input")
@@ -56,19 +61,20 @@ function describeEvent(
     return { t, label: SWIPE_LABELS[hotspot?.trigger ?? ""] ?? `Swiped ${name} away`, icon: Hand };
   if (type === "tap" && control) return { t, label: `Tapped ${control}`, icon: Pointer };
   if (type !== "navigate" || cause === "dismiss") return null;
-  if (screenId === goalScreenId)
+  if (isGoalArrival(steps, event))
     return { t, label: `Reached ${name}`, icon: CircleCheck, tone: "success" };
   if (cause === "restart") return { t, label: "Restarted", icon: RotateCcw };
   if (cause === "back") return { t, label: `Back to ${name}`, icon: ArrowLeft };
   return { t, label: `Opened ${name}`, icon: ArrowRight };
 }
 
-function listMoments({ events, goalScreenId }: Recording, prototype: Prototype): Moment[] {
-  const startName = findScreen(prototype, prototype.startScreenId)?.name;
-  return [
-    { t: 0, label: `Started on ${startName}`, icon: Flag },
-    ...events.flatMap((event) => describeEvent(event, prototype, goalScreenId) ?? []),
-  ];
+function listMoments({ events, steps, chapters }: Recording, prototype: Prototype): Moment[] {
+  return chapters.flatMap(({ t, title, result, isTask, stepIndex }) => {
+    const moments = events
+      .filter((event) => isTask && event.stepIndex === stepIndex)
+      .flatMap((event) => describeEvent(event, prototype, steps) ?? []);
+    return chapters.length > 1 ? [{ t, label: title, result }, ...moments] : moments;
+  });
 }
 
 interface MomentListProps {
@@ -77,7 +83,7 @@ interface MomentListProps {
   prototype: Prototype;
 }
 
-/** The session's changes of screen, gestures and missed taps. Pressing one seeks to it. */
+/** The session's chapters, changes of screen, gestures and missed taps. Pressing one seeks to it. */
 export function MomentList({ player, recording, prototype }: MomentListProps): ReactNode {
   const { controlHeight } = useDensity();
   const moments = useMemo(() => listMoments(recording, prototype), [recording, prototype]);
@@ -92,17 +98,22 @@ export function MomentList({ player, recording, prototype }: MomentListProps): R
       contentContainerStyle={{ padding: 8 }}
       // Recycled cells would be out of order for the Tab key and for screen readers.
       maxItemsInRecyclePool={0}
-      renderItem={({ item: { t, label, icon, tone }, index }) => (
+      renderItem={({ item: { t, label, icon, tone, result }, index }) => (
         <Touchable
           label={`${label} at ${formatClock(t)}`}
           onPress={() => player.seek(t)}
           style={[styles.moment(controlHeight), index === passedCount - 1 && styles.current]}
         >
-          <Icon icon={icon} tone={tone ?? "muted"} size={16} />
-          <Column fill>
-            <Text tone={tone} numberOfLines={1}>
+          {icon && <Icon icon={icon} tone={tone ?? "muted"} size={16} />}
+          <Column gap={0} fill style={!icon && styles.chapter}>
+            <Text tone={tone} font={icon ? "regular" : "medium"} numberOfLines={icon ? 1 : 2}>
               {label}
             </Text>
+            {result ? (
+              <Text size="small" tone="muted" numberOfLines={3}>
+                {result}
+              </Text>
+            ) : null}
           </Column>
           <Text size="small" tone="muted" isTabular>
             {formatClock(t)}
@@ -123,5 +134,6 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: RADIUS.control,
     _web: { outlineOffset: -2 },
   }),
+  chapter: { paddingVertical: 8 },
   current: { backgroundColor: theme.colors.selected },
 }));

@@ -1,6 +1,5 @@
 import type { Test } from "@taptrail/protocol/entities/test";
 import { ApiError } from "@taptrail/protocol/errors";
-import type { Session } from "@taptrail/protocol/sessions";
 import { router, useLocalSearchParams } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -8,7 +7,8 @@ import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { paths } from "@/data/paths";
 import { OutcomePill } from "@/features/results/outcome-marks";
-import { useFrozenPrototype, useSessions } from "@/features/results/results-queries";
+import { useFrozenPrototype } from "@/features/results/results-queries";
+import { getSessionStatus } from "@/features/results/session-status";
 import { useSessionCommands } from "@/features/results/use-session-commands";
 import { MissingTestPage } from "@/features/tests/missing-test-page";
 import { useRouteTest } from "@/features/tests/use-route-test";
@@ -18,31 +18,31 @@ import { Button, IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
 import { EmptyState } from "@/ui/states";
-import { useSessionDetails, useSessionEvents } from "./replay-queries";
+import { useSessionDetails, useSessionEvents, type SessionDetails } from "./replay-queries";
 import { ReplayView } from "./replay-view";
 
 const NEIGHBORS = [
-  { id: "previous-participant", label: "Previous participant", icon: ChevronLeft, offset: -1 },
-  { id: "next-participant", label: "Next participant", icon: ChevronRight, offset: 1 },
-];
+  {
+    id: "previous-participant",
+    label: "Previous participant",
+    icon: ChevronLeft,
+    field: "previousSessionId",
+  },
+  { id: "next-participant", label: "Next participant", icon: ChevronRight, field: "nextSessionId" },
+] as const;
 
-function ReplayActions({ test, session }: { test: Test; session: Session }): ReactNode {
+function ReplayActions({ test, session }: { test: Test; session: SessionDetails }): ReactNode {
   const isCompact = useIsCompact();
-  const sessions = useSessions(test).data ?? [];
-  const sessionIndex = sessions.findIndex(({ id }) => id === session.id);
   const showResults = (): void => router.dismissTo(paths.test(test.projectId, test.id));
   const sessionCommands = useSessionCommands(session, showResults);
-  const neighborCommands = NEIGHBORS.map(({ offset, ...command }) => {
-    const neighbor = sessionIndex === -1 ? undefined : sessions[sessionIndex + offset];
-    return {
-      ...command,
-      isDisabled: !neighbor,
-      run: () => router.setParams({ sessionId: neighbor?.id }),
-    };
-  });
+  const neighborCommands = NEIGHBORS.map(({ field, ...command }) => ({
+    ...command,
+    isDisabled: session[field] === null,
+    run: () => router.setParams({ sessionId: session[field] ?? session.id, t: undefined }),
+  }));
   return (
     <>
-      <OutcomePill session={session} />
+      <OutcomePill status={getSessionStatus(test, session)} />
       {!isCompact &&
         neighborCommands.map(({ id, label, icon, isDisabled, run }) => (
           <IconButton key={id} label={label} icon={icon} disabled={isDisabled} onPress={run} />
@@ -72,19 +72,22 @@ function MissingSession({ test }: { test: Test }): ReactNode {
 }
 
 function SessionReplay({ test, sessionId }: { test: Test; sessionId: string }): ReactNode {
+  const params = useLocalSearchParams<{ t?: string }>();
   const queries = [
     useSessionDetails(sessionId),
     useSessionEvents(sessionId),
     useFrozenPrototype(test),
   ] as const;
-  const [{ data: session }, { data: events }, { data: prototype }] = queries;
+  const [{ data: loadedSession }, { data: events }, { data: prototype }] = queries;
   const error = queries.find((query) => query.error)?.error;
-  const pendingState =
-    error instanceof ApiError && error.code === "not_found" ? (
-      <MissingSession test={test} />
-    ) : (
-      <PendingState error={error} onRetry={() => queries.forEach((query) => query.refetch())} />
-    );
+  const isDeleted = error instanceof ApiError && error.code === "not_found";
+  // A failed refetch keeps the earlier data, which must not keep a deleted session playing.
+  const session = isDeleted ? undefined : loadedSession;
+  const pendingState = isDeleted ? (
+    <MissingSession test={test} />
+  ) : (
+    <PendingState error={error} onRetry={() => queries.forEach((query) => query.refetch())} />
+  );
   return (
     <Page
       title={session?.testerLabel ?? "Replay"}
@@ -100,6 +103,7 @@ function SessionReplay({ test, sessionId }: { test: Test; sessionId: string }): 
           events={events}
           prototype={prototype}
           test={test}
+          initialT={Number(params.t) || 0}
         />
       ) : (
         pendingState

@@ -1,8 +1,9 @@
 import { MARK_COLORS } from "@taptrail/core/brand/mark-colors";
 import type { Size } from "@taptrail/core/geometry/rect";
 import { fitViewport } from "@taptrail/core/play/viewport";
+import { findItemAt } from "@taptrail/core/results/chapters";
 import type { ReplayPlayer } from "@taptrail/core/results/replay-player";
-import type { SessionEvent } from "@taptrail/protocol/sessions";
+import type { SessionEvent, TimedViewport } from "@taptrail/protocol/sessions";
 import { useMemo, useState, useSyncExternalStore, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -59,12 +60,24 @@ function Finger({ player, taps }: FingerProps): ReactNode {
 interface ReplayStageProps {
   player: ReplayPlayer;
   events: SessionEvent[];
-  /** The tester's viewport. It is scaled down to fit, which keeps what the tester could see. */
-  viewport: Size;
+  /** The tester's viewport over time. It is scaled down to fit, which keeps what they could see. */
+  viewports: TimedViewport[];
+  /** Applies when `viewports` is empty. */
+  defaultViewport: Size;
+  /** Drawn over the prototype, inside its frame. */
+  children: ReactNode;
 }
 
-export function ReplayStage({ player, events, viewport }: ReplayStageProps): ReactNode {
+export function ReplayStage({
+  player,
+  events,
+  viewports,
+  defaultViewport,
+  children,
+}: ReplayStageProps): ReactNode {
   const [area, setArea] = useState<Size | null>(null);
+  const [layoutCount, setLayoutCount] = useState(0);
+  const viewport = useReplayState(player, ({ t }) => findItemAt(viewports, t)) ?? defaultViewport;
   const taps = useMemo(
     () => events.filter(({ type }) => type === "tap" || type === "swipe"),
     [events],
@@ -83,9 +96,15 @@ export function ReplayStage({ player, events, viewport }: ReplayStageProps): Rea
     >
       <DotGrid />
       {size && (
-        <View style={styles.frame}>
+        <View
+          testID="replay-frame"
+          style={styles.frame}
+          onLayout={() => setLayoutCount((count) => count + 1)}
+        >
           <PlaySurface engine={player.engine} size={size} />
-          <Finger player={player} taps={taps} />
+          {/* The engine projects points by its new size only after a layout. */}
+          <Finger key={layoutCount} player={player} taps={taps} />
+          {children}
         </View>
       )}
     </View>

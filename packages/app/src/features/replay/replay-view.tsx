@@ -1,21 +1,27 @@
 import type { Prototype } from "@taptrail/core/play/prototype";
+import { insertTaskStarts, listChapters } from "@taptrail/core/results/chapters";
+import { sumCounts } from "@taptrail/core/results/visits";
 import { formatCount, formatRelativeTime } from "@taptrail/core/text/format";
 import type { Test } from "@taptrail/protocol/entities/test";
 import type { SessionEvent } from "@taptrail/protocol/sessions";
 import MicOff from "lucide-react-native/icons/mic-off";
 import { useState, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
+import { usePermission } from "@/data/page-scope";
+import { useNotes } from "@/features/results/excerpts/excerpt-queries";
 import { CardBody, Divider } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
 import { useIsLandscapePhone } from "@/ui/density";
-import { Column } from "@/ui/stack";
+import { Column, Row } from "@/ui/stack";
 import { Notice } from "@/ui/states";
 import { Text } from "@/ui/text";
 import { LAYOUT } from "@/ui/theme/tokens";
+import { ChapterSelect, QuestionCover } from "./chapter-views";
 import { MomentList } from "./moment-list";
 import { ReplayBar } from "./replay-bar";
+import { AddNoteButton, NotesButton, SessionNotes } from "./replay-notes";
 import type { SessionDetails } from "./replay-queries";
 import { ReplayStage } from "./replay-stage";
 import { useReplayAudio } from "./use-replay-audio";
@@ -29,7 +35,9 @@ function describeVoice({ audioKey, audioTracks, consentVoice }: SessionDetails):
   return audioTracks.length > 0 ? "With voice" : "Only editors and admins can hear the voice";
 }
 
-function describeTaps({ tapCount, missCount }: SessionDetails): string {
+function describeTaps({ attempts }: SessionDetails): string {
+  const tapCount = sumCounts(attempts.map((attempt) => attempt.tapCount));
+  const missCount = sumCounts(attempts.map((attempt) => attempt.missCount));
   return `${formatCount(tapCount, "tap")}, ${missCount} missed`;
 }
 
@@ -58,30 +66,51 @@ interface ReplayViewProps {
   events: SessionEvent[];
   prototype: Prototype;
   test: Test;
+  initialT: number;
 }
 
 /** Replays the session as it was when this mounted, so a running one does not shift under the viewer. */
-export function ReplayView({ session, events, prototype, test }: ReplayViewProps): ReactNode {
+export function ReplayView({
+  session,
+  events,
+  prototype,
+  test,
+  initialT,
+}: ReplayViewProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const isLandscape = useIsLandscapePhone();
   const hasInspector = useWindowDimensions().width >= MIN_INSPECTOR_WINDOW_WIDTH;
   const [recording] = useState(() => ({
-    events,
-    goalScreenId: test.goalScreenId,
+    events: insertTaskStarts(test.steps, session.attempts, events),
+    steps: test.steps,
+    chapters: listChapters(test.steps, session),
     levels: session.levels,
     audioTracks: session.audioTracks,
     durationMs: Math.max(session.elapsedMs, events.at(-1)?.t ?? 0, 1),
   }));
-  const player = useReplayPlayer({ ...recording, prototype, showHints: test.showHints });
+  const player = useReplayPlayer({ ...recording, prototype, showHints: test.showHints }, initialT);
   const audio = useReplayAudio(player, session.id, recording.audioTracks);
+  const canManage = usePermission("results.manage");
+  const notes = useNotes(test).data?.filter(({ sessionId }) => sessionId === session.id) ?? [];
+  const noteProps = { player, notes, test, prototype };
+  const { chapters } = recording;
+  const facts = (
+    <Text
+      size="caption"
+      tone="muted"
+    >{`${describeTaps(session)} · ${describeVoice(session)}`}</Text>
+  );
   return (
     <View style={styles.view}>
       <Column gap={0} fill style={isLandscape && styles.view}>
         <ReplayStage
           player={player}
           events={events}
-          viewport={session.viewport ?? prototype.viewport}
-        />
+          viewports={session.viewports}
+          defaultViewport={session.viewport ?? prototype.viewport}
+        >
+          <QuestionCover player={player} chapters={chapters} />
+        </ReplayStage>
         <Column style={[styles.dock(bottom), isLandscape && styles.sideDock]}>
           {audio.status === "failed" && (
             <Notice
@@ -91,11 +120,19 @@ export function ReplayView({ session, events, prototype, test }: ReplayViewProps
               action={<Button variant="ghost" label="Retry" onPress={audio.retry} />}
             />
           )}
+          {!hasInspector && chapters.length > 1 && facts}
           {!hasInspector && (
-            <Text
-              size="caption"
-              tone="muted"
-            >{`${describeTaps(session)} · ${describeVoice(session)}`}</Text>
+            <Row>
+              {chapters.length > 1 ? (
+                <ChapterSelect player={player} chapters={chapters} />
+              ) : (
+                <Column fill>{facts}</Column>
+              )}
+              {notes.length > 0 && <NotesButton {...noteProps} />}
+              {canManage && (
+                <AddNoteButton player={player} sessionId={session.id} hasLabel={false} />
+              )}
+            </Row>
           )}
           <ReplayBar player={player} recording={recording} isLoading={audio.status === "loading"} />
         </Column>
@@ -105,6 +142,18 @@ export function ReplayView({ session, events, prototype, test }: ReplayViewProps
           <SessionFacts session={session} />
           <Divider />
           <MomentList player={player} recording={recording} prototype={prototype} />
+          {notes.length > 0 && (
+            <View style={styles.notes}>
+              <ScrollView contentContainerStyle={{ padding: 8 }}>
+                <SessionNotes {...noteProps} />
+              </ScrollView>
+            </View>
+          )}
+          {canManage && (
+            <View style={styles.inspectorFooter(bottom)}>
+              <AddNoteButton player={player} sessionId={session.id} hasLabel />
+            </View>
+          )}
         </View>
       )}
     </View>
@@ -121,6 +170,11 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.divider,
   }),
   sideDock: { width: LAYOUT.landscapePanelWidth, justifyContent: "center", borderTopWidth: 0 },
+  notes: { maxHeight: "40%", borderTopWidth: 1, borderColor: theme.colors.divider },
+  inspectorFooter: (bottomInset: number) => ({
+    padding: 8,
+    paddingBottom: Math.max(bottomInset, 14),
+  }),
   inspector: {
     width: LAYOUT.inspectorWidth,
     borderLeftWidth: 1,

@@ -16,8 +16,12 @@ export function useReplayState<Value>(
 }
 
 /** A player for the first `source`, which advances on each frame and pauses in the background. */
-export function useReplayPlayer(source: ReplaySource): ReplayPlayer {
-  const [player] = useState(() => createReplayPlayer(source));
+export function useReplayPlayer(source: ReplaySource, initialT: number): ReplayPlayer {
+  const [player] = useState(() => {
+    const createdPlayer = createReplayPlayer(source);
+    createdPlayer.seek(initialT);
+    return createdPlayer;
+  });
   const isPlaying = useReplayState(player, (state) => state.isPlaying);
   const isForeground = useIsForeground();
 

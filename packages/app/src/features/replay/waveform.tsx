@@ -1,6 +1,8 @@
 import { MARK_COLORS } from "@taptrail/core/brand/mark-colors";
+import { isGoalArrival, isTaskStart, type Chapter } from "@taptrail/core/results/chapters";
 import { resampleLevels } from "@taptrail/core/results/waveform";
 import type { SessionEvent } from "@taptrail/protocol/sessions";
+import type { TestStep } from "@taptrail/protocol/test-steps";
 import { useMemo, type ReactNode } from "react";
 import Svg, { Path } from "react-native-svg";
 import { ThemeColors } from "@/ui/theme-colors";
@@ -16,11 +18,15 @@ export interface Recording {
   events: SessionEvent[];
   levels: number[];
   durationMs: number;
-  goalScreenId: string | null;
+  steps: TestStep[];
+  chapters: Chapter[];
 }
 
 /** One SVG subpath per bar, and the paths of the markers. */
-function layOutWaveform({ events, levels, durationMs, goalScreenId }: Recording, barCount: number) {
+function layOutWaveform(
+  { events, levels, durationMs, steps, chapters }: Recording,
+  barCount: number,
+) {
   const getX = (barIndex: number): number => (barIndex + 0.5) * BAR_PITCH;
   const drawBar = (barIndex: number, height: number): string =>
     `M${getX(barIndex)} ${(WAVEFORM_HEIGHT - height) / 2}v${height}`;
@@ -41,10 +47,17 @@ function layOutWaveform({ events, levels, durationMs, goalScreenId }: Recording,
     misses: listBarIndexes((event) => event.isMiss)
       .map((index) => drawBar(index, MAX_BAR_HEIGHT / 2))
       .join(""),
-    navigations: drawMarkers(listBarIndexes(({ type }) => type === "navigate")),
-    goal: drawMarkers(
-      listBarIndexes(({ type, screenId }) => type === "navigate" && screenId === goalScreenId),
+    boundaries: chapters
+      .slice(1)
+      .map(
+        ({ t }) =>
+          `M${Math.round((t / durationMs) * barCount) * BAR_PITCH} 2v${WAVEFORM_HEIGHT - 10}`,
+      )
+      .join(""),
+    navigations: drawMarkers(
+      listBarIndexes((event) => event.type === "navigate" && !isTaskStart(event)),
     ),
+    goal: drawMarkers(listBarIndexes((event) => isGoalArrival(steps, event))),
   };
 }
 
@@ -54,9 +67,9 @@ interface WaveformProps {
   playedBarCount: number;
 }
 
-/** The voice's levels, with a red bar for a missed tap and a dot below each change of screen. */
+/** The voice's levels, with a red bar per missed tap, a dot per change of screen and a line per chapter. */
 export function Waveform({ recording, barCount, playedBarCount }: WaveformProps): ReactNode {
-  const { bars, misses, navigations, goal } = useMemo(
+  const { bars, misses, boundaries, navigations, goal } = useMemo(
     () => layOutWaveform(recording, barCount),
     [recording, barCount],
   );
@@ -71,6 +84,7 @@ export function Waveform({ recording, barCount, playedBarCount }: WaveformProps)
         >
           <Path d={bars.slice(0, playedBarCount).join("")} stroke={colors.accent} />
           <Path d={bars.slice(playedBarCount).join("")} stroke={colors.outline} />
+          <Path d={boundaries} stroke={colors.fieldOutline} strokeWidth={1} />
           <Path d={misses} stroke={MARK_COLORS.unlinked} />
           <Path d={navigations} stroke={colors.muted} />
           <Path d={goal} stroke={colors.success} strokeWidth={2 * BAR_WIDTH} />

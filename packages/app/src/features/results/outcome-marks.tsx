@@ -1,6 +1,5 @@
-import { OUTCOME_LABELS } from "@taptrail/core/results/outcomes";
+import { describeOutcomeCount, listFinalOutcomes } from "@taptrail/core/results/outcomes";
 import type { OutcomeCounts } from "@taptrail/protocol/results";
-import { OUTCOMES, type Outcome, type Session } from "@taptrail/protocol/sessions";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -10,27 +9,22 @@ import { PlainView } from "@/ui/plain-view";
 import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
+import { OUTCOME_TONES, type SessionStatus } from "./session-status";
 
-const OUTCOME_TONES: Record<Outcome, PillTone> = {
-  direct: "success",
-  indirect: "accent",
-  completed: "success",
-  elsewhere: "shared",
-  "gave-up": "danger",
-  left: "muted",
-  active: "warning",
-};
-
-const SHORT_OUTCOME_LABELS = { ...OUTCOME_LABELS, elsewhere: "Elsewhere" };
-
-function listFinalOutcomes(counts: OutcomeCounts): Outcome[] {
-  return OUTCOMES.filter((outcome) => outcome !== "active" && counts[outcome] > 0);
+export function OutcomePill({ status }: { status: SessionStatus }): ReactNode {
+  const { label, shortLabel = label, tone } = status;
+  return <Pill label={useIsNarrow() ? shortLabel : label} tone={tone} />;
 }
 
-export function OutcomePill({ session }: { session: Session }): ReactNode {
-  const labels = useIsNarrow() ? SHORT_OUTCOME_LABELS : OUTCOME_LABELS;
-  if (session.isExcluded) return <Pill label="Excluded" />;
-  return <Pill label={labels[session.outcome]} tone={OUTCOME_TONES[session.outcome]} />;
+/** One dot per task, in the colour of its outcome. */
+export function OutcomeDots({ statuses }: { statuses: SessionStatus[] }): ReactNode {
+  return (
+    <Row aria-hidden gap={4} style={styles.dots}>
+      {statuses.map(({ tone }, index) => (
+        <View key={index} style={styles.mark(tone)} />
+      ))}
+    </Row>
+  );
 }
 
 /** The participants as one bar, split by outcome. */
@@ -52,9 +46,7 @@ export function OutcomeLegend({ counts }: { counts: OutcomeCounts }): ReactNode 
       {listFinalOutcomes(counts).map((outcome) => (
         <Row key={outcome} gap={6}>
           <View style={styles.mark(OUTCOME_TONES[outcome])} />
-          <Text size="small">
-            {`${counts[outcome].toLocaleString("en")} ${OUTCOME_LABELS[outcome].toLowerCase()}`}
-          </Text>
+          <Text size="small">{describeOutcomeCount(counts, outcome)}</Text>
         </Row>
       ))}
     </View>
@@ -68,5 +60,6 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: RADIUS.full,
     backgroundColor: theme.colors[tone === "muted" ? "fieldOutline" : tone],
   }),
+  dots: { flexWrap: "wrap" },
   legend: { flexDirection: "row", flexWrap: "wrap", columnGap: 16, rowGap: 4 },
 }));

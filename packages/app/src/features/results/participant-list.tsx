@@ -11,15 +11,18 @@ import { ParticipantRow } from "./participant-row";
 import { useSessions } from "./results-queries";
 import type { Study } from "./study";
 
-/** The participants, loaded a page at a time, below an optional `header` that scrolls with them. */
-export function ParticipantList({
-  study,
-  header,
-}: {
-  study: Study;
+interface ParticipantListProps {
+  study: Pick<Study, "test" | "prototype">;
+  /** The task whose outcomes the rows show. Omitted, they cover all tasks. */
+  stepIndex?: number;
+  /** Scrolls with the rows. */
   header?: ReactNode;
-}): ReactNode {
-  const padding = useIsCompact() ? 16 : 32;
+}
+
+/** The participants, loaded a page at a time. */
+export function ParticipantList({ study, stepIndex, header }: ParticipantListProps): ReactNode {
+  const isCompact = useIsCompact();
+  const padding = isCompact ? 16 : 32;
   const refreshControl = useRefreshControl();
   const { bottom } = useSafeAreaInsets();
   const {
@@ -37,7 +40,10 @@ export function ParticipantList({
       refreshControl={refreshControl}
       data={sessions}
       keyExtractor={(session) => session.id}
-      contentContainerStyle={{ paddingTop: header ? padding : 8, paddingBottom: padding + bottom }}
+      contentContainerStyle={{
+        paddingTop: isCompact ? 8 : padding,
+        paddingBottom: padding + bottom,
+      }}
       maintainVisibleContentPosition={{ disabled: true }}
       // Recycled cells would be out of order for the Tab key and for screen readers.
       maxItemsInRecyclePool={0}
@@ -56,6 +62,8 @@ export function ParticipantList({
         <View style={styles.column(padding)}>
           <ParticipantRow
             session={item}
+            test={study.test}
+            stepIndex={stepIndex}
             prototype={study.prototype}
             isFirst={index === 0}
             isLast={index === sessions.length - 1}

@@ -1,6 +1,8 @@
 import type { Prototype } from "@taptrail/core/play/prototype";
 import { formatClock } from "@taptrail/core/results/describe";
-import { OUTCOME_LABELS } from "@taptrail/core/results/outcomes";
+import { sumCounts } from "@taptrail/core/results/visits";
+import { listTasks } from "@taptrail/core/studies/steps";
+import type { Test } from "@taptrail/protocol/entities/test";
 import type { Session } from "@taptrail/protocol/sessions";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -9,7 +11,6 @@ import MicOff from "lucide-react-native/icons/mic-off";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { Touchable } from "@/ui/controls/touchable";
 import { useIsCompact } from "@/ui/density";
@@ -18,25 +19,16 @@ import { MenuButton } from "@/ui/overlays/menu";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
-import { OutcomePill } from "./outcome-marks";
-import { describeScreenPath, PathStrip } from "./path-strip";
+import { OutcomeDots, OutcomePill } from "./outcome-marks";
+import { describeScreenPath } from "./path-strip";
+import { getSessionStatus } from "./session-status";
 import { useSessionCommands } from "./use-session-commands";
-
-function describeSession({
-  testerLabel,
-  outcome,
-  durationMs,
-  audioKey,
-  isExcluded,
-}: Session): string {
-  const status = isExcluded ? "Excluded" : OUTCOME_LABELS[outcome];
-  return [testerLabel, status, formatClock(durationMs), audioKey ? "with voice" : "no voice"].join(
-    ", ",
-  );
-}
 
 interface ParticipantRowProps {
   session: Session;
+  test: Test;
+  /** Undefined for a row that covers all tasks. */
+  stepIndex: number | undefined;
   prototype: Prototype;
   /** The rows of a virtualized list draw their card themselves. */
   isFirst: boolean;
@@ -45,22 +37,40 @@ interface ParticipantRowProps {
 
 export const ParticipantRow = memo(function ParticipantRow({
   session,
+  test,
+  stepIndex,
   prototype,
   isFirst,
   isLast,
 }: ParticipantRowProps): ReactNode {
-  const project = useProjectSettings();
+  const attempt = session.attempts.find((candidate) => candidate.stepIndex === stepIndex);
+  const attempts = session.attempts.filter(
+    (candidate) => stepIndex === undefined || candidate === attempt,
+  );
+  const clock = formatClock(sumCounts(attempts.map(({ durationMs }) => durationMs)));
+  const path = attempt ? describeScreenPath(prototype, attempt) : "";
+  const status = getSessionStatus(test, session, stepIndex);
   const isCompact = useIsCompact();
   const commands = useSessionCommands(session);
   const name = <Text numberOfLines={1}>{session.testerLabel}</Text>;
-  const pill = <OutcomePill session={session} />;
+  const pill = <OutcomePill status={status} />;
   const details = (
     <>
       <Column fill style={session.isExcluded && styles.faint}>
-        <PathStrip prototype={prototype} screenPath={session} height={30} />
+        {stepIndex === undefined ? (
+          <OutcomeDots
+            statuses={listTasks(test.steps).map((task) =>
+              getSessionStatus(test, session, task.stepIndex),
+            )}
+          />
+        ) : (
+          <Text size="caption" tone="muted" numberOfLines={2}>
+            {path}
+          </Text>
+        )}
       </Column>
       <Text size="label" isTabular>
-        {formatClock(session.durationMs)}
+        {clock}
       </Text>
       <View style={!session.audioKey && styles.faint}>
         <Icon icon={session.audioKey ? Mic : MicOff} size={16} />
@@ -70,9 +80,16 @@ export const ParticipantRow = memo(function ParticipantRow({
   return (
     <Row gap={0} style={styles.row(isFirst, isLast)}>
       <Touchable
-        label={describeSession(session)}
-        accessibilityHint={`Opens the replay of ${describeScreenPath(prototype, session)}`}
-        onPress={() => router.push(paths.replay(project.id, session.testId, session.id))}
+        label={[
+          session.testerLabel,
+          status.label,
+          clock,
+          session.audioKey ? "with voice" : "no voice",
+        ].join(", ")}
+        accessibilityHint={path ? `Opens the replay of ${path}` : "Opens the replay"}
+        onPress={() =>
+          router.push(paths.replay(test.projectId, test.id, session.id, attempt?.startT))
+        }
         style={styles.main}
       >
         {isCompact ? (
@@ -113,6 +130,7 @@ const styles = StyleSheet.create((theme) => ({
   }),
   main: {
     flex: 1,
+    minHeight: 46,
     flexDirection: "row",
     alignItems: "center",
     gap: 12,

@@ -1,49 +1,63 @@
+import type { Size } from "@taptrail/core/geometry/rect";
 import { findScreen, type Prototype } from "@taptrail/core/play/prototype";
 import type { Session } from "@taptrail/protocol/sessions";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
 import { FramedThumbnail } from "@/features/screen-picker/framed-thumbnail";
 import { PlainView } from "@/ui/plain-view";
 import { Text } from "@/ui/text";
 
-const GAP = 2;
-const OVERFLOW_LABEL_WIDTH = 32;
+const THUMBNAIL_LONGER_SIDES = { small: 88, medium: 136, large: 184 };
 
-export type ScreenPath = Pick<Session, "path" | "pathLength">;
+type ScreenPath = Pick<Session, "path" | "pathLength">;
 
 export function describeScreenPath(prototype: Prototype, { path, pathLength }: ScreenPath): string {
   const names = path.map((screenId) => findScreen(prototype, screenId)?.name);
   return [...names, ...(pathLength > path.length ? ["…"] : [])].join(" › ");
 }
 
+export function getPathThumbnailSize(
+  { viewport }: Prototype,
+  size: keyof typeof THUMBNAIL_LONGER_SIDES,
+): Size {
+  const scale = THUMBNAIL_LONGER_SIDES[size] / Math.max(viewport.width, viewport.height);
+  return { width: Math.round(viewport.width * scale), height: Math.floor(viewport.height * scale) };
+}
+
 interface PathStripProps {
   prototype: Prototype;
   screenPath: ScreenPath;
-  height: number;
 }
 
-/** As many of a path's screens as fit, and the count of the rest. It fills its parent's width. */
-export function PathStrip({ prototype, screenPath, height }: PathStripProps): ReactNode {
+/** A path's screens with their names, in a row that scrolls. */
+export function PathStrip({ prototype, screenPath }: PathStripProps): ReactNode {
   const { path, pathLength } = screenPath;
-  const [availableWidth, setAvailableWidth] = useState(0);
-  const width = Math.round((height * prototype.viewport.width) / prototype.viewport.height);
-  const doesFit = pathLength === path.length && pathLength * (width + GAP) <= availableWidth;
-  const fittingCount = Math.floor((availableWidth - OVERFLOW_LABEL_WIDTH) / (width + GAP));
-  const shownIds = doesFit ? path : path.slice(0, Math.max(fittingCount, 0));
+  const size = getPathThumbnailSize(prototype, "medium");
+  const screens = path.flatMap((screenId) => findScreen(prototype, screenId) ?? []);
   return (
-    <PlainView
-      aria-hidden
-      style={{ height, flexDirection: "row", alignItems: "center", gap: GAP, overflow: "hidden" }}
-      onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}
+    <ScrollView
+      horizontal
+      role="group"
+      tabIndex={0}
+      aria-label={describeScreenPath(prototype, screenPath)}
+      contentContainerStyle={{
+        alignItems: "center",
+        gap: 8,
+        paddingHorizontal: 16,
+        paddingBottom: 12,
+      }}
     >
-      {shownIds.map((screenId, index) => {
-        const screen = findScreen(prototype, screenId);
-        return (
-          screen && <FramedThumbnail key={index} image={screen} width={width} height={height} />
-        );
-      })}
-      {!doesFit && shownIds.length > 0 && (
-        <Text size="caption" tone="muted" isTabular>{` +${pathLength - shownIds.length}`}</Text>
+      {screens.map((screen, index) => (
+        <PlainView key={index} style={{ width: size.width, gap: 4 }}>
+          <FramedThumbnail image={screen} {...size} />
+          <Text size="caption" tone="muted" numberOfLines={1}>
+            {screen.name}
+          </Text>
+        </PlainView>
+      ))}
+      {pathLength > path.length && (
+        <Text size="caption" tone="muted">{`${pathLength - path.length} more`}</Text>
       )}
-    </PlainView>
+    </ScrollView>
   );
 }

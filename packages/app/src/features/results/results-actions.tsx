@@ -10,68 +10,60 @@ import { StatusPill } from "@/features/tests/status-pill";
 import { useTestCommands } from "@/features/tests/use-test-commands";
 import { useCommands } from "@/layout/command-registry";
 import type { Command } from "@/ui/command";
-import { Button, IconButton } from "@/ui/controls/button";
+import { IconButton } from "@/ui/controls/button";
 import { CopyButton } from "@/ui/controls/copy-button";
+import { Spinner } from "@/ui/icon";
 import { MenuButton } from "@/ui/overlays/menu";
 import { Sheet } from "@/ui/overlays/sheet";
-import { useIsSplitLayout } from "./results-view";
+import { useResults } from "./results-queries";
+import { RoundMenu } from "./rounds/round-menu";
+import { ShareReportButton } from "./share-report";
 import { PublishedTaskCard, TestLinkCard, useTestUrl } from "./test-details";
 import { useCsvExport } from "./use-csv-export";
+import { useIsSplitLayout } from "./use-is-split-layout";
 
 /** The header's controls. What has no room as a button goes into the menu. */
 export function ResultsActions({ test }: { test: Test }): ReactNode {
   const hasButtons = useIsSplitLayout();
   const url = useTestUrl(test);
-  const canExport = usePermission("results.manage");
+  const canManage = usePermission("results.manage");
+  const hasSessions = Boolean(useResults(test).data?.sessionCount);
   const csvExport = useCsvExport(test);
   const commands = useTestCommands(test, () => router.dismissTo(paths.tests(test.projectId)));
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
   const isLive = test.status === "live";
 
+  const detailsLabel = test.steps.length > 1 ? "Show steps" : "Show task";
   const showDetails: Command = {
     id: "details",
-    label: isLive ? "Show task and link" : "Show task",
+    label: isLive ? `${detailsLabel} and tester link` : detailsLabel,
     icon: Info,
     run: () => setAreDetailsOpen(true),
   };
-  const exportCsv: Command | false = canExport && {
+  const exportCsv: Command | false = canManage && {
     id: "export-csv",
     label: "Export CSV",
     icon: Download,
     isDisabled: csvExport.isPending,
     run: () => csvExport.mutate(),
   };
-  const menuCommands = [showDetails, commands.rename, commands.runAgain];
-  const buttonCommands = [exportCsv, commands.close];
-  useCommands("Test", [...menuCommands, ...buttonCommands, commands.delete]);
+  const { rename, runAgain, close } = commands;
+  const menuCommands = [showDetails, rename, runAgain, exportCsv, close, commands.delete];
+  useCommands("Test", menuCommands);
 
   return (
     <>
+      {(csvExport.isPending || close?.isDisabled) && <Spinner />}
       <StatusPill test={test} />
-      {isLive && hasButtons && <CopyButton icon={Link} label="Copy link" text={url} />}
+      {hasButtons && <RoundMenu test={test} />}
+      {isLive && hasButtons && <CopyButton icon={Link} label="Copy tester link" text={url} />}
       {isLive && !hasButtons && (
-        <IconButton icon={Link} label="Show link" onPress={showDetails.run} />
+        <IconButton icon={Link} label="Show tester link" onPress={showDetails.run} />
       )}
-      {hasButtons && exportCsv && (
-        <Button
-          icon={Download}
-          label={exportCsv.label}
-          isPending={csvExport.isPending}
-          onPress={exportCsv.run}
-        />
+      {hasButtons && canManage && (
+        <ShareReportButton test={test} variant={hasSessions ? "primary" : "secondary"} />
       )}
-      {hasButtons && commands.close && (
-        <Button
-          label={commands.close.label}
-          isPending={commands.close.isDisabled}
-          onPress={commands.close.run}
-        />
-      )}
-      <MenuButton
-        title={test.title}
-        label="Test actions"
-        commands={[...menuCommands, ...(hasButtons ? [] : buttonCommands), commands.delete]}
-      />
+      <MenuButton title={test.title} label="Test actions" commands={menuCommands} />
       {areDetailsOpen && (
         <Sheet title={test.title} width={540} onClose={() => setAreDetailsOpen(false)}>
           {isLive && <TestLinkCard test={test} />}

@@ -1,18 +1,21 @@
-import { countParticipants } from "@taptrail/core/results/outcomes";
+import { getNumberedTaskLabel } from "@taptrail/core/results/task-findings";
 import type { Test } from "@taptrail/protocol/entities/test";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { paths } from "@/data/paths";
 import { Page } from "@/layout/page";
 import { RefreshableColumn } from "@/layout/refreshable-column";
+import { useIsCompact } from "@/ui/density";
 import { ScrollColumn } from "@/ui/scroll-column";
-import { Column } from "@/ui/stack";
 import { EmptyState, ErrorState, Skeleton } from "@/ui/states";
-import { Text } from "@/ui/text";
+import { Headline } from "./headline";
 import { ResultsActions } from "./results-actions";
-import { useFrozenPrototype, useResults } from "./results-queries";
-import { ResultsView } from "./results-view";
+import { CompareRoundsPage } from "./rounds/compare-page";
+import { StudyButtons } from "./study-buttons";
+import { StudyView } from "./study-view";
 import { PublishedTaskCard, TestLinkCard } from "./test-details";
+import { useSection } from "./use-section";
+import { useStudy } from "./use-study";
 
 function NoSessions({ test }: { test: Test }): ReactNode {
   if (test.status === "closed") {
@@ -21,45 +24,31 @@ function NoSessions({ test }: { test: Test }): ReactNode {
         icon={Users}
         title="Nobody took this test"
         description="It's closed. Run again makes a new draft on the current screens."
-      />
+      >
+        <StudyButtons test={test} isEmpty />
+      </EmptyState>
     );
   }
   return (
     <RefreshableColumn>
-      <Column gap={4}>
-        <Text role="heading" aria-level={2} size="heading">
-          Your test is live
-        </Text>
-        <Text tone="muted">
-          Send the link to five or more people. They need no account, and their results appear here
-          as they arrive.
-        </Text>
-      </Column>
+      <Headline
+        title="Your test is live"
+        description="Send the link to five or more people. They need no account, and their results appear here as they arrive."
+      />
       <TestLinkCard test={test} />
       <PublishedTaskCard test={test} />
+      <StudyButtons test={test} isEmpty />
     </RefreshableColumn>
   );
 }
 
 function ResultsBody({ test }: { test: Test }): ReactNode {
-  const prototypeQuery = useFrozenPrototype(test);
-  const resultsQuery = useResults(test);
-  const [prototype, results] = [prototypeQuery.data, resultsQuery.data];
-  if (prototype && results) {
-    const { outcomeCounts, excludedCount } = results;
-    const hasSessions = countParticipants(outcomeCounts) + outcomeCounts.active + excludedCount > 0;
-    return hasSessions ? (
-      <ResultsView study={{ test, prototype, results }} />
-    ) : (
-      <NoSessions test={test} />
-    );
+  const { study, error, refetch } = useStudy(test);
+  if (study) {
+    const hasSessions = study.results.sessionCount + study.results.excludedCount > 0;
+    return hasSessions ? <StudyView study={study} /> : <NoSessions test={test} />;
   }
-  const error = prototypeQuery.error ?? resultsQuery.error;
-  if (error) {
-    const refetchAll = (): unknown =>
-      Promise.all([prototypeQuery.refetch(), resultsQuery.refetch()]);
-    return <ErrorState error={error} onRetry={refetchAll} />;
-  }
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
   return (
     <ScrollColumn>
       <Skeleton width="60%" height={48} />
@@ -70,12 +59,15 @@ function ResultsBody({ test }: { test: Test }): ReactNode {
 }
 
 export function ResultsPage({ test }: { test: Test }): ReactNode {
+  const { section, task } = useSection(test);
+  const pushedTask = useIsCompact() && task;
+  if (section === "compare") return <CompareRoundsPage test={test} />;
   return (
     <Page
-      title={test.title}
+      title={pushedTask ? getNumberedTaskLabel(pushedTask) : test.title}
       subtitle="Results"
-      backHref={paths.tests(test.projectId)}
-      actions={<ResultsActions test={test} />}
+      backHref={pushedTask ? paths.test(test.projectId, test.id) : paths.tests(test.projectId)}
+      actions={!pushedTask && <ResultsActions test={test} />}
     >
       <ResultsBody test={test} />
     </Page>

@@ -23,6 +23,8 @@ import {
 import type { Session } from "@taptrail/protocol/sessions";
 import { useBackend } from "@/data/account";
 import { useProjectScope } from "@/data/page-scope";
+import { isInProgress } from "./session-status";
+import type { TaskStudy } from "./study";
 
 /** A tester who vanishes sends nothing, so no socket event says that they have left. */
 const ACTIVE_POLL_INTERVAL_MS = 10_000;
@@ -54,8 +56,7 @@ export function useResults({ id, projectId }: Test): UseQueryResult<TestResults>
   return useQuery({
     queryKey: [...getResultsQueryKey(projectId), id, "summary"],
     queryFn: () => backend.call(getResultsRoute, { params: { id } }),
-    refetchInterval: ({ state }) =>
-      Boolean(state.data?.outcomeCounts.active) && ACTIVE_POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => Boolean(state.data?.activeCount) && ACTIVE_POLL_INTERVAL_MS,
   });
 }
 
@@ -72,19 +73,20 @@ export function useSessions({ id, projectId }: Test): UseInfiniteQueryResult<Ses
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
     refetchInterval: ({ state }) =>
-      state.data?.pages.some((page) => page.items.some(({ outcome }) => outcome === "active")) &&
-      ACTIVE_POLL_INTERVAL_MS,
+      state.data?.pages.some((page) => page.items.some(isInProgress)) && ACTIVE_POLL_INTERVAL_MS,
   });
 }
 
 export function useHeatmap(
-  { id, projectId }: Test,
+  { test: { id, projectId }, task: { stepIndex }, results }: TaskStudy,
   screenId: string,
   filter: TapFilter,
 ): UseQueryResult<Heatmap> {
   const backend = useBackend();
   return useQuery({
-    queryKey: [...getResultsQueryKey(projectId), id, "heatmap", screenId, filter],
-    queryFn: () => backend.call(getHeatmapRoute, { params: { id, screenId }, query: { filter } }),
+    queryKey: [...getResultsQueryKey(projectId), id, "heatmap", stepIndex, screenId, filter],
+    queryFn: () =>
+      backend.call(getHeatmapRoute, { params: { id, screenId }, query: { filter, stepIndex } }),
+    refetchInterval: results.outcomeCounts.active > 0 && ACTIVE_POLL_INTERVAL_MS,
   });
 }

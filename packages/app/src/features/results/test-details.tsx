@@ -1,5 +1,7 @@
 import { formatTestLink } from "@taptrail/core/recording/test-link";
+import { hasChoices } from "@taptrail/core/studies/steps";
 import type { Test } from "@taptrail/protocol/entities/test";
+import type { QuestionStep, TestStep } from "@taptrail/protocol/test-steps";
 import type { ReactNode } from "react";
 import { useAccount } from "@/data/account";
 import { LinkCard } from "@/features/share/link-card";
@@ -20,30 +22,45 @@ interface TaskCardProps {
   screens: readonly { id: string; name: string }[];
 }
 
-export function TaskCard({ test, screens }: TaskCardProps): ReactNode {
-  const getName = (screenId: string | null): string =>
+const FORMAT_LABELS: Record<QuestionStep["format"], string> = {
+  scale: "Scale of 1 to 7",
+  single: "Single choice",
+  multiple: "Multiple choice",
+  text: "Open text",
+};
+
+function describeStep(step: TestStep, screens: TaskCardProps["screens"]): string {
+  if (step.type === "question")
+    return [FORMAT_LABELS[step.format], ...(hasChoices(step) ? step.choices : [])].join(" · ");
+  const getName = (screenId: string): string =>
     screens.find(({ id }) => id === screenId)?.name ?? "…";
-  const settings = [
-    test.startScreenId ? `Starts on ${getName(test.startScreenId)}` : "No start screen",
-    test.goalScreenId ? `Goal: ${getName(test.goalScreenId)}` : "No goal",
-    `Voice ${test.voiceEnabled ? "on" : "off"}`,
-    `Tap hints ${test.showHints ? "on" : "off"}`,
-  ];
+  const goalNames = step.goalScreenIds.map(getName).join(" or ");
+  const start = step.startScreenId ? `Starts on ${getName(step.startScreenId)}` : "No start screen";
+  return `${start} · ${goalNames ? `Goal: ${goalNames}` : "No goal"}`;
+}
+
+/** A test's steps and settings, as text. */
+export function TaskCard({ test, screens }: TaskCardProps): ReactNode {
   return (
-    <LabeledGroup title="Task">
+    <LabeledGroup title={test.steps.length > 1 ? "Steps" : "Task"}>
       <Card>
-        <CardBody>
-          <Text selectable>{test.task}</Text>
-          <Text size="small" tone="muted">
-            {settings.join(" · ")}
-          </Text>
-        </CardBody>
+        {test.steps.map((step) => (
+          <CardBody key={step.id}>
+            <Text selectable>{step.text}</Text>
+            <Text size="small" tone="muted">
+              {describeStep(step, screens)}
+            </Text>
+          </CardBody>
+        ))}
       </Card>
+      <Text size="small" tone="muted">
+        {`Voice ${test.voiceEnabled ? "on" : "off"} · Tap hints ${test.showHints ? "on" : "off"}`}
+      </Text>
     </LabeledGroup>
   );
 }
 
-/** The task, with the screens' names at the time of publishing. */
+/** The steps, with the screens' names at the time of publishing. */
 export function PublishedTaskCard({ test }: { test: Test }): ReactNode {
   const prototype = useFrozenPrototype(test).data;
   return <TaskCard test={test} screens={prototype?.screens ?? []} />;

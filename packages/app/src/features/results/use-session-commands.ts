@@ -1,20 +1,21 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { getResultsQueryKey } from "@taptrail/protocol/results";
 import {
   deleteAudioRoute,
   deleteSessionRoute,
   updateSessionRoute,
 } from "@taptrail/protocol/routes/results";
-import type { Session } from "@taptrail/protocol/sessions";
+import { testerLabelSchema, type Session } from "@taptrail/protocol/sessions";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import MicOff from "lucide-react-native/icons/mic-off";
+import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useBackend } from "@/data/account";
-import { usePermission, useProjectScope } from "@/data/page-scope";
+import { usePermission } from "@/data/page-scope";
 import { compactCommands, type Command } from "@/ui/command";
 import { confirmAction } from "@/ui/overlays/confirm";
-import { showErrorToast, showToast } from "@/ui/overlays/toast";
+import { promptText } from "@/ui/overlays/prompt";
+import { showToast } from "@/ui/overlays/toast";
+import { useRefetchResults, useResultsChange } from "./use-results-change";
 
 function confirmDeletion(title: string, message: string): Promise<boolean> {
   return confirmAction({ title, message, confirmLabel: "Delete", isDestructive: true });
@@ -25,14 +26,23 @@ export function useSessionCommands(session: Session, onDeleted?: () => void): Co
   const { testerLabel, isExcluded } = session;
   const params = { id: session.id };
   const backend = useBackend();
-  const queryClient = useQueryClient();
-  const queryKey = getResultsQueryKey(useProjectScope().id);
   const canManage = usePermission("results.manage");
-  const { mutate, isPending } = useMutation({
-    mutationFn: (sendChange: () => Promise<void>) => sendChange(),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey }),
-    onError: showErrorToast,
-  });
+  const refetchResults = useRefetchResults();
+  const { mutate, isPending } = useResultsChange();
+
+  function renameSession(): void {
+    promptText({
+      title: "Rename participant",
+      label: "Name",
+      submitLabel: "Rename",
+      initialValue: testerLabel,
+      schema: testerLabelSchema,
+      onSubmit: (name) =>
+        backend
+          .call(updateSessionRoute, { params, body: { testerLabel: name } })
+          .then(refetchResults),
+    });
+  }
 
   async function toggleExclusion(): Promise<void> {
     await backend.call(updateSessionRoute, { params, body: { isExcluded: !isExcluded } });
@@ -56,6 +66,7 @@ export function useSessionCommands(session: Session, onDeleted?: () => void): Co
 
   if (!canManage) return [];
   return compactCommands([
+    { id: "rename-participant", label: "Rename", icon: Pencil, run: renameSession },
     {
       id: "exclude",
       label: isExcluded ? "Include in results" : "Exclude from results",

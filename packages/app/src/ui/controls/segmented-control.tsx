@@ -15,6 +15,8 @@ interface SegmentedControlProps<Value extends string> {
   label: string;
   options: readonly Option<Value>[];
   value: Value | undefined;
+  /** Narrows the padding of the segments. Defaults to true for more than four. */
+  isDense?: boolean;
   onChange(value: Value): void;
 }
 
@@ -22,6 +24,7 @@ export function SegmentedControl<Value extends string>({
   label,
   options,
   value,
+  isDense = options.length > 4,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const { controlHeight } = useDensity();
@@ -40,11 +43,7 @@ export function SegmentedControl<Value extends string>({
             style={styles.segment(controlHeight)}
           >
             <View
-              style={[
-                styles.face,
-                options.length > 4 && styles.narrowFace,
-                isSelected && styles.selectedFace,
-              ]}
+              style={[styles.face, isDense && styles.narrowFace, isSelected && styles.selectedFace]}
             >
               <Text size="label" tone={isSelected ? "text" : "muted"} numberOfLines={1}>
                 {option.label}

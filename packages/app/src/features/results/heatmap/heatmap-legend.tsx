@@ -8,7 +8,7 @@ import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { DOT_KINDS } from "./heat-marks";
 
-const RAMP_SIZE = { width: 72, height: 6 };
+const RAMP_SIZE = { width: 56, height: 6 };
 const STOP_OFFSETS = Array.from({ length: 11 }, (_, index) => index / 10);
 
 function Caption({ children }: { children: string }): ReactNode {

@@ -1,21 +1,17 @@
 import type { Size } from "@taptrail/core/geometry/rect";
 import type { PrototypeScreen } from "@taptrail/core/play/prototype";
 import { fitViewport } from "@taptrail/core/play/viewport";
-import { formatClock } from "@taptrail/core/results/describe";
 import type { TapFilter } from "@taptrail/protocol/results";
 import { useState, type ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
-import { Button } from "@/ui/controls/button";
 import { SegmentedControl, type Option } from "@/ui/controls/segmented-control";
 import { DotGrid } from "@/ui/dot-grid";
 import { useIsLandscapePhone } from "@/ui/density";
 import { Column, Row } from "@/ui/stack";
-import { Skeleton } from "@/ui/states";
-import { Text } from "@/ui/text";
 import { useHeatmap } from "../results-queries";
-import type { Study } from "../study";
-import { HeatmapLegend } from "./heatmap-legend";
+import type { TaskStudy } from "../study";
+import { HeatmapCaption } from "./heatmap-caption";
 import { HeatmapPicture } from "./heatmap-picture";
 import { ScreenSelect } from "./screen-select";
 
@@ -35,16 +31,8 @@ const MODE_OPTIONS = [
   { value: "dots", label: "Dots" },
 ] as const;
 
-function describeVisits({ results }: Study, screenId: string): string {
-  const result = results.screens.find((candidate) => candidate.screenId === screenId);
-  if (!result) return "Not seen during the task";
-  const median =
-    result.medianDurationMs > 0 ? ` · median ${formatClock(result.medianDurationMs)}` : "";
-  return `Seen by ${result.visitorCount.toLocaleString("en")}${median}`;
-}
-
 interface HeatmapPanelProps {
-  study: Study;
+  study: TaskStudy;
   screen: PrototypeScreen;
   onScreenChange(screenId: string): void;
 }
@@ -55,7 +43,7 @@ export function HeatmapPanel({ study, screen, onScreenChange }: HeatmapPanelProp
   const [filter, setFilter] = useState<TapFilter>("all");
   const [mode, setMode] = useState<"heat" | "dots">("heat");
   const [area, setArea] = useState<Size | null>(null);
-  const { data: heatmap, error, refetch } = useHeatmap(study.test, screen.id, filter);
+  const query = useHeatmap(study, screen.id, filter);
   const showsDots = mode === "dots";
 
   function fitFrame({ width, height }: Size): Size {
@@ -93,7 +81,7 @@ export function HeatmapPanel({ study, screen, onScreenChange }: HeatmapPanelProp
         <HeatmapPicture
           key={screen.id}
           screen={screen}
-          heatmap={heatmap}
+          heatmap={query.data}
           showsDots={showsDots}
           frame={fitFrame(area)}
         />
@@ -101,17 +89,8 @@ export function HeatmapPanel({ study, screen, onScreenChange }: HeatmapPanelProp
     </Column>
   );
   const caption = (
-    <Column gap={2} fill style={styles.caption}>
-      <Text size="caption" numberOfLines={1}>
-        {describeVisits(study, screen.id)}
-      </Text>
-      {heatmap && <HeatmapLegend heatmap={heatmap} showsDots={showsDots} />}
-      {!heatmap &&
-        (error ? (
-          <Button label="Couldn't load. Retry" onPress={refetch} />
-        ) : (
-          <Skeleton width={160} height={16} />
-        ))}
+    <Column fill>
+      <HeatmapCaption study={study} screenId={screen.id} query={query} showsDots={showsDots} />
     </Column>
   );
   if (isLandscape) {
@@ -152,7 +131,6 @@ const styles = StyleSheet.create({
     paddingRight: SIDE_MARGIN,
     paddingBottom,
   }),
-  caption: { alignItems: "flex-start" },
   bar: (bottomInset: number) => ({
     paddingHorizontal: SIDE_MARGIN,
     paddingTop: 12,

@@ -40,6 +40,7 @@ export function HeatmapPicture({
       role="group"
       tabIndex={0}
       aria-label={`Heatmap of ${screen.name}`}
+      nestedScrollEnabled
       scrollEventThrottle={50}
       onScroll={({ nativeEvent }) =>
         setScrollOffset(SCROLL_STEP * Math.floor(nativeEvent.contentOffset.y / SCROLL_STEP))

@@ -6,10 +6,10 @@ import { StyleSheet } from "react-native-unistyles";
 import { ScreenPicker } from "@/features/screen-picker/screen-picker";
 import { Button } from "@/ui/controls/button";
 import { Sheet } from "@/ui/overlays/sheet";
-import type { Study } from "../study";
+import type { TaskStudy } from "../study";
 
 interface ScreenSelectProps {
-  study: Study;
+  study: TaskStudy;
   screen: PrototypeScreen;
   onChange(screenId: string): void;
 }

@@ -1,20 +1,20 @@
 import { findScreen } from "@taptrail/core/play/prototype";
 import { useState, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { RefreshableColumn } from "@/layout/refreshable-column";
 import { LabeledGroup } from "@/ui/card";
-import { SegmentedControl } from "@/ui/controls/segmented-control";
-import { useIsCompact } from "@/ui/density";
 import { Column } from "@/ui/stack";
-import { Answer } from "./answer";
-import { Findings } from "./findings";
+import { AnswerCard } from "./answer-card";
+import { NoteList } from "./excerpts/note-list";
+import { CommonestPaths, TroubledScreens } from "./findings";
 import { HeatmapPanel } from "./heatmap/heatmap-panel";
 import { ParticipantList } from "./participant-list";
-import type { Study } from "./study";
-
-/** The sidebar, the results and the heatmap fit side by side from this window width. */
-const MIN_SPLIT_WIDTH = 1240;
+import { PathFlow } from "./path-flow";
+import { ResultsTabs } from "./results-tabs";
+import type { TaskStudy } from "./study";
+import { TaskSummary } from "./task-summary";
+import { useIsSplitLayout } from "./use-is-split-layout";
 
 const TAB_OPTIONS = [
   { value: "summary", label: "Summary" },
@@ -22,16 +22,12 @@ const TAB_OPTIONS = [
   { value: "heatmaps", label: "Heatmaps" },
 ] as const;
 
-export function useIsSplitLayout(): boolean {
-  return useWindowDimensions().width >= MIN_SPLIT_WIDTH;
-}
-
-export function ResultsView({ study }: { study: Study }): ReactNode {
-  const { prototype, results } = study;
-  const isCompact = useIsCompact();
+/** One task's summary, participants and heatmaps. */
+export function TaskView({ study }: { study: TaskStudy }): ReactNode {
+  const { test, task, prototype, results } = study;
   const isSplit = useIsSplitLayout();
   const [tab, setTab] = useState<(typeof TAB_OPTIONS)[number]["value"]>("summary");
-  const [screenId, setScreenId] = useState(results.screens[0]?.screenId ?? prototype.startScreenId);
+  const [screenId, setScreenId] = useState(results.screens[0]?.screenId ?? task.startScreenId);
   const screen = findScreen(prototype, screenId);
 
   function showHeatmap(id: string): void {
@@ -44,8 +40,16 @@ export function ResultsView({ study }: { study: Study }): ReactNode {
   );
   const summary = (
     <>
-      <Answer study={study} />
-      <Findings study={study} onShowHeatmap={showHeatmap} />
+      <TaskSummary study={study} />
+      <TroubledScreens study={study} onShowHeatmap={showHeatmap} />
+      <PathFlow title="Where people went" study={study} />
+      <CommonestPaths study={study} />
+      {[results.ease, results.giveUp]
+        .filter(({ answerCount }) => answerCount > 0)
+        .map((result) => (
+          <AnswerCard key={result.kind} test={test} result={result} />
+        ))}
+      <NoteList test={test} prototype={prototype} stepIndex={task.stepIndex} />
     </>
   );
   if (isSplit) {
@@ -60,7 +64,7 @@ export function ResultsView({ study }: { study: Study }): ReactNode {
     return (
       <View style={styles.split}>
         <Column fill>
-          <ParticipantList study={study} header={header} />
+          <ParticipantList study={study} stepIndex={task.stepIndex} header={header} />
         </Column>
         <View style={styles.heatmapColumn(prototype.viewport.kind === "phone")}>{heatmap}</View>
       </View>
@@ -68,16 +72,14 @@ export function ResultsView({ study }: { study: Study }): ReactNode {
   }
   return (
     <>
-      <View style={styles.tabs(isCompact)}>
-        <SegmentedControl
-          label="Results"
-          options={TAB_OPTIONS}
-          value={tab}
-          onChange={(value) => setTab(value)}
-        />
-      </View>
+      <ResultsTabs
+        label="Results"
+        options={TAB_OPTIONS}
+        value={tab}
+        onChange={(value) => setTab(value)}
+      />
       {tab === "summary" && <RefreshableColumn>{summary}</RefreshableColumn>}
-      {tab === "participants" && <ParticipantList study={study} />}
+      {tab === "participants" && <ParticipantList study={study} stepIndex={task.stepIndex} />}
       {tab === "heatmaps" && heatmap}
     </>
   );
@@ -89,10 +91,5 @@ const styles = StyleSheet.create((theme) => ({
     width: isPhonePrototype ? "36%" : "45%",
     borderLeftWidth: 1,
     borderColor: theme.colors.divider,
-  }),
-  tabs: (isCompact: boolean) => ({
-    paddingHorizontal: isCompact ? 16 : 32,
-    paddingTop: isCompact ? 0 : 12,
-    paddingBottom: 8,
   }),
 }));

@@ -1,0 +1,120 @@
+import type { Size } from "@taptrail/core/geometry/rect";
+import { listFlowNodes, type FlowNode } from "@taptrail/core/results/task-findings";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { FramedThumbnail } from "@/features/screen-picker/framed-thumbnail";
+import { Card, CardBody, LabeledGroup } from "@/ui/card";
+import { Button } from "@/ui/controls/button";
+import { PlainView } from "@/ui/plain-view";
+import { Column } from "@/ui/stack";
+import { Text } from "@/ui/text";
+import { getPathThumbnailSize } from "./path-strip";
+import type { TaskStudy } from "./study";
+
+const MIN_LINK_WIDTH = 56;
+const MAX_BAND_HEIGHT = 64;
+const MIN_BAND_HEIGHT = 2;
+const COLLAPSED_NODE_COUNT = 12;
+
+function describeNode({ label, bypassText, dropOffText, outflow }: FlowNode): string {
+  return [label, bypassText, dropOffText, outflow && `${outflow.count} went on`]
+    .filter(Boolean)
+    .join(", ");
+}
+
+function Band({ count, fraction }: NonNullable<FlowNode["outflow"]>): ReactNode {
+  return (
+    <PlainView
+      style={{
+        height: Math.max(MAX_BAND_HEIGHT * fraction, MIN_BAND_HEIGHT),
+        justifyContent: "center",
+      }}
+    >
+      <View style={styles.band} />
+      <Text size="label" isCentered isTabular style={styles.bandLabel}>
+        {count.toLocaleString("en")}
+      </Text>
+    </PlainView>
+  );
+}
+
+function FlowStep({ node, size }: { node: FlowNode; size: Size }): ReactNode {
+  return (
+    <Column accessible role="img" aria-label={describeNode(node)} gap={4}>
+      <View style={styles.node}>
+        <FramedThumbnail image={node.screen} {...size} />
+        <Column gap={8} fill>
+          <Column fill />
+          {node.outflow && <Band {...node.outflow} />}
+          <Column fill>
+            <Text size="caption" tone="danger" isCentered style={styles.dropOff}>
+              {node.dropOffText}
+            </Text>
+          </Column>
+        </Column>
+      </View>
+      <Column gap={0} style={styles.labels}>
+        <Text size="caption" numberOfLines={2}>
+          {node.label}
+        </Text>
+        {node.bypassText ? (
+          <Text size="caption" tone="muted">
+            {node.bypassText}
+          </Text>
+        ) : null}
+      </Column>
+    </Column>
+  );
+}
+
+/** A task's main route, with a band as thick as the share that went on. It wraps like text. */
+export function PathFlow({ title, study }: { title: string; study: TaskStudy }): ReactNode {
+  const [availableWidth, setAvailableWidth] = useState(0);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const allNodes = listFlowNodes(study.prototype, study);
+  if (allNodes.length === 0) return null;
+  const nodes = isExpanded ? allNodes : allNodes.slice(0, COLLAPSED_NODE_COUNT);
+  const size = getPathThumbnailSize(study.prototype, "large");
+  const maxColumnCount = Math.max(Math.floor(availableWidth / (size.width + MIN_LINK_WIDTH)), 1);
+  const columnCount = Math.ceil(nodes.length / Math.ceil(nodes.length / maxColumnCount));
+  return (
+    <LabeledGroup title={title}>
+      <Card>
+        <CardBody>
+          <PlainView
+            style={{ minHeight: size.height, flexDirection: "row", flexWrap: "wrap", rowGap: 16 }}
+            onLayout={({ nativeEvent: { layout } }) =>
+              layout.width > 0 && setAvailableWidth(layout.width)
+            }
+          >
+            {availableWidth > 0 &&
+              nodes.map((node) => (
+                <PlainView
+                  key={node.screen.id}
+                  style={{ width: Math.floor((availableWidth - 1) / columnCount) }}
+                >
+                  <FlowStep node={node} size={size} />
+                </PlainView>
+              ))}
+          </PlainView>
+          {nodes.length < allNodes.length && (
+            <Button
+              variant="ghost"
+              label={`Show all ${allNodes.length} screens`}
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
+        </CardBody>
+      </Card>
+    </LabeledGroup>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  node: { flexDirection: "row" },
+  band: { position: "absolute", inset: 0, opacity: 0.18, backgroundColor: theme.colors.accent },
+  bandLabel: { position: "absolute", left: 0, right: 0 },
+  dropOff: { paddingHorizontal: 4 },
+  labels: { paddingRight: 8 },
+}));

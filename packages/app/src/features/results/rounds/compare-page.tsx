@@ -1,0 +1,104 @@
+import { describeParticipation } from "@taptrail/core/results/participation";
+import { getTaskLabel } from "@taptrail/core/results/task-findings";
+import type { Test } from "@taptrail/protocol/entities/test";
+import Repeat from "lucide-react-native/icons/repeat";
+import { useState, type ReactNode } from "react";
+import { paths } from "@/data/paths";
+import { goBack } from "@/layout/go-back";
+import { Page } from "@/layout/page";
+import { PendingState } from "@/layout/pending-page";
+import { RefreshableColumn } from "@/layout/refreshable-column";
+import { Card, CardRow } from "@/ui/card";
+import { Button } from "@/ui/controls/button";
+import { Select } from "@/ui/controls/select";
+import { useIsCompact } from "@/ui/density";
+import { EmptyState } from "@/ui/states";
+import { Text } from "@/ui/text";
+import { listTaskStudies, type Study, type TaskStudy } from "../study";
+import { useStudy } from "../use-study";
+import { TaskComparison } from "./task-comparison";
+import { usePreviousRound, usePublishedRounds } from "./use-rounds";
+
+function findSameTask(study: Study, { task }: TaskStudy): TaskStudy | undefined {
+  return listTaskStudies(study).find((candidate) => candidate.task.id === task.id);
+}
+
+function RoundComparison({ earlier, later }: { earlier: Test; later: Test }): ReactNode {
+  const queries = [useStudy(earlier), useStudy(later)] as const;
+  const [{ study: baseline }, { study }] = queries;
+  if (!baseline || !study) {
+    const error = queries.find((query) => query.error)?.error;
+    return (
+      <PendingState error={error} onRetry={() => queries.forEach((query) => query.refetch())} />
+    );
+  }
+  const unpairedTasks = [
+    ...listTaskStudies(study).filter((taskStudy) => !findSameTask(baseline, taskStudy)),
+    ...listTaskStudies(baseline).filter((taskStudy) => !findSameTask(study, taskStudy)),
+  ];
+  return (
+    <RefreshableColumn>
+      <Card>
+        {[baseline, study].map(({ test, results }) => (
+          <CardRow
+            key={test.id}
+            title={`Round ${test.round}`}
+            description={describeParticipation(results)}
+          />
+        ))}
+      </Card>
+      {listTaskStudies(study).map((taskStudy) => {
+        const baselineTask = findSameTask(baseline, taskStudy);
+        return (
+          baselineTask && (
+            <TaskComparison key={taskStudy.task.id} study={taskStudy} baseline={baselineTask} />
+          )
+        );
+      })}
+      {unpairedTasks.map(({ task, test }) => (
+        <Text key={task.id} tone="muted">
+          {`“${getTaskLabel(task)}” is only in round ${test.round}.`}
+        </Text>
+      ))}
+    </RefreshableColumn>
+  );
+}
+
+/** Compares `test` with another of its rounds: at first, the one before it. */
+export function CompareRoundsPage({ test }: { test: Test }): ReactNode {
+  const isCompact = useIsCompact();
+  const otherRounds = usePublishedRounds(test).filter(({ id }) => id !== test.id);
+  const [otherId, setOtherId] = useState(usePreviousRound(test)?.id);
+  const other = otherRounds.find(({ id }) => id === otherId) ?? otherRounds[0];
+  const resultsHref = paths.test(test.projectId, test.id);
+  const actions = (
+    <>
+      {otherRounds.length > 1 && (
+        <Select
+          label="Compare with"
+          options={otherRounds.map(({ id, round }) => ({ value: id, label: `Round ${round}` }))}
+          value={other?.id ?? null}
+          onChange={(id) => setOtherId(id)}
+        />
+      )}
+      {!isCompact && <Button label="Show results" onPress={() => goBack(resultsHref)} />}
+    </>
+  );
+  return (
+    <Page title="Compare rounds" subtitle={test.title} backHref={resultsHref} actions={actions}>
+      {other ? (
+        <RoundComparison
+          key={other.id}
+          earlier={other.round < test.round ? other : test}
+          later={other.round < test.round ? test : other}
+        />
+      ) : (
+        <EmptyState
+          icon={Repeat}
+          title="This test has one round"
+          description="Choose Run again, and publish the draft, to have another to compare."
+        />
+      )}
+    </Page>
+  );
+}

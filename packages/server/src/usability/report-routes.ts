@@ -1,0 +1,93 @@
+import type { Report } from "@taptrail/core/results/report";
+import { ApiError } from "@taptrail/protocol/errors";
+import {
+  getReportImageRoute,
+  getReportLinkRoute,
+  getReportPageRoute,
+  revokeReportRoute,
+  shareReportRoute,
+} from "@taptrail/protocol/routes/findings";
+import { eq, inArray, sql } from "drizzle-orm";
+import { generateToken } from "../auth/tokens";
+import { createSingleFlight } from "../concurrency/single-flight";
+import { tests } from "../content/tables";
+import type { ServerContext } from "../context";
+import { handlePublicRoute, handleUserRoute, type RouteHandler } from "../http/route-handler";
+import { createMissingImageError } from "../media/image-access";
+import { sendRendition } from "../media/send-rendition";
+import { sendPlayerPage } from "../sharing/player-page";
+import { publishResultsChanged } from "./live-results";
+import { authorizeTest } from "./member-access";
+import { readReport, readReportImageKeys } from "./read-report";
+import { publications } from "./tables";
+import { findTest, type OwnedTest } from "./test-rows";
+
+function formatReportUrl({ publicUrl }: ServerContext, token: string): string {
+  return `${publicUrl}/r/${token}`;
+}
+
+function findReportedTest({ database }: ServerContext, token: string): Promise<OwnedTest | null> {
+  const testIds = database
+    .select({ testId: publications.testId })
+    .from(publications)
+    .where(eq(publications.reportToken, token));
+  return findTest(database, inArray(tests.id, testIds));
+}
+
+function createEditorRoutes(context: ServerContext): RouteHandler[] {
+  const { testId, reportToken } = publications;
+  return [
+    handleUserRoute(getReportLinkRoute, async (call) => {
+      const { test } = await authorizeTest(context, call, "results.manage");
+      const [row] = await context.database
+        .select({ reportToken })
+        .from(publications)
+        .where(eq(testId, test.id));
+      return { url: row?.reportToken ? formatReportUrl(context, row.reportToken) : null };
+    }),
+    handleUserRoute(shareReportRoute, async (call) => {
+      const owned = await authorizeTest(context, call, "results.manage");
+      const [row] = await context.database
+        .update(publications)
+        .set({ reportToken: sql`coalesce(${reportToken}, ${generateToken()})` })
+        .where(eq(testId, owned.test.id))
+        .returning({ reportToken });
+      if (!row?.reportToken) throw new ApiError("invalid", "This test isn't published yet");
+      publishResultsChanged(context, owned);
+      return { url: formatReportUrl(context, row.reportToken) };
+    }),
+    handleUserRoute(revokeReportRoute, async (call) => {
+      const owned = await authorizeTest(context, call, "results.manage");
+      await context.database
+        .update(publications)
+        .set({ reportToken: null })
+        .where(eq(testId, owned.test.id));
+      publishResultsChanged(context, owned);
+    }),
+  ];
+}
+
+/** A report is built on each visit, so a deleted or excluded session leaves it at once. */
+function createReaderRoutes(context: ServerContext): RouteHandler[] {
+  const shareReportRead = createSingleFlight<Report>();
+  const shareImageKeyRead = createSingleFlight<string[]>();
+  return [
+    handlePublicRoute(getReportPageRoute, async ({ response, params: { token } }) => {
+      const owned = await findReportedTest(context, token);
+      const report = owned && (await shareReportRead(token, () => readReport(context, owned.test)));
+      const page = { entry: "report", title: report?.title ?? "Taptrail", data: report };
+      await sendPlayerPage(response.set("Cache-Control", "no-store"), page, report ? 200 : 404);
+    }),
+    handlePublicRoute(getReportImageRoute, async ({ response, params: { token, key, name } }) => {
+      const owned = await findReportedTest(context, token);
+      if (!owned) throw createMissingImageError();
+      const keys = await shareImageKeyRead(token, () => readReportImageKeys(context, owned.test));
+      if (!keys.includes(key)) throw createMissingImageError();
+      await sendRendition(context, { orgId: owned.orgId, imageKey: key, name }, response);
+    }),
+  ];
+}
+
+export function createReportRoutes(context: ServerContext): RouteHandler[] {
+  return [...createEditorRoutes(context), ...createReaderRoutes(context)];
+}
