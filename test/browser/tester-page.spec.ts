@@ -9,6 +9,7 @@ import {
   listTaps,
   pressEmptyArea,
   pressFooterButton,
+  pressTaskButton,
   reachGoal,
   spyOnMediaDevices,
   startTask,
@@ -38,7 +39,10 @@ test("declining voice never asks for the microphone and saves no audio @journey"
   ]);
 });
 
-test("the task and its controls cover no part of the prototype", async ({ page, study }) => {
+test("in a wide window the task and its controls are beside the prototype @mouse", async ({
+  page,
+  study,
+}) => {
   await page.goto(study.link);
   await startTask(page);
   const surface = await waitForSurface(page);
@@ -78,13 +82,13 @@ test.describe("on a phone @touch", () => {
     await page.addInitScript(() => delete Navigator.prototype.mediaDevices);
     await page.goto(study.link);
     await startTask(page, "Allow voice");
-    await expect(page.getByText("voice isn't being recorded")).toBeVisible();
+    await expect(getButton(page, "Task · no voice")).toBeVisible();
   });
 
   test("I'm stuck ends the session as given up", async ({ page, owner, study }) => {
     await page.goto(study.link);
     await startTask(page);
-    await getButton(page, "I'm stuck").tap();
+    await pressTaskButton(page, "I'm stuck");
     await getButton(page, "Give up").tap();
     await expect.poll(() => listSessions(owner, study)).toMatchObject([{ outcome: "gave-up" }]);
   });
@@ -164,7 +168,7 @@ test.describe("on a phone @touch", () => {
           }, scrollOffset);
         await pressFooterButton(page);
         await waitForSurface(page);
-        await getButton(page, "Restart").tap();
+        await pressTaskButton(page, "Restart");
       }
       await finishTask(page);
     }

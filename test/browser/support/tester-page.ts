@@ -52,7 +52,14 @@ export const pressEmptyArea = (page: Page) => pressSurface(page, 400);
 export async function reachGoal(page: Page) {
   await pressFooterButton(page);
   await pressSurface(page, 120);
-  await expect(page.getByText("You got there!")).toBeVisible();
+  await expect(page.getByText("You got there!").filter({ visible: true })).toBeVisible();
+}
+
+/** On a phone the task's buttons are in a sheet, which this opens first. */
+export async function pressTaskButton(page: Page, name: string) {
+  const sheetButton = getButton(page, /^Task/);
+  if (await sheetButton.isVisible()) await sheetButton.click();
+  await getButton(page, name).click();
 }
 
 export async function finishTask(page: Page) {

@@ -43,7 +43,7 @@ export const SESSION = {
 };
 
 /** A server with a test from Home to Paid. `received` collects what the tester sends. */
-export async function createStudyServer() {
+export async function createStudyServer(buildSteps = (_screens) => undefined) {
   const server = createInMemoryServer();
   const member = server.createAdmin();
   const projectId = await createProject(member);
@@ -62,6 +62,7 @@ export async function createStudyServer() {
     task: "Pay",
     goalScreenId: paid.id,
     voiceEnabled: true,
+    steps: buildSteps({ home, paid }),
   };
   await sendEdits(member, projectId, [
     home,
@@ -78,7 +79,7 @@ export async function createStudyServer() {
     linkToken: LINK.linkToken,
   });
 
-  const received = { starts: [], events: [], clips: [], recordings: [], endings: [] };
+  const received = { starts: [], events: [], answers: [], clips: [], recordings: [], endings: [] };
   const collect = (route, store, response) =>
     server.handlePublicRoute(route, (call) => {
       store(call);
@@ -91,7 +92,14 @@ export async function createStudyServer() {
     ...SESSION,
     token: "session-token",
   });
-  collect(appendEventsRoute, ({ body }) => received.events.push(...body.events), { eventCount: 0 });
+  collect(
+    appendEventsRoute,
+    ({ body }) => {
+      received.events.push(...body.events);
+      received.answers.push(...body.answers);
+    },
+    { eventCount: 0 },
+  );
   collect(finishSessionRoute, ({ body }) => received.endings.push(body), SESSION);
   collect(
     appendAudioRoute,

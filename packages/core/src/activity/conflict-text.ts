@@ -66,6 +66,10 @@ export function formatConflictValue(
     case "overlayKind":
     case "transition":
       return String(value).replace("-", " ");
+    case "choices":
+      return [value].flat().join(", ") || NO_VALUE;
+    case "goalScreenIds":
+      return [value].flat().map(getName).join(", ") || NO_VALUE;
     case "sharedId":
       return value ? "shared" : "not shared";
     case "hotspotId":

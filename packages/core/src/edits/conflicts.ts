@@ -3,6 +3,7 @@ import type { EntityName, Row } from "@taptrail/protocol/entities/registry";
 import { dequal } from "dequal";
 import { getVariableField, listChangedKeys } from "../api-docs/variable-changes";
 import type { Tables } from "../documents/document";
+import { getStepFieldKey, listStepFieldChanges } from "../studies/step-changes";
 import type { Commit } from "./commit";
 import { listFieldGroups, pickFields } from "./field-groups";
 
@@ -77,6 +78,24 @@ function findVariableConflict(
   ];
 }
 
+/** One conflict for each overwritten field of a step. */
+function findStepConflicts(
+  previousRow: Row<"test">,
+  currentRow: Row<"test">,
+  isUnseen: (field: string) => boolean,
+): Conflict[] {
+  const changes = listStepFieldChanges(previousRow.steps, currentRow.steps).filter(
+    ({ after, field }) => isUnseen(getStepFieldKey(after.id, field)),
+  );
+  return changes.map(({ field, before, after }) => ({
+    entity: "test",
+    rowId: currentRow.id,
+    field,
+    overwrittenValue: pickFields(before, [field]),
+    newValue: pickFields(after, [field]),
+  }));
+}
+
 /** A conflict is a newer, different value from another client that an edit has overwritten. */
 export function findConflicts({
   edits,
@@ -99,6 +118,8 @@ export function findConflicts({
     };
     if ("variables" in previousRow && "variables" in currentRow)
       conflicts.push(...findVariableConflict(previousRow, currentRow, isUnseen));
+    if ("stepEdits" in edit.payload && "steps" in previousRow && "steps" in currentRow)
+      conflicts.push(...findStepConflicts(previousRow, currentRow, isUnseen));
     for (const group of listFieldGroups(edit.entity, Object.keys(edit.payload))) {
       if (UNREPORTED_GROUPS.has(group.name) || !isUnseen(group.name)) continue;
       const overwrittenValue = pickFields(previousRow, group.fields);

@@ -5,9 +5,11 @@ import {
   listReferences,
   type Row,
 } from "@taptrail/protocol/entities/registry";
+import { TEST_SETTING_FIELDS } from "@taptrail/protocol/entities/test";
 import { dequal } from "dequal";
 import { invertVariables } from "../api-docs/variable-changes";
 import { listLiveRows, sortByOrder, type Tables } from "../documents/document";
+import { invertStepChanges } from "../studies/step-changes";
 import type { EditResult } from "./apply-edits";
 import type { RowWrite } from "./edit-batch";
 import { listFieldGroups, pickFields } from "./field-groups";
@@ -102,13 +104,18 @@ function invertFields({ entity, after, fields }: RowWrite, before: Row, current:
   );
   const isEnvironment = "variables" in before && "variables" in after && "variables" in current;
   const variableChanges = isEnvironment ? invertVariables(before, after, current) : [];
-  const revertedFields = groups.flatMap((group) => group.fields);
+  const isTest = "steps" in before && "steps" in after && "steps" in current;
+  const stepEdits = isTest ? invertStepChanges(before.steps, after.steps, current.steps) : [];
+  const revertedFields = groups
+    .flatMap((group) => group.fields)
+    .filter((field) => !isTest || TEST_SETTING_FIELDS.includes(field));
   const payload = {
     ...pickFields(before, revertedFields),
     ...(variableChanges.length > 0 && { variableChanges }),
+    ...(stepEdits.length > 0 && { stepEdits }),
   };
   if (Object.keys(payload).length === 0) return [];
-  // A default that no update can write, such as a test's empty task, is not restored.
+  // A default that no update can write is not restored.
   const edit = editSchema.safeParse({
     op: "update",
     entity,

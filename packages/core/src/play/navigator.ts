@@ -46,6 +46,8 @@ export interface PlayNavigator {
   updatePrototype(prototype: Prototype): void;
   /** Reports that a layer's visible tiles are decoded, or have failed to load. */
   markLayerReady(layerKey: string): void;
+  /** Reports whether a layer shows a notice in place of its image. It takes no input meanwhile. */
+  setLayerFailed(layerKey: string, hasFailed: boolean): void;
   /** Holds the timers. */
   setPaused(isPaused: boolean): void;
   setReducedMotion(isReduced: boolean): void;
@@ -53,7 +55,7 @@ export interface PlayNavigator {
 
 /** The part that only the engine's input handlers call. */
 export interface NavigatorCommands {
-  /** False while the active screen is animating, when a double tap would act on two screens. */
+  /** False while the active screen is unseen, or animating so that a double tap would act on two. */
   acceptsInput(): boolean;
   /** The history that will be on show once the loading navigation, if any, has joined it. */
   getPendingHistory(): PlayHistory;
@@ -95,6 +97,7 @@ export function createNavigator(options: NavigatorOptions): {
   let shownLayers = listLayers(prototype, history, overlayGeometry);
   let scene = createScene();
   let readyLayerKeys: string[] = [];
+  let failedLayerKeys: string[] = [];
   let isMotionReduced = false;
   /** False while only a modeless overlay opens or closes, which holds neither input nor the timer. */
   let isChangingScreen = true;
@@ -132,9 +135,9 @@ export function createNavigator(options: NavigatorOptions): {
   function setState(nextState: State): void {
     state = nextState;
     scene = createScene();
-    readyLayerKeys = readyLayerKeys.filter((key) =>
-      scene.layers.some((layer) => layer.key === key),
-    );
+    const isMounted = (key: string): boolean => scene.layers.some((layer) => layer.key === key);
+    readyLayerKeys = readyLayerKeys.filter(isMounted);
+    failedLayerKeys = failedLayerKeys.filter(isMounted);
     emit({ type: "scene" });
   }
 
@@ -235,6 +238,12 @@ export function createNavigator(options: NavigatorOptions): {
     } else navigate({ history, motion: NO_MOTION }, "jump");
   }
 
+  function acceptsInput(): boolean {
+    if (failedLayerKeys.some((key) => key === scene.activeLayerKey)) return false;
+    if (state.phase === "loading") return state.cause !== "start";
+    return state.phase !== "dragging" && !(state.phase === "animating" && isChangingScreen);
+  }
+
   function storeScroll(scrollY: number): void {
     const currentVisit = getActiveVisit(history);
     if (!currentVisit) return;
@@ -258,13 +267,16 @@ export function createNavigator(options: NavigatorOptions): {
         if (!readyLayerKeys.includes(layerKey)) readyLayerKeys.push(layerKey);
         commitWhenReady();
       },
+      setLayerFailed(layerKey, hasFailed) {
+        failedLayerKeys = failedLayerKeys.filter((key) => key !== layerKey);
+        if (hasFailed) failedLayerKeys.push(layerKey);
+      },
       setReducedMotion(isReduced) {
         isMotionReduced = isReduced;
       },
     },
     commands: {
-      acceptsInput: () =>
-        state.phase !== "dragging" && !(state.phase === "animating" && isChangingScreen),
+      acceptsInput,
       getPendingHistory: () => (state.phase === "loading" ? state.navigation.history : history),
       navigate,
       beginDrag: (navigation, cause) =>

@@ -152,3 +152,19 @@ test.each([
     { hotspotId: button.id, y: expect.closeTo((topPx + 25) / 4000, 5) },
   ]);
 });
+
+test("a tap that dismisses an overlay is reported where it fell on the screen beneath", () => {
+  const engine = startEngine({ home: {}, sheet: { height: 200 } });
+  engine.pressLink("sheet", { isOverlay: true, overlayKind: "sheet" });
+
+  engine.handleTap({ x: 100, y: 200 });
+
+  expect(engine.listEvents("tap").at(-1)).toEqual({
+    type: "tap",
+    screenId: "home",
+    x: 0.25,
+    y: 0.25,
+    hotspotId: null,
+    isMiss: false,
+  });
+});

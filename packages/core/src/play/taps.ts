@@ -5,6 +5,7 @@ import { hitTest } from "./hit-test";
 import {
   coversPoint,
   listInputScreens,
+  listPlacedScreens,
   type InputContext,
   type PlacedScreen,
 } from "./input-context";
@@ -71,6 +72,16 @@ export function createTapHandlers(context: InputContext, showHints: boolean): Ta
     return getHistory().some(({ source }) => source?.isHovered && source.hotspotId === id);
   }
 
+  /** The tap is reported where it fell, which is on a screen beneath `overlay`. */
+  function dismissByTap(overlay: PlacedScreen, point: Point): void {
+    const isBeneath = (screen: PlacedScreen): boolean =>
+      !screen.layer.overlay?.isModeless && coversPoint(screen, point);
+    const { layer, layout, scrollOffset } = listPlacedScreens(context).find(isBeneath) ?? overlay;
+    const { imagePoint } = hitTest(layout, scrollOffset, point, []);
+    emit({ type: "tap", screenId: layer.screen.id, ...imagePoint, hotspotId: null, isMiss: false });
+    closeScreen(overlay);
+  }
+
   function handleTap(point: Point): void {
     const screen = listInputScreens(context).find((candidate) => takesTap(candidate, point));
     if (!screen || !acceptsInput()) return;
@@ -83,10 +94,9 @@ export function createTapHandlers(context: InputContext, showHints: boolean): Ta
       if (pressedHotspot) pressHotspot(screen, pressedHotspot, imagePoint);
       return;
     }
-    const isMiss = coversPoint(screen, point);
-    emit({ type: "tap", screenId: layer.screen.id, ...imagePoint, hotspotId: null, isMiss });
-    if (!isMiss) closeScreen(screen);
-    else if (showHints) {
+    if (!coversPoint(screen, point)) return dismissByTap(screen, point);
+    emit({ type: "tap", screenId: layer.screen.id, ...imagePoint, hotspotId: null, isMiss: true });
+    if (showHints) {
       emit({ type: "ripple", point });
       revealHotspots(screen);
     }

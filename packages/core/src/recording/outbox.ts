@@ -2,7 +2,12 @@ import { ApiError } from "@taptrail/protocol/errors";
 import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
 import { createDurableQueue, type DurableQueue } from "../queue/durable-queue";
 import type { SessionTransport, TextStorage } from "./ports";
-import { listStoredSessions, writeStoredSession, type StoredSession } from "./stored-sessions";
+import {
+  isExpired,
+  listStoredSessions,
+  writeStoredSession,
+  type StoredSession,
+} from "./stored-sessions";
 
 /** A tester leaves soon after finishing, so retries stay frequent. */
 const MAX_BACKOFF_MS = 2000;
@@ -40,8 +45,12 @@ function isPermanent(error: unknown): boolean {
   return error instanceof ApiError && error.status < 500 && error.code !== "rate_limited";
 }
 
-function isEmpty({ unsentEvents, unsentClips, unsentEnding }: StoredSession): boolean {
-  return unsentEvents.length === 0 && unsentClips.length === 0 && unsentEnding === null;
+function hasUnsentBatch({ unsentEvents, unsentAttempts, unsentAnswers }: StoredSession): boolean {
+  return unsentEvents.length + unsentAttempts.length + unsentAnswers.length > 0;
+}
+
+function isEmpty(session: StoredSession): boolean {
+  return !hasUnsentBatch(session) && session.unsentClips.length === 0 && !session.unsentEnding;
 }
 
 /** Events and audio leave in separate queues, so that no tap waits behind a recording. */
@@ -57,7 +66,7 @@ export function createOutbox(
 
   function updateSession(changes: Partial<StoredSession>): void {
     session = { ...session, ...changes };
-    const isOver = session.hasEnded || Date.now() - session.startTime > SESSION_LIMITS.durationMs;
+    const isOver = session.hasEnded || isExpired(session);
     const isObsolete = isRefused || (isOver && isEmpty(session));
     writeStoredSession(storage, session.id, isObsolete ? null : session);
   }
@@ -65,15 +74,19 @@ export function createOutbox(
   async function sendBatch(): Promise<void> {
     const events = session.unsentEvents.slice(0, SESSION_LIMITS.eventsPerBatch);
     const isHidden = listener?.isHidden() ?? true;
-    const { elapsedMs: t, viewport } = session;
-    await transport.sendEvents(session, { events, t, isHidden, viewport });
+    const { elapsedMs: t, viewport, viewports } = session;
+    const { unsentAttempts: attempts, unsentAnswers: answers } = session;
+    const batch = { events, attempts, answers, t, isHidden, viewport, viewports };
+    await transport.sendEvents(session, batch);
     updateSession({
       unsentEvents: session.unsentEvents.filter((event) => !events.includes(event)),
+      unsentAttempts: session.unsentAttempts.filter((attempt) => !attempts.includes(attempt)),
+      unsentAnswers: session.unsentAnswers.filter((answer) => !answers.includes(answer)),
     });
   }
 
   async function sendEvents(): Promise<void> {
-    while (session.unsentEvents.length > 0) await sendBatch();
+    while (hasUnsentBatch(session)) await sendBatch();
     if (!session.unsentEnding) return;
     await transport.sendEnding(session, session.unsentEnding);
     updateSession({ unsentEnding: null });
@@ -137,7 +150,7 @@ export function createOutbox(
   const queues = [
     createQueue(
       "events",
-      () => session.unsentEvents.length > 0 || session.unsentEnding !== null,
+      () => hasUnsentBatch(session) || session.unsentEnding !== null,
       sendEvents,
     ),
     createQueue("audio", () => session.unsentClips.length > 0, sendClips),

@@ -1,4 +1,10 @@
-import type { EndReason, SessionEvent } from "@taptrail/protocol/sessions";
+import type {
+  Answer,
+  AttemptReport,
+  EndReason,
+  SessionEvent,
+  TimedViewport,
+} from "@taptrail/protocol/sessions";
 import type { Size } from "../geometry/rect";
 import type { PcmSamples } from "./pcm";
 
@@ -23,13 +29,17 @@ interface SessionStart {
   id: string;
   linkToken: string;
   consentVoice: boolean;
+  testerLabel?: string;
 }
 
 export interface EventBatch {
   events: SessionEvent[];
+  attempts: AttemptReport[];
+  answers: Answer[];
   t: number;
   isHidden: boolean;
   viewport: Size | null;
+  viewports: TimedViewport[];
 }
 
 export interface SessionEnding {

@@ -1,14 +1,16 @@
 import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
 import type { EndReason } from "@taptrail/protocol/sessions";
-import type { Size } from "../geometry/rect";
-import type { PlayEngine } from "../play/engine";
-import { createEventRecorder, type RecordedEvent } from "./event-recorder";
+import { clamp, type Size } from "../geometry/rect";
 import { createOutbox, type OutboxPorts, type OutboxStatus } from "./outbox";
-import type { StoredSession } from "./stored-sessions";
+import { createSessionClock } from "./session-clock";
+import { createStepRecorder, type StepRecorder } from "./step-recorder";
+import { isExpired, type StoredSession } from "./stored-sessions";
 import { createVoiceRecorder, type CaptureStatus, type VoicePorts } from "./voice-recorder";
 
 const FLUSH_INTERVAL_MS = 2000;
 const PRESENCE_INTERVAL_MS = 10_000;
+/** A size that lasted less than this, as while a window is being resized, is not kept. */
+const MIN_VIEWPORT_DURATION_MS = 500;
 
 export type RecorderPorts = OutboxPorts & VoicePorts;
 
@@ -19,80 +21,51 @@ interface RecorderListener {
   onLimitReached(): void;
 }
 
-export interface SessionRecorder {
+export interface SessionRecorder extends StepRecorder {
   /** The microphone must be open. */
   startVoice(): void;
   stopVoice(): void;
-  markGoalReached(): void;
   setViewport(size: Size): void;
+  /** Stops the session's clock and its voice. */
   setHidden(isHidden: boolean): void;
   /** Stops recording and queues the ending. The listener hears `saved` once all is delivered. */
   end(reason: EndReason): void;
 }
 
-/** Continues from the wall clock across a reload, and is monotonic from then on. */
-function createSessionClock({ startTime, elapsedMs }: StoredSession): () => number {
-  const origin = performance.now() - Math.max(Date.now() - startTime, elapsedMs);
-  return () => Math.min(Math.round(performance.now() - origin), SESSION_LIMITS.durationMs);
-}
-
-/** Records what happens in `engine`, and the voice, on one clock and into one outbox. */
+/** Records the steps and the voice on one clock and into one outbox. */
 export function startSessionRecorder(
   session: StoredSession,
-  engine: PlayEngine,
   ports: RecorderPorts,
   listener: RecorderListener,
 ): SessionRecorder {
   let isHidden = false;
-  const getSessionTime = createSessionClock(session);
+  const clock = createSessionClock(session.elapsedMs);
   const outbox = createOutbox(session, ports, {
     isHidden: () => isHidden,
     onStatus: listener.onStatus,
     onClipRefused: handleVoiceFailure,
   });
+  const steps = createStepRecorder(outbox, clock, listener.onLimitReached);
   const voice = createVoiceRecorder(ports, {
-    getSessionTime,
+    getSessionTime: clock.getTime,
     onCapture: listener.onCapture,
     onFailure: handleVoiceFailure,
-    onClip(clip) {
-      outbox.updateSession({
-        unsentClips: [...outbox.getSession().unsentClips, clip],
-        elapsedMs: getSessionTime(),
-      });
-      outbox.flush();
-    },
+    onClip: (clip) => flushOutbox({ unsentClips: [...outbox.getSession().unsentClips, clip] }),
   });
-  const events = createEventRecorder(getSessionTime, recordEvent);
-  const unsubscribe = engine.subscribe((event) =>
-    event.type === "controls" ? storeToggles() : events.handlePlayEvent(event),
-  );
   const timers = [
-    setInterval(outbox.flush, FLUSH_INTERVAL_MS),
+    setInterval(() => flushOutbox(), FLUSH_INTERVAL_MS),
     setInterval(() => isHidden || reportPresence(), PRESENCE_INTERVAL_MS),
   ];
 
-  function recordEvent(event: RecordedEvent): void {
-    const { eventCount, unsentEvents } = outbox.getSession();
-    if (eventCount === SESSION_LIMITS.eventCount) return listener.onLimitReached();
-    outbox.updateSession({
-      unsentEvents: [...unsentEvents, { ...event, seq: eventCount, stepIndex: 0 }],
-      eventCount: eventCount + 1,
-      elapsedMs: getSessionTime(),
-      history: engine.getHistory(),
-    });
-    if (event.type === "navigate") outbox.flush();
-  }
-
-  function storeToggles(): void {
-    const { toggledIds } = engine.getControlValues();
-    if (toggledIds !== outbox.getSession().toggledIds) outbox.updateSession({ toggledIds });
+  function flushOutbox(changes?: Partial<StoredSession>): void {
+    outbox.updateSession({ ...changes, elapsedMs: clock.getTime() });
+    outbox.flush();
   }
 
   function reportPresence(): void {
-    if (session.hasEnded) return;
-    const elapsedMs = getSessionTime();
-    if (elapsedMs === SESSION_LIMITS.durationMs) return listener.onLimitReached();
-    outbox.updateSession({ elapsedMs });
+    if (outbox.getSession().hasEnded) return;
+    if (isExpired(session)) return listener.onLimitReached();
+    outbox.updateSession({ elapsedMs: clock.getTime(), lastSeenTime: Date.now() });
     outbox.reportPresence();
   }
 
@@ -106,30 +79,45 @@ export function startSessionRecorder(
     listener.onVoiceLost();
   }
 
+  function setViewport(size: Size): void {
+    const [width, height] = [Math.round(size.width), Math.round(size.height)];
+    const { viewport, viewports } = outbox.getSession();
+    if (width < 1 || height < 1 || (width === viewport?.width && height === viewport.height))
+      return;
+    const now = clock.getTime();
+    const replacedViewport = viewports.find(({ t }) => now - t < MIN_VIEWPORT_DURATION_MS);
+    const keptViewports = viewports
+      .filter((other) => other !== replacedViewport)
+      .slice(0, SESSION_LIMITS.viewportCount - 1);
+    outbox.updateSession({
+      viewport: { width, height },
+      viewports: [...keptViewports, { t: replacedViewport?.t ?? now, width, height }],
+    });
+  }
+
   return {
+    ...steps,
     startVoice: voice.enable,
     stopVoice,
-    markGoalReached: () => outbox.updateSession({ hasReachedGoal: true }),
-    setViewport({ width, height }) {
-      if (width < 1 || height < 1) return;
-      outbox.updateSession({ viewport: { width: Math.round(width), height: Math.round(height) } });
-    },
+    setViewport,
     setHidden(nextIsHidden) {
       isHidden = nextIsHidden;
+      clock.setPaused(isHidden);
       voice.setPaused(isHidden);
-      events.flushScroll();
+      steps.flushScroll();
       reportPresence();
     },
     end(reason) {
-      unsubscribe();
       timers.forEach((timer) => clearInterval(timer));
-      events.flushScroll();
+      const t = clock.getTime();
       // A tester who returns after the time limit had left at the last recorded moment.
-      const now = getSessionTime();
-      const t = now < SESSION_LIMITS.durationMs ? now : outbox.getSession().elapsedMs;
+      const totalMs = isExpired(session) ? t : Date.now() - session.startTime;
+      const hiddenMs = clamp(totalMs - t, 0, SESSION_LIMITS.durationMs);
       stopVoice();
-      outbox.updateSession({ hasEnded: true, unsentEnding: session.unsentEnding ?? { reason, t } });
-      outbox.flush();
+      flushOutbox({
+        hasEnded: true,
+        unsentEnding: session.unsentEnding ?? { reason, t, hiddenMs },
+      });
     },
   };
 }

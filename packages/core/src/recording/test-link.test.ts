@@ -27,3 +27,10 @@ test.each(["", linkToken, `https://proto.example.com/s/${linkToken}`, "https://e
     expect(parseTestLink(text)).toBeNull();
   },
 );
+
+test.each([
+  `Here: https://proto.example.com/t/${linkToken}?participant=Ann%20B (thanks)`,
+  `taptrail://t/${linkToken}?server=proto.example.com&participant=Ann+B`,
+])("keeps the participant of %j", (text) => {
+  expect(parseTestLink(text)?.participant).toBe("Ann B");
+});

@@ -1,3 +1,6 @@
+import { listTasks } from "../studies/steps";
+import { formatCount } from "../text/format";
+import { getTaskCaption } from "./step-prompt";
 import type { TesterFlow } from "./tester-flow";
 import type { TesterState } from "./tester-state";
 import type { TesterTest } from "./tester-test";
@@ -20,7 +23,7 @@ export interface StepAction {
 /** "Allow voice" can appear where "Start" was, and a double tap must not count as consent. */
 const CONSENT_DELAY_MS = 400;
 
-/** What a step outside the task shows, so that the tester page and the app say the same. */
+/** What is shown before and after the session, so that the tester page and the app say the same. */
 export interface StepContent {
   icon?: StepIcon;
   title: string;
@@ -28,6 +31,11 @@ export interface StepContent {
   task?: string;
   notes?: string[];
   actions?: StepAction[];
+}
+
+/** The link to a test's finishing address, below Thanks. */
+export function getFinishLinkLabel(finishUrl: string): string {
+  return `Continue to ${new URL(finishUrl).hostname}`;
 }
 
 export const CLOSED_STEP: StepContent = {
@@ -42,28 +50,51 @@ export const UNKNOWN_LINK_STEP: StepContent = {
   description: "Check that you copied the whole address, or ask for the link again.",
 };
 
-const STATUS_BY_VOICE: Record<TesterState["voice"], string> = {
-  off: "Your task",
-  starting: "Your task",
-  recording: "Your task · recording, so think aloud",
-  interrupted: "Your task · the microphone is paused",
-  unavailable: "Your task · voice isn't being recorded",
+const STATUS_SUFFIXES: Record<TesterState["voice"], string> = {
+  off: "",
+  starting: "",
+  recording: " · recording, so think aloud",
+  interrupted: " · the microphone is paused",
+  unavailable: " · voice isn't being recorded",
 };
+
+const OFFLINE_STATUS = "Offline. Carry on, nothing is lost.";
 
 function describeSaving({ isOffline, isRetrying }: TesterState): string {
   if (isOffline) return "Waiting for a connection";
   return isRetrying ? "Saving is taking longer than usual" : "Saving…";
 }
 
-/** The one line above the task. Its height never changes, so neither does the prototype's. */
-export function describeTaskStatus(state: TesterState): string {
+/** The line above the task. */
+export function describeTaskStatus(state: TesterState, test: TesterTest): string {
   if (state.isStuck) return "Stuck? That's useful to know too.";
   if (state.hasReachedGoal) return "You got there! Finish when you're ready.";
-  if (state.isOffline) return "Offline. Carry on, nothing is lost.";
-  return STATUS_BY_VOICE[state.voice];
+  if (state.isOffline) return OFFLINE_STATUS;
+  return getTaskCaption(test, state.stepIndex) + STATUS_SUFFIXES[state.voice];
 }
 
-/** Returns null for the task itself. */
+/** The floating control's button that shows the task. It is the only status in view on a phone. */
+export function getTaskButtonLabel({ hasReachedGoal, voice }: TesterState): string {
+  if (hasReachedGoal) return "You got there!";
+  if (voice === "interrupted") return "Task · voice paused";
+  return voice === "unavailable" ? "Task · no voice" : "Task";
+}
+
+/** The line below a brief or a question. */
+export function describeRecordingProblem({ isOffline, voice }: TesterState): string | null {
+  if (isOffline) return OFFLINE_STATUS;
+  if (voice === "interrupted") return "The microphone is paused.";
+  return voice === "unavailable" ? "Your voice isn't being recorded." : null;
+}
+
+function describeSize({ steps }: TesterTest): string {
+  const taskCount = listTasks(steps).length;
+  const questionCount = steps.length - taskCount;
+  const questions = questionCount > 0 ? ` and ${formatCount(questionCount, "question")}` : "";
+  return `You'll get ${formatCount(taskCount, "task")}${questions}, one at a time.`;
+}
+
+/** Returns null while the session is running. */
 export function describeStep(state: TesterState, test: TesterTest): StepContent | null {
   const declineAction = { label: "Continue without voice", command: "declineVoice" } as const;
   switch (state.step) {
@@ -71,10 +102,11 @@ export function describeStep(state: TesterState, test: TesterTest): StepContent 
       return {
         title: test.title,
         description: `${test.orgName} would like you to try a design. There are no wrong answers.`,
-        task: test.task,
+        task: test.steps.length === 1 ? test.task : undefined,
         notes: [
+          ...(test.steps.length > 1 ? [describeSize(test)] : []),
           "This is a prototype, so not everything responds.",
-          "Your taps, scrolling and time in it are recorded. Your name isn't.",
+          "Your taps, scrolling, time and answers are recorded. You need no account.",
         ],
         actions: [{ label: "Start", variant: "primary", command: "confirmIntro" }],
       };
@@ -84,7 +116,7 @@ export function describeStep(state: TesterState, test: TesterTest): StepContent 
         title: "Will you think aloud?",
         description: "Hearing what you look for and expect explains your taps. It's optional.",
         notes: [
-          "Only your voice is recorded, and only during the task. The camera is never used.",
+          "Only your voice is recorded, and only during the test. The camera is never used.",
           `Editors and admins at ${test.orgName} can listen to it.`,
           "You can stop the recording at any time.",
         ],
@@ -102,7 +134,7 @@ export function describeStep(state: TesterState, test: TesterTest): StepContent 
       return {
         icon: "microphone",
         title: "Allow the microphone",
-        description: "Your device is asking for permission. The task starts once you answer.",
+        description: "Your device is asking for permission. The test starts once you answer.",
         actions: [declineAction],
       };
     case "starting":
@@ -114,7 +146,11 @@ export function describeStep(state: TesterState, test: TesterTest): StepContent 
         description: state.errorMessage ?? "Check your connection and try again.",
         actions: [{ label: "Try again", variant: "primary", command: "retryStart" }],
       };
+    case "brief":
     case "task":
+    case "question":
+    case "ease":
+    case "give-up":
       return null;
     case "saving":
       return {

@@ -3,7 +3,7 @@ import { testSettingsSchema, type Test } from "@taptrail/protocol/entities/test"
 import type { Table } from "../documents/document";
 
 /** The id that all rounds of a test share. */
-export function getSeriesId(test: Pick<Test, "id" | "firstRoundId">): string {
+function getSeriesId(test: Pick<Test, "id" | "firstRoundId">): string {
   return test.firstRoundId ?? test.id;
 }
 
@@ -12,6 +12,14 @@ export function listRounds(tests: Iterable<Test>, test: Pick<Test, "id" | "first
   return [...tests]
     .filter((other) => getSeriesId(other) === getSeriesId(test))
     .sort((first, second) => first.round - second.round);
+}
+
+/** Keeps the order of `tests` among the series. Each lists its latest round first. */
+export function groupRounds(tests: readonly Test[]): { seriesId: string; rounds: Test[] }[] {
+  return [...new Set(tests.map(getSeriesId))].map((seriesId) => ({
+    seriesId,
+    rounds: listRounds(tests, { id: seriesId, firstRoundId: null }).reverse(),
+  }));
 }
 
 /** The steps keep their ids, which pair them across rounds. A purged screen is left out. */

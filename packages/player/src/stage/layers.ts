@@ -50,6 +50,13 @@ export function createLayerStack(
     if (mountedLayers.get(layerKey)?.screenView === screenView) engine.markLayerReady(layerKey);
   }
 
+  function reportFailures(layerKey: string, element: HTMLElement): void {
+    const report = (): void => engine.setLayerFailed(layerKey, element.matches(":has(.failed)"));
+    // The timeout lets a tile's own listener mark it first.
+    for (const type of ["load", "error"])
+      element.addEventListener(type, () => setTimeout(report), { capture: true });
+  }
+
   function mountLayer(layer: Layer, viewport: Size): MountedLayer {
     const element = stage.appendChild(createElement("div", { class: "layer" }));
     const mounted: MountedLayer = { element };
@@ -57,6 +64,7 @@ export function createLayerStack(
     if (layer.type === "screen") {
       mounted.screenView = mountScreenView(element, { engine, getImageUrl, layer, viewport });
       void reportWhenLoaded(layer.key, mounted.screenView);
+      reportFailures(layer.key, element);
     } else element.style.background = BACKDROP_COLOR;
     return mounted;
   }

@@ -3,7 +3,7 @@ import { bindKeyboard } from "@taptrail/core/play/browser/keyboard";
 import { bindPointer } from "@taptrail/core/play/browser/pointer";
 import type { ExtensibleEngine } from "@taptrail/core/play/engine";
 import type { PlayEvent } from "@taptrail/core/play/events";
-import { needsExtension } from "@taptrail/core/play/prototype";
+import { needsExtension, type Prototype } from "@taptrail/core/play/prototype";
 import { createElement } from "../ui/dom";
 import { showRipple } from "./effects";
 import { createLayerStack } from "./layers";
@@ -17,6 +17,12 @@ const PRELOAD_DELAY_MS = 50;
 export interface Stage {
   /** Removes the stage and stops the engine's timers. */
   destroy(): void;
+}
+
+export async function preloadExtension({ screens }: Prototype): Promise<void> {
+  const isNeeded = screens.some(({ hotspots }) => hotspots.some(needsExtension));
+  // A screen that needs it imports it again.
+  if (isNeeded) await Promise.allSettled([import("./extension.lazy")]);
 }
 
 /** Draws `engine` so that it fills `container`, which must be positioned. */
@@ -41,10 +47,8 @@ export function mountStage(
   let viewport: Size = engine.getPrototype().viewport;
 
   function preloadAhead(): void {
-    const isExtended = engine
-      .getPrototype()
-      .screens.some(({ hotspots }) => hotspots.some(needsExtension));
-    void Promise.allSettled([preloadScreens(viewport), isExtended && import("./extension.lazy")]);
+    void preloadScreens(viewport);
+    void preloadExtension(engine.getPrototype());
   }
 
   function renderScene(): void {

@@ -10,17 +10,17 @@ export const deviceStorage: TextStorage = {
  * The session is remembered per tab: a reload resumes it, while the next person to open the link
  * on a shared computer inherits neither the session nor its consent.
  */
-export function readTabSessionId(linkToken: string): string | null {
+export function readTabSessionId(tabKey: string): string | null {
   try {
-    return sessionStorage.getItem(linkToken);
+    return sessionStorage.getItem(tabKey);
   } catch {
     return null;
   }
 }
 
-export function writeTabSessionId(linkToken: string, sessionId: string): void {
+export function writeTabSessionId(tabKey: string, sessionId: string): void {
   try {
-    sessionStorage.setItem(linkToken, sessionId);
+    sessionStorage.setItem(tabKey, sessionId);
   } catch {
     // Site data is blocked. The session runs, and only cannot be resumed.
   }

@@ -1,6 +1,6 @@
 import type { PcmSamples } from "@taptrail/core/recording/pcm";
 import { openDB, type IDBPDatabase } from "idb";
-import { v4 as generateId } from "uuid";
+import { generateId } from "./generate-id";
 
 const STORE_NAME = "clips";
 

@@ -38,10 +38,13 @@
   margin-top: 16px;
 }
 
+.step-actions a {
+  text-decoration: none;
+}
+
 .app-link {
   color: var(--muted);
   font-size: 14px;
-  text-decoration: none;
 }
 
 @media (pointer: fine) {

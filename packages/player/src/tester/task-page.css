@@ -1,77 +1,122 @@
 .task-page {
   position: fixed;
   inset: 0;
-  display: grid;
-  grid-template: auto minmax(0, 1fr) auto / minmax(0, 1fr);
+  display: flex;
   font-size: 14px;
 }
 
 .task-panel {
-  max-height: 40vh;
-  overflow-y: auto;
-  padding: max(6px, env(safe-area-inset-top)) 16px 6px;
-  border-bottom: 1px solid var(--divider);
-}
-
-.task-panel .brand,
-.task-panel :disabled .icon,
-.wide-label {
-  display: none;
-}
-
-.task-panel h1 {
-  color: var(--muted);
-  font-size: 12px;
-}
-
-.goal-reached {
-  background: color-mix(in srgb, var(--success) 12%, var(--page));
-}
-
-.goal-reached h1 {
-  color: var(--success);
-}
-
-.task-panel button {
   display: flex;
-  gap: 8px;
-  width: 100%;
-  text-align: start;
+  flex-direction: column;
 }
 
-.task-panel button span {
-  display: -webkit-box;
-  flex: 1;
-  overflow: hidden;
-  overflow-wrap: anywhere;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: var(--task-lines, 2);
+.task-page > .task-panel {
+  display: none;
+  width: clamp(264px, 25vw, 336px);
+  padding-left: env(safe-area-inset-left);
 }
 
-.expanded button {
-  --task-lines: none;
+.task-text {
+  flex: 1 1 auto;
+  overflow-y: auto;
+  padding: 24px 24px 8px;
+  font-size: 18px;
   white-space: pre-wrap;
+  overflow-wrap: anywhere;
 }
 
-.expanded .icon {
-  rotate: 0.5turn;
+.task-text .brand {
+  margin-bottom: min(32px, 4vh);
+  font-size: 14px;
+}
+
+.task-text h1 {
+  margin-bottom: 4px;
+  color: var(--muted);
+  font-size: 14px;
+}
+
+.task-text .goal-reached {
+  color: var(--success);
 }
 
 .task-controls {
   display: flex;
-  gap: 6px;
-  padding: 6px 12px max(6px, env(safe-area-inset-bottom));
-  border-top: 1px solid var(--divider);
+  flex-wrap: wrap;
+  gap: 8px;
+  padding: 16px 24px max(24px, env(safe-area-inset-bottom));
 }
 
 .task-controls .button {
-  min-width: var(--control-height);
-  padding: 0 10px;
+  flex: 1;
   white-space: nowrap;
 }
 
-.task-controls .button:not([aria-label]) {
-  flex: 1;
+.task-controls .voice,
+.task-controls .button:last-child {
+  min-width: 100%;
+}
+
+.task-sheet {
+  width: 100%;
+  max-width: 560px;
+  margin: auto auto 0;
+  padding: 0;
+  border: 0;
+  border-radius: 16px 16px 0 0;
+  background: var(--page);
+  color: inherit;
+  font-size: 16px;
+}
+
+.task-sheet::backdrop {
+  background: #14141866;
+}
+
+.task-sheet .task-panel {
+  max-height: 85dvh;
+}
+
+/* Dark in both themes, since it lies on a designer's image. */
+.floating-control {
+  position: absolute;
+  z-index: 2000;
+  top: clamp(env(safe-area-inset-top), var(--top), 100% - 50px - env(safe-area-inset-bottom));
+  right: max(6px, env(safe-area-inset-right));
+  display: flex;
+  padding: 0 4px;
+  border-radius: 22px;
+  background: #26262bf0;
+  box-shadow:
+    0 0 0 1px #ffffff40,
+    0 2px 8px #0000003d;
+  color: #fff;
+  white-space: nowrap;
+  touch-action: none;
+  user-select: none;
+}
+
+.floating-control[data-side="left"] {
+  right: auto;
+  left: max(6px, env(safe-area-inset-left));
+}
+
+.floating-control.goal-reached {
+  background: #166534;
+}
+
+.floating-control .button:last-child {
+  border-radius: 0 22px 22px 0;
+  background: linear-gradient(#ffffff59 0 0) left / 1px 18px no-repeat;
+}
+
+.recording::before {
+  content: "";
+  width: 8px;
+  height: 8px;
+  margin-right: 4px;
+  border-radius: 4px;
+  background: #f87171;
 }
 
 .voice::before {
@@ -109,56 +154,12 @@
   --reach: 22px;
 }
 
-@media (min-width: 720px), (min-width: 560px) and (max-height: 479px) {
-  .task-page {
-    grid-template: minmax(0, 1fr) auto / clamp(264px, 25vw, 336px) minmax(0, 1fr);
-    padding-left: env(safe-area-inset-left);
+@media (min-width: 720px) and (min-height: 480px) {
+  .task-page > .task-panel {
+    display: flex;
   }
 
-  .task-page .device-area {
-    grid-area: 1 / 2 / 3;
-  }
-
-  .task-panel {
-    --task-lines: none;
-    max-height: none;
-    padding: 24px;
-    border: 0;
-  }
-
-  @media (min-height: 480px) {
-    .task-panel .brand {
-      display: flex;
-      margin-bottom: 32px;
-    }
-  }
-
-  .task-panel h1 {
-    margin-bottom: 4px;
-    font-size: 14px;
-  }
-
-  .task-panel button {
-    font-size: 18px;
-    white-space: pre-wrap;
-  }
-
-  .task-controls {
-    flex-wrap: wrap;
-    gap: 8px;
-    padding: 16px 24px 24px;
-  }
-
-  .task-controls .button {
-    flex: 1;
-  }
-
-  .task-controls .voice,
-  .task-controls .button:last-child {
-    min-width: 100%;
-  }
-
-  .wide-label {
-    display: inline;
+  .floating-control {
+    display: none;
   }
 }

@@ -20,8 +20,10 @@ export const testSettingsSchema = z.object({
   finishUrl: finishUrlSchema.nullable(),
 });
 
+export const TEST_SETTING_FIELDS = Object.keys(testSettingsSchema.shape);
+
 /** These are the first task's, and writing one writes that task. */
-export const firstTaskSchema = z.object({
+const firstTaskSchema = z.object({
   task: createRequiredTextSchema(LIMITS.taskLength, "Describe the task"),
   startScreenId: idSchema.nullable(),
   goalScreenId: idSchema.nullable(),

@@ -73,7 +73,7 @@ function findReferencedNames(tables: Tables, values: unknown[]): Record<string, 
 
 function describeConflict(tables: Tables, { rowId, ...conflict }: Conflict): CommitEntry {
   const object = getActivityObject(tables, conflict.entity, rowId);
-  const values = [conflict.overwrittenValue, conflict.newValue].flatMap(Object.values);
+  const values = [conflict.overwrittenValue, conflict.newValue].flatMap(Object.values).flat();
   return {
     ...object,
     verb: "conflict",

@@ -18,7 +18,7 @@ interface LayeredImageProps {
   visibleTiles: Tile[];
   /** `visibleTiles` and any others to load ahead, in order. */
   mountedTiles: Tile[];
-  onReady?(): void;
+  onReady?(hasFailed: boolean): void;
 }
 
 /** Draws tiles over a preview: the local copy or the placeholder. Mount one per image key. */
@@ -38,10 +38,11 @@ export function LayeredImage(props: LayeredImageProps): ReactNode {
   if (hasPreview && isCovered) setHasPreview(false);
 
   const isReady = localCopy.isPending ? isLocalCopySettled : !visibleStatuses.includes("loading");
-  const reportReady = useEffectEvent(() => onReady?.());
+  const hasFailed = !localCopy.isPending && visibleStatuses.includes("failed");
+  const reportReady = useEffectEvent((isFailure: boolean) => onReady?.(isFailure));
   useLayoutEffect(() => {
-    if (isReady) reportReady();
-  }, [isReady]);
+    if (isReady) reportReady(hasFailed);
+  }, [isReady, hasFailed]);
 
   const noticeKind = visibleStatuses.find(
     (status) => status === "uploading" || status === "failed",

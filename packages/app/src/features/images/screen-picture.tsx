@@ -13,7 +13,7 @@ interface ScreenPictureProps {
   /** Only tiles within one such range's height of it are mounted. */
   visibleRange?: VerticalRange;
   /** Called when `visibleRange` can be shown: decoded, or replaced by a notice that says why not. */
-  onReady?(): void;
+  onReady?(hasFailed: boolean): void;
 }
 
 /** A screen's image at full resolution. */

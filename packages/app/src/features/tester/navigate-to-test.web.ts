@@ -1,6 +1,6 @@
-import { formatTestLink, type TestLink } from "@taptrail/core/recording/test-link";
+import { formatTesterPageUrl, type TestLink } from "@taptrail/core/recording/test-link";
 
 /** A browser takes a test on the server's tester page. */
 export function navigateToTest(link: TestLink): void {
-  location.assign(formatTestLink(link));
+  location.assign(formatTesterPageUrl(link));
 }

@@ -14,7 +14,6 @@ import { generateId } from "@/platform/generate-id";
 import { Button } from "@/ui/controls/button";
 import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
-import { TesterFrame } from "./tester-frame";
 import { TesterScreens, useTesterFlow } from "./tester-screens";
 
 async function ignoreCall(): Promise<void> {}
@@ -53,16 +52,21 @@ function Preview({ draft }: { draft: Test }): ReactNode {
   const flow = useTesterFlow(test, { serverUrl: "", linkToken: "" }, DISCARDING_PORTS);
   const exitPreview = (): void =>
     leavePlayerPage(() => router.dismissTo(paths.test(draft.projectId, draft.id)));
+  const banner = (
+    <Row style={styles.banner}>
+      <Text size="label" tone="accent">
+        Preview. Nothing is recorded.
+      </Text>
+      <Button variant="ghost" tone="accent" label="Exit preview" onPress={exitPreview} />
+    </Row>
+  );
   return (
-    <TesterFrame>
-      <Row style={styles.banner}>
-        <Text size="label" tone="accent">
-          Preview. Nothing is recorded.
-        </Text>
-        <Button variant="ghost" tone="accent" label="Exit preview" onPress={exitPreview} />
-      </Row>
-      <TesterScreens flow={flow} test={test} thanks={PREVIEW_THANKS} onClose={exitPreview} />
-    </TesterFrame>
+    <TesterScreens
+      flow={flow}
+      test={test}
+      preview={{ thanks: PREVIEW_THANKS, banner }}
+      onClose={exitPreview}
+    />
   );
 }
 

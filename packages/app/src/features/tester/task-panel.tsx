@@ -1,66 +1,64 @@
 import type { TesterFlow } from "@taptrail/core/recording/tester-flow";
+import type { TesterTest } from "@taptrail/core/recording/tester-test";
 import { describeTaskStatus } from "@taptrail/core/recording/tester-text";
-import { useEffect, useState, type ReactNode } from "react";
-import { AccessibilityInfo, ScrollView, View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
-import { Touchable } from "@/ui/controls/touchable";
-import { useIsCompact, useIsLandscapePhone } from "@/ui/density";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import type { ReactNode } from "react";
+import { Button } from "@/ui/controls/button";
+import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { useTesterState } from "./use-tester-state";
+import { VoiceButton } from "./voice-button";
 
-const COLLAPSED_LINE_COUNT = 2;
-
-/** The task, which a press unfolds on an upright phone. */
-export function TaskPanel({ flow, task }: { flow: TesterFlow; task: string }): ReactNode {
-  const isLandscape = useIsLandscapePhone();
-  const isBar = useIsCompact() && !isLandscape;
-  const status = useTesterState(flow, describeTaskStatus);
+export function TaskText({ flow, test }: { flow: TesterFlow; test: TesterTest }): ReactNode {
+  const status = useTesterState(flow, (state) => describeTaskStatus(state, test));
   const hasReachedGoal = useTesterState(flow, (state) => state.hasReachedGoal);
-  const [isExpanded, setIsExpanded] = useState(false);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(status), [status]);
-
-  const content = (
-    <>
-      <Text
-        size={isBar ? "caption" : "label"}
-        font="medium"
-        tone={hasReachedGoal ? "success" : "muted"}
-        numberOfLines={isBar ? 1 : undefined}
-      >
+  const text = useTesterState(flow, (state) => test.steps[state.stepIndex]?.text);
+  return (
+    <Column gap={4}>
+      <Text size="label" font="medium" tone={hasReachedGoal ? "success" : "muted"}>
         {status}
       </Text>
-      <Text
-        size={isBar ? "label" : "title"}
-        numberOfLines={isBar && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
-      >
-        {task}
-      </Text>
-    </>
-  );
-  return (
-    <View style={[isBar ? styles.bar : styles.column, hasReachedGoal && styles.goalReached]}>
-      <ScrollView alwaysBounceVertical={false}>
-        {isBar ? (
-          <Touchable
-            label={`${status}: ${task}`}
-            aria-expanded={isExpanded}
-            onPress={() => setIsExpanded(!isExpanded)}
-            style={styles.barContent}
-          >
-            {content}
-          </Touchable>
-        ) : (
-          <View style={styles.columnContent}>{content}</View>
-        )}
-      </ScrollView>
-    </View>
+      <Text size="title">{text}</Text>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  bar: { maxHeight: "40%", borderBottomWidth: 1, borderColor: theme.colors.divider },
-  barContent: { minHeight: 44, paddingHorizontal: 16, paddingVertical: 6 },
-  column: { flex: 1 },
-  columnContent: { gap: 4, padding: 24 },
-  goalReached: { backgroundColor: theme.colors.successTint },
-}));
+interface TaskButtonsProps {
+  flow: TesterFlow;
+  /** Set in a sheet, whose last button returns to the prototype. */
+  onClose?(): void;
+}
+
+export function TaskButtons({ flow, onClose }: TaskButtonsProps): ReactNode {
+  const isStuck = useTesterState(flow, (state) => state.isStuck);
+  const hasReachedGoal = useTesterState(flow, (state) => state.hasReachedGoal);
+  const mainAction = onClose
+    ? { label: "Continue", onPress: onClose }
+    : { label: "Finish", onPress: () => flow.endTask("finished") };
+
+  function restartTask(): void {
+    flow.getEngine().restart();
+    onClose?.();
+  }
+
+  function toggleStuck(): void {
+    flow.setStuck(!isStuck);
+    if (isStuck) onClose?.();
+  }
+
+  return (
+    <Column>
+      <VoiceButton flow={flow} />
+      <Row>
+        <Button fill icon={RotateCcw} label="Restart" onPress={restartTask} />
+        {!hasReachedGoal && (
+          <Button fill label={isStuck ? "Keep trying" : "I'm stuck"} onPress={toggleStuck} />
+        )}
+      </Row>
+      <Button
+        variant={onClose || hasReachedGoal || isStuck ? "primary" : "secondary"}
+        {...(isStuck ? { label: "Give up", onPress: () => flow.endTask("gave-up") } : mainAction)}
+      />
+    </Column>
+  );
+}

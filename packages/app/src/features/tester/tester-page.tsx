@@ -1,7 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
 import { createQueryClient } from "@taptrail/client/query-client";
-import type { RenditionName } from "@taptrail/core/images/renditions";
-import { getLinkImageUrl } from "@taptrail/core/play/link-page";
 import {
   findInterruptedSession,
   type StoredSession,
@@ -16,7 +14,7 @@ import {
 import { ApiError } from "@taptrail/protocol/errors";
 import { getTesterTestRoute } from "@taptrail/protocol/routes/tester";
 import { useLocalSearchParams } from "expo-router";
-import { useCallback, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { useAuthStore } from "@/data/auth-store";
 import { useServices, type Services } from "@/data/services";
@@ -31,6 +29,7 @@ import { createOutboxPorts } from "./outbox-ports";
 import { StepScreen } from "./step-screen";
 import { TesterFrame } from "./tester-frame";
 import { TesterScreens, useTesterFlow } from "./tester-screens";
+import { useTestImages } from "./use-test-images";
 
 const LOADING_STEP: StepContent = { icon: "spinner", title: "Opening the test…" };
 
@@ -38,10 +37,27 @@ function closePage(): void {
   goBack("/");
 }
 
+function MessageScreen({
+  content,
+  children,
+}: {
+  content: StepContent;
+  children?: ReactNode;
+}): ReactNode {
+  return (
+    <TesterFrame>
+      <StepScreen content={content} onClose={closePage}>
+        {children}
+      </StepScreen>
+    </TesterFrame>
+  );
+}
+
 function findSessionToResume(services: Services, link: TestLink): StoredSession | undefined {
   const session = findInterruptedSession(createOutboxPorts(services).storage);
   const isSameLink = session?.linkToken === link.linkToken && session.serverUrl === link.serverUrl;
-  return isSameLink ? session : undefined;
+  const isSameParticipant = !link.participant || link.participant === session?.participant;
+  return isSameLink && isSameParticipant ? session : undefined;
 }
 
 interface RecordedTestProps {
@@ -58,12 +74,7 @@ function RecordedTest({ test, link, resumedSession }: RecordedTestProps): ReactN
     generateId,
   };
   const flow = useTesterFlow(test, link, ports, resumedSession);
-  const linkUrl = formatTestLink(link);
-  const getImageUrl = useCallback(
-    (imageKey: string, name: RenditionName) =>
-      `${getLinkImageUrl(linkUrl, imageKey, name)}?session=${flow.sessionId}`,
-    [linkUrl, flow],
-  );
+  const getImageUrl = useTestImages(test, formatTestLink(link), flow.sessionId);
   return (
     <RemoteImageProvider getUrl={getImageUrl}>
       <TesterScreens flow={flow} test={test} onClose={closePage} />
@@ -93,37 +104,37 @@ function LinkedTest({ link }: { link: TestLink }): ReactNode {
     queryClient,
   );
   if (test) return <RecordedTest test={test} link={link} resumedSession={resumedSession} />;
-  if (!error) return <StepScreen content={LOADING_STEP} onClose={closePage} />;
+  if (!error) return <MessageScreen content={LOADING_STEP} />;
   if (error instanceof ApiError && error.status < 500) {
     const content = error.code === "gone" ? CLOSED_STEP : UNKNOWN_LINK_STEP;
-    return <StepScreen content={content} onClose={closePage} />;
+    return <MessageScreen content={content} />;
   }
   return (
-    <StepScreen
+    <MessageScreen
       content={{
         icon: "alert",
         title: "Couldn't open the test",
         description: getErrorMessage(error),
       }}
-      onClose={closePage}
     >
       <Button variant="primary" label="Try again" onPress={refetch} />
-    </StepScreen>
+    </MessageScreen>
   );
 }
 
 /** Opened by `taptrail://t/<token>?server=<address>`, or by a pasted link. */
 export function TesterPage(): ReactNode {
-  const { token, server } = useLocalSearchParams<{ token: string; server?: string }>();
+  const { token, server, participant } = useLocalSearchParams<{
+    token: string;
+    server?: string;
+    participant?: string;
+  }>();
   const accountServerUrl = useStore(useAuthStore(), (state) => state.serverUrl);
-  const link = createTestLink(String(server ?? accountServerUrl ?? ""), token);
-  return (
-    <TesterFrame>
-      {link ? (
-        <LinkedTest key={formatTestLink(link)} link={link} />
-      ) : (
-        <StepScreen content={UNKNOWN_LINK_STEP} onClose={closePage} />
-      )}
-    </TesterFrame>
+  const link = createTestLink(
+    String(server ?? accountServerUrl ?? ""),
+    token,
+    participant?.toString(),
   );
+  if (!link) return <MessageScreen content={UNKNOWN_LINK_STEP} />;
+  return <LinkedTest key={formatTestLink(link)} link={link} />;
 }

@@ -1,3 +1,5 @@
+import { createPlayEngine, type PlayEngine } from "@taptrail/core/play/engine";
+import { describePrompt } from "@taptrail/core/recording/step-prompt";
 import type { StoredSession } from "@taptrail/core/recording/stored-sessions";
 import type { TestLink } from "@taptrail/core/recording/test-link";
 import {
@@ -5,22 +7,36 @@ import {
   type TesterFlow,
   type TesterPorts,
 } from "@taptrail/core/recording/tester-flow";
+import { isSessionRunning } from "@taptrail/core/recording/tester-state";
 import type { TesterTest } from "@taptrail/core/recording/tester-test";
 import {
   describeStep,
+  getFinishLinkLabel,
   type StepAction,
   type StepContent,
 } from "@taptrail/core/recording/tester-text";
 import { Stack } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
-import { usePreloadImages } from "@/features/images/image-source";
 import { useIsForeground } from "@/features/play/use-is-foreground";
 import { useDocumentTitle } from "@/layout/use-document-title";
+import { openUrl } from "@/platform/open-url";
 import { Button } from "@/ui/controls/button";
+import { useIsCompact } from "@/ui/density";
+import { confirmAction } from "@/ui/overlays/confirm";
+import { showErrorToast } from "@/ui/overlays/toast";
 import { useTapShield } from "@/ui/use-tap-shield";
+import { PromptScreen } from "./prompt-screen";
 import { StepScreen } from "./step-screen";
 import { TaskScreen } from "./task-screen";
+import { TesterFrame } from "./tester-frame";
 import { useTesterState } from "./use-tester-state";
+
+const LEAVE_CONFIRMATION = {
+  title: "Leave the test?",
+  message: "What you've done so far is kept, but you can't come back to this step.",
+  confirmLabel: "Leave",
+  cancelLabel: "Stay",
+};
 
 /** A flow that follows the app into the background, and ends when its page closes. */
 export function useTesterFlow(
@@ -28,8 +44,10 @@ export function useTesterFlow(
   link: TestLink,
   ports: TesterPorts,
   resumedSession?: StoredSession,
-): TesterFlow {
-  const [flow] = useState(() => createTesterFlow({ test, link, ports, resumedSession }));
+): TesterFlow<PlayEngine> {
+  const [flow] = useState(() =>
+    createTesterFlow({ test, link, ports, resumedSession, createEngine: createPlayEngine }),
+  );
   const isForeground = useIsForeground();
   useEffect(() => flow.setHidden(!isForeground), [flow, isForeground]);
   useEffect(() => flow.leave, [flow]);
@@ -37,10 +55,10 @@ export function useTesterFlow(
 }
 
 interface TesterScreensProps {
-  flow: TesterFlow;
+  flow: TesterFlow<PlayEngine>;
   test: TesterTest;
-  /** Replaces the last step. */
-  thanks?: StepContent;
+  /** `thanks` replaces the last step. `banner` shows wherever the prototype keeps its height. */
+  preview?: { thanks: StepContent; banner: ReactNode };
   onClose(): void;
 }
 
@@ -55,32 +73,68 @@ function ActionButton({ action, flow }: { action: StepAction; flow: TesterFlow }
   return <Button label={label} variant={variant} disabled={isDisabled} onPress={flow[command]} />;
 }
 
-function CurrentStep({ flow, test, thanks, onClose }: TesterScreensProps): ReactNode {
+function FinishButton({ finishUrl }: { finishUrl: string }): ReactNode {
+  const openFinishUrl = (): Promise<void> =>
+    openUrl(finishUrl).catch(() => showErrorToast("No app on this device can open that link"));
+  return <Button variant="primary" label={getFinishLinkLabel(finishUrl)} onPress={openFinishUrl} />;
+}
+
+function CurrentStep({ flow, test, preview, onClose }: TesterScreensProps): ReactNode {
   const state = useTesterState(flow, (wholeState) => wholeState);
-  const content = (state.step === "thanks" && thanks) || describeStep(state, test);
+  const isThanks = state.step === "thanks";
+  const content = (isThanks && preview?.thanks) || describeStep(state, test);
   return (
     content && (
       <StepScreen content={content} onClose={onClose}>
         {content.actions?.map((action) => (
           <ActionButton key={action.command} action={action} flow={flow} />
         ))}
-        {state.step === "thanks" && <Button label="Done" onPress={onClose} />}
+        {isThanks && state.finishUrl ? <FinishButton finishUrl={state.finishUrl} /> : null}
+        {isThanks && <Button label="Done" onPress={onClose} />}
       </StepScreen>
     )
   );
 }
 
 export function TesterScreens(props: TesterScreensProps): ReactNode {
-  const { flow, test } = props;
-  const isTask = useTesterState(flow, (state) => state.step === "task");
-  const { screens, startScreenId } = test.prototype;
-  usePreloadImages(screens.filter((screen) => screen.id === startScreenId));
-  useTapShield(useTesterState(flow, (state) => state.step));
+  const { flow, test, preview, onClose } = props;
+  const step = useTesterState(flow, (state) => state.step);
+  const stepIndex = useTesterState(flow, (state) => state.stepIndex);
+  const isRunning = useTesterState(flow, isSessionRunning);
+  const isEdgeToEdge = useIsCompact() && step === "task";
+  const prompt = describePrompt({ step, stepIndex }, test);
+  const pageKey = `${step} ${stepIndex}`;
+  useTapShield(pageKey);
   useDocumentTitle(test.title);
+
+  async function leaveTest(): Promise<void> {
+    if (preview || (await confirmAction(LEAVE_CONFIRMATION))) onClose();
+  }
+
   return (
-    <>
-      <Stack.Screen options={{ gestureEnabled: !isTask }} />
-      {isTask ? <TaskScreen flow={flow} test={test} /> : <CurrentStep {...props} />}
-    </>
+    <TesterFrame isEdgeToEdge={isEdgeToEdge}>
+      <Stack.Screen options={{ gestureEnabled: !isRunning }} />
+      {!isEdgeToEdge && preview?.banner}
+      {step === "task" && (
+        <TaskScreen
+          key={pageKey}
+          flow={flow}
+          test={test}
+          leaveLabel={preview ? "Exit preview" : "Leave the test"}
+          onLeave={leaveTest}
+        />
+      )}
+      {prompt && (
+        <PromptScreen
+          key={pageKey}
+          flow={flow}
+          prompt={prompt}
+          stepCount={test.steps.length}
+          hasLeaveButton={!preview}
+          onLeave={leaveTest}
+        />
+      )}
+      {!isRunning && <CurrentStep {...props} />}
+    </TesterFrame>
   );
 }

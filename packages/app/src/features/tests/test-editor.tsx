@@ -1,4 +1,9 @@
-import { listPublishProblems } from "@taptrail/core/recording/publishing";
+import {
+  describeProblem,
+  listPublishProblems,
+  type PublishProblem,
+} from "@taptrail/core/recording/publishing";
+import { findTask } from "@taptrail/core/studies/steps";
 import type { Test } from "@taptrail/protocol/entities/test";
 import { publishTestRoute } from "@taptrail/protocol/routes/results";
 import { router } from "expo-router";
@@ -13,16 +18,18 @@ import { paths } from "@/data/paths";
 import { Page } from "@/layout/page";
 import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
+import { confirmAction } from "@/ui/overlays/confirm";
 import { MenuButton } from "@/ui/overlays/menu";
 import { showErrorToast } from "@/ui/overlays/toast";
 import { ScrollColumn } from "@/ui/scroll-column";
 import { Row } from "@/ui/stack";
 import { Notice } from "@/ui/states";
 import { StatusPill } from "./status-pill";
+import { StepList } from "./step-list";
 import { TestFields } from "./test-fields";
 import { useStatusChange } from "./use-status-change";
 import { useTestCommands } from "./use-test-commands";
-import { useTestDraft } from "./use-test-draft";
+import { listDraftSteps, useTestDraft } from "./use-test-draft";
 
 function DraftActions({ test }: { test: Test }): ReactNode {
   const commands = useTestCommands(test, () => router.dismissTo(paths.tests(test.projectId)));
@@ -52,6 +59,19 @@ function PublishNotice(): ReactNode {
   );
 }
 
+/** Text that is missing is no fault while the test is being written. */
+function isUnwritten({ field }: PublishProblem): boolean {
+  return field === "task" || field === "question" || field === "choices";
+}
+
+function confirmWarning(warning: PublishProblem, stepCount: number): Promise<boolean> {
+  return confirmAction({
+    title: "A goal can't be reached",
+    message: describeProblem(warning, stepCount),
+    confirmLabel: "Publish anyway",
+  });
+}
+
 /** `test` is undefined until a new test has been saved. */
 export function TestEditor({ testId, test }: { testId: string; test?: Test }): ReactNode {
   const view = useProjectView();
@@ -61,38 +81,46 @@ export function TestEditor({ testId, test }: { testId: string; test?: Test }): R
   const draft = useTestDraft(testId);
   const { values } = useStore(draft.state);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [problem = null] = listPublishProblems(view, [
-    {
-      id: testId,
-      type: "task",
-      name: "",
-      asksEase: false,
-      text: values.task,
-      startScreenId: values.startScreenId,
-      goalScreenIds: values.goalScreenId ? [values.goalScreenId] : [],
-    },
-  ]);
-  // An empty task is no fault while the test is being written.
-  const visibleProblem = problem?.field === "task" && !isSubmitted ? null : problem;
+  const steps = listDraftSteps(values);
+  // An only step stays open when a second one is added, so that the page does not jump.
+  const [openStepIds, setOpenStepIds] = useState(
+    steps.length === 1 ? steps.map(({ id }) => id) : [],
+  );
+  const problems = listPublishProblems(view, steps);
+  const visibleProblems = problems.filter((problem) => isSubmitted || !isUnwritten(problem));
 
-  /** Returns false when a field shows why the test cannot be used. */
-  function submitFields(): boolean {
+  function setStepOpen(stepId: string, isOpen: boolean): void {
+    const otherIds = openStepIds.filter((id) => id !== stepId);
+    setOpenStepIds(isOpen ? [...otherIds, stepId] : otherIds);
+  }
+
+  function showProblem(problem: PublishProblem): void {
+    setStepOpen(steps[problem.stepIndex]?.id ?? "", true);
+    if (steps.length > 1 || !isUnwritten(problem))
+      showErrorToast(describeProblem(problem, steps.length));
+  }
+
+  /** Returns false after showing why the test cannot be used. */
+  function submitFields(isBlocking: (problem: PublishProblem) => boolean): boolean {
     setIsSubmitted(true);
     const refusal = draft.finishEditing();
-    return !refusal && problem?.field !== "task";
+    const problem = problems.find(isBlocking);
+    if (refusal) showErrorToast(refusal);
+    else if (problem) showProblem(problem);
+    return !refusal && !problem;
   }
 
   function previewTest(): void {
-    if (!submitFields()) return;
-    if (values.task && view.screensById.has(values.startScreenId ?? ""))
+    const hasNoStart = ({ stepIndex }: PublishProblem): boolean =>
+      !view.screensById.has(findTask(steps, stepIndex)?.startScreenId ?? "");
+    if (submitFields((problem) => isUnwritten(problem) || hasNoStart(problem)))
       router.push(paths.testPreview(project.id, testId));
-    else showErrorToast(problem?.message);
   }
 
-  function publishTest(): void {
-    if (!submitFields()) return;
-    if (problem) showErrorToast(problem.message);
-    else publishing.mutate();
+  async function publishTest(): Promise<void> {
+    if (!submitFields((problem) => !problem.isWarning)) return;
+    const [warning] = problems;
+    if (!warning || (await confirmWarning(warning, steps.length))) publishing.mutate();
   }
 
   const buttons = (
@@ -110,7 +138,7 @@ export function TestEditor({ testId, test }: { testId: string; test?: Test }): R
   return (
     <Page
       title={test?.title ?? "New test"}
-      subtitle={project.name}
+      subtitle={test && test.round > 1 ? `${project.name} · Round ${test.round}` : project.name}
       backHref={paths.tests(project.id)}
       dock={isCompact && buttons}
       actions={
@@ -121,7 +149,16 @@ export function TestEditor({ testId, test }: { testId: string; test?: Test }): R
       }
     >
       <ScrollColumn>
-        <TestFields draft={draft} problem={visibleProblem} />
+        <TestFields draft={draft}>
+          <StepList
+            testId={testId}
+            draft={draft}
+            steps={steps}
+            problems={visibleProblems}
+            openStepIds={openStepIds}
+            onOpenChange={setStepOpen}
+          />
+        </TestFields>
         <PublishNotice />
       </ScrollColumn>
     </Page>

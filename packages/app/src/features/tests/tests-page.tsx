@@ -4,7 +4,9 @@ import {
   countParticipants,
   createOutcomeCounts,
 } from "@taptrail/core/results/outcomes";
-import { formatCount, formatPercent } from "@taptrail/core/text/format";
+import { groupRounds } from "@taptrail/core/studies/rounds";
+import { listTasks } from "@taptrail/core/studies/steps";
+import { formatCount, formatDay, formatPercent } from "@taptrail/core/text/format";
 import type { Test } from "@taptrail/protocol/entities/test";
 import type { OutcomeCounts } from "@taptrail/protocol/results";
 import { router } from "expo-router";
@@ -24,7 +26,9 @@ import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
 import { PlainView } from "@/ui/plain-view";
+import { Column } from "@/ui/stack";
 import { EmptyState, Notice } from "@/ui/states";
+import { useNow } from "@/ui/use-now";
 import { StatusPill } from "./status-pill";
 import { useTestCommands } from "./use-test-commands";
 
@@ -38,21 +42,36 @@ function describeTest(test: Test, counts?: OutcomeCounts): string {
   const result = test.goalScreenId
     ? `${formatPercent(completed / total)} success`
     : `${completed} completed`;
-  return `${formatCount(total, "participant")} · ${result}`;
+  // The counts are the first task's, which says too little about a test with several.
+  const taskCount = listTasks(test.steps).length;
+  return `${formatCount(total, "participant")} · ${taskCount > 1 ? formatCount(taskCount, "task") : result}`;
 }
 
-function TestRow({ test, counts }: { test: Test; counts?: OutcomeCounts }): ReactNode {
+function describeRound({ round, publishedAt }: Test, now: number): string {
+  return `Round ${round}${publishedAt ? ` · ${formatDay(Date.parse(publishedAt), now)}` : ""}`;
+}
+
+interface TestRowProps {
+  test: Test;
+  /** All rounds of the test, the latest first. */
+  rounds: Test[];
+  counts?: OutcomeCounts;
+}
+
+function TestRow({ test, rounds, counts }: TestRowProps): ReactNode {
+  const now = useNow();
+  const hasRounds = rounds.length > 1 || test.round > 1;
   const isCompact = useIsCompact();
   const startScreen = useProject((view) => view.screensById.get(test.startScreenId ?? ""));
   const commands = Object.values(useTestCommands(test));
   return (
     <CardRow
       title={test.title}
-      description={describeTest(test, counts)}
+      description={`${hasRounds ? `${describeRound(test, now)}\n` : ""}${describeTest(test, counts)}`}
       leading={!isCompact && startScreen && <SmallThumbnail image={startScreen} />}
       detail={
         <>
-          {counts && !isCompact && (
+          {counts && !isCompact && listTasks(test.steps).length === 1 && (
             <PlainView style={{ width: 96 }}>
               <OutcomeBar counts={counts} />
             </PlainView>
@@ -79,15 +98,20 @@ function TestList({ tests }: { tests: Test[] }): ReactNode {
           action={<Button variant="ghost" label="Retry" onPress={refetch} />}
         />
       )}
-      <Card>
-        {tests.map((test) => (
-          <TestRow
-            key={test.id}
-            test={test}
-            counts={countsByTestId && (countsByTestId[test.id] ?? createOutcomeCounts())}
-          />
+      <Column gap={12}>
+        {groupRounds(tests).map(({ seriesId, rounds }) => (
+          <Card key={seriesId}>
+            {rounds.map((test) => (
+              <TestRow
+                key={test.id}
+                test={test}
+                rounds={rounds}
+                counts={countsByTestId && (countsByTestId[test.id] ?? createOutcomeCounts())}
+              />
+            ))}
+          </Card>
         ))}
-      </Card>
+      </Column>
     </RefreshableColumn>
   );
 }

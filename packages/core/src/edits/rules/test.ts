@@ -1,5 +1,5 @@
 import {
-  testSettingsSchema,
+  TEST_SETTING_FIELDS,
   type FirstTaskFields,
   type Test,
   type TestPatch,
@@ -12,13 +12,12 @@ import {
   type TestStep,
 } from "@taptrail/protocol/test-steps";
 import { listRounds } from "../../studies/rounds";
+import { getStepFieldKey, listStepFieldChanges } from "../../studies/step-changes";
 import { applyStepPatch } from "../../studies/step-edits";
 import { listTasks } from "../../studies/steps";
 import type { EditBatch } from "../edit-batch";
 import { pickFields } from "../field-groups";
 import type { EntityRules } from "./entity-rules";
-
-const SETTING_FIELDS = Object.keys(testSettingsSchema.shape);
 
 function listScreenIds(steps: TestStep[]): (string | null)[] {
   return listTasks(steps).flatMap((task) => [task.startScreenId, ...task.goalScreenIds]);
@@ -63,7 +62,7 @@ export const testRules: EntityRules<"test"> = {
     const emptyTask = taskStepSchema.parse({ id, type: "task", startScreenId });
     batch.insertRow("test", {
       ...baseRow,
-      ...pickFields(patch, SETTING_FIELDS),
+      ...pickFields(patch, TEST_SETTING_FIELDS),
       ...resolveSteps(batch, [emptyTask], patch),
       projectId,
       title,
@@ -80,12 +79,15 @@ export const testRules: EntityRules<"test"> = {
         "A published test can only be renamed. Use Run again to change it.",
       );
     }
-    const changesSteps = fields.some((field) => !SETTING_FIELDS.includes(field));
+    const changesSteps = fields.some((field) => !TEST_SETTING_FIELDS.includes(field));
     const updatedTest = {
       ...test,
-      ...pickFields(patch, SETTING_FIELDS),
+      ...pickFields(patch, TEST_SETTING_FIELDS),
       ...(changesSteps ? resolveSteps(batch, test.steps, patch) : { steps: test.steps }),
     };
-    batch.putRow("test", updatedTest, fields);
+    const stepFields = listStepFieldChanges(test.steps, updatedTest.steps).map(({ after, field }) =>
+      getStepFieldKey(after.id, field),
+    );
+    batch.putRow("test", updatedTest, [...fields, ...stepFields]);
   },
 };

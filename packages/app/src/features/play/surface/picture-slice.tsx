@@ -14,7 +14,7 @@ interface PictureSliceProps {
   style: ViewStyle;
   /** Stops short of the edges, where rounding would show it as a hairline. */
   backgroundColor?: string;
-  onReady(): void;
+  onReady(hasFailed: boolean): void;
   children?: ReactNode;
 }
 
@@ -24,9 +24,9 @@ export function PictureSlice(props: PictureSliceProps): ReactNode {
   const [shownImage, setShownImage] = useState(image);
   const images = shownImage.imageKey === image.imageKey ? [image] : [shownImage, image];
 
-  function handleReady(): void {
+  function handleReady(hasFailed: boolean): void {
     setShownImage(image);
-    onReady();
+    onReady(hasFailed);
   }
 
   return (

@@ -66,6 +66,11 @@ export function ScreenView({ engine, layer, viewport, isActive }: ScreenViewProp
     reportIfReady();
   }
 
+  function markBodyReady(hasFailed: boolean): void {
+    engine.setLayerFailed(layer.key, hasFailed);
+    markPictureReady("body");
+  }
+
   // A live update can remove the one bar that was still loading.
   useEffect(reportIfReady);
   usePlayEvent(engine, (event) => {
@@ -130,7 +135,7 @@ export function ScreenView({ engine, layer, viewport, isActive }: ScreenViewProp
           edge="top"
           visibleRange={visibleRange}
           style={{ height: layout.contentHeight }}
-          onReady={() => markPictureReady("body")}
+          onReady={markBodyReady}
         >
           {listBoxes("floating").map(({ hotspot }) => (
             <FloatingPatch
