@@ -11,6 +11,7 @@ const MAX_WORD_GAP = 1.1;
 const MAX_LABEL_WORD_COUNT = 7;
 const MIN_PARAGRAPH_LINE_LENGTH = 28;
 
+const BREADCRUMB_SEPARATOR_PATTERN = /^[>›»]$/;
 const ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]/u;
 const SHORT_WORD_PATTERN =
   /^(I|A|\d+|[£$€]\d|OK|GO|MY|NO|IN|UP|US|[A-Z][a-z]|in|up|on|us|me|it|to|go|of)$/;
@@ -36,7 +37,7 @@ function splitAtGaps(line: readonly RecognizedWord[]): RecognizedWord[][] {
     const previous = line[index - 1];
     const isAdjacent =
       previous && getGap(previous, word).x <= MAX_WORD_GAP * Math.max(previous.h, word.h);
-    if (isAdjacent) runs.at(-1)?.push(word);
+    if (isAdjacent && !BREADCRUMB_SEPARATOR_PATTERN.test(word.text)) runs.at(-1)?.push(word);
     else runs.push([word]);
   }
   return runs;

@@ -17,12 +17,19 @@ import {
   hasDisclosureMark,
   widenToSidebar,
 } from "./controls";
-import { drawGlyphs, findGlyphs, removeEnclosedGlyphs, type Glyph } from "./glyphs";
+import {
+  drawGlyphs,
+  findGlyphs,
+  getColorDistance,
+  removeEnclosedGlyphs,
+  type Glyph,
+} from "./glyphs";
 import { groupPhrases, isRunningText, type RecognizedWord } from "./phrases";
 import { findTitle } from "./title";
 
 // Sizes and rectangles are in points, until `toFractions`.
 const MAX_PHRASE_COUNT = 600;
+const MAX_BACKGROUND_DISTANCE = 12;
 const HEADER_BOTTOMS: [number, number] = [40, 124];
 const COORDINATE_PRECISION = 100_000;
 
@@ -82,13 +89,20 @@ export async function readScreen(
     .map((phrase) => ({ ...toPoints(phrase), text: phrase.text }))
     .filter((phrase) => getArea(toFractions(phrase)) > 0)
     .slice(0, MAX_PHRASE_COUNT);
-  const glyphBoxes = glyphs.map(toPoints);
   const isDesktop = viewport.kind === "desktop";
   const sidebarWidth = isDesktop ? findSidebarWidth(map, pixelsPerPoint) : 0;
+
+  function isMenuHeading(phrase: Rect): boolean {
+    const { background } = measureAppearance(glyphs, phrase, pixelsPerPoint);
+    // The digit of a badge is as small as a chevron, but has a background of its own.
+    const marks = glyphs.filter(
+      (glyph) => getColorDistance(glyph.background, background) < MAX_BACKGROUND_DISTANCE,
+    );
+    return hasDisclosureMark(phrase, marks.map(toPoints), sidebarWidth);
+  }
+
   const labels = phrases.filter(
-    (phrase) =>
-      !isRunningText(phrase, phrases) &&
-      !(isDesktop && hasDisclosureMark(phrase, glyphBoxes, sidebarWidth)),
+    (phrase) => !isRunningText(phrase, phrases) && !(isDesktop && isMenuHeading(phrase)),
   );
   const elementBoxes = elements.map((element) => scaleRect(element, page.width, page.height));
   const cornerIcon = findCornerIcon(allGlyphs, phrases, page, pixelsPerPoint);
@@ -99,7 +113,7 @@ export async function readScreen(
     cornerIcon,
     viewport,
   );
-  const tabs = isDesktop ? [] : findTabs(glyphBoxes, page);
+  const tabs = isDesktop ? [] : findTabs(glyphs.map(toPoints), page);
 
   const barContent = cornerIcon ?? title;
   const headerBottom = listBorders(map, pixelsPerPoint, HEADER_BOTTOMS).find(

@@ -78,10 +78,15 @@ function decideByMatch(source: ReadScreen, phrase: Phrase, context: LabelContext
     ({ screen, score }) => screen === source.screen && score >= PARTIAL_SCORE,
   );
   // All of a sidebar is navigation, and it may say "Colors" for the screen "Color utilities".
-  const isConfident =
+  const isConvincing =
     (isInSidebar(source.screen, phrase) && (isExact || isSidebarRow(phrase))) ||
     ((isExact || isCallToAction) && !namesOwnScreen && isLikelyControl(source, phrase));
-  return { kind: best.source, target: best.screen, score: best.score, isConfident };
+  return {
+    kind: best.source,
+    target: best.screen,
+    score: best.score,
+    isConfident: isConvincing && !best.differsInNumber,
+  };
 }
 
 /** True for a label that ends in a colon, and for one in capitals among a sidebar's ordinary items. */

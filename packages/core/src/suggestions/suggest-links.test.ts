@@ -33,7 +33,7 @@ describe("labels", () => {
     ["Sign in", "LoginScreen"],
     ["View basket", "Cart"],
     ["Already have an account? Log in", "login"],
-    ["Explore recipes", "Recipe"],
+    ["Explore recipes", "Recipes"],
   ])("%s goes to the screen named %s", (label, name) => {
     const project = createReadProject({
       Start: { phrases: [buildPhrase(label)] },
@@ -54,6 +54,14 @@ describe("labels", () => {
   test("a screen's own title does not lead to another state of it", () => {
     const reading = { title: "Basket", phrases: [buildPhrase("Basket")] };
     expect(listSuggestions(createReadProject({ Basket: reading, Empty: reading }))).toEqual([]);
+  });
+
+  test("a singular label for a plural name is less sure", () => {
+    const project = createReadProject({
+      Start: { phrases: [buildPhrase("Contact")] },
+      Contacts: {},
+    });
+    expect(listLinks(project, false)).toEqual(["Start > Contacts"]);
   });
 
   test("a line of a bill is less sure", () => {

@@ -53,7 +53,7 @@ function listIconLinks({ screen, reading }: ReadScreen, logoTarget: Screen | nul
     target: icon.kind === "logo" ? logoTarget : null,
     shareKey: null,
     score: 1,
-    isConfident: true,
+    isConfident: icon.kind !== "logo",
   }));
 }
 

@@ -3,7 +3,7 @@ import type { ScreenReadings } from "@taptrail/protocol/screen-reading";
 import { memoizeByIdentity } from "../documents/row-index";
 import { isGenericName } from "../screen-reading/screen-name";
 import { groupBy } from "../collections/group-by";
-import { listTerms } from "./terms";
+import { listTerms, removePlural } from "./terms";
 
 /** A label and a name or title have the same terms. */
 export const EXACT_SCORE = 0.95;
@@ -11,6 +11,7 @@ export const EXACT_SCORE = 0.95;
 export const PARTIAL_SCORE = 0.6;
 /** A designer chose the name, while the title may be shared by several states of one screen. */
 const TITLE_WEIGHT = 0.97;
+const NUMBER_WEIGHT = 0.9;
 /** A term that more screens have tells them apart no better, and would make matching quadratic. */
 const MAX_SCREENS_PER_TERM = 40;
 
@@ -21,6 +22,8 @@ export interface TargetMatch {
   score: number;
   /** True when the label has every term of the name or title. */
   isComplete: boolean;
+  /** True for "Order" against "Orders", which are often two screens. */
+  differsInNumber: boolean;
 }
 
 interface Alias extends Pick<TargetMatch, "screen" | "source"> {
@@ -42,15 +45,18 @@ function listAliases(screen: Screen, readings: ScreenReadings): Alias[] {
 
 /** Includes the joined form, by which "Search bar" finds "Searchbar". */
 function listKeys(terms: string[]): string[] {
-  return terms.length > 1 ? [...terms, terms.join("")] : terms;
+  return (terms.length > 1 ? [...terms, terms.join("")] : terms).map(removePlural);
 }
 
 function matchAlias(labelTerms: string[], { screen, source, terms }: Alias): TargetMatch {
   const isSameWord = labelTerms.join("") === terms.join("");
-  const commonCount = terms.filter((term) => labelTerms.includes(term)).length;
-  const similarity = isSameWord ? 1 : (2 * commonCount) / (terms.length + labelTerms.length);
-  const score = similarity * (source === "title" ? TITLE_WEIGHT : 1);
-  return { screen, source, score, isComplete: isSameWord || commonCount === terms.length };
+  const labelStems = labelTerms.map(removePlural);
+  const commonTerms = terms.filter((term) => labelStems.includes(removePlural(term)));
+  const differsInNumber = commonTerms.some((term) => !labelTerms.includes(term));
+  const similarity = isSameWord ? 1 : (2 * commonTerms.length) / (terms.length + labelTerms.length);
+  const weight = (source === "title" ? TITLE_WEIGHT : 1) * (differsInNumber ? NUMBER_WEIGHT : 1);
+  const isComplete = isSameWord || commonTerms.length === terms.length;
+  return { screen, source, score: similarity * weight, isComplete, differsInNumber };
 }
 
 function createTargetIndex(screens: readonly Screen[], readings: ScreenReadings): TargetIndex {

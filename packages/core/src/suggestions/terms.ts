@@ -16,7 +16,7 @@ const STOP_WORDS = new Set(
   "a an the my your our to go back see view show open all page screen and of".split(" "),
 );
 
-function removePlural(word: string): string {
+export function removePlural(word: string): string {
   if (word.length <= 3) return word;
   return word
     .replace(/ies$/, "y")
@@ -35,5 +35,5 @@ export function listTerms(text: string): string[] {
   ).split(" ");
   // Short numbers are prices, counts and the ordering prefixes of file names.
   const terms = words.filter((word) => !STOP_WORDS.has(word) && !/^\d{0,2}$|^0\d+$/.test(word));
-  return [...new Set(terms.map(removePlural))];
+  return [...new Set(terms)];
 }
