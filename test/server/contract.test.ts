@@ -61,6 +61,7 @@ describe.each([
       anchor: "top",
       needsCheck: false,
       origin: null,
+      label: null,
     });
   });
 

@@ -106,7 +106,7 @@ export async function readScreen(
   );
   const elementBoxes = elements.map((element) => scaleRect(element, page.width, page.height));
   const cornerIcon = findCornerIcon(allGlyphs, phrases, page, pixelsPerPoint);
-  const logo = isDesktop && !cornerIcon ? findLogo(glyphBoxes) : undefined;
+  const logo = isDesktop && !cornerIcon ? findLogo(glyphs.map(toPoints)) : undefined;
   const icon = cornerIcon ?? logo;
   const title = findTitle(
     labels.filter((label) => !logo || !isInside(label, logo)),
