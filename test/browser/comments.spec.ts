@@ -1,9 +1,9 @@
 import { createAdmin, createMember } from "../support/accounts";
-import { createCommenter, createCommentLink, listThreads } from "../support/comments";
+import { createCommenter, createCommentLink, listThreads, postComment } from "../support/comments";
 import { createPlayProject } from "../support/play-project";
 import { findAccessibilityViolations } from "./support/accessibility";
 import { expect, signIn, test } from "./support/fixtures";
-import { buildLinkedScreens, ON_BUTTON } from "./support/play-screens";
+import { buildLinkedScreens, buildTallScreen, ON_BUTTON } from "./support/play-screens";
 import { getPlaySurface } from "./support/play-surface";
 
 const getButton = (page, name) => page.getByRole("button", { name, exact: true });
@@ -56,6 +56,23 @@ test("a visitor's comment arrives in the grid, and is answered and resolved", as
     .poll(() => listThreads(admin, projectId))
     .toMatchObject([{ isResolved: true, isUnread: false, replies: [{ text: "Will do" }] }]);
   expect(await findAccessibilityViolations(page)).toEqual([]);
+});
+
+test("a thread's address scrolls to its pin, and the keyboard sends a reply @mouse", async ({
+  page,
+  admin,
+}) => {
+  const { projectId, screenIds } = await createPlayProject(admin, { Tall: buildTallScreen() });
+  const { id } = await postComment(admin, screenIds.Tall, { y: 0.8 });
+  await page.goto(
+    `${admin.serverUrl}/project/${projectId}/comments/${screenIds.Tall}?thread=${id}`,
+  );
+  await expect(getButton(page, "Comment by Test Admin")).toBeInViewport();
+
+  await page.getByRole("textbox", { name: "Reply" }).fill("Will do");
+  await page.keyboard.press("Control+Enter");
+
+  await expect(page.getByRole("article").last()).toContainText("Will do");
 });
 
 test("a viewer comments from Play", async ({ page, context, server, press }) => {

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { describeActivity, joinSentence } from "@taptrail/core/activity/sentence";
 import { COMMENT_LIMITS } from "@taptrail/protocol/comment-limits";
 import { describe, expect, test } from "vitest";
@@ -167,6 +168,36 @@ describe("a link refuses comments", () => {
     const { admin, link, visitor } = await createReview(server);
     await admin.request("DELETE", `/share-links/${link.id}`);
     expect((await visitor.request("GET")).status).toBe(410);
+  });
+
+  test("once it has expired", async () => {
+    const { admin, projectId } = await createReview(server);
+    const expiresAt = new Date(server.clock.now() + 30_000).toISOString();
+    const visitor = createCommenter(await createCommentLink(admin, projectId, { expiresAt }));
+    server.clock.advance(31_000);
+    expect((await visitor.request("GET")).status).toBe(410);
+  });
+
+  test("outside its sections, and hides those that it had there", async () => {
+    const { admin, projectId, screen, link, visitor } = await createReview(server);
+    await visitor.postComment(screen.id);
+    const sectionId = randomUUID();
+    await admin.request("POST", "/sections", { id: sectionId, projectId, name: "Checkout" });
+    await addScreen(admin, projectId, { sectionId, image: SMALL_IMAGE });
+    await admin.request("PATCH", `/share-links/${link.id}`, { sectionIds: [sectionId] });
+
+    expect((await visitor.postComment(screen.id)).code).toBe("invalid");
+    expect(await visitor.listThreads()).toEqual([]);
+  });
+
+  test("on a deleted screen that its version still shows", async () => {
+    const { admin, projectId, screen } = await createReview(server);
+    const versionId = randomUUID();
+    await admin.request("POST", "/versions", { id: versionId, projectId, name: "Round 1" });
+    const visitor = createCommenter(await createCommentLink(admin, projectId, { versionId }));
+    await admin.request("DELETE", `/screens/${screen.id}`);
+
+    expect((await visitor.postComment(screen.id)).message).toContain("has been deleted");
   });
 
   test("on another project's screen", async () => {
