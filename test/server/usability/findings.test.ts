@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { NOTE_LIMITS } from "@taptrail/protocol/findings";
+import { sessionNotes } from "@taptrail/server/usability/tables";
 import { describe, expect, test } from "vitest";
 import { createAdmin } from "../../support/accounts";
 import { createFindingsStudy, recordStudySession, STEP_DURATION_MS } from "../../support/findings";
@@ -164,6 +166,25 @@ describe("a note", () => {
 
   test("that is sent twice is stored once", async () => {
     expect(await findNotes(await createNote(0, await createNote(0)))).toHaveLength(1);
+  });
+
+  test("past the limit is refused", async () => {
+    const { id: sessionId } = await startTester(await createStudy(admin));
+    const buildNote = () => ({
+      id: randomUUID(),
+      sessionId,
+      t: 0,
+      stepIndex: 0,
+      text: "Note",
+      isInReport: false,
+    });
+    await server.context.database
+      .insert(sessionNotes)
+      .values(Array.from({ length: NOTE_LIMITS.countPerTest }, buildNote));
+    expect(await admin.request("POST", `/sessions/${sessionId}/notes`, buildNote())).toMatchObject({
+      status: 422,
+      body: { message: "A test can have 1,000 notes at most" },
+    });
   });
 
   test("can be edited", async () => {

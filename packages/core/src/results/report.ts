@@ -45,6 +45,7 @@ export interface ReportAnswer extends AnswerChart {
 
 export interface ReportTask {
   label: string;
+  /** Empty when `label` already holds all of it. */
   text: string;
   summary: string;
   hints: string;
@@ -118,12 +119,13 @@ function serializeTask(source: ReportSource, findings: TaskFindings): ReportTask
   const { test, prototype, baseline } = source;
   const { task, results } = findings;
   const baselineTasks = baseline && listTaskFindings(baseline.test.steps, baseline.results);
+  const label = getNumberedTaskLabel(task);
   const hasParticipants = getCompletion(findings).total > 0;
   const trouble = describeMainTrouble(prototype, findings);
   const conditions = describeConditions(findings, source.results.excludedCount);
   return {
-    label: getNumberedTaskLabel(task),
-    text: task.text,
+    label,
+    text: `${label}.`.includes(task.text) ? "" : task.text,
     summary: `${trouble} ${conditions}`,
     hints: hasParticipants ? describeHints(findings, test.showHints) : "",
     figures: listOverviewFigures(findings, baselineTasks),
