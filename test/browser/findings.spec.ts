@@ -38,6 +38,15 @@ test("an editor chooses a quote and shares the report @journey @touch", async ({
   await readerPage.close();
 });
 
+test("the overview draws the hardest task's route with its drop-offs @touch", async ({
+  page,
+  admin,
+}) => {
+  await page.goto(getTestUrl(await createFindingsStudy(admin)));
+  await expect(page.getByRole("img", { name: "Home, 2 got no further, 1 went on" })).toBeVisible();
+  await expect(page.getByRole("img", { name: "Help (goal)" })).toBeVisible();
+});
+
 test("a task is pushed over the overview @touch", async ({ page, admin, press }) => {
   await page.goto(getTestUrl(await createFindingsStudy(admin)));
   await press(getButton(page, /^2\. Find help/));

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { checkPrototype } from "@taptrail/core/flow/check";
 import { TARGET_TYPES, TRIGGERS } from "@taptrail/protocol/interactions";
 import { TRANSITIONS } from "@taptrail/protocol/transitions";
@@ -5,6 +6,8 @@ import { readProject } from "@taptrail/server/content/read-document";
 import { expect, test } from "vitest";
 import { seedSampleHistory } from "../../dev/seed/sample-history";
 import { loadSampleProject } from "../../dev/seed/sample-project";
+import { FIRST_ROUND, SECOND_ROUND } from "../../dev/seed/sample-sessions";
+import { seedSampleRound } from "../../dev/seed/sample-test";
 import { createAdmin } from "../support/accounts";
 import { fetchProject } from "../support/content";
 import { useTestServer } from "../support/use-test-server";
@@ -13,7 +16,12 @@ import { fetchVersion, listVersions } from "../support/versions";
 const server = await useTestServer();
 const admin = await createAdmin(server);
 const context = { server: server.context, backend: admin.backend, orgId: admin.orgId };
-const projectId = await seedSampleHistory(context);
+const firstRoundId = randomUUID();
+const projectId = await seedSampleHistory(context, (draftProjectId) =>
+  seedSampleRound(context, FIRST_ROUND, { id: firstRoundId, projectId: draftProjectId }),
+);
+const secondRoundId = randomUUID();
+await seedSampleRound(context, SECOND_ROUND, { id: secondRoundId, projectId, firstRoundId });
 
 test("the sample project uses every transition", async () => {
   const { hotspots } = await fetchProject(admin, projectId);
@@ -48,6 +56,22 @@ test("the sample history has a version from before a hotspot followed its button
   const { hotspots } = await fetchVersion(admin, version.id);
 
   expect(hotspots.find(({ id }) => id === hotspot.id).y).toBeLessThan(hotspot.y - 0.1);
+});
+
+test.each([
+  [1, firstRoundId, [{ "gave-up": 1, left: 1, elsewhere: 1 }]],
+  [
+    2,
+    secondRoundId,
+    [
+      { direct: 2, indirect: 8, "gave-up": 1, left: 1 },
+      { direct: 5, indirect: 2, "gave-up": 3, elsewhere: 1 },
+    ],
+  ],
+])("round %i of the sample study has its scripted outcomes", async (_, testId, expectedCounts) => {
+  const { tasks } = (await admin.request("GET", `/tests/${testId}/results`)).body;
+
+  expect(tasks.map((task) => task.outcomeCounts)).toMatchObject(expectedCounts);
 });
 
 test("a sample hotspot is found by name", async () => {
