@@ -7,8 +7,8 @@ import { getStepFieldKey, listStepFieldChanges } from "../studies/step-changes";
 import type { Commit } from "./commit";
 import { listFieldGroups, pickFields } from "./field-groups";
 
-/** Variables conflict one by one, and `importState` holds nothing that a user typed. */
-const UNREPORTED_GROUPS = new Set(["variables", "importState"]);
+/** Variables and steps conflict one by one, and `importState` holds nothing that a user typed. */
+const UNREPORTED_GROUPS = new Set(["variables", "steps", "importState"]);
 
 /** The version and client that last wrote one field group of one row. */
 export interface FieldStamp {
@@ -118,7 +118,8 @@ export function findConflicts({
     };
     if ("variables" in previousRow && "variables" in currentRow)
       conflicts.push(...findVariableConflict(previousRow, currentRow, isUnseen));
-    if ("stepEdits" in edit.payload && "steps" in previousRow && "steps" in currentRow)
+    const writesSteps = "stepEdits" in edit.payload || "steps" in edit.payload;
+    if (writesSteps && "steps" in previousRow && "steps" in currentRow)
       conflicts.push(...findStepConflicts(previousRow, currentRow, isUnseen));
     for (const group of listFieldGroups(edit.entity, Object.keys(edit.payload))) {
       if (UNREPORTED_GROUPS.has(group.name) || !isUnseen(group.name)) continue;

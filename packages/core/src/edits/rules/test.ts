@@ -19,6 +19,8 @@ import type { EditBatch } from "../edit-batch";
 import { pickFields } from "../field-groups";
 import type { EntityRules } from "./entity-rules";
 
+const FIRST_TASK_FIELDS = ["task", "startScreenId", "goalScreenId"] as const;
+
 function listScreenIds(steps: TestStep[]): (string | null)[] {
   return listTasks(steps).flatMap((task) => [task.startScreenId, ...task.goalScreenIds]);
 }
@@ -56,8 +58,10 @@ function getNextRound(batch: EditBatch, test: Pick<Test, "id" | "firstRoundId">)
 }
 
 export const testRules: EntityRules<"test"> = {
-  createRow(batch, baseRow, { projectId, title, firstRoundId = null, ...patch }) {
+  createRow(batch, baseRow, { projectId, title, firstRoundId: earlierRoundId = null, ...patch }) {
     const { id } = baseRow;
+    const firstRoundId =
+      batch.tables.test.get(earlierRoundId ?? "")?.firstRoundId ?? earlierRoundId;
     const { startScreenId } = batch.requireRow("project", projectId);
     const emptyTask = taskStepSchema.parse({ id, type: "task", startScreenId });
     batch.insertRow("test", {
@@ -88,6 +92,7 @@ export const testRules: EntityRules<"test"> = {
     const stepFields = listStepFieldChanges(test.steps, updatedTest.steps).map(({ after, field }) =>
       getStepFieldKey(after.id, field),
     );
-    batch.putRow("test", updatedTest, [...fields, ...stepFields]);
+    const firstTaskFields = FIRST_TASK_FIELDS.filter((field) => updatedTest[field] !== test[field]);
+    batch.putRow("test", updatedTest, [...fields, ...firstTaskFields, ...stepFields]);
   },
 };
