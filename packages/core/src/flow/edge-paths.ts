@@ -73,9 +73,13 @@ export function formatEdgePaths(route: EdgeRoute, scale: number): EdgePaths {
     return { line: lead + formatCurve(exit, base), arrowhead: formatArrowhead(base, tip), dot };
   }
   const gapX = route.gapX * scale;
-  const gapY = route.gapY * scale;
-  const base = { x: tip.x, y: tip.y + arrowLength };
-  const points = [exit, { x: gapX, y: exit.y }, { x: gapX, y: gapY }, { x: tip.x, y: gapY }, base];
+  const isElbow = route.shape === "elbow";
+  const gapY = isElbow ? tip.y : route.gapY * scale;
+  const base = isElbow
+    ? { x: tip.x - arrowLength, y: tip.y }
+    : { x: tip.x, y: tip.y + arrowLength };
+  const laneCorners = gapY === exit.y ? [] : [exit.y, gapY].map((y) => ({ x: gapX, y }));
+  const points = [exit, ...laneCorners, ...(isElbow ? [] : [{ x: tip.x, y: gapY }]), base];
   const line = lead + formatRoundedPolyline(points, CORNER_RADIUS * scale);
   return { line, arrowhead: formatArrowhead(base, tip), dot };
 }

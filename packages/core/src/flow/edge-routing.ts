@@ -17,9 +17,16 @@ interface RouteEnds {
   end: PixelPoint;
 }
 
-/** A curve crosses one column gap. A polyline runs along the gaps, and ends below its target. */
+/**
+ * A curve crosses one column gap, and an elbow does so in a lane, among its source's other edges.
+ * A polyline runs along the gaps, and ends below its target.
+ */
 export type EdgeRoute = RouteEnds &
-  ({ shape: "curve" } | { shape: "polyline"; gapX: number; gapY: number });
+  (
+    | { shape: "curve" }
+    | { shape: "elbow"; gapX: number }
+    | { shape: "polyline"; gapX: number; gapY: number }
+  );
 
 interface Connection {
   link: FlowLink;
@@ -27,8 +34,9 @@ interface Connection {
   target: GridNode;
   side: Side;
   port: Port;
-  /** Null for a curve. */
+  /** Only a polyline has one. */
   rowTrack: Track | null;
+  /** Null for a curve. */
   columnTrack: Track | null;
 }
 
@@ -98,12 +106,12 @@ function layOutRows(nodes: GridNode[], polylines: Connection[], nodeHeight: numb
 /** Reserves the lanes beside each column. Returns the left of each column, and last the map's width. */
 function layOutColumns(
   nodes: GridNode[],
-  polylines: Connection[],
+  connections: Connection[],
   nodeWidth: number,
   getSpan: (connection: Connection) => [exitY: number, gapY: number],
 ): number[] {
   const gaps: Record<Side, Gaps> = { left: new Map(), right: new Map() };
-  for (const connection of polylines) {
+  for (const connection of connections) {
     const { source, target, side } = connection;
     const span = getSpan(connection);
     // The longest edge turns first, so the edges of one source do not cross.
@@ -133,12 +141,20 @@ export function routeGrid(
   const { width: w, height: h } = nodeSize;
   const connections = listConnections(nodes, listLinks, nodeSize);
   const polylines = connections.filter(({ source, target }) => target.column !== source.column + 1);
+  const hubs = new Set(
+    polylines
+      .filter(({ source, target }) => target.column > source.column)
+      .map(({ source }) => source),
+  );
+  const elbows = connections.filter(
+    ({ source, target }) => hubs.has(source) && target.column === source.column + 1,
+  );
 
   const tops = layOutRows(nodes, polylines, h);
   const getTop = ({ row }: GridNode): number => tops[row] ?? 0;
   const getGapY = ({ target, rowTrack }: Connection): number =>
-    getTop(target) + h + ARROW_CLEARANCE + (rowTrack?.lane ?? 0) * LANE_SPACING;
-  const lefts = layOutColumns(nodes, polylines, w, (connection) => [
+    getTop(target) + (rowTrack ? h + ARROW_CLEARANCE + rowTrack.lane * LANE_SPACING : h / 2);
+  const lefts = layOutColumns(nodes, [...elbows, ...polylines], w, (connection) => [
     getTop(connection.source) + connection.port.exitY,
     getGapY(connection),
   ]);
@@ -150,15 +166,11 @@ export function routeGrid(
     const start = port.isBelowThumbnail
       ? exit
       : { x: getLeft(source) + port.origin.x, y: getTop(source) + port.origin.y };
-    if (!columnTrack)
-      return {
-        shape: "curve",
-        start,
-        exit,
-        end: { x: getLeft(target), y: getTop(target) + h / 2 },
-      };
+    const leftSide = { x: getLeft(target), y: getTop(target) + h / 2 };
+    if (!columnTrack) return { shape: "curve", start, exit, end: leftSide };
     const offset = CAPTION_OVERHANG + (columnTrack.lane + 0.5) * LANE_SPACING;
     const gapX = exit.x + (side === "left" ? -offset : offset);
+    if (!connection.rowTrack) return { shape: "elbow", start, exit, gapX, end: leftSide };
     const end = { x: getLeft(target) + w / 2, y: getTop(target) + h };
     return { shape: "polyline", start, exit, gapX, gapY: getGapY(connection), end };
   }

@@ -22,8 +22,8 @@ export function reserveTrack(
 ): Track {
   const tracks = gaps.get(gapIndex) ?? new Map<GridNode, Track>();
   const track = tracks.get(target) ?? { start: Infinity, end: -Infinity, priority, lane: 0 };
-  track.start = Math.min(track.start, ...positions);
-  track.end = Math.max(track.end, ...positions);
+  track.start = Math.min(track.start, positions[0], positions[1]);
+  track.end = Math.max(track.end, positions[0], positions[1]);
   gaps.set(gapIndex, tracks.set(target, track));
   return track;
 }

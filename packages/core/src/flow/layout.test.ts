@@ -86,6 +86,12 @@ test("a map of 30 screens opens whole on a laptop", () => {
   expect(getInitialFrame(layout, layout.map.nodes[0])).toEqual(fitMap(layout));
 });
 
+test("the edges of a hub all run in lanes", () => {
+  const shapes = layOutOutline(HUB_OUTLINE).edges.map(({ route }) => route.shape);
+
+  expect(new Set(shapes)).toEqual(new Set(["elbow", "polyline"]));
+});
+
 test("edges to different screens never run along one line", () => {
   const listSegments = ({ targetId, route: { exit, gapX, gapY, end } }) => [
     { targetId, line: `y ${exit.y}`, range: [exit.x, gapX] },

@@ -40,7 +40,7 @@ function listSegmentBounds(route: EdgeRoute): PixelRect[] {
   const firstSegment = createRectFromCorners(start, exit);
   if (route.shape === "curve") return [firstSegment, createRectFromCorners(exit, end)];
   const gapEntry = { x: route.gapX, y: exit.y };
-  const corner = { x: route.gapX, y: route.gapY };
+  const corner = { x: route.gapX, y: route.shape === "elbow" ? end.y : route.gapY };
   return [
     firstSegment,
     createRectFromCorners(exit, gapEntry),

@@ -26,11 +26,12 @@ export function placeNodes(view: ProjectView, { width, height }: Size): GridNode
   const incomingLinks = findReachableScreens(view, view.project.startScreenId);
   const cells = packTree(incomingLinks, cellAspectRatio);
   placeLinkedOrphans(view, cells);
+  const lastFlowRow = Math.max(...[...cells.values()].map(({ row }) => row));
   return [...cells, ...placeIsolatedScreens(view, cells, cellAspectRatio)].flatMap(
     ([id, { column, row }]) => {
       const screen = view.screensById.get(id);
       const isOrphan = !incomingLinks.has(id);
-      return screen ? [{ screen, column, row, isOrphan, isIsolated: !cells.has(id) }] : [];
+      return screen ? [{ screen, column, row, isOrphan, isIsolated: row > lastFlowRow }] : [];
     },
   );
 }

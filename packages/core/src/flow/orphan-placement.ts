@@ -13,6 +13,7 @@ const ADJACENT_OFFSETS = [
   [1, 1],
   [1, -1],
 ] as const;
+const MIN_SIDE_COLUMN_ROW_COUNT = 3;
 const MIN_BLOCK_COLUMN_COUNT = 6;
 
 function formatCell({ column, row }: Cell): string {
@@ -35,12 +36,13 @@ export function placeLinkedOrphans(view: ProjectView, cells: Map<string, Cell>):
     for (const anchorId of listAnchorIds(view, id))
       orphanIdsByAnchorId.set(anchorId, [...(orphanIdsByAnchorId.get(anchorId) ?? []), id]);
   }
+  if (orphanIdsByAnchorId.size === 0) return;
   const idsByCell = new Map([...cells].map(([id, cell]) => [formatCell(cell), id]));
 
-  /** Moves the screens from `cell` downward by one row, as far as the next free cell. */
-  function insertScreen(screenId: string, { column, row: firstRow }: Cell): void {
+  /** Moves the screens from `cell` right by one column, as far as the next free cell. */
+  function insertScreen(screenId: string, { column: firstColumn, row }: Cell): void {
     let movedId: string | undefined = screenId;
-    for (let row = firstRow; movedId !== undefined; row++) {
+    for (let column = firstColumn; movedId !== undefined; column++) {
       const displacedId = idsByCell.get(formatCell({ column, row }));
       cells.set(movedId, { column, row });
       idsByCell.set(formatCell({ column, row }), movedId);
@@ -63,7 +65,8 @@ export function placeLinkedOrphans(view: ProjectView, cells: Map<string, Cell>):
 }
 
 /**
- * Cells in rows below `cells` for all other screens, with those that link to each other adjacent.
+ * Cells for all other screens, with those that link to each other adjacent: one column beside
+ * `cells` if that holds them, and otherwise rows below.
  * `cellAspectRatio` is a cell's width over its height.
  */
 export function placeIsolatedScreens(
@@ -88,10 +91,13 @@ export function placeIsolatedScreens(
 
   const placedCells = [...cells.values()];
   const firstRow = Math.max(-1, ...placedCells.map(({ row }) => row)) + 1;
+  const flowColumnCount = Math.max(-1, ...placedCells.map(({ column }) => column)) + 1;
+  if (firstRow >= MIN_SIDE_COLUMN_ROW_COUNT && ids.length <= firstRow)
+    return new Map([...orderedIds].map((id, row) => [id, { column: flowColumnCount, row }]));
   const columnCount = Math.max(
     MIN_BLOCK_COLUMN_COUNT,
     Math.ceil(Math.sqrt((2 * ids.length) / cellAspectRatio)),
-    ...placedCells.map(({ column }) => column + 1),
+    flowColumnCount,
   );
   return new Map(
     [...orderedIds].map((id, index) => [

@@ -5,7 +5,7 @@ import type { FlowLink } from "./links";
 const MAX_UNWRAPPED_ROW_COUNT = 6;
 const ROW_LIMIT_GROWTH = 1.25;
 /** Width over height of the window that the map should fill. */
-const TARGET_ASPECT_RATIO = 1.5;
+const TARGET_ASPECT_RATIO = 1.8;
 
 export interface Cell {
   column: number;

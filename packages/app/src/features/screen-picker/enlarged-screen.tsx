@@ -19,7 +19,7 @@ const NAME_HEIGHT = 68;
 interface EnlargedScreenProps {
   image: ScreenImage;
   name: string;
-  /** The tile's rectangle in the window. */
+  /** The picker's rectangle in the window. */
   anchor: LayoutRectangle;
 }
 

@@ -1,6 +1,6 @@
 import type { Size } from "@taptrail/core/geometry/rect";
 import type { Screen, ScreenImage } from "@taptrail/protocol/entities/screen";
-import type { ReactNode } from "react";
+import type { ReactNode, RefObject } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { CheckMark } from "@/ui/controls/check-mark";
@@ -21,6 +21,7 @@ interface PickerTileProps {
   caption: string | undefined;
   isSelected: boolean;
   isMultiple: boolean;
+  pickerRef: RefObject<View | null>;
   onPress(): void;
 }
 
@@ -30,13 +31,13 @@ export function PickerTile({
   caption,
   isSelected,
   isMultiple,
+  pickerRef,
   onPress,
 }: PickerTileProps): ReactNode {
-  const { anchor, tileRef, handlers } = useEnlargement();
+  const { anchor, handlers } = useEnlargement(pickerRef);
   return (
     <PlainView style={{ width: thumbnailSize.width + 2 * RING_OUTSET }}>
       <Touchable
-        ref={tileRef}
         {...handlers}
         role={isMultiple ? "checkbox" : "radio"}
         label={screen.name}

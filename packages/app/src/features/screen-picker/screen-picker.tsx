@@ -1,6 +1,6 @@
 import { searchScreens } from "@taptrail/core/screen-reading/search-screens";
-import { useState, type ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
+import { useRef, useState, type ReactNode } from "react";
+import { useWindowDimensions, type View } from "react-native";
 import { useProjectView } from "@/data/page-scope";
 import { useReadings } from "@/data/use-readings";
 import { SearchField } from "@/ui/controls/search-field";
@@ -15,8 +15,8 @@ import { TileList } from "./tile-list";
 import { useThumbnailRatio } from "./use-thumbnail-ratio";
 
 const MIN_SEARCHABLE_COUNT = 9;
-/** A phone on its side crops thumbnails to this ratio, so that their names fit. */
-const MAX_LANDSCAPE_RATIO = 1.5;
+/** A strip, and a phone on its side, crop thumbnails to this ratio, so that their names fit. */
+const MAX_CROPPED_RATIO = 1.5;
 
 interface ScreenPickerProps {
   /** The accessible name of the group. */
@@ -54,6 +54,8 @@ export function ScreenPicker({
   const [search, setSearch] = useState({ query: "", selectedId });
   if (search.selectedId !== selectedId) setSearch({ query: "", selectedId });
   const { query } = search;
+  const pickerRef = useRef<View>(null);
+  const isCropped = isLandscape || layout === "strip";
   const [width, setWidth] = useState<number | null>(null);
 
   const choices = screens ?? view.screens;
@@ -63,7 +65,7 @@ export function ScreenPicker({
     width,
     maxHeight,
     fontScale,
-    thumbnailRatio: Math.min(useThumbnailRatio(), isLandscape ? MAX_LANDSCAPE_RATIO : Infinity),
+    thumbnailRatio: Math.min(useThumbnailRatio(), isCropped ? MAX_CROPPED_RATIO : Infinity),
     screenCount: choices.length,
     textLineCount: NAME_LINE_COUNT + (describeScreen ? 1 : 0),
   });
@@ -89,6 +91,7 @@ export function ScreenPicker({
         />
       )}
       <PlainView
+        ref={pickerRef}
         role={isMultiple ? "group" : "radiogroup"}
         aria-label={label}
         style={{ height: metrics.height, marginHorizontal: -RING_OUTSET, justifyContent: "center" }}
@@ -113,6 +116,7 @@ export function ScreenPicker({
                 caption={describeScreen?.(screen)}
                 isSelected={selectedIds.includes(screen.id)}
                 isMultiple={isMultiple}
+                pickerRef={pickerRef}
                 onPress={() => onPick(screen.id)}
               />
             )}

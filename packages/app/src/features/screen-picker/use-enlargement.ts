@@ -1,19 +1,17 @@
-import { useEffect, useRef, useState, type RefObject } from "react";
+import { useEffect, useState, type RefObject } from "react";
 import type { LayoutRectangle, View } from "react-native";
 import type { TouchableProps } from "@/ui/controls/touchable";
 
 const DELAYS_MS = { hover: 450, "long-press": 0 };
 
 interface Enlargement {
-  /** The tile's rectangle in the window while it is enlarged. */
+  /** The picker's rectangle in the window while the tile is enlarged. */
   anchor: LayoutRectangle | null;
-  tileRef: RefObject<View | null>;
   handlers: Pick<TouchableProps, "onHoverIn" | "onHoverOut" | "onLongPress" | "onPressOut">;
 }
 
 /** Enlarges a tile while a mouse rests on it or a finger holds it. */
-export function useEnlargement(): Enlargement {
-  const tileRef = useRef<View>(null);
+export function useEnlargement(pickerRef: RefObject<View | null>): Enlargement {
   const [trigger, setTrigger] = useState<keyof typeof DELAYS_MS | null>(null);
   const [anchor, setAnchor] = useState<LayoutRectangle | null>(null);
 
@@ -21,13 +19,13 @@ export function useEnlargement(): Enlargement {
     if (!trigger) return undefined;
     const timer = setTimeout(
       () =>
-        tileRef.current?.measureInWindow((x, y, width, height) =>
+        pickerRef.current?.measureInWindow((x, y, width, height) =>
           setAnchor({ x, y, width, height }),
         ),
       DELAYS_MS[trigger],
     );
     return () => clearTimeout(timer);
-  }, [trigger]);
+  }, [trigger, pickerRef]);
 
   function endEnlargement(): void {
     setTrigger(null);
@@ -36,7 +34,6 @@ export function useEnlargement(): Enlargement {
 
   return {
     anchor: trigger && anchor,
-    tileRef,
     handlers: {
       onHoverIn: () => setTrigger("hover"),
       onHoverOut: endEnlargement,

@@ -89,7 +89,11 @@ export function layOutLabels<Request extends LabelRequest>(
   return requests.map((request) => {
     const { box, text } = request;
     const width = estimateLabelWidth(text);
-    const innerWidth = clamp(box.w - 2 * LABEL_GAP, Math.min(width, LABEL_WIDTH.min), width);
+    const innerWidth = clamp(
+      box.h >= MIN_SPARE_HEIGHT ? box.w - 2 * LABEL_GAP : box.w / 3,
+      Math.min(width, LABEL_WIDTH.min),
+      width,
+    );
     const innerSlot: LabelSlot = {
       alignment: "flex-end",
       x: box.x + box.w - innerWidth - LABEL_GAP,

@@ -25,7 +25,7 @@ function SelectionActions(): ReactNode {
       {isTouch ? (
         <CommandIconButton command={share} variant="secondary" />
       ) : (
-        <CommandButton command={share} icon={undefined} fill />
+        <CommandButton command={share} icon={undefined} fill style={styles.shareButton} />
       )}
       <CommandIconButton command={narrow} variant="secondary" />
       <CommandIconButton command={widen} variant="secondary" />
@@ -73,6 +73,7 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomWidth: 1,
     borderColor: theme.colors.divider,
   }),
+  shareButton: { paddingHorizontal: 4 },
   actions: {
     justifyContent: "flex-end",
     paddingHorizontal: 16,
