@@ -50,6 +50,19 @@ function collectUsedNames({ endpoints, environments }: ProjectApis): Set<string>
   ]);
 }
 
+/** False when `file` names servers, and the API with `prefix` has none of them. */
+function hasSameServer(
+  environments: readonly Environment[],
+  file: ApiFile,
+  prefix: string,
+): boolean {
+  const fileBases = file.environments.flatMap((environment) => resolveBase(environment, "") ?? []);
+  return (
+    fileBases.length === 0 ||
+    environments.some((environment) => fileBases.includes(resolveBase(environment, prefix) ?? ""))
+  );
+}
+
 /** The API that `file` is another version of. Titles change, and frameworks give many APIs one title. */
 function findKnownApi(
   { endpoints, environments }: ProjectApis,
@@ -65,30 +78,28 @@ function findKnownApi(
     if (fileRoutes.has(getRouteKey(endpoint))) group.matchCount += 1;
     groups.set(key, group);
   }
-  const fileBases = file.environments.flatMap((environment) => resolveBase(environment, "") ?? []);
-  const hasSameServer = ({ variablePrefix }: ApiIdentity): boolean =>
-    fileBases.length === 0 ||
-    environments.some((environment) =>
-      fileBases.includes(resolveBase(environment, variablePrefix) ?? ""),
-    );
-
   const knownGroup = [...groups.values()]
     .sort((first, second) => second.matchCount - first.matchCount)
     .find(({ api, size, matchCount }) => {
       if (2 * matchCount > fileRoutes.size) return true;
       if (api === null) return 2 * matchCount > size;
-      return api.apiName === file.name && (2 * matchCount >= size || hasSameServer(api));
+      return (
+        api.apiName === file.name &&
+        (2 * matchCount >= size || hasSameServer(environments, file, api.variablePrefix))
+      );
     });
   if (!knownGroup) return undefined;
   const { apiName = file.name, variablePrefix = "" } = knownGroup.api ?? {};
   return { apiName, variablePrefix };
 }
 
+function listValues(environments: readonly EnvironmentFields[], name: string): string[] {
+  return environments.flatMap(({ variables }) => findVariable(variables, name) || []);
+}
+
 /** True when sharing the project's variables would send one API's requests to another's host. */
 function needsPrefix(project: ProjectApis, file: ApiFile): boolean {
   const hasImportedApi = project.endpoints.some(({ importState }) => importState !== null);
-  const listValues = (environments: readonly EnvironmentFields[], name: string): string[] =>
-    environments.flatMap(({ variables }) => findVariable(variables, name) || []);
   return [...collectUsedNames(project)].some((name) => {
     const fileValues = listValues(file.environments, name);
     const projectValues = listValues(project.environments, name);
@@ -118,7 +129,27 @@ export function identifyApi(project: ProjectApis, file: ApiFile): ApiIdentity {
   );
 }
 
-/** `file`, with the API's prefix on `base` and on each variable that another API uses too. */
+/** The variables of `file` that another API uses with another meaning. */
+function listCollidingNames(project: ProjectApis, file: ApiFile, api: ApiIdentity): string[] {
+  const { endpoints, environments } = project;
+  const usedNames = collectUsedNames(project);
+  const ownEndpoints = endpoints.filter((endpoint) => belongsToApi(endpoint, api));
+  const ownNames = collectUsedNames({ endpoints: ownEndpoints, environments });
+  const storedNames = new Set(environments.flatMap(({ variables }) => Object.keys(variables)));
+  const sharesServer = hasSameServer(environments, file, "");
+  return file.environments
+    .flatMap(({ variables }) => Object.keys(variables))
+    .filter((name) => {
+      // An earlier import's decision stands, whatever values were typed since.
+      if (storedNames.has(prefixName(api.variablePrefix, name))) return true;
+      if (ownNames.has(name) || !usedNames.has(name)) return false;
+      const [value] = listValues(file.environments, name);
+      // An empty variable, such as a token, is shared only with an API on the same server.
+      return value === undefined ? !sharesServer : !listValues(environments, name).includes(value);
+    });
+}
+
+/** `file`, with the API's prefix on `base` and on each colliding variable. */
 export function applyVariablePrefix(
   project: ProjectApis,
   file: ApiFile,
@@ -126,15 +157,7 @@ export function applyVariablePrefix(
 ): ApiFile {
   const prefix = api.variablePrefix;
   if (prefix === "") return file;
-  const otherEndpoints = project.endpoints.filter((endpoint) => !belongsToApi(endpoint, api));
-  const usedNames = collectUsedNames({ ...project, endpoints: otherEndpoints });
-  const storedNames = new Set(
-    project.environments.flatMap(({ variables }) => Object.keys(variables)),
-  );
-  const ownNames = file.environments
-    .flatMap(({ variables }) => Object.keys(variables))
-    .filter((name) => usedNames.has(name) || storedNames.has(prefixName(prefix, name)));
-  const prefixedNames = new Set([BASE_VARIABLE, ...ownNames]);
+  const prefixedNames = new Set([BASE_VARIABLE, ...listCollidingNames(project, file, api)]);
 
   const renameVariable = (name: string): string =>
     prefixedNames.has(name) ? prefixName(prefix, name) : name;

@@ -197,6 +197,37 @@ test.each([
   expect(project.listUrls("Staging")).toEqual([`${HOST}/v2/pots`]);
 });
 
+test("an environment that came first takes the scheme and port of the collection's base", () => {
+  const project = createApiProject(
+    { name: "Staging", values: [{ key: "host", value: "staging.test" }] },
+    buildCollection([{ request: "http://{{host}}:8080/pots" }]),
+  );
+
+  expect(project.listUrls("Staging")).toEqual(["http://staging.test:8080/pots"]);
+});
+
+test("one environment serves two collections of one host, which keep their other values", () => {
+  const collections = ["pots", "glazes"].map((name, index) =>
+    buildCollection([{ request: `{{host}}/${name}/{{id}}` }], {
+      info: { name },
+      variable: [
+        { key: "host", value: HOST },
+        { key: "id", value: index },
+      ],
+    }),
+  );
+
+  const project = createApiProject(...collections, {
+    name: "Staging",
+    values: [{ key: "host", value: "https://staging.test" }],
+  });
+
+  expect(project.listUrls("Staging")).toEqual([
+    "https://staging.test/pots/0",
+    "https://staging.test/glazes/1",
+  ]);
+});
+
 describe("a ZIP", () => {
   test("resolves references among its files", () => {
     const entries = ["api/openapi.yaml", "api/pots.yaml"].map((path) => [

@@ -6,7 +6,12 @@ import type {
 } from "@taptrail/protocol/entities/environment";
 import type { ImportSummary } from "@taptrail/protocol/routes/api-docs";
 import { dequal } from "dequal";
-import { compareEnvironment, listVariableParts } from "../update/environment-changes";
+import {
+  compareEnvironment,
+  getVariablePartId,
+  listVariableParts,
+} from "../update/environment-changes";
+import { isReference } from "../secrets/secret-filter";
 import { digestParts } from "../update/three-way";
 import { listVariables } from "../variable-changes";
 import { BASE_VARIABLE, findVariable, formatReference, listReferences } from "../variables";
@@ -115,13 +120,30 @@ function planDefaults(
   defaults: EnvironmentFields,
   owner: Environment | undefined,
 ): EnvironmentPlan {
-  const entries = Object.entries(defaults.variables).filter(([key, defaultValue]) => {
+  const ownerChanges = owner ? compareEnvironment(owner, defaults.variables).changes : [];
+  const changedPartIds = new Set(ownerChanges.flatMap(({ partIds }) => partIds));
+  const entries = Object.entries(defaults.variables).filter(([key]) => {
     const value = findVariable(environment.variables, key);
-    return value === undefined || (value !== defaultValue && value === owner?.variables[key]);
+    return (
+      value === undefined ||
+      (changedPartIds.has(getVariablePartId(key)) && value === owner?.variables[key])
+    );
   });
   const imported = { ...defaults, variables: Object.fromEntries(entries) };
   const plan = planExtension(environment, imported, { apiName: "", variablePrefix: "" });
   return plan.summary?.outcome === "kept" ? { ...plan, summary: null } : plan;
+}
+
+/** An environment that came before its collection has only a guess as `base`, such as `{{host}}`. */
+function omitGuessedBase(environment: Environment, defaults: EnvironmentFields): Environment {
+  const { [BASE_VARIABLE]: base = "", ...variables } = environment.variables;
+  const defaultBase = defaults.variables[BASE_VARIABLE] ?? "";
+  const fitsEnvironment = listReferences(defaultBase).some((name) =>
+    Object.hasOwn(variables, name),
+  );
+  return isReference(base) && base !== defaultBase && fitsEnvironment
+    ? { ...environment, variables }
+    : environment;
 }
 
 function findExisting(
@@ -154,8 +176,9 @@ export function planEnvironments(file: ApiFile, context: PlanContext): Environme
   const [defaults] = file.environments;
   if (!defaults || file.endpoints.length === 0) return plans;
   const owner = findExisting(defaults, file, context);
-  return [
-    ...plans,
-    ...[...unmatchedEnvironments].map((other) => planDefaults(other, defaults, owner)),
-  ];
+  const isFirstApi = context.endpoints.length === 0;
+  const defaultPlans = [...unmatchedEnvironments].map((other) =>
+    planDefaults(isFirstApi ? omitGuessedBase(other, defaults) : other, defaults, owner),
+  );
+  return [...plans, ...defaultPlans];
 }

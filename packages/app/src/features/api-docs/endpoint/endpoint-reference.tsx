@@ -46,6 +46,11 @@ const SNIPPETS = [
   },
 ] as const;
 
+/** An import takes a missing summary from the description, which may say no more than that. */
+function repeatsSummary({ description, summary }: Endpoint): boolean {
+  return description.replace(/<\/?p>/g, "") === summary;
+}
+
 function DocsTab({ endpoint }: { endpoint: Endpoint }): ReactNode {
   const { variables, visibleVariables } = useEnvironments();
   const substitute = createSubstitute(visibleVariables);
@@ -145,9 +150,7 @@ export function EndpointReference({ endpoint, children }: EndpointReferenceProps
       </Row>
       <UnsetVariablesNotice endpoint={endpoint} />
       <Column key={endpoint.id} gap={tab === "docs" ? 24 : 16}>
-        {tab === "docs" && endpoint.description !== endpoint.summary && (
-          <Markdown text={endpoint.description} />
-        )}
+        {tab === "docs" && !repeatsSummary(endpoint) && <Markdown text={endpoint.description} />}
         {tab === "docs" && children}
         {tab === "docs" ? <DocsTab endpoint={endpoint} /> : <SnippetsTab endpoint={endpoint} />}
       </Column>
