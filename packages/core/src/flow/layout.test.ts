@@ -6,6 +6,7 @@ import { formatEdgePaths } from "./edge-paths";
 import { layOutFlow } from "./layout";
 import { findNeighbour } from "./neighbours";
 import { CAPTION_OVERHANG } from "./node-layout";
+import { listSegmentBounds } from "./tiles";
 
 const PHONE_RATIO = 2;
 const SIZE = { width: 400, height: 800 };
@@ -155,7 +156,7 @@ test("no two nodes share a cell", () => {
 
 test("no edge crosses a screen once it has left its own", () => {
   assertForAnyLayout(({ nodes, edges }) => {
-    const segments = edges.flatMap((edge) => edge.segmentBounds.slice(1));
+    const segments = edges.flatMap((edge) => listSegmentBounds(edge.route).slice(1));
     expect(segments.filter((segment) => nodes.some((node) => entersRect(segment, node)))).toEqual(
       [],
     );

@@ -1,7 +1,6 @@
 import { isSwipeTrigger } from "@taptrail/protocol/interactions";
 import type { ProjectView } from "../documents/project-view";
-import { createRectFromCorners } from "../geometry/rect-math";
-import type { Size, PixelRect } from "../geometry/rect";
+import type { Size } from "../geometry/rect";
 import { routeGrid, type EdgeRoute } from "./edge-routing";
 import { listOutgoingLinks, type FlowLink } from "./links";
 import { placeNodes, type FlowNode } from "./node-layout";
@@ -18,8 +17,6 @@ export interface FlowEdge {
   isForward: boolean;
   startsBelowThumbnail: boolean;
   route: EdgeRoute;
-  /** Rectangles that together cover the route. Only the first one overlaps a node: the source. */
-  segmentBounds: PixelRect[];
 }
 
 export interface FlowLayout extends Size {
@@ -33,20 +30,6 @@ function getEdgeKind({ hotspot }: FlowLink): FlowEdge["kind"] {
   if (hotspot.targetType === "toggle") return "toggle";
   if (isSwipeTrigger(hotspot.trigger)) return "swipe";
   return hotspot.sharedId === null ? "hotspot" : "shared";
-}
-
-function listSegmentBounds(route: EdgeRoute): PixelRect[] {
-  const { start, exit, end } = route;
-  const firstSegment = createRectFromCorners(start, exit);
-  if (route.shape === "curve") return [firstSegment, createRectFromCorners(exit, end)];
-  const gapEntry = { x: route.gapX, y: exit.y };
-  const corner = { x: route.gapX, y: route.shape === "elbow" ? end.y : route.gapY };
-  return [
-    firstSegment,
-    createRectFromCorners(exit, gapEntry),
-    createRectFromCorners(gapEntry, corner),
-    createRectFromCorners(corner, end),
-  ];
 }
 
 /** `thumbnailRatio` is each node's height over its width. */
@@ -71,7 +54,6 @@ export function layOutFlow(view: ProjectView, thumbnailRatio: number): FlowLayou
       isForward,
       startsBelowThumbnail,
       route,
-      segmentBounds: listSegmentBounds(route),
     });
     if (sharedId !== null) seenSharedIds.add(sharedId);
   }

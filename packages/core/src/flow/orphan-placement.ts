@@ -37,6 +37,7 @@ export function placeLinkedOrphans(view: ProjectView, cells: Map<string, Cell>):
       orphanIdsByAnchorId.set(anchorId, [...(orphanIdsByAnchorId.get(anchorId) ?? []), id]);
   }
   if (orphanIdsByAnchorId.size === 0) return;
+  const reachableIds = new Set(cells.keys());
   const idsByCell = new Map([...cells].map(([id, cell]) => [formatCell(cell), id]));
 
   /** Moves the screens from `cell` right by one column, as far as the next free cell. */
@@ -58,6 +59,8 @@ export function placeLinkedOrphans(view: ProjectView, cells: Map<string, Cell>):
         column: anchor.column + columnOffset,
         row: anchor.row + rowOffset,
       })).find((cell) => cell.row >= 0 && cell.column >= 0 && !idsByCell.has(formatCell(cell)));
+      // Only a screen of the flow has room made beside it, so the start screen is never moved.
+      if (!freeCell && !reachableIds.has(anchorId)) break;
       insertScreen(orphanId, freeCell ?? { column: anchor.column, row: anchor.row + 1 });
       if (!freeCell) break;
     }

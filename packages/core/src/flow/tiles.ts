@@ -1,6 +1,9 @@
 import { getVisibleRect, type CameraView } from "../camera/frame";
+import { memoizeByIdentity } from "../documents/row-index";
+import { createRectFromCorners } from "../geometry/rect-math";
 import { getCenter, type PixelPoint, type PixelRect } from "../geometry/rect";
 import { getMapScale, type MapLayout } from "./camera";
+import type { EdgeRoute } from "./edge-routing";
 import type { FlowNode } from "./node-layout";
 
 /** Phones rasterize a whole SVG view into one bitmap, so edges are drawn in tiles of this size. */
@@ -34,6 +37,23 @@ export function isInRegion(bounds: PixelRect, scale: number, region: PixelRect):
     (bounds.y + bounds.h) * scale + STROKE_MARGIN > region.y
   );
 }
+
+function computeSegmentBounds(route: EdgeRoute): PixelRect[] {
+  const { start, exit, end } = route;
+  const firstSegment = createRectFromCorners(start, exit);
+  if (route.shape === "curve") return [firstSegment, createRectFromCorners(exit, end)];
+  const gapEntry = { x: route.gapX, y: exit.y };
+  const corner = { x: route.gapX, y: route.shape === "elbow" ? end.y : route.gapY };
+  return [
+    firstSegment,
+    createRectFromCorners(exit, gapEntry),
+    createRectFromCorners(gapEntry, corner),
+    createRectFromCorners(corner, end),
+  ];
+}
+
+/** Rectangles that together cover a route. Only the first one overlaps a node: the source. */
+export const listSegmentBounds = memoizeByIdentity(computeSegmentBounds);
 
 interface MountedNodes {
   thumbnailNodes: Set<FlowNode>;

@@ -50,7 +50,7 @@ function stackBlocks(screenId: string, childBlocks: Block[], rowLimit: number): 
   const firstStack = parent.children.filter((child) => child.column === 1);
   const middleChild = firstStack[Math.floor((firstStack.length - 1) / 2)];
   if (middleChild) parent.rootRow = middleChild.row + middleChild.block.rootRow;
-  sortLeavesByRow(parent);
+  if (column > 1) sortLeavesByRow(parent);
   return parent;
 }
 

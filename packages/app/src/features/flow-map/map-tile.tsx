@@ -2,7 +2,7 @@ import { MARK_COLORS } from "@taptrail/core/brand/mark-colors";
 import { formatEdgePaths } from "@taptrail/core/flow/edge-paths";
 import type { FlowEdge } from "@taptrail/core/flow/layout";
 import type { FlowNode } from "@taptrail/core/flow/node-layout";
-import { isInRegion, TILE_SIZE } from "@taptrail/core/flow/tiles";
+import { isInRegion, listSegmentBounds, TILE_SIZE } from "@taptrail/core/flow/tiles";
 import { clamp } from "@taptrail/core/geometry/rect";
 import { memo, type ReactNode } from "react";
 import Svg, { Path } from "react-native-svg";
@@ -87,7 +87,7 @@ export const MapTile = memo(function MapTile({
 }: MapTileProps): ReactNode {
   const region = { x, y, w: TILE_SIZE, h: TILE_SIZE };
   const tileEdges = edges.filter((edge) =>
-    edge.segmentBounds.some((bounds) => isInRegion(bounds, scale, region)),
+    listSegmentBounds(edge.route).some((bounds) => isInRegion(bounds, scale, region)),
   );
   const tileNodes = nodes.filter((node) => isInRegion(node, scale, region));
   if (tileEdges.length === 0 && tileNodes.length === 0) return null;
