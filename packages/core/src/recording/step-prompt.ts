@@ -1,5 +1,5 @@
 import type { QuestionStep } from "@taptrail/protocol/test-steps";
-import { hasChoices, listTasks } from "../studies/steps";
+import { EASE_QUESTION, GIVE_UP_QUESTION, hasChoices, listTasks } from "../studies/steps";
 import { isAnswered } from "./answers";
 import type { TesterState } from "./tester-state";
 import type { TesterTest } from "./tester-test";
@@ -46,10 +46,10 @@ export function describePrompt(
   if (state.step === "question" && step?.type === "question")
     return { caption: "", ...describeQuestion(step) };
   if (state.step === "ease") {
-    const scale = { minLabel: "Very hard", maxLabel: "Very easy" };
+    const { text: title, ...scale } = EASE_QUESTION;
     return {
       caption: "",
-      title: "How easy was that?",
+      title,
       scale,
       textLabel: "What made it so? (optional)",
     };
@@ -57,7 +57,7 @@ export function describePrompt(
   if (state.step !== "give-up") return null;
   return {
     caption: "",
-    title: "What stopped you?",
+    title: GIVE_UP_QUESTION.text,
     description: "It's the design that is being tested, not you.",
     textLabel: "What you expected or looked for",
   };

@@ -2,6 +2,7 @@ import type { AnswerResult } from "@taptrail/protocol/results";
 import { STUDY_LIMITS } from "@taptrail/protocol/session-limits";
 import type { Answer } from "@taptrail/protocol/sessions";
 import type { QuestionStep, TestStep } from "@taptrail/protocol/test-steps";
+import { EASE_QUESTION, GIVE_UP_QUESTION } from "../studies/steps";
 import { formatCount, formatPercent } from "../text/format";
 import { sumCounts } from "./visits";
 
@@ -16,14 +17,8 @@ const OPEN_QUESTION: Question = {
 };
 
 const FOLLOW_UP_QUESTIONS = {
-  ease: {
-    text: "How easy was that?",
-    format: "scale",
-    choices: [],
-    minLabel: "Very hard",
-    maxLabel: "Very easy",
-  },
-  "give-up": { ...OPEN_QUESTION, text: "What stopped you?" },
+  ease: { ...EASE_QUESTION, format: "scale", choices: [] },
+  "give-up": { ...OPEN_QUESTION, ...GIVE_UP_QUESTION },
 } satisfies Record<string, Question>;
 
 export interface AnswerChart {

@@ -1,5 +1,12 @@
 import type { TaskStep, TestStep } from "@taptrail/protocol/test-steps";
 
+export const EASE_QUESTION = {
+  text: "How easy was that?",
+  minLabel: "Very hard",
+  maxLabel: "Very easy",
+};
+export const GIVE_UP_QUESTION = { text: "What stopped you?" };
+
 export interface NumberedTask extends TaskStep {
   stepIndex: number;
   /** Counts the tasks alone, from 1. */
