@@ -2,11 +2,12 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { createServer } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import type { ServerDependencies } from "@taptrail/server/context";
+import type { ServerContext, ServerDependencies } from "@taptrail/server/context";
 import { connectDatabase } from "@taptrail/server/database/connection";
 import { createWebAppHandler } from "@taptrail/server/http/web-app";
 import { createLogger } from "@taptrail/server/logger";
 import { createSmtpMailer } from "@taptrail/server/mail/mailer";
+import { encodeAvifJob } from "@taptrail/server/media/avif-tiles";
 import { createDirectoryStore } from "@taptrail/server/media/directory-store";
 import { WEB_APP_DIRECTORY } from "@taptrail/server/paths";
 import { startServer } from "@taptrail/server/server";
@@ -29,11 +30,20 @@ function createAdjustableClock() {
   };
 }
 
+/** Each new link or test would otherwise encode its screens, at about a CPU second for each. */
+function skipAvifJobs({ jobQueue }: ServerContext) {
+  const { enqueue } = jobQueue;
+  jobQueue.enqueue = async (transaction, job, data) => {
+    if (job.name !== encodeAvifJob.name) await enqueue(transaction, job, data);
+  };
+}
+
 /** The real server, in this process, with its own database, media directory and SMTP catcher. */
 export async function startTestServer({
   databaseDump,
+  encodesAvif = false,
   ...overrides
-}: Partial<ServerDependencies> & { databaseDump?: string } = {}) {
+}: Partial<ServerDependencies> & { databaseDump?: string; encodesAvif?: boolean } = {}) {
   const database = await createThrowawayDatabase(
     databaseDump ? undefined : process.env.TEST_TEMPLATE_DATABASE,
   );
@@ -58,6 +68,7 @@ export async function startTestServer({
     trustProxy: 1,
     ...overrides,
   });
+  if (!encodesAvif) skipAvifJobs(server.context);
   return {
     ...server,
     url,

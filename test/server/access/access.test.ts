@@ -28,21 +28,29 @@ async function createActor(actor: Actor, orgId: string) {
   return invitee;
 }
 
+async function createRequest({ deletesOrg, buildRequest }) {
+  const { orgId, createFixture } = deletesOrg ? await createAccessOrg(server) : sharedOrg;
+  return { ...(await buildRequest(await createFixture())), orgId };
+}
+
 test("every route has exactly one row", () => {
   const routes = server.routeHandlers.map(({ route }) => `${route.method} ${route.path}`);
   expect(ACCESS_TABLE.map((row) => row.route).sort()).toEqual(routes.sort());
 });
 
 test.each(ACCESS_TABLE)("$route", async (row) => {
-  const { route, allowed, allowedStatus, deletesOrg, buildRequest } = row;
+  const { route, allowed, allowedStatus } = row;
   const [method] = route.split(" ");
   const outcomes = {};
+  let request;
   for (const actor of ACTORS) {
-    const { orgId, createFixture } = deletesOrg ? await createAccessOrg(server) : sharedOrg;
-    const { path, body } = await buildRequest(await createFixture());
+    request ??= await createRequest(row);
+    const { orgId, path, body } = request;
     const { status } = await (await createActor(actor, orgId)).request(method, path, body);
     if (status < 400 || status === allowedStatus) outcomes[actor] = "allowed";
     else outcomes[actor] = DENIED_STATUSES.includes(status) ? "denied" : status;
+    // An accepted write can use up its fixture.
+    if (method !== "GET" && outcomes[actor] !== "denied") request = undefined;
   }
   expect(outcomes).toEqual(
     Object.fromEntries(

@@ -7,7 +7,7 @@ import { useTestServer } from "../../support/use-test-server";
 
 const AVIF_HEADERS = { Accept: "image/avif,image/webp,*/*;q=0.8" };
 
-const server = await useTestServer();
+const server = await useTestServer({ encodesAvif: true });
 const admin = await createAdmin(server);
 const projectId = await createProject(admin);
 const screen = await addScreen(admin, projectId, { image: { color: "rgb(200,60,40)" } });

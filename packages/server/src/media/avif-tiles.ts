@@ -15,7 +15,7 @@ import { writeDerivedFile } from "./write-derived-file";
 /** Small enough for a job to finish during a graceful shutdown. */
 const IMAGES_PER_JOB = 5;
 
-const encodeAvifJob: Job<{ imageKeys: string[] }> = {
+export const encodeAvifJob: Job<{ imageKeys: string[] }> = {
   name: "encode-avif-tiles",
   dataSchema: z.object({ imageKeys: z.array(mediaKeySchema) }),
 };
