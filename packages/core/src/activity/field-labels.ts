@@ -30,7 +30,7 @@ const FIELD_LABELS: Record<string, string> = {
   goalScreenId: "goal screen",
   steps: "steps",
   stepEdits: "steps",
-  text: "step text",
+  text: "question",
   goalScreenIds: "goal screen",
   asksEase: "ease setting",
   format: "answer type",

@@ -87,13 +87,17 @@ function findStepConflicts(
   const changes = listStepFieldChanges(previousRow.steps, currentRow.steps).filter(
     ({ after, field }) => isUnseen(getStepFieldKey(after.id, field)),
   );
-  return changes.map(({ field, before, after }) => ({
-    entity: "test",
-    rowId: currentRow.id,
-    field,
-    overwrittenValue: pickFields(before, [field]),
-    newValue: pickFields(after, [field]),
-  }));
+  return changes.map(({ field, before, after }) => {
+    // A task's text has the name of the test's own field, whichever of the two was written.
+    const isTaskText = field === "text" && after.type === "task";
+    return {
+      entity: "test",
+      rowId: currentRow.id,
+      field: isTaskText ? "task" : field,
+      overwrittenValue: isTaskText ? { task: before.text } : pickFields(before, [field]),
+      newValue: isTaskText ? { task: after.text } : pickFields(after, [field]),
+    };
+  });
 }
 
 /** A conflict is a newer, different value from another client that an edit has overwritten. */
