@@ -42,7 +42,13 @@ export async function startTask(page: Page, answer = "Continue without voice") {
 async function pressSurface(page: Page, offset: number) {
   const { x, y, width, height } = await waitForSurface(page);
   const edge = offset < 0 ? y + height : y;
-  await pressAt(page, { x: x + width / 2, y: edge + (offset * width) / 390 });
+  const point = { x: x + width / 2, y: edge + (offset * width) / 390 };
+  // The double-tap shield, which is outside the body, briefly covers the last pressed button.
+  await page.waitForFunction(
+    (at) => document.body.contains(document.elementFromPoint(at.x, at.y)),
+    point,
+  );
+  await pressAt(page, point);
 }
 
 export const pressFooterButton = (page: Page) => pressSurface(page, -40);
