@@ -1,5 +1,10 @@
 import { expect, test } from "vitest";
-import { buildLink, buildOverlayLink, buildPrototype } from "../../../../test/support/prototypes";
+import {
+  buildField,
+  buildLink,
+  buildOverlayLink,
+  buildPrototype,
+} from "../../../../test/support/prototypes";
 import { classifyRoute } from "./goal-route";
 
 const linkTo = (...screenIds: string[]) => ({ hotspots: screenIds.map((id) => buildLink(id)) });
@@ -53,4 +58,14 @@ test.each([
     .split(" ")
     .map((screenId) => PROTOTYPE.screens.findIndex(({ id }) => id === screenId));
   expect(classifyRoute(PROTOTYPE, screenIndexes)).toBe(expectedRoute);
+});
+
+test("a route through a text field's Enter is direct", () => {
+  const prototype = buildPrototype({
+    home: { hotspots: [buildLink("search")] },
+    search: { hotspots: [buildField("results")] },
+    results: {},
+  });
+
+  expect(classifyRoute(prototype, [0, 1, 2])).toBe("direct");
 });

@@ -1,5 +1,5 @@
 import type { GoalRoute } from "@taptrail/protocol/sessions";
-import type { Prototype, PrototypeScreen } from "../play/prototype";
+import { getTargetScreenId, type Prototype, type PrototypeScreen } from "../play/prototype";
 
 interface RouteEntry {
   screen: PrototypeScreen;
@@ -7,9 +7,12 @@ interface RouteEntry {
 }
 
 function listLinks({ hotspots }: PrototypeScreen): { targetId: string; isOverlay: boolean }[] {
-  return hotspots.flatMap(({ target, isOverlay }) =>
-    target.type === "screen" ? { targetId: target.screenId, isOverlay } : [],
-  );
+  return hotspots.flatMap((hotspot) => {
+    const targetId = getTargetScreenId(hotspot);
+    return targetId && hotspot.target.type !== "toggle"
+      ? { targetId, isOverlay: hotspot.isOverlay }
+      : [];
+  });
 }
 
 function leadsTo(source: PrototypeScreen, { id }: PrototypeScreen): boolean {
