@@ -3,7 +3,7 @@ import { DEFAULT_TRANSITION_MS } from "@taptrail/protocol/transitions";
 import type { Point, Size } from "../geometry/rect";
 import {
   findScreen,
-  getTargetScreenId,
+  getLinkedScreenId,
   type Prototype,
   type PrototypeHotspot,
   type PrototypeScreen,
@@ -138,7 +138,7 @@ export function popHistory(
 /** True when `visit` swipes to another page of a carousel that a link opened at `baseVisit`. */
 function isCarouselPage(prototype: Prototype, baseVisit: Visit, visit: Visit): boolean {
   const swipesBack = (hotspot: PrototypeHotspot): boolean =>
-    isSwipeTrigger(hotspot.trigger) && getTargetScreenId(hotspot) === baseVisit.screenId;
+    isSwipeTrigger(hotspot.trigger) && getLinkedScreenId(hotspot) === baseVisit.screenId;
   return (
     isSwipeTrigger(visit.transition) &&
     !isSwipeTrigger(baseVisit.transition) &&
@@ -218,8 +218,8 @@ export function followHotspot(
   isHovered = false,
 ): Navigation | null {
   if (hotspot.target.type === "back") return popHistory(history);
-  const screenId = getTargetScreenId(hotspot);
-  if (screenId === null || hotspot.target.type === "toggle") return null;
+  const screenId = getLinkedScreenId(hotspot);
+  if (screenId === null) return null;
   const navigation = followLink(prototype, history, createLink(hotspot, screenId, isHovered));
   return navigation && { ...navigation, hotspotId: hotspot.id };
 }

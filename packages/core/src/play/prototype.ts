@@ -151,6 +151,11 @@ export function getTargetScreenId({ target }: PrototypeHotspot): string | null {
   return "screenId" in target ? target.screenId : null;
 }
 
+/** The screen that `hotspot` opens. A text field does so on Enter. */
+export function getLinkedScreenId(hotspot: PrototypeHotspot): string | null {
+  return hotspot.target.type === "toggle" ? null : getTargetScreenId(hotspot);
+}
+
 /** True for a hotspot that changes how its part of the image is drawn. */
 export function isControl({ target, keepInView }: PrototypeHotspot): boolean {
   return target.type === "toggle" || target.type === "input" || keepInView === true;

@@ -1,7 +1,7 @@
 import type { FlowStage } from "@taptrail/protocol/results";
 import type { TaskStep } from "@taptrail/protocol/test-steps";
 import { groupBy } from "../collections/group-by";
-import type { Prototype } from "../play/prototype";
+import { getLinkedScreenId, type Prototype } from "../play/prototype";
 import type { MeasuredAttempt } from "./attempts";
 import { isCompleted } from "./outcomes";
 
@@ -40,9 +40,7 @@ function findShortestRoute(
     const screen = screens[screenIndex];
     if (!screen) continue;
     if (task.goalScreenIds.includes(screen.id)) return route;
-    const targetIds = screen.hotspots.flatMap(({ target }) =>
-      target.type === "screen" ? target.screenId : [],
-    );
+    const targetIds = screen.hotspots.flatMap((hotspot) => getLinkedScreenId(hotspot) ?? []);
     for (const targetId of targetIds.concat(screen.timer?.targetId ?? [])) {
       const targetIndex = indexById.get(targetId) ?? -1;
       if (!routes.has(targetIndex)) routes.set(targetIndex, [...route, targetIndex]);

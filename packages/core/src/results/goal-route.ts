@@ -1,5 +1,5 @@
 import type { GoalRoute } from "@taptrail/protocol/sessions";
-import { getTargetScreenId, type Prototype, type PrototypeScreen } from "../play/prototype";
+import { getLinkedScreenId, type Prototype, type PrototypeScreen } from "../play/prototype";
 
 interface RouteEntry {
   screen: PrototypeScreen;
@@ -8,10 +8,8 @@ interface RouteEntry {
 
 function listLinks({ hotspots }: PrototypeScreen): { targetId: string; isOverlay: boolean }[] {
   return hotspots.flatMap((hotspot) => {
-    const targetId = getTargetScreenId(hotspot);
-    return targetId && hotspot.target.type !== "toggle"
-      ? { targetId, isOverlay: hotspot.isOverlay }
-      : [];
+    const targetId = getLinkedScreenId(hotspot);
+    return targetId ? { targetId, isOverlay: hotspot.isOverlay } : [];
   });
 }
 
