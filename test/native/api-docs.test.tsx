@@ -28,12 +28,12 @@ async function createFixture() {
 const pressLabel = async (label: string) => fireEvent.press(await screen.findByLabelText(label));
 
 test("a picked file is uploaded from disk and its endpoints are listed", async () => {
-  const { server, member, projectId, readView, openApiDocs } = await createFixture();
+  const { server, member, projectId, openApiDocs } = await createFixture();
   const appendPart = jest.spyOn(FormData.prototype, "append");
   server.handleUserRoute(importApiFileRoute, async () => {
     const [, { uri }] = appendPart.mock.lastCall;
     const { edits, summary } = planImport(
-      readView(),
+      server.content.documents.get(projectId),
       [readContent(await new File(uri).text())],
       randomUUID,
     );
