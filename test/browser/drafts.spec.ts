@@ -44,7 +44,7 @@ test("Activity keeps a task that a colleague saved during typing", async ({
   await getField(page, "Task").fill("Mine, finished");
   await getField(page, "Task").blur();
 
-  await expect.poll(() => listOverwrittenValues(admin)).toEqual([{ text: "Theirs" }]);
+  await expect.poll(() => listOverwrittenValues(admin)).toEqual([{ task: "Theirs" }]);
 });
 
 test("a rename prompt shows a colleague's name, and Activity keeps it @mouse @journey", async ({
