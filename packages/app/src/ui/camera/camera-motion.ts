@@ -62,7 +62,10 @@ export function createCameraMotion<Layout>(
 
   function moveTo(requestedFrame: CanvasRect): void {
     "worklet";
-    const target = limitFrame(requestedFrame);
+    // Aligning each step of a drag would add up the rounding, and the content would trail the finger.
+    const target = isPointerDown.get()
+      ? clampFrame(requestedFrame, getLimits(layout.get()))
+      : limitFrame(requestedFrame);
     cancelAnimation(frame);
     targetFrame.set(target);
     if (!isSameFrame(target, frame.get())) frame.set(target);
@@ -108,6 +111,8 @@ export function createCameraMotion<Layout>(
   function endGesture(): void {
     "worklet";
     isPointerDown.set(false);
+    const isAnimating = !isSameFrame(frame.get(), targetFrame.get());
+    if (!isAnimating) moveTo(frame.get());
   }
 
   return { getView, moveTo, animateTo, panBy, zoomAt, fling, beginGesture, endGesture };
