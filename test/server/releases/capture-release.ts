@@ -22,6 +22,10 @@ const admin = await createAdmin(server);
 const content = await storeContent(server, admin);
 const { projectId, testId, home, basket, help, browserSessionId, phoneSessionId } = content;
 
+const note = { id: randomUUID(), t: 100, text: "Opens Help" };
+await admin.request("POST", `/sessions/${browserSessionId}/notes`, note);
+await admin.request("POST", `/tests/${testId}/report`);
+
 const responses = {};
 for (const path of [
   `/projects/${projectId}`,
@@ -30,6 +34,9 @@ for (const path of [
   `/projects/${projectId}/pins`,
   `/projects/${projectId}/environments`,
   `/projects/${projectId}/tests`,
+  `/projects/${projectId}/comments`,
+  `/versions/${content.versionId}`,
+  `/tests/${testId}/notes`,
   `/tests/${testId}/prototype`,
   `/tests/${testId}/sessions`,
   `/sessions/${browserSessionId}/events`,

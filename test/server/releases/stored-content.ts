@@ -89,6 +89,45 @@ async function storeSessions(test, { home, basket, paid, help, hotspots }) {
   return { browserSessionId: browserTester.id, phoneSessionId: phoneTester.id };
 }
 
+async function storeReview(admin, { projectId, basket, paid }) {
+  const [versionId, threadId] = [randomUUID(), randomUUID()];
+  const post = async (path, body) => {
+    const response = await admin.request("POST", path, { id: randomUUID(), ...body });
+    if (response.status >= 300) throw new Error(`POST ${path} failed: ${response.body.message}`);
+    return response.body;
+  };
+  await post("/versions", { id: versionId, projectId, name: "First review" });
+  const link = await post("/share-links", {
+    projectId,
+    versionId,
+    name: "Client",
+    commentsEnabled: true,
+  });
+  const spot = { screenId: basket.id, x: 0.5, y: 0.25 };
+  await post("/comments", { ...spot, text: "Team only" });
+  await post(`/s/${link.token}/comments`, {
+    ...spot,
+    id: threadId,
+    text: "Show the total",
+    authorName: "Visitor",
+  });
+  await post(`/comments/${threadId}/replies`, { text: "Done" });
+  await publishTest(admin, projectId, {
+    steps: [
+      {
+        id: randomUUID(),
+        type: "task",
+        text: "Pay",
+        startScreenId: basket.id,
+        goalScreenIds: [paid.id],
+        asksEase: true,
+      },
+      { id: randomUUID(), type: "question", text: "Would you buy here?" },
+    ],
+  });
+  return versionId;
+}
+
 /** Stores at least one of every kind of server data. */
 export async function storeContent(server, admin) {
   const project = await storePrototype(admin);
@@ -104,6 +143,7 @@ export async function storeContent(server, admin) {
     ...test,
     ...(await storeSessions(test, project)),
     environmentId,
+    versionId: await storeReview(admin, project),
     viewer: viewer.user,
     openLink: await createShareLink(admin, projectId),
     protectedLink: await createShareLink(admin, projectId, STORED_LINK_PASSWORD),
