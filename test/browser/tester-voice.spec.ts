@@ -12,12 +12,15 @@ import {
   getButton,
   listSessions,
   listTaps,
+  pressTaskButton,
   reachGoal,
   startTask,
 } from "./support/tester-page";
 
 const SYNC_TOLERANCE_MS = 100;
-const RECORDING_STATUS = "recording, so think aloud";
+
+/** The floating control's button, while it shows the red dot. */
+const getRecordingMark = (page) => getButton(page, "Task").and(page.locator(".recording"));
 
 const test = base.extend({
   study: async ({ admin }, use) => use(await createStudy(admin)),
@@ -40,7 +43,7 @@ async function readAudioDuration(admin, session) {
 /** Taps on a beep, and waits until the stored audio has passed that tap. */
 async function recordTapOnBeep(testerPage, admin, session) {
   const earlierTapCount = (await listTaps(admin, session)).length;
-  await expect(testerPage.getByText(RECORDING_STATUS)).toBeVisible();
+  await expect(getRecordingMark(testerPage)).toBeVisible();
   await tapOnBeep(testerPage);
   await expect.poll(() => listTaps(admin, session)).toHaveLength(earlierTapCount + 1);
   const tap = (await listTaps(admin, session)).at(-1);
@@ -105,7 +108,7 @@ test.describe("with voice @mouse", () => {
     await delayPermission(testerPage, 0);
     await testerPage.goto(study.link);
     await startTask(testerPage, "Allow voice");
-    await getButton(testerPage, "Stop recording").click();
+    await pressTaskButton(testerPage, "Stop recording");
     await expect
       .poll(() =>
         testerPage.evaluate(() =>
@@ -127,7 +130,7 @@ test.describe("with voice @mouse", () => {
     await testerPage.evaluate(() => dispatchEvent(new Event("pagehide")));
     expect(await readTrackState()).toBe("ended");
     await testerPage.evaluate(() => dispatchEvent(new Event("pageshow")));
-    await expect(testerPage.getByText(RECORDING_STATUS)).toBeVisible();
+    await expect(getRecordingMark(testerPage)).toBeVisible();
     expect(await readTrackState()).toBe("live");
   });
 
@@ -141,7 +144,7 @@ test.describe("with voice @mouse", () => {
     await testerPage.goto(study.link);
     await startTask(testerPage, "Allow voice");
 
-    await expect(testerPage.getByText("the microphone is paused")).toBeVisible();
+    await expect(getButton(testerPage, "Task · voice paused")).toBeVisible();
   });
 
   test("a closed tab loses at most 2 s of voice", async ({ testerPage, admin, study }) => {
@@ -164,7 +167,7 @@ test.describe("with voice @mouse", () => {
     const failedRequest = testerPage.waitForRequest("**/audio?*");
     await startTask(testerPage, "Allow voice");
     await failedRequest;
-    await getButton(testerPage, "Stop recording").click();
+    await pressTaskButton(testerPage, "Stop recording");
 
     await testerPage.reload();
     await testerPage.unrouteAll();
@@ -226,7 +229,7 @@ test.describe("with voice @mouse", () => {
     await startTask(testerPage, "Allow voice");
     await expect(testerPage).toHaveURL(study.link);
     await testerPage.reload();
-    await expect(testerPage.getByText(RECORDING_STATUS)).toBeVisible();
+    await expect(getRecordingMark(testerPage)).toBeVisible();
     await reachGoal(testerPage);
     await finishTask(testerPage);
 
