@@ -65,7 +65,7 @@ export function ResultsPage({ test }: { test: Test }): ReactNode {
   return (
     <Page
       title={pushedTask ? getNumberedTaskLabel(pushedTask) : test.title}
-      subtitle="Results"
+      subtitle="Tests"
       backHref={pushedTask ? paths.test(test.projectId, test.id) : paths.tests(test.projectId)}
       actions={!pushedTask && <ResultsActions test={test} />}
     >
