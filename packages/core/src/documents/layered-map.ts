@@ -77,7 +77,8 @@ export function forkMap<Value>(
   writeCount: number,
 ): ForkedMap<Value> {
   const { base, overlay } = getLayers(source);
-  return overlay.size + writeCount > MAX_OVERLAY_SIZE
-    ? new Map(source)
-    : new LayeredMap(base, overlay);
+  if (overlay.size + writeCount <= MAX_OVERLAY_SIZE) return new LayeredMap(base, overlay);
+  const merged = new Map(base);
+  overlay.forEach((value, key) => merged.set(key, value));
+  return merged;
 }
