@@ -1,4 +1,5 @@
 import type { Row } from "@taptrail/protocol/entities/registry";
+import { groupBy } from "../collections/group-by";
 import { getLayers, LayeredMap } from "./layered-map";
 
 type RowIndex<R> = ReadonlyMap<string, R[]>;
@@ -24,13 +25,7 @@ export function createRowIndexer<R extends Row>(
 ): (table: ReadonlyMap<string, R>) => RowIndex<R> {
   function groupRows(rows: Iterable<R>): Map<string, R[]> {
     const groups = new Map<string, R[]>();
-    for (const row of rows) {
-      const key = getKey(row);
-      if (key === null) continue;
-      const group = groups.get(key) ?? [];
-      group.push(row);
-      groups.set(key, group);
-    }
+    for (const [key, group] of groupBy(rows, getKey)) if (key !== null) groups.set(key, group);
     return groups;
   }
 

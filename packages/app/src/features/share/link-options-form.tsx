@@ -1,6 +1,6 @@
 import type { ProjectView } from "@taptrail/core/documents/project-view";
 import { normalizeScope, type PrototypeScope } from "@taptrail/core/play/prototype-scope";
-import { formatCount } from "@taptrail/core/text/format";
+import { DAY_MS, formatCount } from "@taptrail/core/text/format";
 import {
   updateShareLinkRoute,
   type LinkOptions,
@@ -21,7 +21,6 @@ import { describeExpiry } from "./describe-link";
 import { ScopeFields } from "./scope-fields";
 import { useLinkMutation } from "./use-share-links";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const EXPIRY_DAY_COUNTS = [1, 7, 30, 90];
 
 /** The empty string stands for null. */
