@@ -19,9 +19,11 @@ export interface Job<Data extends object> {
   workerCount?: number;
   /** Defaults to 2. A job that a user waits for can lower it to 0.5. */
   pollingIntervalSeconds?: number;
+  /** A higher integer runs first, and equal ones run oldest first. Defaults to 0. */
+  getPriority?(data: Data): number;
 }
 
-export interface JobHandler extends Omit<Job<object>, "dataSchema"> {
+export interface JobHandler extends Omit<Job<object>, "dataSchema" | "getPriority"> {
   run(data: unknown, isLastAttempt: boolean): Promise<void>;
 }
 
@@ -76,7 +78,8 @@ export function createJobQueue(database: Database, logger: Logger): JobQueue {
         isRunning = true;
       }),
     async enqueue(transaction, job, data) {
-      await boss.send(job.name, data, { db: adaptClient(transaction) });
+      const priority = job.getPriority?.(data) ?? 0;
+      await boss.send(job.name, data, { db: adaptClient(transaction), priority });
     },
     stop() {
       isRunning = false;

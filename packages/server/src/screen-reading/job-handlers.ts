@@ -18,15 +18,15 @@ import { handleJob, type Job, type JobHandler } from "../jobs/queue";
 import { findImage, type ImageRow } from "../media/image-rows";
 import { images } from "../media/tables";
 import { applyReading } from "./apply-reading";
-import { readScreensJob } from "./reading-jobs";
+import { readScreensJob, type ReadingBatch } from "./reading-jobs";
 import type { ScreenReader } from "./screen-reader";
 import { isUnreadScreen } from "./stored-readings";
 import { imageReadings } from "./tables";
 
-/** A job with more screens enqueues the rest, so that other projects get their turn. */
-const SCREENS_PER_JOB = 4;
-/** About a minute's work, which is the longest that a new upload waits behind older screens. */
+/** About a minute's work. */
 const IMAGES_PER_SWEEP = 30;
+/** Exceeds any project's screen count, so that swept screens never delay an upload. */
+const SWEEP_BACKLOG_COUNT = 1_000_000;
 
 const sweepJob: Job<object> = {
   name: "find-unread-screens",
@@ -67,18 +67,19 @@ async function analyzeImage(context: ReadingContext, row: ImageRow): Promise<Scr
   }
 }
 
+/** Returns true if it ran text recognition, and false if that was not needed. */
 async function readScreen(
   context: ReadingContext,
   projectId: string,
   screenId: string,
-): Promise<void> {
+): Promise<boolean> {
   const { database, eventBus } = context;
   const view = await findProjectUnchecked(context, projectId);
   const screen = view?.screensById.get(screenId);
   const image = screen && (await findImage(database, screen.imageKey));
-  if (!screen || !image || image.orgId !== view?.project.orgId) return;
-  const reading =
-    (await findReadingByHash(database, image)) ?? (await analyzeImage(context, image));
+  if (!screen || !image || image.orgId !== view?.project.orgId) return false;
+  const storedReading = await findReadingByHash(database, image);
+  const reading = storedReading ?? (await analyzeImage(context, image));
   await database
     .insert(imageReadings)
     .values({ imageKey: image.key, reading })
@@ -89,16 +90,28 @@ async function readScreen(
     orgId: image.orgId,
     queryKey: getReadingsQueryKey(projectId),
   });
+  return !storedReading;
 }
 
-function enqueueScreens(
-  { database, jobQueue }: ServerContext,
-  projectId: string,
-  screenIds: string[],
-): Promise<void> {
+function enqueueBatch({ database, jobQueue }: ServerContext, batch: ReadingBatch): Promise<void> {
   return runTransaction(database, (transaction) =>
-    jobQueue.enqueue(transaction, readScreensJob, { projectId, screenIds }),
+    jobQueue.enqueue(transaction, readScreensJob, batch),
   );
+}
+
+/** Runs text recognition at most once, and enqueues the screens of `batch` that remain. */
+async function readBatch(context: ReadingContext, batch: ReadingBatch): Promise<void> {
+  let doneCount = 0;
+  for (const screenId of batch.screenIds) {
+    doneCount += 1;
+    if (await readScreen(context, batch.projectId, screenId)) break;
+  }
+  if (doneCount === batch.screenIds.length) return;
+  await enqueueBatch(context, {
+    projectId: batch.projectId,
+    screenIds: batch.screenIds.slice(doneCount),
+    backlogCount: batch.backlogCount + doneCount,
+  });
 }
 
 /** Enqueues screens that were stored with no job, those of recently edited projects first. */
@@ -117,11 +130,11 @@ export async function enqueueUnreadScreens(context: ServerContext): Promise<void
     .from(screens)
     .where(inArray(screens.imageKey, unreadKeys));
   for (const [projectId, projectRows] of groupBy(rows, (row) => row.projectId))
-    await enqueueScreens(
-      context,
+    await enqueueBatch(context, {
       projectId,
-      projectRows.map(({ id }) => id),
-    );
+      screenIds: projectRows.map(({ id }) => id),
+      backlogCount: SWEEP_BACKLOG_COUNT,
+    });
 }
 
 export function createReadingHandlers(
@@ -132,11 +145,8 @@ export function createReadingHandlers(
   if (!screenReader) return [];
   return [
     handleJob(sweepJob, () => enqueueUnreadScreens(context)),
-    handleJob(readScreensJob, async ({ projectId, screenIds }) => {
-      for (const screenId of screenIds.slice(0, SCREENS_PER_JOB))
-        await readScreen({ ...context, screenReader, elementFinder }, projectId, screenId);
-      if (screenIds.length > SCREENS_PER_JOB)
-        await enqueueScreens(context, projectId, screenIds.slice(SCREENS_PER_JOB));
-    }),
+    handleJob(readScreensJob, (batch) =>
+      readBatch({ ...context, screenReader, elementFinder }, batch),
+    ),
   ];
 }

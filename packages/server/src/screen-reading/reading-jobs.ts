@@ -6,12 +6,26 @@ import { z } from "zod";
 import type { ServerContext } from "../context";
 import type { Transaction } from "../database/connection";
 import type { Job } from "../jobs/queue";
+import { countPendingScreens } from "./stored-readings";
 
-/** Reads the images of some screens, and gives them their titles and their hotspots' labels. */
-export const readScreensJob: Job<{ projectId: string; screenIds: string[] }> = {
+const readingBatchSchema = z.object({
+  projectId: idSchema,
+  screenIds: z.array(idSchema),
+  /** How many unread screens of the same project preceded `screenIds`. */
+  backlogCount: z.int().default(0),
+});
+
+export type ReadingBatch = z.infer<typeof readingBatchSchema>;
+
+/**
+ * Reads the images of some screens, and gives them their titles and their hotspots' labels.
+ * Every project's first unread screen precedes any project's second, so projects alternate.
+ */
+export const readScreensJob: Job<ReadingBatch> = {
   name: "read-screens",
-  dataSchema: z.object({ projectId: idSchema, screenIds: z.array(idSchema) }),
+  dataSchema: readingBatchSchema,
   pollingIntervalSeconds: 1,
+  getPriority: ({ backlogCount }) => -backlogCount,
 };
 
 function isReadable({ deletedAt, placeholder }: Screen): boolean {
@@ -31,6 +45,9 @@ export async function enqueueReadingJob(
         isReadable(after) && !(before?.imageKey === after.imageKey && isReadable(before)),
     )
     .map(({ after }) => after.id);
-  if (screenReader && screenIds.length > 0)
-    await jobQueue.enqueue(transaction, readScreensJob, { projectId: change.scope.id, screenIds });
+  if (!screenReader || screenIds.length === 0) return;
+  const projectId = change.scope.id;
+  const pendingCount = await countPendingScreens(transaction, projectId);
+  const backlogCount = Math.max(pendingCount - screenIds.length, 0);
+  await jobQueue.enqueue(transaction, readScreensJob, { projectId, screenIds, backlogCount });
 }

@@ -2,7 +2,7 @@ import type { Tables } from "@taptrail/core/documents/document";
 import { findLabelChanges } from "@taptrail/core/screen-reading/hotspot-labels";
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { ScreenReadings } from "@taptrail/protocol/screen-reading";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, isNotNull, sql } from "drizzle-orm";
 import { screens } from "../content/tables";
 import type { Executor } from "../database/connection";
 import { images } from "../media/tables";
@@ -13,6 +13,14 @@ export const isUnreadScreen = sql`(
   ${screens.deletedAt} is null
   and not exists (select from ${imageReadings} where ${imageReadings.imageKey} = ${screens.imageKey})
 )`;
+
+/** Counts the screens of `projectId` that have a stored image and no reading. */
+export function countPendingScreens(executor: Executor, projectId: string): Promise<number> {
+  return executor.$count(
+    screens,
+    and(eq(screens.projectId, projectId), isNotNull(screens.placeholder), isUnreadScreen),
+  );
+}
 
 /** A screen can name any key, so only the images of `orgId` count. */
 export async function findReadings(
