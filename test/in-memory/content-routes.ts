@@ -1,9 +1,7 @@
 import { createSnapshot, listLiveRows } from "@taptrail/core/documents/document";
-import { selectProjectView } from "@taptrail/core/documents/project-view";
 import { createProjectResponse, createWriteResponse } from "@taptrail/core/documents/responses";
 import { editSchema } from "@taptrail/protocol/edits";
 import { ENTITY_NAMES } from "@taptrail/protocol/entities/registry";
-import { ApiError } from "@taptrail/protocol/errors";
 import {
   applyEditsRoute,
   defineEntityRoutes,
@@ -22,11 +20,9 @@ export function addContentRoutes({ handleUserRoute, content }) {
   handleUserRoute(applyEditsRoute, (call) => ({
     change: writeEdits(call, call.params, call.body.edits),
   }));
-  handleUserRoute(getProjectRoute, ({ user, params }) => {
-    const view = selectProjectView(content.read({ kind: "project", id: params.id }, user.id));
-    if (!view) throw new ApiError("not_found", "This project no longer exists");
-    return createProjectResponse(view);
-  });
+  handleUserRoute(getProjectRoute, ({ user, params }) =>
+    createProjectResponse(content.readProject(params.id, user.id)),
+  );
 
   for (const entity of ENTITY_NAMES) {
     const { list, ...writeRoutes } = defineEntityRoutes(entity);

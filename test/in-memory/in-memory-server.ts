@@ -9,11 +9,13 @@ import type { Route } from "@taptrail/protocol/route";
 import { getHealthRoute } from "@taptrail/protocol/routes/health";
 import { getAccountStatusRoute } from "@taptrail/protocol/routes/me";
 import { createOrgRoute, listOrgsRoute } from "@taptrail/protocol/routes/orgs";
+import { getReadingsQueryKey } from "@taptrail/protocol/screen-reading";
 import { createDocumentEvent, SOCKET_CLOSE_CODES } from "@taptrail/protocol/socket-events";
 import { addContentRoutes } from "./content-routes";
 import { createContentStore } from "./content-store";
 import { createFakeSocket, type FakeSocket } from "./fake-socket";
 import { createFaultSwitch } from "./fault-switch";
+import { addReadingRoutes } from "./reading-routes";
 
 const SERVER_URL = "https://taptrail.test";
 
@@ -26,7 +28,7 @@ const copyAsJson = (value) => (value === undefined ? value : JSON.parse(JSON.str
  * A stand-in for the server, with orgs and all content routes. A test adds other routes with
  * `handleUserRoute` and `handlePublicRoute`. Requests and responses are checked against `protocol`.
  */
-export function createInMemoryServer() {
+export function createInMemoryServer({ hasScreenReader = false } = {}) {
   const usersByToken = new Map();
   const orgs = new Map();
   const roles = new Map<string, Role | null>();
@@ -52,6 +54,8 @@ export function createInMemoryServer() {
         ...createDocumentEvent(orgId, change),
         ...(hasSecrets(change.rows) && { rows: null }),
       }),
+    onReading: (orgId, projectId) =>
+      emit({ type: "invalidated", orgId, queryKey: getReadingsQueryKey(projectId) }),
   });
 
   function sendHeartbeat(socket: FakeSocket) {
@@ -153,5 +157,6 @@ export function createInMemoryServer() {
     return { items: items.filter((org) => org.role), nextCursor: null };
   });
   addContentRoutes(server);
+  addReadingRoutes(server, hasScreenReader);
   return server;
 }

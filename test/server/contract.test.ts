@@ -1,30 +1,55 @@
 import { randomUUID } from "node:crypto";
 import { createHttpBackend } from "@taptrail/client/transport/http-backend";
 import { createWebSocket } from "@taptrail/client/transport/web-socket";
+import { pickRect } from "@taptrail/core/geometry/rect-math";
 import { defineEntityRoutes } from "@taptrail/protocol/routes/content";
 import { listOrgsRoute } from "@taptrail/protocol/routes/orgs";
-import { describe, expect, onTestFinished, test } from "vitest";
+import {
+  findScreenReadingsRoute,
+  listLinkSuggestionsRoute,
+} from "@taptrail/protocol/routes/screen-reading";
+import { EMPTY_READING } from "@taptrail/protocol/screen-reading";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { createInMemoryServer } from "../in-memory/in-memory-server";
 import { createAdmin, createMember } from "../support/accounts";
 import { createProject, fetchProject, sendEdits } from "../support/content";
 import { buildHotspot, buildScreen } from "../support/edits";
+import { uploadImage } from "../support/images";
+import { createManualReader } from "../support/manual-reader";
+import { buildPhrase } from "../support/readings";
 import { useTestServer } from "../support/use-test-server";
 
-const testServer = await useTestServer();
+const { screenReader, completeCall } = createManualReader();
+const testServer = await useTestServer({ screenReader });
 const realServer = {
   url: testServer.url,
   createAdmin: () => createAdmin(testServer),
   createMember: (orgId, role) => createMember(testServer, orgId, role),
   createBackend: createHttpBackend,
   createSocket: createWebSocket,
+  uploadImage,
+  completeReading: (_projectId, _screenId, reading) => completeCall(reading),
 };
+const inMemoryServer = {
+  ...createInMemoryServer({ hasScreenReader: true }),
+  uploadImage() {
+    const imageKey = randomUUID();
+    const size = { width: 390, height: 844 };
+    inMemoryServer.content.addImage(imageKey, { ...size, imageHash: "0", placeholder: "data:," });
+    return { imageKey, ...size };
+  },
+  completeReading: (projectId, screenId, reading) =>
+    inMemoryServer.content.addReading(projectId, screenId, reading),
+};
+const HELP_PHRASE = buildPhrase("Help");
+const READING = { ...EMPTY_READING, title: "Welcome", phrases: [HELP_PHRASE] };
 const projectRoutes = defineEntityRoutes("project");
 const screenRoutes = defineEntityRoutes("screen");
 const hotspotRoutes = defineEntityRoutes("hotspot");
 
 describe.each([
   ["real", realServer],
-  ["in-memory", createInMemoryServer()],
+  ["in-memory", inMemoryServer],
 ])("the %s server", (_name, server) => {
   async function createFixture() {
     const admin = await server.createAdmin();
@@ -166,5 +191,78 @@ describe.each([
       .poll(listViewerEvents)
       .toMatchObject([{ version: 3, rows: { screen: [{ name: "Home" }] } }]);
     expect(listOutsiderEvents()).toEqual([]);
+  });
+
+  describe("a screen that has been read", async () => {
+    const admin = await server.createAdmin();
+    const projectId = await createProject(admin);
+    const params = { id: projectId };
+    const { imageKey } = await server.uploadImage(admin);
+    const screen = buildScreen(projectId, { name: "IMG_1", sourceName: "IMG_1.png", imageKey });
+    const helpScreen = buildScreen(projectId, { name: "Help" });
+    const fetchReadings = (member, id = projectId) =>
+      member.backend.call(findScreenReadingsRoute, {
+        params: { id },
+        body: { imageKeys: [imageKey] },
+      });
+    await sendEdits(admin, projectId, [screen, helpScreen]);
+    const unreadResponse = await fetchReadings(admin);
+    await server.completeReading(projectId, screen.id, READING);
+    await vi.waitUntil(async () => (await fetchReadings(admin)).pendingCount === 0, 30_000);
+
+    test("was pending before", () => {
+      expect(unreadResponse).toEqual({ items: [], pendingCount: 1 });
+    });
+
+    test("has a reading that a viewer gets", async () => {
+      expect(await fetchReadings(await server.createMember(admin.orgId, "viewer"))).toEqual({
+        items: [{ imageKey, reading: READING }],
+        pendingCount: 0,
+      });
+    });
+
+    test("gives no reading to another org that knows its image key", async () => {
+      const outsider = await server.createAdmin();
+      expect((await fetchReadings(outsider, await createProject(outsider))).items).toEqual([]);
+    });
+
+    test("is named after its title", async () => {
+      await expect
+        .poll(async () => (await fetchProject(admin, projectId)).screens.map(({ name }) => name))
+        .toEqual(["Welcome", "Help"]);
+    });
+
+    test("has suggestions while a screen without a stored image is pending", async () => {
+      expect(await admin.backend.call(listLinkSuggestionsRoute, { params })).toEqual({
+        items: [
+          {
+            ...pickRect(HELP_PHRASE),
+            id: expect.any(String),
+            screenId: screen.id,
+            targetType: "screen",
+            targetId: helpScreen.id,
+            label: "Help",
+          },
+        ],
+        nextCursor: null,
+        pendingCount: 1,
+      });
+    });
+
+    test("refuses its suggestions to another org's admin", async () => {
+      const { backend } = await server.createAdmin();
+      await expect(backend.call(listLinkSuggestionsRoute, { params })).rejects.toMatchObject({
+        status: 403,
+      });
+    });
+
+    test("labels a new hotspot in the same commit", async () => {
+      const hotspot = buildHotspot(screen.id, pickRect(HELP_PHRASE));
+      onTestFinished(async () => {
+        await admin.backend.call(hotspotRoutes.delete, { params: { id: hotspot.id } });
+      });
+      const { rows } = await sendEdits(admin, projectId, [hotspot]);
+      expect(rows.hotspot).toMatchObject([{ label: "Help" }]);
+    });
   });
 });

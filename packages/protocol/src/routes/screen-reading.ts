@@ -21,6 +21,16 @@ export const findScreenReadingsRoute = defineRoute({
   }),
 });
 
+const linkSuggestionSchema = rectSchema.extend({
+  id: z.string(),
+  screenId: idSchema,
+  targetType: z.enum(["screen", "back"]),
+  targetId: idSchema.nullable(),
+  label: z.string().nullable(),
+});
+
+export type LinkSuggestion = z.infer<typeof linkSuggestionSchema>;
+
 export const listLinkSuggestionsRoute = defineRoute({
   method: "GET",
   path: "/projects/:id/link-suggestions",
@@ -28,15 +38,7 @@ export const listLinkSuggestionsRoute = defineRoute({
   params: idParamsSchema,
   query: cursorQuerySchema,
   response: z.object({
-    items: z.array(
-      rectSchema.extend({
-        id: z.string(),
-        screenId: idSchema,
-        targetType: z.enum(["screen", "back"]),
-        targetId: idSchema.nullable(),
-        label: z.string().nullable(),
-      }),
-    ),
+    items: z.array(linkSuggestionSchema),
     nextCursor: z.string().nullable(),
     pendingCount: z.int(),
   }),

@@ -1,6 +1,5 @@
 import { selectProjectView, type ProjectView } from "@taptrail/core/documents/project-view";
-import { findLabelChanges, writeLabels } from "@taptrail/core/screen-reading/hotspot-labels";
-import { findTitleName } from "@taptrail/core/screen-reading/screen-name";
+import { planReadingWrites } from "@taptrail/core/screen-reading/reading-writes";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { ScreenReading } from "@taptrail/protocol/screen-reading";
 import { runDocumentTransaction } from "../content/document-transaction";
@@ -10,26 +9,13 @@ import { writeDocument } from "../content/write-document";
 import type { ServerContext } from "../context";
 import { acquireLock } from "../database/connection";
 
-/** Null when there is nothing to write, or the screen no longer has the image that was read. */
 function planWrite(
   view: ProjectView | null,
-  { id, imageKey }: Screen,
+  screen: Screen,
   reading: ScreenReading,
 ): WritePlan | null {
-  const screen = view?.screensById.get(id);
-  if (!view || screen?.imageKey !== imageKey) return null;
-  const hotspots = view.hotspotsByScreenId.get(id) ?? [];
-  const labelsById = findLabelChanges(view.tables, hotspots, new Map([[imageKey, reading]]));
-  const name = findTitleName(screen, reading, view.screens);
-  if (labelsById.size === 0 && name === null) return null;
-  return {
-    edits: [],
-    updatedAt: view.project.updatedAt,
-    writeRows(batch) {
-      writeLabels(batch, labelsById);
-      if (name !== null) batch.putRow("screen", { ...screen, name, recognizedName: name }, []);
-    },
-  };
+  const writeRows = view && planReadingWrites(view, screen, reading);
+  return view && writeRows && { edits: [], updatedAt: view.project.updatedAt, writeRows };
 }
 
 /** Writes the name and the hotspot labels that the stored `reading` gives `screen`. Idempotent. */
