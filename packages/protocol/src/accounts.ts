@@ -1,4 +1,3 @@
-import { z } from "zod";
 import {
   createRequiredTextSchema,
   emailSchema,
@@ -8,6 +7,7 @@ import {
 } from "./fields";
 import { LIMITS } from "./limits";
 import { ROLES } from "./roles";
+import * as z from "./zod";
 
 export const ACCOUNT_LIMITS = {
   codeLength: 8,

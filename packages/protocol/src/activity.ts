@@ -1,7 +1,7 @@
-import { z } from "zod";
 import { roleSchema } from "./accounts";
 import { ENTITY_NAMES } from "./entities/registry";
 import { idSchema, timestampSchema } from "./fields";
+import * as z from "./zod";
 
 const verbSchema = z.enum([
   "created",

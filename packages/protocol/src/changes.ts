@@ -1,6 +1,6 @@
-import { z } from "zod";
 import { ENTITIES, ENTITY_NAMES, type EntityName, type Row } from "./entities/registry";
 import { idSchema, versionSchema } from "./fields";
+import * as z from "./zod";
 
 /**
  * Identifies a document: a set of rows with one lock and one version counter.

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
-import { z } from "zod";
 import { createDictionarySchema, createListSchema } from "./collections";
+import * as z from "./zod";
 
 const wordSchema = z.string().trim().min(1, "Empty");
 const listSchema = createListSchema(wordSchema, 3);

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "./zod";
 
 // zod collects an issue for every invalid item, which takes hundreds of times a request's size in
 // memory. These schemas show it only the items up to the first failure. Requests use no others.

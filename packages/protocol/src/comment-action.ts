@@ -1,6 +1,6 @@
 import { newReplySchema, newThreadSchema } from "./comments";
 import { idSchema } from "./fields";
-import { z } from "zod";
+import * as z from "./zod";
 
 /** What a member can do to the comment `id`. Repeating an action changes nothing. */
 export const commentActionSchema = z.discriminatedUnion("type", [

@@ -1,7 +1,7 @@
-import { z } from "zod";
 import { COMMENT_LIMITS } from "./comment-limits";
 import { mediaKeySchema, screenImageSchema } from "./entities/screen";
 import { createRequiredTextSchema, idSchema, timestampSchema } from "./fields";
+import * as z from "./zod";
 
 const FRACTION_MESSAGE = "Use a fraction of the image, from 0 to 1";
 

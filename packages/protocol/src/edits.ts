@@ -1,4 +1,3 @@
-import { z } from "zod";
 import {
   ENTITIES,
   ENTITY_NAMES,
@@ -8,6 +7,7 @@ import {
 } from "./entities/registry";
 import { idSchema, versionSchema } from "./fields";
 import type { Permission } from "./roles";
+import * as z from "./zod";
 
 export interface CreateEdit<E extends EntityName> {
   op: "create";

@@ -1,5 +1,5 @@
-import { z } from "zod";
 import { LIMITS } from "./limits";
+import * as z from "./zod";
 
 // PostgreSQL returns uuid columns in lower case, so ids are normalized to match.
 export const idSchema = z.guid("This isn't a valid id").toLowerCase();

@@ -1,6 +1,6 @@
-import { z } from "zod";
 import { createRequiredTextSchema, idSchema } from "./fields";
 import { answerSchema, sessionTimeSchema } from "./sessions";
+import * as z from "./zod";
 
 export const NOTE_LIMITS = { textLength: 500, countPerTest: 1000 } as const;
 

@@ -1,9 +1,9 @@
-import { z } from "zod";
 import { hotspotSchema, rectSchema } from "./entities/hotspot";
 import { screenImageSchema, screenSchema } from "./entities/screen";
 import { idSchema } from "./fields";
 import { OVERLAY_KINDS, TRIGGERS } from "./interactions";
 import { VIEWPORT_KINDS } from "./viewports";
+import * as z from "./zod";
 
 const prototypeHotspotSchema = hotspotSchema
   .pick({ id: true, transition: true, durationMs: true, keepScroll: true, isOverlay: true })

@@ -1,6 +1,6 @@
-import { z } from "zod";
 import { idSchema, timestampSchema } from "./fields";
 import { answerSchema, OUTCOMES, sessionSchema } from "./sessions";
+import * as z from "./zod";
 
 export const outcomeCountsSchema = z.record(z.enum(OUTCOMES), z.int());
 

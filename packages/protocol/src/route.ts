@@ -1,6 +1,6 @@
-import { z } from "zod";
 import { ERROR_STATUS, type ErrorBody, type ErrorCode } from "./errors";
 import { idSchema } from "./fields";
+import * as z from "./zod";
 
 /** One HTTP operation. The server implements it, the client calls it, and OpenAPI describes it. */
 export interface Route<

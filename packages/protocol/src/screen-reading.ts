@@ -1,5 +1,5 @@
-import { z } from "zod";
 import { rectSchema } from "./entities/hotspot";
+import * as z from "./zod";
 
 /** 8-bit red, green and blue. */
 const colorSchema = z.tuple([z.int(), z.int(), z.int()]);

@@ -1,8 +1,8 @@
-import { z } from "zod";
 import { createListSchema } from "./collections";
 import { mediaKeySchema } from "./entities/screen";
 import { createRequiredTextSchema, createTextSchema, idSchema, timestampSchema } from "./fields";
 import { LEVEL_INTERVAL_MS, SESSION_LIMITS, STUDY_LIMITS } from "./session-limits";
+import * as z from "./zod";
 
 /** `input` says that typing began in a text field. No event holds the text or its length. */
 export const SESSION_EVENT_TYPES = ["tap", "navigate", "scroll", "swipe", "input"] as const;

@@ -1,7 +1,7 @@
-import { z } from "zod";
 import { rowsSchema, scopeSchema, type Change } from "./changes";
 import { idSchema, versionSchema } from "./fields";
 import { protocolNumberSchema } from "./routes/health";
+import * as z from "./zod";
 
 export const SOCKET_PATH = "/ws";
 

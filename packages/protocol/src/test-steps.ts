@@ -1,8 +1,8 @@
-import { z } from "zod";
 import { createListSchema } from "./collections";
 import { createTextSchema, idSchema } from "./fields";
 import { LIMITS } from "./limits";
 import { STUDY_LIMITS } from "./session-limits";
+import * as z from "./zod";
 
 export const QUESTION_FORMATS = ["scale", "single", "multiple", "text"] as const;
 export const TOO_MANY_STEPS_MESSAGE = `A test can have ${STUDY_LIMITS.stepCount} steps at most`;

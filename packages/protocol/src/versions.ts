@@ -1,6 +1,6 @@
-import { z } from "zod";
 import { screenImageSchema } from "./entities/screen";
 import { idSchema, timestampSchema } from "./fields";
+import * as z from "./zod";
 
 export const VERSION_LIMITS = {
   /** How long a version with no name is stored. */

@@ -1,7 +1,7 @@
 import { credentialsSchema } from "@taptrail/protocol/accounts";
 import { parseJson } from "@taptrail/protocol/parse-json";
+import * as z from "@taptrail/protocol/zod";
 import { createContext } from "react";
-import { z } from "zod";
 import { createStore, type StoreApi } from "zustand";
 import { useRequiredContext } from "./required-context";
 import type { Services } from "./services";

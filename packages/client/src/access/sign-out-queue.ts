@@ -3,7 +3,7 @@ import { isUnauthorized } from "@taptrail/protocol/errors";
 import { parseJson } from "@taptrail/protocol/parse-json";
 import { signOutRoute } from "@taptrail/protocol/routes/auth";
 import { getAccountStatusRoute } from "@taptrail/protocol/routes/me";
-import { z } from "zod";
+import * as z from "@taptrail/protocol/zod";
 import type { Backend, ServerAccess } from "../transport/backend";
 import { wipeCachedContent, wipeStorage, type AccountStorage } from "./account-storage";
 

@@ -14,7 +14,7 @@ import {
   markCommentReadRoute,
   resolveThreadRoute,
 } from "@taptrail/protocol/routes/comments";
-import { z } from "zod";
+import * as z from "@taptrail/protocol/zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { waitForSentEdits } from "../edits/wait-for-sent-edits";
 import type { StorageWrite } from "../storage/key-value-store";

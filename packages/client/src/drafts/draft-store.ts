@@ -1,5 +1,5 @@
 import { parseJson } from "@taptrail/protocol/parse-json";
-import { z } from "zod";
+import * as z from "@taptrail/protocol/zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { KeyValueStore, StorageWrite } from "../storage/key-value-store";
 

@@ -1,6 +1,6 @@
 import { scopeSchema } from "@taptrail/protocol/changes";
 import { editSchema } from "@taptrail/protocol/edits";
-import { z } from "zod";
+import * as z from "@taptrail/protocol/zod";
 
 export const OP_KEY_PREFIX = "op/";
 

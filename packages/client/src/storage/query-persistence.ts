@@ -3,7 +3,7 @@ import { orgSchema } from "@taptrail/protocol/accounts";
 import { parseJson } from "@taptrail/protocol/parse-json";
 import { PROTOCOL_NUMBER } from "@taptrail/protocol/protocol-number";
 import { protocolNumberSchema } from "@taptrail/protocol/routes/health";
-import { z } from "zod";
+import * as z from "@taptrail/protocol/zod";
 import { ORGS_QUERY_KEY } from "../orgs-query";
 import type { KeyValueStore } from "./key-value-store";
 

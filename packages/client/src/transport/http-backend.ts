@@ -6,8 +6,8 @@ import {
   type Route,
   type RouteResponse,
 } from "@taptrail/protocol/route";
+import * as z from "@taptrail/protocol/zod";
 import axios, { type AxiosResponse } from "axios";
-import { z } from "zod";
 import {
   createStatusError,
   UnreachableError,

@@ -1,7 +1,7 @@
 import { replacedImageSchema } from "@taptrail/core/images/replaced-image";
 import { mediaKeySchema } from "@taptrail/protocol/entities/screen";
 import { idSchema } from "@taptrail/protocol/fields";
-import { z } from "zod";
+import * as z from "@taptrail/protocol/zod";
 
 export const UPLOAD_DIRECTORY = "uploads";
 

@@ -2,7 +2,7 @@ import type { Edit } from "@taptrail/protocol/edits";
 import { hotspotSchema, rectSchema } from "@taptrail/protocol/entities/hotspot";
 import { screenSchema, type Screen } from "@taptrail/protocol/entities/screen";
 import { idSchema } from "@taptrail/protocol/fields";
-import { z } from "zod";
+import * as z from "@taptrail/protocol/zod";
 import type { ProjectView } from "../documents/project-view";
 
 /** The values that replacing a screen's image overwrites. */

@@ -1,5 +1,5 @@
-import { z } from "zod";
 import type { Permission } from "../roles";
+import * as z from "../zod";
 
 /** Parents precede children, so this is also a valid insertion order. */
 export const ENTITY_NAMES = [

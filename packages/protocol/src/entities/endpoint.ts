@@ -1,7 +1,7 @@
-import { z } from "zod";
 import { createListSchema } from "../collections";
 import { createRequiredTextSchema, createTextSchema, idSchema } from "../fields";
 import { LIMITS } from "../limits";
+import * as z from "../zod";
 import { defineEntity } from "./descriptor";
 import { importStateSchema } from "./import-state";
 import { projectRowSchema } from "./row";

@@ -1,6 +1,6 @@
-import { z } from "zod";
 import { createDictionarySchema, createListSchema } from "../collections";
 import { idSchema, nameSchema } from "../fields";
+import * as z from "../zod";
 import { defineEntity } from "./descriptor";
 import { keyValueSchema } from "./endpoint";
 import { importStateSchema } from "./import-state";

@@ -1,9 +1,9 @@
-import { z } from "zod";
 import { createRequiredTextSchema, idSchema } from "../fields";
 import { OVERLAY_KINDS, TARGET_TYPES, TRIGGERS } from "../interactions";
 import { LIMITS } from "../limits";
 import { normalizeLinkUrl } from "../link-url";
 import { TRANSITIONS } from "../transitions";
+import * as z from "../zod";
 import { defineEntity } from "./descriptor";
 import { projectRowSchema } from "./row";
 import { mediaKeySchema } from "./screen";

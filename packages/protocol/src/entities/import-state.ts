@@ -1,7 +1,7 @@
-import { z } from "zod";
 import { createDictionarySchema } from "../collections";
 import { createTextSchema } from "../fields";
 import { LIMITS } from "../limits";
+import * as z from "../zod";
 
 const MAX_PART_COUNT = 4000;
 

@@ -1,5 +1,5 @@
-import { z } from "zod";
 import { idSchema } from "../fields";
+import * as z from "../zod";
 import { defineEntity } from "./descriptor";
 import { projectRowSchema } from "./row";
 

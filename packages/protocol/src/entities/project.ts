@@ -1,6 +1,6 @@
-import { z } from "zod";
 import { idSchema, nameSchema, timestampSchema } from "../fields";
 import { VIEWPORT_KINDS } from "../viewports";
+import * as z from "../zod";
 import { defineEntity } from "./descriptor";
 import { rowSchema } from "./row";
 import { screenImageSchema } from "./screen";

@@ -1,5 +1,5 @@
-import { z } from "zod";
 import { idSchema, timestampSchema, versionSchema } from "../fields";
+import * as z from "../zod";
 
 export const rowSchema = z.object({
   id: idSchema,

@@ -1,7 +1,7 @@
-import { z } from "zod";
 import { createListSchema } from "../collections";
 import { createTextSchema, idSchema, nameSchema } from "../fields";
 import { LIMITS } from "../limits";
+import * as z from "../zod";
 import { defineEntity } from "./descriptor";
 import { moveFields, projectRowSchema } from "./row";
 

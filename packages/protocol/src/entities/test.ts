@@ -1,8 +1,8 @@
-import { z } from "zod";
 import { createRequiredTextSchema, createTextSchema, idSchema, timestampSchema } from "../fields";
 import { LIMITS } from "../limits";
 import { normalizeLinkUrl } from "../link-url";
 import { stepEditListSchema, stepListSchema, taskStepSchema } from "../test-steps";
+import * as z from "../zod";
 import { defineEntity } from "./descriptor";
 import { projectRowSchema } from "./row";
 

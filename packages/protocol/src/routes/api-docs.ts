@@ -1,8 +1,8 @@
-import { z } from "zod";
 import { changeSchema } from "../changes";
 import { endpointFieldsSchema, endpointPatchSchema } from "../entities/endpoint";
 import { idSchema } from "../fields";
 import { defineRoute, idParamsSchema } from "../route";
+import * as z from "../zod";
 
 export const IMPORT_LIMITS = {
   fileBytes: 20 * 1024 * 1024,

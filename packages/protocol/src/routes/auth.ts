@@ -1,7 +1,7 @@
-import { z } from "zod";
 import { credentialsSchema, signInCodeSchema } from "../accounts";
 import { emailSchema, nameSchema, timestampSchema } from "../fields";
 import { createPageSchema, defineRoute } from "../route";
+import * as z from "../zod";
 
 /** The app's page that the emailed link opens, with `#email=…&code=…`. */
 export const SIGN_IN_LINK_PATH = "/sign-in/link";

@@ -1,4 +1,3 @@
-import { z } from "zod";
 import {
   commentTextSchema,
   newReplySchema,
@@ -7,6 +6,7 @@ import {
   threadSchema,
 } from "../comments";
 import { defineRoute, idParamsSchema } from "../route";
+import * as z from "../zod";
 
 /** Enough for the longest text with every character as a pair of JSON escapes. */
 export const COMMENT_BODY_BYTES = 32 * 1024;

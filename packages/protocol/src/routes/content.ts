@@ -1,4 +1,3 @@
-import { z } from "zod";
 import { changeSchema, scopeSchema, type Change, type Scope } from "../changes";
 import { createListSchema } from "../collections";
 import { editSchema } from "../edits";
@@ -19,6 +18,7 @@ import {
   type Page,
   type Route,
 } from "../route";
+import * as z from "../zod";
 
 export const getDocumentRoute = defineRoute({
   method: "GET",

@@ -1,10 +1,10 @@
-import { z } from "zod";
 import { mediaKeySchema } from "../entities/screen";
 import { idSchema } from "../fields";
 import { noteSchema, noteTextSchema, quoteSchema } from "../findings";
 import { stepIndexTextSchema } from "../results";
 import { createPageSchema, defineRoute, idParamsSchema } from "../route";
 import { ANSWER_KINDS, sessionTimeSchema } from "../sessions";
+import * as z from "../zod";
 
 const noteParamsSchema = idParamsSchema.extend({ noteId: idSchema });
 const reportParamsSchema = z.object({ token: z.string().max(200) });

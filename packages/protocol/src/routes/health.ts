@@ -1,5 +1,5 @@
-import { z } from "zod";
 import { defineRoute } from "../route";
+import * as z from "../zod";
 
 /** The server's PROTOCOL_NUMBER. Release 1.0.0 sends none. */
 export const protocolNumberSchema = z.int().default(1);

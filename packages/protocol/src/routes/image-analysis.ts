@@ -1,8 +1,8 @@
-import { z } from "zod";
 import { hotspotSchema, rectSchema } from "../entities/hotspot";
 import { mediaKeySchema } from "../entities/screen";
 import { idSchema } from "../fields";
 import { defineRoute, idParamsSchema } from "../route";
+import * as z from "../zod";
 
 export const listElementsRoute = defineRoute({
   method: "GET",

@@ -1,8 +1,8 @@
-import { z } from "zod";
 import { deviceSchema, membershipSchema, signInCodeSchema, userSchema } from "../accounts";
 import { createListSchema } from "../collections";
 import { emailSchema, idSchema, nameSchema } from "../fields";
 import { createPageSchema, defineRoute, idParamsSchema } from "../route";
+import * as z from "../zod";
 import { codeSentSchema } from "./auth";
 
 const MAX_CONFIRMED_ORG_COUNT = 10_000;

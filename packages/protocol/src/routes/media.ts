@@ -1,8 +1,8 @@
-import { z } from "zod";
 import { mediaKeySchema } from "../entities/screen";
 import { createTextSchema, idSchema } from "../fields";
 import { LIMITS } from "../limits";
 import { defineRoute } from "../route";
+import * as z from "../zod";
 
 /** The text fields of an image upload. They precede the `file` part. */
 export const imageUploadFieldsSchema = z.object({

@@ -1,7 +1,7 @@
-import { z } from "zod";
 import { invitationSchema, membershipSchema, roleSchema } from "../accounts";
 import { emailSchema, idSchema } from "../fields";
 import { createPageSchema, defineRoute, idParamsSchema } from "../route";
+import * as z from "../zod";
 
 export const listMembershipsRoute = defineRoute({
   method: "GET",

@@ -1,5 +1,5 @@
-import { z } from "zod";
 import { defineRoute } from "../route";
+import * as z from "../zod";
 
 export const getOpenApiRoute = defineRoute({
   method: "GET",

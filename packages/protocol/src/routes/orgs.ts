@@ -1,7 +1,7 @@
-import { z } from "zod";
 import { orgNameSchema, orgSchema } from "../accounts";
 import { idSchema } from "../fields";
 import { createPageSchema, defineRoute, idParamsSchema } from "../route";
+import * as z from "../zod";
 
 export const listOrgsRoute = defineRoute({
   method: "GET",

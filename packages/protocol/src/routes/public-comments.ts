@@ -1,8 +1,8 @@
-import { z } from "zod";
 import { COMMENT_LIMITS } from "../comment-limits";
 import { newReplySchema, newThreadSchema, threadChangesSchema, threadSchema } from "../comments";
 import { createRequiredTextSchema, idSchema } from "../fields";
 import { defineRoute } from "../route";
+import * as z from "../zod";
 import { COMMENT_BODY_BYTES, editCommentRoute, listCommentsRoute } from "./comments";
 
 const linkParamsSchema = z.object({ token: z.string() });

@@ -1,4 +1,3 @@
-import { z } from "zod";
 import { changeSchema } from "../changes";
 import { mediaKeySchema } from "../entities/screen";
 import { testSchema } from "../entities/test";
@@ -21,6 +20,7 @@ import {
   timedViewportSchema,
   viewportSizeSchema,
 } from "../sessions";
+import * as z from "../zod";
 
 const testWriteSchema = testSchema.extend({ change: changeSchema });
 

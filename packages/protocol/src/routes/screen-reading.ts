@@ -1,10 +1,10 @@
-import { z } from "zod";
 import { createListSchema } from "../collections";
 import { rectSchema } from "../entities/hotspot";
 import { mediaKeySchema } from "../entities/screen";
 import { idSchema } from "../fields";
 import { cursorQuerySchema, defineRoute, idParamsSchema } from "../route";
 import { screenReadingSchema } from "../screen-reading";
+import * as z from "../zod";
 
 export const MAX_READINGS_PER_REQUEST = 100;
 

@@ -1,8 +1,8 @@
-import { z } from "zod";
 import { createListSchema } from "../collections";
 import { sectionEntity } from "../entities/section";
 import { idSchema, nameSchema, timestampSchema, versionSchema } from "../fields";
 import { createPageSchema, defineRoute, idParamsSchema } from "../route";
+import * as z from "../zod";
 
 export const SHARE_LIMITS = {
   passwordLength: { min: 4, max: 64 },

@@ -1,5 +1,5 @@
-import { z } from "zod";
 import { defineRoute, idParamsSchema } from "../route";
+import * as z from "../zod";
 
 const storageUsageSchema = z.object({
   imageBytes: z.int(),

@@ -1,4 +1,3 @@
-import { z } from "zod";
 import { createListSchema } from "../collections";
 import { mediaKeySchema } from "../entities/screen";
 import { testSchema, testSettingsSchema } from "../entities/test";
@@ -18,6 +17,7 @@ import {
   timedViewportSchema,
   viewportSizeSchema,
 } from "../sessions";
+import * as z from "../zod";
 
 const linkTokenSchema = z.string().max(200);
 

@@ -1,10 +1,10 @@
-import { z } from "zod";
 import { changeSchema } from "../changes";
 import { createListSchema } from "../collections";
 import { ENTITIES } from "../entities/registry";
 import { idSchema, nameSchema } from "../fields";
 import { createPageSchema, cursorQuerySchema, defineRoute, idParamsSchema } from "../route";
 import { projectVersionSchema } from "../versions";
+import * as z from "../zod";
 import { getProjectRoute } from "./content";
 
 export const listVersionsRoute = defineRoute({

@@ -1,13 +1,13 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import {
   linkPasswordSchema,
   updateShareLinkRoute,
   type ShareLink,
 } from "@taptrail/protocol/routes/sharing";
+import * as z from "@taptrail/protocol/zod";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
-import { z } from "zod";
 import { Button } from "@/ui/controls/button";
 import { FormField } from "@/ui/controls/form-field";
 import { Switch } from "@/ui/controls/switch";
@@ -29,7 +29,7 @@ interface PasswordFormProps {
 /** The password is typed in the clear, because its author has to pass it on. */
 function PasswordForm({ isPending, onSave, onCancel }: PasswordFormProps): ReactNode {
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: standardSchemaResolver(formSchema),
     defaultValues: { password: "" },
   });
   const submitForm = handleSubmit(({ password }) => onSave(password));

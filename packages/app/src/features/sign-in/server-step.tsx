@@ -1,8 +1,8 @@
 import { parseServerUrl } from "@taptrail/core/accounts/server-url";
 import { ApiError } from "@taptrail/protocol/errors";
 import { getHealthRoute } from "@taptrail/protocol/routes/health";
+import * as z from "@taptrail/protocol/zod";
 import type { ReactNode } from "react";
-import { z } from "zod";
 import { useServices } from "@/data/services";
 import { OpenTestLinkButton } from "@/features/tester/open-test-link";
 import { EntryFrame } from "./entry-frame";

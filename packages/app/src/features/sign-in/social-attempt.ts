@@ -1,5 +1,5 @@
 import { parseJson } from "@taptrail/protocol/parse-json";
-import { z } from "zod";
+import * as z from "@taptrail/protocol/zod";
 import type { SettingsStore } from "@/data/services";
 
 const ATTEMPT_KEY = "taptrail.social-attempt";

@@ -1,7 +1,7 @@
 import { parseTestLink } from "@taptrail/core/recording/test-link";
 import { ApiError } from "@taptrail/protocol/errors";
+import * as z from "@taptrail/protocol/zod";
 import type { ReactNode } from "react";
-import { z } from "zod";
 import { Button } from "@/ui/controls/button";
 import { promptText } from "@/ui/overlays/prompt";
 import { navigateToTest } from "./navigate-to-test";

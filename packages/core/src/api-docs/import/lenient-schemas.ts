@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "@taptrail/protocol/zod";
 
 // Real files break their own standard in details, such as `parameters: null` or a numeric tag.
 // These schemas replace such a detail with a default, so that it does not refuse the whole file.

@@ -7,7 +7,7 @@ import {
   type DocumentedEntry,
   type Param,
 } from "@taptrail/protocol/entities/endpoint";
-import { z } from "zod";
+import * as z from "@taptrail/protocol/zod";
 
 /** The form edits path params and query params as two lists. */
 export const endpointFormSchema = endpointFieldsSchema.omit({ params: true }).extend({

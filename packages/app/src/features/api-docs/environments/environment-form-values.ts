@@ -9,7 +9,7 @@ import { variableSchema } from "@taptrail/protocol/entities/environment";
 import { ApiError } from "@taptrail/protocol/errors";
 import { nameSchema } from "@taptrail/protocol/fields";
 import { parseInput } from "@taptrail/protocol/parse-input";
-import { z } from "zod";
+import * as z from "@taptrail/protocol/zod";
 
 const entrySchema = variableSchema.extend({ isSecret: z.boolean().optional() });
 

@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import type { Draft, DraftSource } from "@taptrail/client/drafts/draft";
 import { useEffect, useState } from "react";
 import { useForm, type FieldValues, type UseFormReturn } from "react-hook-form";
@@ -17,7 +17,7 @@ export function useDraftForm<Values extends FieldValues>(
 ): DraftForm<Values> {
   const draft = useDraft({ ...source, isAutosaved: false });
   const [initialValues] = useState(draft.state.getState().values);
-  const form = useForm<Values>({ resolver: zodResolver(schema), values: initialValues });
+  const form = useForm<Values>({ resolver: standardSchemaResolver(schema), values: initialValues });
   const { getValues, reset, subscribe } = form;
   useEffect(
     () =>

@@ -1,10 +1,10 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { BAR_LABELS, BARS, buildBarEdits } from "@taptrail/core/editor/bars";
 import { describeScreens } from "@taptrail/core/screens/delete";
 import { barHeightSchema, type Screen } from "@taptrail/protocol/entities/screen";
+import * as z from "@taptrail/protocol/zod";
 import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { z } from "zod";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { parseNumberText } from "@/features/drafts/number-field";
 import { FormField } from "@/ui/controls/form-field";
@@ -32,7 +32,7 @@ function BarsForm({
 }: BarsSheetProps & { reference: Screen }): ReactNode {
   const applyEdits = useApplyEdits();
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: standardSchemaResolver(formSchema),
     defaultValues: { headerPx: String(reference.headerPx), footerPx: String(reference.footerPx) },
   });
   const texts = useWatch({ control });

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "@taptrail/protocol/zod";
 import {
   createLenientListSchema,
   lenientFlagSchema,

@@ -1,5 +1,5 @@
 import type { DocumentedEntry } from "@taptrail/protocol/entities/endpoint";
-import { z } from "zod";
+import * as z from "@taptrail/protocol/zod";
 import { splitOnce } from "../../request/query-string";
 import { createEntryDocs } from "../api-description";
 import {

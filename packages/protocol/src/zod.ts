@@ -1,0 +1,30 @@
+// The parts of zod that the app bundles. `packages/app/metro/transformer.js` leaves out the others.
+/* oxlint-disable no-restricted-imports */
+export type * from "zod";
+export {
+  array,
+  boolean,
+  coerce,
+  config,
+  discriminatedUnion,
+  enum,
+  guid,
+  int,
+  int32,
+  intersection,
+  iso,
+  literal,
+  looseObject,
+  null,
+  number,
+  object,
+  preprocess,
+  record,
+  regexes,
+  safeParse,
+  string,
+  tuple,
+  union,
+  unknown,
+  url,
+} from "zod";
