@@ -2,7 +2,6 @@ import type { Screen } from "@taptrail/protocol/entities/screen";
 import { router, useLocalSearchParams } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import ImageOff from "lucide-react-native/icons/image-off";
 import Pencil from "lucide-react-native/icons/pencil";
 import Play from "lucide-react-native/icons/play";
 import type { ReactNode } from "react";
@@ -10,13 +9,13 @@ import { usePermission, useProject, useProjectSettings } from "@/data/page-scope
 import { paths } from "@/data/paths";
 import { useCommands } from "@/layout/command-registry";
 import { HeaderButton } from "@/layout/header-button";
+import { MissingItemPage } from "@/layout/missing-item-page";
 import { Page } from "@/layout/page";
 import { useIsNarrow } from "@/layout/use-is-narrow";
 import type { Command } from "@/ui/command";
-import { Button, IconButton } from "@/ui/controls/button";
+import { IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { Column } from "@/ui/stack";
-import { EmptyState } from "@/ui/states";
 import { Text } from "@/ui/text";
 import { CommentCanvas } from "./comment-canvas";
 import { COMMENT_HINT, CommentPanel, CommentSheet } from "./comment-panel";
@@ -126,16 +125,12 @@ export function ScreenCommentsPage(): ReactNode {
   const project = useProjectSettings();
   const screen = useProject((view) => view.screensById.get(screenId));
   if (screen) return <ScreenComments screen={screen} threadId={thread} />;
-  const listHref = paths.comments(project.id);
   return (
-    <Page title="Comments" subtitle={project.name} backHref={listHref}>
-      <EmptyState
-        icon={ImageOff}
-        title="This screen was deleted"
-        description="Its comments come back if an editor restores it."
-      >
-        <Button label="View all comments" onPress={() => router.dismissTo(listHref)} />
-      </EmptyState>
-    </Page>
+    <MissingItemPage
+      noun="screen"
+      description="It may have been deleted. Its comments come back if an editor restores it."
+      parentHref={paths.comments(project.id)}
+      actionLabel="Show all comments"
+    />
   );
 }

@@ -1,15 +1,13 @@
-import { router, Stack, useLocalSearchParams } from "expo-router";
-import ImageOff from "lucide-react-native/icons/image-off";
+import { Stack, useLocalSearchParams } from "expo-router";
 import { useEffect, type ReactNode } from "react";
 import { usePermission, useProject, useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { ScreenDropZone } from "@/features/add-screens/screen-drop-zone";
 import { UploadStatus } from "@/features/add-screens/upload-status";
+import { MissingItemPage } from "@/layout/missing-item-page";
 import { Page } from "@/layout/page";
-import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { dismissStatusToasts } from "@/ui/overlays/toast";
-import { EmptyState } from "@/ui/states";
 import { CanvasBanner, ToolHint } from "./canvas/canvas-messages";
 import { ContextMenu } from "./canvas/context-menu";
 import { EditorCanvas } from "./canvas/editor-canvas";
@@ -28,15 +26,12 @@ const ROUTE_OPTIONS = { gestureEnabled: false };
 
 function MissingScreenPage({ projectHref }: { projectHref: string }): ReactNode {
   return (
-    <Page title="Not available" backHref={projectHref}>
-      <EmptyState
-        icon={ImageOff}
-        title="This screen isn't available"
-        description="It may have been deleted. A deleted screen can be restored for 30 days."
-      >
-        <Button label="Show all screens" onPress={() => router.dismissTo(projectHref)} />
-      </EmptyState>
-    </Page>
+    <MissingItemPage
+      noun="screen"
+      description="It may have been deleted. A deleted screen can be restored for 30 days."
+      parentHref={projectHref}
+      actionLabel="Show all screens"
+    />
   );
 }
 

@@ -32,11 +32,14 @@ export function PlayToolbar({ screenName, subtitle, commands }: PlayToolbarProps
   return (
     <Row gap={4} style={styles.toolbar(useSafeAreaInsets())}>
       <Row fill>
+        <Text size="title" numberOfLines={1} style={[styles.mutedText, styles.subtitle]}>
+          {subtitle}
+        </Text>
+        <Text aria-hidden size="title" style={styles.mutedText}>
+          /
+        </Text>
         <Text role="heading" size="title" numberOfLines={1} style={styles.text}>
           {screenName}
-        </Text>
-        <Text size="title" numberOfLines={1} style={styles.subtitle}>
-          {subtitle}
         </Text>
       </Row>
       {commands.map(({ id, label, icon, run }) => (
@@ -63,5 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   }),
   text: { color: STAGE_COLORS.text },
-  subtitle: { flex: 1, color: STAGE_COLORS.muted },
+  mutedText: { color: STAGE_COLORS.muted },
+  // The subtitle is truncated first.
+  subtitle: { flexShrink: 1000, minWidth: 24 },
 });

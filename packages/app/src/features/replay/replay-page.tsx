@@ -3,7 +3,6 @@ import { ApiError } from "@taptrail/protocol/errors";
 import { router, useLocalSearchParams } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { paths } from "@/data/paths";
 import { OutcomePill } from "@/features/results/outcome-marks";
@@ -12,12 +11,12 @@ import { getSessionStatus } from "@/features/results/session-status";
 import { useSessionCommands } from "@/features/results/use-session-commands";
 import { MissingTestPage } from "@/features/tests/missing-test-page";
 import { useRouteTest } from "@/features/tests/use-route-test";
+import { MissingItemPage } from "@/layout/missing-item-page";
 import { Page } from "@/layout/page";
 import { PendingState } from "@/layout/pending-page";
 import { Button, IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
-import { EmptyState } from "@/ui/states";
 import { useSessionDetails, useSessionEvents, type SessionDetails } from "./replay-queries";
 import { ReplayView } from "./replay-view";
 
@@ -56,21 +55,6 @@ function ReplayActions({ test, session }: { test: Test; session: SessionDetails 
   );
 }
 
-function MissingSession({ test }: { test: Test }): ReactNode {
-  return (
-    <EmptyState
-      icon={SearchX}
-      title="This replay isn't available"
-      description="It may have been deleted."
-    >
-      <Button
-        label="Show results"
-        onPress={() => router.dismissTo(paths.test(test.projectId, test.id))}
-      />
-    </EmptyState>
-  );
-}
-
 function SessionReplay({ test, sessionId }: { test: Test; sessionId: string }): ReactNode {
   const params = useLocalSearchParams<{ t?: string }>();
   const queries = [
@@ -78,21 +62,18 @@ function SessionReplay({ test, sessionId }: { test: Test; sessionId: string }): 
     useSessionEvents(sessionId),
     useFrozenPrototype(test),
   ] as const;
-  const [{ data: loadedSession }, { data: events }, { data: prototype }] = queries;
+  const [{ data: session }, { data: events }, { data: prototype }] = queries;
   const error = queries.find((query) => query.error)?.error;
   const isDeleted = error instanceof ApiError && error.code === "not_found";
+  const resultsHref = paths.test(test.projectId, test.id);
   // A failed refetch keeps the earlier data, which must not keep a deleted session playing.
-  const session = isDeleted ? undefined : loadedSession;
-  const pendingState = isDeleted ? (
-    <MissingSession test={test} />
-  ) : (
-    <PendingState error={error} onRetry={() => queries.forEach((query) => query.refetch())} />
-  );
+  if (isDeleted)
+    return <MissingItemPage noun="replay" parentHref={resultsHref} actionLabel="Show results" />;
   return (
     <Page
       title={session?.testerLabel ?? "Replay"}
       subtitle={test.title}
-      backHref={paths.test(test.projectId, test.id)}
+      backHref={resultsHref}
       actions={session && <ReplayActions test={test} session={session} />}
     >
       {session && events && prototype ? (
@@ -106,7 +87,7 @@ function SessionReplay({ test, sessionId }: { test: Test; sessionId: string }): 
           initialT={Number(params.t) || 0}
         />
       ) : (
-        pendingState
+        <PendingState error={error} onRetry={() => queries.forEach((query) => query.refetch())} />
       )}
     </Page>
   );

@@ -1,14 +1,11 @@
 import { ApiError } from "@taptrail/protocol/errors";
 import { VERSION_LIMITS } from "@taptrail/protocol/versions";
-import { router } from "expo-router";
-import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { useProjectScope, useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
+import { MissingItemPage } from "@/layout/missing-item-page";
 import { Page } from "@/layout/page";
 import { PendingState } from "@/layout/pending-page";
-import { Button } from "@/ui/controls/button";
-import { EmptyState } from "@/ui/states";
 import { useVersion, type LoadedVersion } from "./version-queries";
 
 interface PendingVersionPageProps {
@@ -25,19 +22,19 @@ export function PendingVersionPage({
 }: PendingVersionPageProps): ReactNode {
   const project = useProjectSettings();
   const historyHref = paths.history(project.id);
+  if (isMissing) {
+    return (
+      <MissingItemPage
+        noun="version"
+        description={`It may have been deleted. A version with no name lasts ${VERSION_LIMITS.automaticDays} days.`}
+        parentHref={historyHref}
+        actionLabel="Show all versions"
+      />
+    );
+  }
   return (
     <Page title={title} subtitle={project.name} backHref={historyHref}>
-      {isMissing ? (
-        <EmptyState
-          icon={SearchX}
-          title="This version isn't available"
-          description={`It may have been deleted. A version with no name lasts ${VERSION_LIMITS.automaticDays} days.`}
-        >
-          <Button label="Go to History" onPress={() => router.dismissTo(historyHref)} />
-        </EmptyState>
-      ) : (
-        <PendingState {...pendingProps} />
-      )}
+      <PendingState {...pendingProps} />
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/ui/controls/button";
+import { useIsLandscapePhone } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
@@ -53,6 +54,7 @@ function Header(): ReactNode {
 /** The selection's sheet. It has two pages, the target and the options, so that it stays short. */
 export function HotspotSheet(): ReactNode {
   const { selection, selectionKey, canEdit, store } = useEditor();
+  const isLandscape = useIsLandscapePhone();
   const [optionsKey, setOptionsKey] = useState<string | null>(null);
   const showsOptions = optionsKey === selectionKey;
   const opensScreen = selection.some(({ targetType }) => targetType === "screen");
@@ -76,7 +78,7 @@ export function HotspotSheet(): ReactNode {
         label="Done"
         fill={!canEdit}
         onPress={() => store.selectHotspots([])}
-        style={styles.doneButton}
+        style={!isLandscape && styles.wideDoneButton}
       />
     </Row>
   );
@@ -97,5 +99,5 @@ export function HotspotSheet(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { minHeight: 44, paddingLeft: 16, paddingRight: 6 },
-  doneButton: { minWidth: 104 },
+  wideDoneButton: { minWidth: 104 },
 });
