@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+config.resolver.assetExts.push("woff2");
+config.transformer.babelTransformerPath = require.resolve("./metro/transformer");
+config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
+  // With `inlineRequires` a module runs at its first use, and most never run on the first page.
+  transform: { experimentalImportSupport: true, inlineRequires: platform === "web" },
+});
+
+module.exports = config;
