@@ -15,15 +15,24 @@ function getDescendantRange(directory: string): IDBKeyRange {
   return IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 }
 
+function createBlob({ bytes, mediaType }: FileContent): Blob {
+  return new Blob([bytes], { type: mediaType });
+}
+
 export async function openFileStore(name: string): Promise<FileStore> {
   const runQuery = connectIndexedDatabase<Schema>(`${name}-files`, (database) =>
     STORE_NAMES.forEach((store) => database.createObjectStore(store)),
   );
   const objectUrlsByPath = new Map<string, string>();
 
-  async function readBlob(path: string): Promise<Blob | undefined> {
-    const content = await runQuery((database) => database.get("contents", path));
-    return content && new Blob([content.bytes], { type: content.mediaType });
+  function readContent(path: string): Promise<FileContent | undefined> {
+    return runQuery((database) => database.get("contents", path));
+  }
+
+  function createMemoryUri(path: string, content: FileContent): string {
+    const objectUrl = objectUrlsByPath.get(path) ?? URL.createObjectURL(createBlob(content));
+    objectUrlsByPath.set(path, objectUrl);
+    return objectUrl;
   }
 
   return {
@@ -39,15 +48,14 @@ export async function openFileStore(name: string): Promise<FileStore> {
       }),
     hasFile: async (path) => (await runQuery((database) => database.count("entries", path))) > 0,
     async findUri(path) {
-      const blob = objectUrlsByPath.has(path) ? undefined : await readBlob(path);
-      if (blob && !objectUrlsByPath.has(path))
-        objectUrlsByPath.set(path, URL.createObjectURL(blob));
-      return objectUrlsByPath.get(path) ?? null;
+      const content = objectUrlsByPath.has(path) ? undefined : await readContent(path);
+      return content ? createMemoryUri(path, content) : (objectUrlsByPath.get(path) ?? null);
     },
+    createMemoryUri,
     async appendToForm(form, path) {
-      const blob = await readBlob(path);
-      if (!blob) throw new Error(`No file at path ${path}`);
-      form.append("file", blob);
+      const content = await readContent(path);
+      if (!content) throw new Error(`No file at path ${path}`);
+      form.append("file", createBlob(content));
     },
     listFiles: (directory) =>
       runQuery((database) => database.getAll("entries", getDescendantRange(directory))),

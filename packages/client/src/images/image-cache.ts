@@ -14,6 +14,12 @@ const MAX_PREFETCH_COUNT = 2;
 
 type CacheableImage = Size & { imageKey: string };
 
+interface Download {
+  content: Promise<FileContent>;
+  /** Settles after the write to disk. Rejects only when the download failed. */
+  completion: Promise<void>;
+}
+
 function getRenditionPath(imageKey: string, name: RenditionName): string {
   return `${CACHE_DIRECTORY}/${imageKey}/${name}.webp`;
 }
@@ -29,7 +35,8 @@ export class ImageCache {
   private readonly files: FileStore;
   private readonly downloadRendition: DownloadRendition;
   private readonly limitDownloads = pLimit(MAX_DOWNLOAD_COUNT);
-  private readonly downloadsByPath = new Map<string, Promise<FileContent>>();
+  private readonly downloadsByPath = new Map<string, Download>();
+  private readonly requestedLoads = new Set<Promise<string>>();
   private readonly urisByPath = new Map<string, string>();
   private readonly prefetchedKeys = new Set<string>();
   private readonly closeController = new AbortController();
@@ -58,12 +65,15 @@ export class ImageCache {
     return uri;
   }
 
-  async loadUri(imageKey: string, name: RenditionName): Promise<string> {
-    const cachedUri = await this.findUri(imageKey, name);
-    if (cachedUri) return cachedUri;
-    const content = await this.fetchRendition(imageKey, name);
-    // On a full disk nothing was cached, and the picture is shown from memory.
-    return (await this.findUri(imageKey, name)) ?? createDataUri(content);
+  loadUri(imageKey: string, name: RenditionName): Promise<string> {
+    const load = this.findOrDownloadUri(imageKey, name);
+    this.requestedLoads.add(load);
+    return load.finally(() => this.requestedLoads.delete(load));
+  }
+
+  /** Resolves when no call of `loadUri` is pending. Background downloads wait for it. */
+  async waitForRequestedImages(): Promise<void> {
+    while (this.requestedLoads.size > 0) await Promise.allSettled(this.requestedLoads);
   }
 
   /** Downloads the missing renditions of `images`, in order. Stops at the first failure. */
@@ -71,9 +81,10 @@ export class ImageCache {
     const limitPrefetches = pLimit(MAX_PREFETCH_COUNT);
     const prefetchImage = async (image: CacheableImage): Promise<void> => {
       for (const name of listRenditionNames(image)) {
+        await this.waitForRequestedImages();
         if (signal?.aborted) return;
         const isCached = await this.files.hasFile(getRenditionPath(image.imageKey, name));
-        if (!isCached) await this.fetchRendition(image.imageKey, name);
+        if (!isCached) await this.startDownload(image.imageKey, name).completion;
       }
       this.prefetchedKeys.add(image.imageKey);
     };
@@ -107,7 +118,9 @@ export class ImageCache {
   }
 
   private async evictOrg(orgId: string): Promise<void> {
-    await Promise.allSettled(this.downloadsByPath.values());
+    await Promise.allSettled(
+      Array.from(this.downloadsByPath.values(), ({ completion }) => completion),
+    );
     const prefix = `${OWNER_KEY_PREFIX}${orgId}/`;
     for (const { value: imageKey } of await this.storage.list(prefix))
       await this.files.deletePath(`${CACHE_DIRECTORY}/${imageKey}`);
@@ -115,18 +128,32 @@ export class ImageCache {
     this.resetIndex();
   }
 
-  private fetchRendition(imageKey: string, name: RenditionName): Promise<FileContent> {
+  private async findOrDownloadUri(imageKey: string, name: RenditionName): Promise<string> {
+    const cachedUri = await this.findUri(imageKey, name);
+    if (cachedUri) return cachedUri;
+    const download = this.startDownload(imageKey, name);
+    const content = await download.content;
+    const memoryUri = this.files.createMemoryUri?.(getRenditionPath(imageKey, name), content);
+    if (!memoryUri) await download.completion;
+    // On a full disk nothing was cached, and the image is shown from memory.
+    return (await this.findUri(imageKey, name)) ?? createDataUri(content);
+  }
+
+  private startDownload(imageKey: string, name: RenditionName): Download {
     const path = getRenditionPath(imageKey, name);
+    const runningDownload = this.downloadsByPath.get(path);
+    if (runningDownload) return runningDownload;
     const { signal } = this.closeController;
-    const download =
-      this.downloadsByPath.get(path) ??
-      this.limitDownloads(async () => {
-        const rendition = await this.downloadRendition(imageKey, name, signal);
+    const content = this.limitDownloads(() => this.downloadRendition(imageKey, name, signal));
+    const completion = content
+      .then(async (rendition) => {
         if (!signal.aborted) await this.storeRendition(imageKey, path, rendition).catch(() => {});
-        return rendition;
-      }).finally(() => this.downloadsByPath.delete(path));
-    this.downloadsByPath.set(path, download);
-    return download;
+      })
+      .finally(() => this.downloadsByPath.delete(path));
+    // A caller that awaits only `content` gets the same error there.
+    completion.catch(() => {});
+    this.downloadsByPath.set(path, { content, completion });
+    return { content, completion };
   }
 
   private async storeRendition(

@@ -17,6 +17,8 @@ export interface FileStore {
   hasFile(path: string): Promise<boolean>;
   /** A URI that an image view can show until the file is deleted, or null for a missing file. */
   findUri(path: string): Promise<string | null>;
+  /** The URI that `findUri` will give, usable while `content` is still being written to `path`. */
+  createMemoryUri?(path: string, content: FileContent): string;
   /** Appends the file to `form` as the part `file`. */
   appendToForm(form: FormData, path: string): Promise<void>;
   /** Lists the files below `directory`, recursively. */
