@@ -1,3 +1,4 @@
+import "./src/shell/loading/startup";
 import "./src/platform/configure-runtime";
 import "./src/platform/polyfills";
 import "./src/ui/theme/configure";

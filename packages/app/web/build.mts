@@ -6,13 +6,13 @@ import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { build } from "esbuild";
 import type { PrecacheEntry } from "workbox-precaching";
+import { HASHED_URL_PATTERN } from "./hashed-urls";
+import { rewritePage } from "./rewrite-page";
 
 const OUTPUT_DIRECTORY = join(import.meta.dirname, "../dist");
-/** Expo puts a content hash in the name of every file in these directories. */
-const HASHED_URL_PATTERN = /^\/(_expo\/static|assets)\//;
 const COMPRESSIBLE_PATTERN = /\.(css|html|js|svg|ttf|webmanifest)$/;
-/** Levels 10 and 11 take more than ten times as long. */
-const BROTLI_QUALITY = 9;
+/** Brotli's level 11 saves a tenth over 9 and takes ten times as long, so only these get it. */
+const FIRST_LOAD_PATTERN = /(index|__common|screen-pages)-\w+\.js$/;
 
 async function listOutputFiles(): Promise<string[]> {
   const entries = await readdir(OUTPUT_DIRECTORY, { recursive: true, withFileTypes: true });
@@ -22,23 +22,15 @@ async function listOutputFiles(): Promise<string[]> {
     .sort();
 }
 
-async function bundleScript(name: string, define: Record<string, string> = {}): Promise<void> {
+async function bundleServiceWorker(precacheEntries: PrecacheEntry[]): Promise<void> {
   await build({
-    entryPoints: [join(import.meta.dirname, `${name}.ts`)],
+    entryPoints: [join(import.meta.dirname, "service-worker.ts")],
     outdir: OUTPUT_DIRECTORY,
     bundle: true,
     minify: true,
     target: "es2020",
-    define,
+    define: { PRECACHE_ENTRIES: JSON.stringify(precacheEntries) },
   });
-}
-
-async function addRegistrationScript(): Promise<void> {
-  await bundleScript("register-service-worker");
-  const indexPath = join(OUTPUT_DIRECTORY, "index.html");
-  const html = await readFile(indexPath, "utf8");
-  const scriptTag = '<script src="/register-service-worker.js" defer></script>';
-  await writeFile(indexPath, html.replace("</body>", `${scriptTag}</body>`));
 }
 
 async function createPrecacheEntry(filePath: string): Promise<PrecacheEntry> {
@@ -52,7 +44,7 @@ async function compressFile(filePath: string): Promise<void> {
   const contents = await readFile(filePath);
   const [brotliContents, gzipContents] = await Promise.all([
     promisify(brotliCompress)(contents, {
-      params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY },
+      params: { [constants.BROTLI_PARAM_QUALITY]: FIRST_LOAD_PATTERN.test(filePath) ? 11 : 9 },
     }),
     promisify(gzip)(contents, { level: constants.Z_BEST_COMPRESSION }),
   ]);
@@ -60,8 +52,7 @@ async function compressFile(filePath: string): Promise<void> {
   await writeFile(`${filePath}.gz`, gzipContents);
 }
 
-await addRegistrationScript();
+await rewritePage(OUTPUT_DIRECTORY);
 const filePaths = await listOutputFiles();
-const precacheEntries = await Promise.all(filePaths.map(createPrecacheEntry));
-await bundleScript("service-worker", { PRECACHE_ENTRIES: JSON.stringify(precacheEntries) });
+await bundleServiceWorker(await Promise.all(filePaths.map(createPrecacheEntry)));
 await Promise.all(filePaths.filter((path) => COMPRESSIBLE_PATTERN.test(path)).map(compressFile));

@@ -1,40 +1,37 @@
 import { APP_PAGE_PATTERN } from "@taptrail/protocol/app-pages";
-import { clientsClaim, type WorkboxPlugin } from "workbox-core";
+import { cacheNames, clientsClaim } from "workbox-core";
 import {
   cleanupOutdatedCaches,
+  matchPrecache,
   precacheAndRoute,
-  PrecacheFallbackPlugin,
   type PrecacheEntry,
 } from "workbox-precaching";
 import { NavigationRoute, registerRoute } from "workbox-routing";
-import { NetworkOnly } from "workbox-strategies";
+import { HASHED_URL_PATTERN } from "./hashed-urls";
 
 /** The exported files, inserted by build.mts. Nothing else is ever cached. */
 declare const PRECACHE_ENTRIES: PrecacheEntry[];
-declare const self: { skipWaiting(): Promise<void> };
+declare const self: { registration: ServiceWorkerRegistration };
 
-const NAVIGATION_TIMEOUT_SECONDS = 3;
+// A new release's worker stores its files in the same cache, and then waits until every tab has
+// closed. Until then this worker serves both: the old files to open tabs, the new ones to new pages.
 
-/** A proxy answers 502 or 503 while the server is down. */
-const rejectServerErrors: WorkboxPlugin = {
-  async fetchDidSucceed({ response }) {
-    if (response.status >= 500) throw new Error(`Navigation failed with status ${response.status}`);
-    return response;
-  },
-};
+async function findNewestPage(): Promise<Response | undefined> {
+  if (!self.registration.waiting) return matchPrecache("/index.html");
+  const cache = await caches.open(cacheNames.precache);
+  // Workbox keeps the revision in the query, and a cache lists its entries in insertion order.
+  return (await cache.matchAll("/index.html", { ignoreSearch: true })).at(-1);
+}
 
-// Network first, so that a reload gets a new release at once.
 registerRoute(
-  new NavigationRoute(
-    new NetworkOnly({
-      networkTimeoutSeconds: NAVIGATION_TIMEOUT_SECONDS,
-      plugins: [rejectServerErrors, new PrecacheFallbackPlugin({ fallbackURL: "/index.html" })],
-    }),
-    { allowlist: [APP_PAGE_PATTERN] },
-  ),
+  new NavigationRoute(async ({ request }) => (await findNewestPage()) ?? fetch(request), {
+    allowlist: [APP_PAGE_PATTERN],
+  }),
 );
 precacheAndRoute(PRECACHE_ENTRIES);
+registerRoute(
+  ({ url }) => HASHED_URL_PATTERN.test(url.pathname),
+  async ({ request }) => (await caches.match(request)) ?? fetch(request),
+);
 cleanupOutdatedCaches();
-
-void self.skipWaiting();
 clientsClaim();

@@ -43,7 +43,10 @@ export interface ProjectCommandsProps {
 }
 
 /** Separate from FrameParts, so that Share and Export stay out of the web app's first load. */
-export const ProjectPartsContext = createContext<{
-  ProjectCommands: ComponentType<ProjectCommandsProps>;
+export interface ProjectParts {
+  /** Absent on the pages of one screen, which have no tabs. */
+  ProjectCommands?: ComponentType<ProjectCommandsProps>;
   ShareButton: ComponentType;
-} | null>(null);
+}
+
+export const ProjectPartsContext = createContext<ProjectParts | null>(null);

@@ -130,6 +130,7 @@ function ProjectFrame({
 /** The frame of a project's tabs. */
 export function ProjectPage(props: ProjectPageProps): ReactNode {
   const { ProjectCommands } = useRequiredContext(ProjectPartsContext, "DeferredPage");
+  if (!ProjectCommands) throw new Error("ProjectPage needs ProjectCommands in ProjectPartsContext");
   return (
     <ProjectCommands>
       {(projectCommands) => <ProjectFrame {...props} projectCommands={projectCommands} />}

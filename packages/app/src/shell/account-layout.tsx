@@ -7,6 +7,7 @@ import { OfflineBadge, SaveStateCaption } from "@/features/sync-status/save-indi
 import { SyncAlerts } from "@/features/sync-status/sync-alerts";
 import { FramePartsContext, type FrameParts } from "@/layout/frame-parts";
 import { getSignInHref } from "@/layout/return-href";
+import { StartupFrame } from "./loading/startup-frame";
 import { PageCommands } from "./page-commands";
 import { PageStack } from "./page-stack";
 import { DrawerButton, DrawerFrame } from "./sidebar/drawer";
@@ -31,7 +32,7 @@ export function AccountLayout(): ReactNode {
   const hasCredentials = useStore(useAuthStore(), (state) => state.credentials !== null);
   const account = use(AccountContext);
   if (!hasCredentials) return <SignInRedirect />;
-  if (!account) return null;
+  if (!account) return <StartupFrame />;
   return (
     <FramePartsContext value={FRAME_PARTS}>
       <SyncAlerts />

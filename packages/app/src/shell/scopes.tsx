@@ -8,9 +8,12 @@ import { OrgContext, ProjectContext } from "@/data/page-scope";
 import { createProjectStore } from "@/data/project-store";
 import { useDocument } from "@/data/use-document";
 import { useOrgs } from "@/data/use-orgs";
-import { useCacheProjectImages } from "@/features/images/use-image-cache";
+import { usePreloadImages } from "@/features/images/image-source";
 import { PendingPage, UnavailablePage } from "@/layout/pending-page";
-import { usePreloadDeferredPages } from "./deferred-page";
+import { BackgroundLoader } from "./loading/background-loader";
+import { DeferredPage } from "./loading/deferred-page";
+import type { PageName } from "./loading/page-group";
+import { usePageGroup } from "./loading/use-page-group";
 import { useDismissOnAccessLoss } from "./use-dismiss-on-access-loss";
 
 function OrgProvider({ orgId, children }: { orgId: string; children: ReactNode }): ReactNode {
@@ -41,19 +44,28 @@ function ProjectProvider({
 }): ReactNode {
   const client = useClient();
   const [store] = useState(() => createProjectStore(client, view));
-  useCacheProjectImages(view);
+  const { screenId = "" } = useLocalSearchParams<{ screenId?: string }>();
+  const screen = view.screensById.get(screenId);
+  // The image downloads while the page's code loads and lays itself out.
+  usePreloadImages(screen ? [screen] : []);
   return <ProjectContext value={store}>{children}</ProjectContext>;
 }
 
 /** Renders `children` once the org in the route's `orgId` has loaded. */
 export function OrgScope({ children }: { children: ReactNode }): ReactNode {
   const { orgId } = useLocalSearchParams<{ orgId: string }>();
-  return <OrgProvider orgId={orgId}>{children}</OrgProvider>;
+  return (
+    <OrgProvider orgId={orgId}>
+      {children}
+      <BackgroundLoader />
+    </OrgProvider>
+  );
 }
 
-/** Renders `children` once the project in the route's `projectId`, and its org, have loaded. */
-export function ProjectScope({ children }: { children: ReactNode }): ReactNode {
-  usePreloadDeferredPages();
+/** Renders `page` once the project in the route's `projectId`, and its org, have loaded. */
+export function ProjectScope({ page }: { page: PageName }): ReactNode {
+  // The page's code downloads in parallel with the data that it will show.
+  usePageGroup(page);
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const { document, error, refetch } = useDocument({ kind: "project", id: projectId });
   const view = document && selectProjectView(document);
@@ -67,7 +79,7 @@ export function ProjectScope({ children }: { children: ReactNode }): ReactNode {
   return (
     <OrgProvider orgId={view.project.orgId}>
       <ProjectProvider key={projectId} view={view}>
-        {children}
+        <DeferredPage name={page} />
       </ProjectProvider>
     </OrgProvider>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { DeferredPage } from "@/shell/deferred-page";
+import { DeferredPage } from "@/shell/loading/deferred-page";
 
 export default function TesterRoute(): ReactNode {
   return <DeferredPage name="TesterPage" />;

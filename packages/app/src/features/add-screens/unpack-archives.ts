@@ -9,8 +9,6 @@ import type { PickedFile } from "./picked-file";
 
 const ZIP_EXTENSION_PATTERN = /\.zip$/i;
 
-export const ZIP_MEDIA_TYPES = ["application/zip", "application/x-zip-compressed"];
-
 async function readArchive(file: PickedFile): Promise<ZipEntry[] | { problem: ImageProblem }> {
   if (file.size > ZIP_LIMITS.byteCount) return { problem: "zip-too-many-bytes" };
   const bytes = await file.readBytes().catch(() => null);

@@ -7,10 +7,11 @@ import { useProjectStore } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import type { Command } from "@/ui/command";
 import { showErrorToast } from "@/ui/overlays/toast";
-import { importFiles, replaceImage } from "./import-files";
+import { importFiles, replaceImage } from "./deferred-import";
 import { pickDocuments, pickGalleryImages } from "./pick-files";
 import type { PickedFile } from "./picked-file";
-import { ZIP_MEDIA_TYPES } from "./unpack-archives";
+
+const ZIP_MEDIA_TYPES = ["application/zip", "application/x-zip-compressed"];
 
 const SOURCES = [
   {

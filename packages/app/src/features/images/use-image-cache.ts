@@ -1,10 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
-import type { ProjectView } from "@taptrail/core/documents/project-view";
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useMemo } from "react";
 import { useAccount, useIsOnline } from "@/data/account";
+import { useProject } from "@/data/page-scope";
 
-/** Lets the page's own pictures load first, and joins the arrivals of one import. */
+/** Lets the page request its own images first, and joins the arrivals of one import. */
 const PREFETCH_DELAY_MS = 500;
 const PREFETCH_RETRY_DELAY_MS = 30_000;
 
@@ -31,7 +31,8 @@ export function useImageCacheUsage(): ImageCacheUsage {
 }
 
 /** Downloads every image of an open project, so that it plays offline. */
-export function useCacheProjectImages({ screens }: ProjectView): void {
+export function useCacheProjectImages(): void {
+  const screens = useProject((view) => view.screens);
   const { imageCache } = useAccount();
   const isOnline = useIsOnline();
   // Settings may have cleared the cache while this project stayed mounted beneath it.

@@ -3,7 +3,7 @@ import type { Endpoint } from "@taptrail/protocol/entities/endpoint";
 import type { ReactNode } from "react";
 import { Sheet } from "@/ui/overlays/sheet";
 import { Text } from "@/ui/text";
-import { EndpointReference } from "./endpoint-reference";
+import { EndpointReference } from "../deferred-views";
 
 /** An endpoint's docs and snippets, read without leaving the editor or Play. */
 export function EndpointSheet({

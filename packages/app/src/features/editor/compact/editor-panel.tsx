@@ -4,7 +4,7 @@ import { ScrollView } from "react-native-gesture-handler";
 import { useHardwareBack } from "@/platform/use-hardware-back";
 import { useKeyboardHeight } from "@/platform/use-keyboard-height";
 import { useIsLandscapePhone } from "@/ui/density";
-import { BottomPanel } from "@/ui/overlays/bottom-panel";
+import { BottomPanel } from "@/ui/overlays/deferred-bottom-panel";
 import { Column } from "@/ui/stack";
 import { useEditor } from "../state/editor-context";
 

@@ -1,11 +1,6 @@
 import type { ReactNode } from "react";
-import { DeferredPage } from "@/shell/deferred-page";
 import { ProjectScope } from "@/shell/scopes";
 
 export default function TestRoute(): ReactNode {
-  return (
-    <ProjectScope>
-      <DeferredPage name="TestPage" />
-    </ProjectScope>
-  );
+  return <ProjectScope page="TestPage" />;
 }

@@ -1,11 +1,6 @@
 import type { ReactNode } from "react";
-import { DeferredPage } from "@/shell/deferred-page";
 import { ProjectScope } from "@/shell/scopes";
 
 export default function ReplayRoute(): ReactNode {
-  return (
-    <ProjectScope>
-      <DeferredPage name="ReplayPage" />
-    </ProjectScope>
-  );
+  return <ProjectScope page="ReplayPage" />;
 }

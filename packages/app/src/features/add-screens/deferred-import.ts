@@ -1,0 +1,1 @@
+export { importFiles, replaceImage } from "./import-files";

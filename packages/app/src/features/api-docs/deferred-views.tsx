@@ -1,0 +1,1 @@
+export { ApiDocsPage, EndpointReference } from "./reference-views";

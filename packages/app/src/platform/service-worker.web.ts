@@ -1,0 +1,16 @@
+// Browsers offer service workers only on https and localhost. The development server builds none.
+const HAS_SERVICE_WORKER = "serviceWorker" in navigator && !__DEV__;
+
+/** The worker downloads every file of the app, and serves later starts from that copy. */
+export async function registerServiceWorker(): Promise<void> {
+  if (HAS_SERVICE_WORKER) await navigator.serviceWorker.register("/service-worker.js");
+}
+
+/** Resolves when the server's release has been stored, or when storing it has failed. */
+export async function downloadCurrentRelease(): Promise<void> {
+  if (!HAS_SERVICE_WORKER) return;
+  const registration = await navigator.serviceWorker.getRegistration();
+  await registration?.update();
+  const worker = registration?.installing;
+  if (worker) await new Promise((resolve) => worker.addEventListener("statechange", resolve));
+}

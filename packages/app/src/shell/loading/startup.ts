@@ -1,0 +1,2 @@
+// A phone has every page in its bundle.
+export {};
