@@ -27,7 +27,7 @@ async function openFlowMap(page: Page, member, outline = OUTLINE) {
 }
 
 /** Counts distinct subpaths, because each tile draws every edge that crosses it. */
-function countEdges(page: Page, layer = "flow-edges", selector = 'path[fill="none"]') {
+function countEdges(page: Page, layer = "flow-edges", selector = '[data-testid="edge-lines"]') {
   return page
     .getByTestId(layer)
     .locator(selector)
@@ -48,7 +48,7 @@ test("repeats of a shared link are hidden until asked for @touch", async ({ page
   await openFlowMap(page, admin);
   expect(await countEdges(page)).toBe(3);
 
-  await getButton(page, "Show shared links").tap();
+  await getButton(page, "Show shared hotspots").tap();
 
   await expect.poll(() => countEdges(page)).toBe(4);
 });
@@ -102,7 +102,7 @@ test("a pinch zooms in around the fingers @touch", async ({ page, admin }) => {
 test("the arrow keys walk the map and Enter opens the editor @mouse", async ({ page, admin }) => {
   const { url, ids } = await openFlowMap(page, admin);
 
-  await getButton(page, "Show shared links").press("Tab");
+  await getButton(page, "Show shared hotspots").press("Tab");
   await page.keyboard.press("ArrowRight");
   await expect(getNode(page, "Cart")).toBeFocused();
   await page.keyboard.press("Enter");

@@ -5,10 +5,7 @@ import type { CanvasRect } from "../geometry/canvas-space";
 import { clamp, type Size, type PixelRect } from "../geometry/rect";
 
 /** Keeps nodes clear of their captions and of the controls in the corners. */
-const PADDING = { x: 24, top: 100, bottom: 40 };
-/** From this scale, a caption has room for two lines. */
-export const MIN_LEGIBLE_SCALE = 0.42;
-const INITIAL_SCALE = 0.6;
+const PADDING = { x: 8, top: 104, bottom: 64 };
 const COMFORTABLE_SCALE = 0.8;
 const MAX_SCALE = 2.5;
 /** The zoom goes below this only as far as a large map needs to fit. */
@@ -19,6 +16,9 @@ const MIN_VISIBLE_LENGTH = 60;
 export interface MapLayout {
   canvas: Size;
   map: Size;
+  legibleScale: number;
+  /** The vertical centre of the start screen, in map coordinates. */
+  startY: number;
 }
 
 type MapView = CameraView<MapLayout>;
@@ -40,10 +40,16 @@ function centerRect(
   };
 }
 
-function getFittedScale({ canvas, map }: MapLayout): number {
-  const availableWidth = Math.max(canvas.width - 2 * PADDING.x, canvas.width / 2);
-  const availableHeight = Math.max(canvas.height - PADDING.top - PADDING.bottom, canvas.height / 2);
-  return Math.min(availableWidth / map.width, availableHeight / map.height, 1);
+export function getAvailableSize({ width, height }: Size): Size {
+  return {
+    width: Math.max(width - 2 * PADDING.x, width / 2),
+    height: Math.max(height - PADDING.top - PADDING.bottom, height / 2),
+  };
+}
+
+export function getFittedScale(canvas: Size, map: Size): number {
+  const { width, height } = getAvailableSize(canvas);
+  return Math.min(width / map.width, height / map.height, 1);
 }
 
 export function getMapLimits(layout: MapLayout): CameraLimits {
@@ -51,7 +57,7 @@ export function getMapLimits(layout: MapLayout): CameraLimits {
   return {
     canvas,
     content: map,
-    minZoom: Math.min(getFittedScale(layout), DEFAULT_MIN_SCALE),
+    minZoom: Math.min(getFittedScale(canvas, map), DEFAULT_MIN_SCALE),
     maxZoom: MAX_SCALE,
     area: {
       left: MIN_VISIBLE_LENGTH,
@@ -65,19 +71,30 @@ export function getMapLimits(layout: MapLayout): CameraLimits {
 
 /** Shows the whole map, at no more than its natural size. */
 export function fitMap(layout: MapLayout): CanvasRect {
-  const { width, height } = layout.map;
-  return centerRect({ x: 0, y: 0, w: width, h: height }, getFittedScale(layout), layout);
+  const { canvas, map } = layout;
+  const bounds = { x: 0, y: 0, w: map.width, h: map.height };
+  return centerRect(bounds, getFittedScale(canvas, map), layout);
 }
 
-/** Shows the whole map if it stays legible, and otherwise `startNode` and what follows it. */
-export function getInitialFrame(layout: MapLayout, startNode: PixelRect | undefined): CanvasRect {
-  if (!startNode || getFittedScale(layout) >= MIN_LEGIBLE_SCALE) return fitMap(layout);
-  const frame = centerRect(startNode, INITIAL_SCALE, layout);
-  return { ...frame, left: PADDING.x, top: Math.min(frame.top, PADDING.top) };
+/** Shows the whole map if it stays legible, and otherwise the start screen and what follows it. */
+export function getInitialFrame(layout: MapLayout): CanvasRect {
+  const { canvas, map, legibleScale, startY } = layout;
+  if (getFittedScale(canvas, map) >= legibleScale) return fitMap(layout);
+  const frame = centerRect({ x: 0, y: startY, w: map.width, h: 0 }, legibleScale, layout);
+  return { ...frame, left: Math.max(frame.left, PADDING.x), top: Math.min(frame.top, PADDING.top) };
 }
 
-/** Carries `view` over to the layout `next`, keeping its scale and what is at the canvas's centre. */
+function isAtInitialFrame({ frame, layout }: MapView): boolean {
+  const { left, top, width } = getInitialFrame(layout);
+  return Math.hypot(frame.left - left, frame.top - top, frame.width - width) < 1;
+}
+
+/**
+ * Carries `view` over to the layout `next`. Once the user has moved the camera, that keeps its scale
+ * and what is at the canvas's centre.
+ */
 export function adaptMapFrame(view: MapView, next: MapLayout): CanvasRect {
+  if (isAtInitialFrame(view)) return getInitialFrame(next);
   const { frame, layout } = view;
   const scale = getMapScale(view);
   return {

@@ -2,7 +2,13 @@ import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { getHotspotTargetName, isUnlinked, type ProjectView } from "../documents/project-view";
 import { listCoveredHotspots } from "../editor/covered-hotspots";
-import { findTimerTarget, isToggleLink, listOutgoingLinks, type FlowLink } from "./links";
+import {
+  findTimerTarget,
+  isToggleLink,
+  listOutgoingLinks,
+  opensModelessOverlay,
+  type FlowLink,
+} from "./links";
 import { findReachableScreens } from "./reachability";
 
 type ScreenFindingKind = "unlinked-timer" | "stuck-loading" | "dead-end" | "resized" | "orphan";
@@ -72,11 +78,9 @@ function findTimerLoops(view: ProjectView): Finding[] {
   return findings;
 }
 
-/** A toast or a hovered overlay closes by itself, so it leads on only through links of its own. */
+/** A modeless overlay leads on only through links of its own. */
 function leadsOnward(view: ProjectView, { hotspot, targetId }: FlowLink): boolean {
-  const isModeless =
-    hotspot?.isOverlay && (hotspot.overlayKind === "toast" || hotspot.trigger === "hover");
-  return !isModeless || listOutgoingLinks(view, targetId).length > 0;
+  return !opensModelessOverlay(hotspot) || listOutgoingLinks(view, targetId).length > 0;
 }
 
 /** Opened screens that have no link, no usable Back, and are not only ever shown as an overlay. */

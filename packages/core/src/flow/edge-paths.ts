@@ -8,6 +8,8 @@ const CORNER_RADIUS = 14;
 
 /** SVG path data, in pixels. */
 export interface EdgePaths {
+  /** From the hotspot to the side of its thumbnail. */
+  lead: string;
   line: string;
   arrowhead: string;
   dot: string;
@@ -62,24 +64,16 @@ function formatCircle({ x, y }: PixelPoint, radius: number): string {
 export function formatEdgePaths(route: EdgeRoute, scale: number): EdgePaths {
   // Arrowheads and dots shrink more slowly than the map, so that they stay legible.
   const markerScale = Math.sqrt(scale);
-  const arrowLength = ARROW_LENGTH * markerScale;
-  const start = { x: route.start.x * scale, y: route.start.y * scale };
-  const tip = { x: route.end.x * scale, y: route.end.y * scale };
-  const exit = { x: route.exit.x * scale, y: route.exit.y * scale };
-  const lead = `M${formatPoint(start)}${formatCurve(start, exit)}`;
-  const dot = formatCircle(start, DOT_RADIUS * markerScale);
-  if (route.shape === "curve") {
-    const base = { x: tip.x - arrowLength, y: tip.y };
-    return { line: lead + formatCurve(exit, base), arrowhead: formatArrowhead(base, tip), dot };
-  }
-  const gapX = route.gapX * scale;
-  const isElbow = route.shape === "elbow";
-  const gapY = isElbow ? tip.y : route.gapY * scale;
-  const base = isElbow
-    ? { x: tip.x - arrowLength, y: tip.y }
-    : { x: tip.x, y: tip.y + arrowLength };
-  const laneCorners = gapY === exit.y ? [] : [exit.y, gapY].map((y) => ({ x: gapX, y }));
-  const points = [exit, ...laneCorners, ...(isElbow ? [] : [{ x: tip.x, y: gapY }]), base];
-  const line = lead + formatRoundedPolyline(points, CORNER_RADIUS * scale);
-  return { line, arrowhead: formatArrowhead(base, tip), dot };
+  const scalePoint = ({ x, y }: PixelPoint): PixelPoint => ({ x: x * scale, y: y * scale });
+  const start = scalePoint(route.start);
+  const exit = scalePoint(route.points[0]);
+  const corners = route.points.map(scalePoint);
+  const tip = corners.pop() ?? exit;
+  const base = moveToward(tip, corners.at(-1) ?? exit, ARROW_LENGTH * markerScale);
+  return {
+    lead: `M${formatPoint(start)}${formatCurve(start, exit)}`,
+    line: `M${formatPoint(exit)}${formatRoundedPolyline([...corners, base], CORNER_RADIUS * scale)}`,
+    arrowhead: formatArrowhead(base, tip),
+    dot: formatCircle(start, DOT_RADIUS * markerScale),
+  };
 }

@@ -1,6 +1,4 @@
-import type { GridNode } from "./node-layout";
-
-/** The stretch of a gap that all edges to one target share. */
+/** The stretch of a gap that the edges with one key share. */
 export interface Track {
   start: number;
   end: number;
@@ -9,30 +7,30 @@ export interface Track {
   lane: number;
 }
 
-/** The tracks on one side of each row or column, by its index and then by target. */
-export type Gaps = Map<number, Map<GridNode, Track>>;
+/** The tracks on one side of each row or column, by its index and then by key. */
+export type Gaps = Map<number, Map<object, Track>>;
 
-/** Extends the track to `target` in the gap `gapIndex` over `positions`. */
+/** Extends the track of `key` in the gap `gapIndex` over `positions`. */
 export function reserveTrack(
   gaps: Gaps,
   gapIndex: number,
-  target: GridNode,
+  key: object,
   positions: [number, number],
   priority: number,
 ): Track {
-  const tracks = gaps.get(gapIndex) ?? new Map<GridNode, Track>();
-  const track = tracks.get(target) ?? { start: Infinity, end: -Infinity, priority, lane: 0 };
+  const tracks = gaps.get(gapIndex) ?? new Map<object, Track>();
+  const track = tracks.get(key) ?? { start: Infinity, end: -Infinity, priority, lane: 0 };
   track.start = Math.min(track.start, positions[0], positions[1]);
   track.end = Math.max(track.end, positions[0], positions[1]);
-  gaps.set(gapIndex, tracks.set(target, track));
+  gaps.set(gapIndex, tracks.set(key, track));
   return track;
 }
 
 /** Gives overlapping tracks different lanes, and returns the lane count of each gap. */
 export function assignLanes(gaps: Gaps): Map<number, number> {
   const laneCounts = new Map<number, number>();
-  for (const [gapIndex, tracksByTarget] of gaps) {
-    const tracks = [...tracksByTarget.values()].sort(
+  for (const [gapIndex, tracksByKey] of gaps) {
+    const tracks = [...tracksByKey.values()].sort(
       (first, second) => first.priority - second.priority,
     );
     for (const track of tracks) {

@@ -1,9 +1,11 @@
 import { isSwipeTrigger } from "@taptrail/protocol/interactions";
 import type { ProjectView } from "../documents/project-view";
 import type { Size } from "../geometry/rect";
-import { routeGrid, type EdgeRoute } from "./edge-routing";
+import { arrangeNodes } from "./arrangement";
+import { getNodeCorner, measureGrid, planGrid, routeEdge, type EdgeRoute } from "./edge-routing";
 import { listOutgoingLinks, type FlowLink } from "./links";
 import { placeNodes, type FlowNode } from "./node-layout";
+import type { Spacing } from "./spacing";
 
 const NODE_LONGER_SIDE = 200;
 
@@ -13,7 +15,7 @@ export interface FlowEdge {
   kind: "hotspot" | "shared" | "timer" | "swipe" | "toggle";
   /** True for every edge of a shared hotspot but the one nearest to the start screen. */
   isRepeat: boolean;
-  /** True when the target is to the right of the source. */
+  /** True when the target comes after the source, in breadth-first order from the start screen. */
   isForward: boolean;
   startsBelowThumbnail: boolean;
   route: EdgeRoute;
@@ -23,6 +25,14 @@ export interface FlowLayout extends Size {
   nodes: FlowNode[];
   nodesById: ReadonlyMap<string, FlowNode>;
   edges: FlowEdge[];
+  spacing: Spacing;
+}
+
+interface LayoutOptions {
+  /** Each node's height over its width. */
+  thumbnailRatio: number;
+  canvas: Size;
+  showsRepeats: boolean;
 }
 
 function getEdgeKind({ hotspot }: FlowLink): FlowEdge["kind"] {
@@ -32,31 +42,53 @@ function getEdgeKind({ hotspot }: FlowLink): FlowEdge["kind"] {
   return hotspot.sharedId === null ? "hotspot" : "shared";
 }
 
-/** `thumbnailRatio` is each node's height over its width. */
-export function layOutFlow(view: ProjectView, thumbnailRatio: number): FlowLayout {
-  const nodeWidth = Math.round(NODE_LONGER_SIDE / Math.max(thumbnailRatio, 1));
-  const nodeSize = { width: nodeWidth, height: Math.floor(nodeWidth * thumbnailRatio) };
-  const { nodes, routedLinks, width, height } = routeGrid(
-    placeNodes(view, nodeSize),
-    (screenId) => listOutgoingLinks(view, screenId),
-    nodeSize,
-  );
-
+/** Every link of a shared hotspot but the first one in `links`. */
+function findRepeatedLinks(links: FlowLink[]): Set<FlowLink> {
   const seenSharedIds = new Set<string>();
-  const edges: FlowEdge[] = [];
-  for (const { link, route, isForward, startsBelowThumbnail } of routedLinks) {
-    const sharedId = link.hotspot?.sharedId ?? null;
-    edges.push({
+  const repeatedLinks = new Set<FlowLink>();
+  for (const link of links) {
+    const sharedId = link.hotspot?.sharedId;
+    if (!sharedId) continue;
+    if (seenSharedIds.has(sharedId)) repeatedLinks.add(link);
+    seenSharedIds.add(sharedId);
+  }
+  return repeatedLinks;
+}
+
+export function layOutFlow(
+  view: ProjectView,
+  { thumbnailRatio, canvas, showsRepeats }: LayoutOptions,
+): FlowLayout {
+  const w = Math.round(NODE_LONGER_SIDE / Math.max(thumbnailRatio, 1));
+  const h = Math.floor(w * thumbnailRatio);
+  const nodeSize = { width: w, height: h };
+  const treeNodes = placeNodes(view, nodeSize);
+  const linksBySourceId = new Map(
+    treeNodes.map(({ screen }) => [screen.id, listOutgoingLinks(view, screen.id)]),
+  );
+  const repeatedLinks = findRepeatedLinks([...linksBySourceId.values()].flat());
+  const graph = { nodeSize, linksBySourceId, hiddenLinks: repeatedLinks };
+
+  // Showing the repeats widens the gaps, and moves no screen to another cell.
+  const { spacing, hasTrunks, ...arrangement } = arrangeNodes(treeNodes, graph, canvas);
+  const hiddenLinks = showsRepeats ? new Set<FlowLink>() : repeatedLinks;
+  const plan = planGrid(arrangement.nodes, { ...graph, hiddenLinks }, hasTrunks && !showsRepeats);
+  const metrics = measureGrid(plan, spacing);
+
+  const nodes = plan.nodes.map((node) => ({ ...node, ...getNodeCorner(node, metrics), w, h }));
+  const nodesById = new Map(nodes.map((node) => [node.screen.id, node]));
+  const indexesByNode = new Map(plan.nodes.map((node, index) => [node, index]));
+  const edges = plan.connections.map((connection): FlowEdge => {
+    const { link, source, target, origin } = connection;
+    return {
       sourceId: link.sourceId,
       targetId: link.targetId,
       kind: getEdgeKind(link),
-      isRepeat: sharedId !== null && seenSharedIds.has(sharedId),
-      isForward,
-      startsBelowThumbnail,
-      route,
-    });
-    if (sharedId !== null) seenSharedIds.add(sharedId);
-  }
-  const nodesById = new Map(nodes.map((node) => [node.screen.id, node]));
-  return { nodes, nodesById, edges, width, height };
+      isRepeat: repeatedLinks.has(link),
+      isForward: (indexesByNode.get(target) ?? 0) > (indexesByNode.get(source) ?? 0),
+      startsBelowThumbnail: origin !== null && origin.y > h,
+      route: routeEdge(connection, nodeSize, metrics),
+    };
+  });
+  return { nodes, nodesById, edges, spacing, width: metrics.width, height: metrics.height };
 }

@@ -5,9 +5,8 @@ import { placeIsolatedScreens, placeLinkedOrphans } from "./orphan-placement";
 import { findReachableScreens } from "./reachability";
 import { packTree, type Cell } from "./tree-packing";
 
-/** A node's caption is centred above it, and extends this far beyond each side. */
-export const CAPTION_OVERHANG = 56;
-export const CAPTION_HEIGHT = 84;
+/** What captions and lanes typically add to a node's size. */
+const CELL_MARGIN = { width: 112, height: 126 };
 
 /** A screen and its cell. All lie on one grid, so the gaps between rows and columns are free for edges. */
 export interface GridNode extends Cell {
@@ -22,7 +21,7 @@ export interface FlowNode extends GridNode, PixelRect {}
 
 /** Positions the screens left to right from the start screen, which comes first. */
 export function placeNodes(view: ProjectView, { width, height }: Size): GridNode[] {
-  const cellAspectRatio = (width + 2 * CAPTION_OVERHANG) / (height + 1.5 * CAPTION_HEIGHT);
+  const cellAspectRatio = (width + CELL_MARGIN.width) / (height + CELL_MARGIN.height);
   const incomingLinks = findReachableScreens(view, view.project.startScreenId);
   const cells = packTree(incomingLinks, cellAspectRatio);
   placeLinkedOrphans(view, cells);

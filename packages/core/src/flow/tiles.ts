@@ -38,18 +38,8 @@ export function isInRegion(bounds: PixelRect, scale: number, region: PixelRect):
   );
 }
 
-function computeSegmentBounds(route: EdgeRoute): PixelRect[] {
-  const { start, exit, end } = route;
-  const firstSegment = createRectFromCorners(start, exit);
-  if (route.shape === "curve") return [firstSegment, createRectFromCorners(exit, end)];
-  const gapEntry = { x: route.gapX, y: exit.y };
-  const corner = { x: route.gapX, y: route.shape === "elbow" ? end.y : route.gapY };
-  return [
-    firstSegment,
-    createRectFromCorners(exit, gapEntry),
-    createRectFromCorners(gapEntry, corner),
-    createRectFromCorners(corner, end),
-  ];
+function computeSegmentBounds({ start, points }: EdgeRoute): PixelRect[] {
+  return points.map((point, index) => createRectFromCorners(points[index - 1] ?? start, point));
 }
 
 /** Rectangles that together cover a route. Only the first one overlaps a node: the source. */

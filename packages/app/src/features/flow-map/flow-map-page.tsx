@@ -1,12 +1,10 @@
-import { layOutFlow } from "@taptrail/core/flow/layout";
 import type { Size } from "@taptrail/core/geometry/rect";
 import { router } from "expo-router";
 import Workflow from "lucide-react-native/icons/workflow";
-import { useMemo, useState, type ReactNode } from "react";
-import { usePermission, useProject, useProjectSettings, useProjectView } from "@/data/page-scope";
+import { useState, type ReactNode } from "react";
+import { usePermission, useProject, useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { CheckButton } from "@/features/prototype-check/check-button";
-import { useThumbnailRatio } from "@/features/screen-picker/use-thumbnail-ratio";
 import { ProjectPage } from "@/layout/project-page";
 import { Button } from "@/ui/controls/button";
 import { DotGrid } from "@/ui/dot-grid";
@@ -15,9 +13,7 @@ import { EmptyState } from "@/ui/states";
 import { MapCanvas } from "./map-canvas";
 
 function FlowMap(): ReactNode {
-  const view = useProjectView();
-  const thumbnailRatio = useThumbnailRatio();
-  const layout = useMemo(() => layOutFlow(view, thumbnailRatio), [view, thumbnailRatio]);
+  const projectId = useProject(({ project }) => project.id);
   const [viewport, setViewport] = useState<Size | null>(null);
   return (
     <Column
@@ -32,7 +28,7 @@ function FlowMap(): ReactNode {
       }
     >
       <DotGrid />
-      {viewport && <MapCanvas key={view.project.id} layout={layout} viewport={viewport} />}
+      {viewport && <MapCanvas key={projectId} viewport={viewport} />}
     </Column>
   );
 }

@@ -1,5 +1,4 @@
 import { fitMap, getMapScale, zoomToNode } from "@taptrail/core/flow/camera";
-import type { FlowLayout } from "@taptrail/core/flow/layout";
 import type { FlowNode } from "@taptrail/core/flow/node-layout";
 import type { Size } from "@taptrail/core/geometry/rect";
 import Layers from "lucide-react-native/icons/layers";
@@ -17,18 +16,20 @@ import { listZoomCommands, ZoomControls } from "@/ui/zoom-controls";
 import { MapContent } from "./map-content";
 import { MapSearch } from "./map-search";
 import { MapSurface } from "./map-surface";
+import { useFlowLayout } from "./use-flow-layout";
 import { useMapCamera } from "./use-map-camera";
 import { useNodeInteraction } from "./use-node-interaction";
 
-export function MapCanvas({ layout, viewport }: { layout: FlowLayout; viewport: Size }): ReactNode {
+export function MapCanvas({ viewport }: { viewport: Size }): ReactNode {
   const isCompact = useIsCompact();
   const isLandscape = useIsLandscapePhone();
   const insets = useSafeAreaInsets();
+  const [showsRepeats, setShowsRepeats] = useState(false);
+  const layout = useFlowLayout(viewport, showsRepeats);
   const camera = useMapCamera(layout, viewport);
   const view = useDeferredValue(useStore(camera.store).view);
   const { handlers, hoveredId, focusedId, setIsPanning } = useNodeInteraction(layout, camera);
   const [matchId, setMatchId] = useState<string | null>(null);
-  const [showsRepeats, setShowsRepeats] = useState(false);
 
   const zoomActions = {
     zoomBy: camera.zoomBy,
@@ -40,7 +41,7 @@ export function MapCanvas({ layout, viewport }: { layout: FlowLayout; viewport: 
   };
   const toggleRepeats = layout.edges.some((edge) => edge.isRepeat) && {
     id: "toggle-shared-links",
-    label: showsRepeats ? "Hide shared links" : "Show shared links",
+    label: showsRepeats ? "Hide shared hotspots" : "Show shared hotspots",
     icon: Layers,
     shortcuts: ["l"],
     run: () => setShowsRepeats(!showsRepeats),

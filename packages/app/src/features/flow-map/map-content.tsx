@@ -6,7 +6,7 @@ import { getMapRegion, listTileOrigins, splitMountedNodes } from "@taptrail/core
 import { memo, useDeferredValue, useMemo, type ReactNode } from "react";
 import { Pill } from "@/ui/pill";
 import { PlainView } from "@/ui/plain-view";
-import { MapNode, MIN_CAPTION_SCALE } from "./map-node";
+import { hasCaptions, MapNode } from "./map-node";
 import { MapTile } from "./map-tile";
 import type { NodeHandlers } from "./use-node-interaction";
 
@@ -77,6 +77,7 @@ export const MapContent = memo(function MapContent({
           key={node.screen.id}
           node={node}
           scale={scale}
+          spacing={layout.spacing}
           isStart={node === layout.nodes[0]}
           isActive={node.screen.id === activeId}
           isFocused={node.screen.id === focusedId}
@@ -96,7 +97,7 @@ export const MapContent = memo(function MapContent({
       >
         {hasHighlight && renderTiles(highlightedEdges, NO_NODES)}
       </PlainView>
-      {firstIsolatedNode && scale >= MIN_CAPTION_SCALE && (
+      {firstIsolatedNode && hasCaptions(scale, layout.spacing) && (
         <PlainView
           style={{
             position: "absolute",

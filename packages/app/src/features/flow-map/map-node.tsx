@@ -1,9 +1,8 @@
-import { MIN_LEGIBLE_SCALE } from "@taptrail/core/flow/camera";
-import { CAPTION_OVERHANG, type FlowNode } from "@taptrail/core/flow/node-layout";
+import type { FlowNode } from "@taptrail/core/flow/node-layout";
+import type { Spacing } from "@taptrail/core/flow/spacing";
 import { formatSeconds } from "@taptrail/core/text/format";
 import Flag from "lucide-react-native/icons/flag";
 import Timer from "lucide-react-native/icons/timer";
-import Unlink from "lucide-react-native/icons/unlink";
 import { memo, useEffect, useRef, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -17,12 +16,18 @@ import { RADIUS } from "@/ui/theme/tokens";
 import { isFocusVisible } from "@/platform/focus-visible";
 import type { NodeHandlers } from "./use-node-interaction";
 
-export const MIN_CAPTION_SCALE = 0.3;
+/** Fractions of the legible scale. */
+const MIN_CAPTION_ZOOM = { oneLine: 0.55, twoLines: 0.85 };
 const MIN_PILL_SCALE = 0.85;
+
+export function hasCaptions(scale: number, { legibleScale }: Spacing): boolean {
+  return scale >= MIN_CAPTION_ZOOM.oneLine * legibleScale;
+}
 
 interface MapNodeProps {
   node: FlowNode;
   scale: number;
+  spacing: Spacing;
   isStart: boolean;
   isActive: boolean;
   isFocused: boolean;
@@ -34,8 +39,9 @@ interface MapNodeProps {
 function NodeCaption({
   node,
   scale,
+  spacing: { captionOverhang, legibleScale },
   isStart,
-}: Pick<MapNodeProps, "node" | "scale" | "isStart">): ReactNode {
+}: Pick<MapNodeProps, "node" | "scale" | "spacing" | "isStart">): ReactNode {
   const { timerMs } = node.screen;
   const hasPills = scale >= MIN_PILL_SCALE;
   return (
@@ -44,8 +50,8 @@ function NodeCaption({
       style={{
         position: "absolute",
         bottom: node.h * scale + 6,
-        left: -CAPTION_OVERHANG * scale,
-        width: (node.w + 2 * CAPTION_OVERHANG) * scale,
+        left: -captionOverhang * scale,
+        width: (node.w + 2 * captionOverhang) * scale,
         paddingHorizontal: 2,
         minHeight: hasPills ? 20 : 0,
         flexDirection: "row",
@@ -56,12 +62,12 @@ function NodeCaption({
     >
       {isStart && !hasPills && <Icon icon={Flag} tone="accent" size={12} />}
       {timerMs !== null && !hasPills && <Icon icon={Timer} tone="muted" size={12} />}
-      {node.isOrphan && !node.isIsolated && <Icon icon={Unlink} tone="warning" size={12} />}
       <Text
         size="caption"
         font="medium"
+        tone={node.isOrphan ? "warning" : "text"}
         isCentered
-        numberOfLines={scale >= MIN_LEGIBLE_SCALE ? 2 : 1}
+        numberOfLines={scale >= MIN_CAPTION_ZOOM.twoLines * legibleScale ? 2 : 1}
       >
         {node.screen.name}
       </Text>
@@ -74,6 +80,7 @@ function NodeCaption({
 export const MapNode = memo(function MapNode({
   node,
   scale,
+  spacing,
   isStart,
   isActive,
   isFocused,
@@ -96,7 +103,9 @@ export const MapNode = memo(function MapNode({
         top: Math.round(node.y * scale),
       }}
     >
-      {scale >= MIN_CAPTION_SCALE && <NodeCaption node={node} scale={scale} isStart={isStart} />}
+      {hasCaptions(scale, spacing) && (
+        <NodeCaption node={node} scale={scale} spacing={spacing} isStart={isStart} />
+      )}
       <Touchable
         ref={buttonRef}
         label={label}

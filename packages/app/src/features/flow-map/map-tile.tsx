@@ -10,8 +10,10 @@ import { PlainView } from "@/ui/plain-view";
 import { ThemeColors } from "@/ui/theme-colors";
 
 const HIGHLIGHTED_STROKE_WIDTH = 2.25;
-/** Edges that lead back or sideways are fainter, so that the forward flow reads first. */
+/** Edges that lead back are fainter, so that the forward flow reads first. */
 const RETURN_EDGE_OPACITY = 0.45;
+/** The part of an edge that lies on its source's thumbnail must not hide the picture. */
+const LEAD_OPACITY = 0.3;
 
 const EDGE_KINDS: FlowEdge["kind"][] = ["shared", "hotspot", "timer", "swipe", "toggle"];
 
@@ -32,9 +34,17 @@ interface EdgeGroupProps {
 /** Edges of one style share their path elements. A hollow dot marks a hotspot below the thumbnail. */
 function EdgeGroup({ edges, scale, color, dashArray, isHighlighted }: EdgeGroupProps): ReactNode {
   if (edges.length === 0) return null;
-  const data = { forwardLines: "", returnLines: "", arrowheads: "", dots: "", hollowDots: "" };
+  const data = {
+    leads: "",
+    forwardLines: "",
+    returnLines: "",
+    arrowheads: "",
+    dots: "",
+    hollowDots: "",
+  };
   for (const { route, isForward, startsBelowThumbnail } of edges) {
-    const { line, arrowhead, dot } = formatEdgePaths(route, scale);
+    const { lead, line, arrowhead, dot } = formatEdgePaths(route, scale);
+    data.leads += lead;
     data[isForward ? "forwardLines" : "returnLines"] += line;
     data.arrowheads += arrowhead;
     data[startsBelowThumbnail ? "hollowDots" : "dots"] += dot;
@@ -48,11 +58,18 @@ function EdgeGroup({ edges, scale, color, dashArray, isHighlighted }: EdgeGroupP
   return (
     <>
       <Path
+        d={data.leads}
+        fill="none"
+        stroke={color}
+        strokeOpacity={isHighlighted ? 1 : LEAD_OPACITY}
+      />
+      <Path
+        testID="edge-lines"
         d={data.returnLines}
         {...lineProps}
         strokeOpacity={isHighlighted ? 1 : RETURN_EDGE_OPACITY}
       />
-      <Path d={data.forwardLines} {...lineProps} />
+      <Path testID="edge-lines" d={data.forwardLines} {...lineProps} />
       <Path d={data.arrowheads} fill={color} />
       <Path d={data.dots} fill={color} stroke={MARK_COLORS.halo} />
       <Path d={data.hollowDots} fill={MARK_COLORS.halo} stroke={color} strokeWidth={1.5} />
