@@ -79,8 +79,13 @@ export function measureAttempt(
 ): MeasuredAttempt {
   const { startT, endT, hintT, elapsedMs } = attempt;
   const totalMs = Math.max((endT ?? elapsedMs) - startT, 0);
-  const measured = getTaskAttempt(attempt.visits, goalIndexes, totalMs);
+  const { visits, durationMs, tapCount, missCount } = getTaskAttempt(
+    attempt.visits,
+    goalIndexes,
+    totalMs,
+  );
   const outcome = getOutcome(attempt, goalIndexes.length > 0);
-  const sawHint = hintT !== null && hintT - startT <= measured.durationMs;
-  return { ...measured, outcome, isUnaided: isCompleted(outcome) && !sawHint };
+  const sawHint = hintT !== null && hintT - startT <= durationMs;
+  const isUnaided = isCompleted(outcome) && !sawHint;
+  return { visits, durationMs, tapCount, missCount, outcome, isUnaided };
 }

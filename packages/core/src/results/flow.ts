@@ -4,28 +4,51 @@ import { groupBy } from "../collections/group-by";
 import { getLinkedScreenId, type Prototype } from "../play/prototype";
 import type { MeasuredAttempt } from "./attempts";
 import { isCompleted } from "./outcomes";
+import { getPathKey } from "./visits";
 
 type Attempt = Pick<MeasuredAttempt, "outcome" | "visits">;
 
-function reachesGoal({ outcome }: Attempt): boolean {
+/** `count` attempts with the same path and outcome. */
+interface AttemptGroup extends Pick<Attempt, "outcome"> {
+  path: number[];
+  count: number;
+}
+
+function groupAttempts(attempts: Attempt[]): AttemptGroup[] {
+  const groups = groupBy(
+    attempts,
+    ({ outcome, visits }) => `${outcome}/${getPathKey(visits.screenIndexes)}`,
+  );
+  return [...groups.values()].map((group) => ({
+    outcome: group[0].outcome,
+    path: group[0].visits.screenIndexes,
+    count: group.length,
+  }));
+}
+
+function reachesGoal({ outcome }: AttemptGroup): boolean {
   return outcome === "direct" || outcome === "indirect";
 }
 
 /** Cuts out each part of `path` that returns to an earlier screen. */
 function removeCycles(path: number[]): number[] {
-  const route: number[] = [];
+  let route: number[] = [];
   for (const screenIndex of path) {
     const earlierIndex = route.indexOf(screenIndex);
     if (earlierIndex === -1) route.push(screenIndex);
-    else route.length = earlierIndex + 1;
+    else route = route.slice(0, earlierIndex + 1);
   }
   return route;
 }
 
-function findCommonestRoute(attempts: Attempt[]): number[] | undefined {
-  const routes = attempts.map(({ visits }) => removeCycles(visits.screenIndexes));
-  const groups = [...groupBy(routes, (route) => route.join()).values()];
-  return groups.sort((first, second) => second.length - first.length)[0]?.[0];
+function findCommonestRoute(groups: AttemptGroup[]): number[] | undefined {
+  const tallies = new Map<string, { route: number[]; count: number }>();
+  for (const { path, count } of groups) {
+    const route = removeCycles(path);
+    const key = getPathKey(route);
+    tallies.set(key, { route, count: count + (tallies.get(key)?.count ?? 0) });
+  }
+  return [...tallies.values()].sort((first, second) => second.count - first.count)[0]?.route;
 }
 
 function findShortestRoute(
@@ -56,10 +79,11 @@ export function summarizeFlow(
   attempts: Attempt[],
 ): FlowStage[] {
   if (attempts.length === 0) return [];
+  const groups = groupAttempts(attempts);
   const route =
-    findCommonestRoute(attempts.filter(reachesGoal)) ??
+    findCommonestRoute(groups.filter(reachesGoal)) ??
     findShortestRoute(prototype, task) ??
-    findCommonestRoute(attempts) ??
+    findCommonestRoute(groups) ??
     [];
   const stages = route.map((screenIndex) => ({
     screenId: prototype.screens[screenIndex]?.id ?? "",
@@ -68,16 +92,15 @@ export function summarizeFlow(
     dropOffCount: 0,
   }));
   const stageIndexes = new Map(route.map((screenIndex, stageIndex) => [screenIndex, stageIndex]));
-  for (const attempt of attempts) {
-    const { outcome, visits } = attempt;
+  for (const group of groups) {
+    const { outcome, path, count } = group;
     const isVisited = route.map(() => false);
-    for (const screenIndex of visits.screenIndexes)
-      isVisited[stageIndexes.get(screenIndex) ?? 0] = true;
-    const furthestIndex = reachesGoal(attempt) ? route.length - 1 : isVisited.lastIndexOf(true);
+    for (const screenIndex of path) isVisited[stageIndexes.get(screenIndex) ?? 0] = true;
+    const furthestIndex = reachesGoal(group) ? route.length - 1 : isVisited.lastIndexOf(true);
     stages.slice(0, furthestIndex + 1).forEach((stage, index) => {
-      stage.reachedCount += 1;
-      if (!isVisited[index]) stage.bypassCount += 1;
-      if (index === furthestIndex && !isCompleted(outcome)) stage.dropOffCount += 1;
+      stage.reachedCount += count;
+      if (!isVisited[index]) stage.bypassCount += count;
+      if (index === furthestIndex && !isCompleted(outcome)) stage.dropOffCount += count;
     });
   }
   return stages;

@@ -1,7 +1,7 @@
 import type { PathResult, ScreenResult, TaskSummary } from "@taptrail/protocol/results";
 import type { Outcome } from "@taptrail/protocol/sessions";
 import { createOutcomeCounts, isCompleted } from "./outcomes";
-import { describePath, sumCounts, type TaskAttempt } from "./visits";
+import { describePath, getPathKey, sumCounts, type TaskAttempt } from "./visits";
 
 const MAX_PATH_COUNT = 5;
 
@@ -56,7 +56,8 @@ function tallyParticipant(tallies: ScreenTally[], participant: Participant): voi
   });
 }
 
-export function getTroubleScore(screen: ScreenResult): number {
+/** A weighted count of a screen's usability problems, by which screens are ranked. */
+export function getSeverityScore(screen: ScreenResult): number {
   return screen.missedTapVisitorCount + screen.backtrackCount + 2 * screen.dropOffCount;
 }
 
@@ -83,14 +84,14 @@ function summarizeScreens(participants: Participant[], screenIds: string[]): Scr
     }))
     .sort(
       (first, second) =>
-        getTroubleScore(second) - getTroubleScore(first) || second.tapCount - first.tapCount,
+        getSeverityScore(second) - getSeverityScore(first) || second.tapCount - first.tapCount,
     );
 }
 
 function listCommonestPaths(participants: Participant[], screenIds: string[]): PathResult[] {
   const groups = new Map<string, { example: Participant; participantCount: number }>();
   for (const participant of participants) {
-    const key = participant.visits.screenIndexes.join();
+    const key = getPathKey(participant.visits.screenIndexes);
     const participantCount = (groups.get(key)?.participantCount ?? 0) + 1;
     groups.set(key, { example: participant, participantCount });
   }

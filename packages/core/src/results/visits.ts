@@ -107,10 +107,16 @@ export function getTaskAttempt(
 ): TaskAttempt {
   const goalVisit = findGoalVisit(visits, goalIndexes);
   if (goalVisit === -1) return createAttempt(visits, elapsedMs);
-  const arrivalTime = visits.startTimes[goalVisit] ?? 0;
-  const taskVisits = copyVisits(visits, goalVisit);
-  pushVisit(taskVisits, visits.screenIndexes[goalVisit] ?? 0, arrivalTime);
-  return createAttempt(taskVisits, arrivalTime);
+  const taskVisits = copyVisits(visits, goalVisit + 1);
+  // Taps on the goal come after the arrival.
+  taskVisits.tapCounts[goalVisit] = 0;
+  taskVisits.missCounts[goalVisit] = 0;
+  return createAttempt(taskVisits, visits.startTimes[goalVisit] ?? 0);
+}
+
+/** Equal for equal paths. One character per index is several times faster to build than `join`. */
+export function getPathKey(screenIndexes: number[]): string {
+  return String.fromCharCode(...screenIndexes);
 }
 
 const MAX_LISTED_PATH_LENGTH = 24;

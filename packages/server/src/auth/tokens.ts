@@ -1,9 +1,10 @@
 import { createHash, randomBytes } from "node:crypto";
 import { ACCOUNT_LIMITS, type User } from "@taptrail/protocol/accounts";
 import { ApiError } from "@taptrail/protocol/errors";
-import { and, eq, gt } from "drizzle-orm";
+import { and, eq, gt, sql } from "drizzle-orm";
 import type { Request } from "express";
 import { getTimestamp, type Clock, type ServerContext } from "../context";
+import { memoizeQuery } from "../database/queries";
 import { authTokens, users } from "./tables";
 
 /** `lastUsedAt` is written at most this often, so that most requests only read. */
@@ -44,20 +45,28 @@ export async function issueToken(
   return token;
 }
 
-export async function authenticateToken(
-  context: ServerContext,
-  token: string,
-): Promise<Authentication> {
-  const [row] = await context.database
+const getTokenQuery = memoizeQuery((executor) =>
+  executor
     .select({ user: users, tokenId: authTokens.id, lastUsedAt: authTokens.lastUsedAt })
     .from(authTokens)
     .innerJoin(users, eq(users.id, authTokens.userId))
     .where(
       and(
-        eq(authTokens.tokenHash, hashToken(token)),
-        gt(authTokens.lastUsedAt, getTokenIdleCutoff(context.clock)),
+        eq(authTokens.tokenHash, sql.placeholder("tokenHash")),
+        gt(authTokens.lastUsedAt, sql.placeholder("idleCutoff")),
       ),
-    );
+    )
+    .prepare("select_token"),
+);
+
+export async function authenticateToken(
+  context: ServerContext,
+  token: string,
+): Promise<Authentication> {
+  const [row] = await getTokenQuery(context.database).execute({
+    tokenHash: hashToken(token),
+    idleCutoff: getTokenIdleCutoff(context.clock),
+  });
   if (!row) throw new ApiError("unauthorized", "Sign in to continue");
 
   const { lastUsedAt, ...authentication } = row;

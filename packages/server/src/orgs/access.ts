@@ -1,18 +1,28 @@
 import { ApiError } from "@taptrail/protocol/errors";
 import { hasPermission, type Permission, type Role } from "@taptrail/protocol/roles";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Executor } from "../database/connection";
+import { memoizeQuery } from "../database/queries";
 import { memberships } from "./tables";
+
+export function matchMembership(orgId: SQLWrapper, userId: SQLWrapper): SQL | undefined {
+  return and(eq(memberships.orgId, orgId), eq(memberships.userId, userId));
+}
+
+const getRoleQuery = memoizeQuery((executor) =>
+  executor
+    .select({ role: memberships.role })
+    .from(memberships)
+    .where(matchMembership(sql.placeholder("orgId"), sql.placeholder("userId")))
+    .prepare("select_role"),
+);
 
 export async function findRole(
   executor: Executor,
   orgId: string,
   userId: string,
 ): Promise<Role | null> {
-  const [membership] = await executor
-    .select({ role: memberships.role })
-    .from(memberships)
-    .where(and(eq(memberships.orgId, orgId), eq(memberships.userId, userId)));
+  const [membership] = await getRoleQuery(executor).execute({ orgId, userId });
   return membership?.role ?? null;
 }
 

@@ -1,7 +1,8 @@
 import { buildHeatmap } from "@taptrail/core/results/heatmap";
 import type { Heatmap, TapFilter } from "@taptrail/protocol/results";
-import { and, eq, gt, isNull, notInArray, or, sql, type Column, type SQL } from "drizzle-orm";
+import { and, eq, gt, isNull, notInArray, or, sql, type SQL } from "drizzle-orm";
 import { getTimestamp, type ServerContext } from "../context";
+import { aggregateColumn } from "../database/queries";
 import { sessionEvents, sessions, taskAttempts } from "./tables";
 
 const FILTER_CONDITIONS: Record<TapFilter, SQL | undefined> = {
@@ -13,11 +14,6 @@ const FILTER_CONDITIONS: Record<TapFilter, SQL | undefined> = {
 /** Release 1.0.0 stored a tap that dismissed an overlay on that overlay's edge, where nobody tapped. */
 const HAS_TRUE_POSITION = sql`(${sessionEvents.isMiss} or ${sessionEvents.hotspotId} is not null
   or (${sessionEvents.x} not in (0, 1) and ${sessionEvents.y} not in (0, 1)))`;
-
-/** One row of JSON arrays reaches Node much faster than one row per tap. */
-function aggregateColumn<Value>(column: Column): SQL<Value[]> {
-  return sql<Value[]>`coalesce(json_agg(${column}), '[]')`;
-}
 
 interface HeatmapRequest {
   testId: string;

@@ -1,11 +1,10 @@
 import { ApiError } from "@taptrail/protocol/errors";
 import type { Permission, Role } from "@taptrail/protocol/roles";
 import { eq } from "drizzle-orm";
-import { tests } from "../content/tables";
 import type { ServerContext } from "../context";
-import { authorizeOrg } from "../orgs/access";
+import { authorizeOrg, checkPermission } from "../orgs/access";
 import { sessions } from "./tables";
-import { findSession, findTest, type OwnedSession, type OwnedTest } from "./test-rows";
+import { findSession, findTestWithRole, type OwnedSession, type OwnedTest } from "./test-rows";
 
 interface MemberCall {
   user: { id: string };
@@ -17,9 +16,9 @@ export async function authorizeTest(
   { user, params }: MemberCall,
   permission: Permission,
 ): Promise<OwnedTest> {
-  const owned = await findTest(database, eq(tests.id, params.id));
+  const owned = await findTestWithRole(database, params.id, user.id);
   if (!owned) throw new ApiError("not_found", "This test no longer exists");
-  await authorizeOrg(database, { orgId: owned.orgId, userId: user.id, permission });
+  checkPermission(owned.role, permission);
   return owned;
 }
 

@@ -1,114 +1,26 @@
 import { createOutcomeCounts, getOutcome } from "@taptrail/core/results/outcomes";
-import { summarizeStudy, type StudyRecords } from "@taptrail/core/results/summarize-study";
+import { summarizeStudy } from "@taptrail/core/results/summarize-study";
 import { listTasks } from "@taptrail/core/studies/steps";
 import type { Test } from "@taptrail/protocol/entities/test";
 import type { OutcomeCounts, TestResults } from "@taptrail/protocol/results";
 import type { Page } from "@taptrail/protocol/route";
 import type { Session } from "@taptrail/protocol/sessions";
-import {
-  and,
-  asc,
-  count,
-  desc,
-  eq,
-  gt,
-  isNull,
-  lt,
-  max,
-  min,
-  sql,
-  type Column,
-  type SQL,
-} from "drizzle-orm";
+import { and, asc, count, desc, eq, gt, isNull, lt } from "drizzle-orm";
 import { tests } from "../content/tables";
-import { getTimestamp, type Clock, type ServerContext } from "../context";
+import { getTimestamp, type ServerContext } from "../context";
 import { readFrozenPrototype } from "./frozen-prototypes";
+import { readSessionRecords, selectIsPresent } from "./session-records";
 import { readSessionDetails, serializeSession } from "./session-rows";
-import { sessionAnswers, sessions, taskAttempts, type SessionRow } from "./tables";
+import { sessions, taskAttempts, type SessionRow } from "./tables";
 
 const SESSION_PAGE_SIZE = 100;
 
-function selectIsPresent(clock: Clock): SQL.Aliased<boolean> {
-  return sql<boolean>`${sessions.presentUntil} > ${getTimestamp(clock)}`.as("is_present");
-}
-
-function matchCountedSession(sessionId: Column, testId: string): SQL | undefined {
-  return and(
-    eq(sessions.id, sessionId),
-    eq(sessions.testId, testId),
-    eq(sessions.isExcluded, false),
-  );
-}
-
-function listAttempts(
-  { database, clock }: ServerContext,
-  testId: string,
-): Promise<StudyRecords["attempts"]> {
-  const { stepIndex, visits, goalRoute, startT, endT, endReason, hintT } = taskAttempts;
-  const sessionColumns = { elapsedMs: sessions.elapsedMs, isPresent: selectIsPresent(clock) };
-  return database
-    .select({ stepIndex, visits, goalRoute, startT, endT, endReason, hintT, ...sessionColumns })
-    .from(taskAttempts)
-    .innerJoin(sessions, matchCountedSession(taskAttempts.sessionId, testId))
-    .where(eq(taskAttempts.testId, testId))
-    .orderBy(sessions.participantNumber);
-}
-
-function listAnswerGroups(
-  { database }: ServerContext,
-  testId: string,
-): Promise<StudyRecords["answerGroups"]> {
-  const { stepIndex, kind, rating, choiceIndexes, text } = sessionAnswers;
-  const hasText = sql<boolean>`${text} <> ''`.as("has_text");
-  return database
-    .select({ stepIndex, kind, rating, choiceIndexes, hasText, count: count() })
-    .from(sessionAnswers)
-    .innerJoin(sessions, matchCountedSession(sessionAnswers.sessionId, testId))
-    .where(eq(sessionAnswers.testId, testId))
-    .groupBy(stepIndex, kind, rating, choiceIndexes, hasText);
-}
-
-async function countSessions(
-  { database, clock }: ServerContext,
-  testId: string,
-): Promise<StudyRecords["sessions"]> {
-  const { isExcluded, startedAt, endedAt, presentUntil } = sessions;
-  const isActive = and(isNull(endedAt), gt(presentUntil, getTimestamp(clock)));
-  const activeCount = sql<number>`(count(*) filter (where ${isActive}))::int`;
-  const groups = await database
-    .select({
-      isExcluded,
-      sessionCount: count(),
-      activeCount,
-      start: min(startedAt),
-      end: max(startedAt),
-    })
-    .from(sessions)
-    .where(eq(sessions.testId, testId))
-    .groupBy(isExcluded);
-  const counted = groups.find((group) => !group.isExcluded);
-  return {
-    sessionCount: counted?.sessionCount ?? 0,
-    activeCount: counted?.activeCount ?? 0,
-    excludedCount: groups.find((group) => group.isExcluded)?.sessionCount ?? 0,
-    period: counted?.start && counted.end ? { start: counted.start, end: counted.end } : null,
-  };
-}
-
 export async function readResults(context: ServerContext, test: Test): Promise<TestResults> {
-  const [prototype, attempts, answerGroups, sessionCounts] = await Promise.all([
+  const [prototype, records] = await Promise.all([
     test.status === "draft" ? { screens: [] } : readFrozenPrototype(context.database, test),
-    listAttempts(context, test.id),
-    listAnswerGroups(context, test.id),
-    countSessions(context, test.id),
+    readSessionRecords(context, test.id),
   ]);
-  return summarizeStudy({
-    steps: test.steps,
-    prototype,
-    attempts,
-    answerGroups,
-    sessions: sessionCounts,
-  });
+  return summarizeStudy({ steps: test.steps, prototype, ...records });
 }
 
 export async function findAdjacentSessionId(
@@ -161,7 +73,7 @@ export async function listTestOutcomes(
 ): Promise<{ testId: string; outcomeCounts: OutcomeCounts }[]> {
   const { testId, stepIndex, goalRoute, endReason } = taskAttempts;
   const { steps } = tests;
-  const isPresent = selectIsPresent(clock);
+  const isPresent = selectIsPresent(getTimestamp(clock));
   const groups = await database
     .select({ testId, steps, stepIndex, goalRoute, endReason, isPresent, sessionCount: count() })
     .from(taskAttempts)

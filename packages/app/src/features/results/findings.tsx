@@ -1,6 +1,6 @@
 import { findScreen, type Prototype } from "@taptrail/core/play/prototype";
 import { describeTroubles, formatPeople } from "@taptrail/core/results/describe";
-import { getTroubleScore } from "@taptrail/core/results/summarize";
+import { getSeverityScore } from "@taptrail/core/results/summarize";
 import { formatCount } from "@taptrail/core/text/format";
 import type { PathResult } from "@taptrail/protocol/results";
 import type { ReactNode } from "react";
@@ -20,12 +20,14 @@ interface FindingsProps {
 }
 
 export function TroubledScreens({ study, onShowHeatmap }: FindingsProps): ReactNode {
-  const troubledResults = study.results.screens.filter((result) => getTroubleScore(result) > 0);
-  if (troubledResults.length === 0) return null;
+  const resultsWithProblems = study.results.screens.filter(
+    (result) => getSeverityScore(result) > 0,
+  );
+  if (resultsWithProblems.length === 0) return null;
   return (
     <LabeledGroup title="Screens with most trouble">
       <Card>
-        {troubledResults.slice(0, SHOWN_COUNT).map((result) => {
+        {resultsWithProblems.slice(0, SHOWN_COUNT).map((result) => {
           const screen = findScreen(study.prototype, result.screenId);
           if (!screen) return null;
           return (
