@@ -12,6 +12,7 @@ import {
 } from "./support/api-docs";
 import { openEditor } from "./support/editor";
 import { expect, signIn, test } from "./support/fixtures";
+import { choosePlayCommand, getPlayMenuTab } from "./support/play-menu";
 import { BUTTON, ON_BUTTON } from "./support/play-screens";
 import { getPlaySurface } from "./support/play-surface";
 
@@ -96,7 +97,7 @@ test("walking a flow in Play gives its call sequence", async ({ page, admin, has
     await surface.tap(ON_BUTTON);
   }
   await surface.expectScreen("Paid");
-  if (hasTouch) await getButton(page, "API calls").tap();
+  if (hasTouch) await choosePlayCommand(page, "API calls");
 
   await expect(getEndpointRows(page.getByRole("log"))).toHaveText([
     "GET/basket",
@@ -114,5 +115,6 @@ test("a viewer gets no API panel in Play @touch", async ({ page, context, server
   await page.goto(`${server.url}/project/${projectId}/play`);
 
   await getPlaySurface(page).expectScreen("Shop");
-  await expect(getButton(page, "API calls")).toBeHidden();
+  await getPlayMenuTab(page).press("Enter");
+  await expect(page.getByRole("menuitem")).toHaveText([/Comment/, /Restart/, /Exit/]);
 });

@@ -3,6 +3,7 @@ import { createCommenter, createCommentLink, listThreads, postComment } from "..
 import { createPlayProject } from "../support/play-project";
 import { findAccessibilityViolations } from "./support/accessibility";
 import { expect, signIn, test } from "./support/fixtures";
+import { choosePlayCommand } from "./support/play-menu";
 import { buildLinkedScreens, buildTallScreen, ON_BUTTON } from "./support/play-screens";
 import { getPlaySurface } from "./support/play-surface";
 
@@ -49,7 +50,7 @@ test("a visitor's comment arrives in the grid, and is answered and resolved", as
     page.getByText("Everyone with the link “Round 2” can read your reply."),
   ).toBeVisible();
   await page.getByRole("textbox", { name: "Reply" }).fill("Will do");
-  await press(getButton(page, "Send"));
+  await press(getButton(page, "Post"));
   await press(getButton(page, "Resolve"));
 
   await expect
@@ -75,7 +76,7 @@ test("a thread's address scrolls to its pin, and the keyboard sends a reply @mou
   await expect(page.getByRole("article").last()).toContainText("Will do");
 });
 
-test("a viewer comments from Play", async ({ page, context, server, press }) => {
+test("a viewer comments from Play", async ({ page, context, server, hasTouch }) => {
   const admin = await createAdmin(server);
   const { projectId, screenIds } = await createPlayProject(admin, buildLinkedScreens());
   await signIn(context, await createMember(server, admin.orgId, "viewer"));
@@ -83,7 +84,8 @@ test("a viewer comments from Play", async ({ page, context, server, press }) => 
   const surface = getPlaySurface(page);
   await surface.expectScreen("Red");
 
-  await press(getButton(page, "Comment"));
+  await (hasTouch ? choosePlayCommand(page, "Comment") : getButton(page, "Comment").click());
+  await expect(page.getByRole("dialog")).toBeHidden();
   await surface.tap(ON_BUTTON);
   await postTypedComment(page, "Too red");
 

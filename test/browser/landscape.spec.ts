@@ -7,6 +7,7 @@ import { TOUCH_DEVICE } from "./support/devices";
 import { getTargetOption, measurePicture, openNewProject, pressPicture } from "./support/editor";
 import { LINKED_SCREENS } from "./support/editor-screens";
 import { expect, test } from "./support/fixtures";
+import { choosePlayCommand } from "./support/play-menu";
 import { getButton } from "./support/project-pages";
 
 const LANDSCAPE_SIZES = [
@@ -50,7 +51,7 @@ test("Play keeps the whole window, and its API panel closes @touch", async ({ pa
   await page.setViewportSize(LANDSCAPE_SIZES[0]);
   await page.goto(`${admin.serverUrl}/project/${projectId}/play`);
 
-  await getButton(page, "API calls").tap();
+  await choosePlayCommand(page, "API calls");
   await expect(page.getByText("/basket")).toBeVisible();
   await getButton(page, "Close").tap();
 

@@ -4,8 +4,10 @@ import { expect } from "./support/fixtures";
 import { openPointer, openTouchScreen } from "./support/gestures";
 import { defineLivePlayScenarios } from "./support/live-play-scenarios";
 import { openAppPlay } from "./support/open-players";
+import { getPlayMenuTab } from "./support/play-menu";
 import { createPlayTest, definePlayScenarios } from "./support/play-scenarios";
 import { buildLinkedScreens, BUTTON, ON_BUTTON, ON_NOTHING } from "./support/play-screens";
+import { freezeTime } from "./support/play-surface";
 
 const PROJECT_URL = /\/project\/[\w-]+$/;
 const EXIT_HINT = "Long-press or tap with two fingers to exit";
@@ -34,14 +36,36 @@ test.describe("Play in the app", () => {
   defineLivePlayScenarios(test);
 });
 
-testFromProject("a long press exits @touch", async ({ page, play, surface }) => {
+testFromProject(
+  "a long press exits, and its release clicks nothing @touch",
+  async ({ page, play, surface }) => {
+    await play(THREE_STEPS);
+    await walkToThird(surface);
+
+    const pointer = await openPointer(page);
+    await page.evaluate(() => addEventListener("click", () => (window.wasClicked = true), true));
+
+    await pointer.start(await surface.resolvePoint(ON_NOTHING));
+
+    await expect(page).toHaveURL(PROJECT_URL);
+    await expect(surface.locator).toBeHidden();
+    await pointer.end();
+    expect(await page.evaluate(() => window.wasClicked)).toBeUndefined();
+  },
+);
+
+test("the menu's tab shows only after a missed tap @touch", async ({ page, play, surface }) => {
+  await page.clock.install();
   await play(THREE_STEPS);
-  await walkToThird(surface);
+  const container = getPlayMenuTab(page).locator("..");
+  const time = await freezeTime(page);
+  await expect(container).toHaveCSS("opacity", "0");
 
-  await (await openPointer(page)).start(await surface.resolvePoint(ON_NOTHING));
+  await surface.tap(ON_NOTHING);
+  await expect(container).toHaveCSS("pointer-events", "auto");
+  await time.advance(5000);
 
-  await expect(page).toHaveURL(PROJECT_URL);
-  await expect(surface.locator).toBeHidden();
+  await expect(container).toHaveCSS("pointer-events", "none");
 });
 
 test("a two-finger tap exits @touch", async ({ page, play }) => {

@@ -15,9 +15,6 @@ const MAX_SHIFT_PX = 8;
 /** A seam lets the white ground through, which lifts a row of this dark page by far more. */
 const BRIGHTNESS_TOLERANCE = 12;
 
-/** Play's Comment tab lies over the band. */
-const HIDDEN_TAB_STYLE = '[aria-label^="Comment"] { visibility: hidden }';
-
 const PLAYERS = { Play: openAppPlay, "a link": openShareLink };
 const DEVICES = {
   "a 3x phone": { ...TOUCH_DEVICE, deviceScaleFactor: 3 },
@@ -81,7 +78,7 @@ for (const [playerName, openProject] of Object.entries(PLAYERS)) {
             .poll(
               async () =>
                 findWrongRows(
-                  await readRowBrightness(await page.screenshot({ clip, style: HIDDEN_TAB_STYLE })),
+                  await readRowBrightness(await page.screenshot({ clip })),
                   sourceRows,
                   sourceBand,
                 ),

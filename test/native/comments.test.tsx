@@ -28,7 +28,9 @@ async function renderPlay() {
 test("a tap in Play's Comment mode starts a thread at that spot", async () => {
   const threads = await renderPlay();
 
-  fireEvent.press(await screen.findByRole("button", { name: "Comment" }));
+  tapSurface([0.5, 0.2]);
+  fireEvent.press(await screen.findByRole("button", { name: "Play menu" }));
+  fireEvent.press(await screen.findByRole("menuitem", { name: "Comment" }));
   tapSurface([0.25, 0.5]);
   fireEvent.changeText(await screen.findByPlaceholderText("Add a comment"), "Too dark");
   fireEvent.press(await screen.findByRole("button", { name: "Post" }));

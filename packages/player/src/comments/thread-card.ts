@@ -96,7 +96,7 @@ export function createThreadCard(host: CardHost, { id: threadId, number }: Threa
     client,
     draftKey: `reply.${threadId}`,
     label: "Reply",
-    submitLabel: "Send",
+    submitLabel: "Post",
     onSubmit: (comment) => client.postReply(threadId, comment),
   });
   const footer = createElement("div", {}, replyComposer);

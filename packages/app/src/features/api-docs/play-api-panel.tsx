@@ -5,13 +5,11 @@ import {
   listScreenTargets,
 } from "@taptrail/core/api-docs/pins";
 import type { Endpoint } from "@taptrail/protocol/entities/endpoint";
-import Braces from "lucide-react-native/icons/braces";
 import { useMemo, useRef, useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { usePermission, useProjectView } from "@/data/page-scope";
 import { Divider, LabeledGroup } from "@/ui/card";
-import { EdgeTabButton } from "@/ui/controls/edge-tab";
 import { useIsCompact } from "@/ui/density";
 import { Sheet } from "@/ui/overlays/sheet";
 import { Text } from "@/ui/text";
@@ -20,7 +18,7 @@ import { EndpointSheet } from "./endpoint/endpoint-sheet";
 import { CallList } from "./pins/call-list";
 import { CallLog } from "./pins/call-log";
 
-const TITLE = "API calls";
+export const API_PANEL_TITLE = "API calls";
 
 interface ScreenCallsProps {
   screenId: string;
@@ -52,7 +50,7 @@ interface PanelSections {
 function SidePanel({ screenCalls, callLog }: PanelSections): ReactNode {
   const logRef = useRef<ScrollView>(null);
   return (
-    <View role="complementary" aria-label={TITLE} style={styles.sidePanel}>
+    <View role="complementary" aria-label={API_PANEL_TITLE} style={styles.sidePanel}>
       <ScrollView style={styles.screenSection}>
         <View style={styles.sectionContent}>{screenCalls}</View>
       </ScrollView>
@@ -68,55 +66,43 @@ function SidePanel({ screenCalls, callLog }: PanelSections): ReactNode {
   );
 }
 
-function EdgeTab({
-  screenCalls,
-  callLog,
-  callCount,
-}: PanelSections & { callCount: number }): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <EdgeTabButton
-        label={TITLE}
-        icon={Braces}
-        count={callCount}
-        top="38%"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <Sheet title={TITLE} onClose={() => setIsOpen(false)}>
-          {screenCalls}
-          {callLog}
-        </Sheet>
-      )}
-    </>
-  );
+/** True when the user may read the panel and the project has a pinned endpoint. */
+export function useHasApiPanel(): boolean {
+  const view = useProjectView();
+  const hasPins = useMemo(() => collectPinnedEndpointIds(view).size > 0, [view]);
+  return usePermission("api-panel.read") && hasPins;
 }
 
 interface PlayApiPanelProps {
   screenId: string;
   /** Every hotspot tapped since Play started, oldest first. */
   tappedHotspotIds: readonly string[];
+  onCloseSheet(): void;
 }
 
-/** A full-height column when wide. On a phone, a tab on the right edge of its parent. */
-export function PlayApiPanel({ screenId, tappedHotspotIds }: PlayApiPanelProps): ReactNode {
+/** A full-height column when wide, and a sheet on a phone. */
+export function PlayApiPanel({
+  screenId,
+  tappedHotspotIds,
+  onCloseSheet,
+}: PlayApiPanelProps): ReactNode {
   const view = useProjectView();
   const isCompact = useIsCompact();
-  const canRead = usePermission("api-panel.read");
-  const hasPins = useMemo(() => collectPinnedEndpointIds(view).size > 0, [view]);
   const [openEndpoint, setOpenEndpoint] = useState<Endpoint | null>(null);
-  if (!canRead || !hasPins) return null;
-
-  const entries = buildCallLog(view, tappedHotspotIds);
-  const sections = {
-    screenCalls: <ScreenCalls screenId={screenId} onOpen={setOpenEndpoint} />,
-    callLog: <CallLog entries={entries} onOpen={setOpenEndpoint} />,
-  };
-  const callCount = entries.flatMap((entry) => entry.calls).length;
+  const screenCalls = <ScreenCalls screenId={screenId} onOpen={setOpenEndpoint} />;
+  const callLog = (
+    <CallLog entries={buildCallLog(view, tappedHotspotIds)} onOpen={setOpenEndpoint} />
+  );
   return (
     <>
-      {isCompact ? <EdgeTab {...sections} callCount={callCount} /> : <SidePanel {...sections} />}
+      {isCompact ? (
+        <Sheet title={API_PANEL_TITLE} onClose={onCloseSheet}>
+          {screenCalls}
+          {callLog}
+        </Sheet>
+      ) : (
+        <SidePanel screenCalls={screenCalls} callLog={callLog} />
+      )}
       {openEndpoint && (
         <EndpointSheet endpoint={openEndpoint} onClose={() => setOpenEndpoint(null)} />
       )}

@@ -84,7 +84,7 @@ export function ThreadView({ thread }: { thread: Thread }): ReactNode {
         <CommentForm
           draftKey={`comment-reply/${id}`}
           label="Reply"
-          submitLabel={isResolved ? "Send and reopen" : "Send"}
+          submitLabel={isResolved ? "Post and reopen" : "Post"}
           audience={audience}
           onSubmit={(text) => queueAction({ type: "reply", id: generateId(), threadId: id, text })}
         />

@@ -4,6 +4,7 @@ import { createPrototype } from "@taptrail/core/play/prototype";
 import { getVersionTitle } from "@taptrail/core/versions/describe";
 import type { ProjectVersion } from "@taptrail/protocol/versions";
 import { router, Stack, useIsFocused, useLocalSearchParams } from "expo-router";
+import Braces from "lucide-react-native/icons/braces";
 import Images from "lucide-react-native/icons/images";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -22,7 +23,7 @@ import { SystemBars } from "react-native-edge-to-edge";
 import { StyleSheet } from "react-native-unistyles";
 import { usePermission, useProjectSettings, useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
-import { PlayApiPanel } from "@/features/api-docs/play-api-panel";
+import { API_PANEL_TITLE, PlayApiPanel, useHasApiPanel } from "@/features/api-docs/play-api-panel";
 import { CommentPanel, CommentSheet } from "@/features/comments/comment-panel";
 import { CommentModeBar, PlayPinLayer } from "@/features/comments/play-comments";
 import { useCommentSelection } from "@/features/comments/use-comment-selection";
@@ -33,11 +34,12 @@ import { Page } from "@/layout/page";
 import { useDocumentTitle } from "@/layout/use-document-title";
 import { compactCommands } from "@/ui/command";
 import { Button } from "@/ui/controls/button";
-import { EdgeTabButton } from "@/ui/controls/edge-tab";
+import { useIsCompact } from "@/ui/density";
 import { dismissStatusToasts } from "@/ui/overlays/toast";
 import { Column } from "@/ui/stack";
 import { EmptyState } from "@/ui/states";
 import { ExitHint } from "./exit-hint";
+import { PlayMenu } from "./play-menu";
 import { PlayStage } from "./play-stage";
 import { PlayToolbar } from "./play-toolbar";
 import { useIsFramed } from "./use-is-framed";
@@ -69,6 +71,7 @@ interface PlayerProps {
 function Player({ view, version, startScreenId }: PlayerProps): ReactNode {
   const project = useProjectSettings();
   const isFramed = useIsFramed();
+  const isCompact = useIsCompact();
   const isFocused = useIsFocused();
   const canEdit = usePermission("content.write");
   const engine = useProjectEngine(view, startScreenId);
@@ -77,6 +80,8 @@ function Player({ view, version, startScreenId }: PlayerProps): ReactNode {
   const [tappedHotspotIds, setTappedHotspotIds] = useState<string[]>([]);
   const leavePage = useCallback(() => goBack(paths.project(project.id)), [project.id]);
   const exitPlay = useSystemBack(engine, leavePage);
+  const hasApiPanel = useHasApiPanel() && !version;
+  const [isApiSheetOpen, setIsApiSheetOpen] = useState(false);
   const [isCommenting, setIsCommenting] = useState(false);
   const [threadId, setThreadId] = useState<string>();
   const selection = useCommentSelection(threadId, setThreadId);
@@ -99,6 +104,13 @@ function Player({ view, version, startScreenId }: PlayerProps): ReactNode {
       shortcuts: isCommenting ? ["c", "escape"] : ["c"],
       run: toggleCommenting,
     },
+    hasApiPanel &&
+      isCompact && {
+        id: "api-calls",
+        label: API_PANEL_TITLE,
+        icon: Braces,
+        run: () => setIsApiSheetOpen(true),
+      },
     canEdit &&
       !version &&
       screen && {
@@ -133,16 +145,8 @@ function Player({ view, version, startScreenId }: PlayerProps): ReactNode {
             {isCommenting && <PlayPinLayer engine={engine} selection={selection} />}
           </PlayStage>
           <ExitHint />
-          {!isFramed && !isCommenting && !version && (
-            <EdgeTabButton
-              label="Comment"
-              icon={MessageCircle}
-              top="62%"
-              count={
-                selection.pinnedThreads.filter(({ screenId }) => screenId === screen?.id).length
-              }
-              onPress={toggleCommenting}
-            />
+          {!isFramed && !isCommenting && (
+            <PlayMenu engine={engine} title={screen?.name ?? subtitle} commands={commands} />
           )}
         </Column>
         {isCommenting && !isFramed && <CommentModeBar onDone={toggleCommenting} />}
@@ -151,8 +155,12 @@ function Player({ view, version, startScreenId }: PlayerProps): ReactNode {
       {isCommenting && isFramed && screen && (
         <CommentPanel selection={selection} screenId={screen.id} />
       )}
-      {screen && !version && !isCommenting && (
-        <PlayApiPanel screenId={screen.id} tappedHotspotIds={tappedHotspotIds} />
+      {screen && hasApiPanel && !isCommenting && (isApiSheetOpen || !isCompact) && (
+        <PlayApiPanel
+          screenId={screen.id}
+          tappedHotspotIds={tappedHotspotIds}
+          onCloseSheet={() => setIsApiSheetOpen(false)}
+        />
       )}
     </View>
   );

@@ -7,13 +7,15 @@ interface Flash<Value> {
   value: Value;
 }
 
-/** State that returns to null when the reveal's duration has passed. */
-export function useFlash<Value>(): [Flash<Value> | null, (value: Value) => void] {
+/** State that returns to null after `durationMs`. */
+export function useFlash<Value>(
+  durationMs: number = REVEAL.durationMs,
+): [Flash<Value> | null, (value: Value) => void] {
   const [flash, setFlash] = useState<Flash<Value> | null>(null);
   useEffect(() => {
     if (!flash) return;
-    const timeout = setTimeout(() => setFlash(null), REVEAL.durationMs);
+    const timeout = setTimeout(() => setFlash(null), durationMs);
     return () => clearTimeout(timeout);
-  }, [flash]);
+  }, [flash, durationMs]);
   return [flash, (value) => setFlash((previous) => ({ key: (previous?.key ?? 0) + 1, value }))];
 }

@@ -4,6 +4,11 @@ import type { PlayEngine } from "@taptrail/core/play/engine";
 import { useEffect, useRef, type RefAttributes } from "react";
 import type { View, ViewProps } from "react-native";
 
+/** A long press exits under a finger, whose release would otherwise click the page beneath. */
+function preventReleaseClick(surface: HTMLElement): void {
+  surface.addEventListener("touchend", (event) => event.preventDefault(), { once: true });
+}
+
 export function useGestures(
   engine: PlayEngine,
   onExit?: () => void,
@@ -12,7 +17,11 @@ export function useGestures(
   useEffect(() => {
     const surface = surfaceRef.current;
     if (!(surface instanceof HTMLElement)) return;
-    const unbindPointer = bindPointer(surface, engine, onExit);
+    const handleExit = (): void => {
+      preventReleaseClick(surface);
+      onExit?.();
+    };
+    const unbindPointer = bindPointer(surface, engine, onExit && handleExit);
     const unbindKeyboard = bindKeyboard(surface, engine);
     return () => {
       unbindPointer();
