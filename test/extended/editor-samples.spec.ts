@@ -59,7 +59,7 @@ test("eight real screenshots are added, linked and played", async ({ page, admin
     await pickTarget(to);
   }
   await page.getByRole("button", { name: "Use on other screens" }).click();
-  await expect(page.getByText("6 screens look the same there")).toBeVisible();
+  await expect(page.getByText("6 screens seem to have it too")).toBeVisible();
   await expect(page.getByRole("checkbox", { checked: false })).toHaveAccessibleName(names[4]);
   await page.getByRole("button", { name: "Use on 7 screens" }).click();
 

@@ -5,12 +5,15 @@ import { getRectRegion } from "../geometry/anchor";
 import { containsPoint } from "../geometry/rect";
 import { getBarHeightAt, type Bar } from "./bars";
 import { getBounds, isInSameRow } from "../geometry/rect-math";
+import { TAB_DEFAULTS } from "./link-defaults";
 import { includesId } from "./scene";
 import { isShared, listSharedScreenIds } from "./sharing";
 
 /** A bar reaches at most this far from its edge, as a fraction of the image's shorter side. */
 const MAX_BAR_FRACTION = 0.4;
 const MIN_BAR_WIDTH = 0.95;
+/** A row of this many hotspots is taken for a tab bar. */
+export const MIN_TAB_COUNT = 3;
 
 type Anchor = Hotspot["anchor"];
 
@@ -35,6 +38,15 @@ export function listRowNeighbors(view: ProjectView, selection: readonly Hotspot[
       selection.some((selectedHotspot) => isInSameRow(selectedHotspot, hotspot)) &&
       canJoin(hotspot),
   );
+}
+
+/** The screens that the tabs among `hotspots` open. Each shows the bar, with another tab selected. */
+export function listTabTargetIds(hotspots: readonly Hotspot[]): string[] {
+  if (hotspots.length < MIN_TAB_COUNT) return [];
+  return hotspots
+    .filter(({ targetType, isOverlay }) => targetType === "screen" && !isOverlay)
+    .filter(({ transition }) => transition === TAB_DEFAULTS.transition)
+    .flatMap(({ targetId }) => targetId ?? []);
 }
 
 /** The height of a bar that ends at the inner edge of `rect`, or null if that is too deep for a bar. */

@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 import { createEditorProject, toRect } from "../../../../test/support/editor-scene";
 import { describeSharing } from "./descriptions";
 import { buildUpdateEdits } from "./hotspot-edits";
-import { listRowNeighbors, suggestAnchor, suggestBar } from "./share-suggestions";
+import { listRowNeighbors, listTabTargetIds, suggestAnchor, suggestBar } from "./share-suggestions";
 import { buildShareEdits } from "./sharing";
 
 const TAB_BOX = [0, 740, 80, 50];
@@ -89,6 +89,16 @@ describe("suggestions", () => {
     const [tab, nextTab] = project.listHotspots();
     shareHotspots(project, { hotspots: [nextTab] });
     expect(listRowNeighbors(project.view, [tab])).toEqual([]);
+  });
+
+  test("include the screens that tabs open, and not one that is pushed", () => {
+    const [hotspot] = createEditorProject([TAB_BOX]).listHotspots();
+    const row = [
+      { ...hotspot, targetId: "home", transition: "none" },
+      { ...hotspot, targetId: "compose", transition: "push" },
+      { ...hotspot, targetId: "library", transition: "none" },
+    ];
+    expect(listTabTargetIds(row)).toEqual(["home", "library"]);
   });
 
   test.each([

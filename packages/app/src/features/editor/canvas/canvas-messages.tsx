@@ -68,7 +68,7 @@ function NeedsCheckBanner(): ReactNode {
       <Notice
         tone="warning"
         icon={SearchX}
-        message={`${formatCount(count, "hotspot needs", "hotspots need")} a check`}
+        message={`${formatCount(count, "hotspot")} to check`}
         action={
           <Button
             label={selectedIndex >= 0 && count > 1 ? "Show next" : "Show"}

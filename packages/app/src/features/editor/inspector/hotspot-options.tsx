@@ -23,9 +23,6 @@ export function HotspotOptions(): ReactNode {
   const hasTransition = selection.some(usesTransition);
   return (
     <Column gap={16}>
-      {selection.every(({ targetType }) => targetType !== "input") && (
-        <TriggerFields hotspot={hotspot} />
-      )}
       {selection.some(opensScreen) && (
         <>
           <Column gap={6}>
@@ -42,6 +39,9 @@ export function HotspotOptions(): ReactNode {
             <DurationField value={hotspot.durationMs} />
           )}
         </>
+      )}
+      {selection.every(({ targetType }) => targetType !== "input") && (
+        <TriggerFields hotspot={hotspot} />
       )}
       <Column gap={0}>
         {selection.some(opensScreen) && (

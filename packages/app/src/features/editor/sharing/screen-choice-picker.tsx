@@ -17,8 +17,8 @@ const MIN_GRID_HEIGHT = 200;
 function describeMatches({ isMatching, matchError, matchingIds }: ScreenChoice): string {
   if (isMatching) return "Looking for screens that match…";
   if (matchError) return "Couldn't look for matches. Tick the screens yourself.";
-  if (matchingIds.size === 0) return "No other screen looks the same there";
-  return `${formatCount(matchingIds.size, "screen looks", "screens look")} the same there`;
+  if (matchingIds.size === 0) return "No other screen seems to have it";
+  return `${formatCount(matchingIds.size, "screen seems", "screens seem")} to have it too`;
 }
 
 /** The one bulk action that is most useful now. */

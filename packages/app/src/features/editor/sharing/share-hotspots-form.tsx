@@ -2,6 +2,8 @@ import { BAR_LABELS } from "@taptrail/core/editor/bars";
 import { getBounds } from "@taptrail/core/geometry/rect-math";
 import {
   listRowNeighbors,
+  listTabTargetIds,
+  MIN_TAB_COUNT,
   suggestAnchor,
   suggestBar,
 } from "@taptrail/core/editor/share-suggestions";
@@ -26,9 +28,6 @@ import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { ScreenChoicePicker } from "./screen-choice-picker";
 import { useScreenChoice } from "./use-screen-choice";
-
-/** A row of this many hotspots at an edge is taken for a tab bar, which should not scroll away. */
-const MIN_TAB_COUNT = 3;
 
 const ANCHOR_OPTIONS: Option<Hotspot["anchor"]>[] = [
   { value: "top", label: "Top" },
@@ -62,12 +61,14 @@ export function ShareHotspotsForm({
   const region = clampRect(getBounds(hotspots));
   const currentIds = listSharedScreenIds(view, selection);
   const isAlreadyShared = currentIds.length > 1;
-  const choice = useScreenChoice(
-    screen,
-    [{ region, anchor }],
-    isAlreadyShared ? currentIds : undefined,
-  );
+  const choice = useScreenChoice(screen, [{ region, anchor }], {
+    currentIds: isAlreadyShared ? currentIds : undefined,
+    knownMatchIds: listTabTargetIds(hotspots),
+  });
   const targets = choice.chosenScreens;
+  const hasOtherShapes = targets.some(
+    ({ width, height }) => height * screen.width !== screen.height * width,
+  );
 
   const suggestion = suggestBar(screen, region, anchor, elements);
   const includesBar =
@@ -123,17 +124,19 @@ export function ShareHotspotsForm({
             onChange={setBarChoice}
           />
         )}
-        <Row>
-          <Column fill>
-            <Text>Keep the distance from</Text>
-          </Column>
-          <SegmentedControl
-            label="Keep the distance from"
-            options={ANCHOR_OPTIONS}
-            value={anchor}
-            onChange={(edge) => setAnchor(edge)}
-          />
-        </Row>
+        {hasOtherShapes && (
+          <Row>
+            <Column fill>
+              <Text>Keep the distance from</Text>
+            </Column>
+            <SegmentedControl
+              label="Keep the distance from"
+              options={ANCHOR_OPTIONS}
+              value={anchor}
+              onChange={(edge) => setAnchor(edge)}
+            />
+          </Row>
+        )}
       </Column>
       <SheetActions
         buttons={[

@@ -18,12 +18,18 @@ export interface ScreenChoice {
   /** Every screen but the source. */
   screens: Screen[];
   chosenScreens: Screen[];
-  /** The screens whose picture matches the source's in every region. */
+  /** `knownMatchIds`, and the screens whose image matches the source's in every region. */
   matchingIds: ReadonlySet<string>;
   isMatching: boolean;
   matchError: Error | null;
   retryMatching(): void;
   setChosen(screenIds: readonly string[], isChosen: boolean): void;
+}
+
+interface ScreenChoiceOptions {
+  currentIds?: readonly string[];
+  /** Screens that match whatever the comparison of the images finds. */
+  knownMatchIds?: readonly string[];
 }
 
 /**
@@ -33,7 +39,7 @@ export interface ScreenChoice {
 export function useScreenChoice(
   source: Screen,
   regions: AnchoredRegion[],
-  currentIds?: readonly string[],
+  { currentIds, knownMatchIds = [] }: ScreenChoiceOptions = {},
 ): ScreenChoice {
   const backend = useBackend();
   const project = useProjectSettings();
@@ -54,8 +60,10 @@ export function useScreenChoice(
 
   const screens = allScreens.filter(({ id }) => id !== source.id);
   const matchSets = queries.map(({ data }) => new Set(data?.screenIds));
+  const hasMatchingImage = (id: string): boolean =>
+    matchSets.length > 0 && matchSets.every((ids) => ids.has(id));
   const matchingIds = new Set(
-    listIds(screens).filter((id) => matchSets.length > 0 && matchSets.every((ids) => ids.has(id))),
+    listIds(screens).filter((id) => knownMatchIds.includes(id) || hasMatchingImage(id)),
   );
   const defaultIds = currentIds ? new Set(currentIds) : matchingIds;
   return {
