@@ -65,7 +65,7 @@ export function describeScreenChange(screen: ScreenComparison): string {
   return `Changed the ${joinWords(labels) || "settings"}`;
 }
 
-/** The lines "9 hotspots followed their buttons." and "1 needs you." Empty when neither applies. */
+/** The lines "9 hotspots followed their buttons." and "1 to check." Empty when neither applies. */
 export function describeFollowing(screens: readonly ScreenComparison[]): string {
   const followedCount = countHotspotChanges(screens, "followed");
   const notFoundCount = countHotspotChanges(screens, "not-found");
@@ -77,7 +77,7 @@ export function describeFollowing(screens: readonly ScreenComparison[]): string 
         "hotspot followed its button.",
         "hotspots followed their buttons.",
       ),
-    notFoundCount > 0 && `${noun} ${notFoundCount === 1 ? "needs" : "need"} you.`,
+    notFoundCount > 0 && `${noun} to check.`,
   ]
     .filter(Boolean)
     .join("\n");

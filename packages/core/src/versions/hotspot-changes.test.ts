@@ -53,7 +53,7 @@ test("the summary counts followed and flagged hotspots", () => {
   const followed = compareWith(NEW_IMAGE, { y: 0.3, origin });
   const flagged = compareWith(NEW_IMAGE, { needsCheck: true, origin });
   expect(describeFollowing([followed, followed, flagged])).toBe(
-    "2 hotspots followed their buttons.\n1 needs you.",
+    "2 hotspots followed their buttons.\n1 to check.",
   );
 });
 

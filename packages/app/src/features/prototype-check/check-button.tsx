@@ -11,7 +11,7 @@ import { useIsCompact } from "@/ui/density";
 import { CheckSheet } from "./check-sheet";
 
 interface CheckButtonProps {
-  /** Hides the count while the page offers links, since unlinked screens then make up most of it. */
+  /** Hides a count of nothing but missing links while images upload or the page offers links. */
   yieldsToSuggestions?: boolean;
 }
 
@@ -23,6 +23,9 @@ export function CheckButton({ yieldsToSuggestions }: CheckButtonProps): ReactNod
   const view = useDeferredValue(useProjectView());
   const findings = useMemo(() => checkPrototype(view), [view]);
   const hasOffer = useSuggestionOffer() !== null;
+  const isUploading = view.screens.some(({ placeholder }) => placeholder === null);
+  const lacksOnlyLinks = findings.every(({ kind }) => kind === "orphan" || kind === "dead-end");
+  const isHidden = yieldsToSuggestions && lacksOnlyLinks && (hasOffer || isUploading);
   const [isOpen, setIsOpen] = useState(false);
   const openSheet = (): void => setIsOpen(true);
   useCommands("Project", [
@@ -36,9 +39,7 @@ export function CheckButton({ yieldsToSuggestions }: CheckButtonProps): ReactNod
   const Control = isCompact || isNarrow ? IconButton : Button;
   return (
     <>
-      {!(yieldsToSuggestions && hasOffer) && (
-        <Control {...appearance} variant="ghost" onPress={openSheet} />
-      )}
+      {!isHidden && <Control {...appearance} variant="ghost" onPress={openSheet} />}
       {isOpen && <CheckSheet findings={findings} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -9,6 +9,7 @@ import { paths } from "@/data/paths";
 import { ScreenPickerSheet } from "@/features/screen-picker/screen-picker-sheet";
 import { ScreenRowList } from "@/features/screen-picker/screen-row-list";
 import { LabeledGroup } from "@/ui/card";
+import { Button } from "@/ui/controls/button";
 import { Sheet } from "@/ui/overlays/sheet";
 import { EmptyState } from "@/ui/states";
 import { FINDING_GROUP_TITLES } from "./describe-finding";
@@ -24,7 +25,7 @@ export function CheckSheet({ findings, onClose }: CheckSheetProps): ReactNode {
   const [orphan, setOrphan] = useState<Screen | null>(null);
   const kinds = [...new Set(findings.map((finding) => finding.kind))];
 
-  function openEditor(href: string): void {
+  function openPage(href: string): void {
     onClose();
     router.push(href);
   }
@@ -35,11 +36,19 @@ export function CheckSheet({ findings, onClose }: CheckSheetProps): ReactNode {
       <ScreenPickerSheet
         title={`Which screen should lead to ${orphan.name}?`}
         screens={view.screens.filter((screen) => reachableScreens.has(screen.id))}
-        onPick={(screenId) => openEditor(paths.editor(view.project.id, screenId))}
+        onPick={(screenId) => openPage(paths.editor(view.project.id, screenId))}
         onClose={() => setOrphan(null)}
       />
     );
   }
+  const compareButton = (
+    <Button
+      variant="ghost"
+      tone="accent"
+      label="Compare"
+      onPress={() => openPage(paths.compare(view.project.id))}
+    />
+  );
   return (
     <Sheet title="Prototype check" width={520} onClose={onClose}>
       {findings.length === 0 && (
@@ -50,14 +59,18 @@ export function CheckSheet({ findings, onClose }: CheckSheetProps): ReactNode {
         />
       )}
       {kinds.map((kind) => (
-        <LabeledGroup key={kind} title={FINDING_GROUP_TITLES[kind]}>
+        <LabeledGroup
+          key={kind}
+          title={FINDING_GROUP_TITLES[kind]}
+          action={kind === "needs-check" && compareButton}
+        >
           <ScreenRowList
             items={findings.filter((finding) => finding.kind === kind)}
             renderRow={(finding) => (
               <FindingRow
                 key={"hotspot" in finding ? finding.hotspot.id : finding.screen.id}
                 finding={finding}
-                onOpen={openEditor}
+                onOpen={openPage}
                 onChooseLinkSource={() => setOrphan(finding.screen)}
               />
             )}

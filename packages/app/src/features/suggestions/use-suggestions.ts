@@ -8,7 +8,11 @@ import { useReadings, useReadingsQuery } from "@/data/use-readings";
 /** The number of screens that the server is about to read. Offline, no progress can be shown. */
 export function usePendingCount(): number {
   const { data } = useReadingsQuery(useProjectScope().id);
-  return useIsOnline() ? (data?.pendingCount ?? 0) : 0;
+  const uploadingCount = useProject(
+    ({ screens }) => screens.filter(({ placeholder }) => placeholder === null).length,
+  );
+  // The server counts only stored images, and none at all when it does not read screens.
+  return useIsOnline() && data?.pendingCount ? data.pendingCount + uploadingCount : 0;
 }
 
 export interface SuggestionOffer {

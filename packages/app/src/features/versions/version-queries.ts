@@ -65,7 +65,10 @@ export function useVersion(id: string): UseQueryResult<LoadedVersion> {
   });
 }
 
-/** The id of the version saved before this user's latest update, which may still be queued. */
+/**
+ * The id of the version saved before this user's latest update, which may still be queued, or else
+ * before anyone's.
+ */
 export function useLatestUpdateId(): UseQueryResult<string | null> {
   const { client, user } = useAccount();
   const scope = useProjectScope();
@@ -74,8 +77,8 @@ export function useLatestUpdateId(): UseQueryResult<string | null> {
     async queryFn() {
       await waitForSentEdits(client, scope);
       const { items } = await client.backend.call(listVersionsRoute, { params: { id: scope.id } });
-      const update = items.find((item) => item.reason === "update" && item.authorId === user.id);
-      return update?.id ?? null;
+      const updates = items.filter(({ reason }) => reason === "update");
+      return (updates.find(({ authorId }) => authorId === user.id) ?? updates[0])?.id ?? null;
     },
     gcTime: 0,
   });

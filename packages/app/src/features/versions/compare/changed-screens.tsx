@@ -24,8 +24,8 @@ function getScreenStatus({ comparison, screen }: ComparedScreenProps): {
   const notFoundCount = countHotspotChanges([screen], "not-found");
   const followedCount = countHotspotChanges([screen], "followed");
   if (screen.status === "removed") return { label: "Removed", tone: "danger" };
-  if (comparison.isCurrent && screen.row.isAnalyzing) return { label: "Checking…" };
-  if (notFoundCount > 0) return { label: `${notFoundCount} not found`, tone: "warning" };
+  if (comparison.isCurrent && screen.row.isAnalyzing) return { label: "Following…" };
+  if (notFoundCount > 0) return { label: `${notFoundCount} to check`, tone: "warning" };
   if (screen.status === "added") return { label: "New", tone: "success" };
   if (followedCount > 0) return { label: `${followedCount} moved` };
   return { label: screen.changedFields.includes("image") ? "New image" : "Edited" };

@@ -34,7 +34,7 @@ interface CompareViewProps {
 }
 
 export function CompareView({ base, target }: CompareViewProps): ReactNode {
-  const { comparison, screen, selectScreen } = useComparison(base, target);
+  const { comparison, screen, nextFlaggedScreen, selectScreen } = useComparison(base, target);
   const project = useProjectSettings();
   const canEdit = usePermission("content.write");
   const isCompact = useIsCompact();
@@ -46,6 +46,17 @@ export function CompareView({ base, target }: CompareViewProps): ReactNode {
   useCommands("Compare", versionCommands);
 
   const backHref = paths.history(project.id);
+  const continueButton =
+    comparison.editHotspots && nextFlaggedScreen ? (
+      <Button
+        variant="primary"
+        label="Next to check"
+        fill={isCompact}
+        onPress={() => selectScreen(nextFlaggedScreen.row.id)}
+      />
+    ) : (
+      <Button variant="primary" label="Done" fill={isCompact} onPress={() => goBack(backHref)} />
+    );
   const selects = <VersionSelects base={base.version} target={target?.version} />;
   const selectBar = !hasPanels && <View style={styles.selectBar}>{selects}</View>;
   const pageProps = {
@@ -56,7 +67,7 @@ export function CompareView({ base, target }: CompareViewProps): ReactNode {
       <>
         {hasPanels && selects}
         <MenuButton title={comparison.before.title} commands={versionCommands} />
-        {!isCompact && <Button variant="primary" label="Done" onPress={() => goBack(backHref)} />}
+        {!isCompact && continueButton}
       </>
     ),
   };
@@ -114,7 +125,7 @@ export function CompareView({ base, target }: CompareViewProps): ReactNode {
   const dock = flaggedChange ? (
     <FlaggedHotspot comparison={comparison} change={flaggedChange} />
   ) : (
-    restoreButton
+    isCompact && continueButton
   );
   const header = (
     <View style={styles.stackedHeader}>
@@ -126,9 +137,7 @@ export function CompareView({ base, target }: CompareViewProps): ReactNode {
   const footer = (
     <PlainView style={{ paddingBottom: dock ? 0 : insets.bottom }}>
       <ScreenChanges {...screenProps} omittedHotspotId={flaggedChange?.hotspot.id} />
-      {flaggedChange && restoreButton ? (
-        <Row style={styles.panelActions}>{restoreButton}</Row>
-      ) : null}
+      {restoreButton ? <Row style={styles.panelActions}>{restoreButton}</Row> : null}
     </PlainView>
   );
   return (

@@ -69,7 +69,7 @@ function ChangeRow(props: HotspotChangeProps): ReactNode {
 }
 
 const GROUPS: { title: string; kinds: HotspotChange["kind"][] }[] = [
-  { title: "Needs you", kinds: ["not-found"] },
+  { title: "To check", kinds: ["not-found"] },
   { title: "Followed", kinds: ["followed"] },
   { title: "Other hotspots", kinds: ["edited", "added", "removed"] },
 ];

@@ -13,6 +13,8 @@ interface ComparisonState {
   comparison: Comparison;
   /** The selected screen. Undefined when no screen differs. */
   screen: ScreenComparison | undefined;
+  /** The first screen with a hotspot to check, once the selected one has none left. */
+  nextFlaggedScreen: ScreenComparison | undefined;
   selectScreen(screenId: string): void;
 }
 
@@ -63,5 +65,7 @@ export function useComparison(base: LoadedVersion, target: LoadedVersion | null)
     screens,
     editHotspots: canEdit && target === null ? editHotspots : null,
   };
-  return { comparison, screen, selectScreen };
+  const nextFlaggedScreen =
+    screen && !hasFlaggedHotspot(screen) ? screens.find(hasFlaggedHotspot) : undefined;
+  return { comparison, screen, nextFlaggedScreen, selectScreen };
 }
