@@ -138,7 +138,7 @@ test.describe("in a wide window @mouse", () => {
     await getButton(page, "Round 2").click();
     await getMenuItem(page, "Compare rounds").click();
 
-    await expect(page.getByText("Too small a difference to trust")).toHaveCount(3);
+    await expect(page.getByText("Too few people to be sure", { exact: true })).toHaveCount(3);
     await expect(page.getByRole("group", { name: /^Heatmap of/ })).toHaveCount(2);
     await expect(page.getByText("“Find help” is only in round 1.")).toBeVisible();
   });

@@ -25,14 +25,15 @@ function getSuccessFigure(findings: TaskFindings): Figure {
   };
 }
 
-function getTimeFigure({ results: { duration } }: TaskFindings): Figure {
-  return {
-    label: "Median time",
-    value: duration ? formatClock(duration.medianMs) : NO_VALUE,
-    detail: duration
-      ? `${formatClock(duration.minMs)} to ${formatClock(duration.maxMs)}`
-      : "nobody completed",
-  };
+function getTimeFigure({ results: { duration, durationsMs } }: TaskFindings): Figure {
+  const label = "Median time";
+  if (!duration) return { label, value: NO_VALUE, detail: "nobody completed" };
+  const [minTime, maxTime] = [formatClock(duration.minMs), formatClock(duration.maxMs)];
+  const detail =
+    minTime === maxTime
+      ? formatCount(durationsMs.length, "person", "people")
+      : `${minTime} to ${maxTime}`;
+  return { label, value: formatClock(duration.medianMs), detail };
 }
 
 function getEaseFigure({ task, results: { ease } }: TaskFindings): Figure {

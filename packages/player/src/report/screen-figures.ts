@@ -28,10 +28,16 @@ export function createFlow(nodes: ReportTask["flow"], aspectRatio: number): HTML
       link.prepend(createElement("div", { class: "band", style }, String(outflow.count)));
     }
     const src = getImageUrl(image, "thumbnail");
+    // A long screen shows its top, and a cropped overlay its whole width.
+    const objectFit = image.width / image.height > aspectRatio ? "contain" : "cover";
     return createElement(
       "li",
       {},
-      createElement("img", { src, alt: "", style: `aspect-ratio:${aspectRatio}` }),
+      createElement("img", {
+        src,
+        alt: "",
+        style: `aspect-ratio:${aspectRatio};object-fit:${objectFit}`,
+      }),
       createBlock("flow-label", label, createBlock("muted", bypassText)),
       link,
     );

@@ -19,7 +19,7 @@ import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { NoteList } from "./excerpts/note-list";
 import { Headline } from "./headline";
-import { OutcomeBar } from "./outcome-marks";
+import { OutcomeBar, OutcomeLegend } from "./outcome-marks";
 import { PathFlow } from "./path-flow";
 import { getPathThumbnailSize } from "./path-strip";
 import { useBaseline } from "./rounds/use-rounds";
@@ -54,6 +54,7 @@ function TaskRow({ study, figures, onPress }: TaskRowProps): ReactNode {
         <Column gap={6} fill>
           <Text numberOfLines={2}>{label}</Text>
           <OutcomeBar counts={results.outcomeCounts} />
+          <OutcomeLegend counts={results.outcomeCounts} />
           <Text size="caption" tone="muted">
             {caption}
           </Text>

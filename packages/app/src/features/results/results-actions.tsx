@@ -2,7 +2,7 @@ import type { Test } from "@taptrail/protocol/entities/test";
 import { router } from "expo-router";
 import Download from "lucide-react-native/icons/download";
 import Info from "lucide-react-native/icons/info";
-import UserPlus from "lucide-react-native/icons/user-plus";
+import Link from "lucide-react-native/icons/link";
 import { useState, type ReactNode } from "react";
 import { usePermission } from "@/data/page-scope";
 import { paths } from "@/data/paths";
@@ -58,7 +58,7 @@ export function ResultsActions({ test }: { test: Test }): ReactNode {
       {hasButtons && <RoundMenu test={test} />}
       {isLive && hasButtons && <CopyButton label="Copy tester link" text={url} />}
       {isLive && !hasButtons && (
-        <IconButton icon={UserPlus} label="Show tester link" onPress={showDetails.run} />
+        <IconButton icon={Link} label="Show tester link" onPress={showDetails.run} />
       )}
       {hasButtons && canManage && (
         <ShareReportButton test={test} variant={hasSessions ? "primary" : "secondary"} />

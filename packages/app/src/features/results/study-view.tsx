@@ -39,7 +39,7 @@ export function StudyView({ study }: { study: Study }): ReactNode {
     <>
       {!hasOneStep && !(isCompact && taskStudy) && (
         <ResultsTabs
-          label="Study"
+          label="Test results"
           options={listSectionOptions(study, isCompact)}
           value={section}
           onChange={selectSection}

@@ -14,7 +14,7 @@ import { HeatmapPair } from "./heatmap-pair";
 const VERDICT_LABELS: Record<Verdict, string> = {
   unmeasured: "Not measured in both",
   same: "No change",
-  insignificant: "Too small a difference to trust",
+  insignificant: "Too few people to be sure",
   significant: "A clear change",
 };
 
