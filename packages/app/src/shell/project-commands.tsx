@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import Download from "lucide-react-native/icons/download";
-import Link from "lucide-react-native/icons/link";
 import Play from "lucide-react-native/icons/play";
+import Share2 from "lucide-react-native/icons/share-2";
 import WandSparkles from "lucide-react-native/icons/wand-sparkles";
 import { useState, type ReactNode } from "react";
 import { usePermission, useProject } from "@/data/page-scope";
@@ -14,6 +14,7 @@ import { ShareSheet } from "@/features/share/share-sheet";
 import { useSaveVersionCommand } from "@/features/versions/use-version-commands";
 import type { ProjectCommandSet, ProjectCommandsProps } from "@/layout/frame-parts";
 import { PROJECT_TABS } from "@/layout/project-tabs";
+import { groupCommands } from "@/ui/command";
 import { useIsCompact } from "@/ui/density";
 
 /** Gives `children` the commands of the open project, and shows the sheet that one of them opens. */
@@ -32,29 +33,31 @@ export function ProjectCommands({ children }: ProjectCommandsProps): ReactNode {
     router.dismissTo(paths.projects(project.orgId)),
   );
   const commands: ProjectCommandSet = {
-    menuCommands: [
-      isCompact && {
-        id: "open-history",
-        label: "History",
-        icon: PROJECT_TABS.history.icon,
-        run: () => router.push(paths.history(project.id)),
-      },
-      !isCompact && saveVersionCommand,
-      canEdit && {
-        id: "suggested-links",
-        label: "Suggested links",
-        icon: WandSparkles,
-        isDisabled: isEmpty,
-        run: () => router.push(paths.suggestions(project.id)),
-      },
-      canEdit && {
-        id: "recently-deleted-in-project",
-        label: "Recently deleted",
-        icon: ArchiveRestore,
-        run: () => setSheet(<RecentlyDeletedSheet onClose={closeSheet} />),
-      },
-      ...itemCommands,
-    ],
+    menuCommands: groupCommands(
+      [
+        isCompact && {
+          id: "open-history",
+          label: "History",
+          icon: PROJECT_TABS.history.icon,
+          run: () => router.push(paths.history(project.id)),
+        },
+        !isCompact && saveVersionCommand,
+        canEdit && {
+          id: "suggested-links",
+          label: "Suggested links",
+          icon: WandSparkles,
+          isDisabled: isEmpty,
+          run: () => router.push(paths.suggestions(project.id)),
+        },
+        canEdit && {
+          id: "recently-deleted-in-project",
+          label: "Recently deleted",
+          icon: ArchiveRestore,
+          run: () => setSheet(<RecentlyDeletedSheet onClose={closeSheet} />),
+        },
+      ],
+      itemCommands,
+    ),
     playCommand: {
       id: "play",
       label: "Play",
@@ -66,7 +69,7 @@ export function ProjectCommands({ children }: ProjectCommandsProps): ReactNode {
     shareCommand: canShare && {
       id: "share",
       label: "Share",
-      icon: Link,
+      icon: Share2,
       shortcuts: ["s"],
       run: () => setSheet(<ShareSheet onClose={closeSheet} />),
     },

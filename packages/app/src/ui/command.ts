@@ -11,6 +11,8 @@ export interface Command {
   isDestructive?: boolean;
   isDisabled?: boolean;
   isChecked?: boolean;
+  /** Draws a divider above the command in a menu. */
+  startsGroup?: boolean;
   /** Leaves the command out of the palette. */
   isKeyboardOnly?: boolean;
   /** `shortcut` is the one of `shortcuts` that was pressed, if the keyboard ran the command. */
@@ -22,4 +24,11 @@ export type CommandList = readonly (Command | false | null | undefined)[];
 
 export function compactCommands(commands: CommandList): Command[] {
   return commands.flatMap((command) => command || []);
+}
+
+/** Joins `groups` into one list, which a menu draws with dividers between them. */
+export function groupCommands(...groups: CommandList[]): Command[] {
+  return groups.flatMap((group) =>
+    compactCommands(group).map((command, index) => ({ ...command, startsGroup: index === 0 })),
+  );
 }

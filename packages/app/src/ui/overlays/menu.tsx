@@ -1,7 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
-import { useRef, useState, type ReactNode, type Ref } from "react";
-import type { LayoutRectangle, View } from "react-native";
+import { Fragment, useRef, useState, type ReactNode, type Ref } from "react";
+import { View, type LayoutRectangle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { compactCommands, type Command, type CommandList } from "../command";
 import { IconButton, type IconButtonProps } from "../controls/button";
@@ -72,8 +72,11 @@ export function MenuOverlay({ title, commands, anchor, onClose }: MenuOverlayPro
       {...MENU_KEY_PROPS}
       style={isSheet ? { marginHorizontal: -8 } : { padding: 4 }}
     >
-      {compactCommands(commands).map((command) => (
-        <MenuItem key={command.id} command={command} onPress={() => runCommand(command)} />
+      {compactCommands(commands).map((command, index) => (
+        <Fragment key={command.id}>
+          {command.startsGroup && index > 0 && <View role="separator" style={styles.divider} />}
+          <MenuItem command={command} onPress={() => runCommand(command)} />
+        </Fragment>
       ))}
     </PlainView>
   );
@@ -151,7 +154,7 @@ export function MenuButton({
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
   item: (isTouch: boolean) => ({
     minHeight: isTouch ? 48 : 32,
     flexDirection: "row",
@@ -163,4 +166,10 @@ const styles = StyleSheet.create({
     _web: { outlineOffset: -2 },
   }),
   itemText: { flexGrow: 1, flexShrink: 1 },
-});
+  divider: {
+    height: 1,
+    marginHorizontal: 8,
+    marginVertical: 4,
+    backgroundColor: theme.colors.divider,
+  },
+}));

@@ -4,6 +4,7 @@ import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { ReactNode } from "react";
 import type { LayoutRectangle } from "react-native";
 import { useAddScreens } from "@/features/add-screens/use-add-screens";
+import { groupCommands } from "@/ui/command";
 import { MenuOverlay } from "@/ui/overlays/menu";
 import { usePasteCommand } from "../commands/screen-clipboard";
 import { useScreenCommands } from "../commands/use-screen-commands";
@@ -19,22 +20,26 @@ export function ScreenMenu({ screens, anchor, onClose }: ScreenMenuProps): React
   const commands = useScreenCommands(screens);
   const paste = usePasteCommand(getPasteTarget(screens));
   const screen = screens.length === 1 ? screens[0] : undefined;
-  const menuCommands = [
-    commands.play,
-    commands.rename,
-    commands.setAsStart,
-    commands.moveToSection,
-    ...(screen ? [...listReplaceCommands(screen), commands.toggleSelection] : [commands.setBars]),
-    commands.makeCarousel,
-    commands.duplicate,
-    commands.copy,
-    paste,
-    commands.remove,
-  ];
+  const groups = [
+    [commands.play, commands.setAsStart],
+    [
+      commands.rename,
+      ...(screen ? listReplaceCommands(screen) : [commands.setBars]),
+      commands.makeCarousel,
+    ],
+    [
+      ...(screen ? [commands.toggleSelection] : []),
+      commands.moveToSection,
+      commands.duplicate,
+      commands.copy,
+      paste,
+    ],
+    [commands.remove],
+  ].map((group) => group.filter((command) => !command.isDisabled));
   return (
     <MenuOverlay
       title={describeScreens(screens)}
-      commands={menuCommands.filter((command) => !command.isDisabled)}
+      commands={groupCommands(...groups)}
       anchor={anchor}
       onClose={onClose}
     />
