@@ -110,10 +110,16 @@ describe("a hotspot's label", () => {
     expect(change.rows.hotspot[0].label).toBe("Three lemons");
   });
 
-  test("is read again from a replacement image", async () => {
-    const { projectId, screen } = await createLabeledProject();
+  test("is read again from a replacement image once the hotspot is kept", async () => {
+    const { projectId, screen, hotspotId } = await createLabeledProject();
     const image = await uploadImage(admin, await renderReadableScreen("Checkout"));
     await sendEdits(admin, projectId, [buildUpdate("screen", screen.id, image)]);
+    await expect
+      .poll(async () => (await fetchProject(admin, projectId)).hotspots, POLL_OPTIONS)
+      .toMatchObject([{ needsCheck: true, label: "Check out" }]);
+
+    await sendEdits(admin, projectId, [buildUpdate("hotspot", hotspotId, { needsCheck: false })]);
+
     await expect.poll(() => fetchLabels(projectId), POLL_OPTIONS).toEqual(["Continue"]);
   });
 });

@@ -92,7 +92,8 @@ function serializeHotspot(hotspot: Hotspot, isLinked: boolean): PrototypeHotspot
     ...(isOverlay && overlayKind !== "full" && { overlayKind }),
     ...(isOverlay && hasOffset && { overlayOffset: { x: overlayOffsetX, y: overlayOffsetY } }),
     ...(keepInView && { keepInView }),
-    ...(hotspot.label && { label: hotspot.label }),
+    // With `needsCheck`, the label is text of an earlier image, which visitors must not get.
+    ...(hotspot.label && !hotspot.needsCheck && { label: hotspot.label }),
   };
 }
 

@@ -12,6 +12,8 @@ const MIN_COVERED_FRACTION = 0.6;
 const MAX_PHRASE_COUNT = 8;
 const MAX_LABEL_LENGTH = 60;
 const SIMILAR_SIZE_RATIO = 0.85;
+const POSITION_FIELDS = [...RECT_FIELDS, "needsCheck"] as const;
+const IMAGE_FIELDS = ["imageKey", "isAnalyzing"] as const;
 const ICON_LABELS = { back: "Back", close: "Close", logo: "Logo" };
 
 export function listPhrasesIn({ phrases }: ScreenReading, rect: Rect): Phrase[] {
@@ -31,20 +33,24 @@ export function findLabel(reading: ScreenReading, rect: Rect): string | null {
   return icon ? ICON_LABELS[icon.kind] : null;
 }
 
-/** The live hotspots that `writes` created, restored, moved or put on another image. */
+/** The live hotspots that `writes` created, restored, moved, confirmed or put on another image. */
 export function listRepositionedHotspots(tables: Tables, writes: readonly RowWrite[]): Hotspot[] {
   const movedHotspots = writes
     .filter((write) => isWriteOf(write, "hotspot"))
     .filter(({ after }) => after.deletedAt === null)
     .filter(
       ({ before, after }) =>
-        before?.deletedAt !== null || RECT_FIELDS.some((field) => before[field] !== after[field]),
+        before?.deletedAt !== null ||
+        POSITION_FIELDS.some((field) => before[field] !== after[field]),
     )
     .map((write: RowWrite<"hotspot">) => write.after);
   const replacedScreenIds = new Set(
     writes
       .filter((write) => isWriteOf(write, "screen"))
-      .filter(({ before, after }) => before !== null && before.imageKey !== after.imageKey)
+      .filter(
+        ({ before, after }) =>
+          before && IMAGE_FIELDS.some((field) => before[field] !== after[field]),
+      )
       .map(({ after }) => after.id),
   );
   if (replacedScreenIds.size === 0) return movedHotspots;
@@ -54,7 +60,10 @@ export function listRepositionedHotspots(tables: Tables, writes: readonly RowWri
   ];
 }
 
-/** The new label, by id, of each of `hotspots` whose label is out of date. */
+/**
+ * The new label, by id, of each of `hotspots` whose label is out of date. One that has not followed
+ * its control into a new image keeps its label, which says what to look for.
+ */
 export function findLabelChanges(
   tables: Tables,
   hotspots: readonly Hotspot[],
@@ -62,7 +71,9 @@ export function findLabelChanges(
 ): Map<string, string | null> {
   const labelsById = new Map<string, string | null>();
   for (const hotspot of hotspots) {
-    const reading = readings.get(tables.screen.get(hotspot.screenId)?.imageKey ?? "");
+    const screen = tables.screen.get(hotspot.screenId);
+    if (hotspot.needsCheck || (hotspot.origin && screen?.isAnalyzing)) continue;
+    const reading = readings.get(screen?.imageKey ?? "");
     const label = reading ? findLabel(reading, hotspot) : null;
     if (label !== hotspot.label) labelsById.set(hotspot.id, label);
   }
