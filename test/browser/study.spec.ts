@@ -158,8 +158,10 @@ test.describe("an editor @mouse", () => {
     const { projectId } = await createStudyProject(admin);
     await page.goto(getTestUrl(admin, { projectId, testId: await createDraft(admin, projectId) }));
     await getButton(page, "Add question").click();
-    await getMenuItem(page, "Single choice").click();
+    await expect(getField(page, "Question")).toBeFocused();
     await getField(page, "Question").fill("Do you own plants?");
+    await getButton(page, "Answer: Open text").click();
+    await getMenuItem(page, "Single choice").click();
     await getField(page, "Choice 1").fill("Yes");
     await getField(page, "Choice 2").fill("No");
     await getButton(page, "Actions for Step 2").click();

@@ -47,6 +47,7 @@ test("an editor writes a test and publishes it @journey", async ({
   await page.getByRole("textbox", { name: "Title" }).fill("Checkout");
   await press(getButton(page, "Goal screen: No goal"));
   await press(page.getByRole("radio", { name: "Paid" }));
+  await press(getButton(page, "More options"));
   await press(page.getByRole("switch", { name: "Show tap hints" }));
   await page.getByRole("textbox", { name: "Task" }).fill(STUDY_TASK);
   await press(getButton(page, "Publish"));

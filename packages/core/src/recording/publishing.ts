@@ -4,6 +4,7 @@ import { isToggleLink } from "../flow/links";
 import { findReachableScreens } from "../flow/reachability";
 import { createPrototype, type Prototype } from "../play/prototype";
 import { hasChoices, listTasks } from "../studies/steps";
+import { formatCount } from "../text/format";
 
 interface StepProblem {
   field: "task" | "startScreenId" | "goalScreenId" | "question" | "choices";
@@ -97,4 +98,33 @@ export function listPublishProblems(
 /** For use away from the step's own fields. */
 export function describeProblem({ stepIndex, message }: PublishProblem, stepCount: number): string {
   return stepCount > 1 ? `Step ${stepIndex + 1}: ${message}` : message;
+}
+
+interface PublishWarning {
+  title: string;
+  message: string;
+}
+
+/** What the user must confirm before publishing. */
+export function listPublishWarnings(
+  view: ProjectView,
+  steps: readonly TestStep[],
+): PublishWarning[] {
+  const goalProblem = listPublishProblems(view, steps).find(({ isWarning }) => isWarning);
+  const needsCheckCount = createTestPrototype(view, steps)
+    .screens.flatMap(({ id }) => view.hotspotsByScreenId.get(id) ?? [])
+    .filter(({ needsCheck }) => needsCheck).length;
+  const warnings: PublishWarning[] = [];
+  if (goalProblem)
+    warnings.push({
+      title: "A goal can't be reached",
+      message: describeProblem(goalProblem, steps.length),
+    });
+  if (needsCheckCount > 0)
+    warnings.push({
+      title: `${formatCount(needsCheckCount, "hotspot")} to check`,
+      message:
+        "A hotspot whose button wasn't found in a new image may miss testers' taps, and a published test can't be changed. Prototype check lists them.",
+    });
+  return warnings;
 }

@@ -83,6 +83,7 @@ export function QuestionFields({ question, form }: QuestionFieldsProps): ReactNo
         {...form.focusProps}
         label="Question"
         lineCount={2}
+        autoFocus={question.text === ""}
         value={question.text}
         error={form.getError("text", "question")}
         onChangeText={(text) => form.typeValue("text", text)}

@@ -1,9 +1,5 @@
 import type { PublishProblem } from "@taptrail/core/recording/publishing";
-import {
-  QUESTION_FORMATS,
-  TOO_MANY_STEPS_MESSAGE,
-  type TestStep,
-} from "@taptrail/protocol/test-steps";
+import { TOO_MANY_STEPS_MESSAGE, type TestStep } from "@taptrail/protocol/test-steps";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Plus from "lucide-react-native/icons/plus";
@@ -17,12 +13,12 @@ import { Button } from "@/ui/controls/button";
 import { Touchable } from "@/ui/controls/touchable";
 import { useIsCompact } from "@/ui/density";
 import { Icon } from "@/ui/icon";
-import { Menu, MenuButton } from "@/ui/overlays/menu";
+import { MenuButton } from "@/ui/overlays/menu";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
 import { QuestionFields } from "./question-fields";
-import { FORMAT_ICONS, FORMAT_LABELS } from "./step-kinds";
+import { FORMAT_LABELS } from "./step-kinds";
 import { TaskFields } from "./task-fields";
 import { useStepActions } from "./use-step-actions";
 import { useStepForm } from "./use-step-form";
@@ -38,11 +34,11 @@ function StepFields({
   draft,
   step,
   problems,
-  hasName,
-}: StepProps & { hasName: boolean }): ReactNode {
+  isOnlyStep,
+}: StepProps & { isOnlyStep: boolean }): ReactNode {
   const form = useStepForm(draft, step.id, problems);
   if (step.type === "question") return <QuestionFields question={step} form={form} />;
-  return <TaskFields task={step} form={form} hasName={hasName} />;
+  return <TaskFields task={step} form={form} isOnlyStep={isOnlyStep} />;
 }
 
 function useStepSummary(step: TestStep): string {
@@ -97,7 +93,7 @@ function StepCard({
       </Row>
       {isOpen && (
         <Column gap={16} style={styles.fields}>
-          <StepFields {...stepProps} hasName />
+          <StepFields {...stepProps} isOnlyStep={false} />
         </Column>
       )}
     </Card>
@@ -109,33 +105,27 @@ interface StepListProps {
   draft: TestDraft;
   steps: TestStep[];
   problems: PublishProblem[];
-  openStepIds: string[];
-  onOpenChange(stepId: string, isOpen: boolean): void;
+  openStepId: string | null;
+  onOpenChange(stepId: string | null): void;
 }
 
-/** A test's only step is a plain form. Several steps are cards that unfold. */
+/** A test's only step is a plain form. Several steps are cards that unfold one at a time. */
 export function StepList({
   testId,
   draft,
   steps,
   problems,
-  openStepIds,
+  openStepId,
   onOpenChange,
 }: StepListProps): ReactNode {
   const isCompact = useIsCompact();
-  const actions = useStepActions({ testId, draft, steps, onAdded: (id) => onOpenChange(id, true) });
+  const actions = useStepActions({ testId, draft, steps, onAdded: onOpenChange });
   const [firstStep] = steps;
   const buttonProps = { icon: Plus, fill: isCompact, disabled: actions.isFull };
-  const questionCommands = QUESTION_FORMATS.map((format) => ({
-    id: format,
-    label: FORMAT_LABELS[format],
-    icon: FORMAT_ICONS[format],
-    run: () => actions.addQuestion(format),
-  }));
   return (
     <>
       {firstStep && steps.length === 1 ? (
-        <StepFields draft={draft} step={firstStep} problems={problems} hasName={false} />
+        <StepFields draft={draft} step={firstStep} problems={problems} isOnlyStep />
       ) : (
         <LabeledGroup title="Steps">
           {steps.map((step, index) => (
@@ -146,8 +136,8 @@ export function StepList({
               stepNumber={index + 1}
               problems={problems.filter(({ stepIndex }) => stepIndex === index)}
               commands={actions.listCommands(step, index)}
-              isOpen={openStepIds.includes(step.id)}
-              onToggle={() => onOpenChange(step.id, !openStepIds.includes(step.id))}
+              isOpen={step.id === openStepId}
+              onToggle={() => onOpenChange(step.id === openStepId ? null : step.id)}
             />
           ))}
         </LabeledGroup>
@@ -155,9 +145,11 @@ export function StepList({
       <Column gap={6}>
         <Row>
           <Button {...buttonProps} label="Add task" onPress={actions.addTask} />
-          <Menu title="Add question" commands={questionCommands}>
-            {(trigger) => <Button {...trigger} {...buttonProps} label="Add question" />}
-          </Menu>
+          <Button
+            {...buttonProps}
+            label="Add question"
+            onPress={() => actions.addQuestion("text")}
+          />
         </Row>
         {actions.isFull && (
           <Text size="small" tone="muted">

@@ -11,6 +11,8 @@ import { TextField } from "@/ui/controls/text-field";
 import { Column, Row } from "@/ui/stack";
 import type { StepForm } from "./use-step-form";
 
+const COUNTER_THRESHOLD = 0.8 * LIMITS.taskLength;
+
 interface TaskFieldsProps {
   task: TaskStep;
   form: StepForm;
@@ -79,19 +81,27 @@ function EaseSwitch({ task, form }: TaskFieldsProps): ReactNode {
   );
 }
 
-/** A short name tells tasks apart in the results, so a test's only task needs none. */
+function getTaskHint({ text }: TaskStep): string {
+  const characterCount = [...text].length;
+  return characterCount < COUNTER_THRESHOLD
+    ? "Say what to achieve, not what to tap."
+    : `${characterCount} of ${LIMITS.taskLength} characters`;
+}
+
+/** A short name tells tasks apart in the results, so a test's only step needs none. */
 export function TaskFields({
   task,
   form,
-  hasName,
-}: TaskFieldsProps & { hasName: boolean }): ReactNode {
+  isOnlyStep,
+}: TaskFieldsProps & { isOnlyStep: boolean }): ReactNode {
   return (
     <>
       <TextField
         {...form.focusProps}
         label="Task"
         placeholder="You want a weekend away in May. Find a place you like and book it."
-        hint={`Say what to achieve, not what to tap. ${[...task.text].length} of ${LIMITS.taskLength} characters.`}
+        hint={getTaskHint(task)}
+        autoFocus={!isOnlyStep && task.text === ""}
         lineCount={4}
         value={task.text}
         error={form.getError("text", "task")}
@@ -105,7 +115,7 @@ export function TaskFields({
         onChange={(screenId) => form.chooseValue("startScreenId", screenId)}
       />
       <GoalFields task={task} form={form} />
-      {hasName && (
+      {!isOnlyStep && (
         <TextField
           {...form.focusProps}
           label="Short name"

@@ -1,6 +1,7 @@
 import {
   describeProblem,
   listPublishProblems,
+  listPublishWarnings,
   type PublishProblem,
 } from "@taptrail/core/recording/publishing";
 import { findTask } from "@taptrail/core/studies/steps";
@@ -64,14 +65,6 @@ function isUnwritten({ field }: PublishProblem): boolean {
   return field === "task" || field === "question" || field === "choices";
 }
 
-function confirmWarning(warning: PublishProblem, stepCount: number): Promise<boolean> {
-  return confirmAction({
-    title: "A goal can't be reached",
-    message: describeProblem(warning, stepCount),
-    confirmLabel: "Publish anyway",
-  });
-}
-
 /** `test` is undefined until a new test has been saved. */
 export function TestEditor({ testId, test }: { testId: string; test?: Test }): ReactNode {
   const view = useProjectView();
@@ -82,20 +75,13 @@ export function TestEditor({ testId, test }: { testId: string; test?: Test }): R
   const { values } = useStore(draft.state);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const steps = listDraftSteps(values);
-  // An only step stays open when a second one is added, so that the page does not jump.
-  const [openStepIds, setOpenStepIds] = useState(
-    steps.length === 1 ? steps.map(({ id }) => id) : [],
-  );
+  // An only step stays open when a colleague adds a second one.
+  const [openStepId, setOpenStepId] = useState(steps.length === 1 ? (steps[0]?.id ?? null) : null);
   const problems = listPublishProblems(view, steps);
   const visibleProblems = problems.filter((problem) => isSubmitted || !isUnwritten(problem));
 
-  function setStepOpen(stepId: string, isOpen: boolean): void {
-    const otherIds = openStepIds.filter((id) => id !== stepId);
-    setOpenStepIds(isOpen ? [...otherIds, stepId] : otherIds);
-  }
-
   function showProblem(problem: PublishProblem): void {
-    setStepOpen(steps[problem.stepIndex]?.id ?? "", true);
+    setOpenStepId(steps[problem.stepIndex]?.id ?? null);
     if (steps.length > 1 || !isUnwritten(problem))
       showErrorToast(describeProblem(problem, steps.length));
   }
@@ -119,8 +105,9 @@ export function TestEditor({ testId, test }: { testId: string; test?: Test }): R
 
   async function publishTest(): Promise<void> {
     if (!submitFields((problem) => !problem.isWarning)) return;
-    const [warning] = problems;
-    if (!warning || (await confirmWarning(warning, steps.length))) publishing.mutate();
+    for (const warning of listPublishWarnings(view, steps))
+      if (!(await confirmAction({ ...warning, confirmLabel: "Publish anyway" }))) return;
+    publishing.mutate();
   }
 
   const buttons = (
@@ -155,8 +142,8 @@ export function TestEditor({ testId, test }: { testId: string; test?: Test }): R
             draft={draft}
             steps={steps}
             problems={visibleProblems}
-            openStepIds={openStepIds}
-            onOpenChange={setStepOpen}
+            openStepId={openStepId}
+            onOpenChange={setOpenStepId}
           />
         </TestFields>
         <PublishNotice />

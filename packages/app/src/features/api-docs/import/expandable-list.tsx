@@ -1,10 +1,7 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/ui/controls/button";
-import { Touchable } from "@/ui/controls/touchable";
-import { Icon } from "@/ui/icon";
+import { DisclosureRow } from "@/ui/controls/disclosure-row";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
 
@@ -24,17 +21,11 @@ export function ExpandableList({
   const isExpanded = visibleCount > 0;
   return (
     <>
-      <Touchable
+      <DisclosureRow
         label={title}
-        aria-expanded={isExpanded}
+        isExpanded={isExpanded}
         onPress={() => setVisibleCount(isExpanded ? 0 : PAGE_SIZE)}
-        style={styles.header}
-      >
-        <Column fill>
-          <Text size="label">{title}</Text>
-        </Column>
-        <Icon icon={isExpanded ? ChevronUp : ChevronDown} tone="muted" size={16} />
-      </Touchable>
+      />
       {isExpanded && (
         <Column gap={4} style={styles.lines}>
           {lines.slice(0, visibleCount).map((line, index) => (
@@ -57,14 +48,5 @@ export function ExpandableList({
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: 44,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 8,
-    paddingHorizontal: 16,
-    paddingVertical: 8,
-    _web: { outlineOffset: -2 },
-  },
   lines: { paddingHorizontal: 16, paddingBottom: 12 },
 });
