@@ -20,8 +20,8 @@ interface PageProps {
   /** The parent page. With it a phone shows Back, and without it the drawer button. */
   backHref?: string;
   actions?: ReactNode;
-  /** True when `actions` has Share. Any other page of a project gets it before its actions. */
-  hasShareAction?: boolean;
+  /** Puts the project's Share button before `actions`. */
+  hasShareButton?: boolean;
   /** Actions docked at the bottom, within reach of a thumb. In landscape they end the header. */
   dock?: ReactNode;
   /** Replaces the sidebar in the wide layout. */
@@ -37,7 +37,7 @@ export function Page({
   subtitle,
   backHref,
   actions,
-  hasShareAction,
+  hasShareButton,
   dock,
   leftPanel,
   rightPanel,
@@ -70,7 +70,7 @@ export function Page({
               subtitle={subtitle}
               actions={
                 <>
-                  {projectParts && !hasShareAction && <projectParts.ShareButton />}
+                  {projectParts && hasShareButton && <projectParts.ShareButton />}
                   {actions}
                 </>
               }

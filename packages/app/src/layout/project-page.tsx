@@ -95,7 +95,6 @@ function ProjectFrame({
       title={isCompact ? project.name : tabLabel}
       subtitle={isCompact ? tabLabel : project.name}
       backHref={projectsHref}
-      hasShareAction
       rightPanel={rightPanel}
       dock={overridingDock || compactDock}
       actions={

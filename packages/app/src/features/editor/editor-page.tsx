@@ -59,6 +59,7 @@ export function EditorPage(): ReactNode {
         title={screen.name}
         subtitle={project.name}
         backHref={projectHref}
+        hasShareButton
         actions={<HeaderActions />}
         leftPanel={<Filmstrip />}
         rightPanel={<Inspector />}

@@ -5,6 +5,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import Link from "lucide-react-native/icons/link";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import Plus from "lucide-react-native/icons/plus";
+import Share2 from "lucide-react-native/icons/share-2";
 import { useState, type ReactNode } from "react";
 import { useBackend, useOfflineCause } from "@/data/account";
 import { useOrg, usePermission, useProjectScope } from "@/data/page-scope";
@@ -191,13 +192,13 @@ export function ShareSheet({ onClose }: { onClose(): void }): ReactNode {
   );
 }
 
-/** Share, for the header of a project's detail pages. */
+/** Share, for the editor's header. */
 export function ShareButton(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   if (!usePermission("share-links.manage")) return null;
   return (
     <>
-      <IconButton icon={Link} label="Share" onPress={() => setIsOpen(true)} />
+      <IconButton icon={Share2} label="Share" onPress={() => setIsOpen(true)} />
       {isOpen && <ShareSheet onClose={() => setIsOpen(false)} />}
     </>
   );
