@@ -35,7 +35,8 @@ export function getFill(
   const content = scaleRect(overlay?.shape?.bounds ?? WHOLE_IMAGE, width, imageHeight);
   const y = Math.min(contentHeight, content.y + content.h) - 1;
   const sampleRect = {
-    x: content.x + FILL_SAMPLE_INSET,
+    // A screen's left edge is often a sidebar, whose colour is not the background's.
+    x: overlay ? content.x + FILL_SAMPLE_INSET : width - FILL_SAMPLE_INSET,
     y: Math.max(y - FILL_SAMPLE_INSET, 0),
     w: 1,
     h: 1,

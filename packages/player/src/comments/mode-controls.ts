@@ -30,7 +30,7 @@ export function mountModeControls(
       "p",
       {},
       `${PRESS_VERB} a spot to comment`,
-      createElement("span", { class: "comment-meta ellipsis" }, AUDIENCE_NOTE),
+      createElement("span", { class: "comment-meta" }, AUDIENCE_NOTE),
     ),
     createIconButton("All comments", List, onOpenList),
     createButton({ label: "Play", onPress: () => onModeChange(false) }),

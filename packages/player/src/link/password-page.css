@@ -39,3 +39,9 @@
   font-size: 14px;
   font-variant-numeric: tabular-nums;
 }
+
+@media (max-height: 479px) {
+  .icon-well {
+    display: none;
+  }
+}

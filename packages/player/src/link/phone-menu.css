@@ -58,4 +58,5 @@
   justify-content: start;
   gap: 12px;
   min-height: 48px;
+  text-align: start;
 }

@@ -95,7 +95,7 @@ body:has(.message-page) {
 .figures {
   display: grid;
   flex: 1 1 320px;
-  grid-template-columns: repeat(3, 1fr);
+  grid-template-columns: repeat(auto-fit, minmax(5em, 1fr));
   gap: 16px;
 }
 
@@ -165,6 +165,12 @@ body:has(.message-page) {
   display: grid;
   grid-template-columns: var(--thumbnail-width) 1fr;
   align-content: start;
+}
+
+@media screen and (max-width: 559px) {
+  .portrait {
+    --thumbnail-width: 54px;
+  }
 }
 
 .flow img {
@@ -240,7 +246,7 @@ body:has(.message-page) {
 
 .bar-row {
   display: grid;
-  grid-template-columns: minmax(96px, 25%) 1fr 68px;
+  grid-template-columns: minmax(96px, 25%) 1fr 5em;
   gap: 8px;
   align-items: center;
   margin-top: 6px;

@@ -61,6 +61,27 @@
   animation: step-spinner 1s linear infinite;
 }
 
+/* A phone on its side keeps every choice in view. */
+@media (min-width: 560px) and (max-height: 479px) {
+  .message-page {
+    gap: 16px;
+    padding-block: 16px;
+  }
+
+  .step {
+    max-width: 560px;
+  }
+
+  .step:has(ul) .icon-well {
+    display: none;
+  }
+
+  .step-actions {
+    grid-auto-columns: 1fr;
+    grid-auto-flow: column;
+  }
+}
+
 @keyframes step-spinner {
   to {
     rotate: 1turn;

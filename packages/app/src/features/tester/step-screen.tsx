@@ -8,12 +8,13 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Card, CardBody } from "@/ui/card";
 import { IconButton } from "@/ui/controls/button";
+import { useFontScale, useIsLandscapePhone } from "@/ui/density";
 import { Icon, Spinner } from "@/ui/icon";
 import { Logo } from "@/ui/logo";
 import { ScrollColumn } from "@/ui/scroll-column";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
-import { RADIUS } from "@/ui/theme/tokens";
+import { LAYOUT, RADIUS } from "@/ui/theme/tokens";
 
 const ICONS: Record<StepIcon, ReactNode> = {
   microphone: <Icon icon={Mic} tone="muted" size={24} />,
@@ -32,6 +33,10 @@ interface StepScreenProps {
 /** A step before or after the task. */
 export function StepScreen({ content, onClose, children }: StepScreenProps): ReactNode {
   const { icon, title, description, task, notes } = content;
+  const isLandscape = useIsLandscapePhone();
+  const fontScale = useFontScale();
+  // A phone on its side keeps every choice in view.
+  const showsIcon = !(isLandscape && notes);
   return (
     <Column role="main" gap={0} fill>
       <Row style={styles.header}>
@@ -42,9 +47,12 @@ export function StepScreen({ content, onClose, children }: StepScreenProps): Rea
         <IconButton icon={X} label="Close" onPress={onClose} />
       </Row>
       <ScrollColumn>
-        <Column gap={24} style={styles.content}>
+        <Column
+          gap={isLandscape ? 12 : 24}
+          style={[styles.content, isLandscape && styles.landscapeContent]}
+        >
           <Column>
-            {icon && <View style={styles.iconWell}>{ICONS[icon]}</View>}
+            {icon && showsIcon && <View style={styles.iconWell}>{ICONS[icon]}</View>}
             <Text role="heading" aria-live="polite" size="heading" font="medium" isCentered>
               {title}
             </Text>
@@ -68,7 +76,7 @@ export function StepScreen({ content, onClose, children }: StepScreenProps): Rea
             <Column role="list" gap={6}>
               {notes.map((note) => (
                 <Row key={note} role="listitem" style={styles.note}>
-                  <View style={styles.bullet} />
+                  <View style={styles.bullet(fontScale)} />
                   <Text size="label" tone="muted">
                     {note}
                   </Text>
@@ -86,6 +94,7 @@ export function StepScreen({ content, onClose, children }: StepScreenProps): Rea
 const styles = StyleSheet.create((theme) => ({
   header: { minHeight: 56, paddingLeft: 16, paddingRight: 8 },
   content: { width: "100%", maxWidth: 400, margin: "auto", paddingBottom: 48 },
+  landscapeContent: { maxWidth: LAYOUT.landscapeSheetWidth, paddingBottom: 0 },
   iconWell: {
     alignSelf: "center",
     alignItems: "center",
@@ -97,12 +106,12 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.field,
   },
   note: { alignItems: "flex-start" },
-  bullet: {
+  bullet: (fontScale: number) => ({
     width: 4,
     height: 4,
-    margin: 8,
-    marginRight: 0,
+    marginTop: 10 * fontScale - 2,
+    marginLeft: 8,
     borderRadius: 2,
     backgroundColor: theme.colors.muted,
-  },
+  }),
 }));
