@@ -47,7 +47,7 @@ const styles = StyleSheet.create((theme) => ({
   tabs: { gap: 2, paddingLeft: 6, paddingVertical: 4 },
   tab: {
     minWidth: 64,
-    minHeight: 56,
+    minHeight: 50,
     alignItems: "center",
     justifyContent: "center",
     gap: 2,

@@ -4,7 +4,7 @@ import { Children, isValidElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Touchable } from "./controls/touchable";
-import { useDensity } from "./density";
+import { useDensity, useIsLargeText } from "./density";
 import { Icon } from "./icon";
 import { Column, Row } from "./stack";
 import { Text } from "./text";
@@ -60,7 +60,7 @@ interface CardRowProps {
   tone?: Tone;
   icon?: LucideIcon;
   leading?: ReactNode;
-  /** Inert content after the title, inside the pressable area. */
+  /** Inert content inside the pressable area: after the title, or below it with large text. */
   detail?: ReactNode;
   /** Controls at the end of the row. A pressable row without any shows a chevron. */
   actions?: ReactNode;
@@ -78,6 +78,7 @@ export function CardRow({
   onPress,
 }: CardRowProps): ReactNode {
   const { rowHeight } = useDensity();
+  const isLargeText = useIsLargeText();
   const mainStyle = styles.rowMain(rowHeight, Boolean(actions));
   const content = (
     <>
@@ -91,8 +92,9 @@ export function CardRow({
             {description}
           </Text>
         ) : null}
+        {isLargeText && detail ? <Row>{detail}</Row> : null}
       </Column>
-      {detail}
+      {!isLargeText && detail}
       {onPress && !actions && <Icon icon={ChevronRight} tone="muted" size={16} />}
     </>
   );

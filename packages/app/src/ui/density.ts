@@ -1,7 +1,8 @@
+import { clamp } from "@taptrail/core/geometry/rect";
 import { useSyncExternalStore } from "react";
 import { Dimensions } from "react-native";
 import { HAS_COARSE_POINTER } from "@/platform/pointer";
-import { LAYOUT } from "./theme/tokens";
+import { LAYOUT, MAX_FONT_SCALE } from "./theme/tokens";
 
 export interface Density {
   isTouch: boolean;
@@ -12,6 +13,8 @@ export interface Density {
 
 const TOUCH_DENSITY: Density = { isTouch: true, controlHeight: 44, rowHeight: 52, iconSize: 20 };
 const MOUSE_DENSITY: Density = { isTouch: false, controlHeight: 32, rowHeight: 46, iconSize: 16 };
+
+const LARGE_TEXT_SCALE = 1.15;
 
 function subscribeToWindow(onChange: () => void): () => void {
   const subscription = Dimensions.addEventListener("change", onChange);
@@ -28,6 +31,20 @@ function getIsLandscapePhone(): boolean {
 
 function getIsCompact(): boolean {
   return Dimensions.get("window").width <= LAYOUT.compactMaxWidth || getIsLandscapePhone();
+}
+
+function getFontScale(): number {
+  return clamp(Dimensions.get("window").fontScale, 1, MAX_FONT_SCALE);
+}
+
+/** The factor by which the system's text size enlarges text, for sizes that must hold some. */
+export function useFontScale(): number {
+  return useSyncExternalStore(subscribeToWindow, getFontScale);
+}
+
+/** True when text is so large that what shares a line must wrap or stack. */
+export function useIsLargeText(): boolean {
+  return useFontScale() >= LARGE_TEXT_SCALE;
 }
 
 /** True for the short, wide form of the phone layout. */

@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from "react-nat
 import { StyleSheet } from "react-native-unistyles";
 import { useIsCompact } from "./density";
 import { FONT_FAMILIES } from "./theme/font-families";
-import type { Tone } from "./theme/tokens";
+import { MAX_FONT_SCALE, type Tone } from "./theme/tokens";
 
 /** Font sizes in the wide and the compact layout. */
 const TEXT_SIZES = {
@@ -38,7 +38,7 @@ export function Text({
   const fontSize = TEXT_SIZES[size][useIsCompact() ? "compact" : "wide"];
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         styles.text(fontSize, tone, font),

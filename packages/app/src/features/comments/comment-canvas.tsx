@@ -1,12 +1,14 @@
 import { clamp, type Point, type Size } from "@taptrail/core/geometry/rect";
 import type { ScreenPoint } from "@taptrail/core/play/engine";
-import { resolveViewport } from "@taptrail/core/play/viewport";
+import { fitViewport, resolveViewport } from "@taptrail/core/play/viewport";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { Pressable, ScrollView, View, type GestureResponderEvent } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useShallow } from "zustand/react/shallow";
 import { useProject } from "@/data/page-scope";
 import { ScreenPicture } from "@/features/images/screen-picture";
+import { useIsCompact } from "@/ui/density";
 import { PlainView } from "@/ui/plain-view";
 import { CommentPins } from "./comment-pins";
 import type { CommentSelection } from "./use-comment-selection";
@@ -24,15 +26,17 @@ function PinnedPicture({
   selection,
   area,
 }: CommentCanvasProps & { area: Size }): ReactNode {
-  const designWidth = useProject(
-    (view) => resolveViewport(view.project.viewport, view.screens).width,
+  const viewport = useProject(
+    useShallow((view) => resolveViewport(view.project.viewport, view.screens)),
   );
+  // A wide window shows one viewport whole. A phone keeps the width, and scrolls.
+  const maxHeight = useIsCompact() ? Infinity : area.height - 2 * MARGIN;
   const scrollRef = useRef<ScrollView>(null);
   const pictureRef = useRef<View>(null);
   const [scrollOffset, setScrollOffset] = useState(0);
   // A native scroll view ignores scrollTo until its content has a size.
   const [isLaidOut, setIsLaidOut] = useState(false);
-  const width = Math.min(designWidth, area.width - 2 * MARGIN);
+  const { width } = fitViewport(viewport, { width: area.width - 2 * MARGIN, height: maxHeight });
   const height = (width * screen.height) / screen.width;
   const visibleRange = { y: scrollOffset / height, h: Math.min(area.height / height, 1) };
   const selectedY = selection.thread?.y;

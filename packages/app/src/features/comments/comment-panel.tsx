@@ -9,6 +9,7 @@ import { generateId } from "@/platform/generate-id";
 import { FormScrollView } from "@/platform/keyboard";
 import { HAS_COARSE_POINTER } from "@/platform/pointer";
 import { IconButton } from "@/ui/controls/button";
+import { useIsLandscapePhone } from "@/ui/density";
 import { Sheet } from "@/ui/overlays/sheet";
 import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
@@ -68,11 +69,15 @@ function getTitle({ thread, newSpot }: CommentSelection): string {
 export function CommentSheet({ selection }: { selection: CommentSelection }): ReactNode {
   const pin = selection.newSpot ?? selection.thread;
   const screen = useProject((view) => view.screensById.get(pin?.screenId ?? ""));
+  const isLandscape = useIsLandscapePhone();
   if (!pin || !screen) return null;
+  const banner = <SpotBanner image={screen} point={pin} maxHeight={SHEET_CROP_HEIGHT} />;
   return (
     <Sheet title={getTitle(selection)} onClose={() => selection.selectThread()}>
-      <SpotBanner image={screen} point={pin} maxHeight={SHEET_CROP_HEIGHT} />
+      {!isLandscape && banner}
       <SelectionView selection={selection} />
+      {/* In landscape a leading banner would push the comment out of view. */}
+      {isLandscape && banner}
     </Sheet>
   );
 }

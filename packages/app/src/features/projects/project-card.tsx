@@ -115,6 +115,7 @@ const styles = StyleSheet.create((theme) => ({
   caption: {
     minHeight: CAPTION_HEIGHT,
     justifyContent: "center",
+    paddingVertical: 8,
     paddingLeft: 16,
     paddingRight: 44,
   },

@@ -16,14 +16,19 @@ export function OutcomePill({ status }: { status: SessionStatus }): ReactNode {
   return <Pill label={useIsNarrow() ? shortLabel : label} tone={tone} />;
 }
 
-/** One dot per task, in the colour of its outcome. */
-export function OutcomeDots({ statuses }: { statuses: SessionStatus[] }): ReactNode {
+/** A dot in the colour of each outcome, with its label. */
+export function OutcomeList({ statuses }: { statuses: SessionStatus[] }): ReactNode {
   return (
-    <Row aria-hidden gap={4} style={styles.dots}>
-      {statuses.map(({ tone }, index) => (
-        <View key={index} style={styles.mark(tone)} />
+    <View style={styles.legend}>
+      {statuses.map(({ label, shortLabel = label, tone }, index) => (
+        <Row key={index} gap={6}>
+          <View style={styles.mark(tone)} />
+          <Text size="caption" tone="muted">
+            {shortLabel}
+          </Text>
+        </Row>
       ))}
-    </Row>
+    </View>
   );
 }
 
@@ -60,6 +65,5 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: RADIUS.full,
     backgroundColor: theme.colors[tone === "muted" ? "fieldOutline" : tone],
   }),
-  dots: { flexWrap: "wrap" },
   legend: { flexDirection: "row", flexWrap: "wrap", columnGap: 16, rowGap: 4 },
 }));

@@ -17,10 +17,17 @@ interface ParticipantListProps {
   stepIndex?: number;
   /** Scrolls with the rows. */
   header?: ReactNode;
+  /** The maximum width of the content. */
+  width?: number;
 }
 
 /** The participants, loaded a page at a time. */
-export function ParticipantList({ study, stepIndex, header }: ParticipantListProps): ReactNode {
+export function ParticipantList({
+  study,
+  stepIndex,
+  header,
+  width = LAYOUT.columnWidth,
+}: ParticipantListProps): ReactNode {
   const isCompact = useIsCompact();
   const padding = isCompact ? 16 : 32;
   const refreshControl = useRefreshControl();
@@ -48,9 +55,9 @@ export function ParticipantList({ study, stepIndex, header }: ParticipantListPro
       // Recycled cells would be out of order for the Tab key and for screen readers.
       maxItemsInRecyclePool={0}
       onEndReached={() => hasNextPage && fetchNextPage()}
-      ListHeaderComponent={<View style={styles.column(padding)}>{header}</View>}
+      ListHeaderComponent={<View style={styles.column(width, padding)}>{header}</View>}
       ListFooterComponent={
-        <View style={styles.column(padding)}>
+        <View style={styles.column(width, padding)}>
           {error && !isFetching ? (
             <ErrorState error={error} onRetry={hasNextPage ? fetchNextPage : refetch} />
           ) : (
@@ -59,7 +66,7 @@ export function ParticipantList({ study, stepIndex, header }: ParticipantListPro
         </View>
       }
       renderItem={({ item, index }) => (
-        <View style={styles.column(padding)}>
+        <View style={styles.column(width, padding)}>
           <ParticipantRow
             session={item}
             test={study.test}
@@ -75,10 +82,10 @@ export function ParticipantList({ study, stepIndex, header }: ParticipantListPro
 }
 
 const styles = StyleSheet.create({
-  column: (paddingHorizontal: number) => ({
+  column: (width: number, paddingHorizontal: number) => ({
     alignSelf: "center",
     width: "100%",
-    maxWidth: LAYOUT.columnWidth + 2 * paddingHorizontal,
+    maxWidth: width + 2 * paddingHorizontal,
     paddingHorizontal,
   }),
 });

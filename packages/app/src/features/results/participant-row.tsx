@@ -19,7 +19,7 @@ import { MenuButton } from "@/ui/overlays/menu";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
-import { OutcomeDots, OutcomePill } from "./outcome-marks";
+import { OutcomeList, OutcomePill } from "./outcome-marks";
 import { describeScreenPath } from "./path-strip";
 import { getSessionStatus } from "./session-status";
 import { useSessionCommands } from "./use-session-commands";
@@ -58,7 +58,7 @@ export const ParticipantRow = memo(function ParticipantRow({
     <>
       <Column fill style={session.isExcluded && styles.faint}>
         {stepIndex === undefined ? (
-          <OutcomeDots
+          <OutcomeList
             statuses={listTasks(test.steps).map((task) =>
               getSessionStatus(test, session, task.stepIndex),
             )}
@@ -140,7 +140,7 @@ const styles = StyleSheet.create((theme) => ({
     _web: { outlineOffset: -2 },
   },
   titleLine: { justifyContent: "space-between" },
-  nameCell: { width: 112 },
+  nameCell: { width: "20%", minWidth: 112 },
   pillCell: { width: 128 },
   menu: { paddingRight: 8 },
   faint: { opacity: 0.3 },

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { FramedThumbnail } from "@/features/screen-picker/framed-thumbnail";
 import { Card, CardBody, LabeledGroup } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
+import { useFontScale, useIsCompact } from "@/ui/density";
 import { PlainView } from "@/ui/plain-view";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
@@ -13,6 +14,8 @@ import { getPathThumbnailSize } from "./path-strip";
 import type { TaskStudy } from "./study";
 
 const MIN_LINK_WIDTH = 56;
+/** The room after a final screen that has no link, for its name. */
+const END_WIDTH = 20;
 const MAX_BAND_HEIGHT = 64;
 const MIN_BAND_HEIGHT = 2;
 const COLLAPSED_NODE_COUNT = 12;
@@ -21,6 +24,25 @@ function describeNode({ label, bypassText, dropOffText, outflow }: FlowNode): st
   return [label, bypassText, dropOffText, outflow && `${outflow.count} went on`]
     .filter(Boolean)
     .join(", ");
+}
+
+/** The width of each of `nodes`. A route that fits one row spans it; a longer one wraps in columns. */
+function listStepWidths(
+  nodes: FlowNode[],
+  availableWidth: number,
+  thumbnailWidth: number,
+  fontScale: number,
+): number[] {
+  const minStepWidth = thumbnailWidth + MIN_LINK_WIDTH * fontScale;
+  const lastNode = nodes.at(-1);
+  const lastWidth =
+    lastNode?.outflow || lastNode?.dropOffText ? minStepWidth : thumbnailWidth + END_WIDTH;
+  const spreadWidth = Math.floor((availableWidth - lastWidth) / (nodes.length - 1));
+  if (nodes.length > 1 && spreadWidth >= minStepWidth)
+    return nodes.map((node) => (node === lastNode ? lastWidth : spreadWidth));
+  const maxColumnCount = Math.max(Math.floor(availableWidth / minStepWidth), 1);
+  const columnCount = Math.ceil(nodes.length / Math.ceil(nodes.length / maxColumnCount));
+  return nodes.map(() => Math.floor(availableWidth / columnCount));
 }
 
 function Band({ count, fraction }: NonNullable<FlowNode["outflow"]>): ReactNode {
@@ -55,7 +77,7 @@ function FlowStep({ node, size }: { node: FlowNode; size: Size }): ReactNode {
         </Column>
       </View>
       <Column gap={0} style={styles.labels}>
-        <Text size="caption" numberOfLines={2}>
+        <Text size="caption" numberOfLines={3}>
           {node.label}
         </Text>
         {node.bypassText ? (
@@ -72,12 +94,14 @@ function FlowStep({ node, size }: { node: FlowNode; size: Size }): ReactNode {
 export function PathFlow({ title, study }: { title: string; study: TaskStudy }): ReactNode {
   const [availableWidth, setAvailableWidth] = useState(0);
   const [isExpanded, setIsExpanded] = useState(false);
+  const isCompact = useIsCompact();
+  const fontScale = useFontScale();
   const allNodes = listFlowNodes(study.prototype, study);
   if (allNodes.length === 0) return null;
   const nodes = isExpanded ? allNodes : allNodes.slice(0, COLLAPSED_NODE_COUNT);
-  const size = getPathThumbnailSize(study.prototype, "large");
-  const maxColumnCount = Math.max(Math.floor(availableWidth / (size.width + MIN_LINK_WIDTH)), 1);
-  const columnCount = Math.ceil(nodes.length / Math.ceil(nodes.length / maxColumnCount));
+  const size = getPathThumbnailSize(study.prototype, isCompact ? "medium" : "large");
+  // A browser rounds the measured width, which may then exceed the real one.
+  const stepWidths = listStepWidths(nodes, availableWidth - 1, size.width, fontScale);
   return (
     <LabeledGroup title={title}>
       <Card>
@@ -89,11 +113,8 @@ export function PathFlow({ title, study }: { title: string; study: TaskStudy }):
             }
           >
             {availableWidth > 0 &&
-              nodes.map((node) => (
-                <PlainView
-                  key={node.screen.id}
-                  style={{ width: Math.floor((availableWidth - 1) / columnCount) }}
-                >
+              nodes.map((node, index) => (
+                <PlainView key={node.screen.id} style={{ width: stepWidths[index] }}>
                   <FlowStep node={node} size={size} />
                 </PlainView>
               ))}

@@ -10,7 +10,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Card, CardBody } from "@/ui/card";
-import { useIsCompact } from "@/ui/density";
+import { useIsCompact, useIsLargeText } from "@/ui/density";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { Headline } from "./headline";
@@ -22,6 +22,7 @@ import { StudyButtons } from "./study-buttons";
 export function TaskSummary({ study }: { study: TaskStudy }): ReactNode {
   const { test, prototype } = study;
   const isCompact = useIsCompact();
+  const isStacked = useIsLargeText() && isCompact;
   const counts = study.results.outcomeCounts;
   const conditions = describeConditions(study, study.excludedCount);
   const header = (
@@ -41,23 +42,26 @@ export function TaskSummary({ study }: { study: TaskStudy }): ReactNode {
       </Column>
     );
   }
+  const figures = listTaskFigures(study).map(({ label, value, detail }, index) => (
+    <View
+      key={label}
+      accessible
+      style={[styles.figure(isCompact), !isStacked && styles.column(index > 0)]}
+    >
+      <Text size="caption" tone="muted" font="medium">
+        {label}
+      </Text>
+      <Text size="display">{value}</Text>
+      <Text size="caption" tone="muted">
+        {detail}
+      </Text>
+    </View>
+  ));
   return (
     <Column gap={16}>
       {header}
       <Card>
-        <View style={styles.figures}>
-          {listTaskFigures(study).map(({ label, value, detail }, index) => (
-            <View key={label} accessible style={styles.figure(isCompact, index > 0)}>
-              <Text size="caption" tone="muted" font="medium">
-                {label}
-              </Text>
-              <Text size="display">{value}</Text>
-              <Text size="caption" tone="muted">
-                {detail}
-              </Text>
-            </View>
-          ))}
-        </View>
+        {isStacked ? figures : <View style={styles.figures}>{figures}</View>}
         <CardBody>
           <OutcomeBar counts={counts} />
           <OutcomeLegend counts={counts} />
@@ -73,11 +77,13 @@ export function TaskSummary({ study }: { study: TaskStudy }): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   figures: { flexDirection: "row" },
-  figure: (isCompact: boolean, hasDivider: boolean) => ({
-    flex: 1,
+  figure: (isCompact: boolean) => ({
     paddingVertical: isCompact ? 12 : 16,
     paddingLeft: isCompact ? 12 : 16,
     paddingRight: 4,
+  }),
+  column: (hasDivider: boolean) => ({
+    flex: 1,
     borderLeftWidth: hasDivider ? 1 : 0,
     borderColor: theme.colors.divider,
   }),

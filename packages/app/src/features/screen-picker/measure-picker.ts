@@ -36,7 +36,7 @@ export interface PickerMetrics {
 export function measurePicker(constraints: PickerConstraints): PickerMetrics {
   const { layout, maxHeight, fontScale, thumbnailRatio, screenCount, textLineCount } = constraints;
   const width = constraints.width ?? DEFAULT_WIDTH;
-  const minCellWidth = MIN_CELL_WIDTH[thumbnailRatio > 1 ? "portrait" : "landscape"];
+  const minCellWidth = MIN_CELL_WIDTH[thumbnailRatio > 1 ? "portrait" : "landscape"] * fontScale;
   const columnCount = Math.max(Math.floor(width / minCellWidth), 1);
   const cellWidth = width / (layout === "strip" ? columnCount + STRIP_OVERFLOW : columnCount);
   const thumbnailWidth = Math.floor(cellWidth) - 2 * RING_OUTSET;

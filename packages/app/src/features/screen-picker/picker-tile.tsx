@@ -13,6 +13,9 @@ import { FramedThumbnail, RING_OUTSET } from "./framed-thumbnail";
 import { NAME_LINE_COUNT } from "./measure-picker";
 import { useEnlargement } from "./use-enlargement";
 
+/** Such a name is truncated, since a second line would break it in mid-word. */
+const SINGLE_WORD_PATTERN = /^\p{Lu}?\p{Ll}+$/u;
+
 export type PickableScreen = ScreenImage & Pick<Screen, "id" | "name">;
 
 interface PickerTileProps {
@@ -59,7 +62,7 @@ export function PickerTile({
             size="caption"
             tone={isSelected ? "text" : "muted"}
             isCentered
-            numberOfLines={NAME_LINE_COUNT}
+            numberOfLines={SINGLE_WORD_PATTERN.test(screen.name) ? 1 : NAME_LINE_COUNT}
             style={styles.name}
           >
             {screen.name}

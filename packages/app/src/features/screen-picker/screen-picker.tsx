@@ -1,10 +1,10 @@
 import { searchScreens } from "@taptrail/core/screen-reading/search-screens";
 import { useRef, useState, type ReactNode } from "react";
-import { useWindowDimensions, type View } from "react-native";
+import type { View } from "react-native";
 import { useProjectView } from "@/data/page-scope";
 import { useReadings } from "@/data/use-readings";
 import { SearchField } from "@/ui/controls/search-field";
-import { useIsLandscapePhone } from "@/ui/density";
+import { useFontScale, useIsLandscapePhone } from "@/ui/density";
 import { PlainView } from "@/ui/plain-view";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
@@ -48,7 +48,7 @@ export function ScreenPicker({
 }: ScreenPickerProps): ReactNode {
   const view = useProjectView();
   const isLandscape = useIsLandscapePhone();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const selectedId = isMultiple ? undefined : selectedIds[0];
   // A search ends when the selection that it was typed for changes.
   const [search, setSearch] = useState({ query: "", selectedId });

@@ -20,6 +20,8 @@ const WIDE_SIZES = { pictureWidth: 260, height: 88, targetsWidth: 184 };
 const STACKED_SIZES = { pictureWidth: 260, height: 76, targetsWidth: 76 };
 /** The page's and the row's padding, the arrow and the targets. */
 const STACKED_RESERVED_WIDTH = 174;
+/** A phone on its side that is this wide has room for the text between the pictures. */
+const MIN_INLINE_PHONE_WIDTH = 800;
 const THUMBNAIL_GAP = 6;
 const COUNT_WIDTH = 24;
 
@@ -69,8 +71,9 @@ export const SuggestionRow = memo(function SuggestionRow({
   onChange,
 }: SuggestionRowProps): ReactNode {
   const isCompact = useIsCompact();
-  const isStacked = useIsNarrow() || isCompact;
+  const isNarrow = useIsNarrow();
   const windowWidth = useWindowDimensions().width;
+  const isStacked = isCompact ? windowWidth < MIN_INLINE_PHONE_WIDTH : isNarrow;
   const { pictureWidth, height, targetsWidth } = isStacked ? STACKED_SIZES : WIDE_SIZES;
   const { title, detail } = describeSuggestion(suggestion);
   const targets = listTargets(suggestion);

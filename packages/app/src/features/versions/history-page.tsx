@@ -8,7 +8,7 @@ import { ProjectPage } from "@/layout/project-page";
 import { PROJECT_TABS } from "@/layout/project-tabs";
 import { Card, LabeledGroup } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
-import { useIsCompact } from "@/ui/density";
+import { useIsCompact, useIsLandscapePhone } from "@/ui/density";
 import { getErrorMessage } from "@/ui/error-message";
 import { ScrollColumn } from "@/ui/scroll-column";
 import { Column } from "@/ui/stack";
@@ -86,23 +86,25 @@ function VersionList(): ReactNode {
 
 export function HistoryPage(): ReactNode {
   const projectId = useProjectScope().id;
-  const isCompact = useIsCompact();
+  const isLandscape = useIsLandscapePhone();
+  // An upright phone has no tab for History, and pushes it from the menu.
+  const isPushed = useIsCompact() && !isLandscape;
   const saveCommand = useSaveVersionCommand();
   const saveButton = saveCommand && (
     <Button
-      variant={isCompact ? "primary" : "secondary"}
+      variant={isPushed ? "primary" : "secondary"}
       icon={saveCommand.icon}
       label={saveCommand.label}
-      fill={isCompact}
+      fill={isPushed}
       onPress={saveCommand.run}
     />
   );
-  return isCompact ? (
+  return isPushed ? (
     <Page title="History" backHref={paths.project(projectId)} dock={saveButton}>
       <VersionList />
     </Page>
   ) : (
-    <ProjectPage tab="history" actions={saveButton}>
+    <ProjectPage tab="history" actions={!isLandscape && saveButton} dock={saveButton}>
       <VersionList />
     </ProjectPage>
   );

@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import { createContext, use, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { useDensity } from "../density";
+import { useDensity, useIsLargeText } from "../density";
 import { Icon, Spinner } from "../icon";
 import { Tooltip } from "../overlays/tooltip";
 import { Text } from "../text";
@@ -42,6 +42,8 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { controlHeight, isTouch } = useDensity();
   const canFill = use(CanFillContext);
+  const isFilling = Boolean(fill) && canFill;
+  const isLargeText = useIsLargeText();
   const iconSize = isTouch ? 18 : 16;
   return (
     <Touchable
@@ -49,14 +51,19 @@ export function Button({
       aria-busy={isPending}
       disabled={disabled || isPending}
       feedback={variant === "primary" || variant === "destructive" ? "fade" : "tint"}
-      style={[styles.button(controlHeight), styles[variant], fill && canFill && styles.fill, style]}
+      style={[
+        styles.button(controlHeight),
+        styles[variant],
+        isFilling && (isLargeText ? styles.fillByLabel : styles.fillEqually),
+        style,
+      ]}
     >
       {isPending ? (
         <Spinner tone={tone} />
       ) : (
         icon && <Icon icon={icon} tone={tone} size={iconSize} />
       )}
-      <Text tone={tone} numberOfLines={1}>
+      <Text tone={tone} numberOfLines={isFilling && isLargeText ? 2 : 1}>
         {props.label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} tone={tone} size={iconSize} />}
@@ -110,7 +117,8 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: "center",
     borderRadius: RADIUS.control,
   }),
-  fill: { flex: 1 },
+  fillEqually: { flex: 1 },
+  fillByLabel: { flexGrow: 1, flexShrink: 1 },
   primary: { backgroundColor: theme.colors.accent },
   secondary: { borderWidth: 1, borderColor: theme.colors.outline },
   ghost: { backgroundColor: "transparent" },

@@ -2,11 +2,11 @@ import type { LucideIcon } from "lucide-react-native";
 import { useState, type ReactNode } from "react";
 import { View, type TextInputProps, type TextStyle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useDensity } from "../density";
+import { useDensity, useFontScale } from "../density";
 import { Icon } from "../icon";
 import { ThemeColors } from "../theme-colors";
 import { FONT_FAMILIES } from "../theme/font-families";
-import { RADIUS } from "../theme/tokens";
+import { MAX_FONT_SCALE, RADIUS } from "../theme/tokens";
 import { Field, type FieldProps } from "./field";
 import { Input } from "./input";
 
@@ -36,12 +36,13 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const { controlHeight, isTouch } = useDensity();
+  const fontScale = useFontScale();
   const [isFocused, setIsFocused] = useState(false);
   const isMultiline = lineCount > 1;
   const inputStyle: TextStyle = {
     flex: 1,
     minWidth: 0,
-    minHeight: isMultiline ? lineCount * LINE_HEIGHT + 16 : controlHeight - 2,
+    minHeight: isMultiline ? lineCount * LINE_HEIGHT * fontScale + 16 : controlHeight - 2,
     paddingHorizontal: 0,
     paddingVertical: isMultiline ? 8 : 0,
     fontFamily: FONT_FAMILIES[font],
@@ -59,6 +60,7 @@ export function TextField({
               "aria-label": label,
               "aria-invalid": Boolean(error),
               multiline: isMultiline,
+              maxFontSizeMultiplier: MAX_FONT_SCALE,
               placeholderTextColor: colors.fieldOutline,
               ...props,
               style: { ...inputStyle, color: colors.text },

@@ -13,6 +13,8 @@ import { ExitView } from "./exit-view";
 import { Layer } from "./layer";
 import { ModalPanel } from "./modal-panel";
 import type { PanelProps } from "./panel-parts";
+import { ScrollEdges } from "./scroll-edges";
+import { useScrollOverflow } from "./use-scroll-overflow";
 
 /** With less height than this, as above a landscape keyboard, a footer would leave no room for a field. */
 const MIN_HEIGHT_FOR_FOOTER = 260;
@@ -29,6 +31,17 @@ function CompactSheet({ header, onClose, children }: PanelProps): ReactNode {
         {children}
       </SetFooterContext>
     </ModalPanel>
+  );
+}
+
+export function DialogScrollView({ children }: { children: ReactNode }): ReactNode {
+  const overflow = useScrollOverflow();
+  return (
+    <ScrollEdges overflow={overflow}>
+      <ScrollView {...overflow.scrollProps} nestedScrollEnabled keyboardShouldPersistTaps="handled">
+        {children}
+      </ScrollView>
+    </ScrollEdges>
   );
 }
 
@@ -74,7 +87,7 @@ export function Sheet({ title, onClose, width = 440, children }: SheetProps): Re
         <KeyboardAvoidingView behavior="height" pointerEvents="box-none" style={styles.stage}>
           <View style={styles.dialog(width)}>
             {header}
-            <ScrollView keyboardShouldPersistTaps="handled">{body}</ScrollView>
+            <DialogScrollView>{body}</DialogScrollView>
           </View>
         </KeyboardAvoidingView>
       )}

@@ -5,7 +5,7 @@ import { createStore, useStore } from "zustand";
 /** Absorbs the rounding of fractional sizes. */
 const TOLERANCE = 2;
 
-interface ScrollOverflow {
+export interface ScrollOverflow {
   hasContentAbove: boolean;
   hasContentBelow: boolean;
   getMetrics(): { offset: number; viewportHeight: number };

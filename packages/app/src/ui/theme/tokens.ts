@@ -5,6 +5,9 @@ export const FONTS = {
   mono: "JetBrainsMono_400Regular",
 } as const;
 
+/** The limit that text puts on the system's font scale. */
+export const MAX_FONT_SCALE = 1.6;
+
 export const RADIUS = { control: 6, card: 8, dialog: 12, sheet: 16, full: 999 } as const;
 
 export const LAYOUT = {
@@ -24,6 +27,7 @@ const lightColors = {
   page: "#fffefc",
   card: "#faf8f4",
   field: "#f4f1ec",
+  raised: "#fffefc",
   sidebar: "#f2f1ec",
   canvas: "#e9e7df",
   canvasDot: "#c9c7bd",
@@ -58,6 +62,7 @@ const darkColors: Colors = {
   page: "#1e1e23",
   card: "#25262c",
   field: "#32343b",
+  raised: "#50525d",
   sidebar: "#131418",
   canvas: "#17171b",
   canvasDot: "#3c3c45",

@@ -3,13 +3,13 @@ import History from "lucide-react-native/icons/history";
 import Users from "lucide-react-native/icons/users";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useFormState, type Control, type FieldValues } from "react-hook-form";
-import { ScrollView, useWindowDimensions } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 import { confirmUnload } from "@/features/sync-status/confirm-unload";
 import { useIsCompact } from "@/ui/density";
 import { confirmAction } from "@/ui/overlays/confirm";
-import { Sheet, SheetActions } from "@/ui/overlays/sheet";
+import { DialogScrollView, Sheet, SheetActions } from "@/ui/overlays/sheet";
 import { PlainView } from "@/ui/plain-view";
 import { Column } from "@/ui/stack";
 import { Notice } from "@/ui/states";
@@ -50,11 +50,11 @@ function FieldScroller({ children }: { children: ReactNode }): ReactNode {
   const maxHeight = Math.max(height - DIALOG_CHROME_HEIGHT, height / 2);
   return (
     <PlainView style={{ maxHeight, marginHorizontal: -DIALOG_PADDING }}>
-      <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled">
+      <DialogScrollView>
         <Column gap={16} style={styles.fields}>
           {children}
         </Column>
-      </ScrollView>
+      </DialogScrollView>
     </PlainView>
   );
 }

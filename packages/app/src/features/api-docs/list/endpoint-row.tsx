@@ -1,10 +1,10 @@
 import { fitPath, formatEndpoint } from "@taptrail/core/api-docs/endpoint";
 import type { Endpoint } from "@taptrail/protocol/entities/endpoint";
 import { useState, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Touchable, type TouchableProps } from "@/ui/controls/touchable";
-import { useDensity, useIsCompact } from "@/ui/density";
+import { useDensity, useFontScale, useIsCompact } from "@/ui/density";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
@@ -22,7 +22,7 @@ const MIN_COLUMN_COUNT = 8;
 
 function EndpointPath({ path, isDeprecated }: Pick<Endpoint, "path" | "isDeprecated">): ReactNode {
   const [width, setWidth] = useState<number | null>(null);
-  const fontSize = (useIsCompact() ? 14 : 12) * useWindowDimensions().fontScale;
+  const fontSize = (useIsCompact() ? 14 : 12) * useFontScale();
   // Some platforms round each advance up to a whole pixel.
   const columnCount = width ? Math.floor(width / Math.ceil(fontSize * CHARACTER_WIDTH)) : Infinity;
   return (
@@ -41,6 +41,7 @@ export function EndpointRow({
   ...props
 }: EndpointRowProps): ReactNode {
   const { rowHeight } = useDensity();
+  const fontScale = useFontScale();
   return (
     <Touchable
       label={formatEndpoint(endpoint)}
@@ -49,7 +50,7 @@ export function EndpointRow({
       {...props}
       style={[styles.row(rowHeight), isSelected && styles.selected]}
     >
-      <View style={styles.method}>
+      <View style={styles.method(fontScale)}>
         <MethodPill method={endpoint.method} />
       </View>
       <Column gap={0} fill>
@@ -79,5 +80,5 @@ const styles = StyleSheet.create((theme) => ({
   deprecated: { textDecorationLine: "line-through" },
   selected: { backgroundColor: theme.colors.selected },
   // The width of the DELETE pill, so that paths align.
-  method: { minWidth: 62 },
+  method: (fontScale: number) => ({ minWidth: 62 * fontScale }),
 }));

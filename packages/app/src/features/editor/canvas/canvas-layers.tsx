@@ -24,7 +24,7 @@ import { LAYER_STYLE } from "./layer-style";
 import { MarginNotes, ScrollThumb } from "./margin-notes";
 import { OverlayPainter } from "./overlay-painter";
 import { Pinned, PinnedLayer } from "./pinned-layer";
-import { PlacedOverlay } from "./placed-overlay";
+import { PlacedOverlay, usePlacedOverlay } from "./placed-overlay";
 import { ScreenSwipeButtons } from "./screen-swipe-buttons";
 import { TimerButton } from "./timer-button";
 import type { LiveScene } from "./use-live-scene";
@@ -49,21 +49,31 @@ function Picture({ frame, layout }: EditorView): ReactNode {
   );
 }
 
-function Overlay({ liveScene, size }: { liveScene: LiveScene; size: Size }): ReactNode {
+interface OverlayProps {
+  liveScene: LiveScene;
+  size: Size;
+  marksOnlySelection: boolean;
+}
+
+function Overlay({ liveScene, size, marksOnlySelection }: OverlayProps): ReactNode {
   const { preview, shownGesture } = liveScene;
   const { hotspots, store } = useEditor();
   const hoveredRect = useStore(store, (state) => state.hoveredRect);
   const markKindsById = useProject(useShallow((view) => getMarkKindsById(view, hotspots)));
-  const marks = useSharedValue({ markKindsById, hoveredRect });
-  useEffect(() => marks.set({ markKindsById, hoveredRect }), [marks, markKindsById, hoveredRect]);
-  const shapes = useDerivedValue(() =>
-    buildOverlayShapes(
-      preview.get(),
+  const marks = useSharedValue({ markKindsById, hoveredRect, marksOnlySelection });
+  useEffect(
+    () => marks.set({ markKindsById, hoveredRect, marksOnlySelection }),
+    [marks, markKindsById, hoveredRect, marksOnlySelection],
+  );
+  const shapes = useDerivedValue(() => {
+    const scene = preview.get();
+    return buildOverlayShapes(
+      marks.get().marksOnlySelection ? { ...scene, hotspots: scene.selection } : scene,
       marks.get().markKindsById,
       shownGesture.get(),
       marks.get().hoveredRect,
-    ),
-  );
+    );
+  });
   return (
     <PlainView aria-hidden style={LAYER_STYLE}>
       <OverlayPainter shapes={shapes} size={size} />
@@ -84,7 +94,9 @@ function PendingTapSpinner(): ReactNode {
 
 /** Everything that moves with the camera. Only the buttons and a placed overlay take pointer input. */
 export function CanvasLayers({ liveScene }: { liveScene: LiveScene }): ReactNode {
-  const { camera, canEdit } = useEditor();
+  const { camera, canEdit, hotspots, selection } = useEditor();
+  // The marks of what a placed overlay covers would seem to belong to the overlay.
+  const marksOnlySelection = usePlacedOverlay() !== null;
   const { view } = useStore(camera.store);
   if (!isMeasured(view)) return null;
   return (
@@ -98,10 +110,18 @@ export function CanvasLayers({ liveScene }: { liveScene: LiveScene }): ReactNode
       </PlainView>
       <PlacedOverlay view={view} />
       <PlainView pointerEvents="none" style={{ position: "absolute", inset: 0 }}>
-        <Overlay liveScene={liveScene} size={view.layout.canvas} />
+        <Overlay
+          liveScene={liveScene}
+          size={view.layout.canvas}
+          marksOnlySelection={marksOnlySelection}
+        />
         <PinnedLayer>
-          <SuggestionLabels frame={view.frame} />
-          <HotspotLabels frame={view.frame} gesture={liveScene.shownGesture} />
+          {!marksOnlySelection && <SuggestionLabels frame={view.frame} />}
+          <HotspotLabels
+            hotspots={marksOnlySelection ? selection : hotspots}
+            frame={view.frame}
+            gesture={liveScene.shownGesture}
+          />
           <MarginNotes {...view} />
           <PendingTapSpinner />
         </PinnedLayer>

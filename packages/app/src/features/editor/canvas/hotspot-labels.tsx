@@ -60,14 +60,15 @@ const Label = memo(function Label({
 });
 
 interface HotspotLabelsProps {
+  hotspots: readonly Hotspot[];
   frame: CanvasRect;
   gesture: DerivedValue<Gesture>;
 }
 
 /** The name of each hotspot's target. */
-export function HotspotLabels({ frame, gesture }: HotspotLabelsProps): ReactNode {
+export function HotspotLabels({ hotspots, frame, gesture }: HotspotLabelsProps): ReactNode {
   const view = useProjectView();
-  const { hotspots, camera } = useEditor();
+  const { camera } = useEditor();
   const canvasWidth = useStore(camera.store, (state) => state.view.layout.canvas.width);
   const { width, height } = frame;
   const margin = Math.max(canvasWidth - width, 0) / 2;

@@ -146,13 +146,21 @@ function OverlayInViewport(props: OverlayProps): ReactNode {
   );
 }
 
-/** The selected hotspot's overlay, where Play will show it. */
-export function PlacedOverlay({ view }: { view: EditorView }): ReactNode {
-  const { selection, camera, store } = useEditor();
+/** The selected hotspot and its target, while the target is drawn over the picture. */
+export function usePlacedOverlay(): Omit<OverlayProps, "size"> | null {
+  const { selection, store } = useEditor();
   const showsOverlay = useStore(store, (state) => state.showsOverlay);
   const hotspot = showsOverlay && selection.length === 1 ? selection[0] : undefined;
-  const target = useProject((projectView) => hotspot && findOverlayTarget(projectView, hotspot));
-  if (!hotspot || !target) return null;
+  const target = useProject((view) => hotspot && findOverlayTarget(view, hotspot));
+  return hotspot && target ? { hotspot, target } : null;
+}
+
+/** The selected hotspot's overlay, where Play will show it. */
+export function PlacedOverlay({ view }: { view: EditorView }): ReactNode {
+  const { camera } = useEditor();
+  const overlay = usePlacedOverlay();
+  if (!overlay) return null;
+  const { hotspot, target } = overlay;
   return (
     <CameraLayer camera={camera} view={view} pointerEvents="box-none">
       <OverlayInViewport

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Touchable } from "@/ui/controls/touchable";
-import { useDensity } from "@/ui/density";
+import { useDensity, useIsLargeText } from "@/ui/density";
 import { Icon } from "@/ui/icon";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
@@ -19,10 +19,11 @@ interface OptionGridProps<Value extends string> {
   onHighlight?(value: Value | null): void;
 }
 
-/** A radio group of icons with labels, three to a row. */
+/** A radio group of icons with labels, three to a row, or two with large text. */
 export function OptionGrid<Value extends string>(props: OptionGridProps<Value>): ReactNode {
   const { options, onChange, onHighlight } = props;
   const { controlHeight } = useDensity();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.options}>
       {options.map(({ value, label, shortLabel = label, icon }) => {
@@ -38,7 +39,7 @@ export function OptionGrid<Value extends string>(props: OptionGridProps<Value>):
             onHoverOut={() => onHighlight?.(null)}
             onFocus={() => onHighlight?.(value)}
             onBlur={() => onHighlight?.(null)}
-            style={[styles.option(controlHeight), isChosen && styles.chosenOption]}
+            style={[styles.option(controlHeight, isLargeText), isChosen && styles.chosenOption]}
           >
             <Icon icon={icon} size={15} />
             <Text size="label" numberOfLines={1}>
@@ -53,9 +54,9 @@ export function OptionGrid<Value extends string>(props: OptionGridProps<Value>):
 
 const styles = StyleSheet.create((theme) => ({
   options: { flexDirection: "row", flexWrap: "wrap", gap: OPTION_GAP },
-  option: (minHeight: number) => ({
+  option: (minHeight: number, isLargeText: boolean) => ({
     minHeight,
-    flexBasis: "30%",
+    flexBasis: isLargeText ? "45%" : "30%",
     flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",

@@ -1,9 +1,8 @@
-import { clamp } from "@taptrail/core/geometry/rect";
 import type { GridRowOptions } from "@taptrail/core/screens/grid-rows";
 import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 import { useThumbnailRatio } from "@/features/screen-picker/use-thumbnail-ratio";
-import { useIsCompact } from "@/ui/density";
+import { useFontScale, useIsCompact } from "@/ui/density";
 import { LAYOUT } from "@/ui/theme/tokens";
 import { useCardSize, type CardSize } from "./card-size";
 
@@ -15,8 +14,6 @@ const CAPTION_HEIGHT = 52;
 const ROW_GAP = 14;
 const HEADER_HEIGHT = 48;
 const EMPTY_ROW_HEIGHT = 104;
-/** The limit that `Text` puts on the system's font scale. */
-const MAX_FONT_SCALE = 1.6;
 
 export interface GridMetrics extends GridRowOptions {
   padding: number;
@@ -30,20 +27,20 @@ export function useGridMetrics(measuredWidth: number): GridMetrics {
   const isCompact = useIsCompact();
   const cardSize = useCardSize();
   const thumbnailRatio = useThumbnailRatio();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const windowWidth = useWindowDimensions().width;
   const width = measuredWidth || windowWidth - (isCompact ? 0 : LAYOUT.sidebarWidth);
   return useMemo(() => {
     const { padding, gap, minWidth } = isCompact ? COMPACT_SPACING : WIDE_SPACING;
-    const textScale = clamp(fontScale, 1, MAX_FONT_SCALE);
     const minCardWidth =
-      minWidth[thumbnailRatio > 1 ? "portrait" : "landscape"] * WIDTH_FACTORS[cardSize] * textScale;
+      minWidth[thumbnailRatio > 1 ? "portrait" : "landscape"] * WIDTH_FACTORS[cardSize] * fontScale;
     const availableWidth = width - 2 * padding + gap;
     const columnCount = Math.max(Math.floor(availableWidth / (minCardWidth + gap)), 1);
     const cardWidth = Math.floor(availableWidth / columnCount) - gap;
     const thumbnailHeight = Math.floor(cardWidth * thumbnailRatio);
     const rowHeights = {
       header: HEADER_HEIGHT,
-      screens: thumbnailHeight + Math.ceil(CAPTION_HEIGHT * textScale) + ROW_GAP,
+      screens: thumbnailHeight + Math.ceil(CAPTION_HEIGHT * fontScale) + ROW_GAP,
       empty: EMPTY_ROW_HEIGHT,
     };
     return { padding, gap, columnCount, cardWidth, thumbnailHeight, rowHeights };
