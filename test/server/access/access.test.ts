@@ -12,7 +12,6 @@ const DENIED_STATUSES = [401, 403, 404];
 const server = await useTestServer();
 const sharedOrg = await createAccessOrg(server);
 
-/** A new actor for each request, since some routes sign out or remove their caller. */
 async function createActor(actor: Actor, orgId: string) {
   if (actor === "anonymous") return { request: (...args) => sendRequest(server.url, ...args) };
   if (actor === "outsider") return createAdmin(server);
@@ -27,6 +26,10 @@ async function createActor(actor: Actor, orgId: string) {
   });
   return invitee;
 }
+
+/** GET requests share these. Others get a new actor, since some sign out or remove their caller. */
+const readersByActor = {};
+for (const actor of ACTORS) readersByActor[actor] = await createActor(actor, sharedOrg.orgId);
 
 async function createRequest({ deletesOrg, buildRequest }) {
   const { orgId, createFixture } = deletesOrg ? await createAccessOrg(server) : sharedOrg;
@@ -46,7 +49,8 @@ test.each(ACCESS_TABLE)("$route", async (row) => {
   for (const actor of ACTORS) {
     request ??= await createRequest(row);
     const { orgId, path, body } = request;
-    const { status } = await (await createActor(actor, orgId)).request(method, path, body);
+    const caller = method === "GET" ? readersByActor[actor] : await createActor(actor, orgId);
+    const { status } = await caller.request(method, path, body);
     if (status < 400 || status === allowedStatus) outcomes[actor] = "allowed";
     else outcomes[actor] = DENIED_STATUSES.includes(status) ? "denied" : status;
     // An accepted write can use up its fixture.

@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
-import { createMember } from "../../support/accounts";
-import { createRandom, type Random } from "../../support/random";
-import { useTestServer } from "../../support/use-test-server";
-import { ACCESS_TABLE, createAccessOrg } from "./access-table";
+import { createMember } from "../support/accounts";
+import { createRandom, type Random } from "../support/random";
+import { useTestServer } from "../support/use-test-server";
+import { ACCESS_TABLE, createAccessOrg } from "../server/access/access-table";
 
 const MUTATION_COUNT = 15;
 const MALFORMED_VALUES = [
