@@ -4,6 +4,7 @@ import { connectDatabase } from "@taptrail/server/database/connection";
 import { createLogger } from "@taptrail/server/logger";
 import { createSmtpMailer } from "@taptrail/server/mail/mailer";
 import { createDirectoryStore } from "@taptrail/server/media/directory-store";
+import { processImage } from "@taptrail/server/media/process-image";
 import { createScreenReader } from "@taptrail/server/screen-reading/screen-reader";
 import { startServer } from "@taptrail/server/server";
 import { startBundler } from "./bundler";
@@ -44,6 +45,7 @@ const logger = createLogger("warn");
 const { context } = await startServer(httpServer, {
   database: connectDatabase(databaseUrl, logger),
   mediaStore: createDirectoryStore(".data/media"),
+  processImage,
   mailer: createSmtpMailer(mailCatcher.url, "Taptrail <hello@taptrail.test>"),
   identityProviders: [identityProvider.provider],
   screenReader: createScreenReader(logger),

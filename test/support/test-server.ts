@@ -9,6 +9,7 @@ import { createLogger } from "@taptrail/server/logger";
 import { createSmtpMailer } from "@taptrail/server/mail/mailer";
 import { encodeAvifJob } from "@taptrail/server/media/avif-tiles";
 import { createDirectoryStore } from "@taptrail/server/media/directory-store";
+import { processImage } from "@taptrail/server/media/process-image";
 import { WEB_APP_DIRECTORY } from "@taptrail/server/paths";
 import { startServer } from "@taptrail/server/server";
 import { runStatement } from "../../dev/database";
@@ -57,6 +58,7 @@ export async function startTestServer({
   const server = await startServer(httpServer, {
     database: connectDatabase(database.url, logger),
     mediaStore: createDirectoryStore(mediaDirectory),
+    processImage,
     mailer: createSmtpMailer(mailCatcher.url, "Taptrail <hello@taptrail.test>"),
     identityProviders: [],
     serveWebApp: createWebAppHandler(WEB_APP_DIRECTORY),

@@ -6,6 +6,7 @@ import type { Database } from "./database/connection";
 import type { RouteHandler } from "./http/route-handler";
 import type { JobHandler, JobQueue } from "./jobs/queue";
 import type { Mailer } from "./mail/mailer";
+import type { ImageProcessor } from "./media/process-image";
 import type { MediaStore } from "./media/store";
 import type { PlayDocumentReader } from "./public-prototype/play-documents";
 import type { PublicCache } from "./public-prototype/public-cache";
@@ -21,6 +22,7 @@ export interface Clock {
 export interface ServerDependencies {
   database: Database;
   mediaStore: MediaStore;
+  processImage: ImageProcessor;
   mailer: Mailer;
   identityProviders: IdentityProvider[];
   /** Omitted, no screen is read. */

@@ -7,6 +7,7 @@ import { createWebAppHandler } from "./http/web-app";
 import { createLogger } from "./logger";
 import { createSmtpMailer } from "./mail/mailer";
 import { openMediaStore } from "./media/create-store";
+import { processImage } from "./media/process-image";
 import { deleteOrphanedDirectories } from "./media/temporary-directory";
 import { WEB_APP_DIRECTORY } from "./paths";
 import { createScreenReader } from "./screen-reading/screen-reader";
@@ -25,6 +26,7 @@ async function runServer(): Promise<void> {
   const httpServer = createServer();
   const server = await startServer(httpServer, {
     mediaStore: await openMediaStore(process.env),
+    processImage,
     identityProviders: readIdentityProviders(process.env),
     database: connectDatabase(settings.DATABASE_URL, logger),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),

@@ -1,5 +1,6 @@
 import { test as base, expect, type BrowserContext, type Locator } from "@playwright/test";
 import { createAdmin, type TestMember, type TestUser } from "../../support/accounts";
+import { processImageOnce } from "../../support/process-image-once";
 import { startTestServer, type TestServer } from "../../support/test-server";
 
 /** Stores the user's token once, so that a later sign-out or 401 is not undone by a reload. */
@@ -24,7 +25,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
     async ({}, use) => {
-      const server = await startTestServer();
+      const server = await startTestServer({ processImage: processImageOnce });
       await use(server);
       await server.close();
     },

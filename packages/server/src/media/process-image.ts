@@ -14,6 +14,7 @@ import { encodeImage, type EncodedImage } from "./encode-renditions";
 import type { ReceivedFile } from "./receive-file";
 
 export type ProcessedImage = EncodedImage & Size;
+export type ImageProcessor = (file: ReceivedFile) => Promise<ProcessedImage>;
 
 function refuseFile(file: ReceivedFile, problem: ImageProblem): never {
   throw new ApiError("invalid", describeImageProblem(file.name, problem), { field: "file" });

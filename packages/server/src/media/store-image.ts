@@ -12,7 +12,7 @@ import { checkStorageQuota } from "../storage/quota";
 import { deleteOrphanedImage, deleteOrphanedImagesJob } from "./deletion-jobs";
 import { getOriginalPath, getRenditionPath, type ImageReference } from "./image-paths";
 import { findImage, lockImage, type ImageRow } from "./image-rows";
-import { processImage, type ProcessedImage } from "./process-image";
+import type { ProcessedImage } from "./process-image";
 import type { ReceivedFile } from "./receive-file";
 import { images } from "./tables";
 
@@ -103,7 +103,7 @@ async function createImage(context: ServerContext, upload: Upload): Promise<Stor
     kind: "image",
     byteCount: file.size,
   });
-  const image = await processImage(upload.file).catch((error: unknown) => {
+  const image = await context.processImage(upload.file).catch((error: unknown) => {
     throw translateStorageError(context, upload, error);
   });
   try {
