@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { PortalProvider } from "@gorhom/portal";
-import { render, screen } from "@testing-library/react-native";
-import { Keyboard, PixelRatio, TextInput } from "react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Keyboard, PixelRatio, ScrollView, TextInput } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 import { RasterImage } from "@/features/images/raster-image";
 import { openStorage } from "@/platform/open-storage";
+import { BottomPanel } from "@/ui/overlays/bottom-panel";
 import { Layer } from "@/ui/overlays/layer";
-import { revealFocusedInput } from "@/ui/overlays/reveal-focused-input";
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -50,14 +51,29 @@ describe("RasterImage", () => {
 });
 
 describe("a sheet that the keyboard shortens to 400 points", () => {
+  const SAFE_AREA_METRICS = {
+    frame: { x: 0, y: 0, width: 390, height: 844 },
+    insets: { top: 47, right: 0, bottom: 34, left: 0 },
+  };
+
   /** Returns the offsets that the sheet scrolls to, for a focused input 44 points high. */
   function shortenSheet(inputTop) {
     jest.spyOn(TextInput.State, "currentlyFocusedInput").mockReturnValue({
       measureLayout: (_ancestor, onSuccess) => onSuccess(0, inputTop, 300, 44),
     });
-    const offsets = [];
-    revealFocusedInput({}, { offset: 0, visibleHeight: 400 }, (offset) => offsets.push(offset));
-    return offsets;
+    render(
+      <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
+        <BottomPanel onClose={() => {}}>
+          <TextInput />
+        </BottomPanel>
+      </SafeAreaProvider>,
+    );
+    const scrollView = screen.UNSAFE_getByType(ScrollView);
+    const scrollTo = scrollView.instance.scrollTo.mockClear();
+
+    fireEvent(scrollView, "layout", { nativeEvent: { layout: { height: 400 } } });
+
+    return scrollTo.mock.calls.map(([{ y }]) => y);
   }
 
   test("scrolls to a covered input", () => {

@@ -39,8 +39,7 @@ async function createThreeScreenProject() {
   return { server, member, projectId };
 }
 
-/** Resolves with what the share sheet was offered. */
-async function exportProject(format) {
+async function startExport(format) {
   const { server, member, projectId } = await createThreeScreenProject();
   const downloadTile = async () => ({
     orgId: member.orgId,
@@ -56,6 +55,11 @@ async function exportProject(format) {
   await pressControl("menuitem", "Export");
   await pressControl("radio", format);
   await pressControl("button", `Export ${format}`);
+}
+
+/** Resolves with what the share sheet was offered. */
+async function exportProject(format) {
+  await startExport(format);
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
   const [uri, { mimeType }] = shareAsync.mock.calls[0];
   return {
@@ -81,6 +85,15 @@ test("a PDF to which iOS added a blank page is still offered", async () => {
   printer.extraPageCount = 1;
 
   expect(await exportProject("PDF")).toMatchObject({ fileName: "Cabin booking.pdf" });
+});
+
+test("a PDF that lacks a page is not offered", async () => {
+  printer.extraPageCount = -1;
+
+  await startExport("PDF");
+
+  await screen.findByText("Something went wrong. Try again.");
+  expect(shareAsync).not.toHaveBeenCalled();
 });
 
 test("the downloaded ZIP reaches the share sheet", async () => {

@@ -7,7 +7,7 @@ function countPages(html, paper) {
     .reduce((total, pageCount) => total + pageCount, 0);
 }
 
-/** iOS may add a blank last page, which a value of 1 stands for. */
+/** 1 stands for the blank last page that iOS may add, and -1 for an ignored page break. */
 export const printer = { extraPageCount: 0 };
 
 /** Saves the HTML in place of a PDF. The default paper is US Letter, as in the module. */
