@@ -18,12 +18,7 @@ const TEST_FILE_PATTERNS = { ios: "*.test.{ts,tsx}", android: "*platform.test.{t
 
 function defineProject(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const babelOptions = {
-    cwd: path.join(rootDir, "packages/app"),
-    root: path.join(rootDir, "packages/app"),
-    configFile: path.join(rootDir, "packages/app/babel.config.js"),
-    caller: { name: "metro", bundler: "jest", platform },
-  };
+  const transformer = ["<rootDir>/test/native/support/transformer.cjs", { platform }];
   return {
     ...preset,
     rootDir,
@@ -31,8 +26,8 @@ function defineProject(platform) {
     testMatch: [`<rootDir>/test/native/**/${TEST_FILE_PATTERNS[platform]}`],
     transform: {
       ...preset.transform,
-      "\\.[jt]sx?$": ["babel-jest", babelOptions],
-      "\\.mjs$": ["babel-jest", babelOptions],
+      "\\.[jt]sx?$": transformer,
+      "\\.mjs$": transformer,
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES}))`,
