@@ -91,8 +91,8 @@ test("a page whose code fails to load offers Retry @mouse", async ({
   projectsPage,
 }) => {
   await createProject(admin, "Checkout");
+  await page.route("**/__common-*.js", (route) => route.abort());
   await projectsPage.open(admin);
-  await page.route("**/_expo/**", (route) => route.abort());
   await projectsPage.getButton("Checkout").click();
   await expect(page.getByText("You're offline")).toBeVisible();
   await page.unrouteAll();
@@ -141,7 +141,7 @@ test("signing out in another tab leads to Sign in and closes dialogs @mouse", as
 
 test("a chosen dark theme applies before the app's code runs @mouse", async ({ page, server }) => {
   await page.addInitScript(() => localStorage.setItem("taptrail.theme", "dark"));
-  await page.route("**/_expo/**", (route) => route.abort());
+  await page.route("**/index-*.js", (route) => route.abort());
 
   await page.goto(server.url);
 
@@ -209,7 +209,7 @@ test("a page whose code fails to load keeps its Back button @touch", async ({
   press,
 }) => {
   const projectId = await createProject(admin);
-  await page.route("**/deferred-pages-*", (route) => route.abort());
+  await page.route("**/project-pages-*", (route) => route.abort());
   await page.goto(`${admin.serverUrl}/project/${projectId}`);
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
 

@@ -56,6 +56,22 @@ test("a picture still loads when the disk is full", async () => {
   );
 });
 
+test("an image is shown from memory while it is still being written", async () => {
+  device.files.createMemoryUri = (path) => `blob:${path}`;
+  vi.spyOn(device.files, "writeFile").mockReturnValue(new Promise(() => {}));
+  expect(await app.imageCache.loadUri(image.imageKey, "tile-0")).toBe(
+    `blob:cache/${image.imageKey}/tile-0.webp`,
+  );
+});
+
+test("a prefetch waits for a requested image", async () => {
+  device.download.mockReturnValueOnce(new Promise(() => {}));
+  void app.imageCache.loadUri(image.imageKey, "tile-0");
+  void app.imageCache.prefetchImages([image]);
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(device.download.mock.calls.map(([, name]) => name)).toEqual(["tile-0"]);
+});
+
 test("the size is the sum of the cached renditions", async () => {
   await app.imageCache.prefetchImages([image]);
   expect(await app.imageCache.measureBytes()).toBe("thumbnail".length + "tile-0".length);

@@ -133,8 +133,13 @@ export class ImageCache {
     if (cachedUri) return cachedUri;
     const download = this.startDownload(imageKey, name);
     const content = await download.content;
-    const memoryUri = this.files.createMemoryUri?.(getRenditionPath(imageKey, name), content);
-    if (!memoryUri) await download.completion;
+    const path = getRenditionPath(imageKey, name);
+    const memoryUri = this.files.createMemoryUri?.(path, content);
+    if (memoryUri) {
+      this.urisByPath.set(path, memoryUri);
+      return memoryUri;
+    }
+    await download.completion;
     // On a full disk nothing was cached, and the image is shown from memory.
     return (await this.findUri(imageKey, name)) ?? createDataUri(content);
   }
