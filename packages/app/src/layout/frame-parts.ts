@@ -44,9 +44,10 @@ export interface ProjectCommandsProps {
 
 /** Separate from FrameParts, so that Share and Export stay out of the web app's first load. */
 export interface ProjectParts {
-  /** Absent on the pages of one screen, which have no tabs. */
+  /** For the project's tabs. */
   ProjectCommands?: ComponentType<ProjectCommandsProps>;
-  ShareButton: ComponentType;
+  /** For the pages of one screen. */
+  ShareButton?: ComponentType;
 }
 
 export const ProjectPartsContext = createContext<ProjectParts | null>(null);

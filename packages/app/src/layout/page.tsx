@@ -70,7 +70,7 @@ export function Page({
               subtitle={subtitle}
               actions={
                 <>
-                  {projectParts && hasShareButton && <projectParts.ShareButton />}
+                  {projectParts?.ShareButton && hasShareButton && <projectParts.ShareButton />}
                   {actions}
                 </>
               }

@@ -5,15 +5,14 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import Link from "lucide-react-native/icons/link";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import Plus from "lucide-react-native/icons/plus";
-import Share2 from "lucide-react-native/icons/share-2";
 import { useState, type ReactNode } from "react";
 import { useBackend, useOfflineCause } from "@/data/account";
-import { useOrg, usePermission, useProjectScope } from "@/data/page-scope";
+import { useOrg, useProjectScope } from "@/data/page-scope";
 import { useMembers } from "@/features/members/use-members";
 import { copyText } from "@/platform/copy-text";
 import { generateId } from "@/platform/generate-id";
 import { Card, CardRow } from "@/ui/card";
-import { IconButton, type ButtonProps } from "@/ui/controls/button";
+import type { ButtonProps } from "@/ui/controls/button";
 import { getErrorMessage } from "@/ui/error-message";
 import { Sheet, SheetActions } from "@/ui/overlays/sheet";
 import { ErrorState, Notice, Skeleton } from "@/ui/states";
@@ -189,17 +188,5 @@ export function ShareSheet({ onClose }: { onClose(): void }): ReactNode {
     <Sheet title="Share prototype" width={520} onClose={onClose}>
       <ShareLinksLoader />
     </Sheet>
-  );
-}
-
-/** Share, for the editor's header. */
-export function ShareButton(): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  if (!usePermission("share-links.manage")) return null;
-  return (
-    <>
-      <IconButton icon={Share2} label="Share" onPress={() => setIsOpen(true)} />
-      {isOpen && <ShareSheet onClose={() => setIsOpen(false)} />}
-    </>
   );
 }

@@ -4,7 +4,6 @@ import { FlowMapPage } from "@/features/flow-map/flow-map-page";
 import { PlayPage } from "@/features/play/play-page";
 import { ScreensPage } from "@/features/project/screens-page";
 import { ReplayPage } from "@/features/replay/replay-page";
-import { ShareButton } from "@/features/share/share-sheet";
 import { SuggestionsPage } from "@/features/suggestions/suggestions-page";
 import { PreviewPage } from "@/features/tester/preview-page";
 import { TesterPage } from "@/features/tester/tester-page";
@@ -13,6 +12,8 @@ import { TestsPage } from "@/features/tests/tests-page";
 import { ComparePage } from "@/features/versions/compare/compare-page";
 import { HistoryPage } from "@/features/versions/history-page";
 import { ProjectCommands } from "../project-commands";
+
+export { ShareSheet } from "@/features/share/share-sheet";
 
 /** One chunk on the web, because whatever two chunks share would load with the screen pages too. */
 export const PAGE_GROUP = {
@@ -31,5 +32,5 @@ export const PAGE_GROUP = {
     TestPage,
     TestsPage,
   },
-  parts: { ProjectCommands, ShareButton },
+  parts: { ProjectCommands },
 };
