@@ -5,29 +5,30 @@ import { createAdmin } from "../support/accounts";
 import { uploadImage } from "../support/images";
 import { startProductionCluster } from "../support/production-cluster";
 
-const UPLOAD_COUNT = 80;
 const UPLOADS_PER_SENDER = 6;
 const FILE_START =
   '--x\r\nContent-Disposition: form-data; name="file"; filename="a.png"\r\n\r\nPNG';
 
-/** A server to which one admin has sent the first bytes of 80 uploads. */
-async function stallUploads() {
+/** A server to which `senderCount` admins have sent the first bytes of `uploadCount` uploads each. */
+async function stallUploads({ senderCount = 1, uploadCount = 80 } = {}) {
   const cluster = await startProductionCluster(1);
   onTestFinished(cluster.close);
-  const admin = await createAdmin(cluster);
-  const headers = {
-    Authorization: `Bearer ${admin.token}`,
-    "Content-Type": "multipart/form-data; boundary=x",
-  };
-  const uploads = Array.from({ length: UPLOAD_COUNT }, () =>
-    request(`${cluster.url}/media`, { method: "POST", headers }).on("error", () => {}),
-  );
+  const admins = await Promise.all(Array.from({ length: senderCount }, () => createAdmin(cluster)));
+  const uploads = admins.flatMap(({ token }) => {
+    const headers = {
+      Authorization: `Bearer ${token}`,
+      "Content-Type": "multipart/form-data; boundary=x",
+    };
+    return Array.from({ length: uploadCount }, () =>
+      request(`${cluster.url}/media`, { method: "POST", headers }).on("error", () => {}),
+    );
+  });
   await Promise.all(
     uploads.map((upload) => new Promise((resolve) => upload.write(FILE_START, resolve))),
   );
   const countDirectories = async () => (await readdir(cluster.temporaryDirectory)).length;
-  await expect.poll(countDirectories).toBeGreaterThanOrEqual(UPLOADS_PER_SENDER);
-  return { cluster, admin, uploads, countDirectories };
+  await expect.poll(countDirectories).toBeGreaterThanOrEqual(senderCount * UPLOADS_PER_SENDER);
+  return { cluster, admin: admins[0], uploads, countDirectories };
 }
 
 test("one account's stalled uploads hold six files and delay no other account", async () => {
@@ -36,6 +37,17 @@ test("one account's stalled uploads hold six files and delay no other account", 
   await uploadImage(await createAdmin(cluster));
 
   expect(await countDirectories()).toBe(UPLOADS_PER_SENDER);
+});
+
+test("an upload preempts one of the stalled uploads that hold every permit", async () => {
+  const { cluster, uploads } = await stallUploads({
+    senderCount: 8,
+    uploadCount: UPLOADS_PER_SENDER,
+  });
+
+  await uploadImage(await createAdmin(cluster));
+
+  expect(uploads.filter((upload) => upload.destroyed)).toHaveLength(1);
 });
 
 test("aborted uploads release their files and permits", async () => {

@@ -2,7 +2,7 @@ import { ApiError } from "@taptrail/protocol/errors";
 
 const RETRY_AFTER_SECONDS = 2;
 
-interface SemaphoreOptions {
+export interface SemaphoreOptions {
   /** Tasks that may run at once, per key. */
   permitCount: number;
   timeoutMs: number;

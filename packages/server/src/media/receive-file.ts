@@ -4,6 +4,7 @@ import type { Request, Response } from "express";
 import multer from "multer";
 import { createKeyedSemaphore } from "../concurrency/keyed-semaphore";
 import { withTemporaryDirectory } from "./temporary-directory";
+import { createUploadPool, type PooledUpload } from "./upload-pool";
 
 const FIELD_LIMITS = { files: 1, fields: 8, fieldSize: 256 * 1024, fieldNestingDepth: 0 };
 const QUEUE_OPTIONS = {
@@ -13,7 +14,12 @@ const QUEUE_OPTIONS = {
 
 // A queued upload is not read, so temporary files stay under 48 times 20 MB.
 const limitPerSender = createKeyedSemaphore({ permitCount: 6, ...QUEUE_OPTIONS });
-const limitPerProcess = createKeyedSemaphore<number>({ permitCount: 48, ...QUEUE_OPTIONS });
+const limitPerProcess = createUploadPool({
+  ...QUEUE_OPTIONS,
+  permitCount: 48,
+  preemptionIntervalMs: 3000,
+  minBytesPerInterval: 48_000,
+});
 
 export interface ReceivedFile {
   /** A temporary file, deleted when the consumer settles. */
@@ -71,7 +77,14 @@ export function receiveFile<Result>(
   fileRequest: FileRequest,
   consumeFile: (file: ReceivedFile) => Promise<Result>,
 ): Promise<Result> {
-  return limitPerSender(fileRequest.senderKey, () =>
-    limitPerProcess(process.pid, () => streamFileToDisk(fileRequest, consumeFile)),
+  const { request, senderKey } = fileRequest;
+  const { socket } = request;
+  const upload: PooledUpload = {
+    senderKey,
+    getReceivedByteCount: () => (request.complete || socket.destroyed ? null : socket.bytesRead),
+    abort: () => socket.destroy(),
+  };
+  return limitPerSender(senderKey, () =>
+    limitPerProcess(upload, () => streamFileToDisk(fileRequest, consumeFile)),
   );
 }
