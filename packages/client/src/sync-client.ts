@@ -1,6 +1,7 @@
 import type { QueryClient } from "@tanstack/query-core";
 import type { Scope } from "@taptrail/protocol/changes";
 import type { Edit } from "@taptrail/protocol/edits";
+import { refreshVariables } from "./access/refresh-variables";
 import { removeOrg } from "./access/remove-org";
 import { watchSecretAccess } from "./access/remove-secrets";
 import { createDocumentLog } from "./documents/document-log";
@@ -127,6 +128,7 @@ export async function openSyncClient(dependencies: SyncClientDependencies): Prom
     onEvent(event) {
       if (event.type === "heartbeat") monitor.reportHeartbeat(event.protocol);
       routeEvent(event);
+      refreshVariables({ documents, queryClient, storage }, event);
     },
     onConnect() {
       connectivity.setState({ isServerReachable: true });

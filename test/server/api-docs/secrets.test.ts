@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { ORGS_QUERY_KEY } from "@taptrail/client/orgs-query";
-import { expect, onTestFinished, test } from "vitest";
+import { createWebSocket } from "@taptrail/client/transport/web-socket";
+import { describe, expect, onTestFinished, test } from "vitest";
 import WebSocket from "ws";
 import { createFakeSocket } from "../../in-memory/fake-socket";
 import { createInMemoryStorage } from "../../in-memory/key-value-store";
@@ -118,4 +119,46 @@ test("a demotion clears the device's documents, drafts and refused edits of secr
   await client.queryClient.invalidateQueries({ queryKey: ORGS_QUERY_KEY });
 
   await expect.poll(() => [...storage.entries.values()].join()).not.toContain(SECRET);
+});
+
+describe("a variable that becomes secret leaves a viewer's copy of a closed project", () => {
+  async function cacheOrdinaryVariable() {
+    const closedProjectId = await createProject(admin);
+    const fields = { projectId: closedProjectId, name: "Staging", variables: { door: SECRET } };
+    const creation = buildCreate("environment", fields);
+    await sendEdits(admin, closedProjectId, [creation]);
+    const storage = createInMemoryStorage();
+    const readStoredText = () => [...storage.entries.values()].join();
+    const openProject = (id) =>
+      openProjectClient(id, { backend: viewer.backend, storage, socket: createWebSocket(viewer) });
+    const earlierClient = await openProject(closedProjectId);
+    await expect.poll(readStoredText).toContain(SECRET);
+    await expect.poll(readStoredText).toContain('"viewer"');
+    earlierClient.close();
+    return {
+      readStoredText,
+      openOtherProject: async () => onTestFinished((await openProject(projectId)).close),
+      markSecret: () =>
+        admin.request("PATCH", `/environments/${creation.id}`, { secretKeys: ["door"] }),
+    };
+  }
+
+  test("while the app runs", async () => {
+    const { readStoredText, openOtherProject, markSecret } = await cacheOrdinaryVariable();
+    await openOtherProject();
+
+    await markSecret();
+
+    await expect.poll(readStoredText).not.toContain(SECRET);
+    expect(readStoredText()).toContain("Staging");
+  });
+
+  test("at the next start", async () => {
+    const { readStoredText, openOtherProject, markSecret } = await cacheOrdinaryVariable();
+    await markSecret();
+
+    await openOtherProject();
+
+    await expect.poll(readStoredText).not.toContain(SECRET);
+  });
 });

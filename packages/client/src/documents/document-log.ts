@@ -28,7 +28,8 @@ export interface DocumentLog {
   flush(): Promise<void>;
 }
 
-function getPrefix({ kind, id }: Scope): string {
+/** Every key with this prefix is deleted with the document, and when a snapshot replaces it. */
+export function getDocumentPrefix({ kind, id }: Scope): string {
   return `document/${kind}/${id}/`;
 }
 
@@ -55,7 +56,7 @@ export function createDocumentLog(storage: KeyValueStore): DocumentLog {
 
   function writeSnapshot(document: ContentDocument): void {
     const { scope, tables } = document;
-    const prefix = getPrefix(scope);
+    const prefix = getDocumentPrefix(scope);
     const orgId = tables.project.get(scope.id)?.orgId ?? scope.id;
     write({ type: "delete-prefix", prefix }, createIndexWrite(orgId, scope), {
       type: "put",
@@ -65,7 +66,7 @@ export function createDocumentLog(storage: KeyValueStore): DocumentLog {
   }
 
   async function readDocument(scope: Scope): Promise<ContentDocument | null> {
-    const prefix = getPrefix(scope);
+    const prefix = getDocumentPrefix(scope);
     const [snapshotText, changeEntries, projectEntries] = await Promise.all([
       storage.read(`${prefix}snapshot`),
       storage.list(`${prefix}change/`),
@@ -97,7 +98,7 @@ export function createDocumentLog(storage: KeyValueStore): DocumentLog {
     readDocument: (scope) => readDocument(scope).catch(() => null),
     writeSnapshot,
     appendChange(change) {
-      const key = `${getPrefix(change.scope)}change/${String(change.version).padStart(10, "0")}`;
+      const key = `${getDocumentPrefix(change.scope)}change/${String(change.version).padStart(10, "0")}`;
       const createdProjects = isProjectCreation(change) ? (change.rows.project ?? []) : [];
       write(
         { type: "put", key, value: JSON.stringify(change) },
@@ -105,12 +106,12 @@ export function createDocumentLog(storage: KeyValueStore): DocumentLog {
       );
     },
     writeListedProject(project) {
-      const key = `${getPrefix({ kind: "org", id: project.orgId })}project/${project.id}`;
+      const key = `${getDocumentPrefix({ kind: "org", id: project.orgId })}project/${project.id}`;
       write({ type: "put", key, value: JSON.stringify(project) });
     },
     async deleteOrgDocuments(orgId) {
       const scopes = await listOrgScopes(orgId);
-      const prefixes = [getIndexPrefix(orgId), ...scopes.map(getPrefix)];
+      const prefixes = [getIndexPrefix(orgId), ...scopes.map(getDocumentPrefix)];
       await storage.write(prefixes.map((prefix) => ({ type: "delete-prefix", prefix })));
       return scopes;
     },

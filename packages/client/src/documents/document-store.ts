@@ -81,15 +81,19 @@ export class DocumentStore {
     }
   }
 
+  async listStoredProjects(orgId: string): Promise<Scope[]> {
+    const scopes = await this.dependencies.log.listOrgScopes(orgId);
+    return scopes.filter(({ kind }) => kind === "project");
+  }
+
   /** Applies `transform` to each stored project of an org, and returns their scopes. */
   async rewriteOrgProjects(
     orgId: string,
     transform: (document: ContentDocument) => ContentDocument,
   ): Promise<Scope[]> {
-    const { log } = this.dependencies;
-    const scopes = (await log.listOrgScopes(orgId)).filter(({ kind }) => kind === "project");
+    const scopes = await this.listStoredProjects(orgId);
     await Promise.all(scopes.map((scope) => this.getReplica(scope).rewriteDocument(transform)));
-    await log.flush();
+    await this.dependencies.log.flush();
     return scopes;
   }
 
