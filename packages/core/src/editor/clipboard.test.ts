@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { createEditorProject } from "../../../../test/support/editor-scene";
+import { buildCreate } from "../../../../test/support/edits";
+import { listCalls } from "../api-docs/pins";
 import { buildCopyEdits, placeCopies } from "./clipboard";
-import { buildUpdateEdits } from "./hotspot-edits";
+import { buildDeleteEdits, buildUpdateEdits } from "./hotspot-edits";
 
 function copyAll(project) {
   return { screen: project.view.screens[0], hotspots: project.listHotspots() };
@@ -58,4 +60,41 @@ test("a copy in another project is unlinked", () => {
   project.applyEdits(buildUpdateEdits(project.listHotspots(), { targetId }));
   pasteOnScreen(otherProject, copyAll(project), 0);
   expect(otherProject.listHotspots()).toMatchObject([{ targetId: null }]);
+});
+
+describe("a hotspot with a pin", () => {
+  function createPinnedProject() {
+    const project = createEditorProject([[20, 100, 100, 40]], [{}, {}]);
+    const [{ id: hotspotId, screenId, projectId }] = project.listHotspots();
+    const endpoint = buildCreate("endpoint", { projectId, method: "POST", path: "/orders" });
+    const pin = buildCreate("pin", { endpointId: endpoint.id, screenId, hotspotId });
+    project.applyEdits([endpoint, pin]);
+    return project;
+  }
+
+  function listPinnedPaths(project, screenIndex) {
+    const [hotspot] = project.listHotspots(screenIndex);
+    const calls = listCalls(project.view, { screenId: hotspot.screenId, hotspot });
+    return calls.map(({ endpoint }) => endpoint.path);
+  }
+
+  test("is pasted with it", () => {
+    const project = createPinnedProject();
+    pasteOnScreen(project, copyAll(project), 1);
+    expect(listPinnedPaths(project, 1)).toEqual(["/orders"]);
+  });
+
+  test("keeps it through a cut and a paste", () => {
+    const project = createPinnedProject();
+    const copied = copyAll(project);
+    project.applyEdits(buildDeleteEdits(copied.hotspots));
+    pasteOnScreen(project, copied, 1);
+    expect(listPinnedPaths(project, 1)).toEqual(["/orders"]);
+  });
+
+  test("is pasted without it in another project", () => {
+    const otherProject = createEditorProject([]);
+    pasteOnScreen(otherProject, copyAll(createPinnedProject()), 0);
+    expect(otherProject.view.tables.pin.size).toBe(0);
+  });
 });

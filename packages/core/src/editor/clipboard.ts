@@ -1,6 +1,7 @@
-import type { CreateEdit } from "@taptrail/protocol/edits";
+import type { Edit } from "@taptrail/protocol/edits";
 import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
+import { buildPinCopyEdits } from "../api-docs/copy-pins";
 import type { ProjectView } from "../documents/project-view";
 import { transferRect } from "../geometry/anchor";
 import { buildCreateEdit } from "./hotspot-edits";
@@ -44,15 +45,26 @@ export function placeCopies(view: ProjectView, copied: CopiedHotspots, target: S
   return copies;
 }
 
-/** Creates unshared copies of `hotspots`. A link to a screen of another project is dropped. */
+/**
+ * Creates unshared copies of `hotspots`, with their pins. In another project the copies have no
+ * pins and no link to a screen.
+ */
 export function buildCopyEdits(
   view: ProjectView,
   hotspots: readonly Hotspot[],
   screenId: string,
   generateId: () => string,
-): CreateEdit<"hotspot">[] {
-  return hotspots.map((hotspot) => {
+): Edit[] {
+  return hotspots.flatMap((hotspot) => {
+    const copyId = generateId();
     const targetId = view.tables.screen.has(hotspot.targetId ?? "") ? hotspot.targetId : null;
-    return buildCreateEdit(generateId(), { ...hotspot, screenId, targetId, sharedId: null });
+    const copyIds = new Map([
+      [hotspot.id, copyId],
+      [hotspot.screenId, screenId],
+    ]);
+    return [
+      buildCreateEdit(copyId, { ...hotspot, screenId, targetId, sharedId: null }),
+      ...buildPinCopyEdits(view, { screens: [], hotspots: [hotspot] }, copyIds, generateId),
+    ];
   });
 }

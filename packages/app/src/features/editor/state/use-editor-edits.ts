@@ -28,7 +28,8 @@ export function useEditorEdits(): EditorEdits {
   const applyEdits = useApplyEdits();
 
   function applyAndSelect(edits: Edit[]): void {
-    if (applyEdits(edits)) store.selectHotspots(listIds(edits));
+    const hotspotEdits = edits.filter(({ entity }) => entity === "hotspot");
+    if (applyEdits(edits)) store.selectHotspots(listIds(hotspotEdits));
   }
 
   return {
