@@ -31,6 +31,17 @@ const FORM = {
   Blue: buildLinkedScreens().Blue,
 };
 
+const FLOATING_BUTTON = {
+  List: {
+    image: {
+      height: 1600,
+      color: "white",
+      shapes: `${drawBox(0, 1000, 390, 600, "yellow")}<circle cx="330" cy="760" r="28" fill="blue"/>`,
+    },
+    hotspots: [{ x: 302 / 390, y: 732 / 1600, w: 56 / 390, h: 56 / 1600, keepInView: true }],
+  },
+};
+
 function buildOverlayScreens(link, overlay) {
   return {
     ...buildLinkedScreens({ to: "Overlay", isOverlay: true, transition: "fade", ...link }),
@@ -210,9 +221,7 @@ export function defineInteractionScenarios(openProject) {
     play,
     surface,
   }) => {
-    const shapes = `${drawBox(0, 1000, 390, 600, "yellow")}<circle cx="330" cy="760" r="28" fill="blue"/>`;
-    const hotspot = { x: 302 / 390, y: 732 / 1600, w: 56 / 390, h: 56 / 1600, keepInView: true };
-    await play({ List: { image: { height: 1600, color: "white", shapes }, hotspots: [hotspot] } });
+    await play(FLOATING_BUTTON);
 
     await surface.scrollTo(400);
 
@@ -226,6 +235,23 @@ export function defineInteractionScenarios(openProject) {
       "yellow",
       "white",
     ]);
+  });
+
+  test("a floating button shows once where the canvas cannot be read @touch", async ({
+    page,
+    play,
+    surface,
+  }) => {
+    await page.addInitScript(() => {
+      CanvasRenderingContext2D.prototype.getImageData = (_x, _y, w, h) => new ImageData(w, h);
+    });
+    await play(FLOATING_BUTTON);
+
+    await surface.scrollTo(400);
+
+    await expect
+      .poll(() => surface.readColors([330 / 390, 760 / 844], [330 / 390, 360 / 844]))
+      .toEqual(["blue", "white"]);
   });
 
   test("a toggle swaps only its own rectangle, until Restart @mouse", async ({

@@ -2,10 +2,11 @@ import {
   FLOATING_SHADOW,
   getFloatingRegion,
   measureFloatingElement,
+  type StretchedCover,
 } from "@taptrail/core/play/appearance/floating-element";
 import { getFieldRegion, measureField } from "@taptrail/core/play/appearance/text-field";
 import { findToggleCrop, type ScreenCrop } from "@taptrail/core/play/appearance/toggle";
-import { encodePixels, readPixels } from "@taptrail/core/play/browser/read-pixels";
+import { drawImages, encodePixels, readPixels } from "@taptrail/core/play/browser/read-pixels";
 import { getFieldText, isToggled } from "@taptrail/core/play/controls";
 import type { PlayEngine } from "@taptrail/core/play/engine";
 import { getHotspotLabel } from "@taptrail/core/play/labels";
@@ -85,6 +86,17 @@ function drawCrop(
   return Promise.all(picture.showRange(rect));
 }
 
+/** A canvas can be displayed even where it cannot be read. */
+async function drawCover(
+  frame: HTMLElement,
+  { rect, sourceRect }: StretchedCover,
+  { layer: { screen }, getImageUrl }: ControlOptions,
+): Promise<void> {
+  const column = { rect: sourceRect, width: 1, height: Math.ceil(sourceRect.h * screen.height) };
+  const { canvas } = await drawImages(placeImages(screen, column, getImageUrl), column);
+  placeElement(frame.appendChild(canvas), rect);
+}
+
 /** `content`, which fills the hotspot, is clipped to the element's outline too. */
 function mountFloatingElement(options: ControlOptions, content: HTMLElement): ControlPart {
   const { layer, hotspot, element, scrollContent, getImageUrl } = options;
@@ -98,7 +110,7 @@ function mountFloatingElement(options: ControlOptions, content: HTMLElement): Co
 
   async function drawElement(): Promise<void> {
     const region = getFloatingRegion(layer, hotspot);
-    const { rect, radius, hasShadow, patch } = measureFloatingElement(
+    const { rect, radius, hasShadow, patch, cover } = measureFloatingElement(
       hotspot,
       region,
       await readRegion(options, region),
@@ -111,7 +123,7 @@ function mountFloatingElement(options: ControlOptions, content: HTMLElement): Co
     if (hasShadow) frame.style.boxShadow = FLOATING_SHADOW;
     await Promise.allSettled([
       drawCrop(frame, { screen: layer.screen, rect }, getImageUrl),
-      patchImage.decode(),
+      cover ? drawCover(patchFrame, cover, options) : patchImage.decode(),
     ]);
   }
 

@@ -15,16 +15,18 @@ async function renderRegion(width, height, shapes) {
 describe("a floating element", () => {
   const LIST =
     '<rect width="120" height="120" fill="#eee"/><rect y="50" width="120" height="2" fill="#999"/>';
+  const PHOTO =
+    '<filter id="noise"><feTurbulence type="fractalNoise" baseFrequency="0.15"/></filter><rect width="120" height="120"/><rect width="120" height="120" filter="url(#noise)"/>';
   const SHADOW =
     '<filter id="blur" x="-1" y="-1" width="3" height="3"><feGaussianBlur stdDeviation="4"/></filter><rect x="32" y="36" width="56" height="56" rx="20" opacity="0.3" filter="url(#blur)"/>';
 
-  async function measureButton(radius, { margin = 0, shadow = SHADOW } = {}) {
+  async function measureButton(radius, { margin = 0, shadow = SHADOW, background = LIST } = {}) {
     const button = `<rect x="32" y="32" width="56" height="56" rx="${radius}" fill="#06f"/>`;
     const [start, extent] = [(32 - margin) / 120, (56 + 2 * margin) / 120];
     const hotspot = { x: start, y: start, w: extent, h: extent };
     return measureFloatingElement(
       hotspot,
-      ...(await renderRegion(120, 120, LIST + shadow + button)),
+      ...(await renderRegion(120, 120, background + shadow + button)),
     );
   }
 
@@ -51,6 +53,22 @@ describe("a floating element", () => {
     const reds = [51, 70, 93].map((y) => readColor(patch, 120, 2 * y)[0]);
 
     expect(reds).toEqual([0x99, 0xee, 0xee].map((red) => expect.closeTo(red, -0.8)));
+  });
+
+  test("on a photo is covered by a texture, and not by a flat colour", async () => {
+    const { patch } = await measureButton(28, { background: PHOTO });
+
+    const reds = Array.from({ length: 112 }, (_, index) => readColor(patch, 64 + index, 120)[0]);
+
+    expect(new Set(reds).size).toBeGreaterThan(25);
+  });
+
+  test("on a photo leaves the corners of its box uncovered", async () => {
+    const { patch } = await measureButton(28, { background: PHOTO });
+
+    const alphaOffset = (52 * patch.width + 52) * 4 + 3;
+
+    expect(patch.data[alphaOffset]).toBe(0);
   });
 });
 

@@ -1,5 +1,5 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import type { Size } from "../../geometry/rect";
+import type { Point, Size } from "../../geometry/rect";
 import { CHANNEL_COUNT, type PixelRegion, type Pixels } from "../pixels";
 
 const MAX_PIXELS_PER_POINT = 2;
@@ -39,6 +39,12 @@ export function readColor({ width, data }: Pixels, x: number, y: number): Color 
   const readChannel = (index: number): number =>
     255 + ((data[offset + index] ?? 0) - 255) * opacity;
   return [readChannel(0), readChannel(1), readChannel(2)];
+}
+
+/** Undefined outside the bitmap. */
+export function findColor(pixels: Pixels, { x, y }: Point): Color | undefined {
+  const isInBitmap = x >= 0 && y >= 0 && x < pixels.width && y < pixels.height;
+  return isInBitmap ? readColor(pixels, x, y) : undefined;
 }
 
 /** Row by row. */

@@ -1,33 +1,37 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import { containsPoint, getCenter, type Point } from "../../geometry/rect";
+import { getCenter, type Point } from "../../geometry/rect";
 import { getBounds, getOverlap } from "../../geometry/rect-math";
 import { layOutLayer } from "../layer-layout";
 import { scaleRect } from "../layout";
 import { WHOLE_IMAGE } from "../overlay-shape";
-import { CHANNEL_COUNT, type Pixels } from "../pixels";
+import type { Pixels } from "../pixels";
 import type { ScreenLayer } from "../scene";
 import {
   createSampledRegion,
-  findDominantColor,
+  findColor,
   getColorDistance,
   getLuminance,
-  mixColors,
-  readColor,
   type Color,
   type SampledRegion,
 } from "./colors";
+import { createPatch } from "./floating-patch";
 
 /** In points. The widest shadow that is erased, and how far a hotspot may cut into its element. */
 const MARGIN = 32;
 const EDGE_TOLERANCE = 3;
-/** Colour distances: across an element's edge, within one surface, and of text on a surface. */
+const TYPICAL_SHADOW_EXTENT = 14;
+/** The colour distance across an element's edge. */
 const MIN_EDGE_STEP = 14;
-const MAX_SURFACE_DISTANCE = 12;
-const MIN_INK_DISTANCE = 90;
 /** A corner of radius r lies this many r from the corner of its box, along each axis. */
 const CORNER_INSET = 1 - Math.SQRT1_2;
 
 export const FLOATING_SHADOW = "0 3px 10px rgba(0, 0, 0, 0.26)";
+
+/** The part `sourceRect` of an image, stretched horizontally over its part `rect`. */
+export interface StretchedCover {
+  rect: Rect;
+  sourceRect: Rect;
+}
 
 export interface FloatingAppearance {
   /** The element's box, in fractions of the image. */
@@ -37,21 +41,19 @@ export interface FloatingAppearance {
   hasShadow: boolean;
   /** Covers the element where it was drawn. It has the size of the region. */
   patch: Pixels | null;
+  /** Covers the element when there is no `patch`. */
+  cover: StretchedCover | null;
 }
 
-export function getFloatingRegion(layer: ScreenLayer, { x, y, w, h }: Rect): SampledRegion {
-  const { width, imageHeight } = layOutLayer(layer, layer.designViewport);
-  const [marginX, marginY] = [MARGIN / width, MARGIN / imageHeight];
+function padRect({ x, y, w, h }: Rect, marginX: number, marginY: number): Rect {
   const rect = { x: x - marginX, y: y - marginY, w: w + 2 * marginX, h: h + 2 * marginY };
-  return createSampledRegion(layer.screen, width, getOverlap(rect, WHOLE_IMAGE));
+  return getOverlap(rect, WHOLE_IMAGE);
 }
 
-function isInBitmap({ width, height }: Pixels, { x, y }: Point): boolean {
-  return x >= 0 && y >= 0 && x < width && y < height;
-}
-
-function findColor(pixels: Pixels, point: Point): Color | undefined {
-  return isInBitmap(pixels, point) ? readColor(pixels, point.x, point.y) : undefined;
+export function getFloatingRegion(layer: ScreenLayer, hotspot: Rect): SampledRegion {
+  const { width, imageHeight } = layOutLayer(layer, layer.designViewport);
+  const rect = padRect(hotspot, MARGIN / width, MARGIN / imageHeight);
+  return createSampledRegion(layer.screen, width, rect);
 }
 
 /** The colour at a distance from an origin, in one direction. Undefined outside the bitmap. */
@@ -112,44 +114,20 @@ function measureShadow(inwardRay: Ray): number {
   }
 }
 
-/** The colour between two opposite neighbours of the hole, if they lie on one surface. */
-function bridgeColors(
-  first: Color | undefined,
-  second: Color | undefined,
-  weight: number,
-): Color | undefined {
-  if (!first || !second || getColorDistance(first, second) > MAX_SURFACE_DISTANCE) return undefined;
-  return mixColors(first, second, weight);
-}
-
-/** Continues the surroundings of `hole` across it. Text that lies in the element's shadow stays. */
-function createPatch(pixels: Pixels, hole: Rect, element: Rect): Pixels {
-  const { width, height } = pixels;
-  const { x: left, y: top, w, h } = getOverlap(hole, { x: 0, y: 0, w: width, h: height });
-  const outline = { x: element.x - 3, y: element.y - 3, w: element.w + 5, h: element.h + 5 };
-  const rowEnds = Array.from({ length: h }, (_, row) =>
-    [left - 1, left + w].map((x) => findColor(pixels, { x, y: top + row })),
+/**
+ * For pixels that cannot be read: covers the element and a typical shadow with the column of the
+ * image beside them, on the side that is nearer to the image's edge and so least likely to hold text.
+ */
+function getStretchedCover(hotspot: Rect, region: SampledRegion): StretchedCover {
+  const pointWidth = (region.pixelsPerPoint * region.rect.w) / region.width;
+  const pointHeight = (region.pixelsPerPoint * region.rect.h) / region.height;
+  const rect = padRect(
+    hotspot,
+    TYPICAL_SHADOW_EXTENT * pointWidth,
+    TYPICAL_SHADOW_EXTENT * pointHeight,
   );
-  const columnEnds = Array.from({ length: w }, (_, column) =>
-    [top - 1, top + h].map((y) => findColor(pixels, { x: left + column, y })),
-  );
-  const background = findDominantColor(
-    [...rowEnds, ...columnEnds].flat().filter((color) => color !== undefined),
-  );
-  const data = new Uint8Array(width * height * CHANNEL_COUNT);
-  rowEnds.forEach(([leftColor, rightColor], row) =>
-    columnEnds.forEach(([topColor, bottomColor], column) => {
-      const [x, y] = [left + column, top + row];
-      const color =
-        bridgeColors(leftColor, rightColor, column / w) ??
-        bridgeColors(topColor, bottomColor, row / h) ??
-        background;
-      const isInk = getColorDistance(color, readColor(pixels, x, y)) >= MIN_INK_DISTANCE;
-      if (!isInk || containsPoint(outline, { x, y }))
-        data.set([...color.map(Math.round), 255], (y * width + x) * CHANNEL_COUNT);
-    }),
-  );
-  return { width, height, data };
+  const x = getCenter(hotspot).x < 0.5 ? rect.x : rect.x + rect.w - pointWidth;
+  return { rect, sourceRect: { ...rect, x, w: pointWidth } };
 }
 
 /** Finds the outline of the element under `hotspot`. With null `pixels`, it is taken for a pill. */
@@ -165,9 +143,17 @@ export function measureFloatingElement(
     w: Math.max(Math.round(hotspot.w * scaleX), 1),
     h: Math.max(Math.round(hotspot.h * scaleY), 1),
   };
-  if (!pixels)
-    return { rect: hotspot, radius: Math.min(box.h / box.w, 1) / 2, hasShadow: true, patch: null };
-  const tolerance = EDGE_TOLERANCE * region.pixelsPerPoint;
+  if (!pixels) {
+    return {
+      rect: hotspot,
+      radius: Math.min(box.h / box.w, 1) / 2,
+      hasShadow: true,
+      patch: null,
+      cover: getStretchedCover(hotspot, region),
+    };
+  }
+  const { pixelsPerPoint } = region;
+  const tolerance = EDGE_TOLERANCE * pixelsPerPoint;
   const element = insetSides(pixels, box, (ray) =>
     findEdge(ray, -tolerance, Math.min(box.w, box.h) / 6),
   );
@@ -176,12 +162,13 @@ export function measureFloatingElement(
   const shadowExtent = Math.max(
     ...[erasedRect, element].flatMap((outline) => listSideRays(pixels, outline)).map(measureShadow),
   );
-  const hole = insetSides(pixels, erasedRect, () => -shadowExtent);
+  const radius = measureRadius(pixels, element);
   const rect = scaleRect(element, 1 / scaleX, 1 / scaleY);
   return {
     rect: { ...rect, x: region.rect.x + rect.x, y: region.rect.y + rect.y },
-    radius: measureRadius(pixels, element) / element.w,
+    radius: radius / element.w,
     hasShadow: shadowExtent > tolerance,
-    patch: createPatch(pixels, hole, erasedRect),
+    patch: createPatch(pixels, { rect: erasedRect, radius, shadowExtent, pixelsPerPoint }),
+    cover: null,
   };
 }

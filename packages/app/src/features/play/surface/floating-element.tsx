@@ -3,6 +3,7 @@ import {
   getFloatingRegion,
   measureFloatingElement,
   type FloatingAppearance,
+  type StretchedCover,
 } from "@taptrail/core/play/appearance/floating-element";
 import { scaleRect, type ScreenLayout } from "@taptrail/core/play/layout";
 import type { PrototypeHotspot } from "@taptrail/core/play/prototype";
@@ -24,6 +25,29 @@ interface FloatingPatchProps extends FloatingProps {
   onMeasure(appearance: FloatingAppearance): void;
 }
 
+interface StretchedColumnProps extends Omit<FloatingProps, "hotspot"> {
+  cover: StretchedCover;
+}
+
+function StretchedColumn({ layer, layout, cover }: StretchedColumnProps): ReactNode {
+  const { rect, sourceRect } = cover;
+  return (
+    <PlainView
+      pointerEvents="none"
+      style={{
+        ...getRectStyle(scaleRect(rect, layout.width, layout.imageHeight)),
+        overflow: "hidden",
+      }}
+    >
+      <PlainView
+        style={{ transformOrigin: "left", transform: [{ scaleX: rect.w / sourceRect.w }] }}
+      >
+        <ImageCrop crop={{ screen: layer.screen, rect: sourceRect }} imageWidth={layout.width} />
+      </PlainView>
+    </PlainView>
+  );
+}
+
 /** Measures a floating element, and covers it where it is drawn in the scrolling body. */
 export function FloatingPatch({
   layer,
@@ -41,6 +65,8 @@ export function FloatingPatch({
     if (appearance) reportAppearance(appearance);
   }, [appearance]);
 
+  if (appearance?.cover)
+    return <StretchedColumn layer={layer} layout={layout} cover={appearance.cover} />;
   if (!appearance?.patchUri) return null;
   const style = getRectStyle(scaleRect(region.rect, layout.width, layout.imageHeight));
   return (

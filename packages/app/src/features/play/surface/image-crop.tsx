@@ -20,7 +20,7 @@ interface ImageCropProps {
   crop: ScreenCrop;
   /** The displayed width of the whole image. */
   imageWidth: number;
-  onReady(): void;
+  onReady?(): void;
 }
 
 /** Puts the corner of `crop` at the corner of its parent, which must clip. */
