@@ -44,7 +44,7 @@ export function PageHeader({
     >
       {navigationButton}
       <Row style={styles.titleArea(isCompact)}>
-        <Column gap={0} style={styles.titleBlock}>
+        <Column gap={0} style={styles.titleBlock(isCompact)}>
           <Row style={styles.titles}>
             {subtitle && !isCompact ? (
               <>
@@ -62,7 +62,7 @@ export function PageHeader({
               </Text>
             ) : null}
           </Row>
-          {hasSaveState && <SaveStateCaption />}
+          {hasSaveState && title !== "" && <SaveStateCaption />}
           {isNarrow && offlineBadge}
         </Column>
       </Row>
@@ -94,7 +94,11 @@ const styles = StyleSheet.create((theme) => ({
   landscapeHeader: { minHeight: 52 },
   dock: { paddingLeft: 4 },
   titleArea: (isCompact: boolean) => ({ flexGrow: 1, flexBasis: isCompact ? 0 : 104, minWidth: 0 }),
-  titleBlock: { flexShrink: 1, paddingHorizontal: 8, paddingVertical: 1 },
+  titleBlock: (isCompact: boolean) => ({
+    flexShrink: 1,
+    paddingHorizontal: 8,
+    paddingVertical: isCompact ? 4 : 1,
+  }),
   titles: { minHeight: 22 },
   // The subtitle is truncated first.
   parent: { flexShrink: 1000, minWidth: 24 },

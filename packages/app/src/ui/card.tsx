@@ -79,7 +79,10 @@ export function CardRow({
 }: CardRowProps): ReactNode {
   const { rowHeight } = useDensity();
   const isLargeText = useIsLargeText();
-  const mainStyle = styles.rowMain(rowHeight, Boolean(actions));
+  const mainStyle = [
+    styles.rowMain(rowHeight, Boolean(actions)),
+    isLargeText && styles.largeRowMain,
+  ];
   const content = (
     <>
       {icon ? <Icon icon={icon} tone={tone} /> : leading}
@@ -99,7 +102,7 @@ export function CardRow({
     </>
   );
   return (
-    <Row gap={0}>
+    <Row gap={0} style={isLargeText && styles.largeRow}>
       {onPress ? (
         <Touchable
           label={title}
@@ -113,7 +116,7 @@ export function CardRow({
         <View style={mainStyle}>{content}</View>
       )}
       {actions ? (
-        <Row gap={4} style={styles.rowActions}>
+        <Row gap={4} style={[styles.rowActions, isLargeText && styles.largeRowActions]}>
           {actions}
         </Row>
       ) : null}
@@ -148,4 +151,8 @@ const styles = StyleSheet.create((theme) => ({
     _web: { outlineOffset: -2 },
   }),
   rowActions: { paddingLeft: 4, paddingRight: 8 },
+  // With large text, actions that would squeeze the title wrap below it.
+  largeRow: { flexWrap: "wrap", justifyContent: "flex-end" },
+  largeRowMain: { minWidth: "60%" },
+  largeRowActions: { paddingVertical: 8 },
 }));

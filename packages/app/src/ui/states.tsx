@@ -6,13 +6,14 @@ import type { ReactNode } from "react";
 import { View, type DimensionValue } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "./controls/button";
+import { useIsLandscapePhone, useIsLargeText } from "./density";
 import { getErrorMessage } from "./error-message";
 import { Icon, Spinner } from "./icon";
 import type { PillTone } from "./pill";
 import { PlainView } from "./plain-view";
 import { Column, Row } from "./stack";
 import { Text } from "./text";
-import { RADIUS } from "./theme/tokens";
+import { LAYOUT, RADIUS } from "./theme/tokens";
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -23,16 +24,21 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, description, children }: EmptyStateProps): ReactNode {
+  const isLandscape = useIsLandscapePhone();
+  // Most pages do not scroll this, so the icon gives way to large text.
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.centered}>
-      <View style={styles.iconWell}>
-        <Icon icon={icon} tone="muted" size={24} />
-      </View>
-      <Column gap={4} style={styles.message}>
+    <View style={[styles.centered, (isLandscape || isLargeText) && styles.shortCentered]}>
+      {!isLargeText && (
+        <View style={styles.iconWell}>
+          <Icon icon={icon} tone="muted" size={24} />
+        </View>
+      )}
+      <Column gap={4} style={styles.message(isLandscape)}>
         <Text role="heading" aria-level={2} size="title" font="medium" isCentered>
           {title}
         </Text>
-        <Text tone="muted" isCentered>
+        <Text tone="muted" isCentered style={styles.description}>
           {description}
         </Text>
       </Column>
@@ -128,6 +134,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: 24,
     paddingVertical: 48,
   },
+  shortCentered: { paddingVertical: 16 },
   iconWell: {
     width: 56,
     height: 56,
@@ -136,7 +143,8 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: theme.colors.field,
   },
-  message: { maxWidth: 360 },
+  message: (isLandscape: boolean) => ({ maxWidth: isLandscape ? LAYOUT.landscapeSheetWidth : 360 }),
+  description: { _web: { textWrap: "balance" } },
   actions: { flexWrap: "wrap", justifyContent: "center" },
   skeleton: (width: DimensionValue, height: number) => ({
     width,

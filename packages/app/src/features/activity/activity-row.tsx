@@ -56,15 +56,11 @@ function EventLine({ event }: { event: ActivityEvent }): ReactNode {
       {time}
     </Text>
   );
+  const avatarName = event.actorName ?? (event.verb === "visitor-commented" ? "Visitor" : "?");
   const content = (
     <>
       <View style={styles.avatar}>
-        <Avatar
-          id={event.actorId ?? ""}
-          name={event.actorName ?? (event.verb === "visitor-commented" ? "Visitor" : "?")}
-          size={28}
-          shape="circle"
-        />
+        <Avatar id={avatarName} name={avatarName} size={28} shape="circle" />
       </View>
       <Column gap={2} fill>
         <Sentence parts={parts} />

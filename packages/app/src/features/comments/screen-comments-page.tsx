@@ -103,7 +103,7 @@ function ScreenComments({ screen, threadId }: { screen: Screen; threadId?: strin
   return (
     <Page
       title={screen.name}
-      subtitle={project.name}
+      subtitle={`${project.name} / Comments`}
       backHref={paths.comments(project.id)}
       actions={
         <>

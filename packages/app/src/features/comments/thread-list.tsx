@@ -43,7 +43,7 @@ export function ThreadList({
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl();
-  const [filter, setFilter] = useState<"open" | "resolved">("open");
+  const [selectedFilter, setFilter] = useState<"open" | "resolved">("open");
   const threadsByFilter = useMemo(() => {
     const sortedThreads = sortThreadsForReview(
       threads.filter((thread) =>
@@ -55,6 +55,8 @@ export function ThreadList({
       resolved: sortedThreads.filter((thread) => thread.isResolved),
     };
   }, [threads, screenId, screensById]);
+  const hasThreads = threadsByFilter.open.length + threadsByFilter.resolved.length > 0;
+  const filter = hasThreads ? selectedFilter : "open";
 
   if (!isLoaded && threads.length === 0) {
     if (error) return <ErrorState error={error} onRetry={refetch} />;
@@ -68,15 +70,17 @@ export function ThreadList({
   return (
     <Column gap={0} fill>
       <Column style={[styles.column, styles.header]}>
-        <SegmentedControl<typeof filter>
-          label="Show"
-          options={[
-            { value: "open", label: `Open ${threadsByFilter.open.length}` },
-            { value: "resolved", label: `Resolved ${threadsByFilter.resolved.length}` },
-          ]}
-          value={filter}
-          onChange={setFilter}
-        />
+        {hasThreads && (
+          <SegmentedControl<typeof filter>
+            label="Show"
+            options={[
+              { value: "open", label: `Open ${threadsByFilter.open.length}` },
+              { value: "resolved", label: `Resolved ${threadsByFilter.resolved.length}` },
+            ]}
+            value={filter}
+            onChange={setFilter}
+          />
+        )}
         {error && isOnline && (
           <Notice
             message={getErrorMessage(error)}
@@ -87,7 +91,7 @@ export function ThreadList({
       {threadsByFilter[filter].length === 0 ? (
         <EmptyState
           icon={MessageCircle}
-          title={`No ${filter} comments`}
+          title={hasThreads ? `No ${filter} comments` : "No comments yet"}
           description={
             filter === "open" ? emptyDescription : "Threads that your team resolves are kept here."
           }

@@ -108,9 +108,7 @@ export function MemberRow({ membership, isLastAdmin, now }: MemberRowProps): Rea
     <CardRow
       title={isSelf ? `${name} (you)` : name}
       description={isCompact ? `${roleLabel} · ${description}` : description}
-      leading={
-        <Avatar id={membership.userId ?? membership.id} name={name} size={32} shape="circle" />
-      }
+      leading={<Avatar id={name} name={name} size={32} shape="circle" />}
       actions={
         <>
           {!isCompact && roleColumn}

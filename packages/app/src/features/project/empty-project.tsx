@@ -11,6 +11,7 @@ export function EmptyProject(): ReactNode {
   const canEdit = usePermission("content.write");
   const { isTouch } = useDensity();
   const { listAddCommands } = useAddScreens();
+  const mainCommandId = isTouch ? "add-screens-from-gallery" : "add-screens-from-files";
   const instruction = `${isTouch ? "Add" : "Drop, paste or add"} your PNG or JPG exports, up to 20\u00a0MB each. The first becomes the start screen.`;
   return (
     <RefreshableColumn>
@@ -21,7 +22,13 @@ export function EmptyProject(): ReactNode {
       >
         {canEdit &&
           listAddCommands().map(({ id, icon, label, run }) => (
-            <Button key={id} icon={icon} label={label} onPress={run} />
+            <Button
+              key={id}
+              variant={id === mainCommandId ? "primary" : "secondary"}
+              icon={icon}
+              label={label}
+              onPress={run}
+            />
           ))}
       </EmptyState>
     </RefreshableColumn>

@@ -1,3 +1,4 @@
+import { formatCount } from "@taptrail/core/text/format";
 import type { Folder } from "@taptrail/protocol/entities/folder";
 import { router } from "expo-router";
 import FolderIcon from "lucide-react-native/icons/folder";
@@ -6,6 +7,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { paths } from "@/data/paths";
 import { CardRow } from "@/ui/card";
+import { useIsLargeText } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
@@ -26,6 +28,8 @@ export function FolderRow({
   isJoinedBelow,
 }: FolderRowProps): ReactNode {
   const commands = useFolderCommands(folder);
+  // With large text the count is on a line of its own, where it needs its noun.
+  const isLargeText = useIsLargeText();
   return (
     <View
       style={[
@@ -39,7 +43,7 @@ export function FolderRow({
         title={folder.name}
         detail={
           <Text tone="muted" isTabular style={styles.count}>
-            {projectCount}
+            {isLargeText ? formatCount(projectCount, "project") : projectCount}
           </Text>
         }
         actions={commands.length > 0 && <MenuButton title={folder.name} commands={commands} />}

@@ -14,6 +14,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { FramedThumbnail } from "@/features/screen-picker/framed-thumbnail";
 import { Card } from "@/ui/card";
 import { Touchable } from "@/ui/controls/touchable";
+import { useIsLandscapePhone, useIsLargeText } from "@/ui/density";
 import { Icon } from "@/ui/icon";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
@@ -36,7 +37,9 @@ interface TaskRowProps {
 
 function TaskRow({ study, figures, onPress }: TaskRowProps): ReactNode {
   const { test, task, prototype, results } = study;
-  const isSplit = useIsSplitLayout();
+  const isLandscape = useIsLandscapePhone();
+  const isSplit = useIsSplitLayout() || isLandscape;
+  const isLargeText = useIsLargeText();
   const label = getNumberedTaskLabel(task);
   const screen = findScreen(prototype, task.goalScreenIds[0] ?? task.startScreenId);
   const caption =
@@ -61,9 +64,9 @@ function TaskRow({ study, figures, onPress }: TaskRowProps): ReactNode {
         </Column>
         {!isSplit && chevron}
       </Row>
-      <Row gap={16} fill={isSplit} style={styles.figures}>
+      <Row gap={16} fill={isSplit} style={styles.figures(isLargeText)}>
         {figures.map((figure) => (
-          <View key={figure.label} style={styles.figure}>
+          <View key={figure.label} style={!isLargeText && styles.figure}>
             <Text size="caption" tone="muted">
               {figure.label}
             </Text>
@@ -128,6 +131,9 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     _web: { outlineOffset: -2 },
   }),
-  figures: { alignItems: "flex-start" },
+  figures: (isStacked: boolean) => ({
+    flexDirection: isStacked ? "column" : "row",
+    alignItems: "flex-start",
+  }),
   figure: { flex: 1 },
 });

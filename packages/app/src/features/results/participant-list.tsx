@@ -6,9 +6,9 @@ import { StyleSheet } from "react-native-unistyles";
 import { useRefreshControl } from "@/layout/use-refresh-control";
 import { useIsCompact } from "@/ui/density";
 import { ErrorState, Skeleton } from "@/ui/states";
-import { LAYOUT } from "@/ui/theme/tokens";
 import { ParticipantRow } from "./participant-row";
 import { useSessions } from "./results-queries";
+import { RESULTS_WIDTH } from "./results-tabs";
 import type { Study } from "./study";
 
 interface ParticipantListProps {
@@ -17,17 +17,10 @@ interface ParticipantListProps {
   stepIndex?: number;
   /** Scrolls with the rows. */
   header?: ReactNode;
-  /** The maximum width of the content. */
-  width?: number;
 }
 
 /** The participants, loaded a page at a time. */
-export function ParticipantList({
-  study,
-  stepIndex,
-  header,
-  width = LAYOUT.columnWidth,
-}: ParticipantListProps): ReactNode {
+export function ParticipantList({ study, stepIndex, header }: ParticipantListProps): ReactNode {
   const isCompact = useIsCompact();
   const padding = isCompact ? 16 : 32;
   const refreshControl = useRefreshControl();
@@ -55,9 +48,9 @@ export function ParticipantList({
       // Recycled cells would be out of order for the Tab key and for screen readers.
       maxItemsInRecyclePool={0}
       onEndReached={() => hasNextPage && fetchNextPage()}
-      ListHeaderComponent={<View style={styles.column(width, padding)}>{header}</View>}
+      ListHeaderComponent={<View style={styles.column(padding)}>{header}</View>}
       ListFooterComponent={
-        <View style={styles.column(width, padding)}>
+        <View style={styles.column(padding)}>
           {error && !isFetching ? (
             <ErrorState error={error} onRetry={hasNextPage ? fetchNextPage : refetch} />
           ) : (
@@ -66,7 +59,7 @@ export function ParticipantList({
         </View>
       }
       renderItem={({ item, index }) => (
-        <View style={styles.column(width, padding)}>
+        <View style={styles.column(padding)}>
           <ParticipantRow
             session={item}
             test={study.test}
@@ -82,10 +75,10 @@ export function ParticipantList({
 }
 
 const styles = StyleSheet.create({
-  column: (width: number, paddingHorizontal: number) => ({
+  column: (paddingHorizontal: number) => ({
     alignSelf: "center",
     width: "100%",
-    maxWidth: width + 2 * paddingHorizontal,
+    maxWidth: RESULTS_WIDTH + 2 * paddingHorizontal,
     paddingHorizontal,
   }),
 });

@@ -2,6 +2,7 @@ import { getNumberedTaskLabel } from "@taptrail/core/results/task-findings";
 import type { Test } from "@taptrail/protocol/entities/test";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
+import { useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { Page } from "@/layout/page";
 import { RefreshableColumn } from "@/layout/refreshable-column";
@@ -10,6 +11,7 @@ import { ScrollColumn } from "@/ui/scroll-column";
 import { EmptyState, ErrorState, Skeleton } from "@/ui/states";
 import { Headline } from "./headline";
 import { ResultsActions } from "./results-actions";
+import { RESULTS_WIDTH } from "./results-tabs";
 import { CompareRoundsPage } from "./rounds/compare-page";
 import { StudyButtons } from "./study-buttons";
 import { StudyView } from "./study-view";
@@ -50,7 +52,7 @@ function ResultsBody({ test }: { test: Test }): ReactNode {
   }
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   return (
-    <ScrollColumn>
+    <ScrollColumn width={RESULTS_WIDTH}>
       <Skeleton width="60%" height={48} />
       <Skeleton height={190} />
       <Skeleton height={220} />
@@ -60,12 +62,13 @@ function ResultsBody({ test }: { test: Test }): ReactNode {
 
 export function ResultsPage({ test }: { test: Test }): ReactNode {
   const { section, task } = useSection(test);
+  const project = useProjectSettings();
   const pushedTask = useIsCompact() && task;
   if (section === "compare") return <CompareRoundsPage test={test} />;
   return (
     <Page
       title={pushedTask ? getNumberedTaskLabel(pushedTask) : test.title}
-      subtitle="Tests"
+      subtitle={`${project.name} / Tests`}
       backHref={pushedTask ? paths.test(test.projectId, test.id) : paths.tests(test.projectId)}
       actions={!pushedTask && <ResultsActions test={test} />}
     >

@@ -4,6 +4,9 @@ import { StyleSheet } from "react-native-unistyles";
 import { SegmentedControl, type Option } from "@/ui/controls/segmented-control";
 import { useIsCompact } from "@/ui/density";
 
+/** The maximum width of the content of every tab, so that all start where the tabs do. */
+export const RESULTS_WIDTH = 1112;
+
 interface ResultsTabsProps<Value extends string> {
   label: string;
   options: readonly Option<Value>[];

@@ -7,13 +7,12 @@ import { useIsCompact } from "@/ui/density";
 import { AnswerCard } from "./answer-card";
 import { Overview } from "./overview";
 import { ParticipantList } from "./participant-list";
-import { ResultsTabs } from "./results-tabs";
+import { RESULTS_WIDTH, ResultsTabs } from "./results-tabs";
 import { listTaskStudies, type Study } from "./study";
 import { TaskView } from "./task-view";
 import { getTaskSection, useSection, type Section } from "./use-section";
 
 const MAX_TAB_LABEL_LENGTH = 24;
-const OVERVIEW_WIDTH = 1112;
 
 /** A phone has no tab for a task: the overview's rows push them. */
 function listSectionOptions({ test, results }: Study, isCompact: boolean): Option<Section>[] {
@@ -47,12 +46,12 @@ export function StudyView({ study }: { study: Study }): ReactNode {
       )}
       {taskStudy && <TaskView key={taskStudy.task.id} study={taskStudy} />}
       {!taskStudy && section === "overview" && (
-        <RefreshableColumn width={OVERVIEW_WIDTH}>
+        <RefreshableColumn width={RESULTS_WIDTH}>
           <Overview study={study} />
         </RefreshableColumn>
       )}
       {!taskStudy && section === "answers" && (
-        <RefreshableColumn>
+        <RefreshableColumn width={RESULTS_WIDTH}>
           {results.questions.map((result) => (
             <AnswerCard key={result.stepIndex} test={test} result={result} />
           ))}

@@ -11,7 +11,7 @@ import { CommonestPaths, TroubledScreens } from "./findings";
 import { HeatmapPanel } from "./heatmap/heatmap-panel";
 import { ParticipantList } from "./participant-list";
 import { PathFlow } from "./path-flow";
-import { ResultsTabs } from "./results-tabs";
+import { RESULTS_WIDTH, ResultsTabs } from "./results-tabs";
 import type { TaskStudy } from "./study";
 import { TaskSummary } from "./task-summary";
 import { useIsSplitLayout } from "./use-is-split-layout";
@@ -78,7 +78,7 @@ export function TaskView({ study }: { study: TaskStudy }): ReactNode {
         value={tab}
         onChange={(value) => setTab(value)}
       />
-      {tab === "summary" && <RefreshableColumn>{summary}</RefreshableColumn>}
+      {tab === "summary" && <RefreshableColumn width={RESULTS_WIDTH}>{summary}</RefreshableColumn>}
       {tab === "participants" && <ParticipantList study={study} stepIndex={task.stepIndex} />}
       {tab === "heatmaps" && heatmap}
     </>

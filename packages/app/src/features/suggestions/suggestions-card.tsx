@@ -14,13 +14,14 @@ import { useApplyEdits } from "@/data/use-apply-edits";
 import { useReadings } from "@/data/use-readings";
 import { Card, CardRow } from "@/ui/card";
 import { Button, IconButton } from "@/ui/controls/button";
-import { useIsCompact } from "@/ui/density";
+import { useIsCompact, useIsLargeText } from "@/ui/density";
 import { Icon, Spinner } from "@/ui/icon";
 import { useSuggestionOffer } from "./use-suggestions";
 
 /** Offers the links that were found, above a project's screens. */
 export function SuggestionsCard(): ReactNode {
   const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
   const { scope, getView } = useProjectStore();
   const applyEdits = useApplyEdits();
   const readings = useReadings();
@@ -31,6 +32,8 @@ export function SuggestionsCard(): ReactNode {
   const isReading = pendingCount > 0;
   const amount = describeAmount(suggestions);
   const progressTitle = suggestions.length > 0 ? `${amount} so far` : "Looking for links";
+  // The card does not scroll away, so with large text it keeps to its title.
+  const hint = isLargeText ? undefined : "Add them in one step";
   const dismissAll = (): boolean =>
     applyEdits(buildDismissEdits(suggestLinks(getView(), readings)), {
       undoMessage: "Suggestions dismissed",
@@ -55,11 +58,7 @@ export function SuggestionsCard(): ReactNode {
             isReading ? <Spinner tone="accent" /> : <Icon icon={WandSparkles} tone="accent" />
           }
           title={isReading ? progressTitle : `${amount} found`}
-          description={
-            isReading
-              ? `${formatCount(pendingCount, "screen")} left to read`
-              : "Add them in one step"
-          }
+          description={isReading ? `${formatCount(pendingCount, "screen")} left to read` : hint}
           actions={actions}
         />
       </Card>

@@ -12,7 +12,11 @@ export function ReadOnlyDraftPage({ test }: { test: Test }): ReactNode {
   const project = useProjectSettings();
   const screens = useProject((view) => view.screens);
   return (
-    <Page title={test.title} subtitle={project.name} backHref={paths.tests(project.id)}>
+    <Page
+      title={test.title}
+      subtitle={`${project.name} / Tests`}
+      backHref={paths.tests(project.id)}
+    >
       <ScrollColumn>
         <Notice
           icon={Info}

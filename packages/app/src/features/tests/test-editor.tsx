@@ -125,7 +125,9 @@ export function TestEditor({ testId, test }: { testId: string; test?: Test }): R
   return (
     <Page
       title={test?.title ?? "New test"}
-      subtitle={test && test.round > 1 ? `${project.name} · Round ${test.round}` : project.name}
+      subtitle={
+        test && test.round > 1 ? `${project.name} / Round ${test.round}` : `${project.name} / Tests`
+      }
       backHref={paths.tests(project.id)}
       dock={isCompact && buttons}
       actions={

@@ -9,6 +9,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 import { HAS_COARSE_POINTER } from "@/platform/pointer";
 import { Button } from "@/ui/controls/button";
+import { useIsCompact } from "@/ui/density";
 import { Notice } from "@/ui/states";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
@@ -40,15 +41,17 @@ export function ToolHint(): ReactNode {
     camera.store,
     ({ view }) => view.frame.top + view.frame.height > view.layout.canvas.height - HINT_HEIGHT,
   );
+  const isInspectorOpen = useStore(store, (state) => state.isInspectorOpen);
+  const isCovered = useIsCompact() && isInspectorOpen;
   const hasSuggestions = useScreenSuggestions().length > 0;
   const hint = hasSuggestions && tool !== "select" ? SUGGESTION_HINT : TOOL_HINTS[tool];
   const isUnneeded = selection.length > 0 || (coversPicture && hotspots.length > 0);
   const isFollowing = screen.isAnalyzing && hotspots.length > 0;
-  if (tool === "draw" && isUnneeded && !isFollowing) return null;
+  if (isCovered || (tool === "draw" && isUnneeded && !isFollowing)) return null;
   return (
     <View pointerEvents="none" style={styles.hintContainer}>
       <View style={styles.hint}>
-        <Text size="caption" tone="muted" numberOfLines={1}>
+        <Text size="caption" tone="muted" isCentered>
           {isFollowing ? describeFollowing(screen) : hint}
         </Text>
       </View>
@@ -126,7 +129,7 @@ const styles = StyleSheet.create((theme) => ({
   hint: {
     paddingHorizontal: 8,
     paddingVertical: 1,
-    borderRadius: RADIUS.full,
+    borderRadius: RADIUS.dialog,
     backgroundColor: theme.colors.canvas,
   },
   banner: { padding: 8, paddingBottom: 0, backgroundColor: theme.colors.canvas },

@@ -5,6 +5,8 @@ import { useHardwareBack } from "@/platform/use-hardware-back";
 import { useKeyboardHeight } from "@/platform/use-keyboard-height";
 import { useIsLandscapePhone } from "@/ui/density";
 import { BottomPanel } from "@/ui/overlays/deferred-bottom-panel";
+import { ScrollEdges } from "@/ui/overlays/scroll-edges";
+import { useScrollOverflow } from "@/ui/overlays/use-scroll-overflow";
 import { Column } from "@/ui/stack";
 import { useEditor } from "../state/editor-context";
 
@@ -34,6 +36,7 @@ export function EditorPanel({
   const keyboardHeight = useKeyboardHeight();
   const maxHeight = (useWindowDimensions().height - keyboardHeight) * BODY_HEIGHT_FRACTION;
   const [panelHeight, setPanelHeight] = useState(0);
+  const overflow = useScrollOverflow();
   const closePanel = (): void => store.selectHotspots([]);
 
   useEffect(() => {
@@ -56,15 +59,18 @@ export function EditorPanel({
     >
       <Column role="region" aria-label={label} gap={4}>
         {children ? (
-          <ScrollView
-            nestedScrollEnabled
-            keyboardShouldPersistTaps="handled"
-            scrollEnabled={hasHeightLimit}
-            style={hasHeightLimit && { maxHeight }}
-            contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 4 }}
-          >
-            {children}
-          </ScrollView>
+          <ScrollEdges overflow={overflow}>
+            <ScrollView
+              {...overflow.scrollProps}
+              nestedScrollEnabled
+              keyboardShouldPersistTaps="handled"
+              scrollEnabled={hasHeightLimit}
+              style={hasHeightLimit && { maxHeight }}
+              contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 4 }}
+            >
+              {children}
+            </ScrollView>
+          </ScrollEdges>
         ) : null}
       </Column>
     </BottomPanel>

@@ -4,7 +4,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/ui/controls/button";
-import { useIsLandscapePhone } from "@/ui/density";
+import { useIsLandscapePhone, useIsLargeText } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
@@ -55,6 +55,7 @@ function Header(): ReactNode {
 export function HotspotSheet(): ReactNode {
   const { selection, selectionKey, canEdit, store } = useEditor();
   const isLandscape = useIsLandscapePhone();
+  const isLargeText = useIsLargeText();
   const [optionsKey, setOptionsKey] = useState<string | null>(null);
   const showsOptions = optionsKey === selectionKey;
   const opensScreen = selection.some(({ targetType }) => targetType === "screen");
@@ -78,7 +79,7 @@ export function HotspotSheet(): ReactNode {
         label="Done"
         fill={!canEdit}
         onPress={() => store.selectHotspots([])}
-        style={!isLandscape && styles.wideDoneButton}
+        style={!isLandscape && !isLargeText && styles.wideDoneButton}
       />
     </Row>
   );

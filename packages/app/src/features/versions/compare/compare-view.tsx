@@ -15,7 +15,7 @@ import { Button } from "@/ui/controls/button";
 import { useIsCompact, useIsLandscapePhone } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
 import { PlainView } from "@/ui/plain-view";
-import { Row } from "@/ui/stack";
+import { Column, Row } from "@/ui/stack";
 import { EmptyState } from "@/ui/states";
 import { LAYOUT } from "@/ui/theme/tokens";
 import { useRestore } from "../use-restore";
@@ -142,13 +142,27 @@ export function CompareView({ base, target }: CompareViewProps): ReactNode {
   );
   return (
     <Page {...pageProps} dock={dock}>
-      <CompareCanvas {...screenProps} header={header} footer={footer} />
+      <View style={styles.body}>
+        {isLandscapePhone && (
+          <View style={styles.sideColumn}>
+            <ScrollView>
+              {header}
+              {footer}
+            </ScrollView>
+          </View>
+        )}
+        <Column gap={0} fill>
+          <CompareCanvas {...screenProps} {...(!isLandscapePhone && { header, footer })} />
+        </Column>
+      </View>
     </Page>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   selectBar: { flexDirection: "row", paddingHorizontal: 16, paddingTop: 8 },
+  body: { flex: 1, flexDirection: "row" },
+  sideColumn: { width: LAYOUT.landscapePanelWidth },
   stackedHeader: { paddingBottom: 8 },
   leftPanel: { width: LAYOUT.sidebarWidth, borderRightWidth: 1, borderColor: theme.colors.divider },
   rightPanel: (paddingBottom: number) => ({
