@@ -45,6 +45,7 @@ test.each([
   ["to a label with another word", changeButton({ label: "Add to bag" })],
   ["to a wider button", changeButton({ w: 350 })],
   ["to a larger button", changeButton({ zoom: 1.25 })],
+  ["to a slightly smaller button", changeButton({ zoom: 0.95 })],
   ["into an export at 3x", { ...changeButton({}), scale: 3 }],
   ["into an export at 1x", { ...changeButton({}), scale: 1 }],
   ["into a JPG", { ...changeButton({}), format: "jpeg" }],

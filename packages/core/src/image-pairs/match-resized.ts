@@ -10,8 +10,8 @@ import { resampleArea } from "./gray-image";
 import { isOccupied, STRONG_SCORE } from "./match-rect";
 import { voteForOffsets } from "./offset-votes";
 
-/** Near 1, the search at equal scale finds the control. */
-const SCALES = [0.7, 0.75, 0.8, 0.85, 0.9, 1.1, 1.16, 1.23, 1.3, 1.4, 1.5];
+/** Within 2% of 1, the search at equal scale finds the control. */
+const SCALES = [0.7, 0.75, 0.8, 0.85, 0.9, 0.95, 1.05, 1.1, 1.16, 1.23, 1.3, 1.4, 1.5];
 const FINE_SCALE_FACTORS = [0.97, 0.985, 1, 1.015, 1.03];
 /** A second position that scores within this of the best makes the match ambiguous. */
 const AMBIGUITY_MARGIN = 0.1;
