@@ -8,6 +8,7 @@ import {
   shareReportRoute,
 } from "@taptrail/protocol/routes/findings";
 import { eq, inArray, sql } from "drizzle-orm";
+import { LRUCache } from "lru-cache";
 import { generateToken } from "../auth/tokens";
 import { createSingleFlight } from "../concurrency/single-flight";
 import { tests } from "../content/tables";
@@ -21,6 +22,9 @@ import { authorizeTest } from "./member-access";
 import { readReport, readReportImageKeys } from "./read-report";
 import { publications } from "./tables";
 import { findTest, type OwnedTest } from "./test-rows";
+
+/** A page requests dozens of images, and listing them costs as much as the test's results. */
+const IMAGE_KEY_CACHE_OPTIONS = { max: 100, ttl: 10_000 };
 
 function formatReportUrl({ publicUrl }: ServerContext, token: string): string {
   return `${publicUrl}/r/${token}`;
@@ -71,6 +75,15 @@ function createEditorRoutes(context: ServerContext): RouteHandler[] {
 function createReaderRoutes(context: ServerContext): RouteHandler[] {
   const shareReportRead = createSingleFlight<Report>();
   const shareImageKeyRead = createSingleFlight<string[]>();
+  const imageKeysByToken = new LRUCache<string, string[]>(IMAGE_KEY_CACHE_OPTIONS);
+
+  async function isImageShown(token: string, { test }: OwnedTest, key: string): Promise<boolean> {
+    if (imageKeysByToken.get(token)?.includes(key)) return true;
+    const keys = await shareImageKeyRead(token, () => readReportImageKeys(context, test));
+    imageKeysByToken.set(token, keys);
+    return keys.includes(key);
+  }
+
   return [
     handlePublicRoute(getReportPageRoute, async ({ response, params: { token } }) => {
       const owned = await findReportedTest(context, token);
@@ -80,9 +93,7 @@ function createReaderRoutes(context: ServerContext): RouteHandler[] {
     }),
     handlePublicRoute(getReportImageRoute, async ({ response, params: { token, key, name } }) => {
       const owned = await findReportedTest(context, token);
-      if (!owned) throw createMissingImageError();
-      const keys = await shareImageKeyRead(token, () => readReportImageKeys(context, owned.test));
-      if (!keys.includes(key)) throw createMissingImageError();
+      if (!owned || !(await isImageShown(token, owned, key))) throw createMissingImageError();
       await sendRendition(context, { orgId: owned.orgId, imageKey: key, name }, response);
     }),
   ];
