@@ -2,7 +2,7 @@ import { describeAmount, groupSuggestions } from "@taptrail/core/suggestions/des
 import type { Suggestion } from "@taptrail/core/suggestions/suggestion";
 import { formatCount } from "@taptrail/core/text/format";
 import ScanText from "lucide-react-native/icons/scan-text";
-import { useState, type ReactNode } from "react";
+import { useDeferredValue, useState, type ReactNode } from "react";
 import { Card, LabeledGroup } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
 import { ScrollColumn } from "@/ui/scroll-column";
@@ -14,6 +14,8 @@ import { usePendingCount } from "./use-suggestions";
 
 /** Each row decodes a picture, so a long list is shown a page at a time. */
 const ROWS_PER_PAGE = 40;
+/** These fill a window. The rest of the page follows in the background. */
+const FIRST_ROW_COUNT = 8;
 
 interface SuggestionListProps {
   suggestions: Suggestion[];
@@ -28,6 +30,7 @@ export function SuggestionList({
 }: SuggestionListProps): ReactNode {
   const pendingCount = usePendingCount();
   const [rowCount, setRowCount] = useState(ROWS_PER_PAGE);
+  const mountedRowCount = useDeferredValue(rowCount, FIRST_ROW_COUNT);
   const confidentSuggestions = suggestions.filter(({ isConfident }) => isConfident);
   const hasConfident = confidentSuggestions.length > 0;
   const orderedSuggestions = groupSuggestions(suggestions).flatMap((group) => group.suggestions);
@@ -51,7 +54,7 @@ export function SuggestionList({
           message={`${formatCount(pendingCount, "screen")} left to read. More links may appear.`}
         />
       )}
-      {groupSuggestions(orderedSuggestions.slice(0, rowCount)).map((group) => (
+      {groupSuggestions(orderedSuggestions.slice(0, mountedRowCount)).map((group) => (
         <LabeledGroup key={group.id} title={group.title}>
           <Card>
             {group.suggestions.map((suggestion) => (
