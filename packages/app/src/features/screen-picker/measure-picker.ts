@@ -1,8 +1,11 @@
 import type { Size } from "@taptrail/core/geometry/rect";
+import { LAYOUT } from "@/ui/theme/tokens";
 import { RING_OUTSET } from "./framed-thumbnail";
 
-/** The inspector's content width, assumed until the picker has been measured. */
-const DEFAULT_WIDTH = 312;
+/** The inspector's border and padding. */
+const INSPECTOR_INSETS = 33;
+/** The picker's width in the inspector, assumed until it is measured. Any other remounts the tiles. */
+const DEFAULT_WIDTH = LAYOUT.inspectorWidth - INSPECTOR_INSETS + 2 * RING_OUTSET;
 const MIN_CELL_WIDTH = { portrait: 72, landscape: 132 };
 export const NAME_LINE_COUNT = 2;
 const TEXT_LINE_HEIGHT = 16;

@@ -1,6 +1,6 @@
 import type { Size } from "@taptrail/core/geometry/rect";
 import type { Screen, ScreenImage } from "@taptrail/protocol/entities/screen";
-import type { ReactNode, RefObject } from "react";
+import { memo, type ReactNode, type RefObject } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { CheckMark } from "@/ui/controls/check-mark";
@@ -18,24 +18,24 @@ const SINGLE_WORD_PATTERN = /^\p{Lu}?\p{Ll}+$/u;
 
 export type PickableScreen = ScreenImage & Pick<Screen, "id" | "name">;
 
-interface PickerTileProps {
+/** `width` and `height` are the thumbnail's. */
+interface PickerTileProps extends Size {
   screen: PickableScreen;
-  thumbnailSize: Size;
   caption: string | undefined;
   isSelected: boolean;
   isMultiple: boolean;
   pickerRef: RefObject<View | null>;
-  onPress(): void;
+  onPick(screenId: string): void;
 }
 
-export function PickerTile({
+export const PickerTile = memo(function PickerTile({
   screen,
-  thumbnailSize,
   caption,
   isSelected,
   isMultiple,
   pickerRef,
-  onPress,
+  onPick,
+  ...thumbnailSize
 }: PickerTileProps): ReactNode {
   const { anchor, handlers } = useEnlargement(pickerRef);
   return (
@@ -47,7 +47,7 @@ export function PickerTile({
         accessibilityHint={caption}
         aria-checked={isSelected}
         feedback="fade"
-        onPress={onPress}
+        onPress={() => onPick(screen.id)}
         style={styles.tile}
       >
         <FramedThumbnail image={screen} {...thumbnailSize} isSelected={isSelected}>
@@ -77,7 +77,7 @@ export function PickerTile({
       {anchor && <EnlargedScreen image={screen} name={screen.name} anchor={anchor} />}
     </PlainView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { gap: 6, padding: RING_OUTSET, borderRadius: RADIUS.dialog, _web: { outlineOffset: -2 } },

@@ -1,5 +1,5 @@
 import { searchScreens } from "@taptrail/core/screen-reading/search-screens";
-import { useRef, useState, type ReactNode } from "react";
+import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from "react";
 import type { View } from "react-native";
 import { useProjectView } from "@/data/page-scope";
 import { useReadings } from "@/data/use-readings";
@@ -57,6 +57,12 @@ export function ScreenPicker({
   const pickerRef = useRef<View>(null);
   const isCropped = isLandscape || layout === "strip";
   const [width, setWidth] = useState<number | null>(null);
+  // A stable handler, so that a pick or an edit renders only the tiles that it changes.
+  const onPickRef = useRef(onPick);
+  useLayoutEffect(() => {
+    onPickRef.current = onPick;
+  });
+  const pickScreen = useCallback((screenId: string) => onPickRef.current(screenId), []);
 
   const choices = screens ?? view.screens;
   const matches = searchScreens(choices, useReadings(), query).map(({ screen }) => screen);
@@ -112,12 +118,12 @@ export function ScreenPicker({
             renderTile={(screen) => (
               <PickerTile
                 screen={screen}
-                thumbnailSize={metrics.thumbnailSize}
+                {...metrics.thumbnailSize}
                 caption={describeScreen?.(screen)}
                 isSelected={selectedIds.includes(screen.id)}
                 isMultiple={isMultiple}
                 pickerRef={pickerRef}
-                onPress={() => onPick(screen.id)}
+                onPick={pickScreen}
               />
             )}
           />
