@@ -1,4 +1,4 @@
-import { createProject, sendEdits } from "../support/content";
+import { createProject, fetchProject, sendEdits } from "../support/content";
 import { buildUpdate } from "../support/edits";
 import { addScreen } from "../support/images";
 import { createPlayProject, createShareLink } from "../support/play-project";
@@ -171,6 +171,31 @@ test("a screen that fails to load says so, and loads when it can @touch", async 
   await page.unrouteAll();
 
   await expect.poll(() => surface.readColors(ON_BUTTON)).toEqual(["red"]);
+});
+
+test("a tap that waits for its image cancels the preload of another @touch", async ({
+  page,
+  admin,
+}) => {
+  const { projectId } = await createPlayProject(admin, {
+    Start: {
+      hotspots: [
+        { to: "Skipped", y: 0.1 },
+        { to: "Chosen", y: 0.5 },
+      ],
+    },
+    Skipped: {},
+    Chosen: {},
+  });
+  const [, skipped, chosen] = (await fetchProject(admin, projectId)).screens;
+  for (const { imageKey } of [skipped, chosen]) await page.route(`**/${imageKey}/*`, () => {});
+  const preloadRequest = page.waitForRequest(`**/${skipped.imageKey}/*`);
+  await openShareLink({ page, admin, projectId });
+  const preload = await preloadRequest;
+
+  await page.getByRole("button", { name: /Chosen/ }).tap();
+
+  await expect.poll(() => preload.failure()?.errorText).toBe("net::ERR_ABORTED");
 });
 
 test("the password page and the player have no serious accessibility violation @mouse", async ({

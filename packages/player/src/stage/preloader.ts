@@ -8,13 +8,13 @@ import { createElement } from "../ui/dom";
 import type { GetImageUrl } from "./picture";
 
 /**
- * Returns a function that loads the screens nearest to the current one, one image at a time so that
- * a tap's own request is never far back in the queue. Holding an element keeps its image in memory.
+ * Returns a function that loads the screens nearest to the current one, one image at a time.
+ * `isPaused` frees the connection for a screen that is awaited. Holding an element keeps its image in memory.
  */
 export function createPreloader(
   engine: ExtensibleEngine,
   getImageUrl: GetImageUrl,
-): (viewport: Size) => Promise<void> {
+): (viewport: Size, isPaused: boolean) => Promise<void> {
   const imagesByUrl = new Map<string, HTMLImageElement>();
   let neededUrls: string[] = [];
   let isRunning = false;
@@ -28,10 +28,16 @@ export function createPreloader(
 
   const findMissingUrl = (): string | undefined => neededUrls.find((url) => !imagesByUrl.has(url));
 
-  return async (viewport) => {
-    const screens = listScreensToPreload(engine.getPrototype(), engine.getHistory());
-    neededUrls = screens.flatMap((screen) => listFirstUrls(screen, viewport));
-    for (const url of imagesByUrl.keys()) if (!neededUrls.includes(url)) imagesByUrl.delete(url);
+  return async (viewport, isPaused) => {
+    neededUrls = listScreensToPreload(engine.getPrototype(), engine.getHistory())
+      .flatMap((screen) => listFirstUrls(screen, viewport))
+      .filter((url) => !isPaused || imagesByUrl.get(url)?.complete);
+    for (const [url, image] of imagesByUrl) {
+      if (neededUrls.includes(url)) continue;
+      // This cancels its download, unless a screen waits for the same one.
+      image.src = "";
+      imagesByUrl.delete(url);
+    }
     if (isRunning) return;
     isRunning = true;
     for (let url = findMissingUrl(); url !== undefined; url = findMissingUrl()) {

@@ -47,8 +47,9 @@ export function mountStage(
   let viewport: Size = engine.getPrototype().viewport;
 
   function preloadAhead(): void {
-    void preloadScreens(viewport);
-    void preloadExtension(engine.getPrototype());
+    const isLoading = engine.getScene().phase === "loading";
+    void preloadScreens(viewport, isLoading);
+    if (!isLoading) void preloadExtension(engine.getPrototype());
   }
 
   function renderScene(): void {
@@ -58,7 +59,7 @@ export function mountStage(
     indicator.hidden = !isLoadingScreen && phase !== "loading";
     indicator.classList.toggle("delayed", !isLoadingScreen);
     element.setAttribute("aria-busy", String(phase !== "idle"));
-    if (phase === "idle") setTimeout(preloadAhead, PRELOAD_DELAY_MS);
+    setTimeout(preloadAhead, PRELOAD_DELAY_MS);
   }
 
   function handleEvent(event: PlayEvent): void {
