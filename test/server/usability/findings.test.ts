@@ -1,9 +1,15 @@
 import { randomUUID } from "node:crypto";
 import { NOTE_LIMITS } from "@taptrail/protocol/findings";
-import { sessionNotes } from "@taptrail/server/usability/tables";
+import { publications, sessionNotes } from "@taptrail/server/usability/tables";
+import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 import { createAdmin } from "../../support/accounts";
-import { createFindingsStudy, recordStudySession, STEP_DURATION_MS } from "../../support/findings";
+import {
+  createFindingsStudy,
+  publishRound,
+  recordStudySession,
+  STEP_DURATION_MS,
+} from "../../support/findings";
 import { buildTap, createDraft, createStudy, startTester } from "../../support/usability";
 import { useTestServer } from "../../support/use-test-server";
 
@@ -203,4 +209,18 @@ describe("a note", () => {
     const path = `/sessions/${study.sessionIds[1]}/notes/${await createNote(0)}`;
     expect((await admin.request("PATCH", path, { text: "Other" })).status).toBe(404);
   });
+});
+
+test("results keep the participants' order across the batches in which they are read", async () => {
+  const round = await publishRound(admin, study);
+  await server.context.database
+    .update(publications)
+    .set({ startedSessionCount: 198 })
+    .where(eq(publications.testId, round.testId));
+  for (const seconds of [9, 3, 6])
+    await recordStudySession(round, [{ path: [basket, paid], seconds }]);
+
+  const { tasks } = await readBody(`/tests/${round.testId}/results`);
+
+  expect(tasks[0].durationsMs).toEqual([9000, 3000, 6000]);
 });
