@@ -3,6 +3,7 @@ import type { Tile } from "@taptrail/core/images/renditions";
 import type { ScreenImage } from "@taptrail/protocol/entities/screen";
 import { use, useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { AccountContext } from "@/data/account";
+import { runPaced } from "@/ui/scroll-pacing";
 import { useImageSource } from "./image-source";
 import { RasterImage } from "./raster-image";
 
@@ -39,20 +40,23 @@ export function RenditionLayer(props: RenditionLayerProps): ReactNode {
   useEffect(() => {
     if (uri || hasFailed) return;
     let isCurrent = true;
-    // An unconfirmed undo or duplicate has no placeholder yet, although its image may be cached.
-    const loading = isUploaded
-      ? source.loadUri(imageKey, tile.name)
-      : source.findUri(imageKey, tile.name);
-    loading.then(
-      (loadedUri) => {
-        if (!isCurrent) return;
-        if (loadedUri) setUri(loadedUri);
-        else reportStatus("uploading");
-      },
-      () => isCurrent && reportFailure(),
-    );
+    const cancelTask = runPaced("image", () => {
+      // An unconfirmed undo or duplicate has no placeholder yet, although its image may be cached.
+      const loading = isUploaded
+        ? source.loadUri(imageKey, tile.name)
+        : source.findUri(imageKey, tile.name);
+      loading.then(
+        (loadedUri) => {
+          if (!isCurrent) return;
+          if (loadedUri) setUri(loadedUri);
+          else reportStatus("uploading");
+        },
+        () => isCurrent && reportFailure(),
+      );
+    });
     return () => {
       isCurrent = false;
+      cancelTask();
     };
   }, [source, imageKey, tile.name, isUploaded, uri, hasFailed]);
 

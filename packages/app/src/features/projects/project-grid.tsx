@@ -2,13 +2,14 @@ import { FlashList } from "@shopify/flash-list";
 import type { FolderContents } from "@taptrail/core/projects/project-list";
 import type { Folder } from "@taptrail/protocol/entities/folder";
 import type { Project } from "@taptrail/protocol/entities/project";
-import type { ReactElement, ReactNode } from "react";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useRefreshControl } from "@/layout/use-refresh-control";
 import { useIsCompact } from "@/ui/density";
 import { PlainView } from "@/ui/plain-view";
+import { paceDuringScroll, usePacedItem } from "@/ui/scroll-pacing";
 import { Column, Row } from "@/ui/stack";
 import { Skeleton } from "@/ui/states";
 import { Text } from "@/ui/text";
@@ -77,6 +78,20 @@ function CellRow({ cells, columnCount, hasGapBelow = true }: CellRowProps): Reac
   );
 }
 
+/** A row takes longer than a frame to render, so its cards take turns before it scrolls into view. */
+function PacedCard({ project, ...props }: ComponentProps<typeof ProjectCard>): ReactNode {
+  const pacedProject = usePacedItem(project);
+  const isCurrent = pacedProject?.id === project.id;
+  return (
+    <PlainView
+      pointerEvents={isCurrent ? "auto" : "none"}
+      style={{ minHeight: PROJECT_CARD_HEIGHT, opacity: isCurrent ? 1 : 0 }}
+    >
+      {pacedProject && <ProjectCard {...props} project={pacedProject} />}
+    </PlainView>
+  );
+}
+
 interface ProjectGridProps {
   contents: FolderContents;
   projectCounts: ReadonlyMap<string, number>;
@@ -122,7 +137,7 @@ export function ProjectGrid({ contents, projectCounts, footer }: ProjectGridProp
     }
     // Keyed by column, so that scrolling recycles the cards.
     const cells = row.projects.map((project, index) => (
-      <ProjectCard key={index} project={project} width={cardWidth} now={now} />
+      <PacedCard key={index} project={project} width={cardWidth} now={now} />
     ));
     return <CellRow cells={cells} columnCount={columnCount} />;
   }
@@ -133,6 +148,7 @@ export function ProjectGrid({ contents, projectCounts, footer }: ProjectGridProp
       data={buildRows(contents, columnCount)}
       getItemType={(row) => row.type}
       renderItem={renderRow}
+      onScroll={paceDuringScroll}
       ListFooterComponent={footer}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

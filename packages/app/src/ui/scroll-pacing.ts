@@ -1,0 +1,55 @@
+import { useEffect, useState } from "react";
+
+/** A scroll has ended when it has sent no event for this long. */
+const SCROLL_END_DELAY_MS = 120;
+/** With more cells waiting the scroll outruns the pace, and empty cells are worse than a lost frame. */
+const MAX_PENDING_CELL_COUNT = 12;
+/** An image's download, storage and decoding take more main-thread time than one frame has spare. */
+const FRAMES_PER_IMAGE = 2;
+
+type Task = () => void;
+
+const pendingTasks = { cell: new Set<Task>(), image: new Set<Task>() };
+let lastScrollTime = 0;
+let isScrolling = false;
+
+function runTasks(queue: Set<Task>, tasks = [...queue]): void {
+  for (const task of tasks) if (queue.delete(task)) task();
+}
+
+function runFrame(frameIndex: number): void {
+  const { cell, image } = pendingTasks;
+  isScrolling = performance.now() - lastScrollTime < SCROLL_END_DELAY_MS;
+  if (!isScrolling) {
+    runTasks(cell);
+    runTasks(image);
+    return;
+  }
+  requestAnimationFrame(() => runFrame(frameIndex + 1));
+  if (cell.size > MAX_PENDING_CELL_COUNT) runTasks(cell);
+  else if (cell.size > 0) runTasks(cell, [...cell].slice(0, 1));
+  // The newest image stays in view longest.
+  else if (frameIndex % FRAMES_PER_IMAGE === 0) runTasks(image, [...image].slice(-1));
+}
+
+/** The `onScroll` handler of a list. Until that scroll ends, paced tasks run at most one per frame. */
+export function paceDuringScroll(): void {
+  lastScrollTime = performance.now();
+  if (!isScrolling) requestAnimationFrame(() => runFrame(0));
+  isScrolling = true;
+}
+
+/** Runs `task` at once, or in its turn while a list scrolls. Returns a function that cancels it. */
+export function runPaced(kind: keyof typeof pendingTasks, task: Task): () => void {
+  if (isScrolling) pendingTasks[kind].add(task);
+  else task();
+  return () => void pendingTasks[kind].delete(task);
+}
+
+/** What a recycled cell renders. During a scroll, it is the previous item or null until the cell's turn. */
+export function usePacedItem<Item extends object>(item: Item): Item | null {
+  const [pacedItem, setPacedItem] = useState(isScrolling ? null : item);
+  if (!isScrolling && pacedItem !== item) setPacedItem(item);
+  useEffect(() => runPaced("cell", () => setPacedItem(item)), [item]);
+  return pacedItem;
+}
