@@ -27,7 +27,7 @@ const taskSummarySchema = z.object({
   duration: z.object({ medianMs: z.int(), minMs: z.int(), maxMs: z.int() }).nullable(),
   tapCount: z.int(),
   missCount: z.int(),
-  /** Every visited screen, the one with most trouble first. */
+  /** Every visited screen, by descending severity. */
   screens: z.array(screenResultSchema),
   /** The commonest paths first. */
   paths: z.array(pathResultSchema),

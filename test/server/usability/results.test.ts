@@ -69,7 +69,7 @@ describe("results", async () => {
     expect(results).toMatchObject({ tapCount: 9, missCount: 3 });
   });
 
-  test("rank the screens by trouble", () => {
+  test("rank the screens by severity", () => {
     expect(results.screens.slice(0, 2)).toMatchObject([
       { screenId: home.id, visitorCount: 4, missedTapVisitorCount: 2, dropOffCount: 2 },
       { screenId: help.id, visitorCount: 1, backtrackCount: 1, medianDurationMs: 3000 },

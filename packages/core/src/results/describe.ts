@@ -17,14 +17,14 @@ export function formatRatio({ count, total }: Proportion): string {
   return `${count.toLocaleString("en")} of ${total.toLocaleString("en")}`;
 }
 
-interface Trouble {
+interface Problem {
   count: number;
   action: string;
   shortAction: string;
 }
 
 /** A screen's problems, the one that affected most people first. */
-export function listTroubles(screen: ScreenResult): Trouble[] {
+export function listProblems(screen: ScreenResult): Problem[] {
   return [
     {
       count: screen.dropOffCount,
@@ -43,10 +43,10 @@ export function listTroubles(screen: ScreenResult): Trouble[] {
 }
 
 /** "Of 12 people, 7 missed a tap, 1 stopped here". */
-export function describeTroubles(screen: ScreenResult): string {
-  const troubles = listTroubles(screen).map(
+export function describeProblems(screen: ScreenResult): string {
+  const problems = listProblems(screen).map(
     ({ count, shortAction }) => `${count}\u00a0${shortAction}`,
   );
-  if (troubles.length === 0) return `Seen by ${formatPeople(screen.visitorCount)}`;
-  return [`Of ${formatPeople(screen.visitorCount)}`, ...troubles].join(", ");
+  if (problems.length === 0) return `Seen by ${formatPeople(screen.visitorCount)}`;
+  return [`Of ${formatPeople(screen.visitorCount)}`, ...problems].join(", ");
 }

@@ -1,6 +1,6 @@
 import { findScreen, type Prototype } from "../play/prototype";
 import { formatCount, formatPercent } from "../text/format";
-import { formatPeople, formatRatio, listTroubles } from "./describe";
+import { formatPeople, formatRatio, listProblems } from "./describe";
 import { estimateSuccessInterval } from "./outcomes";
 import { getCompletion, getTaskLabel, hasGoal, type TaskFindings } from "./task-findings";
 
@@ -58,12 +58,12 @@ export function getStudyHeadline(tasks: TaskFindings[]): string {
   return `${describeGoodTasks(goodTasks)} ${label} stopped ${stopped}.`.trim();
 }
 
-export function describeMainTrouble(prototype: Prototype, findings: TaskFindings): string {
+export function describeMainProblem(prototype: Prototype, findings: TaskFindings): string {
   if (!hasParticipants(findings)) return "Nobody has finished this task.";
   const [screen] = findings.results.screens;
-  const [trouble] = screen ? listTroubles(screen) : [];
-  if (!trouble) return "Nobody missed a tap, turned back or stopped early.";
-  return `Most trouble was on ${findScreen(prototype, screen?.screenId)?.name}, where ${formatPeople(trouble.count)} ${trouble.action}.`;
+  const [problem] = screen ? listProblems(screen) : [];
+  if (!problem) return "Nobody missed a tap, turned back or stopped early.";
+  return `Most trouble was on ${findScreen(prototype, screen?.screenId)?.name}, where ${formatPeople(problem.count)} ${problem.action}.`;
 }
 
 export function describeHints(findings: TaskFindings, showHints: boolean): string {

@@ -11,12 +11,12 @@ import type {
 import type { Outcome } from "@taptrail/protocol/sessions";
 import { findScreen, type Prototype, type PrototypeScreen } from "../play/prototype";
 import { createAnswerChart, type AnswerChart } from "./answers";
-import { describeTroubles } from "./describe";
+import { describeProblems } from "./describe";
 import { listOverviewFigures, type Figure } from "./figures";
 import {
   describeConditions,
   describeHints,
-  describeMainTrouble,
+  describeMainProblem,
   getStudyHeadline,
 } from "./headlines";
 import { describeOutcomeCount, listFinalOutcomes } from "./outcomes";
@@ -82,7 +82,7 @@ export interface ReportSource {
   heatmaps: { stepIndex: number; result: ScreenResult; cells: Heatmap["cells"] }[];
 }
 
-/** The screens whose heatmaps a report shows: the tapped ones with most trouble. */
+/** The screens whose heatmaps a report shows: the tapped ones with the highest severity. */
 export function listHeatmapScreens({ screens }: TaskResults): ScreenResult[] {
   return screens.filter(({ tapCount }) => tapCount > 0).slice(0, HEATMAPS_PER_TASK);
 }
@@ -121,12 +121,12 @@ function serializeTask(source: ReportSource, findings: TaskFindings): ReportTask
   const baselineTasks = baseline && listTaskFindings(baseline.test.steps, baseline.results);
   const label = getNumberedTaskLabel(task);
   const hasParticipants = getCompletion(findings).total > 0;
-  const trouble = describeMainTrouble(prototype, findings);
+  const problem = describeMainProblem(prototype, findings);
   const conditions = describeConditions(findings, source.results.excludedCount);
   return {
     label,
     text: `${label}.`.includes(task.text) ? "" : task.text,
-    summary: `${trouble} ${conditions}`,
+    summary: `${problem} ${conditions}`,
     hints: hasParticipants ? describeHints(findings, test.showHints) : "",
     figures: listOverviewFigures(findings, baselineTasks),
     outcomes: listFinalOutcomes(results.outcomeCounts).map((outcome) => ({
@@ -141,7 +141,7 @@ function serializeTask(source: ReportSource, findings: TaskFindings): ReportTask
     heatmaps: source.heatmaps.flatMap(({ stepIndex, result, cells }) => {
       const screen = findScreen(prototype, result.screenId);
       if (!screen || stepIndex !== task.stepIndex) return [];
-      return { image: serializeImage(screen), caption: describeTroubles(result), cells };
+      return { image: serializeImage(screen), caption: describeProblems(result), cells };
     }),
     answers: [results.ease, results.giveUp]
       .map((result) => serializeAnswer(source, result))

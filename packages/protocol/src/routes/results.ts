@@ -59,7 +59,7 @@ export const getTestPrototypeRoute = defineRoute({
 export const getResultsRoute = defineRoute({
   method: "GET",
   path: "/tests/:id/results",
-  summary: "Get each task's outcomes, times, troubled screens and paths, and the answers' counts",
+  summary: "Get each task's outcomes, times, problem screens and paths, and the answers' counts",
   params: idParamsSchema,
   response: testResultsSchema,
 });

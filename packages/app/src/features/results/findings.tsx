@@ -1,5 +1,5 @@
 import { findScreen, type Prototype } from "@taptrail/core/play/prototype";
-import { describeTroubles, formatPeople } from "@taptrail/core/results/describe";
+import { describeProblems, formatPeople } from "@taptrail/core/results/describe";
 import { getSeverityScore } from "@taptrail/core/results/summarize";
 import { formatCount } from "@taptrail/core/text/format";
 import type { PathResult } from "@taptrail/protocol/results";
@@ -19,7 +19,7 @@ interface FindingsProps {
   onShowHeatmap(screenId: string): void;
 }
 
-export function TroubledScreens({ study, onShowHeatmap }: FindingsProps): ReactNode {
+export function ProblemScreens({ study, onShowHeatmap }: FindingsProps): ReactNode {
   const resultsWithProblems = study.results.screens.filter(
     (result) => getSeverityScore(result) > 0,
   );
@@ -34,7 +34,7 @@ export function TroubledScreens({ study, onShowHeatmap }: FindingsProps): ReactN
             <CardRow
               key={screen.id}
               title={screen.name}
-              description={describeTroubles(result)}
+              description={describeProblems(result)}
               leading={<SmallThumbnail image={screen} />}
               onPress={() => onShowHeatmap(screen.id)}
             />

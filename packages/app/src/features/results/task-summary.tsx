@@ -2,7 +2,7 @@ import { listTaskFigures } from "@taptrail/core/results/figures";
 import {
   describeConditions,
   describeHints,
-  describeMainTrouble,
+  describeMainProblem,
   getTaskHeadline,
 } from "@taptrail/core/results/headlines";
 import { getCompletion } from "@taptrail/core/results/task-findings";
@@ -29,7 +29,7 @@ export function TaskSummary({ study }: { study: TaskStudy }): ReactNode {
     <>
       <Headline
         title={getTaskHeadline(study)}
-        description={describeMainTrouble(prototype, study)}
+        description={describeMainProblem(prototype, study)}
       />
       {test.steps.length === 1 && <StudyButtons test={test} />}
     </>

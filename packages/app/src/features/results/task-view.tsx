@@ -7,7 +7,7 @@ import { LabeledGroup } from "@/ui/card";
 import { Column } from "@/ui/stack";
 import { AnswerCard } from "./answer-card";
 import { NoteList } from "./excerpts/note-list";
-import { CommonestPaths, TroubledScreens } from "./findings";
+import { CommonestPaths, ProblemScreens } from "./findings";
 import { HeatmapPanel } from "./heatmap/heatmap-panel";
 import { ParticipantList } from "./participant-list";
 import { PathFlow } from "./path-flow";
@@ -41,7 +41,7 @@ export function TaskView({ study }: { study: TaskStudy }): ReactNode {
   const summary = (
     <>
       <TaskSummary study={study} />
-      <TroubledScreens study={study} onShowHeatmap={showHeatmap} />
+      <ProblemScreens study={study} onShowHeatmap={showHeatmap} />
       <PathFlow title="Where people went" study={study} />
       <CommonestPaths study={study} />
       {[results.ease, results.giveUp]
