@@ -5,7 +5,7 @@ import type { CanvasRect } from "../geometry/canvas-space";
 import { clamp, type Size, type PixelRect } from "../geometry/rect";
 
 /** Keeps nodes clear of their captions and of the controls in the corners. */
-const PADDING = { x: 8, top: 104, bottom: 64 };
+const PADDING = { x: 8, top: 104, bottom: 72 };
 const COMFORTABLE_SCALE = 0.8;
 const MAX_SCALE = 2.5;
 /** The zoom goes below this only as far as a large map needs to fit. */

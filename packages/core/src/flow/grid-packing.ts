@@ -6,6 +6,8 @@ import type { Cell } from "./tree-packing";
 const WRAP_COST = { base: 4, perScreen: 0.5 };
 /** Per column. It makes a wrapped path start at the left, as a line of text does. */
 const COLUMN_COST = 0.02;
+/** An edge along a row is straight, so an orphan prefers its neighbour's row. */
+const ORPHAN_ROW_WEIGHT = 1.6;
 
 export interface GridSize {
   columnCount: number;
@@ -108,7 +110,7 @@ function placeOrphan(orphan: Vertex, freeCells: Cell[]): void {
   const neighbourCells = [...orphan.neighbours].flatMap(({ cell }) => cell ?? []);
   placePath([orphan], freeCells, ({ column, row }) => {
     const distances = neighbourCells.map((cell) =>
-      Math.hypot(cell.column - column, cell.row - row),
+      Math.hypot(cell.column - column, ORPHAN_ROW_WEIGHT * (cell.row - row)),
     );
     return distances.length > 0 ? distances.reduce((sum, distance) => sum + distance) : -row;
   });

@@ -102,7 +102,7 @@ export const MapContent = memo(function MapContent({
           style={{
             position: "absolute",
             top: firstIsolatedNode.y * scale - ORPHAN_HEADING_OFFSET,
-            left: 0,
+            left: firstIsolatedNode.x * scale,
             width: 320,
           }}
         >
