@@ -63,11 +63,10 @@ function measurePitch(items: Rect[], page: Size): number | null {
 
 /** The tappable boxes of a tab bar at the bottom of `page`. It needs no readable text. */
 export function findTabs(glyphs: readonly Rect[], page: Size): Rect[] {
-  // The width leaves out the home indicator.
-  const barGlyphs = glyphs.filter(
-    ({ y, w, h }) =>
-      y >= page.height - MAX_TAB_BAR_HEIGHT && w < page.width / 4 && h <= MAX_TAB_HEIGHT,
-  );
+  const barGlyphs = glyphs
+    .filter(({ y, h }) => y >= page.height - MAX_TAB_BAR_HEIGHT && h <= MAX_TAB_HEIGHT)
+    // Leaves out the home indicator, and a device's rounded corners.
+    .filter(({ x, w }) => w < page.width / 4 && x > 0 && x + w < page.width);
   const rows = clusterRects(barGlyphs, (first, second) => getGap(first, second).y < 0).sort(
     (first, second) => second.y - first.y,
   );

@@ -2,6 +2,7 @@ import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getBounds, sortInReadingOrder } from "../geometry/rect-math";
 import { getGap } from "../image-analysis/box-math";
 
+const MAX_ICON_CONFIDENCE = 45;
 const MIN_WORD_CONFIDENCE = 60;
 const MIN_PHRASE_CONFIDENCE = 76;
 /** An icon, or a character of another script, is often read as one to three letters. */
@@ -31,13 +32,21 @@ function canEndPhrase({ text, confidence }: RecognizedWord): boolean {
   return confidence >= MIN_WORD_CONFIDENCE && ALPHANUMERIC_PATTERN.test(text);
 }
 
+/** True for the mark between two breadcrumbs, and for what is likely an icon between two labels. */
+function isSeparator({ text, confidence }: RecognizedWord): boolean {
+  return (
+    BREADCRUMB_SEPARATOR_PATTERN.test(text) ||
+    (text.length <= 2 && confidence < MAX_ICON_CONFIDENCE)
+  );
+}
+
 function splitAtGaps(line: readonly RecognizedWord[]): RecognizedWord[][] {
   const runs: RecognizedWord[][] = [];
   for (const [index, word] of line.entries()) {
     const previous = line[index - 1];
     const isAdjacent =
       previous && getGap(previous, word).x <= MAX_WORD_GAP * Math.max(previous.h, word.h);
-    if (isAdjacent && !BREADCRUMB_SEPARATOR_PATTERN.test(word.text)) runs.at(-1)?.push(word);
+    if (isAdjacent && !isSeparator(word)) runs.at(-1)?.push(word);
     else runs.push([word]);
   }
   return runs;

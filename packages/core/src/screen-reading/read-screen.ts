@@ -8,7 +8,7 @@ import { getCenter, type Size } from "../geometry/rect";
 import { getArea, getOverlap } from "../geometry/rect-math";
 import { inflateRect, isInside, scaleRect } from "../image-analysis/box-math";
 import { computeGradientMap, type RgbImage } from "../image-analysis/gradient-map";
-import { resolveViewport } from "../play/viewport";
+import { resolveViewport, type Viewport } from "../play/viewport";
 import { findSidebarWidth, findTabs, listBorders } from "./bars";
 import {
   findControlBox,
@@ -31,6 +31,8 @@ import { findTitle } from "./title";
 const MAX_PHRASE_COUNT = 600;
 const MAX_BACKGROUND_DISTANCE = 12;
 const HEADER_BOTTOMS: [number, number] = [40, 124];
+const MIN_DESKTOP_WIDTH_PX = 720;
+const FRAGMENT_PIXELS_PER_POINT = 2;
 const COORDINATE_PRECISION = 100_000;
 
 export interface ScreenInput {
@@ -62,12 +64,23 @@ function measureAppearance(
   };
 }
 
+/** A wide image that is too small for a desktop is a fragment, such as a menu or a dialog. */
+function guessViewport(sourceSize: Size): Viewport {
+  const viewport = resolveViewport(null, [sourceSize]);
+  if (viewport.kind !== "desktop" || sourceSize.width >= MIN_DESKTOP_WIDTH_PX) return viewport;
+  return {
+    kind: "phone",
+    width: sourceSize.width / FRAGMENT_PIXELS_PER_POINT,
+    height: sourceSize.height / FRAGMENT_PIXELS_PER_POINT,
+  };
+}
+
 /** Finds the text, the back or close icon and the bars of one screen. */
 export async function readScreen(
   { image, sourceSize, elements }: ScreenInput,
   recognizeWords: RecognizeWords,
 ): Promise<ScreenReading> {
-  const viewport = resolveViewport(null, [sourceSize]);
+  const viewport = guessViewport(sourceSize);
   const pixelsPerPoint = image.width / viewport.width;
   if (pixelsPerPoint < 1) return EMPTY_READING;
   const page = { width: viewport.width, height: image.height / pixelsPerPoint };

@@ -4,7 +4,7 @@ import { getScreenName } from "../images/file-names";
 
 /** What cameras, screenshot tools and design tools put before a number or a date. */
 const GENERIC_WORD_PATTERN =
-  /simulator screen ?shot.*|screen ?shot|clean ?shot|whatsapp|untitled|artboard|picture|capture|pasted|screen|image|photo|frame|group|copy|img|pxl|dsc|\b(at|am|pm)\b/gi;
+  /simulator screen ?shot.*|screen ?shot|clean ?shot|whatsapp|untitled|artboard|picture|capture|pasted|screen|image|photo|frame|group|copy|img|pxl|dsc|\b(at|am|pm)\b|^shot(?=[\W_]*\d)/gi;
 const RANDOM_ID_PATTERN = /^[\da-f-]{16,}$/i;
 const ANDROID_SCREENSHOT_PATTERN = /^screenshot_\d{4}/i;
 

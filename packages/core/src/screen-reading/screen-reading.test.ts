@@ -4,10 +4,12 @@ import { buildScreen, createProjectDocument, TEST_TIMESTAMP } from "../../../../
 import { buildPhrase, createReadProject } from "../../../../test/support/readings";
 import { applyEdits } from "../edits/apply-edits";
 import { createUndoStep, invertStep } from "../edits/invert";
+import { findTabs } from "./bars";
 import { findLabel } from "./hotspot-labels";
 import { groupPhrases } from "./phrases";
 import { findTitleName, isGenericName } from "./screen-name";
 import { searchScreens } from "./search-screens";
+import { findTitle } from "./title";
 
 describe("phrases", () => {
   function readLine(...words) {
@@ -30,6 +32,10 @@ describe("phrases", () => {
     expect(readLine(["EB", 0, 41], ["Tables", 48], [">", 96])).toEqual(["Tables"]);
   });
 
+  test("an icon between two labels separates them", () => {
+    expect(readLine(["Help", 0], ["@", 48, 30], ["Account", 96])).toEqual(["Help", "Account"]);
+  });
+
   test("unreliable words give no phrase", () => {
     expect(readLine(["BEHR", 0, 64], ["iE", 48, 30])).toEqual([]);
   });
@@ -44,12 +50,31 @@ test("a card's label is its largest words, and not its price", () => {
   expect(findLabel({ ...EMPTY_READING, phrases }, { x: 0, y: 0.3, w: 1, h: 0.3 })).toBe("Monstera");
 });
 
+test("a tab bar is found between a device's rounded corners", () => {
+  const icons = [55, 185, 315].map((x) => ({ x, y: 770, w: 20, h: 20 }));
+  const label = { x: 150, y: 794, w: 90, h: 15 };
+  const corners = [0, 352].map((x) => ({ x, y: 806, w: 38, h: 38 }));
+  expect(findTabs([...icons, label, ...corners], { width: 390, height: 844 })).toHaveLength(3);
+});
+
+test("the first item of a menu is not its title", () => {
+  const labels = ["Archive", "Share", "About"].map((text, index) => ({
+    text,
+    x: 20,
+    y: 20 + 60 * index,
+    w: 80,
+    h: 16,
+  }));
+  expect(findTitle(labels, undefined, { kind: "phone", width: 260, height: 210 })).toBeUndefined();
+});
+
 describe("names", () => {
   test.each([
     "IMG_2041",
     "7",
     "Untitled",
     "Frame 12",
+    "shot_8",
     "Screen 3",
     "Screenshot 2026-03-01 at 9.41.02 AM",
     "PXL_20260301_094102",

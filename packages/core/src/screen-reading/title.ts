@@ -11,6 +11,8 @@ const MIN_TITLE_SIZE = 11;
 const MIN_HEADING_SIZE = 14;
 const MIN_LOW_HEADING_SIZE = 17;
 const MAX_TITLE_LENGTH = 40;
+const MIN_MENU_ITEM_COUNT = 3;
+const MENU_TOLERANCE = 2.5;
 
 /** The height of the capitals of `text`, whose box also holds its descenders. */
 export function getTextSize({ text, h }: TextRun): number {
@@ -25,6 +27,17 @@ function appendSecondLine(title: TextRun, labels: readonly TextRun[]): TextRun {
   });
   const text = secondLine ? `${title.text} ${secondLine.text}` : title.text;
   return text.length <= 2 * MAX_TITLE_LENGTH ? { ...title, text } : title;
+}
+
+/** True when all of `labels` are the items of one menu, so that none of them is a heading. */
+function isMenu(labels: readonly TextRun[]): boolean {
+  const [first] = labels;
+  if (!first || labels.length < MIN_MENU_ITEM_COUNT) return false;
+  return labels.every(
+    (label) =>
+      Math.abs(label.x - first.x) < MENU_TOLERANCE &&
+      Math.abs(getTextSize(label) - getTextSize(first)) < MENU_TOLERANCE,
+  );
 }
 
 /** The label in the top bar, or else the largest heading that shows without scrolling. */
@@ -51,6 +64,7 @@ export function findTitle(
     return (getTextSize(label) * (isInBar(label) ? 2 : 1)) / (1 + label.y / (2 * MAX_TITLE_TOP));
   }
 
+  if (isMenu(labels)) return undefined;
   const [title] = labels
     .filter((label) => label.y < viewport.height && getTextSize(label) >= getMinSize(label))
     .filter(({ text }) => text.length <= MAX_TITLE_LENGTH && /^\p{Lu}.*\p{L}{2}/u.test(text))

@@ -5,7 +5,8 @@ import type { SuggestedLink, Suggestion } from "./suggestion";
 
 const REASONS: Record<Suggestion["kind"], string> = {
   "tab-bar": "In the tab bar",
-  sidebar: "Selected in that screen's sidebar",
+  "top-bar": "In the top navigation",
+  sidebar: "In the sidebar",
   back: "Returns to the previous screen",
   close: "Returns to the previous screen",
   logo: "A logo usually leads home",
@@ -65,6 +66,8 @@ export function describeSuggestion(suggestion: Suggestion): Description {
   const screens = formatCount(listScreens(suggestion).length, "screen");
   const itemCount = new Set(links.map(({ key }) => key)).size;
   if (!links[0]) return { title: "Top bar", detail: `Fixed as the header on ${screens}` };
+  if (kind === "top-bar")
+    return { title: "Top navigation", detail: `${formatCount(itemCount, "item")} on ${screens}` };
   if (kind !== "tab-bar") return describeLink(links[0], suggestion);
   const footerNote = bars.length > 0 ? ", fixed as the footer" : "";
   return {

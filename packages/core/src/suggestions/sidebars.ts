@@ -1,11 +1,11 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
-import type { Phrase } from "@taptrail/protocol/screen-reading";
 import { isInSameRow } from "../geometry/rect-math";
-import { resolveViewport } from "../play/viewport";
 import { groupBy } from "../collections/group-by";
+import { isPhoneScreen } from "./positions";
 import { compareColors, findTypicalAppearance } from "./selected-item";
 import type { ReadScreen } from "./suggestion";
+import { EXACT_SCORE, PARTIAL_SCORE, type TargetIndex } from "./target-index";
 
 /** In fractions of the image's width. */
 const MAX_ITEM_CENTER = 0.15;
@@ -13,16 +13,11 @@ const MAX_ROW_INSET = 0.01;
 const MIN_SCREEN_COUNT = 3;
 
 export function isInSidebar(screen: Screen, { x, w }: Rect): boolean {
-  return x + w / 2 < MAX_ITEM_CENTER && resolveViewport(null, [screen]).kind !== "phone";
-}
-
-/** True when the box of `phrase` starts at the screen's edge, as a sidebar's rows do. */
-export function isSidebarRow({ control }: Phrase): boolean {
-  return control !== null && control.x < MAX_ROW_INSET;
+  return x + w / 2 < MAX_ITEM_CENTER && !isPhoneScreen(screen);
 }
 
 /** By label, the one screen on which that item of a sidebar is drawn as selected. */
-export function findSelectedSidebarItems(screens: readonly ReadScreen[]): Map<string, Screen> {
+function findSelectedItems(screens: readonly ReadScreen[]): Map<string, Screen> {
   const items = screens.flatMap(({ screen, reading }) =>
     reading.phrases.flatMap((phrase) =>
       phrase.control && isInSidebar(screen, phrase)
@@ -41,4 +36,50 @@ export function findSelectedSidebarItems(screens: readonly ReadScreen[]): Map<st
     group.every((item) => isInSameRow(item, group[0])),
   );
   return new Map(soleItems.map(([{ label, screen }]) => [label, screen]));
+}
+
+/** The labels of rows that start at the screen's edge, less those that mostly unfold a menu. */
+function listRowLabels(screens: readonly ReadScreen[]): string[] {
+  const phrases = screens.flatMap(({ screen, reading }) =>
+    reading.phrases.filter((phrase) => isInSidebar(screen, phrase)),
+  );
+  return [...groupBy(phrases, ({ text }) => text)].flatMap(([label, copies]) => {
+    const controls = copies.flatMap(({ control }) => control ?? []);
+    const isRow = controls.some(({ x }) => x < MAX_ROW_INSET);
+    return isRow && controls.length > copies.length / 2 ? label : [];
+  });
+}
+
+/** The one screen that `label` shortens or extends, as "Blank" does "Blank layout". */
+function findPartialTarget(label: string, findTargets: TargetIndex): Screen | undefined {
+  const matches = findTargets(label).filter(
+    ({ score, isComplete, containsLabel }) =>
+      containsLabel || (isComplete && score >= PARTIAL_SCORE),
+  );
+  const [match] = matches;
+  return matches.length === 1 && !match?.differsInNumber ? match?.screen : undefined;
+}
+
+/**
+ * By label, the targets of the sidebar items that name no screen exactly: the screen on which the item
+ * is selected, or else one that it names in part and that no other item leads to.
+ */
+export function findSidebarTargets(
+  screens: readonly ReadScreen[],
+  findTargets: TargetIndex,
+): Map<string, Screen> {
+  const targetsByLabel = findSelectedItems(screens);
+  const labels = listRowLabels(screens);
+  const exactMatches = labels.flatMap(findTargets).filter(({ score }) => score >= EXACT_SCORE);
+  const linkedScreens = new Set([
+    ...targetsByLabel.values(),
+    ...exactMatches.map(({ screen }) => screen),
+  ]);
+  const labelsByTarget = groupBy(
+    labels.filter((label) => !targetsByLabel.has(label)),
+    (label) => findPartialTarget(label, findTargets),
+  );
+  for (const [target, [label, rivalLabel]] of labelsByTarget)
+    if (target && !rivalLabel && !linkedScreens.has(target)) targetsByLabel.set(label, target);
+  return targetsByLabel;
 }

@@ -71,6 +71,38 @@ describe("labels", () => {
     ]);
   });
 
+  test("a field's name is less sure", () => {
+    const phrases = [buildPhrase("Email"), buildPhrase("Password", { y: 0.6 })];
+    expect(listLinks(createReadProject({ Start: { phrases }, Password: {} }), false)).toEqual([
+      "Start > Password",
+    ]);
+  });
+
+  test("a label that shares only some of its words with a name gives nothing", () => {
+    const phrases = [buildPhrase("About plant")];
+    expect(listSuggestions(createReadProject({ Start: { phrases }, "Remove plant": {} }))).toEqual(
+      [],
+    );
+  });
+
+  test("a product's name does not lead to the screen that has it as its title", () => {
+    const phrases = [buildPhrase("Frond", { y: 0.08 })];
+    const project = createReadProject({
+      A1: { title: "Frond", phrases },
+      B2: { title: "Ferns", phrases },
+    });
+    expect(listSuggestions(project)).toEqual([]);
+  });
+
+  test("two different controls with one label are two suggestions", () => {
+    const project = createReadProject({
+      Menu: { phrases: [buildPhrase("Help", { x: 0.1 })] },
+      Order: { phrases: [buildPhrase("Help", { x: 0.8 })] },
+      Help: {},
+    });
+    expect(listSuggestions(project)).toHaveLength(2);
+  });
+
   test("Continue goes to the next screen, as less sure", () => {
     const project = createReadProject({
       First: {},
@@ -159,6 +191,102 @@ describe("bars", () => {
     expect(
       buildAcceptEdits(listSuggestions(project), randomUUID).map((edit) => edit.payload),
     ).toEqual(expectedPayloads);
+  });
+});
+
+describe("navigation at the top", () => {
+  function buildTopBar(labels, selectedLabel?) {
+    const phrases = labels.flatMap((label, index) => {
+      const emphasis = label === selectedLabel && { color: [0, 90, 220] };
+      return label ? buildPhrase(label, { x: 0.3 + 0.15 * index, y: 0.1, ...emphasis }) : [];
+    });
+    return { phrases };
+  }
+
+  const TAB_LABELS = ["Songs", "Albums", "Artists"];
+  const createTopTabProject = (screenFields?) =>
+    createReadProject(
+      { IMG_1: buildTopBar(TAB_LABELS, "Albums"), IMG_2: buildTopBar(TAB_LABELS, "Songs") },
+      screenFields,
+    );
+
+  test("on a phone, the selected tab tells which screen it opens", () => {
+    const links = listSuggestions(createTopTabProject()).flatMap((suggestion) => suggestion.links);
+    expect(new Set(links.map(({ label, target }) => `${label} > ${target.name}`))).toEqual(
+      new Set(["Songs > IMG_2", "Albums > IMG_1"]),
+    );
+  });
+
+  test("on a desktop, a selected item that names no screen is less sure", () => {
+    expect(listSuggestions(createTopTabProject(DESKTOP))).toMatchObject([{ isConfident: false }]);
+  });
+
+  test("each item becomes one shared hotspot with no transition", () => {
+    const edits = buildAcceptEdits(listSuggestions(createTopTabProject()), randomUUID);
+    const sharedFields = edits.map(({ payload }) => `${payload.sharedId} ${payload.transition}`);
+    expect([...new Set(sharedFields)]).toEqual(
+      Array(2).fill(expect.stringMatching(/^\S{36} none$/)),
+    );
+  });
+
+  test("an item that was not recognised on one screen is taken from the others", () => {
+    const labels = ["Shop", "Blog", "Jobs", "Help"];
+    const project = createReadProject(
+      {
+        First: buildTopBar(["Shop", "Blog", "Jobs", null]),
+        Second: buildTopBar(labels),
+        Help: buildTopBar(labels),
+      },
+      DESKTOP,
+    );
+    expect(listLinks(project)).toContain("First > Help");
+  });
+
+  test("a name that desktop screens repeat in their corner leads home, as less sure", () => {
+    const reading = { phrases: [buildPhrase("Frond", { x: 0.08, y: 0.02 })] };
+    const project = createReadProject({ Shop: reading, Home: reading, Help: reading }, DESKTOP);
+    expect(listLinks(project, false)).toEqual(["Shop > Home", "Help > Home"]);
+  });
+});
+
+describe("a sidebar", () => {
+  const buildRows = (...labels) =>
+    labels.map((label, index) => buildPhrase(label, { x: 0.005, y: 0.3 + index / 10 }));
+
+  test.each([
+    [["Charts"], ["Start > reports-charts-basic"]],
+    [["Charts", "Reports"], []],
+  ])("with the rows %j, each part of one name, gives %j", (labels, expectedLinks) => {
+    const screens = { Start: { phrases: buildRows(...labels) }, "reports-charts-basic": {} };
+    expect(listLinks(createReadProject(screens, DESKTOP))).toEqual(expectedLinks);
+  });
+
+  test("gets a row that was not recognised from another screen", () => {
+    const phrases = buildRows("Inbox", "Team", "Help");
+    const project = createReadProject(
+      { Start: { phrases: [phrases[0], phrases[2]] }, Team: { phrases } },
+      DESKTOP,
+    );
+    expect(listLinks(project)).toEqual(["Start > Team"]);
+  });
+
+  test("has no link on a row that is a menu's heading on another screen", () => {
+    const [row] = buildRows("Team");
+    const project = createReadProject(
+      { Start: { phrases: [row] }, Team: { phrases: [{ ...row, control: null }] } },
+      DESKTOP,
+    );
+    expect(listSuggestions(project)).toEqual([]);
+  });
+
+  test.each([
+    ["Orders", 1],
+    ["View all orders", 2],
+  ])("with the row Orders, and %s in the content, gives %i confident links", (label, linkCount) => {
+    const phrases = [...buildRows("Orders"), buildPhrase(label)];
+    expect(listLinks(createReadProject({ Start: { phrases }, Orders: {} }, DESKTOP))).toHaveLength(
+      linkCount,
+    );
   });
 });
 

@@ -15,7 +15,7 @@ function buildLinkEdits({ kind, links }: Suggestion, generateId: () => string): 
         targetId: link.target?.id ?? null,
         sharedId,
         anchor: kind === "tab-bar" ? "bottom" : "top",
-        ...((kind === "tab-bar" || link.isSidebarItem) && TAB_DEFAULTS),
+        ...((kind === "tab-bar" || kind === "top-bar" || link.isSidebarItem) && TAB_DEFAULTS),
         ...link.sharedHotspot,
         ...pickRect(link),
         screenId: link.screen.id,

@@ -35,7 +35,17 @@ export interface SuggestedBar extends SuggestionPart {
 /** What a user accepts or dismisses with one tick. */
 export interface Suggestion {
   id: string;
-  kind: "tab-bar" | "sidebar" | "back" | "close" | "logo" | "header" | "name" | "title" | "next";
+  kind:
+    | "tab-bar"
+    | "top-bar"
+    | "sidebar"
+    | "back"
+    | "close"
+    | "logo"
+    | "header"
+    | "name"
+    | "title"
+    | "next";
   isConfident: boolean;
   links: SuggestedLink[];
   bars: SuggestedBar[];

@@ -14,6 +14,8 @@ const TITLE_WEIGHT = 0.97;
 const NUMBER_WEIGHT = 0.9;
 /** A term that more screens have tells them apart no better, and would make matching quadratic. */
 const MAX_SCREENS_PER_TERM = 40;
+/** A site's first page, which its navigation calls Home or Dashboard. */
+const INDEX_NAME_PATTERN = /^index$/i;
 
 export interface TargetMatch {
   screen: Screen;
@@ -22,55 +24,72 @@ export interface TargetMatch {
   score: number;
   /** True when the label has every term of the name or title. */
   isComplete: boolean;
+  /** True when the name or title has every term of the label. */
+  containsLabel: boolean;
   /** True for "Order" against "Orders", which are often two screens. */
   differsInNumber: boolean;
 }
 
-interface Alias extends Pick<TargetMatch, "screen" | "source"> {
+/** A label, name or title in the forms by which it is compared. */
+interface ParsedText {
   terms: string[];
+  /** `terms` without their plural endings. */
+  stems: string[];
+  joinedTerms: string;
 }
+
+type Alias = ParsedText & Pick<TargetMatch, "screen" | "source">;
 
 /** Returns the screens that share a term with `label`, best first. */
 export type TargetIndex = (label: string) => TargetMatch[];
+
+function parseText(text: string): ParsedText {
+  const terms = listTerms(text);
+  return { terms, stems: terms.map(removePlural), joinedTerms: terms.join("") };
+}
 
 function listAliases(screen: Screen, readings: ScreenReadings): Alias[] {
   const title = readings.get(screen.imageKey)?.title ?? "";
   // The "Photo" of "Photo 12" names nothing, but a number such as "404" can.
   const name = isGenericName(screen.name) && /\D/.test(screen.name) ? "" : screen.name;
+  const titles = INDEX_NAME_PATTERN.test(name) ? [title, "Dashboard"] : [title];
   return [
-    { screen, source: "name", terms: listTerms(name) },
-    { screen, source: "title", terms: listTerms(title) },
+    { screen, source: "name", ...parseText(name) },
+    ...titles.map((text): Alias => ({ screen, source: "title", ...parseText(text) })),
   ];
 }
 
 /** Includes the joined form, by which "Search bar" finds "Searchbar". */
-function listKeys(terms: string[]): string[] {
-  return (terms.length > 1 ? [...terms, terms.join("")] : terms).map(removePlural);
+function listKeys({ stems, joinedTerms }: ParsedText): string[] {
+  return stems.length > 1 ? [...stems, removePlural(joinedTerms)] : stems;
 }
 
-function matchAlias(labelTerms: string[], { screen, source, terms }: Alias): TargetMatch {
-  const isSameWord = labelTerms.join("") === terms.join("");
-  const labelStems = labelTerms.map(removePlural);
-  const commonTerms = terms.filter((term) => labelStems.includes(removePlural(term)));
-  const differsInNumber = commonTerms.some((term) => !labelTerms.includes(term));
-  const similarity = isSameWord ? 1 : (2 * commonTerms.length) / (terms.length + labelTerms.length);
+function matchAlias(label: ParsedText, alias: Alias): TargetMatch {
+  const { screen, source, terms, stems } = alias;
+  const isSameWord = label.joinedTerms === alias.joinedTerms;
+  const commonTerms = terms.filter((_, index) => label.stems.includes(stems[index] ?? ""));
+  const differsInNumber = commonTerms.some((term) => !label.terms.includes(term));
+  const similarity = isSameWord
+    ? 1
+    : (2 * commonTerms.length) / (terms.length + label.terms.length);
   const weight = (source === "title" ? TITLE_WEIGHT : 1) * (differsInNumber ? NUMBER_WEIGHT : 1);
   const isComplete = isSameWord || commonTerms.length === terms.length;
-  return { screen, source, score: similarity * weight, isComplete, differsInNumber };
+  const containsLabel = isSameWord || commonTerms.length === label.terms.length;
+  return { screen, source, score: similarity * weight, isComplete, containsLabel, differsInNumber };
 }
 
 function createTargetIndex(screens: readonly Screen[], readings: ScreenReadings): TargetIndex {
   const entries = screens
     .flatMap((screen) => listAliases(screen, readings))
-    .flatMap((alias) => listKeys(alias.terms).map((key) => ({ key, alias })));
+    .flatMap((alias) => listKeys(alias).map((key) => ({ key, alias })));
   const entriesByKey = groupBy(entries, ({ key }) => key);
   const matchesByLabel = new Map<string, TargetMatch[]>();
 
   function findMatches(label: string): TargetMatch[] {
-    const terms = listTerms(label);
-    const matches = listKeys(terms)
+    const parsedLabel = parseText(label);
+    const matches = listKeys(parsedLabel)
       .flatMap((key) => entriesByKey.get(key)?.slice(0, MAX_SCREENS_PER_TERM) ?? [])
-      .map(({ alias }) => matchAlias(terms, alias))
+      .map(({ alias }) => matchAlias(parsedLabel, alias))
       .sort((first, second) => second.score - first.score);
     return [...groupBy(matches, ({ screen }) => screen.id).values()].map(([best]) => best);
   }

@@ -3,13 +3,17 @@ import { foldText } from "../text/search";
 /** Wordings that name the same screen, each with the one term that stands for them. */
 const SYNONYMS: [RegExp, string][] = [
   [/\b(sign|log) ?(in|on)\b/g, "login"],
-  [/\b(sign ?up|registration|create (an |a new |your )?account)\b/g, "register"],
+  [
+    /\b(sign ?up|registration|create (an |a new |your )?account|don t have an account)\b/g,
+    "register",
+  ],
   [/\bcheck out\b/g, "checkout"],
   [/\b(shopping )?(basket|bag|cart)\b/g, "cart"],
   [/^index\d*$/, "home"],
   [/\bpreferences\b/g, "settings"],
   [/\bfavourite/g, "favorite"],
   [/\bforgotten\b/g, "forgot"],
+  [/\b(password recovery|(recover|lost) password)\b/g, "forgot password"],
 ];
 
 const STOP_WORDS = new Set(
@@ -17,7 +21,7 @@ const STOP_WORDS = new Set(
 );
 
 export function removePlural(word: string): string {
-  if (word.length <= 3) return word;
+  if (word.length <= 3 || !word.endsWith("s")) return word;
   return word
     .replace(/ies$/, "y")
     .replace(/(x|ch|sh|ss)es$/, "$1")

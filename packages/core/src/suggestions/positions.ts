@@ -1,0 +1,29 @@
+import type { Rect } from "@taptrail/protocol/entities/hotspot";
+import type { Screen } from "@taptrail/protocol/entities/screen";
+import { getCenter, type Point } from "../geometry/rect";
+import { getArea, getOverlap } from "../geometry/rect-math";
+import { resolveViewport } from "../play/viewport";
+
+/** In fractions of the image's width. A selected item is often bolder, which moves its neighbours. */
+const POSITION_TOLERANCE = 0.012;
+/** Of the smaller rectangle. */
+const MAX_OVERLAP_FRACTION = 0.3;
+
+export function isPhoneScreen(screen: Screen): boolean {
+  return resolveViewport(null, [screen]).kind === "phone";
+}
+
+/** The centre of `rect` in fractions of the image's width, which compare across screens of any height. */
+export function getPosition({ width, height }: Screen, rect: Rect): Point {
+  const { x, y } = getCenter(rect);
+  return { x, y: (y * height) / width };
+}
+
+export function isSamePosition(first: Point, second: Point): boolean {
+  return Math.hypot(first.x - second.x, first.y - second.y) <= POSITION_TOLERANCE;
+}
+
+export function areOverlapping(first: Rect, second: Rect): boolean {
+  const smallerArea = Math.min(getArea(first), getArea(second));
+  return getArea(getOverlap(first, second)) > MAX_OVERLAP_FRACTION * smallerArea;
+}
