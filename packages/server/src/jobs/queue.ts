@@ -1,3 +1,4 @@
+import { setImmediate, setTimeout as sleep } from "node:timers/promises";
 import PgBoss from "pg-boss";
 import type { Logger } from "pino";
 import type { z } from "zod";
@@ -47,8 +48,26 @@ function adaptClient({ $client }: Transaction): PgBoss.Db {
 
 export function createJobQueue(database: Database, logger: Logger): JobQueue {
   let isRunning = false;
-  const boss = new PgBoss({ db: createRetryingClient(database, logger, () => isRunning) });
+  const activeOperations = new Set<Promise<unknown>>();
+  const client = createRetryingClient(database, logger, () => isRunning);
+  const boss = new PgBoss({
+    db: { executeSql: (text, values) => trackOperation(client.executeSql(text, values)) },
+  });
   boss.on("error", (error) => logger.warn({ err: error }, "job queue error"));
+
+  function trackOperation<Result>(operation: Promise<Result>): Promise<Result> {
+    activeOperations.add(operation);
+    return operation.finally(() => activeOperations.delete(operation));
+  }
+
+  /** pg-boss's `stop` awaits neither a job that is being fetched nor the recording of an outcome. */
+  async function waitForOperations(): Promise<void> {
+    do {
+      await Promise.allSettled(activeOperations);
+      // Lets pg-boss start the operation that follows.
+      await setImmediate();
+    } while (activeOperations.size > 0);
+  }
 
   async function startWorker({ name, run, pollingIntervalSeconds = 2 }: JobHandler): Promise<void> {
     const options = { pollingIntervalSeconds, includeMetadata: true } as const;
@@ -56,7 +75,7 @@ export function createJobQueue(database: Database, logger: Logger): JobQueue {
       // Skips the polling delay after this job, so a backlog drains without a pause per job.
       boss.notifyWorker(workerId);
       const isLastAttempt = job?.retryCount === job?.retryLimit;
-      await run(job?.data, isLastAttempt).catch((error: unknown) => {
+      await trackOperation(run(job?.data, isLastAttempt)).catch((error: unknown) => {
         logger.warn({ err: error, job: name }, "job failed");
         throw unwrapQueryError(error);
       });
@@ -81,9 +100,11 @@ export function createJobQueue(database: Database, logger: Logger): JobQueue {
       const priority = job.getPriority?.(data) ?? 0;
       await boss.send(job.name, data, { db: adaptClient(transaction), priority });
     },
-    stop() {
+    async stop() {
       isRunning = false;
-      return boss.stop({ timeout: STOP_TIMEOUT_MS });
+      const timeout = sleep(STOP_TIMEOUT_MS, undefined, { ref: false });
+      await boss.stop({ timeout: STOP_TIMEOUT_MS });
+      await Promise.race([waitForOperations(), timeout]);
     },
   };
 }
