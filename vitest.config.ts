@@ -1,5 +1,5 @@
 import { defineConfig } from "vitest/config";
-import { WORKER_COUNT } from "./test/support/worker-count.ts";
+import { VITEST_WORKER_COUNT } from "./test/support/worker-count.ts";
 
 const DATABASE_SETUP = { globalSetup: "test/support/template-database.ts" };
 
@@ -21,7 +21,7 @@ function defineProject(name: string, include: string[], timeoutMs: number, optio
 
 export default defineConfig({
   test: {
-    maxWorkers: WORKER_COUNT,
+    maxWorkers: VITEST_WORKER_COUNT,
     projects: [
       defineProject("unit", ["packages/*/src/**/*.test.ts", "test/client/**/*.test.ts"], 60_000),
       defineProject("server", ["test/server/**/*.test.ts"], 60_000, DATABASE_SETUP),

@@ -59,7 +59,7 @@ test.describe("on a phone @touch", () => {
     await expect(page.getByTestId("panel-footer")).not.toHaveCSS("box-shadow", "none");
   });
 
-  test("the second tap on a screen card does not reach the editor's canvas @journey", async ({
+  test("the second tap on a screen card does not reach the editor's canvas", async ({
     page,
     admin,
   }) => {

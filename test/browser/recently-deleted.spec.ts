@@ -4,7 +4,7 @@ import { addScreen } from "../support/images";
 import { expect, test } from "./support/fixtures";
 
 const CASES = [
-  { entity: "test", name: "Checkout", fields: { title: "Checkout" }, tags: "@touch @journey" },
+  { entity: "test", name: "Checkout", fields: { title: "Checkout" }, tags: "@touch" },
   {
     entity: "endpoint",
     name: "GET /plants",

@@ -16,10 +16,7 @@ test("the timer's pill opens the timer's fields", async ({ page, admin, press })
   await expect(getDurationField(page)).toBeInViewport({ ratio: 1 });
 });
 
-test("a finding about a timer opens the timer's fields @touch @journey", async ({
-  page,
-  admin,
-}) => {
+test("a finding about a timer opens the timer's fields @touch", async ({ page, admin }) => {
   const { projectId } = await createPlayProject(admin, { Splash: { timerMs: 2000 } });
   await page.goto(`${admin.serverUrl}/project/${projectId}`);
 

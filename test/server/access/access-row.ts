@@ -36,5 +36,7 @@ export interface AccessRow {
   allowedStatus?: number;
   /** True gives each use of the row an org of its own. */
   deletesOrg?: boolean;
+  /** True gives each use of the row a caller of its own. */
+  signsOut?: boolean;
   buildRequest(fixture: AccessFixture): AccessRequest | Promise<AccessRequest>;
 }

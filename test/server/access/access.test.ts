@@ -27,9 +27,8 @@ async function createActor(actor: Actor, orgId: string) {
   return invitee;
 }
 
-/** GET requests share these. Others get a new actor, since some sign out or remove their caller. */
-const readersByActor = {};
-for (const actor of ACTORS) readersByActor[actor] = await createActor(actor, sharedOrg.orgId);
+const sharedCallers = {};
+for (const actor of ACTORS) sharedCallers[actor] = await createActor(actor, sharedOrg.orgId);
 
 async function createRequest({ deletesOrg, buildRequest }) {
   const { orgId, createFixture } = deletesOrg ? await createAccessOrg(server) : sharedOrg;
@@ -42,14 +41,14 @@ test("every route has exactly one row", () => {
 });
 
 test.each(ACCESS_TABLE)("$route", async (row) => {
-  const { route, allowed, allowedStatus } = row;
+  const { route, allowed, allowedStatus, deletesOrg, signsOut } = row;
   const [method] = route.split(" ");
   const outcomes = {};
   let request;
   for (const actor of ACTORS) {
     request ??= await createRequest(row);
     const { orgId, path, body } = request;
-    const caller = method === "GET" ? readersByActor[actor] : await createActor(actor, orgId);
+    const caller = deletesOrg || signsOut ? await createActor(actor, orgId) : sharedCallers[actor];
     const { status } = await caller.request(method, path, body);
     if (status < 400 || status === allowedStatus) outcomes[actor] = "allowed";
     else outcomes[actor] = DENIED_STATUSES.includes(status) ? "denied" : status;

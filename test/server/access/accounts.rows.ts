@@ -51,6 +51,7 @@ export const rows: AccessRow[] = [
   {
     route: "POST /auth/sign-out",
     allowed: SIGNED_IN,
+    signsOut: true,
     buildRequest: () => ({ path: "/auth/sign-out" }),
   },
 
