@@ -48,7 +48,8 @@ function defineProject(platform) {
 
 module.exports = {
   rootDir,
-  maxWorkers: 2,
+  // `npm test` runs the build and vitest on the other cores.
+  maxWorkers: "50%",
   testTimeout: 120_000,
   projects: ["ios", "android"].map(defineProject),
 };

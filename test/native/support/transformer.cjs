@@ -7,13 +7,20 @@ const babelJest = require("babel-jest");
 const esbuild = require("esbuild");
 
 const APP_DIRECTORY = path.resolve(__dirname, "../../../packages/app");
-const TRANSFORMER_HASH = hash("sha1", readFileSync(__filename, "utf8") + esbuild.version);
+const TRANSFORMER_HASH = hashValues(readFileSync(__filename, "utf8"), esbuild.version);
 
 /** Flow types, a `jest.mock` call to hoist, or possible worklets. */
 const BABEL_SOURCE_PATTERN =
   /@flow|jest\s*\.mock\(|["'](worklet|react-native-reanimated|react-native-gesture-handler)["']/;
 /** These hold hundreds of worklets, which jest only calls as plain functions. */
 const PLAIN_WORKLET_PATH_PATTERN = /node_modules.*(react-native-skia|layoutReanimation)/;
+
+/** Jest caches each project by itself, but the platform changes only `process.env.EXPO_OS`. */
+const babelOutputsByKey = new Map();
+
+function hashValues(...values) {
+  return hash("sha1", values.join("\0"));
+}
 
 function needsBabel(source, filePath) {
   return BABEL_SOURCE_PATTERN.test(source) && !PLAIN_WORKLET_PATH_PATTERN.test(filePath);
@@ -41,14 +48,22 @@ exports.createTransformer = function createTransformer({ platform }) {
     configFile: path.join(APP_DIRECTORY, "babel.config.js"),
     caller: { name: "metro", bundler: "jest", engine: "hermes", platform },
   });
+
+  function transformWithBabel(source, filePath, options) {
+    const key = hashValues(source.includes("EXPO_OS") ? platform : "any", filePath, source);
+    const output = babelOutputsByKey.get(key) ?? babel.process(source, filePath, options);
+    babelOutputsByKey.set(key, output);
+    return output;
+  }
+
   return {
     getCacheKey: (source, filePath, options) =>
       needsBabel(source, filePath)
         ? babel.getCacheKey(source, filePath, options)
-        : hash("sha1", [TRANSFORMER_HASH, platform, filePath, source].join("\0")),
+        : hashValues(TRANSFORMER_HASH, platform, filePath, source),
     process: (source, filePath, options) =>
       needsBabel(source, filePath)
-        ? babel.process(source, filePath, options)
+        ? transformWithBabel(source, filePath, options)
         : transformWithEsbuild(source, filePath, platform),
   };
 };
