@@ -1,130 +1,105 @@
 import { execFileSync } from "node:child_process";
-import { randomUUID } from "node:crypto";
 import { readdir, readFile, writeFile } from "node:fs/promises";
 import { join, relative } from "node:path";
-import { createDownloader } from "@taptrail/client/images/download-rendition";
-import { captureReplacedImage } from "@taptrail/core/images/replaced-image";
+import { createLogger } from "@taptrail/server/logger";
+import { createScreenReader } from "@taptrail/server/screen-reading/screen-reader";
 import manifest from "../../../package.json" with { type: "json" };
-import { createFaultSwitch } from "../../in-memory/fault-switch";
-import { createInMemoryFileStore } from "../../in-memory/file-store";
-import { createInMemoryStorage } from "../../in-memory/key-value-store";
 import { createAdmin } from "../../support/accounts";
-import { buildHotspot, buildScreen, buildUpdate } from "../../support/edits";
-import { renderImage } from "../../support/images";
 import { startTestServer } from "../../support/test-server";
-import { openDevice } from "./open-device";
+import { listJobNames } from "./restore-release";
 import { storeContent } from "./stored-content";
+import { storeMemberDevice, storeSignedOutDevice, storeTesterDevice } from "./stored-device";
 
 // Writes what this release stores to test/fixtures/releases, for every later release to open.
 
-const server = await startTestServer();
-const admin = await createAdmin(server);
-const content = await storeContent(server, admin);
-const { projectId, testId, home, basket, help, browserSessionId, phoneSessionId } = content;
+/** Their rows belong to a sign-in that is under way, and expire within minutes. */
+const TRANSIENT_TABLES = new Set(["sign_in_codes", "social_attempts", "unconfirmed_identities"]);
 
-const note = { id: randomUUID(), t: 100, text: "Opens Help" };
-await admin.request("POST", `/sessions/${browserSessionId}/notes`, note);
-await admin.request("POST", `/tests/${testId}/report`);
-
-const responses = {};
-for (const path of [
-  `/projects/${projectId}`,
-  `/orgs/${admin.orgId}/folders`,
-  `/projects/${projectId}/endpoints`,
-  `/projects/${projectId}/pins`,
-  `/projects/${projectId}/environments`,
-  `/projects/${projectId}/tests`,
-  `/projects/${projectId}/comments`,
-  `/versions/${content.versionId}`,
-  `/tests/${testId}/notes`,
-  `/tests/${testId}/prototype`,
-  `/tests/${testId}/sessions`,
-  `/sessions/${browserSessionId}/events`,
-  `/sessions/${phoneSessionId}/events`,
-]) {
-  responses[path] = (await admin.request("GET", path)).body;
+async function readResponses(admin, content) {
+  const { projectId, orgId, testId, browserSessionId, phoneSessionId } = content;
+  const responses = {};
+  for (const path of [
+    `/orgs/${orgId}/folders`,
+    `/orgs/${orgId}/memberships`,
+    `/projects/${projectId}`,
+    `/projects/${projectId}/endpoints`,
+    `/projects/${projectId}/pins`,
+    `/projects/${projectId}/environments`,
+    `/projects/${projectId}/tests`,
+    `/projects/${projectId}/comments`,
+    `/versions/${content.versionId}`,
+    `/tests/${testId}/notes`,
+    `/tests/${testId}/prototype`,
+    `/tests/${testId}/sessions`,
+    `/sessions/${browserSessionId}/events`,
+    `/sessions/${phoneSessionId}/events`,
+    `/sessions/${content.study.sessionId}`,
+  ]) {
+    const { status, body } = await admin.request("GET", path);
+    if (status !== 200) throw new Error(`GET ${path} answered ${status}`);
+    responses[path] = body;
+  }
+  return responses;
 }
 
-const mediaFiles = {};
-for (const entry of await readdir(server.mediaDirectory, {
-  recursive: true,
-  withFileTypes: true,
-})) {
-  const path = join(entry.parentPath, entry.name);
-  if (entry.isFile())
-    mediaFiles[relative(server.mediaDirectory, path)] = await readFile(path, "base64");
+async function readMediaFiles(directory: string) {
+  const mediaFiles = {};
+  for (const entry of await readdir(directory, { recursive: true, withFileTypes: true })) {
+    const path = join(entry.parentPath, entry.name);
+    if (entry.isFile()) mediaFiles[relative(directory, path)] = await readFile(path, "base64");
+  }
+  return mediaFiles;
 }
 
-const faults = createFaultSwitch();
-const [storage, files] = [createInMemoryStorage(), createInMemoryFileStore()];
-const device = await openDevice(projectId, {
-  backend: faults.wrapBackend(admin.backend),
-  storage,
-  files,
-  download: createDownloader(admin),
-});
-faults.fault = "unreachable";
-const screen = buildScreen(projectId, { name: "Added offline" });
-const upload = { ...screen.payload, orgId: admin.orgId, fileName: "added.png", imageFormat: "png" };
-const uploadBytes = await renderImage();
-const view = device.client.getView();
-const replacement = {
-  ...upload,
-  imageKey: randomUUID(),
-  replacedImage: captureReplacedImage(view, view.screensById.get(help.id)),
-};
-await device.uploads.storeFile(upload, uploadBytes);
-await device.uploads.storeFile(replacement, uploadBytes);
-await device.uploads.enqueue([upload, replacement]);
-device.client.applyEdits(screen);
-device.client.applyEdits(buildUpdate("screen", home.id, { name: "Renamed offline" }));
-device.client.applyEdits(buildUpdate("screen", help.id, { imageKey: replacement.imageKey }));
-device.client.applyEdits(
-  buildHotspot(screen.id, { targetId: help.id, isOverlay: true }),
-  buildUpdate("hotspot", content.hotspots.pay.id, { h: 0.25 }),
-);
-device.client.applyEdits(
-  buildUpdate("environment", content.environmentId, { variables: { page: "offline" } }),
-);
-device.client.applyEdits({ op: "delete", entity: "screen", id: basket.id });
-device.client.history.undo(device.client.scope);
-const { screens, hotspotsByScreenId } = device.client.getView();
-const omitServerFields = ({ version: _v, placeholder: _p, imageHash: _h, ...fields }) => fields;
-const queuedProject = {
-  screens: screens.map(omitServerFields),
-  hotspots: [...hotspotsByScreenId.values()].flat().map(omitServerFields),
-};
-device.close();
-
-const dump = execFileSync(
-  "pg_dump",
-  ["--inserts", "--no-owner", "--exclude-schema=pgboss", server.databaseUrl],
-  { encoding: "utf8" },
-);
-const release = {
-  projectId,
-  user: admin.user,
-  responses,
-  viewer: content.viewer,
-  testLinkToken: content.linkToken,
-  openLinkToken: content.openLink.token,
-  protectedLinkToken: content.protectedLink.token,
-  queuedProject,
-  mediaPaths: [
-    `/media/${home.imageKey}/renditions/tile-0`,
-    `/sessions/${browserSessionId}/audio`,
-    `/sessions/${phoneSessionId}/audio`,
-  ],
-  mediaFiles,
-  deviceStorage: Object.fromEntries(storage.entries),
-  deviceFiles: Object.fromEntries(
-    (await files.listFiles("")).map(({ path }) => [path, uploadBytes.toString("base64")]),
-  ),
+/** Throws if a table is empty, since no later migration would then be tested on its rows. */
+function dumpDatabase(databaseUrl: string) {
+  const args = ["--inserts", "--no-owner", "--exclude-schema=pgboss", databaseUrl];
+  const dump = execFileSync("pg_dump", args, { encoding: "utf8" });
+  const emptyTables = [...dump.matchAll(/^CREATE TABLE public\.(\w+)/gm)]
+    .map(([, name]) => name)
+    .filter((name) => !TRANSIENT_TABLES.has(name) && !dump.includes(`INSERT INTO public.${name} `));
+  if (emptyTables.length > 0)
+    throw new Error(`storeContent must store a row in: ${emptyTables.join(", ")}`);
   // Comments and psql's backslash commands are left out.
-  databaseDump: dump.split("\n").filter((line) => !/^(--|\\|$)/.test(line)),
-};
+  return dump.split("\n").filter((line) => !/^(--|\\|$)/.test(line));
+}
+
+async function captureRelease(server) {
+  const admin = await createAdmin(server);
+  const content = await storeContent(server, admin);
+  return {
+    capturedAt: new Date().toISOString(),
+    projectId: content.projectId,
+    user: admin.user,
+    userToken: admin.token,
+    viewer: content.viewer,
+    testLinkToken: content.linkToken,
+    openLinkToken: content.openLink.token,
+    protectedLinkToken: content.protectedLink.token,
+    reviewLinkToken: content.reviewLinkToken,
+    reportPath: content.reportPath,
+    testerDevice: await storeTesterDevice(admin, content.study),
+    responses: await readResponses(admin, content),
+    mediaPaths: [
+      `/media/${content.home.imageKey}/renditions/tile-0`,
+      `/sessions/${content.browserSessionId}/audio`,
+      `/sessions/${content.phoneSessionId}/audio`,
+    ],
+    mediaFiles: await readMediaFiles(server.mediaDirectory),
+    ...(await storeMemberDevice(admin, content)),
+    signedOutDevice: await storeSignedOutDevice(server),
+    jobNames: await listJobNames(server),
+    databaseDump: dumpDatabase(server.databaseUrl),
+  };
+}
+
+const captureServer = await startTestServer({
+  screenReader: createScreenReader(createLogger("error")),
+});
+const release = await captureRelease(captureServer).finally(captureServer.close);
 await writeFile(
   `test/fixtures/releases/${manifest.version}.json`,
   `${JSON.stringify(release, null, 1)}\n`,
 );
-await server.close();
+// The tester's outbox retries for ever.
+process.exit();

@@ -1,10 +1,13 @@
 import { randomUUID } from "node:crypto";
-import { createMember } from "../../support/accounts";
+import { setTimeout as sleep } from "node:timers/promises";
+import { linkIdentity } from "@taptrail/server/auth/social-identities";
+import { createAdmin, createMember } from "../../support/accounts";
 import { importFile, SHOP_API } from "../../support/api-files";
 import { sendEdits } from "../../support/content";
 import { buildCreate, buildHotspot, buildUpdate } from "../../support/edits";
 import { addScreen, buildUploadForm } from "../../support/images";
 import { createShareLink } from "../../support/play-project";
+import { BUTTON, renderReadableScreen } from "../../support/readable-screens";
 import {
   buildNavigation,
   buildTap,
@@ -15,6 +18,8 @@ import {
 } from "../../support/usability";
 
 export const STORED_LINK_PASSWORD = "open sesame ";
+export const STORED_VISITOR_KEY = "5a3b1e00-0000-4000-8000-00000000c0de";
+export const STORED_IDENTITY = { issuer: "https://id.taptrail.test", subject: "stored-subject" };
 
 const M4A_BYTES = Buffer.from("\0\0\0\x1cftypM4A \0\0\0\0M4A mp42isom", "latin1");
 
@@ -55,7 +60,10 @@ async function storeApiDocs(admin, { projectId, basket, hotspots }) {
   // Two clients write from one version, so that Activity stores a conflict.
   for (const page of ["2", "3"]) {
     const patch = { version, variables: { ...variables, page } };
-    await admin.request("PATCH", `/environments/${environment.id}`, patch, { "Client-Id": page });
+    await admin.request("PATCH", `/environments/${environment.id}`, patch, {
+      "Client-Id": page,
+      "Idempotency-Key": page,
+    });
   }
   return environment.id;
 }
@@ -92,7 +100,8 @@ async function storeSessions(test, { home, basket, paid, help, hotspots }) {
 async function storeReview(admin, { projectId, basket, paid }) {
   const [versionId, threadId] = [randomUUID(), randomUUID()];
   const post = async (path, body) => {
-    const response = await admin.request("POST", path, { id: randomUUID(), ...body });
+    const headers = { "Visitor-Key": STORED_VISITOR_KEY };
+    const response = await admin.request("POST", path, { id: randomUUID(), ...body }, headers);
     if (response.status >= 300) throw new Error(`POST ${path} failed: ${response.body.message}`);
     return response.body;
   };
@@ -112,7 +121,13 @@ async function storeReview(admin, { projectId, basket, paid }) {
     authorName: "Visitor",
   });
   await post(`/comments/${threadId}/replies`, { text: "Done" });
-  await publishTest(admin, projectId, {
+  await post(`/comments/${threadId}/read`);
+  return { versionId, reviewLinkToken: link.token };
+}
+
+/** A test with several steps, and a session that answered its question. */
+async function storeStudy(admin, { projectId, basket, paid }) {
+  const study = await publishTest(admin, projectId, {
     steps: [
       {
         id: randomUUID(),
@@ -122,30 +137,61 @@ async function storeReview(admin, { projectId, basket, paid }) {
         goalScreenIds: [paid.id],
         asksEase: true,
       },
-      { id: randomUUID(), type: "question", text: "Would you buy here?" },
+      { id: randomUUID(), type: "question", text: "Would you buy here?", format: "text" },
     ],
   });
-  return versionId;
+  const tester = await startTester(study);
+  const answer = { stepIndex: 1, kind: "question", startT: 0, endT: 50, text: "Yes" };
+  await tester.sendEvents([], { answers: [answer] });
+  await tester.finish();
+  return { ...study, sessionId: tester.id };
+}
+
+/** Adds a screen with text, and waits until the server has read every screen. */
+async function storeReadings(admin, projectId) {
+  const image = await renderReadableScreen("Basket");
+  const screen = await addScreen(admin, projectId, { name: "Readable", image });
+  const rect = { x: BUTTON.x / 390, y: BUTTON.y / 844, w: BUTTON.w / 390, h: BUTTON.h / 844 };
+  await sendEdits(admin, projectId, [buildHotspot(screen.id, { ...rect, targetType: "back" })]);
+  const suggestionsPath = `/projects/${projectId}/link-suggestions`;
+  while ((await admin.request("GET", suggestionsPath)).body.pendingCount > 0) await sleep(250);
+}
+
+async function storeAccounts(server, admin) {
+  const invitation = { orgId: admin.orgId, invitedEmail: "invited@taptrail.test", role: "editor" };
+  await admin.request("POST", "/memberships", invitation);
+  await linkIdentity(server.context.database, STORED_IDENTITY, admin.user.id);
+  const formerAdmin = await createAdmin(server);
+  await formerAdmin.request("PUT", "/me/notifications", { commentMail: false });
+  await formerAdmin.request("DELETE", `/orgs/${formerAdmin.orgId}`);
+  return createMember(server, admin.orgId, "viewer");
 }
 
 /** Stores at least one of every kind of server data. */
 export async function storeContent(server, admin) {
   const project = await storePrototype(admin);
   const { projectId, paid } = project;
+  await storeReadings(admin, projectId);
   const environmentId = await storeApiDocs(admin, project);
   const test = await publishTest(admin, projectId, { goalScreenId: paid.id, voiceEnabled: true });
-  await createDraft(admin, projectId, { title: "Unpublished" });
-  const viewer = await createMember(server, admin.orgId, "viewer");
-  const invitation = { orgId: admin.orgId, invitedEmail: "invited@taptrail.test", role: "editor" };
-  await admin.request("POST", "/memberships", invitation);
+  const sessionIds = await storeSessions(test, project);
+  const note = { id: randomUUID(), t: 100, text: "Opens Help" };
+  await admin.request("POST", `/sessions/${sessionIds.browserSessionId}/notes`, note);
+  const report = await admin.request("POST", `/tests/${test.testId}/report`);
+  const protectedLink = await createShareLink(admin, projectId, STORED_LINK_PASSWORD);
+  await admin.request("POST", `/s/${protectedLink.token}/unlock`, { password: "wrong" });
   return {
     ...project,
     ...test,
-    ...(await storeSessions(test, project)),
+    ...sessionIds,
+    ...(await storeReview(admin, project)),
+    orgId: admin.orgId,
     environmentId,
-    versionId: await storeReview(admin, project),
-    viewer: viewer.user,
+    protectedLink,
+    reportPath: new URL(report.body.url).pathname,
+    draftTestId: await createDraft(admin, projectId, { title: "Unpublished" }),
+    study: await storeStudy(admin, project),
+    viewer: (await storeAccounts(server, admin)).user,
     openLink: await createShareLink(admin, projectId),
-    protectedLink: await createShareLink(admin, projectId, STORED_LINK_PASSWORD),
   };
 }
