@@ -7,6 +7,7 @@ import { createProject, fetchProject, sendEdits } from "../support/content";
 import { buildHotspot, buildScreen, buildUpdate } from "../support/edits";
 import { postImage, uploadImage } from "../support/images";
 import { createBanner, createRow, isOnControl, renderLayout } from "../support/screen-layouts";
+import { openOfflineClient } from "../support/sync-client";
 import { useTestServer } from "../support/use-test-server";
 
 const server = await useTestServer({ logger: createLogger("silent") });
@@ -57,6 +58,22 @@ test("a PATCH with a new image answers isAnalyzing, and then the hotspot follows
     imageKey: secondImage.imageKey,
   });
   expect(body).toMatchObject({ isAnalyzing: true });
+  await expectHotspotToFollow(projectId);
+});
+
+test("a hotspot that was drawn offline follows into an image that arrived before it", async () => {
+  const projectId = await createProject(admin);
+  const screen = buildScreen(projectId, firstImage);
+  await sendEdits(admin, projectId, [screen]);
+  const client = await openOfflineClient(projectId, admin);
+  onTestFinished(client.close);
+  client.applyEdits(buildHotspot(screen.id, first.rects["Log out"]));
+  await sendEdits(admin, projectId, [buildUpdate("screen", screen.id, secondImage)]);
+  await waitForAnalysis(projectId);
+
+  client.goOnline();
+
+  await expect.poll(() => client.getOps().pendingOps).toEqual([]);
   await expectHotspotToFollow(projectId);
 });
 

@@ -3,6 +3,8 @@ import { QueryObserver } from "@tanstack/query-core";
 import { SINGLE_TAB_CHANNEL } from "@taptrail/client/storage/tab-channel";
 import { openSyncClient } from "@taptrail/client/sync-client";
 import { selectProjectView } from "@taptrail/core/documents/project-view";
+import { createFakeSocket } from "../in-memory/fake-socket";
+import { createFaultSwitch } from "../in-memory/fault-switch";
 import { createInMemoryStorage } from "../in-memory/key-value-store";
 
 /** The real sync client with one project on screen. `dependencies` needs a backend and a socket. */
@@ -31,6 +33,21 @@ export async function openProjectClient(projectId: string, dependencies) {
     close() {
       unsubscribe();
       client.close();
+    },
+  };
+}
+
+/** A client of `member` that has loaded the project, and then lost its connection. */
+export async function openOfflineClient(projectId: string, member) {
+  const faults = createFaultSwitch();
+  const backend = faults.wrapBackend(member.backend);
+  const client = await openProjectClient(projectId, { backend, socket: createFakeSocket() });
+  faults.fault = "unreachable";
+  return {
+    ...client,
+    goOnline() {
+      faults.fault = "none";
+      client.reconnect();
     },
   };
 }

@@ -31,6 +31,8 @@ interface TombstoneEdit<E extends EntityName> {
   op: "delete" | "restore";
   entity: E;
   id: string;
+  /** Refuses to delete a test that has been published. */
+  onlyIfDraft?: boolean;
 }
 
 export type EntityEdit<E extends EntityName> = CreateEdit<E> | UpdateEdit<E> | TombstoneEdit<E>;
@@ -49,7 +51,11 @@ function createEditSchema<E extends EntityName>(entity: E) {
       version: versionSchema.optional(),
       propagate: z.boolean().optional(),
     }),
-    z.object({ ...identity, op: z.enum(["delete", "restore"]) }),
+    z.object({
+      ...identity,
+      op: z.enum(["delete", "restore"]),
+      onlyIfDraft: z.boolean().optional(),
+    }),
   ]);
 }
 

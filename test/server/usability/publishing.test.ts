@@ -1,4 +1,4 @@
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 import { createAdmin, sendRequest } from "../../support/accounts";
 import { createProject, sendEdits } from "../../support/content";
 import { buildCreate, buildHotspot, buildScreen, buildUpdate } from "../../support/edits";
@@ -12,6 +12,7 @@ import {
   publishTest,
   startTester,
 } from "../../support/usability";
+import { openOfflineClient } from "../../support/sync-client";
 import { useTestServer } from "../../support/use-test-server";
 
 const server = await useTestServer();
@@ -200,4 +201,21 @@ describe("closing", () => {
     const { study } = await closeDuringSession();
     expect((await admin.request("POST", `/tests/${study.testId}/publish`)).status).toBe(422);
   });
+});
+
+test("a draft that was deleted offline is kept if it was published meanwhile", async () => {
+  const { projectId: id } = await createStudyProject(admin);
+  const testId = await createDraft(admin, id);
+  const client = await openOfflineClient(id, admin);
+  onTestFinished(client.close);
+  client.applyEdits({ op: "delete", entity: "test", id: testId });
+  await admin.request("POST", `/tests/${testId}/publish`);
+
+  client.goOnline();
+
+  await expect
+    .poll(() => client.getOps().refusedOps)
+    .toMatchObject([{ refusal: "This test was published in the meantime, so it was kept" }]);
+  const { items } = (await admin.request("GET", `/projects/${id}/tests`)).body;
+  expect(items).toMatchObject([{ id: testId, status: "live" }]);
 });

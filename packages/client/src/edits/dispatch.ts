@@ -2,6 +2,7 @@ import type { Tables } from "@taptrail/core/documents/document";
 import { applyEdits } from "@taptrail/core/edits/apply-edits";
 import { listFieldGroups, pickFields } from "@taptrail/core/edits/field-groups";
 import { createUndoStep, type UndoStep } from "@taptrail/core/edits/invert";
+import { findBaseImage } from "@taptrail/core/edits/rules/base-image";
 import type { Scope } from "@taptrail/protocol/changes";
 import { editSchema, type Edit } from "@taptrail/protocol/edits";
 import { parseInput } from "@taptrail/protocol/parse-input";
@@ -38,6 +39,14 @@ function completeEdit(edit: Edit, tables: Tables): Edit {
   });
 }
 
+/** Records what `edit` assumes, since a colleague can change that while it is queued. */
+function addPreconditions(edit: Edit, before: Tables, after: Tables): Edit {
+  if (edit.op === "delete" && edit.entity === "test") return { ...edit, onlyIfDraft: true };
+  const baseImage = findBaseImage(edit, before, after);
+  if (!baseImage || !("payload" in edit)) return edit;
+  return editSchema.parse({ ...edit, payload: { ...edit.payload, baseImage } });
+}
+
 export function createDispatch({
   views,
   opStore,
@@ -55,7 +64,9 @@ export function createDispatch({
       id: generateId(),
       sequence: Math.max(Date.now(), lastSequence + 1),
       scope,
-      edits: edits.map((edit) => completeEdit(edit, result.tables)),
+      edits: edits
+        .map((edit) => completeEdit(edit, result.tables))
+        .map((edit) => addPreconditions(edit, view.tables, result.tables)),
       createdAt,
     });
     return createUndoStep(view.tables, result);

@@ -7,6 +7,8 @@ import type { PendingOp } from "./pending-op";
 
 const LARGE_BATCH_SIZE = 200;
 const LARGE_BATCH_TIMEOUT_MS = 300_000;
+/** The options of an edit that its REST resource does not take. */
+const BATCH_ONLY_OPTIONS = ["propagate", "onlyIfDraft"];
 
 function sendEdit(
   backend: Backend,
@@ -36,7 +38,7 @@ export async function sendOp(
   const timeoutMs = edits.length > LARGE_BATCH_SIZE ? LARGE_BATCH_TIMEOUT_MS : undefined;
   const [firstEdit] = edits;
   const { change } =
-    firstEdit && edits.length === 1 && !("propagate" in firstEdit)
+    firstEdit && edits.length === 1 && BATCH_ONLY_OPTIONS.every((option) => !(option in firstEdit))
       ? await sendEdit(backend, firstEdit, { headers })
       : await backend.call(
           applyEditsRoute,

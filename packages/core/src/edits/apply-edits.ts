@@ -5,11 +5,13 @@ import { LIMITS } from "@taptrail/protocol/limits";
 import { listLiveRows, type ContentDocument, type Tables } from "../documents/document";
 import { EditBatch, type RowWrite } from "./edit-batch";
 import { attachImages, resolveImageSize, type StoredImages } from "./images";
+import { rebasePositions } from "./rules/base-image";
 import { refreshProject } from "./rules/project";
 import { ENTITY_RULES } from "./rules/registry";
 import { reconcileSharedBehavior } from "./rules/shared-behavior";
 import { propagateSharedHotspots } from "./rules/shared-hotspot";
 import { distributeSharedPins } from "./rules/shared-pins";
+import { isPublishedTest } from "./rules/test";
 
 export const RESTORE_WINDOW_MS = LIMITS.restoreDays * 24 * 60 * 60 * 1000;
 
@@ -57,6 +59,8 @@ function applyEdit<E extends EntityName>(batch: EditBatch, edit: EntityEdit<E>):
   } else if (!row) {
     throw new ApiError("invalid", `This ${entity} no longer exists`);
   } else if (edit.op === "delete") {
+    if (edit.onlyIfDraft && isPublishedTest(row))
+      throw new ApiError("invalid", "This test was published in the meantime, so it was kept");
     batch.putRow(entity, { ...row, deletedAt: row.deletedAt ?? batch.timestamp }, []);
   } else if (row.deletedAt === null || canRestoreRow(batch, row)) {
     batch.putRow(entity, { ...row, deletedAt: null }, []);
@@ -100,6 +104,7 @@ export function applyEdits(
     applyEdit(batch, resolveImageSize(edit, images));
   }
   propagateSharedHotspots(batch, edits);
+  rebasePositions(batch, edits);
   reconcileSharedBehavior(batch);
   distributeSharedPins(batch, edits);
   options.writeRows?.(batch);

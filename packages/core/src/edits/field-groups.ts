@@ -10,6 +10,8 @@ export function listFieldGroups(entity: EntityName, fields: Iterable<string>): F
   const namedGroups = Object.entries<readonly string[]>(ENTITIES[entity].mergeGroups);
   const groups = new Map<string, FieldGroup>();
   for (const field of fields) {
+    // It qualifies the other fields of a payload, and is never stored.
+    if (field === "baseImage") continue;
     const [name, groupFields] = namedGroups.find(([, members]) => members.includes(field)) ?? [
       field,
       [field],

@@ -226,3 +226,60 @@ describe("a shared hotspot", () => {
     expect(fixture.getHotspot(1)).toMatchObject({ ...MOVED_RECT, needsCheck: false });
   });
 });
+
+describe("an edit that was made on an image that has been replaced since", () => {
+  /** The hotspot has followed its control to `foundRect` on the new image. */
+  function createReplacedFixture({
+    foundRect = MOVED_RECT,
+    hotspotFields = {},
+    height = 1000,
+  } = {}) {
+    const fixture = createFixture(hotspotFields);
+    const baseImage = fixture.getScreen();
+    fixture.replaceImage({ height });
+    fixture.runAnalysis(foundRect);
+    return { ...fixture, baseImage };
+  }
+
+  test("has its rectangle analysed from that image", () => {
+    const { updateHotspot, getHotspot, getScreen, baseImage } = createReplacedFixture({
+      height: 2000,
+    });
+
+    updateHotspot({ ...RECT, y: 0.3, baseImage });
+
+    expect(getHotspot()).toMatchObject({
+      y: 0.15,
+      origin: { y: 0.3, imageKey: baseImage.imageKey },
+    });
+    expect(getScreen().isAnalyzing).toBe(true);
+  });
+
+  test("has its header analysed from that image", () => {
+    const { updateScreen, getScreen, baseImage } = createReplacedFixture();
+
+    updateScreen({ headerPx: 120, baseImage: { ...baseImage, headerPx: 120 } });
+
+    expect(getScreen()).toMatchObject({
+      isAnalyzing: true,
+      barOrigin: { headerPx: 120, imageKey: baseImage.imageKey },
+    });
+  });
+
+  test("does not clear the need for a check on the new image", () => {
+    const { updateHotspot, getHotspot, baseImage } = createReplacedFixture({ foundRect: null });
+
+    updateHotspot({ needsCheck: false, baseImage });
+
+    expect(getHotspot()).toMatchObject({ needsCheck: true, origin: RECT });
+  });
+
+  test("moves the other rows of a shared hotspot only as far as its author moved it", () => {
+    const hotspotFields = { sharedId: randomUUID() };
+    const { updateHotspot, getHotspot, baseImage } = createReplacedFixture({ hotspotFields });
+
+    updateHotspot({ ...RECT, y: 0.21, baseImage });
+
+    expect(getHotspot(1).y).toBeCloseTo(0.21);
+  });
+});

@@ -15,6 +15,7 @@ import type { RowWrite } from "./edit-batch";
 import { listFieldGroups, pickFields } from "./field-groups";
 import { listFollowedFields } from "./following";
 import { ORDERED_ENTITIES, type OrderedEntity } from "./ordering";
+import { isPublishedTest } from "./rules/test";
 
 /** Fields that the rules or the server maintain. A difference in one is not a teammate's edit. */
 const DERIVED_FIELDS = new Set([
@@ -140,11 +141,6 @@ function findOccupiedIds({ writes }: UndoStep, tables: Tables): Set<string | nul
       ),
   );
   return new Set(containerIds);
-}
-
-/** Deleting one ends its link, which an undo that waits in the queue must not appear to do. */
-function isPublishedTest(row: Row): boolean {
-  return "linkToken" in row && row.status !== "draft";
 }
 
 function sortParentsFirst(edits: Edit[]): Edit[] {

@@ -6,7 +6,7 @@ import { TRANSITIONS } from "../transitions";
 import * as z from "../zod";
 import { defineEntity } from "./descriptor";
 import { projectRowSchema } from "./row";
-import { mediaKeySchema } from "./screen";
+import { baseImageSchema, mediaKeySchema } from "./screen";
 
 const RECT_MESSAGE = "Keep the hotspot inside the screen";
 const URL_MESSAGE = "Enter a web address, or a mailto: or tel: link";
@@ -72,7 +72,7 @@ export const hotspotSchema = projectRowSchema.extend({
   /** The text that the server recognised under the hotspot, such as "Check out". */
   label: z.string().nullable(),
 });
-const hotspotPatchSchema = z.object(editableFields).partial();
+const hotspotPatchSchema = z.object({ ...editableFields, baseImage: baseImageSchema }).partial();
 export const hotspotCreateSchema = hotspotPatchSchema.extend({
   ...rectSchema.shape,
   screenId: idSchema,

@@ -31,6 +31,16 @@ export const screenImageSchema = z.object({
   placeholder: z.string().nullable(),
 });
 
+/**
+ * The image, with its bars, on which a write's positions were measured. If the screen has another
+ * image by now, they follow their controls into it.
+ */
+export const baseImageSchema = z.object({
+  ...imageFields,
+  headerPx: barHeightSchema,
+  footerPx: barHeightSchema,
+});
+
 const editableFields = {
   ...imageFields,
   name: nameSchema,
@@ -68,13 +78,15 @@ export const screenSchema = projectRowSchema.extend({
   /** The name that the server took from the screen's title, in place of one such as "IMG_2041". */
   recognizedName: z.string().nullable(),
 });
-const screenPatchSchema = z.object({ ...editableFields, ...moveFields }).partial();
-const screenCreateSchema = screenPatchSchema.extend({
+const screenFieldsSchema = z.object({ ...editableFields, ...moveFields }).partial();
+const screenPatchSchema = screenFieldsSchema.extend({ baseImage: baseImageSchema.optional() });
+const screenCreateSchema = screenFieldsSchema.extend({
   projectId: idSchema,
   imageKey: mediaKeySchema,
 });
 
 export type Screen = z.infer<typeof screenSchema>;
+export type BaseImage = z.infer<typeof baseImageSchema>;
 export type ScreenImage = z.infer<typeof screenImageSchema>;
 
 export const screenEntity = defineEntity({

@@ -46,7 +46,7 @@ function resumesFollowing(batch: EditBatch, hotspot: Hotspot, patch: Patch<"hots
 }
 
 export const hotspotRules: EntityRules<"hotspot"> = {
-  createRow(batch, baseRow, payload) {
+  createRow(batch, baseRow, { baseImage: _baseImage, ...payload }) {
     batch.insertRow("hotspot", {
       ...baseRow,
       projectId: batch.requireRow("screen", payload.screenId).projectId,
@@ -54,7 +54,7 @@ export const hotspotRules: EntityRules<"hotspot"> = {
       ...mergeTarget(baseRow, payload),
     });
   },
-  updateRow(batch, hotspot, patch) {
+  updateRow(batch, hotspot, { baseImage: _baseImage, ...patch }) {
     const changesTarget = TARGET_FIELDS.some((field) => field in patch);
     batch.updateRow("hotspot", hotspot, {
       ...(confirmsPosition(hotspot, patch) && CONFIRMED_POSITION),

@@ -1,5 +1,5 @@
 import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
-import type { Screen } from "@taptrail/protocol/entities/screen";
+import type { BaseImage, Screen } from "@taptrail/protocol/entities/screen";
 import { getRectRegion, keepOffBars, transferRect } from "../../geometry/anchor";
 import { pickRect } from "../../geometry/rect-math";
 import { isScreenSwipe } from "../../play/prototype";
@@ -9,7 +9,9 @@ import { BAR_FIELDS, CONFIRMED_POSITION, requestAnalysis } from "../following";
 
 type BarValues = Pick<Screen, "headerPx" | "footerPx" | "barOrigin">;
 
-function reanchorBars(source: Screen, target: Screen): BarValues {
+export type SourceImage = BaseImage & Pick<Screen, "barOrigin" | "isAnalyzing">;
+
+export function reanchorBars(source: SourceImage, target: Screen): BarValues {
   const { imageKey, barOrigin } = source;
   if (barOrigin?.imageKey === target.imageKey)
     return { headerPx: barOrigin.headerPx, footerPx: barOrigin.footerPx, barOrigin: null };
@@ -25,7 +27,11 @@ function reanchorBars(source: Screen, target: Screen): BarValues {
   return { ...bars, barOrigin: { imageKey, headerPx: source.headerPx, footerPx: source.footerPx } };
 }
 
-function reanchorHotspot(hotspot: Hotspot, source: Screen, target: Screen): Partial<Hotspot> {
+export function reanchorHotspot(
+  hotspot: Hotspot,
+  source: SourceImage,
+  target: Screen,
+): Partial<Hotspot> {
   const { origin, needsCheck } = hotspot;
   if (origin?.imageKey === target.imageKey) return { ...pickRect(origin), ...CONFIRMED_POSITION };
 

@@ -17,7 +17,7 @@ export const screenRules: EntityRules<"screen"> = {
     batch.insertRow("screen", { ...baseRow, width, height, order, ...fields });
     if (afterId !== undefined) moveRow(batch, "screen", baseRow.id, afterId);
   },
-  updateRow(batch, screen, { afterId, isAnalyzing, ...fields }) {
+  updateRow(batch, screen, { afterId, isAnalyzing, baseImage: _baseImage, ...fields }) {
     const isNewImage = fields.imageKey !== undefined && fields.imageKey !== screen.imageKey;
     const baseScreen = isNewImage
       ? { ...screen, placeholder: null, imageHash: null, isAnalyzing: isAnalyzing ?? true }

@@ -3,18 +3,27 @@ import { rectSchema, type Hotspot } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { findLiveRow, listLiveRows } from "../../documents/document";
 import { transferRect } from "../../geometry/anchor";
-import { clampRect } from "../../geometry/rect";
+import { clampRect, type Size } from "../../geometry/rect";
+import { pickRect } from "../../geometry/rect-math";
 import type { EditBatch, RowWrite } from "../edit-batch";
 import { listFieldGroups, pickFields } from "../field-groups";
 import { CONFIRMED_POSITION, RECT_FIELDS } from "../following";
+import { findReplacedBaseImage } from "./base-image";
 
 /** Field groups that each row has for itself. */
 export const UNSHARED_GROUPS = new Set(["sharedId", "needsCheck", "origin"]);
 const ALIGNMENT_TOLERANCE = 1e-6;
 
 interface ScreenPair {
-  source: Screen;
+  source: Size;
   target: Screen;
+}
+
+interface SharedUpdate {
+  edit: Edit;
+  /** The row after `edit`. */
+  hotspot: Hotspot;
+  fields: string[];
 }
 
 /** False once one of two rows has followed its control to another position. */
@@ -46,10 +55,21 @@ function planSiblingMove(
   });
 }
 
+/** `row` as it was on a replaced image. Without that position, `edited` stands in, so nothing moves. */
+function getRowOnImage(row: Hotspot, edited: Hotspot, imageKey: string): Hotspot {
+  return row.origin?.imageKey === imageKey ? { ...edited, ...pickRect(row.origin) } : edited;
+}
+
 /** Copies `fields` from `hotspot` to its shared rows on the other screens. */
-function propagateFields(batch: EditBatch, hotspot: Hotspot, fields: string[]): void {
-  const source = batch.requireRow("screen", hotspot.screenId);
-  const write = { before: batch.initialTables.hotspot.get(hotspot.id) ?? null, after: hotspot };
+function propagateFields(batch: EditBatch, { edit, hotspot, fields }: SharedUpdate): void {
+  const replacedImage = findReplacedBaseImage(edit, batch.tables);
+  const source = replacedImage ?? batch.requireRow("screen", hotspot.screenId);
+  const initialRow = batch.initialTables.hotspot.get(hotspot.id) ?? null;
+  const before =
+    initialRow && replacedImage
+      ? getRowOnImage(initialRow, hotspot, replacedImage.imageKey)
+      : initialRow;
+  const write = { before, after: hotspot };
   for (const sibling of listLiveRows(batch.tables.hotspot)) {
     if (sibling.sharedId !== hotspot.sharedId || sibling.id === hotspot.id) continue;
     const target = batch.tables.screen.get(sibling.screenId);
@@ -66,7 +86,7 @@ function propagateFields(batch: EditBatch, hotspot: Hotspot, fields: string[]): 
 
 /** Runs once per batch, so the cost is one table scan per edited shared hotspot. */
 export function propagateSharedHotspots(batch: EditBatch, edits: readonly Edit[]): void {
-  const latestUpdates = new Map<string, { hotspot: Hotspot; fields: string[] }>();
+  const latestUpdates = new Map<string, SharedUpdate>();
   for (const edit of edits) {
     if (edit.entity !== "hotspot" || edit.op !== "update" || edit.propagate === false) continue;
     const hotspot = findLiveRow(batch.tables.hotspot, edit.id);
@@ -76,7 +96,7 @@ export function propagateSharedHotspots(batch: EditBatch, edits: readonly Edit[]
     );
     const fields = groups.flatMap((group) => group.fields);
     if (fields.length > 0)
-      latestUpdates.set(`${hotspot.sharedId}:${fields.join()}`, { hotspot, fields });
+      latestUpdates.set(`${hotspot.sharedId}:${fields.join()}`, { edit, hotspot, fields });
   }
-  for (const { hotspot, fields } of latestUpdates.values()) propagateFields(batch, hotspot, fields);
+  for (const update of latestUpdates.values()) propagateFields(batch, update);
 }

@@ -1,3 +1,4 @@
+import type { Row } from "@taptrail/protocol/entities/registry";
 import {
   TEST_SETTING_FIELDS,
   type FirstTaskFields,
@@ -20,6 +21,11 @@ import { pickFields } from "../field-groups";
 import type { EntityRules } from "./entity-rules";
 
 const FIRST_TASK_FIELDS = ["task", "startScreenId", "goalScreenId"] as const;
+
+/** Deleting one ends its link, which an edit that waits in the queue must not appear to do. */
+export function isPublishedTest(row: Row): boolean {
+  return "linkToken" in row && row.status !== "draft";
+}
 
 function listScreenIds(steps: TestStep[]): (string | null)[] {
   return listTasks(steps).flatMap((task) => [task.startScreenId, ...task.goalScreenIds]);
