@@ -69,6 +69,16 @@ export const rows: AccessRow[] = [
       return { path: "/sessions", body: { id: randomUUID(), linkToken, consentVoice: false } };
     },
   },
+  {
+    route: "GET /sessions/:id/finish",
+    allowed: EVERYONE,
+    async buildRequest({ owner, projectId }) {
+      const finishUrl = "https://panel.test/done";
+      const tester = await startTester(await publishTest(owner, projectId, { finishUrl }));
+      await tester.finish();
+      return { path: `/sessions/${tester.id}/finish` };
+    },
+  },
   buildRow("POST /tests/:id/close", EDITORS),
   buildRow("GET /t/:token", EVERYONE),
   buildRow("GET /t/:token/test", EVERYONE),

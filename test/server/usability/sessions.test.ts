@@ -141,3 +141,32 @@ describe("the outcome", () => {
     expect((await readSession(tester)).outcome).toBe("left");
   });
 });
+
+describe("a finishing address with a completion code", async () => {
+  const finishUrl = "https://panel.test/done?code=C0DE-7&id={participant}";
+  const panelStudy = await createStudy(admin, { finishUrl });
+  const requestRedirect = ({ id }) =>
+    sendRequest(server.url, "GET", `/sessions/${id}/finish?participant=A%26B`);
+
+  test.each(["", "/test"])("is not in /t/:token%s", async (path) => {
+    const text = await (await fetch(panelStudy.link + path)).text();
+    expect([text.includes("panel.test"), text.includes("C0DE-7")]).toEqual([true, false]);
+  });
+
+  test("is given to a session that has finished, with its participant", async () => {
+    const tester = await startTester(panelStudy);
+    await tester.finish();
+    const { headers } = await requestRedirect(tester);
+    expect(headers.get("Location")).toBe("https://panel.test/done?code=C0DE-7&id=A%26B");
+  });
+
+  test("is refused to a running session", async () => {
+    expect((await requestRedirect(await startTester(panelStudy))).status).toBe(403);
+  });
+
+  test("is refused to a session that was left", async () => {
+    const tester = await startTester(panelStudy);
+    await tester.finish({ reason: "left" });
+    expect((await requestRedirect(tester)).status).toBe(403);
+  });
+});

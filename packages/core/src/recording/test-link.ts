@@ -17,10 +17,22 @@ export function formatTestLink({ serverUrl, linkToken }: TestLink): string {
   return `${serverUrl}/t/${linkToken}`;
 }
 
+function formatParticipantQuery(participant: string | undefined): string {
+  return participant ? `?participant=${encodeURIComponent(participant)}` : "";
+}
+
 /** Where a browser takes the test. */
 export function formatTesterPageUrl(link: TestLink): string {
-  const query = link.participant ? `?participant=${encodeURIComponent(link.participant)}` : "";
-  return formatTestLink(link) + query;
+  return formatTestLink(link) + formatParticipantQuery(link.participant);
+}
+
+/** The server's redirect to the finishing address, which works once the session has finished. */
+export function formatFinishRedirectUrl(
+  serverUrl: string,
+  sessionId: string,
+  participant: string | undefined,
+): string {
+  return `${serverUrl}/sessions/${sessionId}/finish${formatParticipantQuery(participant)}`;
 }
 
 /** The app's page for a test. Prefixed with `taptrail:/`, it is the deep link. */
@@ -29,8 +41,8 @@ export function formatTestAppPath({ serverUrl, linkToken, participant }: TestLin
   return participant ? `${path}&participant=${encodeURIComponent(participant)}` : path;
 }
 
-export function formatFinishUrl(finishUrl: string | null, participant = ""): string | null {
-  return finishUrl && finishUrl.replace(PARTICIPANT_PLACEHOLDER, encodeURIComponent(participant));
+export function formatFinishUrl(finishUrl: string, participant = ""): string {
+  return finishUrl.replace(PARTICIPANT_PLACEHOLDER, encodeURIComponent(participant));
 }
 
 /** A link's `participant` as a session's label. An empty one is none. */

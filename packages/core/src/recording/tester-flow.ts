@@ -14,7 +14,7 @@ import {
 } from "./step-sequence";
 import { createStoredSession, writeStoredSession, type StoredSession } from "./stored-sessions";
 import { createTaskEngine, type CreateEngine } from "./task-engine";
-import { formatFinishUrl, type TestLink } from "./test-link";
+import { formatFinishRedirectUrl, type TestLink } from "./test-link";
 import {
   INITIAL_TESTER_STATE,
   isSessionRunning,
@@ -99,7 +99,10 @@ export function createTesterFlow<Engine extends ExtensibleEngine>(
   function endSession(reason: EndReason): void {
     if (!isSessionRunning(state)) return;
     if (state.step === "task" && reason === "left") endAttempt(reason);
-    const finishUrl = reason === "left" ? null : formatFinishUrl(test.finishUrl, participant);
+    const finishUrl =
+      reason !== "left" && test.finishUrl
+        ? formatFinishRedirectUrl(link.serverUrl, sessionId, participant)
+        : null;
     updateState({ step: "saving", voice: "off", finishUrl });
     recorder?.end(reason);
     isEndingQueued = true;

@@ -23,7 +23,8 @@ export function createTesterTest(test: Test, prototype: Prototype, orgName: stri
     voiceEnabled,
     showHints,
     announcesSuccess,
-    finishUrl,
+    // The rest of the address can hold a completion code, so only a finished session gets it.
+    finishUrl: finishUrl && new URL(finishUrl).origin,
     steps: test.steps.map((step) => (step.type === "task" ? { ...step, name: "" } : step)),
     orgName,
     isOpen: test.status !== "closed",

@@ -13,7 +13,7 @@ import {
 } from "@taptrail/core/recording/test-link";
 import { createTesterFlow } from "@taptrail/core/recording/tester-flow";
 import type { TesterState } from "@taptrail/core/recording/tester-state";
-import type { TesterPageData } from "@taptrail/core/recording/tester-test";
+import type { TesterPageData, TesterTest } from "@taptrail/core/recording/tester-test";
 import {
   CLOSED_STEP,
   describeStep,
@@ -50,13 +50,17 @@ function loadImage(src: string): Promise<unknown> {
 }
 
 /** The links below the intro and below Thanks. */
-function createStepLinks({ step, finishUrl }: TesterState, link: TestLink): Node[] {
-  if (step === "thanks" && finishUrl)
+function createStepLinks(
+  { step, finishUrl }: TesterState,
+  test: TesterTest,
+  link: TestLink,
+): Node[] {
+  if (step === "thanks" && finishUrl && test.finishUrl)
     return [
       createElement(
         "a",
         { class: "button primary", href: finishUrl },
-        getFinishLinkLabel(finishUrl),
+        getFinishLinkLabel(test.finishUrl),
       ),
     ];
   if (step !== "intro") return [];
@@ -93,7 +97,7 @@ function runTest({ test, linkToken, workletUrl }: TesterPageData & { status: "op
     shieldLastPress();
     closePage?.();
     closePage = undefined;
-    if (content) showStepPage(content, flow, ...createStepLinks(state, link));
+    if (content) showStepPage(content, flow, ...createStepLinks(state, test, link));
     else if (prompt) closePage = showPromptPage(flow, prompt, test.steps.length);
     else closePage = showTaskPage(flow, test, getImageUrl);
     if (step === "thanks" && finishUrl)

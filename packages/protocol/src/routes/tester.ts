@@ -110,6 +110,15 @@ export const finishSessionRoute = defineRoute({
   response: sessionSchema,
 });
 
+export const openFinishUrlRoute = defineRoute({
+  method: "GET",
+  path: "/sessions/:id/finish",
+  summary: "Redirect a session that has finished to its test's finishing address",
+  params: idParamsSchema,
+  query: z.object({ participant: z.string().default("") }),
+  status: 303,
+});
+
 /** The text fields of a tester's `POST /media`, whose `file` is an M4A recording. */
 export const recordingFieldsSchema = z.object({
   key: mediaKeySchema.optional(),

@@ -1,11 +1,15 @@
 import type { SessionEnding } from "@taptrail/core/recording/ports";
+import { formatFinishUrl } from "@taptrail/core/recording/test-link";
+import { ApiError } from "@taptrail/protocol/errors";
 import {
   appendAudioRoute,
   appendEventsRoute,
   finishSessionRoute,
+  openFinishUrlRoute,
   startSessionRoute,
 } from "@taptrail/protocol/routes/tester";
 import { SESSION_LIMITS } from "@taptrail/protocol/session-limits";
+import { eq } from "drizzle-orm";
 import { computeKeyedHash } from "../auth/keyed-hash";
 import { generateToken } from "../auth/tokens";
 import type { ServerContext } from "../context";
@@ -22,7 +26,8 @@ import { receivePcm } from "./receive-audio";
 import { changeSession, createSessionResponse } from "./session-rows";
 import { startSession } from "./start-session";
 import { endOpenAttempts } from "./store-attempts";
-import type { SessionRow } from "./tables";
+import { sessions, type SessionRow } from "./tables";
+import { findSession } from "./test-rows";
 import {
   authorizeTester,
   getSessionAge,
@@ -85,5 +90,14 @@ export function createTesterRoutes(context: ServerContext): RouteHandler[] {
         return createSessionResponse(context, ended);
       },
     ),
+    // A navigation carries no bearer token. Only the tester and the org's members know the id.
+    handlePublicRoute(openFinishUrlRoute, async ({ params, query, response }) => {
+      const owned = await findSession(context.database, eq(sessions.id, params.id));
+      if (!owned?.test.finishUrl) throw new ApiError("not_found", "This link leads nowhere");
+      const { endReason } = owned.session;
+      if (endReason === null || endReason === "left")
+        throw new ApiError("forbidden", "Finish the test first");
+      response.location(formatFinishUrl(owned.test.finishUrl, query.participant));
+    }),
   ];
 }

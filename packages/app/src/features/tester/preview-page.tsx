@@ -1,5 +1,6 @@
 import { createTestPrototype } from "@taptrail/core/recording/publishing";
 import type { TesterPorts } from "@taptrail/core/recording/tester-flow";
+import { formatFinishUrl } from "@taptrail/core/recording/test-link";
 import { createTesterTest } from "@taptrail/core/recording/tester-test";
 import type { StepContent } from "@taptrail/core/recording/tester-text";
 import type { Test } from "@taptrail/protocol/entities/test";
@@ -64,7 +65,11 @@ function Preview({ draft }: { draft: Test }): ReactNode {
     <TesterScreens
       flow={flow}
       test={test}
-      preview={{ thanks: PREVIEW_THANKS, banner }}
+      preview={{
+        thanks: PREVIEW_THANKS,
+        finishUrl: draft.finishUrl && formatFinishUrl(draft.finishUrl),
+        banner,
+      }}
       onClose={exitPreview}
     />
   );

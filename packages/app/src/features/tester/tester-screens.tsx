@@ -58,7 +58,7 @@ interface TesterScreensProps {
   flow: TesterFlow<PlayEngine>;
   test: TesterTest;
   /** `thanks` replaces the last step. `banner` shows wherever the prototype keeps its height. */
-  preview?: { thanks: StepContent; banner: ReactNode };
+  preview?: { thanks: StepContent; finishUrl: string | null; banner: ReactNode };
   onClose(): void;
 }
 
@@ -73,15 +73,16 @@ function ActionButton({ action, flow }: { action: StepAction; flow: TesterFlow }
   return <Button label={label} variant={variant} disabled={isDisabled} onPress={flow[command]} />;
 }
 
-function FinishButton({ finishUrl }: { finishUrl: string }): ReactNode {
+function FinishButton({ label, finishUrl }: { label: string; finishUrl: string }): ReactNode {
   const openFinishUrl = (): Promise<void> =>
     openUrl(finishUrl).catch(() => showErrorToast("No app on this device can open that link"));
-  return <Button variant="primary" label={getFinishLinkLabel(finishUrl)} onPress={openFinishUrl} />;
+  return <Button variant="primary" label={label} onPress={openFinishUrl} />;
 }
 
 function CurrentStep({ flow, test, preview, onClose }: TesterScreensProps): ReactNode {
   const state = useTesterState(flow, (wholeState) => wholeState);
   const isThanks = state.step === "thanks";
+  const { finishUrl } = preview ?? state;
   const content = (isThanks && preview?.thanks) || describeStep(state, test);
   return (
     content && (
@@ -89,7 +90,9 @@ function CurrentStep({ flow, test, preview, onClose }: TesterScreensProps): Reac
         {content.actions?.map((action) => (
           <ActionButton key={action.command} action={action} flow={flow} />
         ))}
-        {isThanks && state.finishUrl ? <FinishButton finishUrl={state.finishUrl} /> : null}
+        {isThanks && finishUrl && test.finishUrl ? (
+          <FinishButton label={getFinishLinkLabel(test.finishUrl)} finishUrl={finishUrl} />
+        ) : null}
         {isThanks && <Button label="Done" onPress={onClose} />}
       </StepScreen>
     )
