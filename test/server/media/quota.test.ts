@@ -37,7 +37,7 @@ test("parallel uploads cannot pass the quota", async () => {
   const admin = await createAdmin(server);
   const responses = await Promise.all([1, 2, 3].map(() => postImage(admin, paddedImage)));
   expect(responses.filter(({ status }) => status !== 201)).toMatchObject([
-    { status: 422, body: { message: expect.stringContaining("storage is full") } },
+    { status: 422, body: { field: "quota", message: expect.stringContaining("storage is full") } },
   ]);
 });
 

@@ -61,7 +61,9 @@ async function handleRefusal(
     body.field === "file" ? body.message : `“${upload.fileName}” wasn't uploaded. ${body.message}`;
   // After a 403 the server would refuse the rollback too.
   if (body.code === "invalid") await rollBackScreens(client, upload);
-  await store.saveUploads([{ ...upload, refusal: { message, isDismissed: false } }]);
+  await store.saveUploads([
+    { ...upload, refusal: { message, field: body.field, isDismissed: false } },
+  ]);
   await files.deletePath(getUploadPath(upload));
   onFailure(message);
 }

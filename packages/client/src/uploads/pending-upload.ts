@@ -19,7 +19,14 @@ export const pendingUploadSchema = z.object({
   /** What to restore if the server refuses this upload. Absent for a new screen. */
   replacedImage: replacedImageSchema.optional(),
   /** Set once the server has refused the upload. Its file is deleted then. */
-  refusal: z.object({ message: z.string(), isDismissed: z.boolean() }).optional(),
+  refusal: z
+    .object({
+      message: z.string(),
+      /** What the server objected to, such as "file" or "quota". */
+      field: z.string().optional(),
+      isDismissed: z.boolean(),
+    })
+    .optional(),
 });
 
 export type PendingUpload = z.infer<typeof pendingUploadSchema>;

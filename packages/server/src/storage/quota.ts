@@ -54,5 +54,5 @@ export async function checkStorageQuota(
   const { imageBytes, audioBytes, quotaBytes } = await readStorageUsage(context, executor, orgId);
   const { fraction, message } = QUOTA_RULES[kind];
   if (imageBytes + audioBytes + byteCount > quotaBytes * fraction)
-    throw new ApiError("invalid", message);
+    throw new ApiError("invalid", message, { field: "quota" });
 }

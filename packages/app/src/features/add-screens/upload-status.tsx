@@ -12,15 +12,20 @@ import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
 import { useAddScreens } from "./use-add-screens";
 
-function RefusedImage({ screen }: { screen: Screen }): ReactNode {
+const REFUSAL_LABELS: Record<string, string> = {
+  file: "Needs another image",
+  quota: "Storage was full",
+};
+
+function RefusedImage({ screen, field = "" }: { screen: Screen; field?: string }): ReactNode {
   const { listReplaceCommands } = useAddScreens();
   const canEdit = usePermission("content.write");
   return (
     <View style={styles.panel}>
       <Text size="caption" tone="danger" isCentered>
-        Needs another image
+        {REFUSAL_LABELS[field] ?? "Not uploaded"}
       </Text>
-      <Menu title="Choose another image" commands={canEdit ? listReplaceCommands(screen) : []}>
+      <Menu title="Choose an image" commands={canEdit ? listReplaceCommands(screen) : []}>
         {(trigger) => <Button {...trigger} label="Choose" style={styles.button} />}
       </Menu>
     </View>
@@ -61,7 +66,11 @@ export function UploadStatus({ screen }: { screen: Screen }): ReactNode {
   if (!upload) return null;
   return (
     <View pointerEvents="box-none" style={styles.anchor}>
-      {upload.refusal ? <RefusedImage screen={screen} /> : <UploadProgress screen={screen} />}
+      {upload.refusal ? (
+        <RefusedImage screen={screen} field={upload.refusal.field} />
+      ) : (
+        <UploadProgress screen={screen} />
+      )}
     </View>
   );
 }
