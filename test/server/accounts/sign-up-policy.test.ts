@@ -52,3 +52,7 @@ test.each([
 test("an unknown SIGN_UP value is named", () => {
   expect(() => parseSignUp("closed")).toThrow(/SIGN_UP.*open, invited or a list of mail domains/);
 });
+
+test("the sign-in page is told that sign-up is restricted", async () => {
+  expect((await sendRequest(server.url, "GET", "/auth/providers")).body.isSignUpOpen).toBe(false);
+});

@@ -41,8 +41,11 @@ export const emailSignInRoute = defineRoute({
 export const listProvidersRoute = defineRoute({
   method: "GET",
   path: "/auth/providers",
-  summary: "List the OpenID Connect providers",
-  response: createPageSchema(z.object({ id: z.string(), label: z.string() })),
+  summary: "List the OpenID Connect providers, and tell whether anyone may sign up",
+  response: z.intersection(
+    createPageSchema(z.object({ id: z.string(), label: z.string() })),
+    z.object({ isSignUpOpen: z.boolean().optional() }),
+  ),
 });
 
 export const startSocialSignInRoute = defineRoute({

@@ -63,6 +63,7 @@ export function createAuthFeature(context: ServerContext): Feature {
       handlePublicRoute(listProvidersRoute, async () => ({
         items: identityProviders.map(({ id, label }) => ({ id, label })),
         nextCursor: null,
+        isSignUpOpen: !context.signUpDomains,
       })),
 
       handlePublicRoute(startSocialSignInRoute, async ({ body, request }) => {

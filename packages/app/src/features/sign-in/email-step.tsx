@@ -10,13 +10,14 @@ import { storeReturnHref, useReturnHref } from "@/layout/return-href";
 import { Button } from "@/ui/controls/button";
 import { useDensity } from "@/ui/density";
 import { Column } from "@/ui/stack";
+import { Text } from "@/ui/text";
 import { EntryFrame } from "./entry-frame";
 import { ProviderButtons } from "./provider-buttons";
 import { EMAIL_INPUT_PROPS, SingleFieldForm } from "./single-field-form";
 import { useSignIn } from "./use-sign-in";
+import { useSignInOptions } from "./use-sign-in-options";
 
-const DEFAULT_DESCRIPTION =
-  "Enter your email and we'll send you a code. If you're new, this creates your account.";
+const DEFAULT_DESCRIPTION = "Enter your email and we'll send you a code.";
 const INVITATION_DESCRIPTION =
   "To see your invitation, enter the email that it was sent to. We'll send you a code.";
 
@@ -25,6 +26,19 @@ interface EmailStepProps {
   initialEmail: string;
   onCodeSent(email: string, codeLength?: number): void;
   onChangeServer(): void;
+}
+
+/** Keeps its line while the server has yet to answer, so that the form does not move. */
+function SignUpNote({ serverUrl }: { serverUrl: string }): ReactNode {
+  const { isSignUpOpen } = useSignInOptions(serverUrl);
+  const note = isSignUpOpen
+    ? "If you're new, this creates your account."
+    : "If you're new, you may need an invitation.";
+  return (
+    <Text size="small" tone="muted" isCentered>
+      {isSignUpOpen === undefined ? "\u00a0" : note}
+    </Text>
+  );
 }
 
 export function EmailStep({
@@ -83,6 +97,7 @@ export function EmailStep({
           />
         )}
         <ProviderButtons serverUrl={serverUrl} />
+        <SignUpNote serverUrl={serverUrl} />
       </Column>
     </EntryFrame>
   );

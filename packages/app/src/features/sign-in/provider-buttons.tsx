@@ -1,9 +1,5 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
-import {
-  APPLE_PROVIDER_ID,
-  listProvidersRoute,
-  startSocialSignInRoute,
-} from "@taptrail/protocol/routes/auth";
+import { useMutation } from "@tanstack/react-query";
+import { APPLE_PROVIDER_ID, startSocialSignInRoute } from "@taptrail/protocol/routes/auth";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { useServices } from "@/data/services";
@@ -18,17 +14,14 @@ import { AppleButton } from "./apple-button";
 import { openProvider } from "./open-provider";
 import { storeSocialAttempt } from "./social-attempt";
 import { useSignIn } from "./use-sign-in";
+import { useSignInOptions } from "./use-sign-in-options";
 
 /** One button per provider that the server names. Renders nothing without any. */
 export function ProviderButtons({ serverUrl }: { serverUrl: string }): ReactNode {
   const { backend } = useSignIn();
   const { secureStore } = useServices();
   const returnHref = useReturnHref();
-  const { data: providers } = useQuery({
-    queryKey: ["identity-providers", serverUrl],
-    queryFn: async () => (await backend.call(listProvidersRoute, {})).items,
-    retry: true,
-  });
+  const { providers } = useSignInOptions(serverUrl);
   const start = useMutation({
     async mutationFn(provider: { id: string; label: string }) {
       const { authorizationUrl, attemptToken } = await backend.call(startSocialSignInRoute, {
@@ -38,7 +31,7 @@ export function ProviderButtons({ serverUrl }: { serverUrl: string }): ReactNode
       return openProvider(authorizationUrl);
     },
   });
-  if (!providers?.length) return null;
+  if (providers.length === 0) return null;
 
   const rule = (
     <Column fill>
