@@ -97,7 +97,7 @@ async function storeSessions(test, { home, basket, paid, help, hotspots }) {
   return { browserSessionId: browserTester.id, phoneSessionId: phoneTester.id };
 }
 
-async function storeReview(admin, { projectId, basket, paid }) {
+async function storeReview(admin, { projectId, basket }) {
   const [versionId, threadId] = [randomUUID(), randomUUID()];
   const post = async (path, body) => {
     const headers = { "Visitor-Key": STORED_VISITOR_KEY };
