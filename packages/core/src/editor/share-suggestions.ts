@@ -22,15 +22,20 @@ interface BarSuggestion {
   heightPx: number;
 }
 
+function isTab({ targetType, isOverlay, transition }: Hotspot): boolean {
+  return targetType === "screen" && !isOverlay && transition === TAB_DEFAULTS.transition;
+}
+
 /**
  * The other hotspots in the row of `selection`. A shared one that has no other screen in common
- * with the selection belongs to another bar, and is left out.
+ * with the selection belongs to another bar, and is left out unless it is a tab beside tabs.
  */
 export function listRowNeighbors(view: ProjectView, selection: readonly Hotspot[]): Hotspot[] {
   const hotspots = view.hotspotsByScreenId.get(selection[0]?.screenId ?? "") ?? [];
   const screenIds = new Set(listSharedScreenIds(view, selection));
   const canJoin = (hotspot: Hotspot): boolean =>
     !isShared(view, hotspot) ||
+    [hotspot, ...selection].every(isTab) ||
     listSharedScreenIds(view, [hotspot]).some((id) => id !== hotspot.screenId && screenIds.has(id));
   return hotspots.filter(
     (hotspot) =>
@@ -43,10 +48,7 @@ export function listRowNeighbors(view: ProjectView, selection: readonly Hotspot[
 /** The screens that the tabs among `hotspots` open. Each shows the bar, with another tab selected. */
 export function listTabTargetIds(hotspots: readonly Hotspot[]): string[] {
   if (hotspots.length < MIN_TAB_COUNT) return [];
-  return hotspots
-    .filter(({ targetType, isOverlay }) => targetType === "screen" && !isOverlay)
-    .filter(({ transition }) => transition === TAB_DEFAULTS.transition)
-    .flatMap(({ targetId }) => targetId ?? []);
+  return hotspots.filter(isTab).flatMap(({ targetId }) => targetId ?? []);
 }
 
 /** The height of a bar that ends at the inner edge of `rect`, or null if that is too deep for a bar. */

@@ -91,6 +91,15 @@ describe("suggestions", () => {
     expect(listRowNeighbors(project.view, [tab])).toEqual([]);
   });
 
+  test("offer a tab that is already shared with the tabs beside it", () => {
+    const project = createEditorProject(boxes, SCREENS);
+    const link = { targetId: project.view.screens[1].id, transition: "none" };
+    project.applyEdits(buildUpdateEdits(project.listHotspots(), link));
+    const [tab, nextTab] = project.listHotspots();
+    shareHotspots(project, { hotspots: [nextTab] });
+    expect(listRowNeighbors(project.view, [tab])).toMatchObject([{ id: nextTab.id }]);
+  });
+
   test("include the screens that tabs open, and not one that is pushed", () => {
     const [hotspot] = createEditorProject([TAB_BOX]).listHotspots();
     const row = [
