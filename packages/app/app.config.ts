@@ -79,7 +79,7 @@ const config: ExpoConfig = {
     [
       "expo-image-picker",
       {
-        photosPermission: "Taptrail adds the pictures that you choose as screens.",
+        photosPermission: "Taptrail adds the images that you choose as screens.",
         cameraPermission: false,
         // `false` here would also remove the permission that expo-audio needs.
         microphonePermission: MICROPHONE_PERMISSION,

@@ -170,7 +170,7 @@ test("of two screens with a file's name, the one with its picture is updated @mo
   await dropFiles({ "Main.png": await renderBlocks([createBanner(), ...SETTINGS]) });
 
   await expect(page.getByRole("dialog")).toContainText(
-    /In Settings · Main.pngMatched by its picture/,
+    /In Settings · Main.pngMatched by its image/,
   );
 });
 

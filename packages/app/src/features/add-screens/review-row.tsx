@@ -34,7 +34,7 @@ const STATUS_DISPLAYS = {
 } as const;
 
 const BASIS_NOTES: Partial<Record<MatchBasis, string>> = {
-  image: "Matched by its picture, since the name alone doesn't settle it.",
+  image: "Matched by its image, since the name alone doesn't settle it.",
   order: "Several screens or files have this name. Check that this is the right pair.",
 };
 

@@ -69,7 +69,7 @@ function ExportForm({ onClose }: { onClose(): void }): ReactNode {
       {uploadingCount > 0 && (
         <Notice
           tone="warning"
-          message={`${formatCount(uploadingCount, "screen is", "screens are")} still uploading and will have no picture.`}
+          message={`${formatCount(uploadingCount, "screen is", "screens are")} still uploading and will have no image.`}
         />
       )}
       {blocker && <Notice tone="warning" message={blocker} />}

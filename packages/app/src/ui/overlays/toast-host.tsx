@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 import { Button, IconButton } from "../controls/button";
-import { useIsCompact } from "../density";
 import { Icon } from "../icon";
 import { Text } from "../text";
 import { RADIUS } from "../theme/tokens";
@@ -15,8 +14,8 @@ import { TopLayer } from "./top-layer";
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
-/** Clears the docked actions of the phone layout. */
-const COMPACT_BOTTOM_OFFSET = 84;
+/** Clears a page's docked actions. */
+const BOTTOM_OFFSET = 84;
 
 function ToastView({ toast }: { toast: Toast }): ReactNode {
   const { id, kind, message, actions } = toast;
@@ -58,7 +57,7 @@ function ToastView({ toast }: { toast: Toast }): ReactNode {
 export function ToastHost(): ReactNode {
   const { toasts, openPanelCount, pinnedTop } = useStore(toastStore);
   const insets = useSafeAreaInsets();
-  const bottom = insets.bottom + (useIsCompact() ? COMPACT_BOTTOM_OFFSET : 24);
+  const bottom = insets.bottom + BOTTOM_OFFSET;
   const pagePosition = pinnedTop === null ? { bottom } : { top: pinnedTop + 8 };
   if (toasts.length === 0) return null;
   return (

@@ -51,7 +51,7 @@ export function ScreenSettings(): ReactNode {
           ))}
         </Row>
         <Text size="small" tone="muted">
-          They stay fixed while the rest scrolls. You can also drag the handles beside the picture.
+          They stay fixed while the rest scrolls. You can also drag the handles beside the image.
         </Text>
         {!applyBars.isDisabled && (
           <CommandButton command={applyBars} label="Apply to other screens" />

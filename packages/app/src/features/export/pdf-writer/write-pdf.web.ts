@@ -18,7 +18,7 @@ import { convertBox, convertColor } from "./units.web";
 const CONCURRENT_PAGE_COUNT = 3;
 
 const CANVAS_BLOCKED_MESSAGE =
-  "This browser blocks access to canvas data, which the PDF's pictures need. Allow it for this site, or use another browser.";
+  "This browser blocks access to canvas data, which the PDF's images need. Allow it for this site, or use another browser.";
 
 function paintRect(page: PDFPage, { box, radius = 0, fill, stroke }: RectShape): void {
   page.drawRectangle({
