@@ -19,13 +19,13 @@ function listSidebarPhrases({ screen, reading }: ReadScreen): Phrase[] {
 
 /** Equal for one label at one indent. A menu's heading and one of its items may have the same label. */
 function getIndentKey({ text, x }: Phrase): string {
-  return `${text}/${Math.round(x * POSITION_STEP_COUNT)}`;
+  return `${text.toLowerCase()}/${Math.round(x * POSITION_STEP_COUNT)}`;
 }
 
 /** Equal for the space between the same two rows. Above the first row, `upper` is undefined. */
 function getGapKey(screen: Screen, upper: Phrase | undefined, lower: Phrase): string {
   const getRowKey = (phrase: Phrase): string =>
-    `${phrase.text}/${Math.round(getPosition(screen, phrase).y * POSITION_STEP_COUNT)}`;
+    `${phrase.text.toLowerCase()}/${Math.round(getPosition(screen, phrase).y * POSITION_STEP_COUNT)}`;
   return `${upper ? getRowKey(upper) : ""}/${getRowKey(lower)}`;
 }
 

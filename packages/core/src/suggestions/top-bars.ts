@@ -43,11 +43,12 @@ function listTopItems({ screen, reading }: ReadScreen): BarItem[] {
 
 function findTopBars(screens: readonly ReadScreen[]): TopBar[] {
   const itemsByScreen = screens.map(listTopItems);
-  const itemsByText = groupBy(itemsByScreen.flat(), ({ text }) => text);
+  const itemsByText = groupBy(itemsByScreen.flat(), ({ text }) => text.toLowerCase());
   const assignedItems = new Set<BarItem | undefined>();
   const isCopy = (item: BarItem, other: BarItem): boolean =>
     isSamePosition(item.position, other.position) && !assignedItems.has(other);
-  const listSameLabels = (item: BarItem): BarItem[] => itemsByText.get(item.text) ?? [];
+  const listSameLabels = (item: BarItem): BarItem[] =>
+    itemsByText.get(item.text.toLowerCase()) ?? [];
   const isRepeated = (item: BarItem): boolean =>
     listSameLabels(item).some((other) => other !== item && isCopy(item, other));
 
