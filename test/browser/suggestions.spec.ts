@@ -1,30 +1,17 @@
 import { randomUUID } from "node:crypto";
-import { createLogger } from "@taptrail/server/logger";
-import { createScreenReader } from "@taptrail/server/screen-reading/screen-reader";
-import { createProject, fetchProject } from "../support/content";
+import { createProject, fetchProject, sendEdits } from "../support/content";
+import { buildHotspot } from "../support/edits";
 import { addScreen } from "../support/images";
 import { READABLE_TITLES, renderReadableScreen } from "../support/readable-screens";
-import { startTestServer } from "../support/test-server";
+import { buildNavigation, buildTap, publishTest, startTester } from "../support/usability";
 import { findAccessibilityViolations } from "./support/accessibility";
 import { addFromFiles, createImageFile, getScreenCard } from "./support/add-screens";
 import { dragOnPicture, getTargetOption, openEditor, pressPicture } from "./support/editor";
-import { test as base, expect } from "./support/fixtures";
+import { expect } from "./support/fixtures";
+import { test } from "./support/reading-fixtures";
 
 const READING_TIMEOUT = { timeout: 60_000 };
 
-const test = base.extend({
-  server: [
-    // oxlint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-    async ({}, provide) => {
-      const server = await startTestServer({
-        screenReader: createScreenReader(createLogger("error")),
-      });
-      await provide(server);
-      await server.close();
-    },
-    { scope: "worker", timeout: 120_000 },
-  ],
-});
 test.slow();
 
 async function countHotspots(admin, projectId) {
@@ -138,4 +125,47 @@ test("the palette and the flow map find a screen by a word on it @mouse", async 
   await page.keyboard.press("ControlOrMeta+k");
   await page.getByRole("dialog").getByRole("combobox").fill("neighbour");
   await expect(page.getByRole("option")).toHaveText([/Checkout.*Leave it with the neighbour/]);
+});
+
+test.describe("a hotspot's label @mouse", () => {
+  async function createLabeledProject(admin) {
+    const { projectId, screenIds } = await createReadableProject(admin);
+    const rect = { x: 0.05, y: 0.47, w: 0.9, h: 0.07 };
+    const hotspot = buildHotspot(screenIds.Basket, { ...rect, targetId: screenIds.Checkout });
+    await sendEdits(admin, projectId, [hotspot]);
+    return { projectId, screenId: screenIds.Basket, hotspotId: hotspot.id };
+  }
+
+  test("names its row in the inspector", async ({ page, admin }) => {
+    const { projectId, screenId } = await createLabeledProject(admin);
+
+    await openEditor(page, admin, projectId, screenId);
+
+    await expect(page.getByText("“Check out” to Checkout")).toBeVisible();
+  });
+
+  test("is its accessible name in a test", async ({ page, admin }) => {
+    const { projectId, screenId } = await createLabeledProject(admin);
+    const { link } = await publishTest(admin, projectId, { startScreenId: screenId });
+
+    await page.goto(link);
+    await page.getByRole("button", { name: "Start", exact: true }).click();
+
+    await expect(page.getByRole("button", { name: "Check out", exact: true })).toBeAttached();
+  });
+
+  test("names its taps in a replay", async ({ page, admin }) => {
+    const { projectId, screenId, hotspotId } = await createLabeledProject(admin);
+    const study = await publishTest(admin, projectId, { startScreenId: screenId });
+    const tester = await startTester(study);
+    const screen = { id: screenId };
+    await tester.sendEvents([buildNavigation(screen, 0), buildTap(screen, 900, { hotspotId })]);
+    await tester.finish();
+
+    await page.goto(
+      `${admin.serverUrl}/project/${projectId}/tests/${study.testId}/replay/${tester.id}`,
+    );
+
+    await expect(page.getByText("Tapped “Check out”")).toBeVisible();
+  });
 });

@@ -1,6 +1,14 @@
 import { selectProjectView } from "@taptrail/core/documents/project-view";
+import { commitEdits } from "@taptrail/core/edits/commit";
+import { writeLabels } from "@taptrail/core/screen-reading/hotspot-labels";
 import { EMPTY_READING } from "@taptrail/protocol/screen-reading";
-import { buildScreen, commitToDocument, createProjectDocument } from "./edits";
+import {
+  buildHotspot,
+  buildScreen,
+  commitToDocument,
+  createProjectDocument,
+  TEST_TIMESTAMP,
+} from "./edits";
 
 const PLAIN = { color: [110, 110, 110], background: [255, 255, 255], inkArea: 200 };
 
@@ -40,4 +48,18 @@ export function createReadProject(readingsByName: Record<string, object>, screen
       document = commitToDocument(document, edits);
     },
   };
+}
+
+/** The screens Basket and Delivery. Each of `hotspots` is on Basket, has `label`, and may have a `to`. */
+export function createLabeledView(label: string, hotspots: { to?: "Delivery" }[]) {
+  const document = createProjectDocument();
+  const basket = buildScreen(document.scope.id, { name: "Basket" });
+  const delivery = buildScreen(document.scope.id, { name: "Delivery" });
+  const edits = hotspots.map(({ to }) => buildHotspot(basket.id, { targetId: to && delivery.id }));
+  const commit = commitEdits(document, [basket, delivery, ...edits], {
+    timestamp: TEST_TIMESTAMP,
+    folders: new Map(),
+    writeRows: (batch) => writeLabels(batch, new Map(edits.map(({ id }) => [id, label]))),
+  });
+  return selectProjectView(commit.document)!;
 }

@@ -8,6 +8,7 @@ import {
   commitToDocument,
   createProjectDocument,
 } from "../../../../test/support/edits";
+import { createLabeledView } from "../../../../test/support/readings";
 import { selectProjectView } from "../documents/project-view";
 import { listTiles } from "../images/renditions";
 import { buildPages } from "./build-pages";
@@ -42,6 +43,12 @@ function isOnPage(shape) {
   const { x, y, width, height } = getBounds(shape);
   return Math.min(x, y, height) > 0 && x + width < PAGE_SIZE.width && y + height < PAGE_SIZE.height;
 }
+
+test("the link list names a hotspot by its label", () => {
+  const [page] = buildPages(createLabeledView("Check out", [{ to: "Delivery" }]));
+
+  expect(listTexts(page)).toContain("“Check out” to Delivery");
+});
 
 test("pages follow project order and name their section", () => {
   const section = buildCreate("section", { projectId, name: "Checkout" });
