@@ -33,3 +33,13 @@ export function useUploadSummary(): UploadSummary {
   );
   return { pendingCount: pendingUploads.length, stalledCount, refusals, retry: uploads.retryNow };
 }
+
+/** The number of images that this device has yet to send to the project `projectId`. */
+export function useUploadCount(projectId: string): number {
+  return useStore(
+    useAccount().uploads.state,
+    (uploads) =>
+      [...uploads.values()].filter((upload) => upload.projectId === projectId && !upload.refusal)
+        .length,
+  );
+}

@@ -3,6 +3,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
 import { useProjectView } from "@/data/page-scope";
+import { useUploadCount } from "@/features/images/use-uploads";
 import { useSuggestionOffer } from "@/features/suggestions/use-suggestions";
 import { useCommands } from "@/layout/command-registry";
 import { useIsNarrow } from "@/layout/use-is-narrow";
@@ -23,7 +24,7 @@ export function CheckButton({ yieldsToSuggestions }: CheckButtonProps): ReactNod
   const view = useDeferredValue(useProjectView());
   const findings = useMemo(() => checkPrototype(view), [view]);
   const hasOffer = useSuggestionOffer() !== null;
-  const isUploading = view.screens.some(({ placeholder }) => placeholder === null);
+  const isUploading = useUploadCount(view.project.id) > 0;
   const lacksOnlyLinks = findings.every(({ kind }) => kind === "orphan" || kind === "dead-end");
   const isHidden = yieldsToSuggestions && lacksOnlyLinks && (hasOffer || isUploading);
   const [isOpen, setIsOpen] = useState(false);

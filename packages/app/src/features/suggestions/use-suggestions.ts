@@ -4,15 +4,16 @@ import { useDeferredValue, useMemo } from "react";
 import { useIsOnline } from "@/data/account";
 import { usePermission, useProject, useProjectScope, useProjectView } from "@/data/page-scope";
 import { useReadings, useReadingsQuery } from "@/data/use-readings";
+import { useUploadCount } from "@/features/images/use-uploads";
 
 /** The number of screens that the server is about to read. Offline, no progress can be shown. */
 export function usePendingCount(): number {
-  const { data } = useReadingsQuery(useProjectScope().id);
-  const uploadingCount = useProject(
-    ({ screens }) => screens.filter(({ placeholder }) => placeholder === null).length,
-  );
-  // The server counts only stored images, and none at all when it does not read screens.
-  return useIsOnline() && data?.pendingCount ? data.pendingCount + uploadingCount : 0;
+  const projectId = useProjectScope().id;
+  const storedCount = useReadingsQuery(projectId).data?.pendingCount ?? 0;
+  const uploadCount = useUploadCount(projectId);
+  // With READ_SCREENS off, the server has no readings and counts no screens.
+  const isReaderEnabled = useReadings().size + storedCount > 0;
+  return useIsOnline() && isReaderEnabled ? storedCount + uploadCount : 0;
 }
 
 export interface SuggestionOffer {
