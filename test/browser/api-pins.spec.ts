@@ -47,7 +47,7 @@ test("an endpoint is pinned by pressing a hotspot in the picture", async ({
 
   await press(getButton(page, "Pin to a screen"));
   await press(page.getByRole("radio", { name: "Basket" }));
-  await press(getGroup(page, "Picture of Basket").getByText("1"));
+  await press(getGroup(page, "Image of Basket").getByText("1"));
   await press(getButton(page, "Done"));
 
   await expect(getButton(getGroup(page, "Used on"), "Basket")).toBeVisible();

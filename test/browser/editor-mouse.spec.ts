@@ -101,13 +101,13 @@ test.describe("with a mouse and a keyboard @mouse", () => {
     await openNewProject(page, admin, LINKED_SCREENS);
     await dragOnPicture(page, [100, 90], [120, 530]);
     await page.keyboard.press("]");
-    await expect(getPicture(page)).toHaveAccessibleName("Picture of Detail");
+    await expect(getPicture(page)).toHaveAccessibleName("Image of Detail");
 
     await page.keyboard.press("Control+z");
     await expect(page.getByText("Undid a change on Home")).toBeVisible();
     await page.getByRole("button", { name: "Go there" }).click();
 
-    await expect(getPicture(page)).toHaveAccessibleName("Picture of Home");
+    await expect(getPicture(page)).toHaveAccessibleName("Image of Home");
   });
 
   test("Ctrl and the wheel zoom about the pointer, and Space pans", async ({ page, admin }) => {

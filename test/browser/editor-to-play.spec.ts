@@ -79,7 +79,7 @@ test("a loading screen given a 2 s timer advances after 2 s @journey", async ({
   await expect(page.getByRole("textbox", { name: "Moves on after" })).toHaveValue("1.5");
   await enterText(page, "Moves on after", "2");
   await page.keyboard.press("]");
-  await expect(getPicture(page)).toHaveAccessibleName("Picture of Start");
+  await expect(getPicture(page)).toHaveAccessibleName("Image of Start");
   await press(page.getByRole("button", { name: "Play from here" }));
   await surface.expectScreen("Start");
   const time = await freezeTime(page);

@@ -45,7 +45,7 @@ test("eight real screenshots are added, linked and played", async ({ page, admin
       .getByRole("navigation")
       .getByRole("button", { name: names[number - 1] })
       .click();
-    await expect(getPicture(page)).toHaveAccessibleName(`Picture of ${names[number - 1]}`);
+    await expect(getPicture(page)).toHaveAccessibleName(`Image of ${names[number - 1]}`);
   }
 
   async function pickTarget(number: number) {

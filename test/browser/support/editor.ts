@@ -12,7 +12,7 @@ const DESIGN_WIDTH = 390;
 type DesignPoint = [x: number, y: number];
 
 export function getPicture(page: Page) {
-  return page.getByRole("img", { name: /^Picture of / });
+  return page.getByRole("img", { name: /^Image of / });
 }
 
 export async function openEditor(page: Page, member: TestMember, projectId, screenId, query = "") {

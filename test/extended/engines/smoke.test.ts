@@ -23,7 +23,7 @@ import { createEnginePage, locateControl, PLAY_SURFACE, retryUntilPassing } from
 import { ENGINE_NAMES, startEngine } from "./engines";
 
 const SCREENSHOT_DIRECTORY = "test-results/engines";
-const EDITOR_IMAGE = By.css('[aria-label^="Picture of "]');
+const EDITOR_IMAGE = By.css('[aria-label^="Image of "]');
 const RED = [255, 0, 0];
 const BLUE = [0, 0, 255];
 const BASKET_COLOR = [0xfd, 0xe6, 0x8a];

@@ -42,7 +42,7 @@ export async function renderEditor(homeHeight = IMAGE_SIZE.height, wrapper = und
     height: IMAGE_SIZE.height + 2 * PADDING.y,
   };
   fireEvent(await screen.findByTestId("editor-canvas"), "layout", { nativeEvent: { layout } });
-  await screen.findByLabelText("Picture of Home");
+  await screen.findByLabelText("Image of Home");
   return () => fetchProject(member, projectId);
 }
 

@@ -36,7 +36,7 @@ export function HotspotPicture({ screen, width, options }: HotspotPictureProps):
     <PictureFrame width={width} height={Math.min(imageHeight, MAX_HEIGHT)}>
       <ScrollView
         role="group"
-        aria-label={`Picture of ${screen.name}`}
+        aria-label={`Image of ${screen.name}`}
         tabIndex={0}
         nestedScrollEnabled
         showsVerticalScrollIndicator={false}

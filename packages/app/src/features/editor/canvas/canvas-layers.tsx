@@ -39,7 +39,7 @@ const SPINNER_STYLE = {
 function Picture({ frame, layout }: EditorView): ReactNode {
   const { screen } = useEditor();
   return (
-    <View accessible role="img" aria-label={`Picture of ${screen.name}`} style={styles.picture}>
+    <View accessible role="img" aria-label={`Image of ${screen.name}`} style={styles.picture}>
       <ScreenPicture
         image={screen}
         width={frame.width}
