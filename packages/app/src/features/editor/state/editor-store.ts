@@ -40,9 +40,12 @@ export interface EditorStore extends StoreApi<EditorState> {
   openTimerFields(): void;
 }
 
+/** One array, so that clearing an empty selection does not render the editor again. */
+const NO_IDS: readonly string[] = [];
+
 export function createEditorStore(initialTab: InspectorTab): EditorStore {
   const store = createStore<EditorState>(() => ({
-    selectedIds: [],
+    selectedIds: NO_IDS,
     outcomeCount: 0,
     hoveredRect: null,
     pendingTap: null,
@@ -60,7 +63,7 @@ export function createEditorStore(initialTab: InspectorTab): EditorStore {
     ...store,
     selectHotspots: (selectedIds) =>
       store.setState(({ tab, tool }) => ({
-        selectedIds,
+        selectedIds: selectedIds.length > 0 ? selectedIds : NO_IDS,
         hoveredRect: null,
         pendingTap: null,
         isInspectorOpen: false,
@@ -70,14 +73,14 @@ export function createEditorStore(initialTab: InspectorTab): EditorStore {
         tool: selectedIds.length === 0 && tool === "select" ? "draw" : tool,
       })),
     openInspector: (tab) =>
-      store.setState({ tab, isInspectorOpen: true, isTimerRequested: false, selectedIds: [] }),
+      store.setState({ tab, isInspectorOpen: true, isTimerRequested: false, selectedIds: NO_IDS }),
     setDialog: (dialog) => store.setState({ dialog }),
     openTimerFields: () =>
       store.setState({
         tab: "screen",
         isInspectorOpen: true,
         isTimerRequested: true,
-        selectedIds: [],
+        selectedIds: NO_IDS,
       }),
   };
 }
