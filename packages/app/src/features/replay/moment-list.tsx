@@ -17,7 +17,7 @@ import Pointer from "lucide-react-native/icons/pointer";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import TextCursorInput from "lucide-react-native/icons/text-cursor-input";
 import ToggleRight from "lucide-react-native/icons/toggle-right";
-import { useMemo, type ReactNode } from "react";
+import { memo, useMemo, type ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { Touchable } from "@/ui/controls/touchable";
 import { useDensity } from "@/ui/density";
@@ -77,6 +77,43 @@ function listMoments({ events, steps, chapters }: Recording, prototype: Prototyp
   });
 }
 
+interface MomentRowProps {
+  moment: Moment;
+  isCurrent: boolean;
+  player: ReplayPlayer;
+}
+
+const MomentRow = memo(function MomentRow({
+  moment,
+  isCurrent,
+  player,
+}: MomentRowProps): ReactNode {
+  const { t, label, icon, tone, result } = moment;
+  const { controlHeight } = useDensity();
+  return (
+    <Touchable
+      label={`${label} at ${formatClock(t)}`}
+      onPress={() => player.seek(t)}
+      style={[styles.moment(controlHeight), isCurrent && styles.current]}
+    >
+      {icon && <Icon icon={icon} tone={tone ?? "muted"} size={16} />}
+      <Column gap={0} fill style={!icon && styles.chapter}>
+        <Text tone={tone} font={icon ? "regular" : "medium"} numberOfLines={icon ? 1 : 2}>
+          {label}
+        </Text>
+        {result ? (
+          <Text size="small" tone="muted" numberOfLines={3}>
+            {result}
+          </Text>
+        ) : null}
+      </Column>
+      <Text size="small" tone="muted" isTabular>
+        {formatClock(t)}
+      </Text>
+    </Touchable>
+  );
+});
+
 interface MomentListProps {
   player: ReplayPlayer;
   recording: Recording;
@@ -85,7 +122,6 @@ interface MomentListProps {
 
 /** The session's chapters, changes of screen, gestures and missed taps. Pressing one seeks to it. */
 export function MomentList({ player, recording, prototype }: MomentListProps): ReactNode {
-  const { controlHeight } = useDensity();
   const moments = useMemo(() => listMoments(recording, prototype), [recording, prototype]);
   const passedCount = useReplayState(
     player,
@@ -98,27 +134,8 @@ export function MomentList({ player, recording, prototype }: MomentListProps): R
       contentContainerStyle={{ padding: 8 }}
       // Recycled cells would be out of order for the Tab key and for screen readers.
       maxItemsInRecyclePool={0}
-      renderItem={({ item: { t, label, icon, tone, result }, index }) => (
-        <Touchable
-          label={`${label} at ${formatClock(t)}`}
-          onPress={() => player.seek(t)}
-          style={[styles.moment(controlHeight), index === passedCount - 1 && styles.current]}
-        >
-          {icon && <Icon icon={icon} tone={tone ?? "muted"} size={16} />}
-          <Column gap={0} fill style={!icon && styles.chapter}>
-            <Text tone={tone} font={icon ? "regular" : "medium"} numberOfLines={icon ? 1 : 2}>
-              {label}
-            </Text>
-            {result ? (
-              <Text size="small" tone="muted" numberOfLines={3}>
-                {result}
-              </Text>
-            ) : null}
-          </Column>
-          <Text size="small" tone="muted" isTabular>
-            {formatClock(t)}
-          </Text>
-        </Touchable>
+      renderItem={({ item, index }) => (
+        <MomentRow moment={item} isCurrent={index === passedCount - 1} player={player} />
       )}
     />
   );
