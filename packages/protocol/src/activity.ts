@@ -68,6 +68,8 @@ const detailsSchema = z
     /** The version that was saved before the event. Absent once that version is gone. */
     versionId: idSchema,
     threadId: idSchema,
+    /** On a test's `updated` event: true when its report was shared, and false when it was revoked. */
+    isReportShared: z.boolean(),
     conflict: conflictSchema,
   })
   .partial();

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { describeActivity, joinSentence } from "@taptrail/core/activity/sentence";
 import { describe, expect, test } from "vitest";
 import { createAdmin } from "../../support/accounts";
 import { createFindingsStudy, publishRound, recordStudySession } from "../../support/findings";
@@ -124,4 +125,19 @@ test.each([
 test("a draft has no report", async () => {
   const draftId = await createDraft(admin, (await createStudy(admin)).projectId);
   expect((await admin.request("POST", `/tests/${draftId}/report`)).status).toBe(422);
+});
+
+test("sharing and revoking are each recorded in Activity once", async () => {
+  const owner = await createAdmin(server);
+  const { testId } = await createStudy(owner);
+
+  for (const method of ["POST", "POST", "DELETE", "DELETE"])
+    await owner.request(method, `/tests/${testId}/report`);
+
+  const { items } = (await owner.request("GET", `/orgs/${owner.orgId}/activity`)).body;
+  const sentences = items.map((event) => joinSentence(describeActivity(event).parts));
+  expect(sentences.filter((sentence) => sentence.includes("report"))).toEqual([
+    "Test Admin revoked the report of the test Checkout in Test project",
+    "Test Admin shared the report of the test Checkout in Test project",
+  ]);
 });

@@ -50,7 +50,9 @@ function describeAction(
 
 function describeUpdate(event: ActivityEvent): ActivitySentence {
   const { fields, objectName, objectCount } = event;
-  const { previousName = objectName } = event.details;
+  const { previousName = objectName, isReportShared } = event.details;
+  if (isReportShared !== undefined)
+    return describeAction(event, `${isReportShared ? "shared" : "revoked"} the report of`);
   const otherFields = fields.filter((field) => !NAME_FIELDS.includes(field));
   const isRenamed =
     objectCount === 1 && previousName !== objectName && otherFields.length < fields.length;

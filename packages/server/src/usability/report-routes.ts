@@ -7,12 +7,14 @@ import {
   revokeReportRoute,
   shareReportRoute,
 } from "@taptrail/protocol/routes/findings";
-import { eq, inArray, sql } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, isNull } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
+import { recordActivity } from "../activity/record-activity";
 import { generateToken } from "../auth/tokens";
 import { createSingleFlight } from "../concurrency/single-flight";
 import { tests } from "../content/tables";
-import type { ServerContext } from "../context";
+import { getTimestamp, type ServerContext } from "../context";
+import { runTransaction } from "../database/connection";
 import { handlePublicRoute, handleUserRoute, type RouteHandler } from "../http/route-handler";
 import { createMissingImageError } from "../media/image-access";
 import { sendRendition } from "../media/send-rendition";
@@ -38,35 +40,61 @@ function findReportedTest({ database }: ServerContext, token: string): Promise<O
   return findTest(database, inArray(tests.id, testIds));
 }
 
-function createEditorRoutes(context: ServerContext): RouteHandler[] {
+async function findReportUrl(context: ServerContext, { test }: OwnedTest): Promise<string | null> {
+  const [row] = await context.database
+    .select({ reportToken: publications.reportToken })
+    .from(publications)
+    .where(eq(publications.testId, test.id));
+  return row?.reportToken ? formatReportUrl(context, row.reportToken) : null;
+}
+
+/** Repeating a call keeps the link, and records no second event. */
+async function setReportShared(
+  context: ServerContext,
+  owned: OwnedTest,
+  actorId: string,
+  isReportShared: boolean,
+): Promise<void> {
+  const { orgId, test } = owned;
   const { testId, reportToken } = publications;
+  await runTransaction(context.database, async (transaction) => {
+    const { rowCount } = await transaction
+      .update(publications)
+      .set({ reportToken: isReportShared ? generateToken() : null })
+      .where(
+        and(eq(testId, test.id), isReportShared ? isNull(reportToken) : isNotNull(reportToken)),
+      );
+    if (!rowCount) return;
+    await recordActivity(transaction, { orgId, actorId, at: getTimestamp(context.clock) }, [
+      {
+        verb: "updated",
+        objectType: "test",
+        objectId: test.id,
+        objectName: test.title,
+        projectId: test.projectId,
+        details: { isReportShared },
+      },
+    ]);
+  });
+  context.eventBus.publish({ type: "activity", orgId });
+  publishResultsChanged(context, owned);
+}
+
+function createEditorRoutes(context: ServerContext): RouteHandler[] {
   return [
-    handleUserRoute(getReportLinkRoute, async (call) => {
-      const { test } = await authorizeTest(context, call, "results.manage");
-      const [row] = await context.database
-        .select({ reportToken })
-        .from(publications)
-        .where(eq(testId, test.id));
-      return { url: row?.reportToken ? formatReportUrl(context, row.reportToken) : null };
-    }),
+    handleUserRoute(getReportLinkRoute, async (call) => ({
+      url: await findReportUrl(context, await authorizeTest(context, call, "results.manage")),
+    })),
     handleUserRoute(shareReportRoute, async (call) => {
       const owned = await authorizeTest(context, call, "results.manage");
-      const [row] = await context.database
-        .update(publications)
-        .set({ reportToken: sql`coalesce(${reportToken}, ${generateToken()})` })
-        .where(eq(testId, owned.test.id))
-        .returning({ reportToken });
-      if (!row?.reportToken) throw new ApiError("invalid", "This test isn't published yet");
-      publishResultsChanged(context, owned);
-      return { url: formatReportUrl(context, row.reportToken) };
+      await setReportShared(context, owned, call.user.id, true);
+      const url = await findReportUrl(context, owned);
+      if (!url) throw new ApiError("invalid", "This test isn't published yet");
+      return { url };
     }),
     handleUserRoute(revokeReportRoute, async (call) => {
       const owned = await authorizeTest(context, call, "results.manage");
-      await context.database
-        .update(publications)
-        .set({ reportToken: null })
-        .where(eq(testId, owned.test.id));
-      publishResultsChanged(context, owned);
+      await setReportShared(context, owned, call.user.id, false);
     }),
   ];
 }
