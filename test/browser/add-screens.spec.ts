@@ -1,7 +1,9 @@
 import { LIMITS } from "@taptrail/protocol/limits";
+import { images } from "@taptrail/server/media/tables";
+import { eq } from "drizzle-orm";
 import { createProject, fetchProject, sendEdits } from "../support/content";
 import { buildHotspot, buildScreen, buildUpdate } from "../support/edits";
-import { postImage, renderImage } from "../support/images";
+import { postImage, renderImage, uploadImage } from "../support/images";
 import {
   chooseFiles,
   createImageFile,
@@ -141,15 +143,11 @@ test('a teammate\'s screen says "Uploading" until its image arrives @mouse', asy
   await expect.poll(() => readCardColor(page, "Home")).toBe("blue");
 });
 
-test("a screen with hotspots asks for another image when the server refuses its own @mouse", async ({
-  page,
-  admin,
-  projectId,
-  addFirstFiles,
-}) => {
+/** Adds the screen "Linked", which gets a hotspot before the server sees `image`. */
+async function addLinkedScreen({ page, admin, projectId, addFirstFiles }, image) {
   const heldRoutes = [];
   await page.route("**/media", (route) => heldRoutes.push(route));
-  await addFirstFiles([createImageFile("Home.png", await renderCorruptPng())]);
+  await addFirstFiles([createImageFile("Home.png", image)]);
   await expect.poll(async () => (await fetchProject(admin, projectId)).screens).toHaveLength(1);
   const [screen] = (await fetchProject(admin, projectId)).screens;
   await sendEdits(admin, projectId, [
@@ -159,8 +157,37 @@ test("a screen with hotspots asks for another image when the server refuses its 
   await expect(getScreenCard(page, "Linked")).toBeVisible();
   await heldRoutes[0].continue();
   await page.unroute("**/media");
+}
+
+test("a screen with hotspots says so when the storage had no room for its image @mouse", async ({
+  page,
+  server,
+  admin,
+  projectId,
+  addFirstFiles,
+}) => {
+  // Ten images of 2 GB fill the default quota.
+  await Promise.all(Array.from({ length: 10 }, () => uploadImage(admin)));
+  await server.context.database
+    .update(images)
+    .set({ byteCount: 2e9 })
+    .where(eq(images.orgId, admin.orgId));
+
+  await addLinkedScreen({ page, admin, projectId, addFirstFiles }, { color: "red" });
+
+  await expect(page.getByText("Storage was full")).toBeVisible();
+});
+
+test("a screen with hotspots asks for another image when the server refuses its own @mouse", async ({
+  page,
+  admin,
+  projectId,
+  addFirstFiles,
+}) => {
+  await addLinkedScreen({ page, admin, projectId, addFirstFiles }, await renderCorruptPng());
 
   await expect(page.getByText("“Home.png” is cut short or damaged")).toBeVisible();
+  await expect(page.getByText("Needs another image")).toBeVisible();
   await page.getByRole("button", { name: "Choose" }).click();
   await chooseFiles(page, [createImageFile("Fixed.png")], () =>
     page.getByRole("menuitem", { name: "Replace from files" }).click(),

@@ -37,6 +37,17 @@ test("a new user signs in by code and creates an org @touch @journey", async ({
   await expect(page.getByText("No projects yet")).toBeVisible();
 });
 
+test("a server that restricts sign-up promises no account @touch", async ({ page }) => {
+  const restrictedServer = await startTestServer({ signUpDomains: [] });
+  try {
+    await page.goto(restrictedServer.url);
+
+    await expect(page.getByText(/^If you're new/)).toHaveText(/you may need an invitation/);
+  } finally {
+    await restrictedServer.close();
+  }
+});
+
 test("a wrong code shows the server's message @touch", async ({ page, server }) => {
   const email = generateEmail();
   await page.goto(server.url);
