@@ -6,6 +6,8 @@ import { beforeAll, describe, expect, test } from "vitest";
 
 const BUNDLE_DIRECTORY = "packages/app/.expo/export/_expo/static/js";
 const HERMES_MAGIC_HEX = "c61fbc03c103191f";
+/** On two cores Metro has one worker, which shares them with another test file. */
+const EXPORT_TIMEOUT_MS = 20 * 60_000;
 
 /** The sources of this repository that the source maps below `directory` name. */
 async function listBundledSources(directory: string) {
@@ -34,7 +36,7 @@ describe("the app's bundle", () => {
     await promisify(execFile)("npm", ["run", "export:all", "--workspace", "@taptrail/app"], {
       env: { ...process.env, NODE_ENV: "production" },
     });
-  });
+  }, EXPORT_TIMEOUT_MS);
 
   test.each(["ios", "android", "web"])("for %s holds nothing from dev/ or test/", (platform) =>
     expectOnlyShippedSources(join(BUNDLE_DIRECTORY, platform), "app-root.tsx"),

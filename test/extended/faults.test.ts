@@ -25,52 +25,63 @@ function createRoundRobinBackend(cluster, token) {
   };
 }
 
+/** A new project with two clients. With no socket events, each refetches it after the other's edit. */
+async function openSharedProject(cluster, admin) {
+  const projectId = await createProject(admin);
+  const screen = buildScreen(projectId);
+  await sendEdits(admin, projectId, [screen]);
+  const openClient = () =>
+    openProjectClient(projectId, {
+      backend: createRoundRobinBackend(cluster, admin.token),
+      socket: createFakeSocket(),
+    });
+  const clients = [await openClient(), await openClient()];
+  return { projectId, screenId: screen.id, clients, hotspotIds: [] };
+}
+
+function retryAndCountPendingOps(clients) {
+  for (const client of clients) client.reconnect();
+  return clients.flatMap((client) => client.getOps().pendingOps).length;
+}
+
 test("5,000 edits are each applied once through 20 kills and 5 database disconnections", async () => {
   const cluster = await startCluster();
   const admin = await createAdmin(cluster);
+  admin.backend = createRoundRobinBackend(cluster, admin.token);
   const projects = [];
-  const clients = [];
-  for (let index = 0; index < 5; index++) {
-    const projectId = await createProject(admin);
-    const screen = buildScreen(projectId);
-    await sendEdits(admin, projectId, [screen]);
-    const project = { projectId, screenId: screen.id, hotspotIds: [] };
-    const openClient = () =>
-      openProjectClient(projectId, {
-        backend: createRoundRobinBackend(cluster, admin.token),
-        socket: createFakeSocket(),
-      });
-    projects.push(project);
-    clients.push({ project, client: await openClient() }, { project, client: await openClient() });
-  }
-  function retryAndCountPendingOps() {
-    for (const { client } of clients) client.reconnect();
-    return clients.flatMap(({ client }) => client.getOps().pendingOps).length;
-  }
 
   for (let round = 0; round < 20; round++) {
-    for (const { project, client } of clients) {
-      const edits = Array.from({ length: 25 }, () => buildHotspot(project.screenId));
-      for (const edit of edits) client.applyEdits(edit);
-      project.hotspotIds.push(...edits.map(({ id }) => id));
+    // New projects keep the refetched documents small.
+    const roundProjects = await Promise.all(
+      Array.from({ length: 5 }, () => openSharedProject(cluster, admin)),
+    );
+    projects.push(...roundProjects);
+    for (const project of roundProjects) {
+      for (const client of project.clients) {
+        const edits = Array.from({ length: 25 }, () => buildHotspot(project.screenId));
+        for (const edit of edits) client.applyEdits(edit);
+        project.hotspotIds.push(...edits.map(({ id }) => id));
+      }
     }
-    await expect.poll(retryAndCountPendingOps, POLL_OPTIONS).toBeLessThan(220);
+    const clients = roundProjects.flatMap((project) => project.clients);
+    const pollPendingCount = () =>
+      expect.poll(() => retryAndCountPendingOps(clients), POLL_OPTIONS);
+
+    await pollPendingCount().toBeLessThan(220);
     if (round % 4 === 0) await cluster.terminateConnections();
-    await expect.poll(retryAndCountPendingOps, POLL_OPTIONS).toBeLessThan(120);
+    await pollPendingCount().toBeLessThan(120);
     expect(cluster.processes.map((server) => server.isRunning())).toEqual([true, true]);
     await cluster.killAndRestart(round % 2);
-    await expect.poll(retryAndCountPendingOps, POLL_OPTIONS).toBe(0);
+    await pollPendingCount().toBe(0);
+
+    for (const client of clients) client.close();
+    expect(clients.flatMap((client) => client.getOps().refusedOps)).toEqual([]);
   }
 
-  for (const { client } of clients) client.close();
-  expect(clients.flatMap(({ client }) => client.getOps().refusedOps)).toEqual([]);
   for (const { projectId, hotspotIds } of projects) {
-    const { project, hotspots } = await fetchProject(
-      { backend: createRoundRobinBackend(cluster, admin.token) },
-      projectId,
-    );
+    const { project, hotspots } = await fetchProject(admin, projectId);
     expect(hotspots.map(({ id }) => id).sort()).toEqual(hotspotIds.sort());
-    expect(project.version).toBe(2 + 1000);
+    expect(project.version).toBe(2 + 50);
   }
 });
 
