@@ -22,6 +22,8 @@ async function renderPlay() {
   });
   await renderApp(server, { url: `/project/${projectId}/play`, member });
   await layOutStage();
+  await screen.findByLabelText("Home");
+  await waitFor(() => expect(screen.getByTestId("play-surface")).not.toBeBusy());
   return threads;
 }
 

@@ -78,7 +78,7 @@ test("a tap on an orphan in the flow map opens its editor", async () => {
 });
 
 test("the Prototype check opens the screen picked to link to an orphan", async () => {
-  const { app, projectId, ids } = await renderProject();
+  const { app, projectId, ids } = await renderProject("/flow");
   fireEvent.press(await screen.findByRole("button", { name: "1 to check" }));
   fireEvent.press(await screen.findByText("Link from"));
 
