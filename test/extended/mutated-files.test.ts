@@ -2,11 +2,11 @@ import { readApiFile } from "@taptrail/core/api-docs/import/read-api-file";
 import { UnreadableFileError } from "@taptrail/core/api-docs/import/unreadable-file";
 import { changeSchema } from "@taptrail/protocol/changes";
 import { expect, test } from "vitest";
-import { createAdmin } from "../../support/accounts";
-import { fetchDocument, importFile } from "../../support/api-files";
-import { createProject } from "../../support/content";
-import { createMutatedFile, MUTATION_SOURCES } from "../../support/mutated-api-files";
-import { useTestServer } from "../../support/use-test-server";
+import { createAdmin } from "../support/accounts";
+import { fetchDocument, importFile } from "../support/api-files";
+import { createProject } from "../support/content";
+import { createMutatedFile, MUTATION_SOURCES } from "../support/mutated-api-files";
+import { useTestServer } from "../support/use-test-server";
 
 const server = await useTestServer();
 const admin = await createAdmin(server);

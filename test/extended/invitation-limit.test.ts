@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
-import { createAdmin } from "../../support/accounts";
-import { generateEmail } from "../../support/mail";
-import { useTestServer } from "../../support/use-test-server";
+import { createAdmin } from "../support/accounts";
+import { generateEmail } from "../support/mail";
+import { useTestServer } from "../support/use-test-server";
 
 const server = await useTestServer({ mailer: { sendMail: async () => {} } });
 

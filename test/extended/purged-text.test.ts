@@ -4,11 +4,11 @@ import { promisify } from "node:util";
 import { RESTORE_WINDOW_MS } from "@taptrail/core/edits/apply-edits";
 import { purgeTombstones } from "@taptrail/server/retention/purge-tombstones";
 import { expect, test } from "vitest";
-import { createAdmin, createMember } from "../../support/accounts";
-import { createCommenter, createCommentLink } from "../../support/comments";
-import { addScreen, uploadImage } from "../../support/images";
-import { startTester } from "../../support/usability";
-import { useTestServer } from "../../support/use-test-server";
+import { createAdmin, createMember } from "../support/accounts";
+import { createCommenter, createCommentLink } from "../support/comments";
+import { addScreen, uploadImage } from "../support/images";
+import { startTester } from "../support/usability";
+import { useTestServer } from "../support/use-test-server";
 
 const server = await useTestServer();
 
