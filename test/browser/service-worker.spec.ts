@@ -19,7 +19,7 @@ function waitForServiceWorker(page) {
     .toBe("activated");
 }
 
-test("the app reloads offline and opens a page that it had not loaded @journey", async ({
+test("the app reloads offline and opens a page that it had not loaded @mouse @journey", async ({
   page,
   admin,
   context,
@@ -41,7 +41,7 @@ test("the app reloads offline and opens a page that it had not loaded @journey",
   ).toBe(1);
 });
 
-test("a PDF exports offline from cached images", async ({ page, admin, context }) => {
+test("a PDF exports offline from cached images @mouse", async ({ page, admin, context }) => {
   const projectId = await createProject(admin);
   await addScreen(admin, projectId);
   const tileDownload = page.waitForResponse(/tile-0/);
@@ -58,7 +58,7 @@ test("a PDF exports offline from cached images", async ({ page, admin, context }
   expect(readPdfPages(await (await downloadEvent).path())).toHaveLength(1);
 });
 
-test("API responses and public pages bypass it", async ({ page, admin, projectsPage }) => {
+test("API responses and public pages bypass it @mouse", async ({ page, admin, projectsPage }) => {
   await projectsPage.open(admin);
   await waitForServiceWorker(page);
 
