@@ -36,10 +36,7 @@ test("an imported endpoint shows its descriptions and responses @touch", async (
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
 
-test("Update takes the ticked changes and keeps typed values @journey @mouse", async ({
-  page,
-  admin,
-}) => {
+test("Update takes the ticked changes and keeps typed values @mouse", async ({ page, admin }) => {
   const projectId = await createProject(admin);
   await importFile(admin, projectId, readApiFixture("update/shop-v1.yaml"));
   const { id } = (await fetchLiveRows(admin, projectId, "endpoint")).find(

@@ -74,10 +74,7 @@ function spreadFingers(step: number) {
   ];
 }
 
-test("a hotspot and its label follow a drag without a React render @journey", async ({
-  page,
-  admin,
-}) => {
+test("a hotspot and its label follow a drag without a React render", async ({ page, admin }) => {
   await openFeed(page, admin);
   const label = page.getByTestId("editor-canvas").getByText("Detail");
   const [{ x, y }] = await toWindowPoints(page, HOTSPOT_CENTER);

@@ -159,7 +159,7 @@ test("a sign-out closes a confirmation @mouse", async ({ page, admin, projectsPa
   await expect(page.getByRole("dialog")).toBeHidden();
 });
 
-test("an admin deletes an organisation after typing its name @touch @journey", async ({
+test("an admin deletes an organisation after typing its name @touch", async ({
   page,
   admin,
   press,

@@ -17,7 +17,7 @@ async function openHome(page, admin, homeImage, targetImage = {}) {
   return expect.poll(async () => (await fetchProject(admin, projectId)).hotspots);
 }
 
-test("a link to a near-identical screen has no transition and keeps the scroll position @mouse @journey", async ({
+test("a link to a near-identical screen has no transition and keeps the scroll position @mouse", async ({
   page,
   admin,
 }) => {

@@ -110,7 +110,7 @@ test("40 images are replaced in 3 actions, with every hotspot still on its butto
   expect(actionCount).toBe(3);
 });
 
-test("one Undo restores every replaced image and hotspot @mouse @journey", async ({
+test("one Undo restores every replaced image and hotspot @mouse", async ({
   page,
   admin,
   press,
