@@ -224,3 +224,30 @@ test("results keep the participants' order across the batches in which they are 
 
   expect(tasks[0].durationsMs).toEqual([9000, 3000, 6000]);
 });
+
+test.each([
+  ["excluded", "PATCH", { isExcluded: true }],
+  ["deleted", "DELETE", undefined],
+])("an ended session that is %s leaves results that were read before", async (_, method, body) => {
+  const round = await publishRound(admin, study);
+  const resultsPath = `/tests/${round.testId}/results`;
+  const sessionId = await recordStudySession(round, [{ path: [basket, paid], seconds: 9 }]);
+  await recordStudySession(round, [{ path: [basket, paid], seconds: 3 }]);
+  await readBody(resultsPath);
+
+  await admin.request(method, `/sessions/${sessionId}`, body);
+
+  expect((await readBody(resultsPath)).tasks[0].durationsMs).toEqual([3000]);
+});
+
+test("results that were read before follow a session that had not ended", async () => {
+  const round = await publishRound(admin, study);
+  const resultsPath = `/tests/${round.testId}/results`;
+  const tester = await startTester(round);
+  await tester.sendEvents([buildTap(home, 100)], { isHidden: true });
+  await readBody(resultsPath);
+
+  await tester.sendEvents([buildTap(home, 200)], { isHidden: true });
+
+  expect((await readBody(resultsPath)).tapCount).toBe(2);
+});

@@ -9,7 +9,7 @@ import { and, asc, count, desc, eq, gt, isNull, lt } from "drizzle-orm";
 import { tests } from "../content/tables";
 import { getTimestamp, type ServerContext } from "../context";
 import { readFrozenPrototype } from "./frozen-prototypes";
-import { readSessionRecords, selectIsPresent } from "./session-records";
+import { matchPresentSession, readSessionRecords } from "./session-records";
 import { readSessionDetails, serializeSession } from "./session-rows";
 import { sessions, taskAttempts, type SessionRow } from "./tables";
 
@@ -18,7 +18,7 @@ const SESSION_PAGE_SIZE = 100;
 export async function readResults(context: ServerContext, test: Test): Promise<TestResults> {
   const [prototype, records] = await Promise.all([
     test.status === "draft" ? { screens: [] } : readFrozenPrototype(context.database, test),
-    readSessionRecords(context, test.id),
+    readSessionRecords(context, test),
   ]);
   return summarizeStudy({ steps: test.steps, prototype, ...records });
 }
@@ -73,7 +73,7 @@ export async function listTestOutcomes(
 ): Promise<{ testId: string; outcomeCounts: OutcomeCounts }[]> {
   const { testId, stepIndex, goalRoute, endReason } = taskAttempts;
   const { steps } = tests;
-  const isPresent = selectIsPresent(getTimestamp(clock));
+  const isPresent = matchPresentSession(getTimestamp(clock)).as("is_present");
   const groups = await database
     .select({ testId, steps, stepIndex, goalRoute, endReason, isPresent, sessionCount: count() })
     .from(taskAttempts)

@@ -1,11 +1,13 @@
+import { groupBy } from "@taptrail/core/collections/group-by";
 import type { StudyRecords } from "@taptrail/core/results/summarize-study";
-import type { Visits } from "@taptrail/core/results/visits";
+import { sumCounts, type Visits } from "@taptrail/core/results/visits";
+import type { Test } from "@taptrail/protocol/entities/test";
 import type { EndReason, GoalRoute } from "@taptrail/protocol/sessions";
 import {
   and,
   count,
   eq,
-  gt,
+  isNotNull,
   isNull,
   max,
   min,
@@ -14,21 +16,31 @@ import {
   type Placeholder,
   type SQL,
 } from "drizzle-orm";
+import { LRUCache } from "lru-cache";
 import { getTimestamp, type ServerContext } from "../context";
 import type { Executor } from "../database/connection";
 import { aggregateColumn, memoizeQuery } from "../database/queries";
 import { sessionAnswers, sessions, taskAttempts } from "./tables";
 
-/** Bounds the size of one row, and lets Node parse a batch while PostgreSQL builds the next. */
+/** Bounds the size of one row. */
 const SESSIONS_PER_BATCH = 200;
+/** About 30 MB, or ten studies of 1,000 sessions. */
+const MAX_CACHED_VISIT_COUNT = 500_000;
 
 const TEST_ID = sql.placeholder("testId");
 const NOW = sql.placeholder("now");
+const SKIPPED_NUMBERS = sql.placeholder("skippedNumbers");
 
 type QueryValues = Record<"testId" | "now", string>;
 
-export function selectIsPresent(now: string | Placeholder): SQL.Aliased<boolean> {
-  return sql<boolean>`${sessions.presentUntil} > ${now}`.as("is_present");
+type SessionAttempt = StudyRecords["attempts"][number] & {
+  participantNumber: number;
+  isEnded: boolean;
+};
+type AttemptsByParticipant = ReadonlyMap<number, SessionAttempt[]>;
+
+export function matchPresentSession(now: string | Placeholder): SQL<boolean> {
+  return sql<boolean>`${sessions.presentUntil} > ${now}`;
 }
 
 function matchCountedSession(sessionId: Column): SQL | undefined {
@@ -39,45 +51,40 @@ function matchCountedSession(sessionId: Column): SQL | undefined {
   );
 }
 
-const getAttemptBatchesQuery = memoizeQuery((executor) => {
-  const { stepIndex, visits, goalRoute, startT, endT, endReason, hintT } = taskAttempts;
-  const batchIndex = sql`${sessions.participantNumber} / ${SESSIONS_PER_BATCH}`.as("batch_index");
-  const sessionColumns = {
-    batchIndex,
-    elapsedMs: sessions.elapsedMs,
-    isPresent: selectIsPresent(NOW),
-  };
-  const attempts = executor
-    .select({ stepIndex, visits, goalRoute, startT, endT, endReason, hintT, ...sessionColumns })
+const getAttemptBatchesQuery = memoizeQuery((executor) =>
+  executor
+    .select({
+      stepIndex: aggregateColumn<number>(taskAttempts.stepIndex),
+      visits: aggregateColumn<Visits>(taskAttempts.visits),
+      goalRoute: aggregateColumn<GoalRoute | null>(taskAttempts.goalRoute),
+      startT: aggregateColumn<number>(taskAttempts.startT),
+      endT: aggregateColumn<number | null>(taskAttempts.endT),
+      endReason: aggregateColumn<EndReason | null>(taskAttempts.endReason),
+      hintT: aggregateColumn<number | null>(taskAttempts.hintT),
+      participantNumber: aggregateColumn<number>(sessions.participantNumber),
+      elapsedMs: aggregateColumn<number>(sessions.elapsedMs),
+      isPresent: aggregateColumn<boolean>(matchPresentSession(NOW)),
+      isEnded: aggregateColumn<boolean>(isNotNull(sessions.endedAt)),
+    })
     .from(taskAttempts)
     .innerJoin(sessions, matchCountedSession(taskAttempts.sessionId))
-    .where(eq(taskAttempts.testId, TEST_ID))
-    .orderBy(batchIndex, sessions.participantNumber)
-    .as("attempts");
-  return executor
-    .select({
-      stepIndex: aggregateColumn<number>(attempts.stepIndex),
-      visits: aggregateColumn<Visits>(attempts.visits),
-      goalRoute: aggregateColumn<GoalRoute | null>(attempts.goalRoute),
-      startT: aggregateColumn<number>(attempts.startT),
-      endT: aggregateColumn<number | null>(attempts.endT),
-      endReason: aggregateColumn<EndReason | null>(attempts.endReason),
-      hintT: aggregateColumn<number | null>(attempts.hintT),
-      elapsedMs: aggregateColumn<number>(attempts.elapsedMs),
-      isPresent: aggregateColumn<boolean>(attempts.isPresent),
-    })
-    .from(attempts)
-    .groupBy(attempts.batchIndex)
-    .orderBy(attempts.batchIndex)
-    .prepare("select_attempt_batches");
-});
+    .where(
+      and(
+        eq(taskAttempts.testId, TEST_ID),
+        sql`${sessions.participantNumber} not in (select unnest(${SKIPPED_NUMBERS}::int[]))`,
+      ),
+    )
+    .groupBy(sql`${sessions.participantNumber} / ${SESSIONS_PER_BATCH}`)
+    .prepare("select_attempt_batches"),
+);
 
-/** In the order of the participants. */
+/** Leaves out the participants with `skippedNumbers`. */
 async function listAttempts(
   executor: Executor,
   values: QueryValues,
-): Promise<StudyRecords["attempts"]> {
-  const batches = await getAttemptBatchesQuery(executor).execute(values);
+  skippedNumbers: number[],
+): Promise<SessionAttempt[]> {
+  const batches = await getAttemptBatchesQuery(executor).execute({ ...values, skippedNumbers });
   return batches.flatMap((columns) =>
     columns.visits.map((visits, index) => ({
       visits,
@@ -87,10 +94,35 @@ async function listAttempts(
       endT: columns.endT[index] ?? null,
       endReason: columns.endReason[index] ?? null,
       hintT: columns.hintT[index] ?? null,
+      participantNumber: columns.participantNumber[index] ?? 0,
       elapsedMs: columns.elapsedMs[index] ?? 0,
       isPresent: columns.isPresent[index] ?? false,
+      isEnded: columns.isEnded[index] ?? false,
     })),
   );
+}
+
+// An ended session takes no more events, and a link token never has a participant number twice.
+const endedAttemptsByLinkToken = new LRUCache<string, AttemptsByParticipant>({
+  maxSize: MAX_CACHED_VISIT_COUNT,
+  sizeCalculation: (attempts) =>
+    sumCounts([...attempts.values()].flat().map(({ visits }) => visits.screenIndexes.length)),
+});
+
+/** Reads each ended session once, so the result can include one that is now excluded or deleted. */
+async function readAttempts(
+  executor: Executor,
+  values: QueryValues,
+  linkToken: string,
+): Promise<AttemptsByParticipant> {
+  const cachedEntries = [...(endedAttemptsByLinkToken.get(linkToken) ?? [])];
+  const cachedNumbers = cachedEntries.map(([participantNumber]) => participantNumber);
+  const attempts = await listAttempts(executor, values, cachedNumbers);
+  const entries = [...groupBy(attempts, ({ participantNumber }) => participantNumber)];
+  const endedEntries = entries.filter(([, [{ isEnded, isPresent }]]) => isEnded && !isPresent);
+  if (endedEntries.length > 0)
+    endedAttemptsByLinkToken.set(linkToken, new Map([...cachedEntries, ...endedEntries]));
+  return new Map([...cachedEntries, ...entries]);
 }
 
 const getAnswerGroupsQuery = memoizeQuery((executor) => {
@@ -106,12 +138,14 @@ const getAnswerGroupsQuery = memoizeQuery((executor) => {
 });
 
 const getSessionGroupsQuery = memoizeQuery((executor) => {
-  const { isExcluded, startedAt, endedAt, presentUntil } = sessions;
-  const isActive = and(isNull(endedAt), gt(presentUntil, NOW));
+  const { isExcluded, startedAt, endedAt, participantNumber } = sessions;
+  const isActive = and(isNull(endedAt), matchPresentSession(NOW));
   return executor
     .select({
       isExcluded,
-      sessionCount: count(),
+      participantNumbers: sql<
+        number[]
+      >`json_agg(${participantNumber} order by ${participantNumber})`,
       activeCount: sql<number>`(count(*) filter (where ${isActive}))::int`,
       start: min(startedAt),
       end: max(startedAt),
@@ -122,30 +156,27 @@ const getSessionGroupsQuery = memoizeQuery((executor) => {
     .prepare("select_session_groups");
 });
 
-async function countSessions(
-  executor: Executor,
-  values: QueryValues,
-): Promise<StudyRecords["sessions"]> {
-  const groups = await getSessionGroupsQuery(executor).execute(values);
-  const counted = groups.find((group) => !group.isExcluded);
-  return {
-    sessionCount: counted?.sessionCount ?? 0,
-    activeCount: counted?.activeCount ?? 0,
-    excludedCount: groups.find((group) => group.isExcluded)?.sessionCount ?? 0,
-    period: counted?.start && counted.end ? { start: counted.start, end: counted.end } : null,
-  };
-}
-
-/** What a test's sessions contribute to its results. */
+/** What a test's sessions contribute to its results. A draft has no link token, and no sessions. */
 export async function readSessionRecords(
   { database, clock }: ServerContext,
-  testId: string,
+  test: Test,
 ): Promise<Omit<StudyRecords, "steps" | "prototype">> {
-  const values = { testId, now: getTimestamp(clock) };
-  const [attempts, answerGroups, sessionCounts] = await Promise.all([
-    listAttempts(database, values),
+  const values = { testId: test.id, now: getTimestamp(clock) };
+  const [attempts, answerGroups, sessionGroups] = await Promise.all([
+    readAttempts(database, values, test.linkToken ?? ""),
     getAnswerGroupsQuery(database).execute(values),
-    countSessions(database, values),
+    getSessionGroupsQuery(database).execute(values),
   ]);
-  return { attempts, answerGroups, sessions: sessionCounts };
+  const counted = sessionGroups.find((group) => !group.isExcluded);
+  return {
+    attempts: counted?.participantNumbers.flatMap((number) => attempts.get(number) ?? []) ?? [],
+    answerGroups,
+    sessions: {
+      sessionCount: counted?.participantNumbers.length ?? 0,
+      activeCount: counted?.activeCount ?? 0,
+      excludedCount:
+        sessionGroups.find((group) => group.isExcluded)?.participantNumbers.length ?? 0,
+      period: counted?.start && counted.end ? { start: counted.start, end: counted.end } : null,
+    },
+  };
 }
