@@ -59,6 +59,19 @@ test("Play keeps the whole window, and its API panel closes @touch", async ({ pa
   expect(await page.getByTestId("play-stage").boundingBox()).toMatchObject(LANDSCAPE_SIZES[0]);
 });
 
+test("the hotspot sheet shows the longest transition whole @touch", async ({ page, admin }) => {
+  await page.setViewportSize(LANDSCAPE_SIZES[1]);
+  await openNewProject(page, admin, LINKED_SCREENS);
+  await pressPicture(page, [100, 90]);
+  await getButton(page, /ms$/).tap();
+
+  await page.getByRole("radio", { name: "Slide right" }).tap();
+  await getButton(page, "Change target").tap();
+
+  const label = page.getByText("Slide right, 300 ms");
+  expect(await label.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+});
+
 test("Play does not enlarge a portrait prototype @touch", async ({ page, admin }) => {
   const { projectId } = await createPlayProject(admin, { Shop: {} });
   await page.setViewportSize(LANDSCAPE_SIZES[0]);

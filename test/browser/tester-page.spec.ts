@@ -39,6 +39,19 @@ test("declining voice never asks for the microphone and saves no audio @journey"
   ]);
 });
 
+test("a phone on its side shows both answers to the consent question @touch", async ({
+  page,
+  study,
+}) => {
+  await page.setViewportSize({ width: 667, height: 375 });
+  await page.goto(study.link);
+
+  await getButton(page, "Start").tap();
+
+  for (const name of ["Allow voice", "Continue without voice"])
+    await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
+});
+
 test("in a wide window the task and its controls are beside the prototype @mouse", async ({
   page,
   study,

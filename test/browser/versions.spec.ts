@@ -47,6 +47,19 @@ async function readColor(page, locator, fractionX = 0.5) {
   return Object.keys(COLORS).find((color) => getColorDistance(pixel, COLORS[color]) < 40);
 }
 
+test("on a phone on its side Compare has the pictures beside the changed screens @touch", async ({
+  page,
+  admin,
+}) => {
+  const { compareUrl } = await createUpdatedProject(admin);
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await page.goto(compareUrl);
+
+  await expect(page.getByText("1 screen changed")).toBeInViewport();
+  await expect(page.getByRole("img", { name: "Home: Now" })).toBeInViewport({ ratio: 0.4 });
+});
+
 test("an update's toast opens Compare, where a screen is restored after a reload @touch @journey", async ({
   page,
   admin,

@@ -214,7 +214,8 @@ export function definePlayScenarios(openProject: OpenProject) {
     play,
     surface,
   }) => {
-    const shapes = '<rect y="540" width="100%" height="60" fill="cyan"/>';
+    const sidebar = '<rect width="60" height="100%" fill="red"/>';
+    const shapes = `${sidebar}<rect y="540" width="100%" height="60" fill="cyan"/>`;
 
     await play({ Short: { image: { height: 600, color: "black", shapes }, footerPx: 60 } });
 
