@@ -132,7 +132,7 @@
   display: none;
 }
 
-@media (min-width: 720px) and (min-height: 480px) {
+@media (min-width: 720px) {
   .comment-card {
     right: auto;
     width: 320px;

@@ -48,6 +48,12 @@
   background: none;
 }
 
+@media (min-width: 560px) and (max-height: 479px) {
+  .link-sheet .screen-list {
+    grid-template-columns: repeat(5, minmax(0, 1fr));
+  }
+}
+
 .menu-items {
   display: grid;
   padding: 4px;

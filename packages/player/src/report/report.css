@@ -150,12 +150,13 @@ body:has(.message-page) {
 
 .landscape {
   --thumbnail-width: 168px;
+  --band-height: 30px;
   --heatmap-width: 280px;
 }
 
 .card > .flow {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(calc(var(--thumbnail-width) + 54px), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(calc(var(--thumbnail-width) + 3.6em), 1fr));
   row-gap: 16px;
   padding: 16px;
   list-style: none;
@@ -170,6 +171,7 @@ body:has(.message-page) {
 @media screen and (max-width: 559px) {
   .portrait {
     --thumbnail-width: 54px;
+    --band-height: 38px;
   }
 }
 
@@ -198,7 +200,7 @@ body:has(.message-page) {
   display: grid;
   grid-row: 2;
   place-content: center;
-  height: calc(2px + 62px * var(--fraction));
+  height: calc(2px + var(--band-height, 62px) * var(--fraction));
   background: var(--hovered);
 }
 

@@ -140,6 +140,12 @@
   color: var(--muted);
 }
 
+@media (min-width: 560px) and (max-height: 479px) {
+  .choices {
+    grid-template-columns: 1fr 1fr;
+  }
+}
+
 @media (min-width: 720px) and (min-height: 480px) {
   .control-hint {
     display: none;
