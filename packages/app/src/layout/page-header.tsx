@@ -100,8 +100,12 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: isCompact ? 4 : 1,
   }),
   titles: { minHeight: 22 },
-  // The subtitle is truncated first.
-  parent: { flexShrink: 1000, minWidth: 24 },
+  // The subtitle is truncated first. A browser would truncate a title that shrank by a subpixel.
+  parent: {
+    flexShrink: 1000,
+    minWidth: 24,
+    _web: { flexGrow: 1, flexBasis: 0, maxWidth: "max-content" },
+  },
   title: { flexShrink: 1 },
   wideActions: { flexShrink: 1, flexWrap: "wrap", marginLeft: "auto", paddingVertical: 3 },
 }));

@@ -46,16 +46,11 @@ export function OutcomeBar({ counts }: { counts: OutcomeCounts }): ReactNode {
 }
 
 export function OutcomeLegend({ counts }: { counts: OutcomeCounts }): ReactNode {
-  return (
-    <View style={styles.legend}>
-      {listFinalOutcomes(counts).map((outcome) => (
-        <Row key={outcome} gap={6}>
-          <View style={styles.mark(OUTCOME_TONES[outcome])} />
-          <Text size="small">{describeOutcomeCount(counts, outcome)}</Text>
-        </Row>
-      ))}
-    </View>
-  );
+  const statuses = listFinalOutcomes(counts).map((outcome) => ({
+    label: describeOutcomeCount(counts, outcome),
+    tone: OUTCOME_TONES[outcome],
+  }));
+  return <OutcomeList statuses={statuses} />;
 }
 
 const styles = StyleSheet.create((theme) => ({
@@ -65,5 +60,5 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: RADIUS.full,
     backgroundColor: theme.colors[tone === "muted" ? "fieldOutline" : tone],
   }),
-  legend: { flexDirection: "row", flexWrap: "wrap", columnGap: 16, rowGap: 4 },
+  legend: { flexDirection: "row", flexWrap: "wrap", columnGap: 12, rowGap: 2 },
 }));

@@ -16,7 +16,8 @@ import type { TaskStudy } from "./study";
 const MIN_LINK_WIDTH = 56;
 /** The room after a final screen that has no link, for its name. */
 const END_WIDTH = 20;
-const MAX_BAND_HEIGHT = 64;
+/** The thickest band, as a fraction of the thumbnail's height. */
+const MAX_BAND_FRACTION = 0.35;
 const MIN_BAND_HEIGHT = 2;
 const COLLAPSED_NODE_COUNT = 12;
 
@@ -45,11 +46,15 @@ function listStepWidths(
   return nodes.map(() => Math.floor(availableWidth / columnCount));
 }
 
-function Band({ count, fraction }: NonNullable<FlowNode["outflow"]>): ReactNode {
+function Band({
+  count,
+  fraction,
+  maxHeight,
+}: NonNullable<FlowNode["outflow"]> & { maxHeight: number }): ReactNode {
   return (
     <PlainView
       style={{
-        height: Math.max(MAX_BAND_HEIGHT * fraction, MIN_BAND_HEIGHT),
+        height: Math.max(maxHeight * fraction, MIN_BAND_HEIGHT),
         justifyContent: "center",
       }}
     >
@@ -68,7 +73,7 @@ function FlowStep({ node, size }: { node: FlowNode; size: Size }): ReactNode {
         <FramedThumbnail image={node.screen} {...size} />
         <Column gap={8} fill>
           <Column fill />
-          {node.outflow && <Band {...node.outflow} />}
+          {node.outflow && <Band {...node.outflow} maxHeight={size.height * MAX_BAND_FRACTION} />}
           <Column fill>
             <Text size="caption" tone="danger" isCentered style={styles.dropOff}>
               {node.dropOffText}

@@ -118,7 +118,7 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: RADIUS.control,
   }),
   fillEqually: { flex: 1 },
-  fillByLabel: { flexGrow: 1, flexShrink: 1 },
+  fillByLabel: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
   primary: { backgroundColor: theme.colors.accent },
   secondary: { borderWidth: 1, borderColor: theme.colors.outline },
   ghost: { backgroundColor: "transparent" },

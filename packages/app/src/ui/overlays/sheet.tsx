@@ -34,14 +34,25 @@ function CompactSheet({ header, onClose, children }: PanelProps): ReactNode {
   );
 }
 
-export function DialogScrollView({ children }: { children: ReactNode }): ReactNode {
+function Dialog({
+  header,
+  width,
+  children,
+}: Pick<PanelProps, "header" | "children"> & { width: number }): ReactNode {
+  const [footer, setFooter] = useState<ReactNode>(null);
   const overflow = useScrollOverflow();
   return (
-    <ScrollEdges overflow={overflow}>
-      <ScrollView {...overflow.scrollProps} nestedScrollEnabled keyboardShouldPersistTaps="handled">
-        {children}
-      </ScrollView>
-    </ScrollEdges>
+    <KeyboardAvoidingView behavior="height" pointerEvents="box-none" style={styles.stage}>
+      <View style={styles.dialog(width)}>
+        {header}
+        <ScrollEdges overflow={overflow}>
+          <ScrollView {...overflow.scrollProps} keyboardShouldPersistTaps="handled">
+            <SetFooterContext value={setFooter}>{children}</SetFooterContext>
+          </ScrollView>
+        </ScrollEdges>
+        <View style={styles.dialogFooter(footer !== null)}>{footer}</View>
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
@@ -84,12 +95,9 @@ export function Sheet({ title, onClose, width = 440, children }: SheetProps): Re
           {body}
         </CompactSheet>
       ) : (
-        <KeyboardAvoidingView behavior="height" pointerEvents="box-none" style={styles.stage}>
-          <View style={styles.dialog(width)}>
-            {header}
-            <DialogScrollView>{body}</DialogScrollView>
-          </View>
-        </KeyboardAvoidingView>
+        <Dialog header={header} width={width}>
+          {body}
+        </Dialog>
       )}
     </Layer>
   );
@@ -117,7 +125,7 @@ export function FormActions({ buttons, notice }: ActionsProps): ReactNode {
   );
 }
 
-/** A sheet's closing buttons. On a phone they move to its footer, so a sheet has one set at a time. */
+/** A sheet's closing buttons. They move to its footer, so a sheet has one set at a time. */
 export function SheetActions(props: ActionsProps): ReactNode {
   const setFooter = use(SetFooterContext);
   useLayoutEffect(() => {
@@ -140,6 +148,11 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.card,
     boxShadow: theme.overlayShadow,
   }),
+  dialogFooter: (hasActions: boolean) => ({
+    paddingHorizontal: 24,
+    paddingTop: hasActions ? 8 : 0,
+    paddingBottom: hasActions ? 24 : 16,
+  }),
   header: (isCompact: boolean) => ({
     paddingLeft: isCompact ? 16 : 24,
     paddingRight: isCompact ? 6 : 16,
@@ -149,7 +162,7 @@ const styles = StyleSheet.create((theme) => ({
   body: (isCompact: boolean) => ({
     paddingHorizontal: isCompact ? 16 : 24,
     paddingTop: 6,
-    paddingBottom: isCompact ? 4 : 24,
+    paddingBottom: isCompact ? 4 : 8,
   }),
   actions: { justifyContent: "flex-end", paddingTop: 4 },
 }));

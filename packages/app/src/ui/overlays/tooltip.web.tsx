@@ -1,4 +1,11 @@
-import { useEffect, useState, type CSSProperties, type PointerEvent, type ReactNode } from "react";
+import {
+  useEffect,
+  useRef,
+  useState,
+  type CSSProperties,
+  type PointerEvent,
+  type ReactNode,
+} from "react";
 import { createPortal } from "react-dom";
 import { FONT_FAMILIES } from "../theme/font-families";
 import { RADIUS } from "../theme/tokens";
@@ -52,15 +59,25 @@ function Bubble({ text, anchor }: { text: string; anchor: DOMRect }): ReactNode 
 
 export function Tooltip({ text, children }: { text: string; children: ReactNode }): ReactNode {
   const [anchor, setAnchor] = useState<DOMRect | undefined>();
-  const hideBubble = (): void => setAnchor(undefined);
-  function showBubble(event: PointerEvent): void {
-    if (event.pointerType === "mouse")
-      setAnchor(event.currentTarget.firstElementChild?.getBoundingClientRect());
+  // A control that appears under a resting pointer gets pointerenter, but no pointermove.
+  const hasJustEnteredRef = useRef(false);
+  function hideBubble(): void {
+    hasJustEnteredRef.current = false;
+    setAnchor(undefined);
+  }
+  function handlePointerEnter(event: PointerEvent): void {
+    hasJustEnteredRef.current = event.pointerType === "mouse";
+  }
+  function handlePointerMove(event: PointerEvent): void {
+    if (!hasJustEnteredRef.current) return;
+    hasJustEnteredRef.current = false;
+    setAnchor(event.currentTarget.firstElementChild?.getBoundingClientRect());
   }
   return (
     <div
       style={{ display: "contents" }}
-      onPointerEnter={showBubble}
+      onPointerEnter={handlePointerEnter}
+      onPointerMove={handlePointerMove}
       onPointerLeave={hideBubble}
       onPointerDown={hideBubble}
     >

@@ -3,21 +3,13 @@ import History from "lucide-react-native/icons/history";
 import Users from "lucide-react-native/icons/users";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useFormState, type Control, type FieldValues } from "react-hook-form";
-import { useWindowDimensions } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 import { confirmUnload } from "@/features/sync-status/confirm-unload";
-import { useIsCompact } from "@/ui/density";
 import { confirmAction } from "@/ui/overlays/confirm";
-import { DialogScrollView, Sheet, SheetActions } from "@/ui/overlays/sheet";
-import { PlainView } from "@/ui/plain-view";
-import { Column } from "@/ui/stack";
+import { Sheet, SheetActions } from "@/ui/overlays/sheet";
 import { Notice } from "@/ui/states";
 import { watchSaveShortcut } from "./watch-save-shortcut";
 
-/** The height of a dialog's margins, title, error notice and buttons. */
-const DIALOG_CHROME_HEIGHT = 280;
-const DIALOG_PADDING = 24;
 const MAX_CHANGE_LENGTH = 100;
 const MAX_CHANGE_COUNT = 3;
 
@@ -40,23 +32,6 @@ function confirmDiscard(): Promise<boolean> {
     cancelLabel: "Keep editing",
     isDestructive: true,
   });
-}
-
-/** In a dialog only the fields scroll, so Save stays in view. A phone's sheet has a footer. */
-function FieldScroller({ children }: { children: ReactNode }): ReactNode {
-  const { height } = useWindowDimensions();
-  const [isCompact] = useState(useIsCompact());
-  if (isCompact) return children;
-  const maxHeight = Math.max(height - DIALOG_CHROME_HEIGHT, height / 2);
-  return (
-    <PlainView style={{ maxHeight, marginHorizontal: -DIALOG_PADDING }}>
-      <DialogScrollView>
-        <Column gap={16} style={styles.fields}>
-          {children}
-        </Column>
-      </DialogScrollView>
-    </PlainView>
-  );
 }
 
 interface FormSheetProps<Values extends FieldValues> {
@@ -101,12 +76,11 @@ export function FormSheet<Values extends FieldValues>({
 
   return (
     <Sheet title={title} width={width} onClose={requestClose}>
-      <FieldScroller>
-        {isRestored && (
-          <Notice icon={History} message="What you typed earlier is still here, unsaved." />
-        )}
-        {children}
-      </FieldScroller>
+      {isRestored && (
+        <Notice icon={History} message="What you typed earlier is still here, unsaved." />
+      )}
+      {children}
+
       <SheetActions
         notice={
           <>
@@ -129,8 +103,3 @@ export function FormSheet<Values extends FieldValues>({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  // The bottom padding leaves room for the last field's focus ring.
-  fields: { paddingHorizontal: DIALOG_PADDING, paddingBottom: 2 },
-});

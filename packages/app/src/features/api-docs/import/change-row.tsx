@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { CheckMark } from "@/ui/controls/check-mark";
 import { Touchable } from "@/ui/controls/touchable";
+import { useFontScale } from "@/ui/density";
 import { Pill } from "@/ui/pill";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
@@ -25,9 +26,10 @@ function ValueLine({
   text: string;
   isKept: boolean;
 }): ReactNode {
+  const fontScale = useFontScale();
   return (
     <Row style={styles.valueLine}>
-      <Text size="small" tone="muted" style={styles.valueLabel}>
+      <Text size="small" tone="muted" style={styles.valueLabel(fontScale)}>
         {label}
       </Text>
       <Column fill>
@@ -77,6 +79,6 @@ const styles = StyleSheet.create({
     _web: { outlineOffset: -2 },
   },
   valueLine: { alignItems: "flex-start" },
-  valueLabel: { minWidth: 32, flexShrink: 0 },
+  valueLabel: (fontScale: number) => ({ minWidth: 32 * fontScale, flexShrink: 0 }),
   value: { _web: { overflowWrap: "anywhere" } },
 });

@@ -1,6 +1,6 @@
 import { ApiError, isRefusal } from "@taptrail/protocol/errors";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { getErrorMessage } from "@/ui/error-message";
 import { Icon, Spinner } from "@/ui/icon";
 import { Sheet, SheetActions } from "@/ui/overlays/sheet";
@@ -9,6 +9,7 @@ import { ProgressBar } from "@/ui/states";
 import { Text } from "@/ui/text";
 import { ImportReport } from "./import-report";
 import { StatusLine } from "./status-line";
+import { usePendingUpdates, type UpdateOffers } from "./update-review";
 import type { FileImport, ImportJob } from "./use-import";
 
 function JobStatus({ job }: { job: ImportJob }): ReactNode {
@@ -37,9 +38,19 @@ function JobStatus({ job }: { job: ImportJob }): ReactNode {
   }
 }
 
+function mergeOffers(jobs: readonly ImportJob[]): UpdateOffers {
+  const offers = jobs.flatMap((job) => (job.status === "succeeded" ? job.summary.updates : []));
+  return {
+    endpoints: offers.flatMap(({ endpoints }) => endpoints),
+    environments: offers.flatMap(({ environments }) => environments),
+  };
+}
+
 export function ImportSheet({ fileImport }: { fileImport: FileImport }): ReactNode {
   const { jobs, pickFiles, importFiles, clearJobs } = fileImport;
   const isRunning = jobs.some((job) => job.status === "running");
+  const offers = useMemo(() => mergeOffers(jobs), [jobs]);
+  const hasPendingUpdates = usePendingUpdates(offers).length > 0;
   const failedJobs = isRunning ? [] : jobs.filter((job) => job.status === "failed");
   const retriableFiles = failedJobs.filter((job) => !isRefusal(job.error)).map((job) => job.file);
   const recoveryButton =
@@ -63,7 +74,7 @@ export function ImportSheet({ fileImport }: { fileImport: FileImport }): ReactNo
           failedJobs.length > 0 && recoveryButton,
           {
             label: isRunning ? "Cancel" : "Done",
-            variant: isRunning ? "secondary" : "primary",
+            variant: isRunning || hasPendingUpdates ? "secondary" : "primary",
             onPress: clearJobs,
           },
         ]}

@@ -39,19 +39,26 @@ function getChangeKey({ id }: RowUpdate, { partIds }: OfferedChange): string {
   return [id, ...partIds].join("\n");
 }
 
-/** Lists what an imported file has changed. Each change can be taken or left, as one undo step. */
-export function UpdateReview({ updates: offers }: Pick<ImportSummary, "updates">): ReactNode {
+export type UpdateOffers = ImportSummary["updates"];
+
+/** The `offers` that have been neither taken nor left. */
+export function usePendingUpdates(offers: UpdateOffers): RowUpdate[] {
   const endpoint = useProject((view) => view.tables.endpoint);
   const environment = useProject((view) => view.tables.environment);
+  return useMemo(
+    () => listRowUpdates({ endpoint, environment }, offers),
+    [endpoint, environment, offers],
+  );
+}
+
+/** Lists what an imported file has changed. Each change can be taken or left, as one undo step. */
+export function UpdateReview({ updates: offers }: Pick<ImportSummary, "updates">): ReactNode {
   const applyEdits = useApplyEdits();
   const [choices, setChoices] = useState<Record<string, boolean>>({});
   const [takesConflicts, setTakesConflicts] = useState(false);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [outcome, setOutcome] = useState<string | null>(null);
-  const updates = useMemo(
-    () => listRowUpdates({ endpoint, environment }, offers),
-    [endpoint, environment, offers],
-  );
+  const updates = usePendingUpdates(offers);
   if (updates.length === 0)
     return outcome && <Notice tone="success" icon={CircleCheck} message={outcome} />;
 
@@ -89,6 +96,7 @@ export function UpdateReview({ updates: offers }: Pick<ImportSummary, "updates">
         </Column>
         <Row style={styles.actions}>
           <Button
+            variant="primary"
             icon={RefreshCw}
             label={formatButtonLabel(takenUpdates)}
             onPress={applyChoices}

@@ -98,12 +98,13 @@ export function CompareCanvas({ header, footer, ...props }: CompareCanvasProps):
   const screenId = props.screen.row.id;
   const flaggedOffset = findFlaggedOffset(props, metrics.pairWidth);
   const flaggedY = canvas.y + PICTURE_OFFSET + flaggedOffset;
-  const isFlaggedHidden = flaggedOffset > 0 && flaggedY + 2 * PADDING > visibleHeight;
+  const hasFlagged = flaggedOffset > 0;
+  const isFlaggedHidden = hasFlagged && flaggedY + 2 * PADDING > visibleHeight;
   const initialScrollY = isFlaggedHidden ? flaggedY - visibleHeight / 2 : 0;
   useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [screenId]);
   useEffect(() => {
-    if (initialScrollY > 0) scrollRef.current?.scrollTo({ y: initialScrollY, animated: false });
-  }, [screenId, initialScrollY]);
+    if (hasFlagged) scrollRef.current?.scrollTo({ y: initialScrollY, animated: false });
+  }, [screenId, hasFlagged, initialScrollY]);
 
   return (
     <ScrollView
