@@ -59,6 +59,21 @@ export function defineMediaStoreSuite(getStore: () => MediaStore) {
     expect(await readText(path)).toBeNull();
   });
 
+  test("deleting an object spares the others in its directory", async () => {
+    const prefix = randomUUID();
+    const paths = [`${prefix}/a`, `${prefix}/ab`];
+    for (const path of paths) await writeText("x", path);
+
+    await getStore().deleteObject(paths[0]);
+
+    const objects = await Promise.all(paths.map((path) => readText(path)));
+    expect(objects).toEqual([null, { content: "x", size: 1 }]);
+  });
+
+  test("deleting a missing object succeeds", async () => {
+    await expect(getStore().deleteObject(`${randomUUID()}/a`)).resolves.toBeUndefined();
+  });
+
   test("deleting a prefix spares a sibling whose name starts with it", async () => {
     const prefix = `${randomUUID()}/image`;
     const paths = [`${prefix}/a`, `${prefix}/nested/b`, `${prefix}-2/a`];

@@ -28,6 +28,7 @@ export function createDirectoryStore(rootDirectory: string): MediaStore {
     },
     measureObject: (path) =>
       stat(join(rootDirectory, path)).then(({ size }) => size, ignoreMissingFile),
+    deleteObject: (path) => rm(join(rootDirectory, path), { force: true }),
     deletePrefix: (prefix) => rm(join(rootDirectory, prefix), { recursive: true, force: true }),
   };
 }

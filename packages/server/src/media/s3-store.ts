@@ -73,6 +73,9 @@ export function createS3Store({ bucket, region, endpoint, ...credentials }: S3Op
       const command = new HeadObjectCommand({ Bucket: bucket, Key: path });
       return (await client.send(command).catch(ignoreMissingKey))?.ContentLength ?? null;
     },
+    async deleteObject(path) {
+      await client.send(new DeleteObjectCommand({ Bucket: bucket, Key: path }));
+    },
     async deletePrefix(prefix) {
       const pages = paginateListObjectsV2({ client }, { Bucket: bucket, Prefix: `${prefix}/` });
       for await (const { Contents: objects = [] } of pages) {

@@ -19,6 +19,8 @@ export interface MediaStore {
   readObject(path: string, range?: ByteRange): Promise<StoredObject | null>;
   /** The size in bytes, or null for a missing object. */
   measureObject(path: string): Promise<number | null>;
+  /** Idempotent. */
+  deleteObject(path: string): Promise<void>;
   /** Deletes every object below the directory `prefix`. Idempotent. */
   deletePrefix(prefix: string): Promise<void>;
 }
