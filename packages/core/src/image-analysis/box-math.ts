@@ -44,22 +44,44 @@ export function removeDuplicateRects(rects: Rect[]): Rect[] {
   return keptRects;
 }
 
-export interface Cluster extends Rect {
-  members: Rect[];
+export function findSmallestEnclosing(rect: Rect, candidates: Rect[]): Rect | undefined {
+  const enclosingRects = candidates.filter((candidate) => isInside(rect, candidate));
+  return enclosingRects.sort((first, second) => getArea(first) - getArea(second))[0];
 }
 
-/** The transitive closure of `areNeighbors`. */
-export function clusterRects(
-  rects: Rect[],
-  areNeighbors: (first: Rect, second: Rect) => boolean,
-): Cluster[] {
-  const unassignedRects = new Set(rects);
-  const clusters: Cluster[] = [];
+/** True for a segment, or a cell of a grid or a pager, with another of `rects` directly beside it. */
+export function hasAdjacentCell(rect: Rect, rects: Rect[]): boolean {
+  return rects.some(
+    (other) =>
+      Math.abs(other.y - rect.y) <= 2 &&
+      Math.abs(other.h - rect.h) <= 3 &&
+      Math.abs(getGap(other, rect).x - 3) <= 6,
+  );
+}
+
+export interface Cluster<Member = Rect> extends Rect {
+  members: Member[];
+}
+
+/**
+ * The transitive closure of `areNeighbors`. With `maxGapY`, rectangles that are further apart
+ * vertically need not be compared, and the clusters come from the top.
+ */
+export function clusterRects<Member extends Rect>(
+  rects: Member[],
+  areNeighbors: (first: Member, second: Member) => boolean,
+  maxGapY = Infinity,
+): Cluster<Member>[] {
+  const unassignedRects = new Set(
+    maxGapY === Infinity ? rects : [...rects].sort((first, second) => first.y - second.y),
+  );
+  const clusters: Cluster<Member>[] = [];
   for (const seed of unassignedRects) {
     unassignedRects.delete(seed);
     const members = [seed];
     for (const member of members) {
       for (const rect of unassignedRects) {
+        if (rect.y > member.y + member.h + maxGapY) break;
         if (areNeighbors(member, rect) && unassignedRects.delete(rect)) members.push(rect);
       }
     }

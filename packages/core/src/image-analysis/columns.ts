@@ -1,11 +1,14 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getCenter } from "../geometry/rect";
-import { scaleRect } from "./box-math";
+import { pickRect } from "../geometry/rect-math";
+import { clusterRects, getGap, scaleRect } from "./box-math";
 import type { GradientMap } from "./gradient-map";
 
 const EDGE_THRESHOLD = 4;
 /** Longer than the side of a list's thumbnail. */
 const MIN_EDGE_LENGTH = 110;
+/** The sides of stacked cards count as one edge. */
+const MAX_CARD_GAP = 40;
 
 /** Long vertical edges, in points: the sides of sidebars, drawers and cards. */
 export function findVerticalEdges(
@@ -23,7 +26,10 @@ export function findVerticalEdges(
         edges.push(scaleRect({ x, y: y - length, w: 1, h: length }, 1 / pixelsPerPoint));
     }
   }
-  return edges;
+  return clusterRects(edges, (first, second) => {
+    const gap = getGap(first, second);
+    return gap.x <= 1 && gap.y <= MAX_CARD_GAP;
+  }).map(pickRect);
 }
 
 /** The part of a container between two vertical edges. */
@@ -38,10 +44,10 @@ export function splitIntoColumns(items: Rect[], edges: Rect[], container: Rect):
     const center = getCenter(item);
     let left = container.x;
     let right = container.x + container.w;
-    for (const { x, y, h } of edges) {
+    for (const { x, y, w, h } of edges) {
       if (center.y < y || center.y > y + h) continue;
-      if (x < center.x) left = Math.max(left, x);
-      else right = Math.min(right, x);
+      if (x + w < center.x) left = Math.max(left, x + w);
+      else if (x > center.x) right = Math.min(right, x);
     }
     const column = columns.find(
       ({ x, w }) => Math.abs(x - left) <= 8 && Math.abs(x + w - right) <= 8,

@@ -3,19 +3,29 @@ import { getArea, getOverlap } from "../geometry/rect-math";
 import { clampRect, getCenter, type Size } from "../geometry/rect";
 import { resolveViewport } from "../play/viewport";
 import { removeDuplicateRects, scaleRect } from "./box-math";
-import { findVerticalEdges } from "./columns";
-import { computeGradientMap, type RgbImage } from "./gradient-map";
-import { findLabels, hasPlainBackground, MAX_ICON_SIZE } from "./labels";
-import { listAlternatives, selectElements, type PageFeatures } from "./layout";
-import { findLinks } from "./link-labels";
-import { findDividers } from "./rows";
-import { findSurfaces } from "./surfaces";
+import type { RgbImage } from "./gradient-map";
+import { listAlternatives, selectElements } from "./layout";
+import { findPageFeatures } from "./page-features";
 
 const ANALYSIS_PIXELS_PER_POINT = 2;
 const MAX_ANALYSIS_PIXELS = 24_000_000;
 /** A tall image is analysed in overlapping windows, so time and memory stay linear in its height. */
 const WINDOW_HEIGHT = 1400;
 const WINDOW_MARGIN = 400;
+const PHONE_WIDTHS = [360, 375, 390, 393, 402, 412, 414, 428, 430, 440];
+const MIN_DESKTOP_WIDTH_PX = 720;
+/** Between the two usual export scales. */
+const CROP_PIXELS_PER_POINT = 2.5;
+
+/** A cropped sheet, dialog or menu is wider than it is high, as a desktop screen is. */
+function guessWidthInPoints(image: Size): number {
+  const { kind, width } = resolveViewport(null, [image]);
+  if (kind !== "desktop") return width;
+  const phoneWidth = PHONE_WIDTHS.find((points) => [1, 2, 3].includes(image.width / points));
+  return (
+    phoneWidth ?? (image.width < MIN_DESKTOP_WIDTH_PX ? image.width / CROP_PIXELS_PER_POINT : width)
+  );
+}
 
 /** The size to which `image` is scaled before `findBoxes`. */
 export function getAnalysisSize(image: Size): Size {
@@ -39,25 +49,10 @@ export interface ImageBoxes {
 
 /** In the pixels of `window`. */
 function findWindowBoxes(window: RgbImage, pixelsPerPoint: number): ImageBoxes {
-  const map = computeGradientMap(window);
-  const page = scaleRect({ x: 0, y: 0, w: window.width, h: window.height }, 1 / pixelsPerPoint);
-  const surfaces = findSurfaces(map, pixelsPerPoint).filter(
-    (surface) =>
-      Math.max(surface.w, surface.h) > MAX_ICON_SIZE && getArea(surface) < 0.98 * getArea(page),
-  );
-  const labels = findLabels(map, pixelsPerPoint, surfaces);
-  const features: PageFeatures = {
-    page,
-    surfaces,
-    labels,
-    links: findLinks(window, pixelsPerPoint, labels),
-    dividers: findDividers(map, pixelsPerPoint, surfaces),
-    verticalEdges: findVerticalEdges(map, pixelsPerPoint),
-    hasPlainBackground: (label) => hasPlainBackground(map, pixelsPerPoint, label),
-  };
+  const features = findPageFeatures(window, pixelsPerPoint);
   const elements = removeDuplicateRects(selectElements(features));
   const boxes = removeDuplicateRects([...elements, ...listAlternatives(features)]).map((rect) =>
-    scaleRect(getOverlap(rect, page), pixelsPerPoint),
+    scaleRect(getOverlap(rect, features.page), pixelsPerPoint),
   );
   return { elements: boxes.slice(0, elements.length), alternatives: boxes.slice(elements.length) };
 }
@@ -65,7 +60,7 @@ function findWindowBoxes(window: RgbImage, pixelsPerPoint: number): ImageBoxes {
 /** The boxes of `image`, which shows `sourceSize`. */
 export function findBoxes(image: RgbImage, sourceSize: Size): ImageBoxes {
   const { width, height } = image;
-  const pixelsPerPoint = width / resolveViewport(null, [sourceSize]).width;
+  const pixelsPerPoint = width / guessWidthInPoints(sourceSize);
   if (pixelsPerPoint < 1) return { elements: [], alternatives: [] };
   const stridePx = Math.round(WINDOW_HEIGHT * pixelsPerPoint);
   const marginPx = Math.round(WINDOW_MARGIN * pixelsPerPoint);

@@ -1,4 +1,5 @@
 import type { Size } from "../geometry/rect";
+import { getColorDistance } from "./color-distance";
 
 /** 8-bit RGB pixels, row by row. */
 export interface RgbImage extends Size {
@@ -10,26 +11,18 @@ export interface GradientMap extends Size {
   magnitudes: Uint8Array;
 }
 
-function getColorDistance(pixels: Uint8Array, firstIndex: number, secondIndex: number): number {
-  let distance = 0;
-  for (let channel = 0; channel < 3; channel++) {
-    const difference =
-      (pixels[firstIndex * 3 + channel] ?? 0) - (pixels[secondIndex * 3 + channel] ?? 0);
-    distance = Math.max(distance, Math.abs(difference));
-  }
-  return distance;
-}
-
 export function computeGradientMap({ width, height, pixels }: RgbImage): GradientMap {
   const magnitudes = new Uint8Array(width * height);
   for (let y = 0; y < height; y++) {
-    const upOffset = y > 0 ? width : 0;
-    const downOffset = y < height - 1 ? width : 0;
+    const upStep = y > 0 ? 3 * width : 0;
+    const downStep = y < height - 1 ? 3 * width : 0;
     for (let x = 0; x < width; x++) {
-      const index = y * width + x;
-      magnitudes[index] = Math.max(
-        getColorDistance(pixels, x > 0 ? index - 1 : index, x < width - 1 ? index + 1 : index),
-        getColorDistance(pixels, index - upOffset, index + downOffset),
+      const offset = 3 * (y * width + x);
+      const leftStep = x > 0 ? 3 : 0;
+      const rightStep = x < width - 1 ? 3 : 0;
+      magnitudes[y * width + x] = Math.max(
+        getColorDistance(pixels, pixels, offset - leftStep, offset + rightStep),
+        getColorDistance(pixels, pixels, offset - upStep, offset + downStep),
       );
     }
   }

@@ -1,98 +1,147 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getCenter } from "../geometry/rect";
-import { clusterRects, getGap, growToSize, inflateRect, isInside } from "./box-math";
-import { isText } from "./labels";
+import { createRectFromCorners, getBounds } from "../geometry/rect-math";
+import { clusterRects, getGap, growToSize, inflateRect, type Cluster } from "./box-math";
+import { getColorDistance } from "./color-distance";
+import { FINGER_SIZE, MAX_BAR_HEIGHT, MAX_PHONE_WIDTH } from "./control-sizes";
+import { isIcon, isText, isToolbarIcon, type Label } from "./labels";
+import { isAccented } from "./link-labels";
 
-export const FINGER_SIZE = 44;
-const POINTER_SIZE = 30;
-const MAX_PHONE_WIDTH = 500;
-const MAX_CHECKBOX_SIZE = 14;
-const MAX_BAR_HEIGHT = 76;
-/** An icon this close to text belongs to that text. */
-const ICON_TEXT_GAP = 24;
-/** Two texts that are closer than this are words of one label. */
-const MIN_ITEM_GAP = 18;
+const POINTER_SIZE = { min: 31, max: 42 };
+const MAX_SMALL_ICON_SIZE = 14;
+const TEXT_PADDING = { phone: 12, desktop: 14, logo: 6 };
+const MIN_PADDING = 3;
 const INLINE_ICON_GAP = 12;
+/** A wider mark is a switch. */
+const MAX_INLINE_ICON_WIDTH = 30;
+const CARET_GAP = 17;
+const LOGO_GAP = 16;
+const MIN_LOGO_SIZE = 22;
+const MAX_SUBTITLE_GAP = 11;
+const SAME_COLOR_TOLERANCE = 30;
+const MIN_WRAPPED_LINE_WIDTH = 140;
 
-function isChevron({ w, h }: Rect): boolean {
+export function isChevron({ w, h }: Rect): boolean {
   return w < 0.7 * h && w > 0.35 * h;
 }
 
-function isOnSameLine(first: Rect, second: Rect): boolean {
-  return getGap(first, second).y < 0;
+function getCenterOffsetY(first: Rect, second: Rect): number {
+  return Math.abs(getCenter(first).y - getCenter(second).y);
 }
 
-/** An icon inside a card, a field or a toolbar that acts on its own. A leading icon is decoration. */
-function isActionIcon(icon: Rect, texts: Rect[]): boolean {
-  return texts.every(
-    (text) =>
-      getGap(icon, text).y >= ICON_TEXT_GAP ||
-      (text.x + FINGER_SIZE < icon.x &&
-        (getGap(icon, text).x >= ICON_TEXT_GAP || getGap(icon, text).y >= 4)),
+/** An icon before or after `text`, which may be as short as a count. */
+function isInlineIcon(icon: Rect, text: Label): boolean {
+  const [firstWord, secondWord] = text.words;
+  const hasOwnIcon =
+    firstWord && secondWord && isIcon(firstWord) && getGap(firstWord, secondWord).x >= 6;
+  if (icon.w > MAX_INLINE_ICON_WIDTH || (hasOwnIcon && icon.x < text.x)) return false;
+  const isCaret = icon.x > text.x && icon.w <= 12 && icon.h < 0.7 * icon.w;
+  const isCount =
+    text.h >= 8 &&
+    text.h < MIN_LOGO_SIZE &&
+    !isToolbarIcon(text) &&
+    text.x > icon.x &&
+    isIcon(icon);
+  return (
+    !isText(icon) &&
+    (isText(text) || isCount) &&
+    getGap(icon, text).x <= (isCaret ? CARET_GAP : INLINE_ICON_GAP) &&
+    getCenterOffsetY(icon, text) <= 4
   );
 }
 
-function isTitleAndValue([first, second, third]: Rect[]): boolean {
-  if (!first || !second || third) return false;
-  const gap = getGap(first, second).x;
-  return gap < MIN_ITEM_GAP || gap > FINGER_SIZE;
+/** A logo or an avatar in the page's header, beside a name of one or two lines. */
+function isHeaderPicture(picture: Rect, text: Rect): boolean {
+  const gap = getGap(picture, text);
+  return (
+    picture.y + picture.h <= MAX_BAR_HEIGHT &&
+    Math.min(picture.w, picture.h) >= MIN_LOGO_SIZE &&
+    !isText(picture) &&
+    isText(text) &&
+    gap.x <= LOGO_GAP &&
+    gap.y < 0
+  );
 }
 
-/** The `labels` inside `control` that act on their own. `isRow` says that it is a row of a list. */
-export function selectActionLabels(control: Rect, labels: Rect[], isRow: boolean): Rect[] {
-  if (labels.length < 2 || control.w <= 2 * FINGER_SIZE) return [];
-  const texts = labels.filter(isText);
-  const icons = labels.filter((label) => !isText(label));
-  const isWide = control.w > MAX_PHONE_WIDTH;
-  const isBar =
-    control.h <= MAX_BAR_HEIGHT &&
-    texts.length !== 1 &&
-    (isWide || !isTitleAndValue(texts)) &&
-    texts.every((text) => texts.every((other) => isOnSameLine(text, other)));
-  if (!isRow && (isBar || (isWide && control.h > MAX_BAR_HEIGHT))) return labels;
-  const isApartFromText = (icon: Rect): boolean =>
-    texts.every((text) => getGap(icon, text).x >= ICON_TEXT_GAP);
-  return icons.filter(
-    (icon) => !isChevron(icon) && (isActionIcon(icon, texts) || (isWide && isApartFromText(icon))),
+/**
+ * True when `lower` is the wrapped rest of `upper`, or on a phone `page` its subtitle. Short lines of
+ * one colour are a list of links.
+ */
+function isSecondLine(upper: Label, lower: Label, page: Rect): boolean {
+  const [upperWord, lowerWord] = [upper.words.at(-1), lower.words[0]];
+  if (!upperWord || !lowerWord || upper.y > lower.y || Math.abs(upper.x - lower.x) > 2)
+    return false;
+  const gap = getGap(upper, lower).y;
+  if (getColorDistance(upperWord.ink.color, lowerWord.ink.color) <= SAME_COLOR_TOLERANCE)
+    return upper.w >= MIN_WRAPPED_LINE_WIDTH && gap < 0.6 * upper.h;
+  const hasLink = isAccented(upper) || isAccented(lower);
+  return (
+    page.w <= MAX_PHONE_WIDTH &&
+    gap < MAX_SUBTITLE_GAP &&
+    lowerWord.weight < upperWord.weight &&
+    !hasLink
   );
+}
+
+/** Joins the lines of a title, and text with the icon beside it. */
+export function groupLabels(labels: Label[], page: Rect): Cluster<Label>[] {
+  const belongsTo = (first: Label, second: Label): boolean =>
+    isInlineIcon(first, second) ||
+    isHeaderPicture(first, second) ||
+    isSecondLine(first, second, page);
+  return clusterRects(
+    labels,
+    (first, second) => belongsTo(first, second) || belongsTo(second, first),
+    FINGER_SIZE,
+  );
+}
+
+/** Extends `group` over the avatar or logo among `surfaces` that it names. */
+export function includeHeaderPicture(group: Rect, surfaces: Rect[]): Rect {
+  const pictures = surfaces.filter(
+    (surface) => surface.h <= FINGER_SIZE + 4 && isHeaderPicture(surface, group),
+  );
+  return getBounds([group, ...pictures]);
+}
+
+function growInProportion(icon: Rect): Rect {
+  const size = Math.max(2.2 * Math.sqrt(icon.w * icon.h), POINTER_SIZE.min);
+  return growToSize(inflateRect(icon, 4), Math.min(size, POINTER_SIZE.max));
+}
+
+function growToTargetSize(label: Rect, page: Rect): Rect {
+  const isDesktop = page.w > MAX_PHONE_WIDTH;
+  const maxSize = isDesktop ? POINTER_SIZE.max : FINGER_SIZE;
+  if (isText(label)) {
+    const padding = isDesktop ? TEXT_PADDING.desktop : TEXT_PADDING.phone;
+    const isLogo = label.h > MIN_LOGO_SIZE;
+    return growToSize(inflateRect(label, isLogo ? TEXT_PADDING.logo : padding, 4), maxSize);
+  }
+  const isSmall = isDesktop || Math.max(label.w, label.h) <= MAX_SMALL_ICON_SIZE;
+  return isSmall ? growInProportion(label) : growToSize(inflateRect(label, 4), maxSize);
+}
+
+/** Cuts `box` halfway between `label` and each of `neighbors`, so that adjacent boxes do not overlap. */
+function clipAtNeighbors(box: Rect, label: Rect, neighbors: Rect[]): Rect {
+  const start = { x: box.x, y: box.y };
+  const end = { x: box.x + box.w, y: box.y + box.h };
+  for (const neighbor of neighbors) {
+    const gap = getGap(label, neighbor);
+    if (gap.x < 0 && gap.y < 0) continue;
+    if (gap.y >= 0 && getGap(box, neighbor).x >= 0) continue;
+    const [axis, length] = gap.y < 0 ? (["x", label.w] as const) : (["y", label.h] as const);
+    const padding = Math.max(gap[axis] / 2, MIN_PADDING);
+    if (neighbor[axis] < label[axis]) start[axis] = Math.max(start[axis], label[axis] - padding);
+    else end[axis] = Math.min(end[axis], label[axis] + length + padding);
+  }
+  return createRectFromCorners(start, end);
 }
 
 /** The box that a finger needs around `label`, or on a desktop `page` a pointer. */
-export function padLabel(label: Rect, page: Rect): Rect {
-  const isSmall = page.w > MAX_PHONE_WIDTH || Math.max(label.w, label.h) <= MAX_CHECKBOX_SIZE;
-  return growToSize(
-    inflateRect(label, isText(label) ? 12 : 4, 4),
-    isSmall ? POINTER_SIZE : FINGER_SIZE,
-  );
+export function padLabel(label: Rect, page: Rect, neighbors: Rect[]): Rect {
+  return clipAtNeighbors(growToTargetSize(label, page), label, neighbors);
 }
 
-function isInlineIcon(icon: Rect, text: Rect): boolean {
-  return (
-    !isText(icon) &&
-    !isChevron(icon) &&
-    isText(text) &&
-    getGap(icon, text).x <= INLINE_ICON_GAP &&
-    Math.abs(getCenter(icon).y - getCenter(text).y) <= 4
-  );
-}
-
-/** Joins a title with its subtitle, and text with the icon beside it. */
-export function groupLabels(labels: Rect[]): Rect[] {
-  return clusterRects(
-    labels,
-    (first, second) =>
-      (Math.abs(first.x - second.x) <= 2 && getGap(first, second).y < 11) ||
-      isInlineIcon(first, second) ||
-      isInlineIcon(second, first),
-  );
-}
-
-/** Blue text is a link where it stands among other text. Alone in a control, it is that control's label. */
-export function isAmongPlainText(control: Rect, labels: Rect[], links: Rect[]): boolean {
-  return labels.some(
-    (label) =>
-      isText(label) &&
-      isInside(label, control) &&
-      !links.some((link) => isInside(label, inflateRect(link, 4))),
-  );
+export function padCheckbox(checkbox: Rect, neighbors: Rect[]): Rect {
+  return clipAtNeighbors(growInProportion(checkbox), checkbox, neighbors);
 }

@@ -2,47 +2,68 @@ import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getCenter } from "../geometry/rect";
 import { clusterRects, getGap, type Cluster } from "./box-math";
 import type { Column } from "./columns";
+import { FINGER_SIZE, MAX_CARD_HEIGHT } from "./control-sizes";
 import { isText } from "./labels";
 
-const MENU_WIDTH = { min: 120, max: 430 };
-const MENU_PITCH = { min: 24, max: 66 };
+export const MENU_WIDTH = { min: 120, max: 430 };
+export const MENU_PITCH = { min: 24, max: 66 };
 const MAX_MENU_ITEM_HEIGHT = 34;
+const MAX_BADGE_WIDTH = 50;
 const MAX_MENU_INDENT = 56;
 /** The lines of a paragraph are closer together than this. */
 const MIN_ITEM_GAP = 9;
 const MIN_ROW_COUNT = 3;
 const PITCH_TOLERANCE = 0.15;
-/** In a shorter container, lines that do not fill it are a card's text. */
-const MAX_CARD_HEIGHT = 360;
+/** Lines that do not fill a card are its text. */
 const MIN_FILLED_FRACTION = 0.65;
 const MEDIA_ROW_HEIGHT = { min: 36, max: 140 };
 
-/** Groups `items` into horizontal bands at least `MIN_ITEM_GAP` apart, from the top. */
-function listBands(items: Rect[]): Cluster[] {
-  return clusterRects(items, (first, second) => getGap(first, second).y < MIN_ITEM_GAP).sort(
-    (first, second) => first.y - second.y,
-  );
+/** Groups `items` into horizontal bands at least `minGap` apart, from the top. */
+export function listBands(items: Rect[], minGap = MIN_ITEM_GAP): Cluster[] {
+  return clusterRects(items, (first, second) => getGap(first, second).y < minGap, minGap);
 }
 
-function getPitch(first: Rect, second: Rect): number {
+export function getPitch(first: Rect, second: Rect): number {
   return Math.abs(getCenter(first).y - getCenter(second).y);
 }
 
-function createRow(band: Rect, { x, w }: Column, h: number): Rect {
+export function createRow(band: Rect, { x, w }: Rect, h: number): Rect {
   return { x, y: getCenter(band).y - h / 2, w, h };
 }
 
-/** The median distance between adjacent `bands` that satisfy `isItem`, if it repeats. */
-function findRepeatedPitch(bands: Cluster[], isItem: (band: Cluster) => boolean): number | null {
+/** The most common distance between adjacent `bands` that satisfy `isItem`, if it repeats. */
+export function findRepeatedPitch(
+  bands: Cluster[],
+  isItem: (band: Cluster) => boolean,
+): number | null {
   const pitches = bands
     .flatMap((band, index) => {
       const nextBand = bands[index + 1];
       return nextBand && isItem(band) && isItem(nextBand) ? getPitch(band, nextBand) : [];
     })
     .sort((first, second) => first - second);
-  const median = pitches[Math.floor(pitches.length / 2)] ?? 0;
-  const repeats = pitches.filter((pitch) => Math.abs(pitch - median) <= PITCH_TOLERANCE * median);
-  return repeats.length >= MIN_ROW_COUNT - 1 ? median : null;
+  const [repeats = []] = pitches
+    .map((pitch) => pitches.filter((other) => Math.abs(other - pitch) <= PITCH_TOLERANCE * pitch))
+    .sort((first, second) => second.length - first.length);
+  if (repeats.length < MIN_ROW_COUNT - 1) return null;
+  return repeats[Math.floor(repeats.length / 2)] ?? null;
+}
+
+/** A line of text with its icons, and at most a badge or a value. */
+export function isSingleLine(band: Cluster): boolean {
+  const [text, secondText, thirdText] = band.members.filter(isText);
+  const isLinkPair =
+    text &&
+    secondText &&
+    Math.min(text.w, secondText.w) > MAX_BADGE_WIDTH &&
+    getGap(text, secondText).x <= FINGER_SIZE;
+  return (
+    band.h <= MAX_MENU_ITEM_HEIGHT &&
+    isText(band) &&
+    !thirdText &&
+    !isLinkPair &&
+    band.members.every((member) => getPitch(member, band) <= 5)
+  );
 }
 
 /** Evenly spaced single lines with no dividers: a sidebar, a drawer or a menu. */
@@ -51,14 +72,7 @@ export function findMenuRows(column: Column): Rect[] {
   const isCard = column.h <= MAX_CARD_HEIGHT;
   function isItem(band: Cluster): boolean {
     const isCentered = Math.abs(getCenter(band).x - getCenter(column).x) <= 2;
-    const textCount = band.members.filter(isText).length;
-    return (
-      band.h <= MAX_MENU_ITEM_HEIGHT &&
-      (band.x - column.x <= MAX_MENU_INDENT || (isCard && isCentered)) &&
-      isText(band) &&
-      textCount <= 2 &&
-      band.members.every((member) => getPitch(member, band) <= 5)
-    );
+    return isSingleLine(band) && (band.x - column.x <= MAX_MENU_INDENT || (isCard && isCentered));
   }
 
   const bands = listBands(column.items);

@@ -2,6 +2,7 @@ import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getCenter } from "../geometry/rect";
 import { clusterRects, getGap, growToSize, inflateRect, isInside, scaleRect } from "./box-math";
 import { listRowRuns } from "./components";
+import { MAX_ROW_HEIGHT } from "./control-sizes";
 import type { GradientMap } from "./gradient-map";
 import { isIcon } from "./labels";
 
@@ -9,7 +10,6 @@ const DIVIDER_THRESHOLD = 4;
 const MIN_DIVIDER_LENGTH = 140;
 const MAX_DIVIDER_THICKNESS = 4;
 const MIN_ROW_HEIGHT = 36;
-const MAX_ROW_HEIGHT = 128;
 /** A row's content is centred between its boundaries to within this. */
 const CENTER_TOLERANCE = 6;
 const MAX_LEADING_GAP = 34;
@@ -75,7 +75,7 @@ export function findRows(items: Rect[], dividers: Rect[], container: Rect): Rect
   );
   const bands = clusterRects(items, (first, second) => {
     const isTextPair = Math.max(first.h, second.h) <= 24 && Math.abs(first.x - second.x) <= 3;
-    return getGap(first, second).y < (isTextPair ? 12 : 0);
+    return getGap(first, second).y < (isTextPair ? 14 : 0);
   });
   const rows = bands.flatMap(
     (band) =>

@@ -30,10 +30,17 @@ function measureInsets({ bounds, runs }: Component): Float32Array[] {
   return [left, right, top, bottom];
 }
 
-/** The fraction of one side that follows a rounded rectangle with this corner `radius`. */
-function scoreSide(insets: Float32Array, radius: number, tolerance: number): number {
+/**
+ * The fraction of one side that follows a rectangle with `cornerRadius`. Either corner may be
+ * square instead, as those of a tab or of the first button in a group are.
+ */
+function scoreSide(insets: Float32Array, cornerRadius: number, tolerance: number): number {
+  const [startRadius = 0, endRadius = 0] = [insets[1], insets.at(-2)].map((inset = 0) =>
+    inset <= tolerance ? 0 : cornerRadius,
+  );
   let matchCount = 0;
   insets.forEach((inset, index) => {
+    const radius = index < insets.length / 2 ? startRadius : endRadius;
     const cornerOffset = Math.max(radius - Math.min(index, insets.length - 1 - index) - 0.5, 0);
     const distance =
       cornerOffset === 0 ? inset : Math.abs(Math.hypot(cornerOffset, radius - inset) - radius);
@@ -42,7 +49,11 @@ function scoreSide(insets: Float32Array, radius: number, tolerance: number): num
   return matchCount / insets.length;
 }
 
-function isRoundedRect(component: Component, pixelsPerPoint: number): boolean {
+export function isRoundedRect(
+  component: Component,
+  pixelsPerPoint: number,
+  minMeanFit = MIN_MEAN_FIT,
+): boolean {
   const sides = measureInsets(component);
   const maxRadius = Math.min(component.bounds.w, component.bounds.h) / 2;
   return CORNER_RADII.some((radius) => {
@@ -51,7 +62,7 @@ function isRoundedRect(component: Component, pixelsPerPoint: number): boolean {
       scoreSide(insets, radiusPx, OUTLINE_TOLERANCE * pixelsPerPoint),
     );
     const meanScore = scores.reduce((sum, score) => sum + score) / scores.length;
-    return meanScore >= MIN_MEAN_FIT && Math.min(...scores) >= MIN_SIDE_FIT;
+    return meanScore >= minMeanFit && Math.min(...scores) >= MIN_SIDE_FIT;
   });
 }
 

@@ -2,13 +2,16 @@ import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getCenter } from "../geometry/rect";
 import { getBounds } from "../geometry/rect-math";
 import { clusterRects, getGap, growToSize, inflateRect, isInside, type Cluster } from "./box-math";
+import { isText } from "./labels";
 
 const MIN_TAB_HEIGHT = 48;
 const MAX_TAB_CONTENT_HEIGHT = 60;
 const MAX_TAB_COUNT = 7;
 const MIN_TAB_GAP = 10;
 /** The largest gap between a tab's icon and its caption. */
-const CAPTION_GAP = 16;
+const CAPTION_GAP = 20;
+const MAX_LINE_HEIGHT = 22;
+const MAX_BOUNDARY_GAP = 30;
 const CENTER_TOLERANCE = 3;
 /** A badge moves the centre of a tab's icon by up to this. */
 const BADGE_OFFSET = 8;
@@ -39,8 +42,18 @@ function divideIntoCells(items: Cluster[], band: Rect, container: Rect): Rect[] 
   return centers.map((_, index) => ({ x: left + index * cellWidth, y, w: cellWidth, h }));
 }
 
+/** Words are evenly spread by chance too. As tabs they lie along a line or an end of `container`. */
+function isLooseText(band: Cluster, container: Rect, dividers: Rect[]): boolean {
+  const ends = [container.y, container.y + container.h].map((y) => ({ ...container, y, h: 0 }));
+  return (
+    band.h <= MAX_LINE_HEIGHT &&
+    band.members.some(isText) &&
+    [...ends, ...dividers].every((line) => getGap(line, band).y > MAX_BOUNDARY_GAP)
+  );
+}
+
 /** The cells of tab bars and segmented controls among the `labels` of `container`. */
-export function findTabs(labels: Rect[], container: Rect): Rect[] {
+export function findTabs(labels: Rect[], container: Rect, dividers: Rect[]): Rect[] {
   const containedLabels = labels.filter((label) => isInside(label, container));
   const bands = clusterRects(containedLabels, (first, second) => {
     const isStacked = Math.abs(getCenter(first).x - getCenter(second).x) <= BADGE_OFFSET;
@@ -53,6 +66,8 @@ export function findTabs(labels: Rect[], container: Rect): Rect[] {
     );
     const isCandidate =
       band.h <= MAX_TAB_CONTENT_HEIGHT && items.length >= 2 && items.length <= MAX_TAB_COUNT;
-    return isCandidate ? divideIntoCells(items, band, container) : [];
+    return isCandidate && !isLooseText(band, container, dividers)
+      ? divideIntoCells(items, band, container)
+      : [];
   });
 }

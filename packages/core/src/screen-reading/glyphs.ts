@@ -2,6 +2,7 @@ import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Color } from "@taptrail/protocol/screen-reading";
 import type { Size } from "../geometry/rect";
 import { getArea } from "../geometry/rect-math";
+import { getColorDistance } from "../image-analysis/color-distance";
 import { findComponents, type Component } from "../image-analysis/components";
 import type { GradientMap, RgbImage } from "../image-analysis/gradient-map";
 
@@ -20,14 +21,6 @@ export interface Glyph extends Rect {
   opacities: Uint8Array;
   color: Color;
   background: Color;
-}
-
-export function getColorDistance(first: Color, second: Color): number {
-  return Math.max(
-    Math.abs(first[0] - second[0]),
-    Math.abs(first[1] - second[1]),
-    Math.abs(first[2] - second[2]),
-  );
 }
 
 function getPixelColor({ width, pixels }: RgbImage, x: number, y: number): Color {

@@ -7,6 +7,7 @@ import {
 import { getCenter, type Size } from "../geometry/rect";
 import { getArea, getOverlap } from "../geometry/rect-math";
 import { inflateRect, isInside, scaleRect } from "../image-analysis/box-math";
+import { getColorDistance } from "../image-analysis/color-distance";
 import { computeGradientMap, type RgbImage } from "../image-analysis/gradient-map";
 import { resolveViewport, type Viewport } from "../play/viewport";
 import { findSidebarWidth, findTabs, listBorders } from "./bars";
@@ -17,13 +18,7 @@ import {
   hasDisclosureMark,
   widenToSidebar,
 } from "./controls";
-import {
-  drawGlyphs,
-  findGlyphs,
-  getColorDistance,
-  removeEnclosedGlyphs,
-  type Glyph,
-} from "./glyphs";
+import { drawGlyphs, findGlyphs, removeEnclosedGlyphs, type Glyph } from "./glyphs";
 import { groupPhrases, isRunningText, type RecognizedWord } from "./phrases";
 import { findTitle } from "./title";
 

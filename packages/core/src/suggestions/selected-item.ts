@@ -1,5 +1,5 @@
 import type { Appearance } from "@taptrail/protocol/screen-reading";
-import { getColorDistance } from "../screen-reading/glyphs";
+import { getColorDistance } from "../image-analysis/color-distance";
 
 /** The least differences that a person notices at a glance. */
 const NOTICEABLE = { colorDistance: 40, backgroundDistance: 14, inkRatio: 0.25 };

@@ -12,6 +12,8 @@ import { decodeOriginal } from "./decode-rgb";
 import type { ElementTask } from "./find-elements.worker";
 
 const CONCURRENCY = 2;
+/** Raise this when the analysis changes, so that stored results are computed again. */
+const RESULT_VERSION = 3;
 
 const storedBoxesSchema = z.object({
   elements: rectSchema.array(),
@@ -25,9 +27,8 @@ export interface ElementFinder {
   close(): Promise<void>;
 }
 
-// Raise the number when the analysis changes, so that stored results are computed again.
-function getResultPath({ orgId, key }: ImageRow): string {
-  return `${getImagePrefix({ orgId, imageKey: key })}/elements-2.json`;
+function getResultPath({ orgId, key }: ImageRow, version = RESULT_VERSION): string {
+  return `${getImagePrefix({ orgId, imageKey: key })}/elements-${version}.json`;
 }
 
 export function createElementFinder(context: ServerContext): ElementFinder {
@@ -38,14 +39,21 @@ export function createElementFinder(context: ServerContext): ElementFinder {
     maxThreads: CONCURRENCY,
   });
 
+  async function replaceStoredResult(row: ImageRow, boxes: ImageBoxes): Promise<void> {
+    // Deleting comes first, so that a failure is retried by the next analysis.
+    for (let version = 1; version < RESULT_VERSION; version++)
+      await mediaStore.deleteObject(getResultPath(row, version));
+    const content = Buffer.from(JSON.stringify(boxes));
+    await writeDerivedFile(context, row.key, getResultPath(row), content);
+  }
+
   async function analyzeImage(row: ImageRow): Promise<ImageBoxes> {
     const image = await decodeOriginal(mediaStore, row, getAnalysisSize(row));
     const boxes = await pool.run({
       image,
       sourceSize: { width: row.width, height: row.height },
     });
-    const content = Buffer.from(JSON.stringify(boxes));
-    await writeDerivedFile(context, row.key, getResultPath(row), content).catch((error: unknown) =>
+    await replaceStoredResult(row, boxes).catch((error: unknown) =>
       logger.warn({ err: error }, "storing elements failed"),
     );
     return boxes;

@@ -55,14 +55,6 @@ export function listColors(pixels: Pixels): Color[] {
   );
 }
 
-/** The largest difference in one channel. */
-export function getColorDistance(first: Color, second: Color): number {
-  return first.reduce(
-    (distance, value, index) => Math.max(distance, Math.abs(value - (second[index] ?? 0))),
-    0,
-  );
-}
-
 export function mixColors(first: Color, second: Color, secondWeight: number): Color {
   return first.map((value, index) => value + ((second[index] ?? 0) - value) * secondWeight);
 }

@@ -1,6 +1,7 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getCenter, type Point } from "../../geometry/rect";
 import { getBounds, getOverlap } from "../../geometry/rect-math";
+import { getColorDistance } from "../../image-analysis/color-distance";
 import { layOutLayer } from "../layer-layout";
 import { scaleRect } from "../layout";
 import { WHOLE_IMAGE } from "../overlay-shape";
@@ -9,7 +10,6 @@ import type { ScreenLayer } from "../scene";
 import {
   createSampledRegion,
   findColor,
-  getColorDistance,
   getLuminance,
   type Color,
   type SampledRegion,

@@ -1,16 +1,9 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { clamp, containsPoint, getCenter, type Point } from "../../geometry/rect";
 import { getOverlap } from "../../geometry/rect-math";
+import { getColorDistance } from "../../image-analysis/color-distance";
 import { CHANNEL_COUNT, type Pixels } from "../pixels";
-import {
-  findColor,
-  findDominantColor,
-  getColorDistance,
-  mixColors,
-  readColor,
-  WHITE,
-  type Color,
-} from "./colors";
+import { findColor, findDominantColor, mixColors, readColor, WHITE, type Color } from "./colors";
 
 /** Colour distances: within one surface, and of text on a surface. */
 const MAX_SURFACE_DISTANCE = 12;

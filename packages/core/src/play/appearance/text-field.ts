@@ -1,6 +1,7 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { clamp, getCenter } from "../../geometry/rect";
 import { getBounds, getOverlap, pickRect } from "../../geometry/rect-math";
+import { getColorDistance } from "../../image-analysis/color-distance";
 import { findComponents } from "../../image-analysis/components";
 import { layOutLayer } from "../layer-layout";
 import { scaleRect } from "../layout";
@@ -11,7 +12,6 @@ import {
   createSampledRegion,
   findDominantColor,
   formatColor,
-  getColorDistance,
   getLuminance,
   listColors,
   mixColors,
