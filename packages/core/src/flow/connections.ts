@@ -57,12 +57,13 @@ export function listConnections(
   hasTrunks: boolean,
 ): Connection[] {
   const nodesById = new Map(nodes.map((node) => [node.screen.id, node]));
-  const portGroups = new Map<string, PortGroup>();
+  const portGroups = new Map<number, PortGroup>();
+  const rowCount = Math.max(...nodes.map(({ row }) => row)) + 1;
   const middleY = nodeSize.height / 2;
 
   /** The gap `gapIndex` is on the left of the column with that index. */
   function getPortGroup(gapIndex: number, row: number): PortGroup {
-    const key = `${gapIndex} ${row}`;
+    const key = gapIndex * rowCount + row;
     const group = portGroups.get(key) ?? { ports: [], entriesByTarget: new Map() };
     portGroups.set(key, group);
     return group;
@@ -81,30 +82,26 @@ export function listConnections(
     return entry;
   }
 
-  function connectSource(source: GridNode): Connection[] {
+  const connections: Connection[] = [];
+  for (const source of nodes) {
     const links = linksBySourceId.get(source.screen.id) ?? [];
     const hasTrunk =
       hasTrunks && links.filter((link) => !hiddenLinks.has(link)).length >= MIN_HUB_LINK_COUNT;
     const trunkPorts: Partial<Record<Side, Port>> = {};
-    return links.flatMap((link): Connection | [] => {
+    for (const link of links) {
       const target = nodesById.get(link.targetId);
-      if (!target) return [];
+      if (!target) continue;
       const shape = getShape(source, target);
       const isHidden = hiddenLinks.has(link);
       const side = target.column < source.column ? "left" : "right";
       const gapIndex = side === "left" ? source.column : source.column + 1;
       const origin = getOrigin(link, source.screen, side, nodeSize);
-
-      function getExit(): Port {
-        if (isHidden) return { y: Math.min(origin.y, nodeSize.height) };
-        if (!hasTrunk) return addPort(gapIndex, source, origin.y);
-        return (trunkPorts[side] ??= addPort(gapIndex, source, middleY));
-      }
-
-      const exit = getExit();
+      let exit: Port = { y: Math.min(origin.y, nodeSize.height) };
+      if (!isHidden && hasTrunk) exit = trunkPorts[side] ??= addPort(gapIndex, source, middleY);
+      else if (!isHidden) exit = addPort(gapIndex, source, origin.y);
       let entry = shape === "straight" ? exit : null;
       if (shape === "elbow") entry = isHidden ? { y: middleY } : getEntry(gapIndex, target);
-      return {
+      connections.push({
         link,
         source,
         target,
@@ -117,11 +114,9 @@ export function listConnections(
         trackKey: hasTrunk ? exit : target,
         columnTrack: null,
         rowTrack: null,
-      };
-    });
+      });
+    }
   }
-
-  const connections = nodes.flatMap(connectSource);
   for (const { ports } of portGroups.values()) spreadPorts(ports, nodeSize.height);
   return connections;
 }

@@ -42,15 +42,17 @@ function getEdgeKind({ hotspot }: FlowLink): FlowEdge["kind"] {
   return hotspot.sharedId === null ? "hotspot" : "shared";
 }
 
-/** Every link of a shared hotspot but the first one in `links`. */
-function findRepeatedLinks(links: FlowLink[]): Set<FlowLink> {
+/** Every link of a shared hotspot but the first one in `linkLists`. */
+function findRepeatedLinks(linkLists: Iterable<FlowLink[]>): Set<FlowLink> {
   const seenSharedIds = new Set<string>();
   const repeatedLinks = new Set<FlowLink>();
-  for (const link of links) {
-    const sharedId = link.hotspot?.sharedId;
-    if (!sharedId) continue;
-    if (seenSharedIds.has(sharedId)) repeatedLinks.add(link);
-    seenSharedIds.add(sharedId);
+  for (const links of linkLists) {
+    for (const link of links) {
+      const sharedId = link.hotspot?.sharedId;
+      if (!sharedId) continue;
+      if (seenSharedIds.has(sharedId)) repeatedLinks.add(link);
+      else seenSharedIds.add(sharedId);
+    }
   }
   return repeatedLinks;
 }
@@ -66,7 +68,7 @@ export function layOutFlow(
   const linksBySourceId = new Map(
     treeNodes.map(({ screen }) => [screen.id, listOutgoingLinks(view, screen.id)]),
   );
-  const repeatedLinks = findRepeatedLinks([...linksBySourceId.values()].flat());
+  const repeatedLinks = findRepeatedLinks(linksBySourceId.values());
   const graph = { nodeSize, linksBySourceId, hiddenLinks: repeatedLinks };
 
   // Showing the repeats widens the gaps, and moves no screen to another cell.
@@ -75,7 +77,10 @@ export function layOutFlow(
   const plan = planGrid(arrangement.nodes, { ...graph, hiddenLinks }, hasTrunks && !showsRepeats);
   const metrics = measureGrid(plan, spacing);
 
-  const nodes = plan.nodes.map((node) => ({ ...node, ...getNodeCorner(node, metrics), w, h }));
+  const nodes = plan.nodes.map((node) => {
+    const { x, y } = getNodeCorner(node, metrics);
+    return { ...node, x, y, w, h };
+  });
   const nodesById = new Map(nodes.map((node) => [node.screen.id, node]));
   const indexesByNode = new Map(plan.nodes.map((node, index) => [node, index]));
   const edges = plan.connections.map((connection): FlowEdge => {

@@ -1,5 +1,6 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
+import { memoizeByIdentity } from "../documents/row-index";
 import { getCenter, type Point } from "../geometry/rect";
 import { getArea, getOverlap } from "../geometry/rect-math";
 import { resolveViewport } from "../play/viewport";
@@ -9,9 +10,9 @@ const POSITION_TOLERANCE = 0.012;
 /** Of the smaller rectangle. */
 const MAX_OVERLAP_FRACTION = 0.3;
 
-export function isPhoneScreen(screen: Screen): boolean {
-  return resolveViewport(null, [screen]).kind === "phone";
-}
+export const isPhoneScreen = memoizeByIdentity(
+  (screen: Screen): boolean => resolveViewport(null, [screen]).kind === "phone",
+);
 
 /** The centre of `rect` in fractions of the image's width, which compare across screens of any height. */
 export function getPosition({ width, height }: Screen, rect: Rect): Point {

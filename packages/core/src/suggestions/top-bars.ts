@@ -34,11 +34,14 @@ interface TopBar {
 
 function listTopItems({ screen, reading }: ReadScreen): BarItem[] {
   const maxCenter = MAX_BAR_CENTER[isPhoneScreen(screen) ? "phone" : "wide"];
-  return reading.phrases.flatMap(({ control, ...phrase }) => {
+  const items: BarItem[] = [];
+  for (const phrase of reading.phrases) {
+    const { x, y, w, h, text, control } = phrase;
     const position = getPosition(screen, phrase);
-    const isItem = control && position.y < maxCenter && LABEL_PATTERN.test(phrase.text);
-    return isItem ? { ...phrase, control, screen, position } : [];
-  });
+    if (control && position.y < maxCenter && LABEL_PATTERN.test(text))
+      items.push({ x, y, w, h, text, control, screen, position });
+  }
+  return items;
 }
 
 function findTopBars(screens: readonly ReadScreen[]): TopBar[] {
@@ -126,14 +129,15 @@ function listItemLinks(bar: TopBar, findTargets: TargetIndex): BarLink[] {
     const labelHeight = (item.h * item.screen.height) / item.screen.width;
     const box = isBoxShared ? clampRect(inflateRect(item, labelHeight / 2, item.h)) : item.control;
     const key = createLabelKey(item.text);
-    return [...bar.copiesByScreen.keys()].map((screen) => ({
-      ...transferRect(box, { source: item.screen, target: screen, anchor: "top" }),
-      screen,
-      key,
-      label: item.text,
-      ...decision,
-      shareKey: key,
-    }));
+    const { target, isConfident } = decision;
+    return [...bar.copiesByScreen.keys()].map((screen) => {
+      const { x, y, w, h } = transferRect(box, {
+        source: item.screen,
+        target: screen,
+        anchor: "top",
+      });
+      return { x, y, w, h, screen, key, label: item.text, target, isConfident, shareKey: key };
+    });
   });
 }
 

@@ -14,7 +14,7 @@ import { SuggestedBox } from "./suggested-box";
 
 /** The crop shows at most this many points of the design's width, so that its text stays legible. */
 const MAX_SHOWN_WIDTH = 390;
-const BOTTOM_MARGIN = 4;
+const CROP_MARGIN = 4;
 
 function listRects({ links, bars }: Suggestion, screen: Screen): Rect[] {
   if (links.length > 0) return links.filter((link) => link.screen === screen);
@@ -34,11 +34,16 @@ export function SuggestionPicture({
   const center = getCenter(bounds);
   const pictureWidth = width * Math.max(resolveViewport(null, [screen]).width / MAX_SHOWN_WIDTH, 1);
   const pictureHeight = (pictureWidth * screen.height) / screen.width;
-  const left = clamp(center.x * pictureWidth - width / 2, 0, pictureWidth - width);
+  // What is too wide for the crop shows its left end, where a bar has its first item.
+  const preferredLeft = Math.min(
+    center.x * pictureWidth - width / 2,
+    bounds.x * pictureWidth - CROP_MARGIN,
+  );
+  const left = clamp(preferredLeft, 0, pictureWidth - width);
   // What is too tall for the crop shows its lower end, where a card has its label.
   const preferredTop = Math.max(
     center.y * pictureHeight - height / 2,
-    (bounds.y + bounds.h) * pictureHeight - height + BOTTOM_MARGIN,
+    (bounds.y + bounds.h) * pictureHeight - height + CROP_MARGIN,
   );
   const top = clamp(preferredTop, 0, Math.max(pictureHeight - height, 0));
   return (
