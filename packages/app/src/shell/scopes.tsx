@@ -2,7 +2,7 @@ import { selectProjectView, type ProjectView } from "@taptrail/core/documents/pr
 import { ApiError } from "@taptrail/protocol/errors";
 import { hasPermission } from "@taptrail/protocol/roles";
 import { useLocalSearchParams } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { useClient } from "@/data/account";
 import { OrgContext, ProjectContext } from "@/data/page-scope";
 import { createProjectStore } from "@/data/project-store";
@@ -66,6 +66,8 @@ export function OrgScope({ children }: { children: ReactNode }): ReactNode {
 export function ProjectScope({ page }: { page: PageName }): ReactNode {
   // The page's code downloads in parallel with the data that it will show.
   usePageGroup(page);
+  // This renders on every edit, and the page only for what it selects.
+  const pageElement = useMemo(() => <DeferredPage name={page} />, [page]);
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const { document, error, refetch } = useDocument({ kind: "project", id: projectId });
   const view = document && selectProjectView(document);
@@ -79,7 +81,7 @@ export function ProjectScope({ page }: { page: PageName }): ReactNode {
   return (
     <OrgProvider orgId={view.project.orgId}>
       <ProjectProvider key={projectId} view={view}>
-        <DeferredPage name={page} />
+        {pageElement}
       </ProjectProvider>
     </OrgProvider>
   );
