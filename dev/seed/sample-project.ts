@@ -12,11 +12,6 @@ import { seedDesign } from "./seed-design";
 /** A hotspot that has followed its button is within this fraction of its designed position. */
 const POSITION_TOLERANCE = 0.005;
 
-/** Creates the plant shop and returns its project id. */
-export function seedSampleProject(context: SeedContext): Promise<string> {
-  return seedDesign(context, PLANT_SHOP, null);
-}
-
 /** Creates a small, unfinished project inside a folder and returns its project id. */
 export async function seedDraftProject(context: SeedContext): Promise<string> {
   const folder = await context.backend.call(defineEntityRoutes("folder").create, {
