@@ -18,7 +18,7 @@ interface Structures {
 }
 
 /** The rows of a grouped list divide it evenly; a card's picture and caption do not. */
-export function hasEqualSections(surface: Rect, parent: Rect): boolean {
+function hasEqualSections(surface: Rect, parent: Rect): boolean {
   const sectionCount = parent.h / surface.h;
   return (
     surface.h <= MAX_CONTROL_HEIGHT + 12 && Math.abs(sectionCount - Math.round(sectionCount)) < 0.08
