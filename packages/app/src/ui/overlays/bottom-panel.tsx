@@ -145,7 +145,6 @@ export function BottomPanel({
               {...scrollProps}
               onLayout={handleViewportLayout}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ paddingBottom: footerHeight }}
             >
               <PlainView
                 ref={contentRef}
@@ -155,6 +154,8 @@ export function BottomPanel({
               >
                 {children}
               </PlainView>
+              {/* Not padding: a browser reports no new content size when only that changes. */}
+              <PlainView style={{ height: footerHeight }} />
             </BottomSheetScrollView>
           </BottomSheet>
         </SlotsContext>
