@@ -9,7 +9,7 @@ const DRAG_STEP_COUNT = 6;
 
 export const PLAY_SURFACE = By.css("[data-testid=play-surface][aria-busy=false]");
 
-export function locateText(text: string) {
+function locateText(text: string) {
   return By.xpath(`//body//*[not(self::script)][text()[contains(., "${text}")]]`);
 }
 

@@ -66,6 +66,8 @@ describe.each(ENGINE_NAMES)("%s", (engineName) => {
     return project;
   }
 
+  const readSelectedText = () => page.driver.executeScript(() => String(getSelection()));
+
   /** Pastes by keyboard, because neither engine lets a script read the clipboard unasked. */
   async function readClipboard() {
     await page.driver.get("data:text/html,<input aria-label=Clipboard>");
@@ -183,6 +185,7 @@ describe.each(ENGINE_NAMES)("%s", (engineName) => {
     const { x, y, w, h } = BUTTON;
 
     await page.drag(EDITOR_IMAGE, [x, y], [x + w, y + h]);
+    expect(await readSelectedText()).toBe("");
     await page.click(By.css('[aria-label="Target screen"] [role=radio][aria-label=Profile]'));
 
     await retryUntilPassing(async () =>
@@ -212,7 +215,7 @@ describe.each(ENGINE_NAMES)("%s", (engineName) => {
       await page.resolvePoint(locateControl("Home"), [0.1, 0.95]),
       await page.resolvePoint(locateControl("Basket"), [0.9, 0.95]),
     );
-    const selectedText = await page.driver.executeScript(() => String(getSelection()));
+    const selectedText = await readSelectedText();
     await page.releaseButton();
 
     expect(selectedText).toBe("");

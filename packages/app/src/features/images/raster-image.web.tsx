@@ -31,6 +31,7 @@ export function RasterImage(props: RasterImageProps): ReactNode {
         // Keeps the browser's image menu and text selection away from gestures.
         pointerEvents: "none",
         userSelect: "none",
+        WebkitUserSelect: "none",
       }}
     />
   );

@@ -58,7 +58,7 @@ export function ModalPanel({ header, footer, onClose, children }: PanelProps): R
       >
         <PanelSurface>
           <div
-            style={{ touchAction: "none", userSelect: "none" }}
+            style={{ touchAction: "none", userSelect: "none", WebkitUserSelect: "none" }}
             onPointerDown={startDrag}
             onPointerMove={({ clientY }) =>
               setDrag(drag && { ...drag, offset: Math.max(clientY - drag.startY, 0) })

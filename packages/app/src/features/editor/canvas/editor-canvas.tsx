@@ -39,5 +39,9 @@ export function EditorCanvas({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   // A browser scrolls an `overflow: hidden` box to a child that takes focus, but not a clipped one.
-  canvas: { flex: 1, overflow: "hidden", _web: { overflow: "clip", userSelect: "none" } },
+  canvas: {
+    flex: 1,
+    overflow: "hidden",
+    _web: { overflow: "clip", userSelect: "none", WebkitUserSelect: "none" },
+  },
 });

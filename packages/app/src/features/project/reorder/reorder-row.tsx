@@ -97,6 +97,12 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.control,
-    _web: { touchAction: "none", userSelect: "none", cursor: "grab", outlineOffset: -4 },
+    _web: {
+      touchAction: "none",
+      userSelect: "none",
+      WebkitUserSelect: "none",
+      cursor: "grab",
+      outlineOffset: -4,
+    },
   },
 }));
