@@ -3,7 +3,7 @@ import { addScreen } from "../support/images";
 import { expect, test } from "./support/fixtures";
 
 /** Leaves room in 900 kB for the font, a project and a screen's image at 3x. */
-const MAX_EDITOR_SCRIPT_BYTES = 710_000;
+const MAX_EDITOR_SCRIPT_BYTES = 700_000;
 
 test("the app's frame shows before its code has loaded @mouse", async ({ page, admin }) => {
   await page.route("**/index-*.js", (route) => route.abort());

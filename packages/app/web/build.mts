@@ -1,15 +1,17 @@
-// Runs after `expo export`: adds the service worker to the output and precompresses it.
+// Runs after `expo export`: minifies the output, adds the service worker and precompresses it all.
 import { hash } from "node:crypto";
 import { readdir, readFile, writeFile } from "node:fs/promises";
 import { join, relative, sep } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { build } from "esbuild";
+import { minify } from "oxc-minify";
 import type { PrecacheEntry } from "workbox-precaching";
 import { HASHED_URL_PATTERN } from "./hashed-urls";
 import { rewritePage } from "./rewrite-page";
 
 const OUTPUT_DIRECTORY = join(import.meta.dirname, "../dist");
+const SCRIPT_TARGET = "es2020";
 const COMPRESSIBLE_PATTERN = /\.(css|html|js|svg|ttf|webmanifest)$/;
 /** Brotli's level 11 saves a tenth over 9 and takes ten times as long, so only these get it. */
 const FIRST_LOAD_PATTERN = /(index|__common|screen-pages)-\w+\.js$/;
@@ -22,13 +24,21 @@ async function listOutputFiles(): Promise<string[]> {
     .sort();
 }
 
+/** Metro would minify one module at a time, which is slower and compresses less well. */
+async function minifyScript(filePath: string): Promise<void> {
+  const source = await readFile(filePath, "utf8");
+  const { code, errors } = await minify(filePath, source, { compress: { target: SCRIPT_TARGET } });
+  if (errors[0]) throw new Error(`Minifying ${filePath} failed: ${errors[0].message}`);
+  await writeFile(filePath, code);
+}
+
 async function bundleServiceWorker(precacheEntries: PrecacheEntry[]): Promise<void> {
   await build({
     entryPoints: [join(import.meta.dirname, "service-worker.ts")],
     outdir: OUTPUT_DIRECTORY,
     bundle: true,
     minify: true,
-    target: "es2020",
+    target: SCRIPT_TARGET,
     define: { PRECACHE_ENTRIES: JSON.stringify(precacheEntries) },
   });
 }
@@ -54,5 +64,6 @@ async function compressFile(filePath: string): Promise<void> {
 
 await rewritePage(OUTPUT_DIRECTORY);
 const filePaths = await listOutputFiles();
+await Promise.all(filePaths.filter((path) => path.endsWith(".js")).map(minifyScript));
 await bundleServiceWorker(await Promise.all(filePaths.map(createPrecacheEntry)));
 await Promise.all(filePaths.filter((path) => COMPRESSIBLE_PATTERN.test(path)).map(compressFile));
