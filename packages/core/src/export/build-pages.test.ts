@@ -88,6 +88,19 @@ test("links are numbered in reading order, with the timer last", () => {
   );
 });
 
+test("the timer of a screen that opens only as a toast is left out", () => {
+  const [home, toast] = [buildScreen(projectId), buildScreen(projectId)];
+
+  const pages = layoutProject([
+    home,
+    toast,
+    buildHotspot(home.id, { targetId: toast.id, isOverlay: true, overlayKind: "toast" }),
+    buildUpdate("screen", toast.id, { timerMs: 1500, timerTargetId: home.id }),
+  ]);
+
+  expect(listTexts(pages[1])).toContain("No links");
+});
+
 test("a hotspot whose target was deleted is left out", () => {
   const [home, target] = [buildScreen(projectId), buildScreen(projectId)];
   const linkedDocument = commitToDocument(document, [

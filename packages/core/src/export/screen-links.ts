@@ -4,6 +4,7 @@ import { MARK_COLORS } from "../brand/mark-colors";
 import { isUnlinked, type ProjectView } from "../documents/project-view";
 import { prefixLabel } from "../editor/descriptions";
 import { listInteractionDetails } from "../editor/descriptions";
+import { findActiveTimerTarget } from "../flow/links";
 import { sortInReadingOrder } from "../geometry/rect-math";
 import { isScreenSwipe } from "../play/prototype";
 import { formatSeconds } from "../text/format";
@@ -64,7 +65,7 @@ export function listScreenLinks(
     },
     rect: isScreenSwipe(hotspot) ? null : hotspot,
   }));
-  if (screen.timerMs !== null && pageNumbers.has(screen.timerTargetId)) {
+  if (screen.timerMs !== null && findActiveTimerTarget(view, screen)) {
     links.push({
       ...describeScreenTarget(
         screen.timerTargetId,

@@ -44,14 +44,19 @@ export function findTimerTarget(view: ProjectView, screen: Screen): Screen | und
   return view.screensById.get(screen.timerTargetId);
 }
 
+/** The target of a timer that Play follows. */
+export function findActiveTimerTarget(view: ProjectView, screen: Screen): Screen | undefined {
+  const target = findTimerTarget(view, screen);
+  return target && !getInactiveScreenIds(view).has(screen.id) ? target : undefined;
+}
+
 /** The links to other screens: the timer first, then hotspots in reading order. */
 export function listOutgoingLinks(view: ProjectView, sourceId: string): FlowLink[] {
   const screen = view.screensById.get(sourceId);
-  const timerTarget = screen && findTimerTarget(view, screen);
-  const links: FlowLink[] =
-    timerTarget && !getInactiveScreenIds(view).has(sourceId)
-      ? [{ sourceId, targetId: timerTarget.id, hotspot: null }]
-      : [];
+  const timerTarget = screen && findActiveTimerTarget(view, screen);
+  const links: FlowLink[] = timerTarget
+    ? [{ sourceId, targetId: timerTarget.id, hotspot: null }]
+    : [];
   const hotspots = [...(view.hotspotsByScreenId.get(sourceId) ?? [])].sort(
     (first, second) => first.y - second.y || first.x - second.x,
   );
