@@ -14,6 +14,8 @@ const MAX_LABEL_LENGTH = 60;
 const SIMILAR_SIZE_RATIO = 0.85;
 const POSITION_FIELDS = [...RECT_FIELDS, "needsCheck"] as const;
 const IMAGE_FIELDS = ["imageKey", "isAnalyzing"] as const;
+/** The end of a wrapped line, or a dropdown's caret that was read as a character. */
+const TRAILING_MARK_PATTERN = /\s*[,;:~]$/;
 const ICON_LABELS = { back: "Back", close: "Close", logo: "Logo" };
 
 export function listPhrasesIn({ phrases }: ScreenReading, rect: Rect): Phrase[] {
@@ -27,7 +29,9 @@ export function findLabel(reading: ScreenReading, rect: Rect): string | null {
   const phrases = listPhrasesIn(reading, rect).filter(({ text }) => /\p{L}/u.test(text));
   if (phrases.length > MAX_PHRASE_COUNT) return null;
   const maxSize = Math.max(...phrases.map(getTextSize));
-  const text = phrases.find((phrase) => getTextSize(phrase) >= SIMILAR_SIZE_RATIO * maxSize)?.text;
+  const text = phrases
+    .find((phrase) => getTextSize(phrase) >= SIMILAR_SIZE_RATIO * maxSize)
+    ?.text.replace(TRAILING_MARK_PATTERN, "");
   if (text) return text.length > MAX_LABEL_LENGTH ? `${text.slice(0, MAX_LABEL_LENGTH)}…` : text;
   const icon = reading.icons.find((candidate) => containsPoint(rect, getCenter(candidate)));
   return icon ? ICON_LABELS[icon.kind] : null;

@@ -50,6 +50,11 @@ test("a card's label is its largest words, and not its price", () => {
   expect(findLabel({ ...EMPTY_READING, phrases }, { x: 0, y: 0.3, w: 1, h: 0.3 })).toBe("Monstera");
 });
 
+test.each(["Blog,", "Blog~", "Blog ~"])("the phrase %j gives the label Blog", (text) => {
+  const reading = { ...EMPTY_READING, phrases: [buildPhrase(text)] };
+  expect(findLabel(reading, { x: 0, y: 0, w: 1, h: 1 })).toBe("Blog");
+});
+
 test("a tab bar is found between a device's rounded corners", () => {
   const icons = [55, 185, 315].map((x) => ({ x, y: 770, w: 20, h: 20 }));
   const label = { x: 150, y: 794, w: 90, h: 15 };
