@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { createStore, useStore } from "zustand";
 
 /** A scroll has ended when it has sent no event for this long. */
 const SCROLL_END_DELAY_MS = 120;
@@ -11,7 +12,7 @@ type Task = () => void;
 
 const pendingTasks = { cell: new Set<Task>(), image: new Set<Task>() };
 let lastScrollTime = 0;
-let isScrolling = false;
+const isScrollingStore = createStore(() => false);
 
 function runTasks(queue: Set<Task>, tasks = [...queue]): void {
   for (const task of tasks) if (queue.delete(task)) task();
@@ -19,8 +20,8 @@ function runTasks(queue: Set<Task>, tasks = [...queue]): void {
 
 function runFrame(frameIndex: number): void {
   const { cell, image } = pendingTasks;
-  isScrolling = performance.now() - lastScrollTime < SCROLL_END_DELAY_MS;
-  if (!isScrolling) {
+  if (performance.now() - lastScrollTime >= SCROLL_END_DELAY_MS) {
+    isScrollingStore.setState(false);
     runTasks(cell);
     runTasks(image);
     return;
@@ -35,21 +36,26 @@ function runFrame(frameIndex: number): void {
 /** The `onScroll` handler of a list. Until that scroll ends, paced tasks run at most one per frame. */
 export function paceDuringScroll(): void {
   lastScrollTime = performance.now();
-  if (!isScrolling) requestAnimationFrame(() => runFrame(0));
-  isScrolling = true;
+  if (!isScrollingStore.getState()) requestAnimationFrame(() => runFrame(0));
+  isScrollingStore.setState(true);
 }
 
 /** Runs `task` at once, or in its turn while a list scrolls. Returns a function that cancels it. */
 export function runPaced(kind: keyof typeof pendingTasks, task: Task): () => void {
-  if (isScrolling) pendingTasks[kind].add(task);
+  if (isScrollingStore.getState()) pendingTasks[kind].add(task);
   else task();
   return () => void pendingTasks[kind].delete(task);
 }
 
 /** What a recycled cell renders. During a scroll, it is the previous item or null until the cell's turn. */
 export function usePacedItem<Item extends object>(item: Item): Item | null {
+  const isScrolling = isScrollingStore.getState();
   const [pacedItem, setPacedItem] = useState(isScrolling ? null : item);
   if (!isScrolling && pacedItem !== item) setPacedItem(item);
   useEffect(() => runPaced("cell", () => setPacedItem(item)), [item]);
   return pacedItem;
+}
+
+export function useIsScrolling(): boolean {
+  return useStore(isScrollingStore);
 }

@@ -80,8 +80,7 @@ export const ProjectCard = memo(function ProjectCard({
         </Column>
       </Touchable>
       <View pointerEvents="box-none" style={styles.menu}>
-        {/* The key keeps an open menu from passing to the next project in a recycled card. */}
-        <MenuButton key={project.id} title={project.name} commands={commands} />
+        <MenuButton ownerId={project.id} title={project.name} commands={commands} />
       </View>
     </View>
   );

@@ -3,13 +3,13 @@ import type { FolderContents } from "@taptrail/core/projects/project-list";
 import type { Folder } from "@taptrail/protocol/entities/folder";
 import type { Project } from "@taptrail/protocol/entities/project";
 import type { ComponentProps, ReactElement, ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
+import { ScrollView, useWindowDimensions, type ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useRefreshControl } from "@/layout/use-refresh-control";
 import { useIsCompact } from "@/ui/density";
 import { PlainView } from "@/ui/plain-view";
-import { paceDuringScroll, usePacedItem } from "@/ui/scroll-pacing";
+import { paceDuringScroll, useIsScrolling, usePacedItem } from "@/ui/scroll-pacing";
 import { Column, Row } from "@/ui/stack";
 import { Skeleton } from "@/ui/states";
 import { Text } from "@/ui/text";
@@ -81,15 +81,22 @@ function CellRow({ cells, columnCount, hasGapBelow = true }: CellRowProps): Reac
 /** A row takes longer than a frame to render, so its cards take turns before it scrolls into view. */
 function PacedCard({ project, ...props }: ComponentProps<typeof ProjectCard>): ReactNode {
   const pacedProject = usePacedItem(project);
+  // A resting pointer would otherwise highlight, and so render, each card that passes under it.
+  const isScrolling = useIsScrolling();
   const isCurrent = pacedProject?.id === project.id;
   return (
     <PlainView
-      pointerEvents={isCurrent ? "auto" : "none"}
+      pointerEvents={isCurrent && !isScrolling ? "auto" : "none"}
       style={{ minHeight: PROJECT_CARD_HEIGHT, opacity: isCurrent ? 1 : 0 }}
     >
       {pacedProject && <ProjectCard {...props} project={pacedProject} />}
     </PlainView>
   );
+}
+
+/** A browser moves an opaque scroller's content without painting or blending it again. */
+function OpaqueScrollView({ style, ...props }: ScrollViewProps): ReactNode {
+  return <ScrollView {...props} style={[style, styles.scroller]} />;
 }
 
 interface ProjectGridProps {
@@ -148,6 +155,7 @@ export function ProjectGrid({ contents, projectCounts, footer }: ProjectGridProp
       data={buildRows(contents, columnCount)}
       getItemType={(row) => row.type}
       renderItem={renderRow}
+      renderScrollComponent={OpaqueScrollView}
       onScroll={paceDuringScroll}
       ListFooterComponent={footer}
       keyboardShouldPersistTaps="handled"
@@ -179,10 +187,11 @@ export function ProjectGridSkeleton(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
+  scroller: { backgroundColor: theme.colors.page, _web: { willChange: "scroll-position" } },
   cellRow: (hasGapBelow: boolean) => ({
     alignItems: "stretch",
     paddingBottom: hasGapBelow ? GAP : 0,
   }),
   heading: { paddingVertical: 8 },
-});
+}));

@@ -100,15 +100,22 @@ interface MenuTrigger {
 interface MenuProps {
   title: string;
   commands: CommandList;
+  /** The id of the object that the commands act on, in a recycled cell. A new one closes the menu. */
+  ownerId?: string;
   /** Renders the control that opens the menu. Spread `trigger` onto it. */
   children(trigger: MenuTrigger): ReactNode;
 }
 
 /** A popover when wide and a sheet on a phone. Renders nothing without commands. */
-export function Menu({ title, commands, children }: MenuProps): ReactNode {
+export function Menu({ title, commands, ownerId, children }: MenuProps): ReactNode {
   const isCompact = useIsCompact();
   const triggerRef = useRef<View>(null);
   const [overlay, setOverlay] = useState<Pick<MenuOverlayProps, "anchor"> | null>(null);
+  const [previousOwnerId, setPreviousOwnerId] = useState(ownerId);
+  if (ownerId !== previousOwnerId) {
+    setPreviousOwnerId(ownerId);
+    setOverlay(null);
+  }
   if (compactCommands(commands).length === 0) return null;
 
   function openMenu(): void {
@@ -138,10 +145,11 @@ export function Menu({ title, commands, children }: MenuProps): ReactNode {
 export function MenuButton({
   title,
   commands,
+  ownerId,
   ...props
 }: Omit<MenuProps, "children"> & Partial<IconButtonProps>): ReactNode {
   return (
-    <Menu title={title} commands={commands}>
+    <Menu title={title} commands={commands} ownerId={ownerId}>
       {(trigger) => (
         <IconButton
           icon={EllipsisVertical}
