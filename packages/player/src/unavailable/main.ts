@@ -2,7 +2,7 @@ import { CloudOff, RotateCw } from "lucide";
 import { createButton } from "../ui/dom";
 import { showMessagePage } from "../ui/page";
 import "../ui/fonts.css";
-import "./retry-page.css";
+import "../ui/message-button.css";
 
 const RETRY_INTERVAL_MS = 3000;
 const REQUEST_TIMEOUT_MS = 20_000;

@@ -2,6 +2,7 @@ import { BellOff, CircleAlert } from "lucide";
 import { createButton } from "../ui/dom";
 import { showMessagePage } from "../ui/page";
 import "../ui/fonts.css";
+import "../ui/message-button.css";
 
 async function stopCommentMail(): Promise<void> {
   showMessagePage({ icon: BellOff, title: "Stopping comment emails…", description: "" });
