@@ -27,7 +27,7 @@ describe("with a live socket", () => {
     expect(getStatus(client).isOnline).toBe(true);
   });
 
-  test("a query that failed loads by itself within 5 s", async () => {
+  async function failQuery() {
     const { server, client } = await createFixture();
     server.faults.fault = "unreachable";
     const observer = new QueryObserver(client.queryClient, {
@@ -37,8 +37,22 @@ describe("with a live socket", () => {
     observer.subscribe(() => {});
     await vi.advanceTimersByTimeAsync(2000);
     expect(observer.getCurrentResult().status).toBe("error");
-
     server.faults.fault = "none";
+    return { client, observer };
+  }
+
+  test("a query that failed loads by itself within 5 s", async () => {
+    const { observer } = await failQuery();
+
+    await vi.advanceTimersByTimeAsync(5000);
+
+    expect(observer.getCurrentResult().status).toBe("success");
+  });
+
+  test("a query that failed also loads when another request succeeds first", async () => {
+    const { client, observer } = await failQuery();
+
+    await client.backend.call(listOrgsRoute, {});
     await vi.advanceTimersByTimeAsync(5000);
 
     expect(observer.getCurrentResult().status).toBe("success");

@@ -95,18 +95,20 @@ export function monitorServer(
       throw new ApiError("unavailable", describeProtocolMismatch(serverProtocol));
   }
 
-  function probeServer(): void {
-    if (!connectivity.getState().isDeviceOnline) return;
-    fetchServerProtocol(SLOW_RESPONSE_MS).then(
-      () => listener.onRecovered(failedProbeCount),
-      () => (failedProbeCount += 1),
-    );
+  function reportRecovery(): void {
+    clearInterval(probeTimer);
+    probeTimer = undefined;
+    listener.onRecovered(failedProbeCount);
   }
 
-  const stopProbeScheduling = connectivity.subscribe((state, previousState) => {
-    if (state.isServerReachable === previousState.isServerReachable) return;
-    clearInterval(probeTimer);
-    if (state.isServerReachable) return;
+  function probeServer(): void {
+    if (!connectivity.getState().isDeviceOnline) return;
+    fetchServerProtocol(SLOW_RESPONSE_MS).then(reportRecovery, () => (failedProbeCount += 1));
+  }
+
+  // Only a probe ends the probing: another call's success does not repeat the calls that failed.
+  const stopProbeScheduling = connectivity.subscribe(({ isServerReachable }) => {
+    if (isServerReachable || probeTimer !== undefined) return;
     failedProbeCount = 0;
     probeTimer = setInterval(probeServer, PROBE_INTERVAL_MS);
   });
