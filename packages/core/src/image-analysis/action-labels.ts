@@ -102,8 +102,10 @@ export function selectActionLabels(control: Control, page: Rect): Label[] {
   if (isPanel(control, texts, page)) return labels;
   if (labels.length < 2) return selectLinks(control, texts);
   if (isToolbar(control, texts)) return labels;
+  // A phone's rows indent their text further from a leading icon.
+  const minTextGap = control.w > MAX_PHONE_WIDTH ? ICON_TEXT_GAP : 2 * ICON_TEXT_GAP;
   const isApartFromText = (icon: Rect): boolean =>
-    control.w > MAX_PHONE_WIDTH && texts.every((text) => getGap(icon, text).x >= ICON_TEXT_GAP);
+    texts.every((text) => getGap(icon, text).x >= minTextGap);
   const icons = labels.filter(
     (label) =>
       !isText(label) &&

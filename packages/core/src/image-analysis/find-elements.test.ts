@@ -35,6 +35,14 @@ describe("links", () => {
     expect(fitAt(120, 150)).toEqual(expectBox(86, 129, 71, 42));
   });
 
+  test("a breadcrumb's narrow icon is apart from the next link", async () => {
+    const fitAt = await analyzeShapes(PHONE, [
+      drawBox(100, 194, 10, 12, "#222", 0),
+      drawLine("/  Orders", 118, 200),
+    ]);
+    expect(fitAt(105, 200)).toEqual(expectBox(90, 184, 31, 31));
+  });
+
   test("the boxes of stacked links end halfway to each other", async () => {
     const fitAt = await analyzeShapes(DESKTOP, drawMenu(600, 130, 22));
     expect(fitAt(620, 152)).toEqual(expectBox(587, 141, 90, 22));
@@ -48,6 +56,15 @@ describe("checkboxes", () => {
       drawLine("Remember me", 54, 200),
     ]);
     expect(fitAt(40, 200)).toEqual(expectBox(24, 184, 27, 32));
+  });
+
+  test("a checkbox at the end of a menu's row is apart from it", async () => {
+    const fitAt = await analyzeShapes(PHONE, [
+      drawBox(16, 178, 358, 44),
+      ...drawMenu(36, 200, 44),
+      drawCheckbox(310, 244),
+    ]);
+    expect(fitAt(310, 244)).toEqual(expectBox(294, 228, 32, 32));
   });
 
   test("a checkbox is apart from its table row", async () => {
@@ -176,4 +193,22 @@ test("a name in the header includes its avatar", async () => {
     drawLine("Account", 1246, 32),
   ]);
   expect(fitAt(1270, 32)).toEqual(expectBox(1194, 10, 116, 44));
+});
+
+test("pairs of buttons below a card's header are not a menu", async () => {
+  const buttons = [174, 228, 282].flatMap((y) =>
+    [50, 210].map((x) => drawBox(x, y - 19, 130, 38, "#cde") + drawLine("Action", x + 40, y)),
+  );
+  const header = drawBox(30, 96, 330, 48) + drawLine("Buttons", 90, 120);
+  const fitAt = await analyzeShapes(PHONE, [header, ...buttons]);
+  expect(fitAt(110, 228)).toEqual(expectBox(50, 209, 130, 38));
+});
+
+test("a bar's first icon is apart from text that is far from it", async () => {
+  const fitAt = await analyzeShapes(PHONE, [
+    drawBox(16, 170, 358, 60),
+    `<path d="M44 208h18l-9 -16z" fill="#333"/>`,
+    drawLine("Search", 130, 200),
+  ]);
+  expect(fitAt(53, 202)).toEqual(expectBox(31, 178, 44, 44));
 });

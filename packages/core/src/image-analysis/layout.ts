@@ -1,5 +1,6 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { findSmallestEnclosing, hasAdjacentCell, inflateRect, isInside } from "./box-math";
+import { findCheckbox } from "./checkboxes";
 import {
   MAX_BAR_HEIGHT,
   MAX_CARD_HEIGHT,
@@ -8,6 +9,7 @@ import {
 } from "./control-sizes";
 import { findRowField, findUnderlinedFields } from "./fields";
 import { selectLabelBoxes } from "./label-selection";
+import type { Label } from "./labels";
 import type { PageFeatures } from "./page-features";
 import { findStructures } from "./structures";
 
@@ -41,6 +43,11 @@ function isBackground(surface: Rect, { page, labels }: PageFeatures): boolean {
   );
 }
 
+/** A hollow square at the start of `row` is more often its icon. */
+function isTrailingCheckbox(label: Label, row: Rect): boolean {
+  return isInside(label, row) && label.x > row.x + row.w / 2 && findCheckbox(label) !== undefined;
+}
+
 /** Decides which boxes a tap should select: a label gives its button, and a thumbnail its row. */
 export function selectElements(features: PageFeatures): Rect[] {
   const { tabs, rows, menuRows } = findStructures(features);
@@ -50,7 +57,9 @@ export function selectElements(features: PageFeatures): Rect[] {
   const surfaces = features.surfaces.filter(
     (surface) => !isBackground(surface, features) && isSelectable(surface),
   );
-  const labels = features.labels.filter(isSelectable);
+  const labels = features.labels.filter(
+    (label) => isSelectable(label) || menuRows.some((row) => isTrailingCheckbox(label, row)),
+  );
   const underlinedFields = findUnderlinedFields({
     ...features,
     labels: labels.filter((label) => !findSmallestEnclosing(label, rows)),

@@ -50,7 +50,7 @@ function findHighlightedMenu(surface: Rect, { labels, surfaces }: PageFeatures):
   const siblings = [
     ...takeSiblings(bands.slice(0, index).reverse(), surface),
     ...takeSiblings(bands.slice(index + 1), surface),
-  ].filter((band) => !isInButton(band, surfaces));
+  ].filter((band) => !band.members.every((member) => isInButton(member, surfaces)));
   const alignedCount = siblings.filter((band) => Math.abs(band.x - selectedBand.x) <= 5).length;
   if (alignedCount < (siblings.length > 2 ? 1 : 2)) return [];
   return [surface, ...siblings.map((band) => createRow(band, surface, surface.h))];
