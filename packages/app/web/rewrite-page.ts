@@ -8,6 +8,8 @@ const SCRIPT_NAME_PATTERN = /^(.+)-[\da-f]{32}\.js$/;
 /** The page loads the first two itself. The PDF writer is large, and only an export loads it. */
 const UNLISTED_CHUNK_NAMES = ["__expo-metro-runtime", "index", "write-pdf"];
 
+const SERVICE_WORKER_TAG = '<meta name="service-worker" content="/service-worker.js">';
+
 function replaceRequired(html: string, pattern: string | RegExp, replacement: string): string {
   const result = html.replace(pattern, replacement);
   if (result === html) throw new Error(`index.html has no match for ${pattern}`);
@@ -40,7 +42,11 @@ export async function rewritePage(outputDirectory: string): Promise<void> {
   const pagePath = join(outputDirectory, "index.html");
   let html = await readFile(pagePath, "utf8");
   html = replaceRequired(html, /<script src="[^"]*\/__common-[^>]*><\/script>/, "");
-  html = replaceRequired(html, "</head>", `${await renderChunkList(outputDirectory)}</head>`);
+  html = replaceRequired(
+    html,
+    "</head>",
+    `${await renderChunkList(outputDirectory)}${SERVICE_WORKER_TAG}</head>`,
+  );
   html = replaceRequired(html, "/startup.js", await moveStartupScript(outputDirectory));
   await writeFile(pagePath, html);
 }

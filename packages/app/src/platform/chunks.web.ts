@@ -1,7 +1,7 @@
 /** Metro's chunk for the modules that several others need. It must run before any of them is imported. */
 const COMMON_CHUNK_NAME = "__common";
 
-/** `web/build.mts` lists the chunks in the page. The development server has none. */
+/** `web/rewrite-page.ts` lists the chunks in the page. The development server has none. */
 const CHUNK_URLS = new Map(
   Array.from(document.querySelectorAll<HTMLMetaElement>("meta[data-chunk]"), (meta) => [
     meta.dataset.chunk,
