@@ -1,13 +1,10 @@
 import { PendingState } from "@/layout/pending-page";
-import { loadChunk } from "@/platform/chunks.web";
 import { createDeferredComponent } from "@/ui/deferred-component.web";
 import { Sheet } from "@/ui/overlays/sheet";
+import { importProjectPages } from "./use-page-group.web";
 
 export const ShareSheet = createDeferredComponent(
-  async () => {
-    await loadChunk("project-pages");
-    return (await import("./project-pages")).ShareSheet;
-  },
+  async () => (await importProjectPages()).ShareSheet,
   (state, { onClose }) => (
     <Sheet title="Share" onClose={onClose}>
       <PendingState {...state} />
