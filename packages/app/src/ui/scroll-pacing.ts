@@ -3,7 +3,7 @@ import { createStore, useStore } from "zustand";
 
 /** A scroll has ended when it has sent no event for this long. */
 const SCROLL_END_DELAY_MS = 120;
-/** With more cells waiting the scroll outruns the pace, and empty cells are worse than a lost frame. */
+/** A longer queue of cells runs in one frame, because empty cells are worse than a lost frame. */
 const MAX_PENDING_CELL_COUNT = 12;
 /** An image's download, storage and decoding take more main-thread time than one frame has spare. */
 const FRAMES_PER_IMAGE = 2;
@@ -40,14 +40,14 @@ export function paceDuringScroll(): void {
   isScrollingStore.setState(true);
 }
 
-/** Runs `task` at once, or in its turn while a list scrolls. Returns a function that cancels it. */
+/** Runs `task` at once, or queues it while a list scrolls. Returns a function that cancels it. */
 export function runPaced(kind: keyof typeof pendingTasks, task: Task): () => void {
   if (isScrollingStore.getState()) pendingTasks[kind].add(task);
   else task();
   return () => void pendingTasks[kind].delete(task);
 }
 
-/** What a recycled cell renders. During a scroll, it is the previous item or null until the cell's turn. */
+/** What a recycled cell renders. During a scroll, it is the previous item or null until its task runs. */
 export function usePacedItem<Item extends object>(item: Item): Item | null {
   const isScrolling = isScrollingStore.getState();
   const [pacedItem, setPacedItem] = useState(isScrolling ? null : item);

@@ -12,7 +12,7 @@ const MAX_WORD_GAP = 9.5;
 /** Wider than a space in body text. */
 const MIN_SEPARATOR_GAP = 6.5;
 /** Of a breadcrumb's home icon, or a link of two letters. */
-const MIN_LINK_WIDTH = 9.5;
+const MIN_SEPARATED_ITEM_WIDTH = 9.5;
 const MAX_DIGIT_HEIGHT = 12.5;
 const CLEARANCE = 3;
 const MIN_CONTRAST_TO_NOISE_RATIO = 12;
@@ -55,7 +55,7 @@ function areInSameLine(first: Rect, second: Rect): boolean {
 
 /** A slash, bar, chevron or dot between two links, as in a breadcrumb or a footer. */
 function isSeparator(word: Word, previous: Word | undefined, next: Word | undefined): boolean {
-  if (!previous || !next || Math.min(previous.w, next.w) < MIN_LINK_WIDTH) return false;
+  if (!previous || !next || Math.min(previous.w, next.w) < MIN_SEPARATED_ITEM_WIDTH) return false;
   const lineHeight = Math.max(previous.h, next.h);
   const isDot =
     word.w <= 5 && word.h <= 7 && word.h >= 0.7 * word.w && word.y < getCenter(next).y + 1;

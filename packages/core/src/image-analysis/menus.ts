@@ -99,7 +99,7 @@ function findSidebarRows(sidebar: Rect, { labels, surfaces }: PageFeatures): Rec
   });
 }
 
-/** The rows of each menu that a highlight or a sidebar gives away. The surest menus come first. */
+/** The rows of each menu that a highlight or a sidebar identifies, in descending order of confidence. */
 export function findMenus(features: PageFeatures): Rect[][] {
   const highlights = features.surfaces.filter(
     ({ w, h }) =>

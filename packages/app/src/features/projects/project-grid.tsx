@@ -78,7 +78,7 @@ function CellRow({ cells, columnCount, hasGapBelow = true }: CellRowProps): Reac
   );
 }
 
-/** A row takes longer than a frame to render, so its cards take turns before it scrolls into view. */
+/** A row takes longer than a frame to render, so its cards render one per frame, ahead of the viewport. */
 function PacedCard({ project, ...props }: ComponentProps<typeof ProjectCard>): ReactNode {
   const pacedProject = usePacedItem(project);
   // A resting pointer would otherwise highlight, and so render, each card that passes under it.
