@@ -68,7 +68,7 @@ test("a thread's address scrolls to its pin, and the keyboard sends a reply @mou
   await page.goto(
     `${admin.serverUrl}/project/${projectId}/comments/${screenIds.Tall}?thread=${id}`,
   );
-  await expect(getButton(page, "Comment by Test Admin")).toBeInViewport();
+  await expect(getButton(page, "Comment 1 by Test Admin")).toBeInViewport();
 
   await page.getByRole("textbox", { name: "Reply" }).fill("Will do");
   await page.keyboard.press("Control+Enter");

@@ -16,29 +16,27 @@ const IDENTITY_COLORS = [
   "#2e7683",
 ] as const;
 
-/** A stable colour for the org, project or person with this `id`. */
-export function getIdentityColor(id: string): string {
-  const hash = [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+/** A stable colour for `key`: the id of an org or project, or a person's name. */
+export function getIdentityColor(key: string): string {
+  const hash = [...key].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return IDENTITY_COLORS[hash % IDENTITY_COLORS.length] ?? IDENTITY_COLORS[0];
 }
 
-export function getInitial(name: string): string {
+function getInitial(name: string): string {
   const [initial = ""] = /[\p{L}\p{N}]/u.exec(name) ?? name;
   return initial.toUpperCase();
 }
 
-interface AvatarProps {
-  id: string;
+interface InitialBadgeProps {
   name: string;
-  size?: number;
-  /** People are circles; orgs and projects are squares. */
-  shape?: "square" | "circle";
+  color: string;
+  size: number;
+  borderRadius: number;
 }
 
-export function Avatar({ id, name, size = 20, shape = "square" }: AvatarProps): ReactNode {
-  const borderRadius = shape === "circle" ? RADIUS.full : Math.round(size / 4);
+function InitialBadge({ name, color, size, borderRadius }: InitialBadgeProps): ReactNode {
   return (
-    <View aria-hidden style={styles.avatar(size, borderRadius, getIdentityColor(id))}>
+    <View aria-hidden style={styles.avatar(size, borderRadius, color)}>
       <Text
         size={size < 28 ? "caption" : "label"}
         font="medium"
@@ -49,6 +47,24 @@ export function Avatar({ id, name, size = 20, shape = "square" }: AvatarProps): 
       </Text>
     </View>
   );
+}
+
+interface AvatarProps {
+  id: string;
+  name: string;
+  size?: number;
+}
+
+/** The square of an org or a project. */
+export function Avatar({ id, name, size = 20 }: AvatarProps): ReactNode {
+  const color = getIdentityColor(id);
+  return <InitialBadge name={name} color={color} size={size} borderRadius={Math.round(size / 4)} />;
+}
+
+/** The circle of a person. `name` picks its colour, because a comment carries no author id. */
+export function PersonAvatar({ name, size }: { name: string; size: number }): ReactNode {
+  const color = getIdentityColor(name);
+  return <InitialBadge name={name} color={color} size={size} borderRadius={RADIUS.full} />;
 }
 
 const styles = StyleSheet.create({

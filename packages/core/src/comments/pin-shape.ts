@@ -2,8 +2,7 @@ import type { Point } from "../geometry/rect";
 
 export const PIN_SIZE = 28;
 export const PIN_TARGET_SIZE = 44;
-
-const TIP_RADIUS = 3;
+export const PIN_TIP_RADIUS = 3;
 
 interface PinShape {
   /** The top left corner of the touch target. */
@@ -17,7 +16,7 @@ export function getPinShape(point: Point, areaWidth: number): PinShape {
   const isBelow = point.y < PIN_SIZE;
   const isOnLeft = point.x > areaWidth - PIN_SIZE;
   const margin = (PIN_TARGET_SIZE - PIN_SIZE) / 2;
-  const getRadius = (isTip: boolean): number => (isTip ? TIP_RADIUS : PIN_SIZE / 2);
+  const getRadius = (isTip: boolean): number => (isTip ? PIN_TIP_RADIUS : PIN_SIZE / 2);
   return {
     left: point.x - margin - (isOnLeft ? PIN_SIZE : 0),
     top: point.y - margin - (isBelow ? 0 : PIN_SIZE),

@@ -41,6 +41,11 @@ export function getCommenterName({ authorName }: ThreadComment): string {
   return authorName ?? FORMER_MEMBER_NAME;
 }
 
+/** "Comment 3". The `number` of a queued thread is 0. */
+export function getThreadTitle({ number }: Thread): string {
+  return number === 0 ? "Comment" : `Comment ${number}`;
+}
+
 /** "2 h ago · edited". */
 export function describeCommentTime({ createdAt, isEdited }: ThreadComment, now: number): string {
   return formatRelativeTime(createdAt, now) + (isEdited ? " · edited" : "");

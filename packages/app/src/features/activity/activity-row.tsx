@@ -12,7 +12,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Avatar } from "@/ui/avatar";
+import { PersonAvatar } from "@/ui/avatar";
 import { CopyButton } from "@/ui/controls/copy-button";
 import { Touchable } from "@/ui/controls/touchable";
 import { useIsCompact } from "@/ui/density";
@@ -60,7 +60,7 @@ function EventLine({ event }: { event: ActivityEvent }): ReactNode {
   const content = (
     <>
       <View style={styles.avatar}>
-        <Avatar id={avatarName} name={avatarName} size={28} shape="circle" />
+        <PersonAvatar name={avatarName} size={28} />
       </View>
       <Column gap={2} fill>
         <Sentence parts={parts} />

@@ -1,5 +1,5 @@
 import type { CommentSpot } from "@taptrail/core/comments/play-pins";
-import { describeAudience } from "@taptrail/core/comments/threads";
+import { describeAudience, getThreadTitle } from "@taptrail/core/comments/threads";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -62,7 +62,7 @@ function SelectionView({ selection }: { selection: CommentSelection }): ReactNod
 
 function getTitle({ thread, newSpot }: CommentSelection): string {
   if (newSpot) return "New comment";
-  return thread ? "Thread" : "On this screen";
+  return thread ? getThreadTitle(thread) : "On this screen";
 }
 
 /** The phone's form of the panel. It may cover the pin, so it shows the spot itself. */

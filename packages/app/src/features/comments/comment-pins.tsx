@@ -1,12 +1,11 @@
 import { MARK_COLORS } from "@taptrail/core/brand/mark-colors";
 import { getPinShape, PIN_SIZE, PIN_TARGET_SIZE } from "@taptrail/core/comments/pin-shape";
-import { getCommenterName, getLeadComment } from "@taptrail/core/comments/threads";
+import { getCommenterName, getLeadComment, getThreadTitle } from "@taptrail/core/comments/threads";
 import type { Point } from "@taptrail/core/geometry/rect";
 import type { ScreenPoint } from "@taptrail/core/play/engine";
 import type { Thread } from "@taptrail/protocol/comments";
 import type { ReactNode } from "react";
 import type { ViewStyle } from "react-native";
-import { getInitial } from "@/ui/avatar";
 import { Touchable } from "@/ui/controls/touchable";
 import { PlainView } from "@/ui/plain-view";
 import { Text } from "@/ui/text";
@@ -20,6 +19,21 @@ const TARGET_STYLE: ViewStyle = {
   borderRadius: PIN_SIZE,
 };
 
+/** Shows the number that visitors see on their link. A thread has none until the server stores it. */
+export function PinHead({ thread, style }: { thread?: Thread; style: ViewStyle }): ReactNode {
+  const backgroundColor = thread?.isResolved ? MARK_COLORS.resolvedComment : MARK_COLORS.comment;
+  return (
+    <PlainView
+      aria-hidden
+      style={{ ...CENTERED, width: PIN_SIZE, height: PIN_SIZE, backgroundColor, ...style }}
+    >
+      <Text size="caption" font="medium" tone="onDestructive" allowFontScaling={false}>
+        {thread?.number || "+"}
+      </Text>
+    </PlainView>
+  );
+}
+
 interface CommentPinProps {
   /** In the parent's coordinates. */
   point: Point;
@@ -32,33 +46,17 @@ interface CommentPinProps {
 
 function CommentPin({ point, areaWidth, thread, isSelected, onPress }: CommentPinProps): ReactNode {
   const { left, top, cornerRadii } = getPinShape(point, areaWidth);
-  const authorName = thread && getCommenterName(getLeadComment(thread));
   const outerShadow = isSelected ? `0 0 0 6px ${MARK_COLORS.comment}66` : "0 2px 8px 1px #00000055";
-  const head = (
-    <PlainView
-      aria-hidden
-      style={{
-        ...CENTERED,
-        ...cornerRadii,
-        width: PIN_SIZE,
-        height: PIN_SIZE,
-        backgroundColor: thread?.isResolved ? MARK_COLORS.resolvedComment : MARK_COLORS.comment,
-        boxShadow: `0 0 0 2px ${MARK_COLORS.halo}, ${outerShadow}`,
-      }}
-    >
-      <Text size="caption" font="medium" tone="onDestructive" allowFontScaling={false}>
-        {authorName ? getInitial(authorName) : "+"}
-      </Text>
-    </PlainView>
-  );
+  const boxShadow = `0 0 0 2px ${MARK_COLORS.halo}, ${outerShadow}`;
+  const head = <PinHead thread={thread} style={{ ...cornerRadii, boxShadow }} />;
   return (
     <PlainView
       pointerEvents={onPress ? "auto" : "none"}
       style={{ ...TARGET_STYLE, position: "absolute", left, top, zIndex: isSelected ? 2 : 1 }}
     >
-      {onPress ? (
+      {thread ? (
         <Touchable
-          label={`Comment by ${authorName}`}
+          label={`${getThreadTitle(thread)} by ${getCommenterName(getLeadComment(thread))}`}
           feedback="fade"
           onPress={onPress}
           style={TARGET_STYLE}

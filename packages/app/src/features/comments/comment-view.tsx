@@ -5,7 +5,7 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { usePermission } from "@/data/page-scope";
-import { Avatar } from "@/ui/avatar";
+import { PersonAvatar } from "@/ui/avatar";
 import { compactCommands } from "@/ui/command";
 import { confirmAction } from "@/ui/overlays/confirm";
 import { MenuButton } from "@/ui/overlays/menu";
@@ -62,7 +62,7 @@ export function CommentView({ comment, now, onEdit }: CommentViewProps): ReactNo
   return (
     <Column role="article" gap={6}>
       <Row>
-        <Avatar id={name} name={name} size={28} shape="circle" />
+        <PersonAvatar name={name} size={28} />
         <Column gap={0} fill>
           <CommenterName comment={comment} />
           <Text size="caption" tone="muted">

@@ -1,3 +1,4 @@
+import { PIN_SIZE, PIN_TIP_RADIUS } from "@taptrail/core/comments/pin-shape";
 import {
   describeAudience,
   getCommenterName,
@@ -16,10 +17,12 @@ import { Pill } from "@/ui/pill";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
+import { PinHead } from "./comment-pins";
 import { CommenterName } from "./comment-view";
 import { SpotCrop } from "./spot-crop";
 
 const CROP_HEIGHT = 88;
+const PIN_CORNER_RADII = { borderRadius: PIN_SIZE / 2, borderBottomLeftRadius: PIN_TIP_RADIUS };
 
 export function AudiencePill({ link }: Pick<Thread, "link">): ReactNode {
   const { label, isPublic } = describeAudience(link);
@@ -29,7 +32,7 @@ export function AudiencePill({ link }: Pick<Thread, "link">): ReactNode {
 interface ThreadRowProps {
   thread: Thread;
   now: number;
-  /** Without it, the row leaves out the crop and the screen's name. */
+  /** Without it, the row shows its pin in place of the crop, and no screen name. */
   cropWidth?: number;
   onPress(thread: Thread): void;
 }
@@ -50,7 +53,9 @@ export const ThreadRow = memo(function ThreadRow({
       onPress={() => onPress(thread)}
       style={styles.row}
     >
-      {cropWidth !== undefined && (
+      {cropWidth === undefined ? (
+        <PinHead thread={thread} style={PIN_CORNER_RADII} />
+      ) : (
         <SpotCrop image={screen} point={thread} width={cropWidth} height={CROP_HEIGHT} />
       )}
       <Column gap={4} fill>

@@ -11,7 +11,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useAccount } from "@/data/account";
 import { usePermission } from "@/data/page-scope";
-import { Avatar } from "@/ui/avatar";
+import { PersonAvatar } from "@/ui/avatar";
 import { CardRow } from "@/ui/card";
 import type { Command } from "@/ui/command";
 import { Select } from "@/ui/controls/select";
@@ -108,7 +108,7 @@ export function MemberRow({ membership, isLastAdmin, now }: MemberRowProps): Rea
     <CardRow
       title={isSelf ? `${name} (you)` : name}
       description={isCompact ? `${roleLabel} · ${description}` : description}
-      leading={<Avatar id={name} name={name} size={32} shape="circle" />}
+      leading={<PersonAvatar name={name} size={32} />}
       actions={
         <>
           {!isCompact && roleColumn}
