@@ -169,6 +169,22 @@ test("a failed download says so in the sheet @mouse", async ({ page, admin, pres
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
 
+test("a PDF writer that fails to load says so in the sheet @mouse", async ({
+  page,
+  admin,
+  press,
+}) => {
+  await openExportSheet({ page, admin, press });
+  await page.route("**/pdf-worker-*.js", (route) => route.abort());
+
+  await press(page.getByRole("radio", { name: "PDF" }));
+  await press(page.getByRole("button", { name: "Export PDF" }));
+
+  await expect(page.getByRole("dialog", { name: "Export" })).toContainText(
+    "Can't reach the server",
+  );
+});
+
 test("offline, the sheet explains that a ZIP needs a connection @mouse", async ({
   page,
   admin,

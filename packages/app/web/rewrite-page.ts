@@ -5,8 +5,8 @@ import { join } from "node:path";
 const SCRIPT_DIRECTORY_URL = "/_expo/static/js/web";
 const SCRIPT_NAME_PATTERN = /^(.+)-[\da-f]{32}\.js$/;
 
-/** The page loads the first two itself. The PDF writer is large, and only an export loads it. */
-const UNLISTED_CHUNK_NAMES = ["__expo-metro-runtime", "index", "write-pdf"];
+/** The page loads the first two itself. The last runs only in a worker. */
+const UNLISTED_CHUNK_NAMES = ["__expo-metro-runtime", "index", "pdf-worker"];
 
 const SERVICE_WORKER_TAG = '<meta name="service-worker" content="/service-worker.js">';
 
