@@ -2,8 +2,8 @@ import { createProject } from "../support/content";
 import { addScreen } from "../support/images";
 import { expect, test } from "./support/fixtures";
 
-/** Leaves room in 900 kB for the font, a project and a screen's image at 3x. */
-const MAX_EDITOR_SCRIPT_BYTES = 700_000;
+/** Leaves room in 900 kB for the font, a project of 300 screens and a screen's image at 3x. */
+const MAX_EDITOR_SCRIPT_BYTES = 665_000;
 
 test("the app's frame shows before its code has loaded @mouse", async ({ page, admin }) => {
   await page.route("**/index-*.js", (route) => route.abort());
@@ -30,13 +30,15 @@ test("no frame is blank between the startup frame and the page @touch", async ({
   expect(await page.evaluate(() => globalThis.blankFrameCount)).toBe(0);
 });
 
-test("a link to the editor loads no other page's code before its image @touch", async ({
+test("a link to the editor loads only what it needs before its image @touch", async ({
   page,
   admin,
 }) => {
   const projectId = await createProject(admin);
   const screen = await addScreen(admin, projectId);
   await page.route("**/tile-0", () => {});
+  const requestedUrls = [];
+  page.on("request", (request) => requestedUrls.push(request.url()));
 
   await page.goto(`${admin.serverUrl}/project/${projectId}/screen/${screen.id}`);
   await expect(page.getByRole("button", { name: "Share" })).toBeVisible();
@@ -48,6 +50,7 @@ test("a link to the editor loads no other page's code before its image @touch", 
       .reduce((sum, { encodedBodySize }) => sum + encodedBodySize, 0),
   );
   expect(scriptByteCount).toBeLessThan(MAX_EDITOR_SCRIPT_BYTES);
+  expect(requestedUrls.filter((url) => url.endsWith("/screen-readings"))).toEqual([]);
 });
 
 test("only the scripts that names are written in have their font downloaded @touch", async ({

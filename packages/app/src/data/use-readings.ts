@@ -3,7 +3,7 @@ import { fetchReadings, type ProjectReadings } from "@taptrail/client/readings-q
 import { memoizeByIdentity } from "@taptrail/core/documents/row-index";
 import { getReadingsQueryKey, type ScreenReadings } from "@taptrail/protocol/screen-reading";
 import { useEffect } from "react";
-import { useClient } from "./account";
+import { useAccount, useClient } from "./account";
 import { useProject, useProjectScope } from "./page-scope";
 
 /** A socket event announces each reading. Polling covers an event that was lost. */
@@ -17,10 +17,14 @@ const getReadingMap = memoizeByIdentity(
 );
 
 export function useReadingsQuery(projectId: string | undefined): UseQueryResult<ProjectReadings> {
-  const client = useClient();
+  const { client, imageCache } = useAccount();
   return useQuery({
     queryKey: getReadingsQueryKey(projectId ?? ""),
-    queryFn: () => fetchReadings(client, projectId ?? ""),
+    async queryFn() {
+      // A large project's readings are several times the size of the image that the page waits for.
+      await imageCache.waitForRequestedImages();
+      return fetchReadings(client, projectId ?? "");
+    },
     enabled: projectId !== undefined,
     refetchInterval: ({ state }) => (state.data?.pendingCount ? POLLING_INTERVAL_MS : false),
     meta: { persist: true },

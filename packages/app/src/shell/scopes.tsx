@@ -35,6 +35,15 @@ function OrgProvider({ orgId, children }: { orgId: string; children: ReactNode }
   );
 }
 
+/** Render it before the page: effects run in tree order, and the page's other downloads wait for it. */
+function ScreenImagePreloader({ view }: { view: ProjectView }): ReactNode {
+  const { screenId = "" } = useLocalSearchParams<{ screenId?: string }>();
+  const screen = view.screensById.get(screenId);
+  // The image downloads while the page's code loads and lays itself out.
+  usePreloadImages(screen ? [screen] : []);
+  return null;
+}
+
 function ProjectProvider({
   view,
   children,
@@ -44,11 +53,12 @@ function ProjectProvider({
 }): ReactNode {
   const client = useClient();
   const [store] = useState(() => createProjectStore(client, view));
-  const { screenId = "" } = useLocalSearchParams<{ screenId?: string }>();
-  const screen = view.screensById.get(screenId);
-  // The image downloads while the page's code loads and lays itself out.
-  usePreloadImages(screen ? [screen] : []);
-  return <ProjectContext value={store}>{children}</ProjectContext>;
+  return (
+    <ProjectContext value={store}>
+      <ScreenImagePreloader view={view} />
+      {children}
+    </ProjectContext>
+  );
 }
 
 /** Renders `children` once the org in the route's `orgId` has loaded. */

@@ -1,4 +1,4 @@
-import { strFromU8, unzipSync, type UnzipFileFilter, type Unzipped } from "fflate";
+import { strFromU8, unzipSync, zipSync, type UnzipFileFilter, type Unzipped } from "fflate";
 import { ZIP_LIMITS, type ImageProblem } from "./image-problem";
 
 /** Directories, and what archivers add: `.DS_Store`, `__MACOSX` and `Thumbs.db`. */
@@ -40,4 +40,9 @@ export function listZipEntries(archive: Uint8Array): ZipEntry[] | { problem: Ima
   if (entries.length > ZIP_LIMITS.fileCount) return { problem: "zip-too-many-files" };
   const byteCount = entries.reduce((sum, { size }) => sum + size, 0);
   return byteCount > ZIP_LIMITS.byteCount ? { problem: "zip-too-many-bytes" } : entries;
+}
+
+/** Packs files that must be read together into one upload. */
+export function packFiles(bytesByPath: Record<string, Uint8Array>): Uint8Array<ArrayBuffer> {
+  return zipSync(bytesByPath, { level: 0 });
 }

@@ -1,3 +1,4 @@
+import { constants } from "node:zlib";
 import { PROTOCOL_HEADER, PROTOCOL_NUMBER } from "@taptrail/protocol/protocol-number";
 import compression from "compression";
 import express, { type Express } from "express";
@@ -10,6 +11,8 @@ import { createSecurityHeaders } from "./security-headers";
 import { createStallTimeout } from "./stall-timeout";
 
 const STALL_TIMEOUT_MS = 30_000;
+/** A large document is 5% smaller than at the default of 4. Higher levels save no more. */
+const BROTLI_QUALITY = 5;
 
 const EXPRESS_METHODS = {
   GET: "get",
@@ -31,7 +34,7 @@ export function createApp(context: ServerContext, routeHandlers: RouteHandler[])
     createStallTimeout(STALL_TIMEOUT_MS),
     createRequestLog(context.logger),
     createSecurityHeaders(context.publicUrl),
-    compression(),
+    compression({ brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY } } }),
   );
   for (const handler of routeHandlers) {
     app[EXPRESS_METHODS[handler.route.method]](handler.route.path, (request, response) => {

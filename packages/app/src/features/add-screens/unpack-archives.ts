@@ -3,7 +3,8 @@ import {
   ZIP_LIMITS,
   type ImageProblem,
 } from "@taptrail/core/images/image-problem";
-import { listZipEntries, type ZipEntry } from "@taptrail/core/images/zip-archive";
+import type { ZipEntry } from "@taptrail/core/images/zip-archive";
+import { loadZipModule } from "@/platform/deferred-zip";
 import { openBytesUri } from "./open-bytes";
 import type { PickedFile } from "./picked-file";
 
@@ -11,6 +12,7 @@ const ZIP_EXTENSION_PATTERN = /\.zip$/i;
 
 async function readArchive(file: PickedFile): Promise<ZipEntry[] | { problem: ImageProblem }> {
   if (file.size > ZIP_LIMITS.byteCount) return { problem: "zip-too-many-bytes" };
+  const { listZipEntries } = await loadZipModule();
   const bytes = await file.readBytes().catch(() => null);
   return bytes ? listZipEntries(bytes) : { problem: "unreadable" };
 }

@@ -7,6 +7,7 @@ import latinExtendedUrl from "@fontsource-variable/inter/files/inter-latin-ext-w
 import latinUrl from "@fontsource-variable/inter/files/inter-latin-wght-normal.woff2";
 import vietnameseUrl from "@fontsource-variable/inter/files/inter-vietnamese-wght-normal.woff2";
 import UNICODE_RANGES from "@fontsource-variable/inter/unicode.json";
+import { INTER_WEIGHTS } from "./font-weights";
 import { FONTS } from "./tokens";
 
 /** Where ranges overlap the last face wins, so Latin text needs only the Latin file. */
@@ -21,13 +22,21 @@ const INTER_SUBSETS = [
 ];
 
 /** A face with a single weight draws the variable font at that weight. */
-const INTER_WEIGHTS = { [FONTS.regular]: "400", [FONTS.medium]: "500", [FONTS.semibold]: "600" };
+const WEIGHTS_BY_FAMILY = {
+  [FONTS.regular]: INTER_WEIGHTS.regular,
+  [FONTS.medium]: INTER_WEIGHTS.medium,
+  [FONTS.semibold]: INTER_WEIGHTS.semibold,
+};
 
 // The browser downloads a face when text first needs it. expo-font would download all of them.
-for (const [family, weight] of Object.entries(INTER_WEIGHTS)) {
+for (const [family, weight] of Object.entries(WEIGHTS_BY_FAMILY)) {
   for (const { url, unicodeRange } of INTER_SUBSETS) {
     document.fonts.add(
-      new FontFace(family, `url("${url}")`, { weight, unicodeRange, display: "swap" }),
+      new FontFace(family, `url("${url}")`, {
+        weight: String(weight),
+        unicodeRange,
+        display: "swap",
+      }),
     );
   }
 }

@@ -1,8 +1,8 @@
 import { describe, expect, test } from "vitest";
 import { buildCollection, buildOpenApi, encodeFile } from "../../../../../test/support/api-files";
 import { createApiProject, readApiFixture } from "../../../../../test/support/api-imports";
+import { packFiles } from "../../images/zip-archive";
 import { formatEndpoint } from "../endpoint";
-import { packFiles } from "./file-bundle";
 
 const HOST = "https://api.example.test";
 

@@ -1,1 +1,1 @@
-export { DeleteDataPage as default } from "@/features/settings/delete-data-page";
+export { DeleteDataPage as default } from "@/shell/loading/deferred-account-pages";

@@ -1,1 +1,1 @@
-export { SettingsPage as default } from "@/features/settings/settings-page";
+export { SettingsPage as default } from "@/shell/loading/deferred-account-pages";

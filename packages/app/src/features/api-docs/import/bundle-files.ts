@@ -1,11 +1,11 @@
 import {
   API_FILE_NAME_PATTERN,
-  packFiles,
   refersToOtherFiles,
 } from "@taptrail/core/api-docs/import/file-bundle";
 import { formatCount } from "@taptrail/core/text/format";
 import { IMPORT_LIMITS } from "@taptrail/protocol/routes/api-docs";
 import type { PickedFile } from "@/features/add-screens/picked-file";
+import { loadZipModule } from "@/platform/deferred-zip";
 
 export type ImportFile = Omit<PickedFile, "openUri">;
 
@@ -25,7 +25,10 @@ export async function bundleFiles(files: readonly ImportFile[]): Promise<readonl
   const bundle: ImportFile = {
     name: directoryName ?? formatCount(apiFiles.length, "file"),
     size,
-    readBytes: async () => packFiles(Object.fromEntries(await readEntries())),
+    async readBytes() {
+      const { packFiles } = await loadZipModule();
+      return packFiles(Object.fromEntries(await readEntries()));
+    },
   };
   return [bundle, ...files.filter((file) => !apiFiles.includes(file) && !file.name.includes("/"))];
 }

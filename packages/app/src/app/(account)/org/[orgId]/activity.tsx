@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ActivityPage } from "@/features/activity/activity-page";
+import { ActivityPage } from "@/shell/loading/deferred-account-pages";
 import { OrgScope } from "@/shell/scopes";
 
 export default function ActivityRoute(): ReactNode {

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { DeletedPage } from "@/features/projects/deleted-page";
+import { DeletedPage } from "@/shell/loading/deferred-account-pages";
 import { OrgScope } from "@/shell/scopes";
 
 export default function DeletedRoute(): ReactNode {

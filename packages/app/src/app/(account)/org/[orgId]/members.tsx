@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { MembersPage } from "@/features/members/members-page";
+import { MembersPage } from "@/shell/loading/deferred-account-pages";
 import { OrgScope } from "@/shell/scopes";
 
 export default function MembersRoute(): ReactNode {

@@ -1,0 +1,7 @@
+export {
+  ActivityPage,
+  DeleteDataPage,
+  DeletedPage,
+  MembersPage,
+  SettingsPage,
+} from "./account-pages";
