@@ -77,7 +77,7 @@ test.describe("in a wide window @mouse", () => {
     await getButton(page, "Add note").click();
     await page.getByRole("textbox", { name: "Note" }).fill("Finds it at once");
     await getButton(page, "Save").click();
-    await getButton(page, "Show results").click();
+    await page.getByRole("link", { name: "Checkout" }).click();
     await expect(page.getByText("Participant 1 · Help · Find help")).toBeVisible();
 
     await getButton(page, "Replay from 0:43").click();

@@ -24,7 +24,7 @@ test("the drawer opens a recent project @touch", async ({ page, admin, press, pr
   await press(projectsPage.getButton("Menu"));
   await projectsPage.pressDialogButton("Checkout");
 
-  await expect(page).toHaveTitle("Checkout · Screens · Taptrail");
+  await expect(page).toHaveTitle("Screens · Checkout · Taptrail");
   await expect(page.getByRole("dialog")).toBeHidden();
 });
 

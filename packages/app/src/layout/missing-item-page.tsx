@@ -5,6 +5,7 @@ import { useProjectSettings } from "@/data/page-scope";
 import { Button } from "@/ui/controls/button";
 import { EmptyState } from "@/ui/states";
 import { Page } from "./page";
+import { getProjectLink } from "./parent-links";
 
 interface MissingItemPageProps {
   noun: string;
@@ -24,7 +25,7 @@ export function MissingItemPage({
 }: MissingItemPageProps): ReactNode {
   const project = useProjectSettings();
   return (
-    <Page title="Not available" subtitle={project.name} backHref={parentHref}>
+    <Page title="Not available" parents={[getProjectLink(project)]} backHref={parentHref}>
       <EmptyState icon={SearchX} title={`This ${noun} isn't available`} description={description}>
         <Button label={actionLabel} onPress={() => router.dismissTo(parentHref)} />
       </EmptyState>

@@ -1,15 +1,17 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { CanFillContext } from "@/ui/controls/button";
 import { useDensity, useIsCompact, useIsLandscapePhone } from "@/ui/density";
 import { Column, Row } from "@/ui/stack";
-import { Text } from "@/ui/text";
 import { useFrameParts } from "./frame-parts";
+import { PageTitle } from "./page-title";
+import type { ParentLink } from "./parent-links";
 import { useIsNarrow } from "./use-is-narrow";
 
 interface PageHeaderProps {
   title: string;
-  subtitle: string | undefined;
+  parents: readonly ParentLink[];
   navigationButton: ReactNode;
   actions: ReactNode;
   /** The page's dock, which a phone on its side has at the end of the header. */
@@ -20,7 +22,7 @@ interface PageHeaderProps {
 
 export function PageHeader({
   title,
-  subtitle,
+  parents,
   navigationButton,
   actions,
   dock,
@@ -45,23 +47,11 @@ export function PageHeader({
       {navigationButton}
       <Row style={styles.titleArea(isCompact)}>
         <Column gap={0} style={styles.titleBlock(isCompact)}>
-          <Row style={styles.titles}>
-            {subtitle && !isCompact ? (
-              <>
-                <Text size="title" tone="muted" numberOfLines={1} style={styles.parent}>
-                  {subtitle}
-                </Text>
-                <Text aria-hidden size="title" tone="muted">
-                  /
-                </Text>
-              </>
-            ) : null}
-            {title ? (
-              <Text role="heading" size="title" numberOfLines={1} style={styles.title}>
-                {title}
-              </Text>
-            ) : null}
-          </Row>
+          <PageTitle
+            title={title}
+            parents={isCompact ? [] : parents}
+            onOpenParent={router.dismissTo}
+          />
           {hasSaveState && title !== "" && <SaveStateCaption />}
           {isNarrow && offlineBadge}
         </Column>
@@ -99,13 +89,5 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: 8,
     paddingVertical: isCompact ? 4 : 1,
   }),
-  titles: { minHeight: 22 },
-  // The subtitle is truncated first. A browser would truncate a title that shrank by a subpixel.
-  parent: {
-    flexShrink: 1000,
-    minWidth: 24,
-    _web: { flexGrow: 1, flexBasis: 0, maxWidth: "max-content" },
-  },
-  title: { flexShrink: 1 },
   wideActions: { flexShrink: 1, flexWrap: "wrap", marginLeft: "auto", paddingVertical: 3 },
 }));

@@ -10,13 +10,16 @@ import { LAYOUT } from "@/ui/theme/tokens";
 import { ProjectPartsContext, useFrameParts } from "./frame-parts";
 import { goBack } from "./go-back";
 import { PageHeader } from "./page-header";
+import type { ParentLink } from "./parent-links";
 import { useCurrentOrg } from "./use-current-org";
 import { useDocumentTitle } from "./use-document-title";
 
 interface PageProps {
   title: string;
-  /** The muted parent before the title, in the wide layout. */
-  subtitle?: string;
+  /** Replaces `title` in a phone's header, which has no room for the parents. */
+  compactTitle?: string;
+  /** The muted links before the title in the wide layout, outermost first. */
+  parents?: readonly ParentLink[];
   /** The parent page. With it a phone shows Back, and without it the drawer button. */
   backHref?: string;
   actions?: ReactNode;
@@ -34,7 +37,8 @@ interface PageProps {
 /** The frame of every signed-in page. */
 export function Page({
   title,
-  subtitle,
+  compactTitle = title,
+  parents = [],
   backHref,
   actions,
   hasShareButton,
@@ -50,7 +54,7 @@ export function Page({
   const insets = useSafeAreaInsets();
   const org = useCurrentOrg();
   const hasSidebar = !isCompact && !leftPanel;
-  useDocumentTitle(title, subtitle);
+  useDocumentTitle(title, parents[0]?.label);
 
   const navigationButton = backHref ? (
     <IconButton icon={ArrowLeft} label="Back" onPress={() => goBack(backHref)} />
@@ -66,8 +70,8 @@ export function Page({
           {!isCompact && leftPanel}
           <Column role="main" gap={0} fill>
             <PageHeader
-              title={title}
-              subtitle={subtitle}
+              title={isCompact ? compactTitle : title}
+              parents={parents}
               actions={
                 <>
                   {projectParts?.ShareButton && hasShareButton && <projectParts.ShareButton />}

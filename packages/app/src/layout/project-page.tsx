@@ -16,6 +16,7 @@ import { useCommands } from "./command-registry";
 import { ProjectPartsContext, type ProjectCommandSet } from "./frame-parts";
 import { HeaderButton } from "./header-button";
 import { Page } from "./page";
+import { getProjectLink } from "./parent-links";
 import { ProjectRail } from "./project-rail";
 import { PROJECT_TAB_NAMES, PROJECT_TABS, type ProjectTabName } from "./project-tabs";
 import { useIsNarrow } from "./use-is-narrow";
@@ -61,7 +62,6 @@ function ProjectFrame({
   // Where the header has no room for Export, it is in the menu.
   const hasExportButton = tab === "screens" && !isNarrow && !isCompact;
 
-  const tabLabel = PROJECT_TABS[tab].label;
   const playButton = (
     <Button
       variant="primary"
@@ -92,8 +92,9 @@ function ProjectFrame({
   };
   return (
     <Page
-      title={isCompact ? project.name : tabLabel}
-      subtitle={isCompact ? tabLabel : project.name}
+      title={PROJECT_TABS[tab].label}
+      compactTitle={project.name}
+      parents={[getProjectLink(project)]}
       backHref={projectsHref}
       rightPanel={rightPanel}
       dock={overridingDock || compactDock}

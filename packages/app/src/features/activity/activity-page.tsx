@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useOrg } from "@/data/page-scope";
 import { Page } from "@/layout/page";
+import { getOrgLink } from "@/layout/parent-links";
 import { RefreshableColumn } from "@/layout/refreshable-column";
 import { useRefreshControl } from "@/layout/use-refresh-control";
 import { Button } from "@/ui/controls/button";
@@ -99,7 +100,7 @@ function ActivityFeed({ orgId }: { orgId: string }): ReactNode {
 export function ActivityPage(): ReactNode {
   const org = useOrg();
   return (
-    <Page title="Activity" subtitle={org.name}>
+    <Page title="Activity" parents={[getOrgLink(org)]}>
       <ActivityFeed orgId={org.id} />
     </Page>
   );

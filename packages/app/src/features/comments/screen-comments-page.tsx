@@ -11,6 +11,7 @@ import { useCommands } from "@/layout/command-registry";
 import { HeaderButton } from "@/layout/header-button";
 import { MissingItemPage } from "@/layout/missing-item-page";
 import { Page } from "@/layout/page";
+import { listTabLinks } from "@/layout/parent-links";
 import { useIsNarrow } from "@/layout/use-is-narrow";
 import type { Command } from "@/ui/command";
 import { IconButton } from "@/ui/controls/button";
@@ -103,7 +104,7 @@ function ScreenComments({ screen, threadId }: { screen: Screen; threadId?: strin
   return (
     <Page
       title={screen.name}
-      subtitle={`${project.name} / Comments`}
+      parents={listTabLinks(project, "comments")}
       backHref={paths.comments(project.id)}
       actions={
         <>

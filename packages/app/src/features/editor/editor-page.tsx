@@ -6,6 +6,7 @@ import { ScreenDropZone } from "@/features/add-screens/screen-drop-zone";
 import { UploadStatus } from "@/features/add-screens/upload-status";
 import { MissingItemPage } from "@/layout/missing-item-page";
 import { Page } from "@/layout/page";
+import { getProjectLink } from "@/layout/parent-links";
 import { useIsCompact } from "@/ui/density";
 import { dismissStatusToasts } from "@/ui/overlays/toast";
 import { CanvasBanner, ToolHint } from "./canvas/canvas-messages";
@@ -57,7 +58,7 @@ export function EditorPage(): ReactNode {
       <EditorCommands />
       <Page
         title={screen.name}
-        subtitle={project.name}
+        parents={[getProjectLink(project)]}
         backHref={projectHref}
         hasShareButton
         actions={<HeaderActions />}

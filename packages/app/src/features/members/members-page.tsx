@@ -7,6 +7,7 @@ import { useAccount } from "@/data/account";
 import { useOrg, usePermission } from "@/data/page-scope";
 import { useCommands } from "@/layout/command-registry";
 import { Page } from "@/layout/page";
+import { getOrgLink } from "@/layout/parent-links";
 import { RefreshableColumn } from "@/layout/refreshable-column";
 import { Card, CardRow, LabeledGroup } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
@@ -113,7 +114,7 @@ export function MembersPage(): ReactNode {
   return (
     <Page
       title="Members"
-      subtitle={org.name}
+      parents={[getOrgLink(org)]}
       actions={!isCompact && inviteButton}
       dock={isCompact && inviteButton}
     >

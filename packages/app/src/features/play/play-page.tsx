@@ -31,6 +31,7 @@ import { VersionLoader } from "@/features/versions/version-loader";
 import { useCommands } from "@/layout/command-registry";
 import { goBack } from "@/layout/go-back";
 import { Page } from "@/layout/page";
+import { getProjectLink } from "@/layout/parent-links";
 import { useDocumentTitle } from "@/layout/use-document-title";
 import { compactCommands } from "@/ui/command";
 import { Button } from "@/ui/controls/button";
@@ -38,6 +39,7 @@ import { useIsCompact } from "@/ui/density";
 import { dismissStatusToasts } from "@/ui/overlays/toast";
 import { Column } from "@/ui/stack";
 import { EmptyState } from "@/ui/states";
+import { useForcedDarkTheme } from "@/ui/theme/preference";
 import { ExitHint } from "./exit-hint";
 import { PlayMenu } from "./play-menu";
 import { PlayStage } from "./play-stage";
@@ -75,7 +77,10 @@ function Player({ view, version, startScreenId }: PlayerProps): ReactNode {
   const isFocused = useIsFocused();
   const canEdit = usePermission("content.write");
   const engine = useProjectEngine(view, startScreenId);
-  const subtitle = version ? `${project.name} · ${getVersionTitle(version)}` : project.name;
+  const parents = [
+    getProjectLink(project),
+    ...(version ? [{ label: getVersionTitle(version), href: paths.history(project.id) }] : []),
+  ];
   const screen = useSyncExternalStore(engine.subscribe, engine.getCurrentScreen);
   const [tappedHotspotIds, setTappedHotspotIds] = useState<string[]>([]);
   const leavePage = useCallback(() => goBack(paths.project(project.id)), [project.id]);
@@ -124,7 +129,9 @@ function Player({ view, version, startScreenId }: PlayerProps): ReactNode {
     { id: "exit", label: "Exit", icon: X, shortcuts: ["escape"], run: exitPlay },
   ]);
   useCommands("Play", commands);
-  useDocumentTitle("Play", subtitle);
+  useDocumentTitle("Play", ...parents.map(({ label }) => label));
+  // The stage is dark in both themes, so the toolbar and the panels beside it are too.
+  useForcedDarkTheme(isFramed && isFocused);
   useEffect(() => dismissStatusToasts(), []);
   usePlayEvent(engine, (event) => {
     if (event.type === "navigate") selection.selectThread();
@@ -138,7 +145,7 @@ function Player({ view, version, startScreenId }: PlayerProps): ReactNode {
       {isFocused && <SystemBars hidden />}
       <Column role="main" gap={0} fill>
         {isFramed && (
-          <PlayToolbar screenName={screen?.name ?? ""} subtitle={subtitle} commands={commands} />
+          <PlayToolbar screenName={screen?.name ?? ""} parents={parents} commands={commands} />
         )}
         <Column gap={0} fill>
           <PlayStage engine={engine} onExit={exitPlay}>
@@ -146,7 +153,7 @@ function Player({ view, version, startScreenId }: PlayerProps): ReactNode {
           </PlayStage>
           <ExitHint />
           {!isFramed && !isCommenting && (
-            <PlayMenu engine={engine} title={screen?.name ?? subtitle} commands={commands} />
+            <PlayMenu engine={engine} title={screen?.name ?? project.name} commands={commands} />
           )}
         </Column>
         {isCommenting && !isFramed && <CommentModeBar onDone={toggleCommenting} />}
@@ -171,7 +178,7 @@ function PlayerPage(props: PlayerProps): ReactNode {
   if (props.view.screens.length > 0) return <Player key={props.startScreenId} {...props} />;
   const projectHref = paths.project(project.id);
   return (
-    <Page title="Play" subtitle={project.name} backHref={projectHref}>
+    <Page title="Play" parents={[getProjectLink(project)]} backHref={projectHref}>
       <EmptyState
         icon={Images}
         title="No screens yet"

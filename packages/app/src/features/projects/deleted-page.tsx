@@ -10,6 +10,7 @@ import { useOrg, usePermission } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { useDocument } from "@/data/use-document";
 import { Page } from "@/layout/page";
+import { getOrgLink } from "@/layout/parent-links";
 import { RefreshableColumn } from "@/layout/refreshable-column";
 import { Card, CardRow } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
@@ -65,7 +66,7 @@ function DeletedList(): ReactNode {
 export function DeletedPage(): ReactNode {
   const org = useOrg();
   return (
-    <Page title="Recently deleted" subtitle={org.name} backHref={paths.projects(org.id)}>
+    <Page title="Recently deleted" parents={[getOrgLink(org)]} backHref={paths.projects(org.id)}>
       <DeletedList />
     </Page>
   );

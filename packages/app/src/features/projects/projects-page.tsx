@@ -21,6 +21,7 @@ import { InvitationNotice } from "@/features/orgs/invitation-notice";
 import { useInvitations } from "@/features/orgs/use-invitations";
 import { useCommands } from "@/layout/command-registry";
 import { Page } from "@/layout/page";
+import { getOrgLink } from "@/layout/parent-links";
 import { UnavailablePage } from "@/layout/pending-page";
 import { RefreshableColumn } from "@/layout/refreshable-column";
 import type { Command } from "@/ui/command";
@@ -30,10 +31,12 @@ import { useIsCompact } from "@/ui/density";
 import { ErrorState } from "@/ui/states";
 import { useNow } from "@/ui/use-now";
 import { EmptyProjects } from "./empty-projects";
-import { FolderPath } from "./folder-path";
 import { ProjectGrid, ProjectGridSkeleton } from "./project-grid";
 import { CreateButtons, FolderMenu } from "./projects-actions";
 import { useCreateCommands } from "./use-create-commands";
+
+/** The header links only the nearest ancestors of a deeply nested folder. */
+const MAX_FOLDER_LINK_COUNT = 2;
 
 function getFolderHref(orgId: string, folder: Folder | undefined): string {
   return folder ? paths.folder(orgId, folder.id) : paths.projects(orgId);
@@ -48,6 +51,10 @@ function FolderPage({ tables, path }: { tables: OrgTables; path: Folder[] }): Re
   /** Null while the phone's search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
   const folder = path.at(-1);
+  const folderLinks = path
+    .slice(0, -1)
+    .slice(-MAX_FOLDER_LINK_COUNT)
+    .map(({ id, name }) => ({ label: name, href: paths.folder(org.id, id) }));
   const createCommands = useCreateCommands(org.id, folder?.id ?? null);
   const openDeleted: Command = {
     id: "recently-deleted",
@@ -97,7 +104,7 @@ function FolderPage({ tables, path }: { tables: OrgTables; path: Folder[] }): Re
   return (
     <Page
       title={folder?.name ?? "Projects"}
-      subtitle={org.name}
+      parents={[getOrgLink(org), ...folderLinks]}
       backHref={folder && getFolderHref(org.id, path.at(-2))}
       actions={
         <>
@@ -113,7 +120,6 @@ function FolderPage({ tables, path }: { tables: OrgTables; path: Folder[] }): Re
         </View>
       )}
       {isCompact && query !== null && searchField}
-      {!isCompact && folder && !searchText && <FolderPath orgId={org.id} path={path} />}
       {isEmpty ? (
         <RefreshableColumn>
           <EmptyProjects
@@ -141,7 +147,7 @@ export function ProjectsPage(): ReactNode {
   const { document, error, refetch } = useDocument({ kind: "org", id: org.id });
   if (!document) {
     return (
-      <Page title="Projects" subtitle={org.name}>
+      <Page title="Projects" parents={[getOrgLink(org)]}>
         {error ? <ErrorState error={error} onRetry={refetch} /> : <ProjectGridSkeleton />}
       </Page>
     );

@@ -13,8 +13,9 @@ import { MissingTestPage } from "@/features/tests/missing-test-page";
 import { useRouteTest } from "@/features/tests/use-route-test";
 import { MissingItemPage } from "@/layout/missing-item-page";
 import { Page } from "@/layout/page";
+import { getTestLink } from "@/layout/parent-links";
 import { PendingState } from "@/layout/pending-page";
-import { Button, IconButton } from "@/ui/controls/button";
+import { IconButton } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
 import { useSessionDetails, useSessionEvents, type SessionDetails } from "./replay-queries";
@@ -46,7 +47,6 @@ function ReplayActions({ test, session }: { test: Test; session: SessionDetails 
         neighborCommands.map(({ id, label, icon, isDisabled, run }) => (
           <IconButton key={id} label={label} icon={icon} disabled={isDisabled} onPress={run} />
         ))}
-      {!isCompact && <Button label="Show results" onPress={showResults} />}
       <MenuButton
         title={session.testerLabel}
         commands={[...(isCompact ? neighborCommands : []), ...sessionCommands]}
@@ -72,7 +72,7 @@ function SessionReplay({ test, sessionId }: { test: Test; sessionId: string }): 
   return (
     <Page
       title={session?.testerLabel ?? "Replay"}
-      subtitle={test.title}
+      parents={[getTestLink(test)]}
       backHref={resultsHref}
       actions={session && <ReplayActions test={test} session={session} />}
     >

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { Page } from "@/layout/page";
+import { listTabLinks } from "@/layout/parent-links";
 import { RefreshableColumn } from "@/layout/refreshable-column";
 import { useIsCompact } from "@/ui/density";
 import { ScrollColumn } from "@/ui/scroll-column";
@@ -68,7 +69,7 @@ export function ResultsPage({ test }: { test: Test }): ReactNode {
   return (
     <Page
       title={pushedTask ? getNumberedTaskLabel(pushedTask) : test.title}
-      subtitle={`${project.name} / Tests`}
+      parents={listTabLinks(project, "tests")}
       backHref={pushedTask ? paths.test(test.projectId, test.id) : paths.tests(test.projectId)}
       actions={!pushedTask && <ResultsActions test={test} />}
     >

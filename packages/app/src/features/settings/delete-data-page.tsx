@@ -67,7 +67,11 @@ function DeletionPreview(): ReactNode {
 
 export function DeleteDataPage(): ReactNode {
   return (
-    <Page title="Delete my data" subtitle="Settings" backHref={paths.settings}>
+    <Page
+      title="Delete my data"
+      parents={[{ label: "Settings", href: paths.settings }]}
+      backHref={paths.settings}
+    >
       <ScrollColumn>
         <Column gap={4}>
           <Text role="heading" aria-level={2} size="heading">

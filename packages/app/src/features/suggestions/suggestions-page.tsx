@@ -13,6 +13,7 @@ import { useApplyEdits } from "@/data/use-apply-edits";
 import { useReadings, useReadingsQuery } from "@/data/use-readings";
 import { goBack } from "@/layout/go-back";
 import { Page } from "@/layout/page";
+import { getProjectLink } from "@/layout/parent-links";
 import { generateId } from "@/platform/generate-id";
 import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
@@ -99,7 +100,7 @@ export function SuggestionsPage(): ReactNode {
   return (
     <Page
       title="Suggested links"
-      subtitle={view.project.name}
+      parents={[getProjectLink(view.project)]}
       backHref={projectHref}
       actions={!isCompact && buttons}
       dock={isCompact && buttons}

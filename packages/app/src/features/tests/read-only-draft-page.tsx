@@ -5,6 +5,7 @@ import { useProject, useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { TaskCard } from "@/features/results/test-details";
 import { Page } from "@/layout/page";
+import { listTabLinks } from "@/layout/parent-links";
 import { ScrollColumn } from "@/ui/scroll-column";
 import { Notice } from "@/ui/states";
 
@@ -14,7 +15,7 @@ export function ReadOnlyDraftPage({ test }: { test: Test }): ReactNode {
   return (
     <Page
       title={test.title}
-      subtitle={`${project.name} / Tests`}
+      parents={listTabLinks(project, "tests")}
       backHref={paths.tests(project.id)}
     >
       <ScrollColumn>

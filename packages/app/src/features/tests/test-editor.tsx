@@ -17,6 +17,7 @@ import { useIsOnline } from "@/data/account";
 import { useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { Page } from "@/layout/page";
+import { listTabLinks } from "@/layout/parent-links";
 import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { confirmAction } from "@/ui/overlays/confirm";
@@ -122,12 +123,12 @@ export function TestEditor({ testId, test }: { testId: string; test?: Test }): R
       />
     </>
   );
+  const title = test?.title ?? "New test";
   return (
     <Page
-      title={test?.title ?? "New test"}
-      subtitle={
-        test && test.round > 1 ? `${project.name} / Round ${test.round}` : `${project.name} / Tests`
-      }
+      title={test && test.round > 1 ? `${title} · Round ${test.round}` : title}
+      compactTitle={title}
+      parents={listTabLinks(project, "tests")}
       backHref={paths.tests(project.id)}
       dock={isCompact && buttons}
       actions={

@@ -5,6 +5,7 @@ import { useProjectScope, useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { MissingItemPage } from "@/layout/missing-item-page";
 import { Page } from "@/layout/page";
+import { listTabLinks } from "@/layout/parent-links";
 import { PendingState } from "@/layout/pending-page";
 import { useVersion, type LoadedVersion } from "./version-queries";
 
@@ -33,7 +34,7 @@ export function PendingVersionPage({
     );
   }
   return (
-    <Page title={title} subtitle={project.name} backHref={historyHref}>
+    <Page title={title} parents={listTabLinks(project, "history")} backHref={historyHref}>
       <PendingState {...pendingProps} />
     </Page>
   );

@@ -1,3 +1,4 @@
+import { useLayoutEffect } from "react";
 import { Appearance } from "react-native";
 import { createStore, useStore } from "zustand";
 import { overrideColorScheme } from "@/platform/color-scheme";
@@ -9,8 +10,12 @@ const THEME_KEY = "taptrail.theme";
 type ThemeName = "light" | "dark";
 export type ThemePreference = ThemeName | "system";
 
-interface ThemeState {
+interface ThemeSettings {
   preference: ThemePreference;
+  isDarkForced: boolean;
+}
+
+interface ThemeState extends ThemeSettings {
   themeName: ThemeName;
 }
 
@@ -19,24 +24,38 @@ function readPreference(): ThemePreference {
   return value === "light" || value === "dark" ? value : "system";
 }
 
-function resolveTheme(preference: ThemePreference): ThemeState {
+function resolveTheme({ preference, isDarkForced }: ThemeSettings): ThemeState {
   const systemThemeName = Appearance.getColorScheme() === "dark" ? "dark" : "light";
-  return { preference, themeName: preference === "system" ? systemThemeName : preference };
+  const preferredThemeName = preference === "system" ? systemThemeName : preference;
+  return { preference, isDarkForced, themeName: isDarkForced ? "dark" : preferredThemeName };
 }
 
-function applyPreference(preference: ThemePreference): ThemeState {
-  overrideColorScheme(preference === "system" ? "unspecified" : preference);
-  return resolveTheme(preference);
+function applyPreference(settings: ThemeSettings): ThemeState {
+  overrideColorScheme(settings.preference === "system" ? "unspecified" : settings.preference);
+  return resolveTheme(settings);
 }
 
-export const themeStore = createStore<ThemeState>(() => applyPreference(readPreference()));
-
-Appearance.addChangeListener(() =>
-  themeStore.setState(({ preference }) => resolveTheme(preference)),
+export const themeStore = createStore<ThemeState>(() =>
+  applyPreference({ preference: readPreference(), isDarkForced: false }),
 );
 
+Appearance.addChangeListener(() => themeStore.setState(resolveTheme));
+
+function setDarkForced(isDarkForced: boolean): void {
+  themeStore.setState((state) => resolveTheme({ ...state, isDarkForced }));
+}
+
+/** Shows the whole app in the dark theme while `isEnabled`, whatever the preference. */
+export function useForcedDarkTheme(isEnabled: boolean): void {
+  useLayoutEffect(() => {
+    if (!isEnabled) return;
+    setDarkForced(true);
+    return () => setDarkForced(false);
+  }, [isEnabled]);
+}
+
 function setThemePreference(preference: ThemePreference): void {
-  themeStore.setState(applyPreference(preference));
+  themeStore.setState(applyPreference({ ...themeStore.getState(), preference }));
   preferenceStore.setItem(THEME_KEY, preference);
 }
 

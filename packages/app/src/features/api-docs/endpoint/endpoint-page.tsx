@@ -1,13 +1,10 @@
 import type { Endpoint } from "@taptrail/protocol/entities/endpoint";
-import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
-import { goBack } from "@/layout/go-back";
 import { Page } from "@/layout/page";
-import { Button } from "@/ui/controls/button";
-import { useIsCompact } from "@/ui/density";
+import { listTabLinks } from "@/layout/parent-links";
 import { EmptyState } from "@/ui/states";
 import { EndpointDetail } from "./endpoint-detail";
 
@@ -30,26 +27,12 @@ export function EndpointPage({
   actions: ReactNode;
 }): ReactNode {
   const project = useProjectSettings();
-  const isCompact = useIsCompact();
-  const listHref = paths.apiDocs(project.id);
   return (
     <Page
       title={endpoint?.tag || "Endpoint"}
-      subtitle={project.name}
-      backHref={listHref}
-      actions={
-        <>
-          {!isCompact && (
-            <Button
-              variant="ghost"
-              icon={ArrowLeft}
-              label="All endpoints"
-              onPress={() => goBack(listHref)}
-            />
-          )}
-          {actions}
-        </>
-      }
+      parents={listTabLinks(project, "api")}
+      backHref={paths.apiDocs(project.id)}
+      actions={actions}
     >
       {endpoint ? <EndpointDetail endpoint={endpoint} /> : <MissingEndpoint />}
     </Page>

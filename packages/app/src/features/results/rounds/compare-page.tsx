@@ -3,15 +3,12 @@ import { getTaskLabel } from "@taptrail/core/results/task-findings";
 import type { Test } from "@taptrail/protocol/entities/test";
 import Repeat from "lucide-react-native/icons/repeat";
 import { useState, type ReactNode } from "react";
-import { paths } from "@/data/paths";
-import { goBack } from "@/layout/go-back";
 import { Page } from "@/layout/page";
+import { getTestLink } from "@/layout/parent-links";
 import { PendingState } from "@/layout/pending-page";
 import { RefreshableColumn } from "@/layout/refreshable-column";
 import { Card, CardRow } from "@/ui/card";
-import { Button } from "@/ui/controls/button";
 import { Select } from "@/ui/controls/select";
-import { useIsCompact } from "@/ui/density";
 import { EmptyState } from "@/ui/states";
 import { Text } from "@/ui/text";
 import { listTaskStudies, type Study, type TaskStudy } from "../study";
@@ -66,26 +63,25 @@ function RoundComparison({ earlier, later }: { earlier: Test; later: Test }): Re
 
 /** Compares `test` with another of its rounds: at first, the one before it. */
 export function CompareRoundsPage({ test }: { test: Test }): ReactNode {
-  const isCompact = useIsCompact();
   const otherRounds = usePublishedRounds(test).filter(({ id }) => id !== test.id);
   const [otherId, setOtherId] = useState(usePreviousRound(test)?.id);
   const other = otherRounds.find(({ id }) => id === otherId) ?? otherRounds[0];
-  const resultsHref = paths.test(test.projectId, test.id);
-  const actions = (
-    <>
-      {otherRounds.length > 1 && (
-        <Select
-          label="Compare with"
-          options={otherRounds.map(({ id, round }) => ({ value: id, label: `Round ${round}` }))}
-          value={other?.id ?? null}
-          onChange={(id) => setOtherId(id)}
-        />
-      )}
-      {!isCompact && <Button label="Show results" onPress={() => goBack(resultsHref)} />}
-    </>
+  const testLink = getTestLink(test);
+  const roundSelect = otherRounds.length > 1 && (
+    <Select
+      label="Compare with"
+      options={otherRounds.map(({ id, round }) => ({ value: id, label: `Round ${round}` }))}
+      value={other?.id ?? null}
+      onChange={(id) => setOtherId(id)}
+    />
   );
   return (
-    <Page title="Compare rounds" subtitle={test.title} backHref={resultsHref} actions={actions}>
+    <Page
+      title="Compare rounds"
+      parents={[testLink]}
+      backHref={testLink.href}
+      actions={roundSelect}
+    >
       {other ? (
         <RoundComparison
           key={other.id}

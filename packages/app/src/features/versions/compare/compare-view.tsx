@@ -10,6 +10,7 @@ import { paths } from "@/data/paths";
 import { useCommands } from "@/layout/command-registry";
 import { goBack } from "@/layout/go-back";
 import { Page } from "@/layout/page";
+import { listTabLinks } from "@/layout/parent-links";
 import { useIsNarrow } from "@/layout/use-is-narrow";
 import { Button } from "@/ui/controls/button";
 import { useIsCompact, useIsLandscapePhone } from "@/ui/density";
@@ -61,7 +62,7 @@ export function CompareView({ base, target }: CompareViewProps): ReactNode {
   const selectBar = !hasPanels && <View style={styles.selectBar}>{selects}</View>;
   const pageProps = {
     title: "Compare",
-    subtitle: project.name,
+    parents: listTabLinks(project, "history"),
     backHref,
     actions: (
       <>
