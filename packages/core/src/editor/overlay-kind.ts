@@ -3,43 +3,20 @@ import type { Patch } from "@taptrail/protocol/entities/registry";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { OverlayKind } from "@taptrail/protocol/interactions";
 import type { ProjectView } from "../documents/project-view";
-import { getCenter, type Size } from "../geometry/rect";
+import { getCenter } from "../geometry/rect";
 import { getThumbnailCoverage } from "../images/renditions";
 import { WHOLE_IMAGE } from "../play/overlay-shape";
-import { resolveViewport, type Viewport } from "../play/viewport";
+import { resolveViewport } from "../play/viewport";
+import { isFullScreen, measureInViewport } from "../screens/full-screen";
 
-/** The width ratios between two exports of one frame at different scales. */
-const EXPORT_SCALE_RATIOS = [1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4];
-/** Fractions of the viewport. A screen that was drawn for a smaller device is still a screen. */
+/** Fractions of the viewport. */
 const MIN_FULL_WIDTH = 0.97;
-const MIN_FULL_HEIGHT = { phone: 0.8, tablet: 0.8, desktop: 0.6 };
 const MIN_LANDSCAPE_WIDTH = 1.3;
-const MAX_DRAWER_WIDTH = { phone: 0.93, tablet: 0.88, desktop: 0.8 };
 const MIN_DRAWER_HEIGHT = 0.88;
 /** In points. The narrowest system dialog is iOS's alert, at 270. */
 const MAX_MENU_WIDTH = { phone: 264, tablet: 264, desktop: 340 };
 const MAX_TOAST_HEIGHT = 96;
 const MIN_TOAST_ASPECT_RATIO = 3;
-
-function isNear(value: number, expectedValue: number, tolerance: number): boolean {
-  return Math.abs(value / expectedValue - 1) < tolerance;
-}
-
-/** `width` and `height` are fractions of the viewport, at the scale of the screen beneath. */
-function isFullScreen({ width, height }: Size, { kind }: Viewport): boolean {
-  if (height / width < MIN_FULL_HEIGHT[kind]) return false;
-  if (width > MAX_DRAWER_WIDTH[kind]) return true;
-  if (isNear(height, 1, 0.002)) return false;
-  const hasDeviceShape = kind !== "desktop" && isNear(height, width, 0.03);
-  return hasDeviceShape || EXPORT_SCALE_RATIOS.some((ratio) => isNear(width, ratio, 0.002));
-}
-
-function measureInViewport(image: Size, baseWidthPx: number, viewport: Viewport): Size {
-  return {
-    width: image.width / baseWidthPx,
-    height: (image.height * viewport.width) / (baseWidthPx * viewport.height),
-  };
-}
 
 /** The width of a full screen at the scale of `screen`, which may itself be an overlay. */
 export function getBaseWidthPx(view: ProjectView, screen: Screen): number {

@@ -1,4 +1,5 @@
 import type { ProjectView } from "../documents/project-view";
+import { findDefaultStartScreen } from "../screens/start-screen";
 import { createPrototype, type Prototype } from "./prototype";
 import { resolveViewport } from "./viewport";
 
@@ -19,9 +20,9 @@ export function restrictView(view: ProjectView, scope: PrototypeScope): ProjectV
   );
   const screens = screenGroups.flatMap((group) => group.screens);
   const screensById = new Map(screens.map((screen) => [screen.id, screen]));
-  const startScreenId = [scope.startScreenId, view.project.startScreenId, screens[0]?.id].find(
-    (id) => id && screensById.has(id),
-  );
+  const startScreenId =
+    [scope.startScreenId, view.project.startScreenId].find((id) => id && screensById.has(id)) ??
+    findDefaultStartScreen(screens)?.id;
   return {
     ...view,
     project: { ...view.project, startScreenId: startScreenId ?? null },

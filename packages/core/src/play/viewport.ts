@@ -35,9 +35,13 @@ function rotateSize({ width, height }: Size): Size {
   return { width: height, height: width };
 }
 
+export function hasPhoneShape(screen: Size): boolean {
+  return screen.width <= MAX_PHONE_WIDTH_PX && hasDeviceRatio(screen, DEVICES.phone);
+}
+
 function guessScreenKind(screen: Size): ViewportKind {
   const { width, height } = screen;
-  if (width <= MAX_PHONE_WIDTH_PX && hasDeviceRatio(screen, DEVICES.phone)) return "phone";
+  if (hasPhoneShape(screen)) return "phone";
   if (height / width < 1 / DEVICES.tablet.maxRatio) return "desktop";
   if (DESKTOP_WIDTHS.includes(width) || width === 2 * DEVICES.desktop.width) return "desktop";
   const shortSide = Math.min(width, height);

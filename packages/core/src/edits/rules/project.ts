@@ -2,6 +2,7 @@ import type { Project } from "@taptrail/protocol/entities/project";
 import { ApiError } from "@taptrail/protocol/errors";
 import { findLiveRow } from "../../documents/document";
 import { arrangeScreens } from "../../documents/project-view";
+import { findDefaultStartScreen } from "../../screens/start-screen";
 import type { EditBatch } from "../edit-batch";
 import type { EntityRules } from "./entity-rules";
 
@@ -37,7 +38,8 @@ function resolveStartScreen(
   const liveId = isChosen ? project.startScreenId : candidateIds.find(isLive);
   const earlierIds = liveId ? candidateIds.slice(0, candidateIds.indexOf(liveId)) : candidateIds;
   return {
-    startScreenId: liveId ?? arrangeScreens(batch.tables).screens[0]?.id ?? null,
+    startScreenId:
+      liveId ?? findDefaultStartScreen(arrangeScreens(batch.tables).screens)?.id ?? null,
     deletedStartScreenIds: earlierIds
       .filter((id) => !isLive(id))
       .slice(0, MAX_DELETED_START_SCREEN_COUNT),
