@@ -3,7 +3,13 @@ import { describeActivity, joinSentence } from "@taptrail/core/activity/sentence
 import { describe, expect, test } from "vitest";
 import { createAdmin } from "../../support/accounts";
 import { createFindingsStudy, publishRound, recordStudySession } from "../../support/findings";
-import { createDraft, createStudy } from "../../support/usability";
+import {
+  buildNavigation,
+  buildTap,
+  createDraft,
+  createStudy,
+  startTester,
+} from "../../support/usability";
 import { useTestServer } from "../../support/use-test-server";
 
 const server = await useTestServer();
@@ -120,6 +126,22 @@ test.each([
   const study = await createReportedStudy();
   await admin.request(method, study.sessionPath, body);
   expect(await readPage(study.url)).not.toMatch(/Chosen note|Fewer steps/);
+});
+
+test.each([
+  ["excluded", "PATCH", { isExcluded: true }],
+  ["deleted", "DELETE", undefined],
+])("an image ends at once when the only session that tapped it is %s", async (_, method, body) => {
+  const study = await createStudy(admin);
+  const tester = await startTester(study);
+  await tester.sendEvents([buildNavigation(study.help, 100), buildTap(study.help, 200)]);
+  await tester.finish();
+  const imageUrl = getImageUrl(await shareReport(study), study.help);
+  const statusBefore = await readStatus(imageUrl);
+
+  await admin.request(method, `/sessions/${tester.id}`, body);
+
+  expect([statusBefore, await readStatus(imageUrl)]).toEqual([200, 404]);
 });
 
 test("a draft has no report", async () => {

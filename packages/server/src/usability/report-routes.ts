@@ -22,11 +22,12 @@ import { sendPlayerPage } from "../sharing/player-page";
 import { publishResultsChanged } from "./live-results";
 import { authorizeTest } from "./member-access";
 import { readReport, readReportImageKeys } from "./read-report";
+import { readSessionsDigest } from "./session-records";
 import { publications } from "./tables";
 import { findTest, type OwnedTest } from "./test-rows";
 
 /** A page requests dozens of images, and listing them costs as much as the test's results. */
-const IMAGE_KEY_CACHE_OPTIONS = { max: 100, ttl: 10_000 };
+const IMAGE_KEY_CACHE_OPTIONS = { max: 100 };
 
 function formatReportUrl({ publicUrl }: ServerContext, token: string): string {
   return `${publicUrl}/r/${token}`;
@@ -103,12 +104,15 @@ function createEditorRoutes(context: ServerContext): RouteHandler[] {
 function createReaderRoutes(context: ServerContext): RouteHandler[] {
   const shareReportRead = createSingleFlight<Report>();
   const shareImageKeyRead = createSingleFlight<string[]>();
-  const imageKeysByToken = new LRUCache<string, string[]>(IMAGE_KEY_CACHE_OPTIONS);
+  const imageKeyCache = new LRUCache<string, string[]>(IMAGE_KEY_CACHE_OPTIONS);
 
   async function isImageShown(token: string, { test }: OwnedTest, key: string): Promise<boolean> {
-    if (imageKeysByToken.get(token)?.includes(key)) return true;
-    const keys = await shareImageKeyRead(token, () => readReportImageKeys(context, test));
-    imageKeysByToken.set(token, keys);
+    // The prototype and the steps are frozen, so only the sessions decide which images are shown.
+    const cacheKey = `${token}/${await readSessionsDigest(context, test)}`;
+    const keys =
+      imageKeyCache.get(cacheKey) ??
+      (await shareImageKeyRead(cacheKey, () => readReportImageKeys(context, test)));
+    imageKeyCache.set(cacheKey, keys);
     return keys.includes(key);
   }
 

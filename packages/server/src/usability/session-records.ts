@@ -180,3 +180,26 @@ export async function readSessionRecords(
     },
   };
 }
+
+const getSessionsDigestQuery = memoizeQuery((executor) => {
+  const { participantNumber } = sessions;
+  // PostgreSQL's `xmin` changes with each write to the row, which every batch of events makes.
+  const state = sql`row(${participantNumber}, ${sessions}.xmin, ${matchPresentSession(NOW)})::text`;
+  return executor
+    .select({
+      digest: sql<string | null>`md5(string_agg(${state}, '' order by ${participantNumber}))`,
+    })
+    .from(sessions)
+    .where(eq(sessions.testId, TEST_ID))
+    .prepare("select_sessions_digest");
+});
+
+/** Changes whenever a session of `test` starts, is written to, times out or is deleted. */
+export async function readSessionsDigest(
+  { database, clock }: ServerContext,
+  test: Test,
+): Promise<string> {
+  const values = { testId: test.id, now: getTimestamp(clock) };
+  const [row] = await getSessionsDigestQuery(database).execute(values);
+  return row?.digest ?? "";
+}
