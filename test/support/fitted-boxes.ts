@@ -4,7 +4,16 @@ import { findBoxes, getAnalysisSize } from "@taptrail/core/image-analysis/find-e
 import { decodeRgb } from "@taptrail/server/image-analysis/decode-rgb";
 import sharp from "sharp";
 import { expect } from "vitest";
+import { drawText } from "../../dev/seed/artwork/text";
 import { renderImage } from "./images";
+
+export const drawLine = (text, x, centerY, style = {}) =>
+  drawText(text, x, centerY + 5, { size: 15, weight: 400, color: "#222", ...style });
+export const drawBox = (x, y, w, h, fill = "#eee", radius = 6) =>
+  `<rect x="${x}" y="${y}" width="${w}" height="${h}" rx="${radius}" fill="${fill}"/>`;
+export const drawDivider = (x, y, w) => drawBox(x, y, w, 1, "#ccc", 0);
+export const drawCheckbox = (x, y) =>
+  `<rect x="${x - 6.5}" y="${y - 6.5}" width="13" height="13" rx="2" fill="none" stroke="#777"/>`;
 
 /** Analyses `shapes` on white. The result gives the `[x, y, w, h]` that a tap selects, in pixels. */
 export async function analyzeShapes(size: { width: number; height: number }, shapes: string[]) {

@@ -1,28 +1,27 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import { getGap } from "./box-math";
+import { getCenter } from "../geometry/rect";
+import { getGap, listGaps } from "./box-math";
+import { findCheckbox } from "./checkboxes";
+import {
+  isIconButton,
+  isNavigationBar,
+  isPanel,
+  isToolbar,
+  MAX_TOOLBAR_HEIGHT,
+  MIN_ITEM_GAP,
+  type Control,
+} from "./control-kinds";
 import { FINGER_SIZE, MAX_PHONE_WIDTH } from "./control-sizes";
-import { isChevron } from "./label-boxes";
-import { isIcon, isText, type Label } from "./labels";
+import { isChevron, isIcon, isText } from "./label-shapes";
+import type { Label } from "./labels";
 import { isAccented, isBlue, isUnderlined } from "./link-labels";
 
-const MAX_TOOLBAR_HEIGHT = 76;
 /** An icon this close to text belongs to that text. */
 const ICON_TEXT_GAP = 24;
-/** Two texts that are closer than this are words of one label. */
-const MIN_ITEM_GAP = 18;
-/** A card with no more lines is a tile, which acts as a whole. */
-const MAX_TILE_TEXT_COUNT = 3;
+const MAX_TITLE_HEIGHT = 18;
+const MAX_CHECKBOX_SIZE = 24;
+const MAX_TILE_WIDTH = 140;
 const MAX_MARKER_SIZE = 16;
-const MAX_TILE_BUTTON_COUNT = 2;
-const MIN_FORM_HEIGHT = 140;
-
-/** A button, field, bar, row or card, with what lies directly in it. */
-export interface Control extends Rect {
-  labels: Label[];
-  isRow: boolean;
-  /** The buttons and fields in it. */
-  buttons: Rect[];
-}
 
 /** An icon inside a card, a field or a toolbar that acts on its own. A leading icon is decoration. */
 function isActionIcon(icon: Rect, texts: Rect[]): boolean {
@@ -46,7 +45,9 @@ function isRowMarker(icon: Rect, control: Rect, texts: Rect[]): boolean {
 
 /** The chevron at the end of a row belongs to it. A pair of them goes back and forward. */
 function isDisclosureChevron(icon: Label, { x, w, labels }: Control): boolean {
-  const isAtEnd = x + w - icon.x <= FINGER_SIZE + 8;
+  const isAtEnd =
+    x + w - icon.x <= FINGER_SIZE + 8 &&
+    labels.every((other) => other.x <= icon.x || !other.hasPlainBackground);
   return isAtEnd && isChevron(icon) && !labels.some((other) => isChevronPair(icon, other));
 }
 
@@ -56,41 +57,51 @@ function isChevronPair(chevron: Rect, other: Rect): boolean {
   return isSameSize && gap.y < 0 && gap.x > 0 && gap.x <= FINGER_SIZE;
 }
 
-function listGaps(texts: Rect[]): number[] {
-  const sortedTexts = [...texts].sort((first, second) => first.x - second.x);
-  return sortedTexts.slice(1).map((text, index) => getGap(text, sortedTexts[index] ?? text).x);
-}
-
-/** True for icons or links side by side, and false for a title with its value. */
-function isToolbar({ w, h, isRow }: Control, texts: Rect[]): boolean {
-  const isOneLine = texts.every((text) => texts.every((other) => getGap(text, other).y < 0));
-  if (h > MAX_TOOLBAR_HEIGHT || !isOneLine || texts.length === 1) return false;
-  const isSpacedAsLinks = listGaps(texts).every((gap) => gap >= MIN_ITEM_GAP && gap <= FINGER_SIZE);
-  if (isRow) return texts.length >= 3 && isSpacedAsLinks;
-  return w > MAX_PHONE_WIDTH || texts.length !== 2 || isSpacedAsLinks;
-}
-
-/** True when `control` only holds other controls, as a form's card or a table's row does. */
-function isPanel(control: Control, texts: Rect[], page: Rect): boolean {
-  if (control.w > MAX_PHONE_WIDTH)
-    return control.h > MAX_TOOLBAR_HEIGHT || texts.length + control.buttons.length > 1;
-  if (control.buttons.length > MAX_TILE_BUTTON_COUNT) return true;
-  if (control.isRow || control.h <= MAX_TOOLBAR_HEIGHT) return false;
-  // On a phone most cards open something, however many lines they hold.
-  if (page.w <= MAX_PHONE_WIDTH)
-    return control.h > MIN_FORM_HEIGHT && control.buttons.some(({ w }) => w > 0.6 * control.w);
-  const isOneStack = texts.every((text) => texts.every((other) => getGap(text, other).x < 0));
-  return control.buttons.length > 0 || texts.length > MAX_TILE_TEXT_COUNT || !isOneStack;
-}
-
 /** Coloured text is a link among other text. Alone in a narrow control, it is that control's label. */
 function selectLinks(control: Control, texts: Label[]): Label[] {
   const isCard = !control.isRow && control.h > MAX_TOOLBAR_HEIGHT;
   const isLinkColored = isCard ? isAccented : isBlue;
-  const canHoldLink = texts.length + control.buttons.length > 1 || control.w > MAX_PHONE_WIDTH;
-  const isTinted = !isCard && control.w <= MAX_PHONE_WIDTH && texts.every(isLinkColored);
+  const ownTextCount = control.w <= MAX_TILE_WIDTH ? 2 : 1;
+  const canHoldLink =
+    texts.length + control.buttons.length > ownTextCount || control.w > MAX_PHONE_WIDTH;
+  const isLinkPair =
+    texts.length === 2 &&
+    control.labels.length === 2 &&
+    listGaps(texts).every((gap) => gap >= MIN_ITEM_GAP);
+  const isTinted =
+    !isCard && !isLinkPair && control.w <= MAX_PHONE_WIDTH && texts.every(isLinkColored);
   return texts.filter(
     (text) => isUnderlined(text) || (canHoldLink && !isTinted && isLinkColored(text)),
+  );
+}
+
+/** Checkboxes with their captions. A row that has only one is itself that choice. */
+function selectChoices({ labels, h, isRow, buttons }: Control): Label[] {
+  const marks = labels.flatMap((label) => findCheckbox(label) ?? []);
+  const holdsOtherControls = !isRow && (h > MAX_TOOLBAR_HEIGHT || buttons.length > 0);
+  return labels.filter((label) => {
+    const mark = findCheckbox(label);
+    if (!mark || mark.h > MAX_CHECKBOX_SIZE) return false;
+    return (
+      holdsOtherControls || marks.some((other) => other !== mark && Math.abs(other.h - mark.h) <= 1)
+    );
+  });
+}
+
+/** A word of one to three letters has the shape of an icon. At the start of a row it is the title. */
+function isShortTitle(label: Label, control: Control): boolean {
+  const isInFirstHalf = ({ x }: Rect): boolean => x < getCenter(control).x;
+  const leadingLabels = control.labels.filter(isInFirstHalf);
+  const isListRow =
+    control.isRow ||
+    leadingLabels.length === control.labels.length ||
+    control.labels.some((icon) => isDisclosureChevron(icon, control));
+  return (
+    isListRow &&
+    isInFirstHalf(label) &&
+    label.h <= MAX_TITLE_HEIGHT &&
+    leadingLabels.length <= 2 &&
+    leadingLabels.every((other) => !isText(other) && other.x <= label.x)
   );
 }
 
@@ -98,9 +109,9 @@ function selectLinks(control: Control, texts: Label[]): Label[] {
 export function selectActionLabels(control: Control, page: Rect): Label[] {
   const { labels } = control;
   if (control.w <= 2 * FINGER_SIZE) return [];
-  const texts = labels.filter(isText);
-  if (isPanel(control, texts, page)) return labels;
-  if (labels.length < 2) return selectLinks(control, texts);
+  const texts = labels.filter((label) => isText(label) || isShortTitle(label, control));
+  if (isPanel(control, texts, page) || isNavigationBar(control, texts, page)) return labels;
+  if (labels.length < 2 || isIconButton(control, page)) return selectLinks(control, texts);
   if (isToolbar(control, texts)) return labels;
   // A phone's rows indent their text further from a leading icon.
   const minTextGap = control.w > MAX_PHONE_WIDTH ? ICON_TEXT_GAP : 2 * ICON_TEXT_GAP;
@@ -112,5 +123,5 @@ export function selectActionLabels(control: Control, page: Rect): Label[] {
       !isDisclosureChevron(label, control) &&
       (isActionIcon(label, texts) || isApartFromText(label) || isRowMarker(label, control, texts)),
   );
-  return [...icons, ...selectLinks(control, texts)];
+  return [...icons, ...selectChoices(control), ...selectLinks(control, texts)];
 }

@@ -22,6 +22,12 @@ export function getGap(first: Rect, second: Rect): Point {
   };
 }
 
+/** The horizontal gaps between `rects`, from the left. */
+export function listGaps(rects: Rect[]): number[] {
+  const sortedRects = [...rects].sort((first, second) => first.x - second.x);
+  return sortedRects.slice(1).map((rect, index) => getGap(rect, sortedRects[index] ?? rect).x);
+}
+
 export function inflateRect({ x, y, w, h }: Rect, marginX: number, marginY = marginX): Rect {
   return { x: x - marginX, y: y - marginY, w: w + 2 * marginX, h: h + 2 * marginY };
 }
@@ -50,12 +56,13 @@ export function findSmallestEnclosing(rect: Rect, candidates: Rect[]): Rect | un
 }
 
 /** True for a segment, or a cell of a grid or a pager, with another of `rects` directly beside it. */
-export function hasAdjacentCell(rect: Rect, rects: Rect[]): boolean {
+export function hasAdjacentCell(rect: Rect, rects: Rect[], maxGap = 9): boolean {
   return rects.some(
     (other) =>
       Math.abs(other.y - rect.y) <= 2 &&
       Math.abs(other.h - rect.h) <= 3 &&
-      Math.abs(getGap(other, rect).x - 3) <= 6,
+      getGap(other, rect).x >= -3 &&
+      getGap(other, rect).x <= maxGap,
   );
 }
 

@@ -2,8 +2,7 @@ import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getCenter } from "../geometry/rect";
 import { getGap, isInside } from "./box-math";
 import { FINGER_SIZE, MAX_CONTROL_HEIGHT, MAX_PHONE_WIDTH } from "./control-sizes";
-import { isChevron } from "./label-boxes";
-import { isText } from "./labels";
+import { isChevron, isText } from "./label-shapes";
 import type { PageFeatures } from "./page-features";
 
 const FIELD_HEIGHT = 32;
@@ -19,9 +18,11 @@ const FIELD_MARGIN = 12;
 export function findRowField(row: Rect, { labels, surfaces }: PageFeatures): Rect | undefined {
   if (row.w < MIN_FORM_ROW_WIDTH || row.w > MAX_PHONE_WIDTH || row.h > MAX_CONTROL_HEIGHT)
     return undefined;
-  const [caption, value, accessory] = [...labels, ...surfaces]
+  const items = [...labels, ...surfaces]
     .filter((rect) => isInside(rect, row) && rect.w < 0.8 * row.w)
     .sort((first, second) => first.x - second.x);
+  const hasLeadingIcon = items[0] !== undefined && !isText(items[0]);
+  const [caption, value, accessory] = hasLeadingIcon ? items.slice(1) : items;
   if (!caption || !value || !isText(value) || (accessory && isChevron(accessory))) return undefined;
   const start = (value.x - row.x) / row.w;
   const gap = getGap(caption, value);

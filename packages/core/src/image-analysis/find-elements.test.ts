@@ -1,19 +1,18 @@
 import { describe, expect, test } from "vitest";
-import { drawText } from "../../../../dev/seed/artwork/text";
-import { analyzeShapes, expectBox } from "../../../../test/support/fitted-boxes";
+import {
+  analyzeShapes,
+  drawBox,
+  drawCheckbox,
+  drawDivider,
+  drawLine,
+  expectBox,
+} from "../../../../test/support/fitted-boxes";
 
 const PHONE = { width: 390, height: 700 };
 const DESKTOP = { width: 1440, height: 300 };
 const TALL_DESKTOP = { width: 1440, height: 560 };
 const MENU_NAMES = ["Orders", "Products", "Customers", "Reports"];
 
-const drawLine = (text, x, centerY, style = {}) =>
-  drawText(text, x, centerY + 5, { size: 15, weight: 400, color: "#222", ...style });
-const drawBox = (x, y, w, h, fill = "#eee", radius = 6) =>
-  `<rect x="${x}" y="${y}" width="${w}" height="${h}" rx="${radius}" fill="${fill}"/>`;
-const drawDivider = (x, y, w) => drawBox(x, y, w, 1, "#ccc", 0);
-const drawCheckbox = (x, y) =>
-  `<rect x="${x - 6.5}" y="${y - 6.5}" width="13" height="13" rx="2" fill="none" stroke="#777"/>`;
 const drawMenu = (x, firstY, pitch, style = {}) =>
   MENU_NAMES.map((name, index) => drawLine(name, x, firstY + index * pitch, style));
 

@@ -4,8 +4,10 @@ import { createRectFromCorners, getBounds } from "../geometry/rect-math";
 import { clusterRects, getGap, growToSize, inflateRect, type Cluster } from "./box-math";
 import { getColorDistance } from "./color-distance";
 import { FINGER_SIZE, MAX_BAR_HEIGHT, MAX_PHONE_WIDTH } from "./control-sizes";
-import { isIcon, isText, isToolbarIcon, type Label } from "./labels";
+import { isIcon, isText, isToolbarIcon } from "./label-shapes";
+import type { Label } from "./labels";
 import { isAccented } from "./link-labels";
+import type { Word } from "./words";
 
 const POINTER_SIZE = { min: 31, max: 42 };
 const MAX_SMALL_ICON_SIZE = 14;
@@ -18,12 +20,9 @@ const CARET_GAP = 17;
 const LOGO_GAP = 16;
 const MIN_LOGO_SIZE = 22;
 const MAX_SUBTITLE_GAP = 11;
+const MAX_REGULAR_TO_BOLD_RATIO = 0.75;
 const SAME_COLOR_TOLERANCE = 30;
 const MIN_WRAPPED_LINE_WIDTH = 140;
-
-export function isChevron({ w, h }: Rect): boolean {
-  return w < 0.7 * h && w > 0.35 * h;
-}
 
 function getCenterOffsetY(first: Rect, second: Rect): number {
   return Math.abs(getCenter(first).y - getCenter(second).y);
@@ -63,24 +62,27 @@ function isHeaderPicture(picture: Rect, text: Rect): boolean {
   );
 }
 
-/**
- * True when `lower` is the wrapped rest of `upper`, or on a phone `page` its subtitle. Short lines of
- * one colour are a list of links.
- */
-function isSecondLine(upper: Label, lower: Label, page: Rect): boolean {
+function startsBelow(upper: Rect, lower: Rect, maxGap: number): boolean {
+  return upper.y <= lower.y && Math.abs(upper.x - lower.x) <= 2 && getGap(upper, lower).y < maxGap;
+}
+
+function isSameColor(first: Word, second: Word): boolean {
+  return getColorDistance(first.ink.color, second.ink.color) <= SAME_COLOR_TOLERANCE;
+}
+
+/** Short lines of one colour are a list of links. */
+function isWrappedLine(upper: Label, lower: Label): boolean {
   const [upperWord, lowerWord] = [upper.words.at(-1), lower.words[0]];
-  if (!upperWord || !lowerWord || upper.y > lower.y || Math.abs(upper.x - lower.x) > 2)
-    return false;
-  const gap = getGap(upper, lower).y;
-  if (getColorDistance(upperWord.ink.color, lowerWord.ink.color) <= SAME_COLOR_TOLERANCE)
-    return upper.w >= MIN_WRAPPED_LINE_WIDTH && gap < 0.6 * upper.h;
+  if (!upperWord || !lowerWord || !startsBelow(upper, lower, 0.6 * upper.h)) return false;
+  return upper.w >= MIN_WRAPPED_LINE_WIDTH && isSameColor(upperWord, lowerWord);
+}
+
+export function isSubtitle(upper: Label, lower: Label): boolean {
+  const [upperWord, lowerWord] = [upper.words.at(-1), lower.words[0]];
+  if (!upperWord || !lowerWord || !startsBelow(upper, lower, MAX_SUBTITLE_GAP)) return false;
   const hasLink = isAccented(upper) || isAccented(lower);
-  return (
-    page.w <= MAX_PHONE_WIDTH &&
-    gap < MAX_SUBTITLE_GAP &&
-    lowerWord.weight < upperWord.weight &&
-    !hasLink
-  );
+  const maxWeightRatio = isSameColor(upperWord, lowerWord) ? MAX_REGULAR_TO_BOLD_RATIO : 1;
+  return lowerWord.weight < maxWeightRatio * upperWord.weight && !hasLink;
 }
 
 /** Joins the lines of a title, and text with the icon beside it. */
@@ -88,7 +90,8 @@ export function groupLabels(labels: Label[], page: Rect): Cluster<Label>[] {
   const belongsTo = (first: Label, second: Label): boolean =>
     isInlineIcon(first, second) ||
     isHeaderPicture(first, second) ||
-    isSecondLine(first, second, page);
+    isWrappedLine(first, second) ||
+    (page.w <= MAX_PHONE_WIDTH && isSubtitle(first, second));
   return clusterRects(
     labels,
     (first, second) => belongsTo(first, second) || belongsTo(second, first),
@@ -139,9 +142,16 @@ function clipAtNeighbors(box: Rect, label: Rect, neighbors: Rect[]): Rect {
 
 /** The box that a finger needs around `label`, or on a desktop `page` a pointer. */
 export function padLabel(label: Rect, page: Rect, neighbors: Rect[]): Rect {
-  return clipAtNeighbors(growToTargetSize(label, page), label, neighbors);
+  const box = clipAtNeighbors(growToTargetSize(label, page), label, neighbors);
+  // An icon's box stays square in a dense toolbar.
+  const maxHeight = isText(label) ? box.h : Math.max(box.w, POINTER_SIZE.min, label.h + 16);
+  return inflateRect(box, 0, Math.min(maxHeight - box.h, 0) / 2);
 }
 
 export function padCheckbox(checkbox: Rect, neighbors: Rect[]): Rect {
   return clipAtNeighbors(growInProportion(checkbox), checkbox, neighbors);
+}
+
+export function padSwitch(outline: Rect): Rect {
+  return inflateRect(outline, 6);
 }

@@ -4,7 +4,8 @@ import { findSmallestEnclosing, inflateRect, isInside } from "./box-math";
 import { findCheckbox } from "./checkboxes";
 import { MAX_CONTROL_HEIGHT, MAX_PHONE_WIDTH, MAX_ROW_HEIGHT } from "./control-sizes";
 import { groupLabels, includeHeaderPicture, padCheckbox, padLabel } from "./label-boxes";
-import { isText, type Label } from "./labels";
+import { isText } from "./label-shapes";
+import type { Label } from "./labels";
 import { findInlineLinks } from "./link-labels";
 import type { PageFeatures } from "./page-features";
 

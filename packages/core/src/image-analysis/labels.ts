@@ -1,19 +1,23 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import { getCenter } from "../geometry/rect";
 import { getBounds } from "../geometry/rect-math";
-import { clusterRects, getGap, inflateRect, scaleRect } from "./box-math";
+import {
+  clusterRects,
+  findSmallestEnclosing,
+  getGap,
+  inflateRect,
+  scaleRect,
+  type Cluster,
+} from "./box-math";
 import { getColorDistance } from "./color-distance";
-import { GLYPH_THRESHOLD, MAX_GLYPH_HEIGHT, MAX_ICON_SIZE, type GlyphBox } from "./glyph-boxes";
+import { GLYPH_THRESHOLD, MAX_ICON_SIZE, type GlyphBox } from "./glyph-boxes";
 import type { GradientMap } from "./gradient-map";
+import { isStroke, isText } from "./label-shapes";
+import { splitLine } from "./line-parts";
 import { splitIntoWords, type Word } from "./words";
 
 const MIN_BLOCK_SIZE = 19;
 const MAX_WORD_GAP = 9.5;
-/** Wider than a space in body text. */
-const MIN_SEPARATOR_GAP = 6.5;
-/** Of a breadcrumb's home icon, or a link of two letters. */
-const MIN_SEPARATED_ITEM_WIDTH = 9.5;
-const MAX_DIGIT_HEIGHT = 12.5;
+const MAX_STROKE_GAP = 9;
 const CLEARANCE = 3;
 const MIN_CONTRAST_TO_NOISE_RATIO = 12;
 const MAX_CLEARANCE_EDGE_FRACTION = 0.04;
@@ -26,20 +30,6 @@ export interface Label extends Rect {
   hasPlainBackground: boolean;
 }
 
-export function isText({ w, h }: Rect): boolean {
-  return w >= 22 && h >= 6.5 && w > (h > 15 ? 1.9 : 1.5) * h;
-}
-
-export function isIcon({ w, h }: Rect): boolean {
-  return Math.max(w, h) >= 13 && Math.max(w, h) <= MAX_GLYPH_HEIGHT && (w <= 1.5 * h || h < 6.5);
-}
-
-/** An icon that is as low as body text is square, which one or two digits are not. */
-export function isToolbarIcon(rect: Rect): boolean {
-  if (rect.h > MAX_DIGIT_HEIGHT) return isIcon(rect);
-  return rect.h >= 8 && Math.abs(rect.w - rect.h) <= 1;
-}
-
 /** A square or round icon. Letters of that size stand closer to their neighbours. */
 function isBlock({ w, h }: Rect): boolean {
   return h >= MIN_BLOCK_SIZE && Math.abs(w - h) <= 2;
@@ -50,35 +40,8 @@ function areInSameLine(first: Rect, second: Rect): boolean {
   if (gap.x > 4 && (isBlock(first) || isBlock(second))) return false;
   if (gap.y < 0) return gap.x <= Math.max(0.5 * Math.max(first.h, second.h), MAX_WORD_GAP);
   // The dots and strokes of one icon.
+  if (isStroke(first) && isStroke(second)) return gap.x < 0 && gap.y <= MAX_STROKE_GAP;
   return gap.x < 0 && gap.y <= (Math.max(first.h, second.h) <= 6 ? 6 : 1.5);
-}
-
-/** A slash, bar, chevron or dot between two links, as in a breadcrumb or a footer. */
-function isSeparator(word: Word, previous: Word | undefined, next: Word | undefined): boolean {
-  if (!previous || !next || Math.min(previous.w, next.w) < MIN_SEPARATED_ITEM_WIDTH) return false;
-  const lineHeight = Math.max(previous.h, next.h);
-  const isDot =
-    word.w <= 5 && word.h <= 7 && word.h >= 0.7 * word.w && word.y < getCenter(next).y + 1;
-  const gap = Math.min(getGap(word, previous).x, getGap(word, next).x);
-  return (
-    isDot || (word.w <= 0.65 * lineHeight && gap >= Math.max(MIN_SEPARATOR_GAP, 0.45 * lineHeight))
-  );
-}
-
-/** Splits a line at its separators, and between the icons of a dense toolbar. */
-function splitLine(words: Word[]): Word[][] {
-  const parts: Word[][] = [[]];
-  words.forEach((word, index) => {
-    const previous = words[index - 1];
-    const isNextIcon =
-      previous &&
-      [previous, word].every(isToolbarIcon) &&
-      getGap(previous, word).x >= MIN_SEPARATOR_GAP;
-    if (isSeparator(word, previous, words[index + 1])) parts.push([]);
-    else if (isNextIcon) parts.push([word]);
-    else parts.at(-1)?.push(word);
-  });
-  return parts.filter((part) => part.length > 0);
 }
 
 /** Text may touch a divider, a picture or another line on one side. An icon may touch a stray dot. */
@@ -110,8 +73,26 @@ function hasPlainBackground(
   return totalCount - allowedCount <= MAX_CLEARANCE_EDGE_FRACTION * 2 * (w + h);
 }
 
-export function findLabels(map: GradientMap, pixelsPerPoint: number, glyphs: GlyphBox[]): Label[] {
-  return clusterRects(glyphs, areInSameLine, 6)
+/** No line crosses the side of a surface, so the details of a thumbnail do not join its title. */
+function findLines(glyphs: GlyphBox[], surfaces: Rect[]): Cluster<GlyphBox>[] {
+  const outlines = surfaces
+    .filter(({ h }) => h > MAX_ICON_SIZE)
+    .map((surface) => inflateRect(surface, 1));
+  const parents = new Map(glyphs.map((glyph) => [glyph, findSmallestEnclosing(glyph, outlines)]));
+  return clusterRects(
+    glyphs,
+    (first, second) => areInSameLine(first, second) && parents.get(first) === parents.get(second),
+    MAX_STROKE_GAP,
+  );
+}
+
+export function findLabels(
+  map: GradientMap,
+  pixelsPerPoint: number,
+  glyphs: GlyphBox[],
+  surfaces: Rect[],
+): Label[] {
+  return findLines(glyphs, surfaces)
     .flatMap((line) => splitLine(splitIntoWords(line)))
     .map((words) => ({ ...getBounds(words), words }))
     .filter(({ w, h }) => Math.max(w, h) >= 6 && (h >= 6 || (w <= MAX_ICON_SIZE && h >= 2.5)))

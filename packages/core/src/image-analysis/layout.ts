@@ -1,4 +1,6 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
+import { containsPoint, getCenter } from "../geometry/rect";
+import { getBounds } from "../geometry/rect-math";
 import { findSmallestEnclosing, hasAdjacentCell, inflateRect, isInside } from "./box-math";
 import { findCheckbox } from "./checkboxes";
 import {
@@ -8,11 +10,15 @@ import {
   MAX_PHONE_WIDTH,
 } from "./control-sizes";
 import { findRowField, findUnderlinedFields } from "./fields";
+import { padSwitch } from "./label-boxes";
 import { selectLabelBoxes } from "./label-selection";
 import type { Label } from "./labels";
 import type { PageFeatures } from "./page-features";
 import { findStructures } from "./structures";
 
+const MIN_FIELD_MARGIN = 5;
+const MAX_CHIP_GAP = 16;
+const MAX_STATUS_BAR_HEIGHT = 36;
 const MAX_PICTURE_MARGIN = 20;
 
 /** A detail of an icon, a thumbnail at the start of `parent`, or a picture or panel that fills one end of it. */
@@ -31,10 +37,20 @@ function isPartOf(surface: Rect, parent: Rect): boolean {
   return isThumbnail || isIconDetail || isEndPanel;
 }
 
+/** Android's status bar, with marks at both ends, has another colour than the top bar below it. */
+function isBelowStatusBar(surface: Rect, labels: Rect[]): boolean {
+  const marks = labels.filter(({ y }) => y < surface.y);
+  return (
+    surface.y <= MAX_STATUS_BAR_HEIGHT && marks.length > 1 && getBounds(marks).w > 0.8 * surface.w
+  );
+}
+
 /** A full-width surface is a bar or a section background, unless it is a button with one label. */
 function isBackground(surface: Rect, { page, labels }: PageFeatures): boolean {
   const isTopBar =
-    surface.y <= 1 && surface.x + surface.w >= page.w - 1 && surface.w > 0.7 * page.w;
+    (surface.y <= 1 || isBelowStatusBar(surface, labels)) &&
+    surface.x + surface.w >= page.w - 1 &&
+    surface.w > 0.7 * page.w;
   if (surface.w < page.w - 2 && !isTopBar) return false;
   const isAtPageEdge = surface.y <= 1 || surface.y + surface.h >= page.h - 1;
   const labelCount = labels.filter((label) => isInside(label, surface)).length;
@@ -48,10 +64,18 @@ function isTrailingCheckbox(label: Label, row: Rect): boolean {
   return isInside(label, row) && label.x > row.x + row.w / 2 && findCheckbox(label) !== undefined;
 }
 
+/** True when the line under `field` is the bottom of `row`. */
+function endsAtDivider(field: Rect, row: Rect): boolean {
+  return (
+    containsPoint(row, getCenter(field)) && row.y + row.h - field.y - field.h < MIN_FIELD_MARGIN
+  );
+}
+
 /** Decides which boxes a tap should select: a label gives its button, and a thumbnail its row. */
 export function selectElements(features: PageFeatures): Rect[] {
   const { tabs, rows, menuRows } = findStructures(features);
-  const indivisibleBoxes = [...tabs.map((tab) => inflateRect(tab, 4)), ...menuRows];
+  const switches = features.switches.map(padSwitch);
+  const indivisibleBoxes = [...tabs.map((tab) => inflateRect(tab, 4)), ...menuRows, ...switches];
   const isSelectable = (rect: Rect): boolean =>
     !indivisibleBoxes.some((box) => isInside(rect, box));
   const surfaces = features.surfaces.filter(
@@ -60,10 +84,9 @@ export function selectElements(features: PageFeatures): Rect[] {
   const labels = features.labels.filter(
     (label) => isSelectable(label) || menuRows.some((row) => isTrailingCheckbox(label, row)),
   );
-  const underlinedFields = findUnderlinedFields({
-    ...features,
-    labels: labels.filter((label) => !findSmallestEnclosing(label, rows)),
-  });
+  const underlinedFields = findUnderlinedFields({ ...features, labels }).filter(
+    (field) => !rows.some((row) => endsAtDivider(field, row)),
+  );
   const controls = [
     ...surfaces.filter((surface) => surface.h <= MAX_CARD_HEIGHT),
     ...rows,
@@ -71,9 +94,12 @@ export function selectElements(features: PageFeatures): Rect[] {
   ];
   const wholeSurfaces = surfaces.filter((surface) => {
     const parent = findSmallestEnclosing(surface, controls);
-    return !parent || !isPartOf(surface, parent) || hasAdjacentCell(surface, surfaces);
+    return (
+      !parent || !isPartOf(surface, parent) || hasAdjacentCell(surface, surfaces, MAX_CHIP_GAP)
+    );
   });
   return [
+    ...switches,
     ...tabs,
     ...wholeSurfaces,
     ...rows,

@@ -1,6 +1,7 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getBounds } from "../geometry/rect-math";
-import { isIcon, isText, type Label } from "./labels";
+import { isIcon, isText } from "./label-shapes";
+import type { Label } from "./labels";
 import { getChroma, hasAccentColor, isAccentBeside, MIN_WORD_WIDTH, type Word } from "./words";
 
 /** Of bold to plain words: between the nearest two, and between the groups' means. */

@@ -3,12 +3,13 @@ import { getCenter } from "../geometry/rect";
 import { clusterRects, getGap, type Cluster } from "./box-math";
 import type { Column } from "./columns";
 import { FINGER_SIZE, MAX_CARD_HEIGHT } from "./control-sizes";
-import { isText } from "./labels";
+import { isText } from "./label-shapes";
 
 export const MENU_WIDTH = { min: 120, max: 430 };
 export const MENU_PITCH = { min: 24, max: 66 };
 const MAX_MENU_ITEM_HEIGHT = 34;
 const MAX_BADGE_WIDTH = 50;
+const MAX_LINE_ITEM_COUNT = 5;
 const MAX_MENU_INDENT = 56;
 /** The lines of a paragraph are closer together than this. */
 const MIN_ITEM_GAP = 9;
@@ -61,6 +62,7 @@ export function isSingleLine(band: Cluster): boolean {
     band.h <= MAX_MENU_ITEM_HEIGHT &&
     isText(band) &&
     !thirdText &&
+    band.members.length <= MAX_LINE_ITEM_COUNT &&
     !isLinkPair &&
     band.members.every((member) => getPitch(member, band) <= 5)
   );

@@ -50,7 +50,7 @@ function findHighlightedMenu(surface: Rect, { labels, surfaces }: PageFeatures):
   const siblings = [
     ...takeSiblings(bands.slice(0, index).reverse(), surface),
     ...takeSiblings(bands.slice(index + 1), surface),
-  ].filter((band) => !band.members.every((member) => isInButton(member, surfaces)));
+  ].filter((band) => !isButtonBand(band, surfaces));
   const alignedCount = siblings.filter((band) => Math.abs(band.x - selectedBand.x) <= 5).length;
   if (alignedCount < (siblings.length > 2 ? 1 : 2)) return [];
   return [surface, ...siblings.map((band) => createRow(band, surface, surface.h))];
@@ -58,6 +58,11 @@ function findHighlightedMenu(surface: Rect, { labels, surfaces }: PageFeatures):
 
 function isInButton(band: Rect, surfaces: Rect[]): boolean {
   return surfaces.some((surface) => surface.h <= MAX_CONTROL_HEIGHT && isInside(band, surface));
+}
+
+function isButtonBand({ members }: Cluster, surfaces: Rect[]): boolean {
+  // The curved end of a pale outline can remain as a narrow label.
+  return members.every((member) => member.w < 4 || isInButton(member, surfaces));
 }
 
 /** The columns between tall edges at either side of a desktop page. */

@@ -6,12 +6,14 @@ import { findGlyphBoxes, MAX_ICON_SIZE } from "./glyph-boxes";
 import { computeGradientMap, type RgbImage } from "./gradient-map";
 import { findLabels, type Label } from "./labels";
 import { findDividers } from "./rows";
-import { findSurfaces } from "./surfaces";
+import { findShapes } from "./surfaces";
+import { findSwitches } from "./switches";
 
 /** What the pixels of `page` show, in points. */
 export interface PageFeatures {
   page: Rect;
   surfaces: Rect[];
+  switches: Rect[];
   labels: Label[];
   dividers: Rect[];
   verticalEdges: Rect[];
@@ -20,14 +22,18 @@ export interface PageFeatures {
 export function findPageFeatures(image: RgbImage, pixelsPerPoint: number): PageFeatures {
   const map = computeGradientMap(image);
   const page = scaleRect({ x: 0, y: 0, w: image.width, h: image.height }, 1 / pixelsPerPoint);
-  const shapes = findSurfaces(map, pixelsPerPoint);
-  const surfaces = shapes
-    .filter((shape) => Math.max(shape.w, shape.h) > MAX_ICON_SIZE || hasAdjacentCell(shape, shapes))
+  const { roundedRects, discs } = findShapes(map, pixelsPerPoint);
+  const surfaces = roundedRects
+    .filter(
+      (shape) => Math.max(shape.w, shape.h) > MAX_ICON_SIZE || hasAdjacentCell(shape, roundedRects),
+    )
     .filter((shape) => getArea(shape) < 0.98 * getArea(page));
+  const glyphs = findGlyphBoxes(image, map, pixelsPerPoint, surfaces);
   return {
     page,
     surfaces,
-    labels: findLabels(map, pixelsPerPoint, findGlyphBoxes(image, map, pixelsPerPoint, surfaces)),
+    switches: findSwitches(map, pixelsPerPoint, discs),
+    labels: findLabels(map, pixelsPerPoint, glyphs, surfaces),
     dividers: findDividers(map, pixelsPerPoint, surfaces),
     verticalEdges: findVerticalEdges(map, pixelsPerPoint),
   };

@@ -4,7 +4,7 @@ import { clusterRects, getGap, growToSize, inflateRect, isInside, scaleRect } fr
 import { listRowRuns } from "./components";
 import { MAX_ROW_HEIGHT } from "./control-sizes";
 import type { GradientMap } from "./gradient-map";
-import { isIcon } from "./labels";
+import { isIcon } from "./label-shapes";
 
 const DIVIDER_THRESHOLD = 4;
 const MIN_DIVIDER_LENGTH = 140;
@@ -68,6 +68,10 @@ function fitToLeadingImage(band: Rect, members: Rect[], container: Rect): Rect |
   return growToSize(inflateRect(content, Math.min(margin, 8), 7), 0, 48);
 }
 
+function isCutBy(band: Rect, row: Rect): boolean {
+  return [row.y, row.y + row.h].some((y) => y > band.y + 2 && y < band.y + band.h - 2);
+}
+
 /** List rows among the `items` that lie directly in `container`. */
 export function findRows(items: Rect[], dividers: Rect[], container: Rect): Rect[] {
   const ownDividers = dividers.filter(
@@ -77,12 +81,11 @@ export function findRows(items: Rect[], dividers: Rect[], container: Rect): Rect
     const isTextPair = Math.max(first.h, second.h) <= 24 && Math.abs(first.x - second.x) <= 3;
     return getGap(first, second).y < (isTextPair ? 14 : 0);
   });
-  const rows = bands.flatMap(
-    (band) =>
-      fitToDividers(band, ownDividers, container) ??
-      fitToLeadingImage(band, band.members, container) ??
-      [],
-  );
+  const rows = bands.flatMap((band) => {
+    const row = fitToDividers(band, ownDividers, container);
+    const cutsOtherBand = row && bands.some((other) => other !== band && isCutBy(other, row));
+    return (cutsOtherBand ? null : row) ?? fitToLeadingImage(band, band.members, container) ?? [];
+  });
   // A row without a similar neighbour is a header or a card's own content, and not a list.
   const areSiblings = (first: Rect, second: Rect): boolean =>
     first !== second &&

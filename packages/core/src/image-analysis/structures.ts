@@ -1,13 +1,17 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import { getArea, getOverlap } from "../geometry/rect-math";
-import { findSmallestEnclosing, getGap } from "./box-math";
+import { getArea, getOverlap, pickRect } from "../geometry/rect-math";
+import { findSmallestEnclosing, getGap, isInside } from "./box-math";
 import { splitIntoColumns } from "./columns";
 import { FINGER_SIZE, MAX_BAR_HEIGHT, MAX_CARD_HEIGHT, MAX_CONTROL_HEIGHT } from "./control-sizes";
+import { isText } from "./label-shapes";
 import { findMediaRows, findMenuRows } from "./lists";
 import { findMenus } from "./menus";
 import type { PageFeatures } from "./page-features";
 import { findRows } from "./rows";
+import { findSettingRows } from "./setting-rows";
 import { findTabs } from "./tabs";
+import { findTextTabs } from "./text-tabs";
+import { findTiles } from "./tiles";
 
 /** The controls that have no outline of their own, and are known by repeating. */
 interface Structures {
@@ -37,16 +41,26 @@ function completeSections(container: Rect, children: Rect[]): Rect[] {
   return [container.y, container.y + container.h - h].map((y) => ({ ...container, y, h }));
 }
 
-function isSameRow(first: Rect, second: Rect): boolean {
+/** The segments of a bar that merge with its border: each label that lies alone between two others. */
+function completeSegments(container: Rect, children: Rect[], labels: Rect[]): Rect[] {
+  const segments = children.filter(({ h }) => h >= container.h - 6);
+  if (container.h > MAX_CONTROL_HEIGHT || segments.length < 2) return [];
+  const sides = segments.flatMap(({ x, w }) => [x, x + w]).map((x) => ({ ...container, x, w: 0 }));
+  return splitIntoColumns(labels, sides, container)
+    .filter(({ items }) => items.filter(isText).length <= 1)
+    .map(pickRect);
+}
+
+function isSameBox(first: Rect, second: Rect): boolean {
   return getArea(getOverlap(first, second)) > Math.min(getArea(first), getArea(second)) / 2;
 }
 
-/** Where two of `rowSets` find the same row, the earlier one's box is kept. */
-function mergeRowSets(rowSets: Rect[][]): Rect[] {
-  const rows: Rect[] = [];
-  for (const rowSet of rowSets)
-    rows.push(...rowSet.filter((row) => !rows.some((other) => isSameRow(row, other))));
-  return rows;
+/** Where two of `boxSets` find the same control, the earlier one's box is kept. */
+function mergeBoxSets(boxSets: Rect[][]): Rect[] {
+  const boxes: Rect[] = [];
+  for (const boxSet of boxSets)
+    boxes.push(...boxSet.filter((box) => !boxes.some((other) => isSameBox(box, other))));
+  return boxes;
 }
 
 export function findStructures(features: PageFeatures): Structures {
@@ -54,31 +68,40 @@ export function findStructures(features: PageFeatures): Structures {
   const parents = new Map(
     [...labels, ...surfaces].map((rect) => [rect, findSmallestEnclosing(rect, surfaces) ?? page]),
   );
-  const listChildren = (rects: Rect[], container: Rect): Rect[] =>
+  const listChildren = <Child extends Rect>(rects: Child[], container: Rect): Child[] =>
     rects.filter((rect) => parents.get(rect) === container);
 
-  function listTabs(container: Rect): Rect[] {
+  function listTabSets(container: Rect): Rect[][] {
     const childLabels = listChildren(labels, container);
     // The selected tab's label lies on an indicator, which is a surface of its own.
-    const indicatorLabels = listChildren(surfaces, container)
-      .filter(
-        ({ w, h }) =>
-          h <= (w < container.w / 2 && container.h <= MAX_BAR_HEIGHT ? container.h : FINGER_SIZE),
-      )
-      .flatMap((surface) => listChildren(labels, surface));
-    return findTabs([...childLabels, ...indicatorLabels], container, dividers).filter((cell) =>
-      childLabels.some((label) => getGap(label, cell).y < 0),
+    const indicators = listChildren(surfaces, container).filter(
+      ({ w, h }) =>
+        h <= (w < container.w / 2 && container.h <= MAX_BAR_HEIGHT ? container.h : FINGER_SIZE),
     );
+    const tabLabels = [
+      ...childLabels,
+      ...indicators.flatMap((surface) => listChildren(labels, surface)),
+    ];
+    return [
+      findTabs(tabLabels, container, dividers).filter((cell) =>
+        childLabels.some((label) => getGap(label, cell).y < 0),
+      ),
+      completeSegments(container, listChildren(surfaces, container), childLabels),
+      findTextTabs(tabLabels, container, page).filter((cell) =>
+        childLabels.some((label) => isInside(label, cell)),
+      ),
+    ];
   }
 
   function listRowSets(container: Rect): Rect[][] {
-    if (container.h <= MAX_CONTROL_HEIGHT + 20) return [];
+    if (container.h <= MAX_CONTROL_HEIGHT + 8) return [];
     const childLabels = listChildren(labels, container);
     const childSurfaces = listChildren(surfaces, container);
     const thumbnails = childSurfaces.filter(({ w }) => w < container.w / 2);
     const columns = splitIntoColumns([...childLabels, ...thumbnails], verticalEdges, container);
     return columns.flatMap((column) => [
       findMediaRows(column, childLabels),
+      findSettingRows(column, childLabels, features),
       findRows(column.items, dividers, column).filter((row) => row.h < 0.6 * container.h),
       findMenuRows(column),
       completeSections(container, childSurfaces),
@@ -86,10 +109,10 @@ export function findStructures(features: PageFeatures): Structures {
   }
 
   const containers = [page, ...surfaces];
-  const menuRows = mergeRowSets(findMenus(features));
+  const menuRows = mergeBoxSets(findMenus(features));
   return {
-    tabs: containers.flatMap(listTabs),
-    rows: mergeRowSets([menuRows, ...containers.flatMap(listRowSets)]),
+    tabs: mergeBoxSets([findTiles(features), ...containers.flatMap(listTabSets)]),
+    rows: mergeBoxSets([menuRows, ...containers.flatMap(listRowSets)]),
     menuRows,
   };
 }

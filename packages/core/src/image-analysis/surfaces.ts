@@ -1,5 +1,6 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import { inflateRect, scaleRect } from "./box-math";
+import { getArea } from "../geometry/rect-math";
+import { inflateRect, removeDuplicateRects, scaleRect } from "./box-math";
 import { findComponents, type Component } from "./components";
 import type { GradientMap } from "./gradient-map";
 
@@ -7,6 +8,7 @@ import type { GradientMap } from "./gradient-map";
 const GRADIENT_THRESHOLDS = [48, 22, 11, 6, 3, 1];
 const CORNER_RADII = [0, 6, 10, 14, 18, 24, 32, Infinity];
 const MIN_SURFACE_SIZE = 22;
+const DISC_SIZE = { min: 8, max: 40 };
 const OUTLINE_TOLERANCE = 1.25;
 const MIN_MEAN_FIT = 0.82;
 const MIN_SIDE_FIT = 0.5;
@@ -76,23 +78,43 @@ function isSameSurface(first: Rect, second: Rect): boolean {
   return edgeDistances.every((distance) => Math.abs(distance) <= HALO_WIDTH);
 }
 
-/** Buttons, fields, cards and bars, in points: fills and outlines shaped like a rounded rectangle. */
-export function findSurfaces(map: GradientMap, pixelsPerPoint: number): Rect[] {
-  const surfaces: Rect[] = [];
+/** True for a round area of one colour. */
+function isDisc({ bounds, runs, isEdge }: Component, pixelsPerPoint: number): boolean {
+  const size = bounds.h / pixelsPerPoint;
+  if (isEdge || size < DISC_SIZE.min || size > DISC_SIZE.max || Math.abs(bounds.w - bounds.h) > 2)
+    return false;
+  const pixelCount = runs.reduce((count, { start, end }) => count + end - start, 0);
+  return Math.abs(pixelCount / getArea(bounds) - Math.PI / 4) <= 0.05;
+}
+
+/** The gradient spreads a boundary one pixel to each side. */
+function getOutline({ bounds, isEdge }: Component, pixelsPerPoint: number): Rect {
+  return scaleRect(inflateRect(bounds, isEdge ? -1 : 1), 1 / pixelsPerPoint);
+}
+
+/** In points. */
+interface Shapes {
+  /** Buttons, fields, cards and bars: fills and outlines shaped like a rounded rectangle. */
+  roundedRects: Rect[];
+  discs: Rect[];
+}
+
+export function findShapes(map: GradientMap, pixelsPerPoint: number): Shapes {
+  const roundedRects: Rect[] = [];
+  const discs: Rect[] = [];
   for (const threshold of GRADIENT_THRESHOLDS) {
+    const components = findComponents(map, threshold);
     // Outlines come before fills, so that a bordered control includes its border.
-    const candidates = findComponents(map, threshold)
+    const candidates = components
       .filter(({ bounds }) => Math.min(bounds.w, bounds.h) >= MIN_SURFACE_SIZE * pixelsPerPoint)
       .sort((first, second) => Number(second.isEdge) - Number(first.isEdge));
     for (const component of candidates) {
-      // The gradient spreads a boundary one pixel to each side.
-      const rect = scaleRect(
-        inflateRect(component.bounds, component.isEdge ? -1 : 1),
-        1 / pixelsPerPoint,
-      );
-      const isKnown = surfaces.some((surface) => isSameSurface(surface, rect));
-      if (!isKnown && isRoundedRect(component, pixelsPerPoint)) surfaces.push(rect);
+      const rect = getOutline(component, pixelsPerPoint);
+      const isKnown = roundedRects.some((other) => isSameSurface(other, rect));
+      if (!isKnown && isRoundedRect(component, pixelsPerPoint)) roundedRects.push(rect);
     }
+    for (const component of components)
+      if (isDisc(component, pixelsPerPoint)) discs.push(getOutline(component, pixelsPerPoint));
   }
-  return surfaces;
+  return { roundedRects, discs: removeDuplicateRects(discs) };
 }

@@ -3,6 +3,7 @@ import { getGap, type Cluster } from "./box-math";
 import { getColorDistance } from "./color-distance";
 import type { GlyphBox } from "./glyph-boxes";
 import type { Ink } from "./ink";
+import { isStroke } from "./label-shapes";
 
 const MIN_SPACE_WIDTH = 2.5;
 /** Slate-gray body text stays below this. */
@@ -16,6 +17,8 @@ export const MIN_WORD_WIDTH = 12;
 export interface Word extends GlyphBox {
   /** The mean over its glyphs of `Ink.weight`. */
   weight: number;
+  /** How many of its glyphs are horizontal strokes. */
+  strokeCount: number;
 }
 
 export function getChroma(color: number[]): number {
@@ -43,11 +46,13 @@ export function isAccentBeside(ink: Ink, other: Ink): boolean {
 function appendGlyph(word: Word, glyph: GlyphBox): Word {
   const bounds = getBounds([word, glyph]);
   const isEnclosed = getArea(bounds) <= 1.2 * getArea(word);
-  if (isEnclosed) return { ...word, ...bounds };
+  const strokeCount = word.strokeCount + Number(isStroke(glyph));
+  if (isEnclosed) return { ...word, ...bounds, strokeCount };
   return {
     ...bounds,
     ink: getArea(glyph) > getArea(word) ? glyph.ink : word.ink,
     weight: (word.weight * word.w + glyph.ink.weight * glyph.w) / (word.w + glyph.w),
+    strokeCount,
     isRoundedRect: false,
   };
 }
@@ -65,7 +70,7 @@ export function splitIntoWords(line: Cluster<GlyphBox>): Word[] {
   for (const glyph of [...line.members].sort((first, second) => first.x - second.x)) {
     const word = words.at(-1);
     if (word && isContinuedBy(word, glyph)) words[words.length - 1] = appendGlyph(word, glyph);
-    else words.push({ ...glyph, weight: glyph.ink.weight });
+    else words.push({ ...glyph, weight: glyph.ink.weight, strokeCount: Number(isStroke(glyph)) });
   }
   return words;
 }

@@ -13,7 +13,7 @@ import type { ElementTask } from "./find-elements.worker";
 
 const CONCURRENCY = 2;
 /** Raise this when the analysis changes, so that stored results are computed again. */
-const RESULT_VERSION = 3;
+const RESULT_VERSION = 4;
 
 const storedBoxesSchema = z.object({
   elements: rectSchema.array(),
