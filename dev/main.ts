@@ -15,6 +15,7 @@ import { listenOnLoopback, LOOPBACK_HOST } from "./listen";
 import { isLoopbackRequest, listenOnNetwork, resolveNetworkHost } from "./local-network";
 import { startMailCatcher } from "./mail-catcher";
 import { seedDatabaseOnce } from "./seed/seed-database";
+import { isProductionDatabase } from "./seed/seed-marker";
 
 const DEFAULT_PORT = 3000;
 
@@ -26,6 +27,15 @@ const databaseUrl = getDatabaseUrl();
 await createDatabaseIfMissing(databaseUrl).catch((error: unknown) =>
   exitWithConnectionError(databaseUrl, error),
 );
+const logger = createLogger("warn");
+const database = connectDatabase(databaseUrl, logger);
+// `npm start` reads the same .env, and its jobs must not run against the stand-ins.
+if (await isProductionDatabase(database)) {
+  console.error(
+    "\nDATABASE_URL names a database with real accounts. Set it to another for `npm run dev`.\n",
+  );
+  process.exit(1);
+}
 
 const httpServer = createServer();
 const port = await listenOnLoopback(httpServer, Number(process.env.PORT || DEFAULT_PORT)).catch(
@@ -41,9 +51,8 @@ const mailCatcher = await startMailCatcher({
   onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`),
 });
 const identityProvider = await startIdentityProvider(port + 1).catch(() => startIdentityProvider());
-const logger = createLogger("warn");
 const { context } = await startServer(httpServer, {
-  database: connectDatabase(databaseUrl, logger),
+  database,
   mediaStore: createDirectoryStore(".data/media"),
   processImage,
   mailer: createSmtpMailer(mailCatcher.url, "Taptrail <hello@taptrail.test>"),

@@ -14,6 +14,7 @@ import { seedDraftProject } from "./sample-project";
 import { FIRST_ROUND, SECOND_ROUND } from "./sample-sessions";
 import { seedSampleRound } from "./sample-test";
 import type { SeedContext } from "./seed-context";
+import { isSeeded, markSeeded } from "./seed-marker";
 
 const SAMPLE_ORG_ID = "5a3b1e00-0000-4000-8000-000000000001";
 
@@ -47,10 +48,8 @@ async function createSampleOrg(server: ServerContext): Promise<SeedContext> {
   };
 }
 
-/** An empty schema marks a seeded database, so deleting the sample data does not bring it back. */
 export async function seedDatabaseOnce(server: ServerContext): Promise<void> {
-  const pool = server.database.$client;
-  if ((await pool.query("select from pg_namespace where nspname = 'dev_seeded'")).rowCount) return;
+  if (await isSeeded(server.database)) return;
   console.log("Adding the sample data…");
   const context = await createSampleOrg(server);
   await seedDraftProject(context);
@@ -61,5 +60,5 @@ export async function seedDatabaseOnce(server: ServerContext): Promise<void> {
   await seedSampleApi(context, projectId);
   await seedSampleRound(context, SECOND_ROUND, { id: randomUUID(), projectId, firstRoundId });
   await context.backend.call(signOutRoute, {});
-  await pool.query("create schema dev_seeded");
+  await markSeeded(server.database);
 }
