@@ -47,6 +47,21 @@ test("a timeout before the message counts as unsent", async () => {
   expect((await sendMail(`${url}?socketTimeout=500`)).failure).toBe("unsent");
 });
 
+test("a server that greets after 12 seconds receives the mail", async () => {
+  function onConnect(_session, greet) {
+    vi.advanceTimersByTime(12_000);
+    greet();
+  }
+  const { url, mails } = await startSmtpServer({ serverOptions: { onConnect } });
+  // The clock also advances by itself, because the server waits briefly before `onConnect`.
+  vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"], shouldAdvanceTime: true });
+  onTestFinished(() => void vi.useRealTimers());
+
+  await sendMail(url);
+
+  expect(mails).toHaveLength(1);
+});
+
 describe("a password in an smtp:// URL", () => {
   async function listLogins(serverOptions) {
     const onAuth = vi.fn((_login, _session, done) => done(null, { user: "user" }));

@@ -2,8 +2,8 @@ import { createTransport } from "nodemailer";
 import { translateSmtpError } from "./mail-error";
 
 const TIMEOUTS = {
-  connectionTimeout: 10_000,
-  greetingTimeout: 15_000,
+  // Covers the greeting and STARTTLS too.
+  connectionTimeout: 15_000,
   // A server may scan a message for a long time before it acknowledges it.
   socketTimeout: 120_000,
 };
