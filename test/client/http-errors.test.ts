@@ -7,11 +7,7 @@ import { listOrgsRoute } from "@taptrail/protocol/routes/orgs";
 import { expect, onTestFinished, test } from "vitest";
 import { listenOnLoopback } from "../../dev/listen";
 
-test.each([
-  [500, {}, ApiError],
-  [502, {}, GatewayError],
-  [200, { [PROTOCOL_HEADER]: "99" }, UnreadableReplyError],
-])("an unparseable %i with the headers %j", async (status, headers, expectedClass) => {
+async function callServerThatReplies(status, headers = {}) {
   const server = createServer((_request, response) =>
     response.writeHead(status, { ...headers, Connection: "close" }).end("<h1>Error</h1>"),
   );
@@ -19,5 +15,19 @@ test.each([
   const backend = createHttpBackend({
     serverUrl: `http://127.0.0.1:${await listenOnLoopback(server)}`,
   });
-  await expect(backend.call(listOrgsRoute, {})).rejects.toThrow(expectedClass);
+  return backend.call(listOrgsRoute, {});
+}
+
+test.each([
+  [500, {}, ApiError],
+  [502, {}, GatewayError],
+  [200, { [PROTOCOL_HEADER]: "99" }, UnreadableReplyError],
+])("an unparseable %i with the headers %j", async (status, headers, expectedClass) => {
+  await expect(callServerThatReplies(status, headers)).rejects.toThrow(expectedClass);
+});
+
+test("a proxy's 413 is a retryable error that names the size limit", async () => {
+  await expect(callServerThatReplies(413)).rejects.toMatchObject({
+    body: { code: "unavailable", message: expect.stringContaining("too large") },
+  });
 });

@@ -42,10 +42,14 @@ export class GatewayError extends UnreachableError {
 }
 
 const GATEWAY_STATUSES = [502, 503, 504];
+const PROXY_LIMIT_MESSAGE =
+  "This is too large for the server's proxy. Ask whoever runs the server to raise its limit.";
 
 /** The error for a response with `status` and without the API's error body. */
 export function createStatusError(status: number, cause?: unknown): Error {
   if (GATEWAY_STATUSES.includes(status)) return new GatewayError({ cause });
+  // Not a refusal, so that the request stays queued until the proxy's limit is raised.
+  if (status === 413) return new ApiError("unavailable", PROXY_LIMIT_MESSAGE);
   return status >= 500
     ? new ApiError("internal", "Something went wrong on the server. Try again.")
     : new UnreachableError({ cause });
