@@ -20,6 +20,7 @@ export function addReadingRoutes({ handleUserRoute, content }, hasScreenReader: 
   handleUserRoute(listLinkSuggestionsRoute, ({ user, params }) => {
     const view = content.readProject(params.id, user.id);
     const readings = content.getReadings(view.project.orgId);
-    return { ...createSuggestionsResponse(view, readings), nextCursor: null };
+    const { items, pendingCount } = createSuggestionsResponse(view, readings);
+    return { items, nextCursor: null, pendingCount: hasScreenReader ? pendingCount : 0 };
   });
 }

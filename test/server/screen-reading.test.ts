@@ -7,12 +7,13 @@ import { createLogger } from "@taptrail/server/logger";
 import { purgeTombstones } from "@taptrail/server/retention/purge-tombstones";
 import { enqueueUnreadScreens } from "@taptrail/server/screen-reading/job-handlers";
 import { createScreenReader } from "@taptrail/server/screen-reading/screen-reader";
-import { describe, expect, test, vi } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { createAdmin } from "../support/accounts";
 import { createProject, fetchProject, sendEdits } from "../support/content";
 import { buildHotspot, buildUpdate } from "../support/edits";
 import { addScreen, uploadImage } from "../support/images";
 import { BUTTON, READABLE_TITLES, renderReadableScreen } from "../support/readable-screens";
+import { startTestServer } from "../support/test-server";
 import { useTestServer } from "../support/use-test-server";
 
 const POLL_OPTIONS = { timeout: 90_000, interval: 250 };
@@ -122,6 +123,17 @@ describe("a hotspot's label", () => {
 
     await expect.poll(() => fetchLabels(projectId), POLL_OPTIONS).toEqual(["Continue"]);
   });
+});
+
+test("no screen is pending while reading is off", async () => {
+  const serverWithoutReader = await startTestServer();
+  onTestFinished(serverWithoutReader.close);
+  const owner = await createAdmin(serverWithoutReader);
+  const { projectId } = await createBasketProject(owner);
+
+  const { body } = await owner.request("GET", `/projects/${projectId}/link-suggestions`);
+
+  expect(body).toEqual({ items: [], nextCursor: null, pendingCount: 0 });
 });
 
 describe("a screen that was stored before reading existed", async () => {

@@ -57,7 +57,10 @@ export function createReadingRoutes(context: ServerContext): RouteHandler[] {
     handleGuardedUserRoute(listLinkSuggestionsRoute, authorizeMember, async (call, view) => {
       await acquireTransferPermit(call.user.id, call.response);
       const { items, pendingCount } = await readSuggestions(database, view);
-      return { ...paginateById(items, call.query.cursor), pendingCount };
+      return {
+        ...paginateById(items, call.query.cursor),
+        pendingCount: screenReader ? pendingCount : 0,
+      };
     }),
   ];
 }
