@@ -52,6 +52,20 @@ test("testers' audio leaves room for screens", async () => {
   expect((await postImage(admin, image)).status).toBe(201);
 });
 
+test.each([
+  [0.8, true],
+  [0.9, false],
+])("with %d of the quota used, a tester's voiceEnabled is %s", async (fraction, expectedValue) => {
+  const admin = await createAdmin(server);
+  const { linkToken } = await createStudy(admin);
+  const { imageBytes } = await readUsage(admin);
+  await postImage(admin, Buffer.concat([paddedImage], QUOTA_BYTES * fraction - imageBytes));
+
+  const { body } = await admin.request("GET", `/t/${linkToken}/test`);
+
+  expect(body.voiceEnabled).toBe(expectedValue);
+});
+
 test("freeing space erases a deleted screen's image and keeps a live one's", async () => {
   const admin = await createAdmin(server);
   const projectId = await createProject(admin);

@@ -46,13 +46,20 @@ export async function readStorageUsage(
   };
 }
 
-export async function checkStorageQuota(
+export async function isWithinQuota(
   context: ServerContext,
   executor: Executor,
   { orgId, kind, byteCount }: StorageRequest,
-): Promise<void> {
+): Promise<boolean> {
   const { imageBytes, audioBytes, quotaBytes } = await readStorageUsage(context, executor, orgId);
-  const { fraction, message } = QUOTA_RULES[kind];
-  if (imageBytes + audioBytes + byteCount > quotaBytes * fraction)
-    throw new ApiError("invalid", message, { field: "quota" });
+  return imageBytes + audioBytes + byteCount <= quotaBytes * QUOTA_RULES[kind].fraction;
+}
+
+export async function checkStorageQuota(
+  context: ServerContext,
+  executor: Executor,
+  request: StorageRequest,
+): Promise<void> {
+  if (!(await isWithinQuota(context, executor, request)))
+    throw new ApiError("invalid", QUOTA_RULES[request.kind].message, { field: "quota" });
 }

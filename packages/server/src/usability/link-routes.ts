@@ -9,6 +9,7 @@ import {
   getTesterPageRoute,
   getTesterTestRoute,
 } from "@taptrail/protocol/routes/tester";
+import { PCM_SAMPLE_RATE } from "@taptrail/protocol/session-limits";
 import { eq } from "drizzle-orm";
 import type { Request } from "express";
 import type { ServerContext } from "../context";
@@ -19,10 +20,12 @@ import { orgs } from "../orgs/tables";
 import { sendSharedBody, type SharedBody } from "../public-prototype/shared-body";
 import { readPlayerBundle } from "../sharing/player-assets";
 import { renderPlayerPage, sendPlayerPage, sendSharedPlayerPage } from "../sharing/player-page";
+import { isWithinQuota } from "../storage/quota";
 import { readFrozenPrototype } from "./frozen-prototypes";
 import { authorizeLink } from "./tester-access";
 
 const ENTRY = "tester";
+const PCM_BYTES_PER_SECOND = PCM_SAMPLE_RATE * Int16Array.BYTES_PER_ELEMENT;
 
 async function readTesterTest(
   context: ServerContext,
@@ -32,7 +35,19 @@ async function readTesterTest(
   const { database } = context;
   const { test, orgId } = await authorizeLink(context, request, linkToken);
   const [org] = await database.select({ name: orgs.name }).from(orgs).where(eq(orgs.id, orgId));
-  return createTesterTest(test, await readFrozenPrototype(database, test), org?.name ?? "");
+  // A tester is not asked for a recording that would be refused.
+  const voiceEnabled =
+    test.voiceEnabled &&
+    (await isWithinQuota(context, database, {
+      orgId,
+      kind: "audio",
+      byteCount: PCM_BYTES_PER_SECOND,
+    }));
+  return createTesterTest(
+    { ...test, voiceEnabled },
+    await readFrozenPrototype(database, test),
+    org?.name ?? "",
+  );
 }
 
 /** A link token names one immutable prototype, so it stands for that part of `test`. */
