@@ -23,6 +23,8 @@ export interface Route<
   maxBodyValueCount?: number;
   /** A non-JSON request media type. The handler reads the request stream itself. */
   requestType?: string;
+  /** The required text fields of a multipart request, beside its `file` part. */
+  formFields?: z.ZodType;
   /** A non-JSON response media type. The handler writes the response itself. */
   responseType?: string;
 }

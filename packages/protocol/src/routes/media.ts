@@ -22,6 +22,7 @@ export const uploadMediaRoute = defineRoute({
   summary:
     "Upload a PNG or JPG as orgId, an optional key and file; or, with a test session's token, a recording as file",
   requestType: "multipart/form-data",
+  formFields: imageUploadFieldsSchema.pick({ orgId: true }),
   status: 201,
   response: z.union([uploadedImageSchema, z.object({ audioKey: z.string() })]),
 });

@@ -29,8 +29,20 @@ function describeContent(mediaType: string | undefined, schema: z.ZodType): obje
     : { "application/json": { schema: convertSchema(schema) } };
 }
 
+function describeRequestContent({ requestType, body, formFields }: Route): object | undefined {
+  if (requestType !== "multipart/form-data") return describeContent(requestType, body);
+  const { properties, required = [] } = convertSchema(formFields ?? z.object({}));
+  const file = { type: "string", contentMediaType: "application/octet-stream" };
+  const schema = {
+    type: "object",
+    properties: { ...properties, file },
+    required: [...required, "file"],
+  };
+  return { [requestType]: { schema } };
+}
+
 function describeOperation(route: Route, requiresUser: boolean): object {
-  const requestContent = describeContent(route.requestType, route.body);
+  const requestContent = describeRequestContent(route);
   const responseContent = describeContent(route.responseType, route.response);
   return {
     summary: route.summary,
