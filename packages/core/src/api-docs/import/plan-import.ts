@@ -147,7 +147,8 @@ export function planImport(
   }
   // Two files of one upload can share a title, and neither has then lost the other's endpoints.
   const fileRoutes = new Set(files.flatMap((file) => file.endpoints.map(getRouteKey)));
-  summary.missing = summary.missing.filter(({ id }) => {
+  const missingById = new Map(summary.missing.map((entry) => [entry.id, entry]));
+  summary.missing = [...missingById.values()].filter(({ id }) => {
     const endpoint = document.tables.endpoint.get(id);
     return endpoint && !fileRoutes.has(getRouteKey(endpoint));
   });

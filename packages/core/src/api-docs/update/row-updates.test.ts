@@ -1,5 +1,6 @@
+import { zipSync } from "fflate";
 import { expect, test } from "vitest";
-import { buildOpenApi } from "../../../../../test/support/api-files";
+import { buildOpenApi, encodeFile } from "../../../../../test/support/api-files";
 import { createApiProject, readApiFixture } from "../../../../../test/support/api-imports";
 import { buildCreate } from "../../../../../test/support/edits";
 import { excerptDifference } from "./excerpt";
@@ -52,6 +53,16 @@ test("the summary names the endpoint that the file no longer has", () => {
     imported: 1,
     missing: [{ label: "GET /old" }],
   });
+});
+
+test("an endpoint that several files of one API lack is named once", () => {
+  const project = createApiProject(buildOpenApi({ "/old": { get: {} } }));
+  const archive = zipSync({
+    "pots.json": encodeFile(buildOpenApi({ "/pots": { get: {} } })),
+    "orders.json": encodeFile(buildOpenApi({ "/orders": { get: {} } })),
+  });
+
+  expect(project.importContent(archive).summary.missing).toMatchObject([{ label: "GET /old" }]);
 });
 
 test("typed values stay, also under a renamed path param", () => {
