@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import { loadEnvFile } from "@taptrail/server/env-file";
 import pg from "pg";
 
 const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@127.0.0.1:5432/taptrail_dev";
@@ -6,7 +6,7 @@ const CONNECTION_TIMEOUT_MS = 5000;
 const MISSING_DATABASE_SQL_STATE = "3D000";
 
 export function getDatabaseUrl(): string {
-  if (existsSync(".env")) process.loadEnvFile();
+  loadEnvFile();
   return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
 }
 

@@ -3,9 +3,11 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { request as createRequest } from "node:http";
 import { tmpdir } from "node:os";
+import { relative } from "node:path";
 import { createHttpBackend } from "@taptrail/client/transport/http-backend";
 import { createWebSocket } from "@taptrail/client/transport/web-socket";
 import { afterAll, describe, expect, onTestFinished, test } from "vitest";
+import manifest from "../../package.json" with { type: "json" };
 import "../support/global-web-socket";
 import { createAdmin, sendRequest } from "../support/accounts";
 import { createProject } from "../support/content";
@@ -29,13 +31,22 @@ async function createProtectedLink(password) {
 
 test("start-up names each missing setting", () => {
   const { status, stderr } = spawnSync(process.execPath, [PRODUCTION_ENTRY], {
-    env: {},
+    env: { OIDC_ACME_CLIENT_ID: "id" },
     cwd: tmpdir(),
     encoding: "utf8",
   });
   expect([status, stderr.match(/\w+(?=: not set)/g)]).toEqual([
     1,
-    ["DATABASE_URL", "PUBLIC_URL", "SECRET_KEY", "SMTP_URL", "MAIL_FROM"],
+    [
+      "DATABASE_URL",
+      "PUBLIC_URL",
+      "SECRET_KEY",
+      "SMTP_URL",
+      "MAIL_FROM",
+      "MEDIA_DIR",
+      "OIDC_ACME_ISSUER",
+      "OIDC_ACME_CLIENT_SECRET",
+    ],
   ]);
 });
 
@@ -89,10 +100,18 @@ describe("the web app", () => {
     expect(headers.get("Content-Security-Policy").split(";")).toContain("script-src 'self'");
   });
 
+  async function listScriptPaths() {
+    return (await sendRequest(cluster.url, "GET", "/")).body.match(/\/_expo\/[^"]+\.js/g);
+  }
+
+  test("the entry script holds this release's version", async () => {
+    const entryPath = (await listScriptPaths()).find((path) => path.includes("/index-"));
+    const { body } = await sendRequest(cluster.url, "GET", entryPath);
+    expect(/"scheme":"taptrail","version":"([^"]+)"/.exec(body)[1]).toBe(manifest.version);
+  });
+
   test("a script is precompressed and immutable", async () => {
-    const [scriptPath] = (await sendRequest(cluster.url, "GET", "/")).body
-      .match(/\/_expo\/[^"]+\.js/g)
-      .slice(-1);
+    const scriptPath = (await listScriptPaths()).at(-1);
     const { headers } = await sendRequest(cluster.url, "GET", scriptPath, undefined, {
       "Accept-Encoding": "br",
     });
@@ -101,6 +120,14 @@ describe("the web app", () => {
       "content-length": expect.any(String),
       "cache-control": "public, max-age=31536000, immutable",
     });
+  });
+
+  test.each([
+    ["/mail-logo.png", "cross-origin"],
+    ["/startup.js", "same-origin"],
+  ])("the resource policy of %s is %s", async (path, expectedPolicy) => {
+    const { headers } = await sendRequest(cluster.url, "GET", path);
+    expect(headers.get("Cross-Origin-Resource-Policy")).toBe(expectedPolicy);
   });
 
   test.each([
@@ -135,8 +162,10 @@ test("the request log has request ids and no token, code or password", async () 
   ).toEqual([]);
 });
 
-test("SIGTERM lets a running request finish", async () => {
-  const ownCluster = await startProductionCluster(1);
+test("SIGTERM to `npm start` lets a running request finish", async () => {
+  // npm runs a script in a shell, and forwards a signal only to that shell.
+  const startScript = manifest.scripts.start.replace(relative(".", PRODUCTION_ENTRY), '"$0"');
+  const ownCluster = await startProductionCluster(1, ["sh", "-c", startScript, PRODUCTION_ENTRY]);
   onTestFinished(() => ownCluster.close());
   const [server] = ownCluster.processes;
   const headers = {

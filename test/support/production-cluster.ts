@@ -12,8 +12,12 @@ import { createThrowawayDatabase } from "./throwaway-database";
 
 export const PRODUCTION_ENTRY = resolve("packages/server/dist/main.js");
 
-async function startProcess(environment, workingDirectory: string) {
-  const child = spawn(process.execPath, [PRODUCTION_ENTRY], {
+async function startProcess(
+  [executable, ...args]: string[],
+  environment,
+  workingDirectory: string,
+) {
+  const child = spawn(executable, args, {
     env: environment,
     cwd: workingDirectory,
     stdio: ["ignore", "pipe", "inherit"],
@@ -49,12 +53,16 @@ async function startProcess(environment, workingDirectory: string) {
  * Processes of the built production server, started at once on one new database and media
  * directory. The result can be passed to `createAdmin` and `createMember`.
  */
-export async function startProductionCluster(processCount: number) {
+export async function startProductionCluster(
+  processCount: number,
+  command = [process.execPath, PRODUCTION_ENTRY],
+) {
   const database = await createThrowawayDatabase();
   const mediaDirectory = await mkdtemp(join(tmpdir(), "taptrail-media-"));
   const temporaryDirectory = await mkdtemp(join(tmpdir(), "taptrail-temporary-"));
   const mailCatcher = await startMailCatcher();
   const environment = {
+    PATH: process.env.PATH,
     DATABASE_URL: database.url,
     PUBLIC_URL: "https://taptrail.test",
     PORT: "0",
@@ -66,7 +74,7 @@ export async function startProductionCluster(processCount: number) {
     TMPDIR: temporaryDirectory,
   };
   const processes = await Promise.all(
-    Array.from({ length: processCount }, () => startProcess(environment, mediaDirectory)),
+    Array.from({ length: processCount }, () => startProcess(command, environment, mediaDirectory)),
   );
   const context = { database: connectDatabase(database.url, createLogger("silent")), clock: Date };
   return {
@@ -79,7 +87,7 @@ export async function startProductionCluster(processCount: number) {
     temporaryDirectory,
     async killAndRestart(index: number) {
       await processes[index].stop();
-      processes[index] = await startProcess(environment, mediaDirectory);
+      processes[index] = await startProcess(command, environment, mediaDirectory);
     },
     /** Terminates this database's connections whose last statement matches `queryPattern`. */
     terminateConnections: (queryPattern = "%") =>

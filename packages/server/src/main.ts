@@ -1,18 +1,18 @@
 import { once } from "node:events";
-import { existsSync } from "node:fs";
 import { createServer } from "node:http";
 import { readIdentityProviders } from "./auth/identity-providers";
-import { connectDatabase } from "./database/connection";
+import { openDatabase } from "./database/open-database";
+import { loadEnvFile } from "./env-file";
 import { createWebAppHandler } from "./http/web-app";
 import { createLogger } from "./logger";
 import { createSmtpMailer } from "./mail/mailer";
-import { openMediaStore } from "./media/create-store";
+import { createMediaStore, openMediaStore } from "./media/create-store";
 import { processImage } from "./media/process-image";
 import { deleteOrphanedDirectories } from "./media/temporary-directory";
 import { WEB_APP_DIRECTORY } from "./paths";
 import { createScreenReader } from "./screen-reading/screen-reader";
 import { startServer } from "./server";
-import { parseSettings, serverSettingsSchema, SettingsError } from "./settings";
+import { parseSettings, serverSettingsSchema, SettingsError, validateSettings } from "./settings";
 
 const logger = createLogger("info");
 
@@ -20,7 +20,12 @@ const logger = createLogger("info");
 process.on("unhandledRejection", (error) => logger.error({ err: error }, "unhandled rejection"));
 
 async function runServer(): Promise<void> {
-  if (existsSync(".env")) process.loadEnvFile();
+  loadEnvFile();
+  validateSettings([
+    () => parseSettings(serverSettingsSchema, process.env),
+    () => createMediaStore(process.env),
+    () => readIdentityProviders(process.env),
+  ]);
   const settings = parseSettings(serverSettingsSchema, process.env);
   await deleteOrphanedDirectories();
   const httpServer = createServer();
@@ -28,7 +33,7 @@ async function runServer(): Promise<void> {
     mediaStore: await openMediaStore(process.env),
     processImage,
     identityProviders: readIdentityProviders(process.env),
-    database: connectDatabase(settings.DATABASE_URL, logger),
+    database: await openDatabase(settings.DATABASE_URL, logger),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     screenReader: settings.READ_SCREENS ? createScreenReader(logger) : undefined,
     serveWebApp: createWebAppHandler(WEB_APP_DIRECTORY),

@@ -2,7 +2,9 @@ import { mkdtemp, readdir, rm } from "node:fs/promises";
 import { createServer } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { checkMediaStore } from "@taptrail/server/media/check-store";
 import { openMediaStore } from "@taptrail/server/media/create-store";
+import { createDirectoryStore } from "@taptrail/server/media/directory-store";
 import { expect, onTestFinished, test } from "vitest";
 import { listenOnLoopback, LOOPBACK_HOST } from "../../../dev/listen";
 
@@ -37,5 +39,15 @@ test("a bucket without the list permission is named with the cause", async () =>
 
   await expect(opening).rejects.toThrow(
     "S3_BUCKET: cannot list and delete files (AccessDenied: Access Denied)",
+  );
+});
+
+test("a store whose listing misses its files is refused", async () => {
+  const directory = await mkdtemp(join(tmpdir(), "taptrail-media-"));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  const store = { ...createDirectoryStore(directory), deletePrefix: async () => {} };
+
+  await expect(checkMediaStore(store, "S3_BUCKET")).rejects.toThrow(
+    "S3_BUCKET: cannot list and delete files",
   );
 });

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { parseSettings, type Environment } from "../settings";
 import { APPLE_ISSUER, type AppleSigningKey } from "./apple";
 
-const SETTING_NAME_PATTERN = /^OIDC_(\w+)_(?:CLIENT_ID|CLIENT_SECRET|ISSUER|LABEL)$/;
+const SETTING_NAME_PATTERN = /^OIDC_(\w+)_(?:CLIENT_ID|CLIENT_SECRET|ISSUER|LABEL|TEAM_ID)$/;
 
 export const GOOGLE_ISSUER = "https://accounts.google.com";
 
@@ -27,16 +27,18 @@ const privateKeySchema = z.string().transform((text, context) => {
 });
 
 const appleKeySchema = z
-  .object({
-    OIDC_APPLE_TEAM_ID: z.string().trim(),
-    OIDC_APPLE_KEY_ID: z.string().trim(),
-    OIDC_APPLE_PRIVATE_KEY: privateKeySchema,
-  })
+  .object({ TEAM_ID: z.string().trim(), KEY_ID: z.string().trim(), PRIVATE_KEY: privateKeySchema })
   .transform((settings) => ({
-    teamId: settings.OIDC_APPLE_TEAM_ID,
-    keyId: settings.OIDC_APPLE_KEY_ID,
-    privateKey: settings.OIDC_APPLE_PRIVATE_KEY,
+    clientSecret: {
+      teamId: settings.TEAM_ID,
+      keyId: settings.KEY_ID,
+      privateKey: settings.PRIVATE_KEY,
+    },
   }));
+
+const clientSecretSchema = z
+  .object({ CLIENT_SECRET: z.string().trim() })
+  .transform((settings) => ({ clientSecret: settings.CLIENT_SECRET }));
 
 export interface IdentityProvider {
   id: string;
@@ -56,21 +58,21 @@ function getDefaultLabel(name: string): string {
 }
 
 function readProvider(environment: Environment, name: string): IdentityProvider {
-  function readSetting(suffix: string, schema: z.ZodType<string> = z.string().trim()): string {
-    const key = `OIDC_${name}_${suffix}`;
-    return parseSettings(z.object({ [key]: schema }), environment)[key] ?? "";
-  }
   const defaultIssuer = DEFAULT_ISSUERS[name];
+  const schema = z
+    .object({
+      LABEL: z.string().default(getDefaultLabel(name)),
+      ISSUER: defaultIssuer ? issuerSchema.default(defaultIssuer) : issuerSchema,
+      CLIENT_ID: z.string().trim(),
+    })
+    .and(name === "APPLE" ? appleKeySchema : clientSecretSchema);
+  const settings = parseSettings(schema, environment, `OIDC_${name}_`);
   return {
     id: name.toLowerCase(),
-    label: readSetting("LABEL", z.string().default(getDefaultLabel(name))),
-    issuer: readSetting(
-      "ISSUER",
-      defaultIssuer ? issuerSchema.default(defaultIssuer) : issuerSchema,
-    ),
-    clientId: readSetting("CLIENT_ID"),
-    clientSecret:
-      name === "APPLE" ? parseSettings(appleKeySchema, environment) : readSetting("CLIENT_SECRET"),
+    label: settings.LABEL,
+    issuer: settings.ISSUER,
+    clientId: settings.CLIENT_ID,
+    clientSecret: settings.clientSecret,
   };
 }
 

@@ -1,4 +1,4 @@
-import { extname } from "node:path";
+import { basename, extname } from "node:path";
 import { APP_PAGE_PATTERN } from "@taptrail/protocol/app-pages";
 import { Router, type Request, type RequestHandler } from "express";
 import serveCompressed from "express-static-gzip";
@@ -24,6 +24,9 @@ export function createWebAppHandler(directory: string): RequestHandler {
           "Cache-Control",
           isImmutable ? "public, max-age=31536000, immutable" : "no-cache",
         );
+        // A mail client loads the logo from another origin.
+        if (basename(filePath) === "mail-logo.png")
+          response.setHeader("Cross-Origin-Resource-Policy", "cross-origin");
       },
     },
   });

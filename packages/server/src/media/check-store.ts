@@ -9,6 +9,14 @@ async function readProbe(store: MediaStore, path: string): Promise<void> {
   await buffer(object.stream);
 }
 
+/** A store whose listing misses its own files reports success, and would never erase anything. */
+async function deleteProbe(store: MediaStore, prefix: string, path: string): Promise<void> {
+  await store.deletePrefix(prefix);
+  if ((await store.measureObject(path)) === null) return;
+  await store.deleteObject(path);
+  throw new Error(`${path} is missing from the listing`);
+}
+
 /** Runs each operation that the server needs. A failure names `settingName` and the cause. */
 export async function checkMediaStore(store: MediaStore, settingName: string): Promise<void> {
   const prefix = `startup-check-${randomUUID()}`;
@@ -16,13 +24,11 @@ export async function checkMediaStore(store: MediaStore, settingName: string): P
 
   async function checkOperation(description: string, operation: Promise<void>): Promise<void> {
     await operation.catch((error: unknown) => {
-      throw new SettingsError(
-        `Invalid settings:\n  ${settingName}: cannot ${description} (${String(error)})`,
-      );
+      throw new SettingsError([`${settingName}: cannot ${description} (${String(error)})`]);
     });
   }
 
   await checkOperation("write a file", store.writeObject(path, Buffer.from("probe")));
   await checkOperation("read a file", readProbe(store, path));
-  await checkOperation("list and delete files", store.deletePrefix(prefix));
+  await checkOperation("list and delete files", deleteProbe(store, prefix, path));
 }
