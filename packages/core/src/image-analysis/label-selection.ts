@@ -40,7 +40,7 @@ export function selectLabelBoxes(
   const buttons = surfaces.filter((surface) => surface.h <= MAX_CONTROL_HEIGHT && isText(surface));
   const neighbors = [...obstacles, ...buttons];
 
-  function listActionGroups(parent: Rect): Rect[] {
+  function listActionBoxes(parent: Rect): Rect[] {
     const control = {
       ...parent,
       labels: labels.filter((label) => parents.get(label) === parent),
@@ -49,17 +49,17 @@ export function selectLabelBoxes(
     };
     // Text outside any control can still be a link.
     const actionLabels = parent === page ? control.labels : selectActionLabels(control, page);
+    const isStepperSized = parent.w <= MAX_BUTTON_WIDTH && parent.h <= MAX_CONTROL_HEIGHT;
     return groupLabels(control.labels, page)
       .filter(({ members }) =>
         members.some((label) => label.hasPlainBackground && actionLabels.includes(label)),
       )
-      .map((group) => includeHeaderPicture(group, surfaces));
+      .map((group) => padLabel(includeHeaderPicture(group, surfaces), page, neighbors))
+      .map((box) => (isStepperSized ? { ...box, y: parent.y, h: parent.h } : box));
   }
 
   return [
-    ...[page, ...controls]
-      .flatMap(listActionGroups)
-      .map((group) => padLabel(group, page, neighbors)),
+    ...[page, ...controls].flatMap(listActionBoxes),
     ...[...parents].flatMap(([label, parent]) => listPartBoxes(label, parent, page, neighbors)),
   ];
 }

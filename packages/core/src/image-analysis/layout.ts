@@ -1,9 +1,17 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { containsPoint, getCenter } from "../geometry/rect";
 import { getBounds } from "../geometry/rect-math";
-import { findSmallestEnclosing, hasAdjacentCell, inflateRect, isInside } from "./box-math";
+import {
+  findSmallestEnclosing,
+  getGap,
+  getIntersectionOverUnion,
+  hasAdjacentCell,
+  inflateRect,
+  isInside,
+} from "./box-math";
 import { findCheckbox } from "./checkboxes";
 import {
+  FINGER_SIZE,
   MAX_BAR_HEIGHT,
   MAX_CARD_HEIGHT,
   MAX_CONTROL_HEIGHT,
@@ -35,6 +43,17 @@ function isPartOf(surface: Rect, parent: Rect): boolean {
     surface.w >= parent.w - 2 * margin - 4 &&
     surface.h >= Math.max(0.3 * parent.h, MAX_CONTROL_HEIGHT + 12);
   return isThumbnail || isIconDetail || isEndPanel;
+}
+
+/** A segment, a chip or a row with another of its kind next to it. */
+function isRepeated(surface: Rect, surfaces: Rect[]): boolean {
+  const hasAdjacentRow = surfaces.some(
+    (other) =>
+      Math.abs(getGap(other, surface).y) <= 3 &&
+      getIntersectionOverUnion({ ...other, y: surface.y }, surface) >= 0.95,
+  );
+  const isChip = surface.h <= FINGER_SIZE && hasAdjacentCell(surface, surfaces, MAX_CHIP_GAP);
+  return hasAdjacentRow || isChip || hasAdjacentCell(surface, surfaces);
 }
 
 /** Android's status bar, with marks at both ends, has another colour than the top bar below it. */
@@ -94,9 +113,7 @@ export function selectElements(features: PageFeatures): Rect[] {
   ];
   const wholeSurfaces = surfaces.filter((surface) => {
     const parent = findSmallestEnclosing(surface, controls);
-    return (
-      !parent || !isPartOf(surface, parent) || hasAdjacentCell(surface, surfaces, MAX_CHIP_GAP)
-    );
+    return !parent || !isPartOf(surface, parent) || isRepeated(surface, surfaces);
   });
   return [
     ...switches,

@@ -20,7 +20,10 @@ const MIN_FILLED_FRACTION = 0.65;
 const MEDIA_ROW_HEIGHT = { min: 36, max: 140 };
 
 /** Groups `items` into horizontal bands at least `minGap` apart, from the top. */
-export function listBands(items: Rect[], minGap = MIN_ITEM_GAP): Cluster[] {
+export function listBands<Item extends Rect>(
+  items: Item[],
+  minGap = MIN_ITEM_GAP,
+): Cluster<Item>[] {
   return clusterRects(items, (first, second) => getGap(first, second).y < minGap, minGap);
 }
 

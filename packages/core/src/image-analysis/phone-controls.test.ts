@@ -64,6 +64,12 @@ describe("tabs", () => {
     expect(fitAt(130, 200)).toEqual(expectBox(88, 175, 85, 50));
   });
 
+  test("two texts that each start with an icon are separate", async () => {
+    const tabs = [40, 160].map((x) => drawIcon(x, 200) + drawLine("Music", x + 19, 200));
+    const fitAt = await analyzeShapes(PHONE, [bar, ...tabs]);
+    expect(fitAt(200, 200)).toEqual(expectBox(125, 175, 120, 50));
+  });
+
   test("a selected segment in the colour of the border is apart from the others", async () => {
     const fitAt = await analyzeShapes(PHONE, [
       drawBox(40, 184, 310, 32, "#07f"),
@@ -109,6 +115,14 @@ describe("rows", () => {
       drawChevron(366, 200, 1),
     ]);
     expect(fitAt(26, 200)).toEqual(expectBox(0, 175, 390, 50));
+  });
+
+  test("a tall row of a bordered list is apart from the list", async () => {
+    const rows = [101, 202, 303].map(
+      (y) => drawBox(21, y, 348, 100, "#fff", 0) + drawLine("Order", 40, y + 24),
+    );
+    const fitAt = await analyzeShapes(PHONE, [drawBox(20, 100, 350, 304, "#ccc", 0), ...rows]);
+    expect(fitAt(200, 250)).toEqual(expectBox(21, 202, 348, 100));
   });
 
   test("settings with subtitles and no dividers are rows", async () => {
@@ -196,4 +210,10 @@ test("the five icons of a rating are separate", async () => {
     [100, 126, 152, 178, 204].map((x) => drawIcon(x, 200)),
   );
   expect(fitAt(152, 202)).toEqual(expectBox(138, 182, 28, 36));
+});
+
+test("a stepper's sign takes the stepper's height", async () => {
+  const signs = [120, 160, 200].map((x) => drawLine("+", x, 200, CENTERED));
+  const fitAt = await analyzeShapes(PHONE, [drawBox(100, 178, 150, 44), ...signs]);
+  expect(fitAt(160, 200)).toEqual(expectBox(144, 178, 31, 44));
 });

@@ -1,15 +1,17 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getCenter } from "../geometry/rect";
 import { getBounds } from "../geometry/rect-math";
-import { growToSize, inflateRect, listGaps } from "./box-math";
+import { growToSize, inflateRect, listGaps, getGap, type Cluster } from "./box-math";
 import { FINGER_SIZE, MAX_CONTROL_HEIGHT, MAX_PHONE_WIDTH } from "./control-sizes";
 import { groupLabels } from "./label-boxes";
-import { isText } from "./label-shapes";
+import { isText, isToolbarIcon } from "./label-shapes";
 import type { Label } from "./labels";
 import { listBands } from "./lists";
 
 const GAP = { min: 14, max: 90 };
 const MAX_LINE_HEIGHT = 22;
+/** Wider than a space. */
+const MIN_ICON_GAP = 6;
 const MAX_PADDING = 40;
 const SPACING_TOLERANCE = 4;
 /** A centred pair leaves at least this on each side. A title and its value stand at the ends. */
@@ -19,10 +21,23 @@ function areEqual(values: number[]): boolean {
   return Math.max(...values) - Math.min(...values) <= SPACING_TOLERANCE;
 }
 
+function startsWithIcon({ members }: Cluster<Label>): boolean {
+  const [icon, text] = members
+    .flatMap(({ words }) => words)
+    .sort((first, second) => first.x - second.x);
+  return (
+    icon !== undefined &&
+    text !== undefined &&
+    isToolbarIcon(icon) &&
+    getGap(icon, text).x >= MIN_ICON_GAP
+  );
+}
+
 /** `items` come from the left. */
-function areEvenlySpaced(items: Rect[], container: Rect): boolean {
+function areEvenlySpaced(items: Cluster<Label>[], container: Rect): boolean {
   const gaps = listGaps(items);
   if (gaps.some((gap) => gap < GAP.min || gap > GAP.max)) return false;
+  if (items.every(startsWithIcon)) return true;
   if (items.length === 2) {
     const pair = getBounds(items);
     const offset = Math.abs(getCenter(pair).x - getCenter(container).x);
