@@ -110,10 +110,11 @@ test("the arrow keys walk the map and Enter opens the editor @mouse", async ({ p
   await expect(page).toHaveURL(`${url}/screen/${ids.Cart}`);
 });
 
-test("search brings a distant screen into view @mouse", async ({ page, admin }) => {
+test("search brings a distant screen into view", async ({ page, admin, hasTouch }) => {
   await openFlowMap(page, admin, generateOutline(100));
   await expect(getNode(page, "Screen 62")).not.toBeInViewport();
 
+  if (hasTouch) await getButton(page, "Find a screen").tap();
   await page.getByRole("textbox", { name: "Find a screen" }).fill("screen 62");
 
   await expect(getNode(page, "Screen 62")).toBeInViewport({ ratio: 1 });

@@ -1,10 +1,10 @@
 import type { Size } from "../geometry/rect";
-import { getAvailableSize, getFittedScale } from "./camera";
+import { getAvailableSize, getFittedScale, isSmallCanvas } from "./camera";
 import type { FlowGraph } from "./connections";
 import { measureGrid, planGrid, type GridPlan } from "./edge-routing";
 import { getStepCost, packIntoGrid, type GridSize } from "./grid-packing";
 import type { GridNode } from "./node-layout";
-import { createSpacing, type Spacing } from "./spacing";
+import { createSpacing, type CaptionFontSize, type Spacing } from "./spacing";
 
 /** A larger map fits no window, and packing takes quadratic time. */
 const MAX_PACKED_NODE_COUNT = 60;
@@ -13,15 +13,14 @@ const DEFAULT_SCALE = 0.6;
 const LEGIBLE_SCALES = [DEFAULT_SCALE, 0.56, 0.52, 0.48, 0.45, 0.42, 0.39, 0.36, 0.33, 0.3];
 /** The scale of a map that fits the canvas's width, and continues below it. */
 const SCROLLING_SCALE = 0.42;
-/** In points, best first. The last holds a word of 13 letters. */
-const CAPTION_WIDTHS = [128, 116, 104, 94, 84];
+/** In points, best first. */
+const CAPTION_WIDTHS = [128, 116, 104, 94, 84, 76, 68];
 const MAX_CAPTION_WIDTH = Math.max(...CAPTION_WIDTHS);
-const MIN_CAPTION_WIDTH = Math.min(...CAPTION_WIDTHS);
 /** The fraction of its scale that a map keeps when its captions are widened. */
 const MIN_WIDENED_SCALE_RATIO = 0.96;
 const MAX_GRID_COUNT = 4;
 const MIN_COLUMN_COUNT = 3;
-const MAX_CELLS_PER_NODE = 1.15;
+const CELLS_PER_NODE = [1, 1.15];
 /** How much of its scale a map gives up for shorter edges. */
 const STEP_COST_WEIGHT = 1;
 
@@ -35,9 +34,21 @@ interface Candidate extends Arrangement {
   score: number;
 }
 
-interface FitOptions {
-  canvas: Size;
+/** The size of the captions, and the scales to try with it. */
+interface Sizing {
+  fontSize: CaptionFontSize;
   scales: number[];
+}
+
+const WHOLE_SIZING: Sizing = { fontSize: 12, scales: LEGIBLE_SCALES };
+const SCROLLING_SIZING: Sizing = { fontSize: 12, scales: [SCROLLING_SCALE] };
+const OVERVIEW_SIZINGS: Sizing[] = [
+  { fontSize: 10, scales: [...LEGIBLE_SCALES, 0.28, 0.26, 0.24] },
+  { fontSize: 9, scales: [0.39, 0.36, 0.33, 0.3, 0.28, 0.26, 0.24, 0.22, 0.2, 0.18] },
+];
+
+interface FitOptions extends Sizing {
+  canvas: Size;
   hasTrunks: boolean;
 }
 
@@ -59,12 +70,12 @@ function getMeanStepCost({ connections }: GridPlan): number {
 function fitNodes(
   nodes: GridNode[],
   graph: FlowGraph,
-  { canvas, scales, hasTrunks }: FitOptions,
+  { canvas, fontSize, scales, hasTrunks }: FitOptions,
 ): Candidate | null {
   const plan = planGrid(nodes, graph, hasTrunks);
   const getScale = (spacing: Spacing): number => getFittedScale(canvas, measureGrid(plan, spacing));
   const narrowSpacing = scales
-    .map((scale) => createSpacing(graph.nodeSize, scale, MIN_CAPTION_WIDTH))
+    .map((scale) => createSpacing(graph.nodeSize, scale, fontSize))
     .find((spacing) => getScale(spacing) >= spacing.legibleScale);
   if (!narrowSpacing || hasDistantOrphan(plan)) return null;
 
@@ -72,17 +83,20 @@ function fitNodes(
   const fittedScale = getScale(narrowSpacing);
   const minScale = Math.max(legibleScale, MIN_WIDENED_SCALE_RATIO * fittedScale);
   const widestSpacing = CAPTION_WIDTHS.map((width) =>
-    createSpacing(graph.nodeSize, legibleScale, width),
-  ).find((spacing) => getScale(spacing) >= minScale);
+    createSpacing(graph.nodeSize, legibleScale, fontSize, width),
+  ).find(
+    (spacing) =>
+      spacing.captionOverhang >= narrowSpacing.captionOverhang && getScale(spacing) >= minScale,
+  );
   const score =
     Math.min(fittedScale, DEFAULT_SCALE) / (1 + STEP_COST_WEIGHT * getMeanStepCost(plan));
   return { nodes, spacing: widestSpacing ?? narrowSpacing, hasTrunks, score };
 }
 
-/** The grid that fills `canvas` at `scale`, with one lane in each gap. */
-function estimateGrid(canvas: Size, nodeSize: Size, scale: number): GridSize {
+/** The grid that fills `canvas` at its legible scale, with one lane in each gap. */
+function estimateGrid(canvas: Size, nodeSize: Size, spacing: Spacing): GridSize {
   const { width, height } = getAvailableSize(canvas);
-  const spacing = createSpacing(nodeSize, scale, MIN_CAPTION_WIDTH);
+  const scale = spacing.legibleScale;
   const columnWidth = nodeSize.width + 2 * spacing.captionOverhang + spacing.laneWidth;
   const rowHeight = nodeSize.height + spacing.captionHeight + spacing.arrowClearance;
   return {
@@ -93,7 +107,10 @@ function estimateGrid(canvas: Size, nodeSize: Size, scale: number): GridSize {
 
 /** The distinct grids with the largest cells that fit `canvas` and hold `nodeCount` nodes. */
 function listWholeGrids(canvas: Size, nodeSize: Size, nodeCount: number): GridSize[] {
-  const grids = LEGIBLE_SCALES.map((scale) => estimateGrid(canvas, nodeSize, scale));
+  const { fontSize, scales } = WHOLE_SIZING;
+  const grids = scales.map((scale) =>
+    estimateGrid(canvas, nodeSize, createSpacing(nodeSize, scale, fontSize)),
+  );
   const gridsByCellCount = new Map(grids.map((grid) => [grid.columnCount * grid.rowCount, grid]));
   return [...gridsByCellCount]
     .flatMap(([cellCount, grid]) => (cellCount >= nodeCount ? grid : []))
@@ -129,45 +146,67 @@ function arrangeWhole(
 ): Arrangement | undefined {
   const grids = listWholeGrids(canvas, graph.nodeSize, treeNodes.length);
   const packings = [treeNodes, ...listPackings(treeNodes, graph, grids)];
-  const options = { canvas, scales: LEGIBLE_SCALES };
+  const options = { canvas, ...WHOLE_SIZING };
   return (
     findBestFit(packings, graph, { ...options, hasTrunks: false }) ??
     findBestFit(packings, graph, { ...options, hasTrunks: true })
   );
 }
 
-/** Uses as many columns as fit `width`, and as many rows as that takes. */
+/** Uses as many columns as fit `canvas`, and as many rows as that takes. */
 function arrangeToWidth(
   treeNodes: GridNode[],
   graph: FlowGraph,
-  width: number,
+  canvas: Size,
+  sizing: Sizing,
 ): Arrangement | undefined {
-  const canvas = { width, height: Infinity };
-  const options = { canvas, scales: [SCROLLING_SCALE], hasTrunks: true };
-  const maxColumnCount = estimateGrid(canvas, graph.nodeSize, SCROLLING_SCALE).columnCount;
+  const options = { ...sizing, canvas, hasTrunks: true };
+  const spacing = createSpacing(graph.nodeSize, Math.min(...sizing.scales), sizing.fontSize);
+  const maxColumnCount = estimateGrid(canvas, graph.nodeSize, spacing).columnCount;
   for (let columnCount = maxColumnCount; columnCount >= MIN_COLUMN_COUNT; columnCount--) {
-    const grid = {
+    const grids = CELLS_PER_NODE.map((cellsPerNode) => ({
       columnCount,
-      rowCount: Math.ceil((MAX_CELLS_PER_NODE * treeNodes.length) / columnCount),
-    };
-    const candidate = findBestFit(listPackings(treeNodes, graph, [grid]), graph, options);
+      rowCount: Math.ceil((cellsPerNode * treeNodes.length) / columnCount),
+    }));
+    const candidate = findBestFit(listPackings(treeNodes, graph, grids), graph, options);
     if (candidate) return candidate;
+  }
+  return undefined;
+}
+
+/** Fits a whole map into a phone's `canvas` by making its captions smaller. */
+function arrangeOverview(
+  treeNodes: GridNode[],
+  graph: FlowGraph,
+  canvas: Size,
+): Arrangement | undefined {
+  for (const sizing of OVERVIEW_SIZINGS) {
+    const arrangement = arrangeToWidth(treeNodes, graph, canvas, sizing);
+    if (arrangement) return arrangement;
   }
   return undefined;
 }
 
 /**
  * Keeps the cells of `treeNodes` if they fit `canvas` at the default scale. Otherwise it packs them
- * into the canvas or, failing that, into its width.
+ * into the canvas, on a phone with smaller captions if need be, or failing that into its width.
  */
-export function arrangeNodes(treeNodes: GridNode[], graph: FlowGraph, canvas: Size): Arrangement {
-  const spacing = createSpacing(graph.nodeSize, DEFAULT_SCALE, MAX_CAPTION_WIDTH);
+export function arrangeNodes(
+  treeNodes: GridNode[],
+  graph: FlowGraph,
+  canvas: Size,
+  isLargeText: boolean,
+): Arrangement {
+  const { fontSize } = WHOLE_SIZING;
+  const spacing = createSpacing(graph.nodeSize, DEFAULT_SCALE, fontSize, MAX_CAPTION_WIDTH);
   const unboundedTree = { nodes: treeNodes, spacing, hasTrunks: false };
   if (treeNodes.length > MAX_PACKED_NODE_COUNT) return unboundedTree;
+  const allowsOverview = isSmallCanvas(canvas) && !isLargeText;
   return (
-    fitNodes(treeNodes, graph, { canvas, scales: [DEFAULT_SCALE], hasTrunks: false }) ??
+    fitNodes(treeNodes, graph, { canvas, fontSize, scales: [DEFAULT_SCALE], hasTrunks: false }) ??
     arrangeWhole(treeNodes, graph, canvas) ??
-    arrangeToWidth(treeNodes, graph, canvas.width) ??
+    (allowsOverview ? arrangeOverview(treeNodes, graph, canvas) : undefined) ??
+    arrangeToWidth(treeNodes, graph, { width: canvas.width, height: Infinity }, SCROLLING_SIZING) ??
     unboundedTree
   );
 }

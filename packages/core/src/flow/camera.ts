@@ -5,7 +5,9 @@ import type { CanvasRect } from "../geometry/canvas-space";
 import { clamp, type Size, type PixelRect } from "../geometry/rect";
 
 /** Keeps nodes clear of their captions and of the controls in the corners. */
-const PADDING = { x: 8, top: 104, bottom: 72 };
+const PADDING = { x: 8, top: 104 };
+const BOTTOM_PADDING = { smallCanvas: 12, largeCanvas: 72 };
+const MAX_SMALL_CANVAS_SIDE = 480;
 const COMFORTABLE_SCALE = 0.8;
 const MAX_SCALE = 2.5;
 /** The zoom goes below this only as far as a large map needs to fit. */
@@ -23,6 +25,15 @@ export interface MapLayout {
 
 type MapView = CameraView<MapLayout>;
 
+/** True on a phone, where all the controls share one row at the top. */
+export function isSmallCanvas({ width, height }: Size): boolean {
+  return Math.min(width, height) <= MAX_SMALL_CANVAS_SIDE;
+}
+
+function getBottomPadding(canvas: Size): number {
+  return isSmallCanvas(canvas) ? BOTTOM_PADDING.smallCanvas : BOTTOM_PADDING.largeCanvas;
+}
+
 export function getMapScale({ frame, layout }: MapView): number {
   return frame.width / layout.map.width;
 }
@@ -34,16 +45,17 @@ function centerRect(
 ): CanvasRect {
   return {
     left: canvas.width / 2 - (x + w / 2) * scale,
-    top: (canvas.height + PADDING.top - PADDING.bottom) / 2 - (y + h / 2) * scale,
+    top: (canvas.height + PADDING.top - getBottomPadding(canvas)) / 2 - (y + h / 2) * scale,
     width: map.width * scale,
     height: map.height * scale,
   };
 }
 
-export function getAvailableSize({ width, height }: Size): Size {
+export function getAvailableSize(canvas: Size): Size {
+  const { width, height } = canvas;
   return {
     width: Math.max(width - 2 * PADDING.x, width / 2),
-    height: Math.max(height - PADDING.top - PADDING.bottom, height / 2),
+    height: Math.max(height - PADDING.top - getBottomPadding(canvas), height / 2),
   };
 }
 
@@ -114,10 +126,11 @@ export function zoomToNode(view: MapView, node: PixelRect): CanvasRect {
 export function revealNode(view: MapView, { x, y, w, h }: PixelRect): CanvasRect {
   const { frame } = view;
   const { width, height } = view.layout.canvas;
+  const bottom = height - getBottomPadding(view.layout.canvas);
   const scale = getMapScale(view);
   return {
     ...frame,
     left: clamp(frame.left, PADDING.x - x * scale, width - PADDING.x - (x + w) * scale),
-    top: clamp(frame.top, PADDING.top - y * scale, height - PADDING.bottom - (y + h) * scale),
+    top: clamp(frame.top, PADDING.top - y * scale, bottom - (y + h) * scale),
   };
 }

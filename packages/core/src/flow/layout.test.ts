@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { createOutlineProject, generateOutline } from "../../../../test/support/outline";
 import { getCenter } from "../geometry/rect";
 import { adaptMapFrame, fitMap, getInitialFrame } from "./camera";
+import { getCaptionStyle } from "./caption-style";
 import { formatEdgePaths } from "./edge-paths";
 import { layOutFlow } from "./layout";
 import { findNeighbour } from "./neighbours";
@@ -133,11 +134,33 @@ test("any tree of 30 screens opens whole on a laptop", () => {
   fc.assert(property, { seed: 4, numRuns: 40 });
 });
 
-test.each(OUTLINES_OF_30)("a %s of 30 screens opens within a phone's width", (_name, outline) => {
-  const frame = getOpeningFrame(layOutOutline(outline, { canvas: PHONE_CANVAS }), PHONE_CANVAS);
+test.each([...OUTLINES_OF_30, ["tree with a tab bar", generateOutline(30)]])(
+  "a %s of 30 screens opens whole on a phone",
+  (_name, outline) => {
+    const frame = getOpeningFrame(layOutOutline(outline, { canvas: PHONE_CANVAS }), PHONE_CANVAS);
 
-  const { left, top, right } = getMargins(frame, PHONE_CANVAS);
-  expect(Math.min(left, top, right)).toBeGreaterThan(0);
+    expect(Math.min(...Object.values(getMargins(frame, PHONE_CANVAS)))).toBeGreaterThan(0);
+  },
+);
+
+test.each(OUTLINES_OF_30)(
+  "with large text, a %s of 30 screens keeps full-size captions within a phone's width",
+  (_name, outline) => {
+    const layout = layOutOutline(outline, { canvas: PHONE_CANVAS, isLargeText: true });
+
+    const { left, top, right } = getMargins(getOpeningFrame(layout, PHONE_CANVAS), PHONE_CANVAS);
+    expect(Math.min(left, top, right)).toBeGreaterThan(0);
+    expect(layout.spacing.captionFontSize).toBe(12);
+  },
+);
+
+test.each([
+  [1, { fontSize: 12, lineHeight: 15, lineCount: 2 }],
+  [0.45, { fontSize: 9, lineHeight: 11, lineCount: 2 }],
+  [0.35, { fontSize: 9, lineHeight: 11, lineCount: 1 }],
+  [0.3, null],
+])("a map that is legible from 0.6 has at the scale %d the captions %j", (scale, expectedStyle) => {
+  expect(getCaptionStyle(scale, { legibleScale: 0.6, captionFontSize: 12 })).toEqual(expectedStyle);
 });
 
 test("a path that is wider than the canvas continues at the left of the next row", () => {

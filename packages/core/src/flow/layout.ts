@@ -33,6 +33,8 @@ interface LayoutOptions {
   thumbnailRatio: number;
   canvas: Size;
   showsRepeats: boolean;
+  /** Rules out the arrangements that need small captions. */
+  isLargeText?: boolean;
 }
 
 function getEdgeKind({ hotspot }: FlowLink): FlowEdge["kind"] {
@@ -59,7 +61,7 @@ function findRepeatedLinks(linkLists: Iterable<FlowLink[]>): Set<FlowLink> {
 
 export function layOutFlow(
   view: ProjectView,
-  { thumbnailRatio, canvas, showsRepeats }: LayoutOptions,
+  { thumbnailRatio, canvas, showsRepeats, isLargeText = false }: LayoutOptions,
 ): FlowLayout {
   const w = Math.round(NODE_LONGER_SIDE / Math.max(thumbnailRatio, 1));
   const h = Math.floor(w * thumbnailRatio);
@@ -72,7 +74,12 @@ export function layOutFlow(
   const graph = { nodeSize, linksBySourceId, hiddenLinks: repeatedLinks };
 
   // Showing the repeats widens the gaps, and moves no screen to another cell.
-  const { spacing, hasTrunks, ...arrangement } = arrangeNodes(treeNodes, graph, canvas);
+  const { spacing, hasTrunks, ...arrangement } = arrangeNodes(
+    treeNodes,
+    graph,
+    canvas,
+    isLargeText,
+  );
   const hiddenLinks = showsRepeats ? new Set<FlowLink>() : repeatedLinks;
   const plan = planGrid(arrangement.nodes, { ...graph, hiddenLinks }, hasTrunks && !showsRepeats);
   const metrics = measureGrid(plan, spacing);

@@ -1,4 +1,4 @@
-import { fitMap, getMapScale, zoomToNode } from "@taptrail/core/flow/camera";
+import { fitMap, getMapScale, isSmallCanvas, zoomToNode } from "@taptrail/core/flow/camera";
 import type { FlowNode } from "@taptrail/core/flow/node-layout";
 import type { Size } from "@taptrail/core/geometry/rect";
 import Layers from "lucide-react-native/icons/layers";
@@ -8,24 +8,24 @@ import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 import { useCommands } from "@/layout/command-registry";
 import { CameraLayer } from "@/ui/camera/camera-layer";
-import { Button, IconButton } from "@/ui/controls/button";
-import { useIsCompact, useIsLandscapePhone } from "@/ui/density";
+import { useIsCompact } from "@/ui/density";
 import { Row } from "@/ui/stack";
-import { RADIUS } from "@/ui/theme/tokens";
 import { listZoomCommands, ZoomControls } from "@/ui/zoom-controls";
 import { MapContent } from "./map-content";
-import { MapSearch } from "./map-search";
 import { MapSurface } from "./map-surface";
+import { MapToolbar } from "./map-toolbar";
 import { useFlowLayout } from "./use-flow-layout";
 import { useMapCamera } from "./use-map-camera";
 import { useNodeInteraction } from "./use-node-interaction";
 
 export function MapCanvas({ viewport }: { viewport: Size }): ReactNode {
   const isCompact = useIsCompact();
-  const isLandscape = useIsLandscapePhone();
   const insets = useSafeAreaInsets();
   const [showsRepeats, setShowsRepeats] = useState(false);
-  const layout = useFlowLayout(viewport, showsRepeats);
+  // The keyboard changes only the height of `viewport`, and must not rearrange the screens.
+  const [canvas, setCanvas] = useState(viewport);
+  if (canvas.width !== viewport.width) setCanvas(viewport);
+  const layout = useFlowLayout(canvas, showsRepeats);
   const camera = useMapCamera(layout, viewport);
   const view = useDeferredValue(useStore(camera.store).view);
   const { handlers, hoveredId, focusedId, setIsPanning } = useNodeInteraction(layout, camera);
@@ -57,23 +57,17 @@ export function MapCanvas({ viewport }: { viewport: Size }): ReactNode {
     });
   }
 
-  const ToggleControl = isCompact ? IconButton : Button;
+  const hasSingleToolbar = isSmallCanvas(canvas);
+  const zoomControls = <ZoomControls zoom={getMapScale(view)} {...zoomActions} />;
   return (
     <>
-      <Row pointerEvents="box-none" style={styles.topControls}>
-        <MapSearch nodes={layout.nodes} onMatch={showMatch} />
-        {toggleRepeats && (
-          <Row style={styles.toggleBackground}>
-            <ToggleControl
-              variant="secondary"
-              icon={Layers}
-              label={toggleRepeats.label}
-              tone={showsRepeats ? "shared" : "text"}
-              onPress={toggleRepeats.run}
-            />
-          </Row>
-        )}
-      </Row>
+      <MapToolbar
+        nodes={layout.nodes}
+        toggleCommand={toggleRepeats}
+        isToggled={showsRepeats}
+        zoomControls={hasSingleToolbar ? zoomControls : null}
+        onMatch={showMatch}
+      />
       <MapSurface
         camera={camera}
         onPanningChange={setIsPanning}
@@ -90,26 +84,17 @@ export function MapCanvas({ viewport }: { viewport: Size }): ReactNode {
           />
         </CameraLayer>
       </MapSurface>
-      <Row style={styles.zoomControls(isCompact && !isLandscape ? 0 : insets.bottom)}>
-        <ZoomControls zoom={getMapScale(view)} {...zoomActions} />
-      </Row>
+      {!hasSingleToolbar && (
+        <Row style={styles.zoomControls(isCompact ? 0 : insets.bottom)}>{zoomControls}</Row>
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  toggleBackground: { borderRadius: RADIUS.control, backgroundColor: theme.colors.card },
-  topControls: {
-    position: "absolute",
-    zIndex: 1,
-    top: 12,
-    left: 16,
-    right: 16,
-    justifyContent: "space-between",
-  },
+const styles = StyleSheet.create({
   zoomControls: (bottomInset: number) => ({
     position: "absolute",
     right: 16,
     bottom: 16 + bottomInset,
   }),
-}));
+});

@@ -1,12 +1,13 @@
 import type { CameraView } from "@taptrail/core/camera/frame";
 import { getMapScale, type MapLayout } from "@taptrail/core/flow/camera";
+import { getCaptionStyle } from "@taptrail/core/flow/caption-style";
 import type { FlowEdge, FlowLayout } from "@taptrail/core/flow/layout";
 import type { FlowNode } from "@taptrail/core/flow/node-layout";
 import { getMapRegion, listTileOrigins, splitMountedNodes } from "@taptrail/core/flow/tiles";
 import { memo, useDeferredValue, useMemo, type ReactNode } from "react";
 import { Pill } from "@/ui/pill";
 import { PlainView } from "@/ui/plain-view";
-import { hasCaptions, MapNode } from "./map-node";
+import { MapNode } from "./map-node";
 import { MapTile } from "./map-tile";
 import type { NodeHandlers } from "./use-node-interaction";
 
@@ -97,7 +98,7 @@ export const MapContent = memo(function MapContent({
       >
         {hasHighlight && renderTiles(highlightedEdges, NO_NODES)}
       </PlainView>
-      {firstIsolatedNode && hasCaptions(scale, layout.spacing) && (
+      {firstIsolatedNode && getCaptionStyle(scale, layout.spacing) && (
         <PlainView
           style={{
             position: "absolute",

@@ -1,3 +1,4 @@
+import { getCaptionStyle } from "@taptrail/core/flow/caption-style";
 import type { FlowNode } from "@taptrail/core/flow/node-layout";
 import type { Spacing } from "@taptrail/core/flow/spacing";
 import { formatSeconds } from "@taptrail/core/text/format";
@@ -16,13 +17,8 @@ import { RADIUS } from "@/ui/theme/tokens";
 import { isFocusVisible } from "@/platform/focus-visible";
 import type { NodeHandlers } from "./use-node-interaction";
 
-/** Fractions of the legible scale. */
-const MIN_CAPTION_ZOOM = { oneLine: 0.55, twoLines: 0.85 };
 const MIN_PILL_SCALE = 0.85;
-
-export function hasCaptions(scale: number, { legibleScale }: Spacing): boolean {
-  return scale >= MIN_CAPTION_ZOOM.oneLine * legibleScale;
-}
+const TOUCH_TARGET_SIZE = 44;
 
 interface MapNodeProps {
   node: FlowNode;
@@ -35,13 +31,16 @@ interface MapNodeProps {
   handlers: NodeHandlers;
 }
 
-/** The text keeps its size at every zoom. */
 function NodeCaption({
   node,
   scale,
-  spacing: { captionOverhang, legibleScale },
+  spacing,
   isStart,
 }: Pick<MapNodeProps, "node" | "scale" | "spacing" | "isStart">): ReactNode {
+  const captionStyle = getCaptionStyle(scale, spacing);
+  if (!captionStyle) return null;
+  const { fontSize, lineHeight, lineCount } = captionStyle;
+  const { captionOverhang } = spacing;
   const { timerMs } = node.screen;
   const hasPills = scale >= MIN_PILL_SCALE;
   return (
@@ -49,10 +48,10 @@ function NodeCaption({
       aria-hidden
       style={{
         position: "absolute",
-        bottom: node.h * scale + 6,
+        bottom: node.h * scale + fontSize / 2,
         left: -captionOverhang * scale,
         width: (node.w + 2 * captionOverhang) * scale,
-        paddingHorizontal: 2,
+        paddingHorizontal: spacing.captionPadding,
         minHeight: hasPills ? 20 : 0,
         flexDirection: "row",
         alignItems: "center",
@@ -60,14 +59,14 @@ function NodeCaption({
         gap: hasPills ? 6 : 2,
       }}
     >
-      {isStart && !hasPills && <Icon icon={Flag} tone="accent" size={12} />}
-      {timerMs !== null && !hasPills && <Icon icon={Timer} tone="muted" size={12} />}
+      {isStart && !hasPills && <Icon icon={Flag} tone="accent" size={fontSize} />}
+      {timerMs !== null && !hasPills && <Icon icon={Timer} tone="muted" size={fontSize} />}
       <Text
-        size="caption"
         font="medium"
         tone={node.isOrphan ? "warning" : "text"}
         isCentered
-        numberOfLines={scale >= MIN_CAPTION_ZOOM.twoLines * legibleScale ? 2 : 1}
+        numberOfLines={lineCount}
+        style={styles.caption(fontSize, lineHeight)}
       >
         {node.screen.name}
       </Text>
@@ -95,6 +94,8 @@ export const MapNode = memo(function MapNode({
   const label = [node.screen.name, isStart && "start screen", node.isOrphan && "not reachable"]
     .filter(Boolean)
     .join(", ");
+  const width = Math.round(node.w * scale);
+  const touchOutset = Math.min((TOUCH_TARGET_SIZE - width) / 2, spacing.captionOverhang * scale);
   return (
     <PlainView
       style={{
@@ -103,9 +104,7 @@ export const MapNode = memo(function MapNode({
         top: Math.round(node.y * scale),
       }}
     >
-      {hasCaptions(scale, spacing) && (
-        <NodeCaption node={node} scale={scale} spacing={spacing} isStart={isStart} />
-      )}
+      <NodeCaption node={node} scale={scale} spacing={spacing} isStart={isStart} />
       <Touchable
         ref={buttonRef}
         label={label}
@@ -118,10 +117,21 @@ export const MapNode = memo(function MapNode({
         onBlur={() => handlers.onBlur(node)}
         style={[styles.button, isDimmed && styles.dimmed]}
       >
-        {node.isOrphan && <View style={styles.orphanOutline} />}
+        {touchOutset > 0 && (
+          <PlainView
+            style={{
+              position: "absolute",
+              top: 0,
+              bottom: 0,
+              left: -touchOutset,
+              right: -touchOutset,
+            }}
+          />
+        )}
+        {node.isOrphan && <View style={styles.orphanOutline(width < TOUCH_TARGET_SIZE)} />}
         <FramedThumbnail
           image={node.screen}
-          width={Math.round(node.w * scale)}
+          width={width}
           height={Math.floor(node.h * scale)}
           isSelected={isActive}
         />
@@ -133,12 +143,13 @@ export const MapNode = memo(function MapNode({
 const styles = StyleSheet.create((theme) => ({
   button: { borderRadius: RADIUS.card, _web: { outlineOffset: RING_OUTSET - 1 } },
   dimmed: { opacity: 0.4 },
-  orphanOutline: {
+  caption: (fontSize: number, lineHeight: number) => ({ fontSize, lineHeight }),
+  orphanOutline: (isSmall: boolean) => ({
     position: "absolute",
-    inset: -RING_OUTSET,
-    borderWidth: 2,
+    inset: isSmall ? -3 : -RING_OUTSET,
+    borderWidth: isSmall ? 1 : 2,
     borderStyle: "dashed",
-    borderRadius: RADIUS.card + RING_OUTSET,
+    borderRadius: isSmall ? RADIUS.control : RADIUS.card + RING_OUTSET,
     borderColor: theme.colors.warning,
-  },
+  }),
 }));

@@ -18,11 +18,12 @@ function findMatches(nodes: FlowNode[], readings: ScreenReadings, query: string)
 
 interface MapSearchProps {
   nodes: FlowNode[];
+  autoFocus: boolean;
   /** Receives the current match, or undefined when there is none. */
   onMatch(node: FlowNode | undefined): void;
 }
 
-export function MapSearch({ nodes, onMatch }: MapSearchProps): ReactNode {
+export function MapSearch({ nodes, autoFocus, onMatch }: MapSearchProps): ReactNode {
   const [{ query, index }, setSearch] = useState({ query: "", index: 0 });
   const readings = useReadings();
   const matchCount = findMatches(nodes, readings, query).length;
@@ -53,6 +54,7 @@ export function MapSearch({ nodes, onMatch }: MapSearchProps): ReactNode {
       <SearchField
         label="Find a screen"
         value={query}
+        autoFocus={autoFocus}
         trailing={status}
         blurOnSubmit={matchCount <= 1}
         onChangeText={(text) => showMatch(text, 0)}
