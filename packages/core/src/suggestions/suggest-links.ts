@@ -3,6 +3,7 @@ import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { ScreenReadings } from "@taptrail/protocol/screen-reading";
 import { isUnlinked, type ProjectView } from "../documents/project-view";
 import { memoizeByIdentity } from "../documents/row-index";
+import { pickRect, sortInReadingOrder } from "../geometry/rect-math";
 import { isScreenSwipe } from "../play/prototype";
 import { groupBy } from "../collections/group-by";
 import { findCandidates } from "./candidates";
@@ -73,13 +74,13 @@ export interface ScreenSuggestion {
   suggestion: Suggestion;
 }
 
-/** The open suggestions of one screen, a control at a time. */
+/** The open suggestions of one screen, a control at a time, in reading order. */
 export function suggestScreenLinks(
   view: ProjectView,
   readings: ScreenReadings,
   screenId: string,
 ): ScreenSuggestion[] {
-  return getCandidates(view.screens)(readings).flatMap((candidate) =>
+  const suggestions = getCandidates(view.screens)(readings).flatMap((candidate) =>
     candidate.links
       .filter((link) => link.screen.id === screenId && isLinkOpen(view, link))
       .flatMap((link) => {
@@ -91,4 +92,5 @@ export function suggestScreenLinks(
         }));
       }),
   );
+  return sortInReadingOrder(suggestions.map((entry) => ({ ...entry, ...pickRect(entry.link) })));
 }

@@ -3,17 +3,23 @@ import { clamp, getCenter, type PixelRect } from "../../geometry/rect";
 const LABEL_HEIGHT = 18;
 const LABEL_WIDTH = { min: 44, max: 160 };
 const LABEL_PADDING = 12;
-/** Upper bounds of the mean advance of Inter at 11 points, for Latin and for other scripts. */
-const CHARACTER_WIDTH = { narrow: 7, wide: 12 };
+/** Upper bounds of the mean advance of Inter at 11 points. */
+const CHARACTER_WIDTH = { latin: 7, wideLatin: 10, otherScript: 12 };
+const WIDE_LATIN_PATTERN = /[\p{Lu}mw]/u;
 const LABEL_GAP = 3;
+export const LABEL_ROW_HEIGHT = LABEL_HEIGHT + LABEL_GAP;
 /** A box with this much room beside a label, or this high, has its own text elsewhere. */
 const MIN_SPARE_WIDTH = 150;
 const MIN_SPARE_HEIGHT = 90;
+/** Beside a lower box, a label could belong to any of several. */
+const MIN_OPTIONAL_BOX_HEIGHT = 12;
 
 /** A hotspot's box and the text of its label. All rectangles here are in canvas points. */
 interface LabelRequest {
   box: PixelRect;
   text: string;
+  /** Such a label is omitted when it would cover another label, or its own box is too small for it. */
+  isOptional?: boolean;
 }
 
 /** The room for a label, and the side to which a narrower label keeps. */
@@ -21,9 +27,14 @@ interface LabelSlot extends PixelRect {
   alignment: "flex-start" | "center" | "flex-end";
 }
 
+function estimateCharacterWidth(character: string): number {
+  if (character >= "\u0590") return CHARACTER_WIDTH.otherScript;
+  return WIDE_LATIN_PATTERN.test(character) ? CHARACTER_WIDTH.wideLatin : CHARACTER_WIDTH.latin;
+}
+
 function estimateLabelWidth(text: string): number {
   const textWidth = [...text].reduce(
-    (sum, character) => sum + CHARACTER_WIDTH[character < "\u0590" ? "narrow" : "wide"],
+    (sum, character) => sum + estimateCharacterWidth(character),
     0,
   );
   return Math.min(textWidth + LABEL_PADDING, LABEL_WIDTH.max);
@@ -35,13 +46,18 @@ function getOverlapArea(first: PixelRect, second: PixelRect): number {
   return Math.max(width, 0) * Math.max(height, 0);
 }
 
-/** The width that leaves the other boxes in the row of `box` room for their own labels. */
+/**
+ * The width that leaves the other boxes in the row of `box` room for their own labels. In a row too
+ * tight for that, labels alternate between two levels, so each has twice the room.
+ */
 function getRowShare(box: PixelRect, boxes: PixelRect[]): number {
   const center = getCenter(box);
   const distances = boxes
     .filter((other) => other !== box && Math.abs(other.y - box.y) < LABEL_HEIGHT)
-    .map((other) => Math.abs(getCenter(other).x - center.x) - LABEL_GAP);
-  return Math.max(Math.min(...distances), LABEL_WIDTH.min);
+    .map((other) => Math.abs(getCenter(other).x - center.x));
+  const pitch = Math.min(...distances);
+  const levelCount = pitch - LABEL_GAP < LABEL_WIDTH.min ? 2 : 1;
+  return Math.max(levelCount * pitch - LABEL_GAP, LABEL_WIDTH.min);
 }
 
 /** The positions outside `box` that lie in `bounds`, best first. */
@@ -54,8 +70,8 @@ function listOuterSlots(
   const center = getCenter(box);
   const w = Math.min(width, rowShare);
   const x = clamp(center.x - w / 2, bounds.x, bounds.x + bounds.w - w);
-  const step = LABEL_HEIGHT + LABEL_GAP;
-  const verticalSlots = [box.y - step, box.y + box.h + LABEL_GAP, box.y - 2 * step].map(
+  const [above, below] = [box.y - LABEL_ROW_HEIGHT, box.y + box.h + LABEL_GAP];
+  const verticalSlots = [above, below, above - LABEL_ROW_HEIGHT, below + LABEL_ROW_HEIGHT].map(
     (y): LabelSlot => ({
       alignment: "center",
       x,
@@ -86,7 +102,8 @@ export function layOutLabels<Request extends LabelRequest>(
 ): (Request & { slot: LabelSlot })[] {
   const boxes = requests.map(({ box }) => box);
   const obstacles = boxes.filter(({ h }) => h < MIN_SPARE_HEIGHT);
-  return requests.map((request) => {
+  const slots: LabelSlot[] = [];
+  return requests.flatMap((request) => {
     const { box, text } = request;
     const width = estimateLabelWidth(text);
     const innerWidth = clamp(
@@ -111,6 +128,12 @@ export function layOutLabels<Request extends LabelRequest>(
     const isBesideBox = freeSlot !== undefined && freeSlot.y >= box.y && freeSlot.y < box.y + box.h;
     const prefersInside = !isBesideBox && (hasRoom || box.w > bounds.w / 2);
     const slot = prefersInside ? innerSlot : (freeSlot ?? innerSlot);
+    const isObstructive =
+      box.h < MIN_OPTIONAL_BOX_HEIGHT ||
+      getOverlapArea(slot, box) > (box.w * box.h) / 2 ||
+      slots.some((other) => getOverlapArea(slot, other) > 0);
+    if (request.isOptional && isObstructive) return [];
+    slots.push(slot);
     obstacles.push(slot);
     return { ...request, slot };
   });

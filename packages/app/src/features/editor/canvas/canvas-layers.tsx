@@ -16,7 +16,7 @@ import { PlainView } from "@/ui/plain-view";
 import { RADIUS } from "@/ui/theme/tokens";
 import { isMeasured, type EditorView } from "../state/camera";
 import { useEditor } from "../state/editor-context";
-import { SuggestionBoxes, SuggestionLabels } from "../suggestions/suggestion-marks";
+import { SuggestionBoxes } from "../suggestions/suggestion-marks";
 import { BarHandles } from "./bar-handles";
 import { HotspotLabels } from "./hotspot-labels";
 import { HotspotMarkers } from "./hotspot-markers";
@@ -116,9 +116,9 @@ export function CanvasLayers({ liveScene }: { liveScene: LiveScene }): ReactNode
           marksOnlySelection={marksOnlySelection}
         />
         <PinnedLayer>
-          {!marksOnlySelection && <SuggestionLabels frame={view.frame} />}
           <HotspotLabels
             hotspots={marksOnlySelection ? selection : hotspots}
+            showsSuggestions={!marksOnlySelection}
             frame={view.frame}
             gesture={liveScene.shownGesture}
           />

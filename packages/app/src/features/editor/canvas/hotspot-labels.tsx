@@ -2,12 +2,12 @@ import { MARK_COLORS } from "@taptrail/core/brand/mark-colors";
 import type { Gesture } from "@taptrail/core/editor/gestures/gesture";
 import { findDraggedRect } from "@taptrail/core/editor/gestures/preview";
 import { getCanvasLabel } from "@taptrail/core/editor/interaction-labels";
-import { layOutLabels } from "@taptrail/core/editor/overlay/label-layout";
+import { LABEL_ROW_HEIGHT, layOutLabels } from "@taptrail/core/editor/overlay/label-layout";
 import { getMarkKind, type MarkKind } from "@taptrail/core/editor/overlay/mark-kind";
 import type { CanvasRect } from "@taptrail/core/geometry/canvas-space";
-import type { Point } from "@taptrail/core/geometry/rect";
+import type { PixelRect, Point } from "@taptrail/core/geometry/rect";
 import { omitScreenSwipes } from "@taptrail/core/screens/carousel";
-import type { Hotspot } from "@taptrail/protocol/entities/hotspot";
+import type { Hotspot, Rect } from "@taptrail/protocol/entities/hotspot";
 import { memo, type ReactNode } from "react";
 import { View, type ViewStyle } from "react-native";
 import { useDerivedValue, type DerivedValue } from "react-native-reanimated";
@@ -17,6 +17,8 @@ import { useProjectView } from "@/data/page-scope";
 import { Text } from "@/ui/text";
 import { THEMES } from "@/ui/theme/tokens";
 import { useEditor } from "../state/editor-context";
+import { SuggestionLabel } from "../suggestions/suggestion-marks";
+import { useScreenSuggestions } from "../suggestions/use-screen-suggestions";
 import { Pinned } from "./pinned-layer";
 
 // White text on the blue and the amber of the marks has a contrast below 4.5.
@@ -61,42 +63,67 @@ const Label = memo(function Label({
 
 interface HotspotLabelsProps {
   hotspots: readonly Hotspot[];
+  showsSuggestions: boolean;
   frame: CanvasRect;
   gesture: DerivedValue<Gesture>;
 }
 
-/** The name of each hotspot's target. */
-export function HotspotLabels({ hotspots, frame, gesture }: HotspotLabelsProps): ReactNode {
+/** The name of the target of each hotspot and each suggestion. One layout keeps them all apart. */
+export function HotspotLabels({
+  hotspots,
+  showsSuggestions,
+  frame,
+  gesture,
+}: HotspotLabelsProps): ReactNode {
   const view = useProjectView();
+  const suggestions = useScreenSuggestions();
   const { camera } = useEditor();
   const canvasWidth = useStore(camera.store, (state) => state.view.layout.canvas.width);
   const { width, height } = frame;
   const margin = Math.max(canvasWidth - width, 0) / 2;
-  const requests = omitScreenSwipes(hotspots).map((hotspot) => ({
+  const getBox = ({ x, y, w, h }: Rect): PixelRect => ({
+    x: x * width,
+    y: y * height,
+    w: w * width,
+    h: h * height,
+  });
+  const hotspotRequests = omitScreenSwipes(hotspots).map((hotspot) => ({
     hotspot,
     text: getCanvasLabel(view, hotspot),
-    box: {
-      x: hotspot.x * width,
-      y: hotspot.y * height,
-      w: hotspot.w * width,
-      h: hotspot.h * height,
-    },
+    box: getBox(hotspot),
+  }));
+  const suggestionRequests = (showsSuggestions ? suggestions : []).map(({ id, link }) => ({
+    id,
+    link,
+    text: link.target?.name ?? "Back",
+    box: getBox(link),
+    isOptional: true,
   }));
   // The left margin holds the handles of the header and the footer.
-  const bounds = { x: 0, y: 0, w: width + margin, h: height };
-  return layOutLabels(requests, bounds).map(({ hotspot, text, box, slot }) => (
-    <Label
-      key={hotspot.id}
-      hotspot={hotspot}
-      text={text}
-      kind={getMarkKind(view, hotspot)}
-      left={Math.round(slot.x - box.x)}
-      top={Math.round(slot.y - box.y)}
-      width={slot.w}
-      alignItems={slot.alignment}
-      gesture={gesture}
-    />
-  ));
+  const bounds = { x: 0, y: -LABEL_ROW_HEIGHT, w: width + margin, h: height + LABEL_ROW_HEIGHT };
+  return layOutLabels([...hotspotRequests, ...suggestionRequests], bounds).map((label) => {
+    const { text, box, slot } = label;
+    const slotStyle = {
+      left: Math.round(slot.x - box.x),
+      top: Math.round(slot.y - box.y),
+      width: slot.w,
+      alignItems: slot.alignment,
+    };
+    if ("link" in label)
+      return (
+        <SuggestionLabel key={label.id} point={label.link} text={text} slotStyle={slotStyle} />
+      );
+    return (
+      <Label
+        key={label.hotspot.id}
+        hotspot={label.hotspot}
+        text={text}
+        kind={getMarkKind(view, label.hotspot)}
+        gesture={gesture}
+        {...slotStyle}
+      />
+    );
+  });
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,7 @@
 import { MARK_COLORS } from "@taptrail/core/brand/mark-colors";
-import type { CanvasRect } from "@taptrail/core/geometry/canvas-space";
-import { clamp } from "@taptrail/core/geometry/rect";
+import type { Point } from "@taptrail/core/geometry/rect";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SuggestedBox } from "@/features/suggestions/suggested-box";
 import { Text } from "@/ui/text";
@@ -10,33 +9,27 @@ import { THEMES } from "@/ui/theme/tokens";
 import { Pinned } from "../canvas/pinned-layer";
 import { useScreenSuggestions } from "./use-screen-suggestions";
 
-const LABEL_WIDTHS = { min: 56, max: 140 };
-const LABEL_HEIGHT = 16;
-
 export function SuggestionBoxes(): ReactNode {
   return useScreenSuggestions().map(({ id, link }) => <SuggestedBox key={id} rect={link} />);
 }
 
-/** The target of each suggestion, on its top edge, where it leaves the control's own text clear. */
-export function SuggestionLabels({ frame }: { frame: CanvasRect }): ReactNode {
-  return useScreenSuggestions().map(({ id, link: { x, y, w, h, target } }) => {
-    // Zoomed out, the labels of adjacent rows would cover each other.
-    if (h * frame.height < LABEL_HEIGHT) return null;
-    const width = clamp(w * frame.width, LABEL_WIDTHS.min, LABEL_WIDTHS.max);
-    return (
-      <Pinned
-        key={id}
-        point={{ x: x + w / 2, y }}
-        style={{ left: -width / 2, top: -LABEL_HEIGHT * 0.7, width, alignItems: "center" }}
-      >
-        <View aria-hidden style={styles.label}>
-          <Text font="medium" numberOfLines={1} allowFontScaling={false} style={styles.text}>
-            + {target?.name ?? "Back"}
-          </Text>
-        </View>
-      </Pinned>
-    );
-  });
+interface SuggestionLabelProps {
+  /** The top left corner of the suggestion's box. */
+  point: Point;
+  text: string;
+  slotStyle: ViewStyle;
+}
+
+export function SuggestionLabel({ point, text, slotStyle }: SuggestionLabelProps): ReactNode {
+  return (
+    <Pinned point={point} style={slotStyle}>
+      <View aria-hidden style={styles.label}>
+        <Text font="medium" numberOfLines={1} allowFontScaling={false} style={styles.text}>
+          {text}
+        </Text>
+      </View>
+    </Pinned>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -48,5 +41,5 @@ const styles = StyleSheet.create({
     borderColor: MARK_COLORS.hotspot,
     backgroundColor: MARK_COLORS.halo,
   },
-  text: { fontSize: 11, lineHeight: LABEL_HEIGHT - 2, color: THEMES.light.colors.accent },
+  text: { fontSize: 11, lineHeight: 16, color: THEMES.light.colors.accent },
 });
