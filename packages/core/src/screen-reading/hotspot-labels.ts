@@ -5,7 +5,7 @@ import { isWriteOf, type EditBatch, type RowWrite } from "../edits/edit-batch";
 import { RECT_FIELDS } from "../edits/following";
 import { containsPoint, getCenter } from "../geometry/rect";
 import { getArea, getOverlap } from "../geometry/rect-math";
-import { getTextSize } from "./title";
+import { getTextSize } from "./lettering";
 
 const MIN_COVERED_FRACTION = 0.6;
 /** A hotspot over more text than this is a region, which no one phrase names. */

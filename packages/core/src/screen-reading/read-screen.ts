@@ -19,6 +19,7 @@ import {
   widenToSidebar,
 } from "./controls";
 import { drawGlyphs, findGlyphs, removeEnclosedGlyphs, type Glyph } from "./glyphs";
+import { measureLettering } from "./lettering";
 import { groupPhrases, isRunningText, type RecognizedWord } from "./phrases";
 import { findTitle } from "./title";
 
@@ -114,14 +115,17 @@ export async function readScreen(
   );
   const elementBoxes = elements.map((element) => scaleRect(element, page.width, page.height));
   const cornerIcon = findCornerIcon(allGlyphs, phrases, page, pixelsPerPoint);
-  const logo = isDesktop && !cornerIcon ? findLogo(glyphs.map(toPoints)) : undefined;
+  const glyphBoxes = glyphs.map((glyph) => ({ ...glyph, ...toPoints(glyph) }));
+  const surroundings = { glyphs: glyphBoxes, elements: elementBoxes, map, pixelsPerPoint };
+  const logo = isDesktop && !cornerIcon ? findLogo(glyphBoxes) : undefined;
   const icon = cornerIcon ?? logo;
   const title = findTitle(
     labels.filter((label) => !logo || !isInside(label, logo)),
     cornerIcon,
     viewport,
+    (label) => measureLettering(label, surroundings),
   );
-  const tabs = isDesktop ? [] : findTabs(glyphs.map(toPoints), page);
+  const tabs = isDesktop ? [] : findTabs(glyphBoxes, page);
 
   const barContent = cornerIcon ?? title;
   const headerBottom = listBorders(map, pixelsPerPoint, HEADER_BOTTOMS).find(

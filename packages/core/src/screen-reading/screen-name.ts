@@ -1,6 +1,8 @@
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { ScreenReading } from "@taptrail/protocol/screen-reading";
 import { getScreenName } from "../images/file-names";
+import { compareColors, findTypicalAppearance } from "../suggestions/selected-item";
+import { findLabel } from "./hotspot-labels";
 
 /** What cameras, screenshot tools and design tools put before a number or a date. */
 const GENERIC_WORD_PATTERN =
@@ -16,18 +18,39 @@ export function isGenericName(name: string): boolean {
   return /\d|untitled|image|screen ?shot/i.test(name);
 }
 
-/** The name that `screen` takes from its title. Null if it has a real name, or one that a user gave. */
+/** The label of the one tab that has colours of its own. */
+function findSelectedTabLabel(reading: ScreenReading): string | null {
+  const typical = findTypicalAppearance(reading.tabs);
+  const emphasizedTabs = reading.tabs.filter((tab) => typical && compareColors(tab, typical) >= 1);
+  const [selectedTab] = emphasizedTabs;
+  return selectedTab && emphasizedTabs.length === 1 ? findLabel(reading, selectedTab) : null;
+}
+
+/** On a tab's first screen, a title of one word that is not the tab's label is usually the product's name. */
+function findOwnName(reading: ScreenReading): string | null {
+  const { title, icons } = reading;
+  const tabLabel = icons.length === 0 ? findSelectedTabLabel(reading) : null;
+  return tabLabel !== null && !title?.includes(" ") ? tabLabel : title;
+}
+
+/**
+ * The name that `screen` takes from its title or its selected tab. Null if it has a real name, or
+ * one that a user gave.
+ */
 export function findTitleName(
   screen: Screen,
-  { title }: ScreenReading,
+  reading: ScreenReading,
   screens: readonly Screen[],
 ): string | null {
   const { name, sourceName, recognizedName } = screen;
   const isImportedName = !sourceName || name === getScreenName(sourceName);
-  if (title === null || recognizedName !== null || !isImportedName || !isGenericName(name))
-    return null;
+  if (recognizedName !== null || !isImportedName || !isGenericName(name)) return null;
+  const ownName = findOwnName(reading);
+  if (ownName === null) return null;
   const usedNames = new Set(screens.map((other) => other.name));
-  let candidate = title;
-  for (let number = 2; usedNames.has(candidate); number++) candidate = `${title} ${number}`;
+  // A tab stays selected on the screens that it leads to, and names only the first.
+  if (usedNames.has(ownName) && ownName !== reading.title) return null;
+  let candidate = ownName;
+  for (let number = 2; usedNames.has(candidate); number++) candidate = `${ownName} ${number}`;
   return candidate;
 }
