@@ -1,6 +1,6 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getArea } from "../geometry/rect-math";
-import { inflateRect, removeDuplicateRects, scaleRect } from "./box-math";
+import { inflateRect, scaleRect } from "./box-math";
 import { findComponents, type Component } from "./components";
 import type { GradientMap } from "./gradient-map";
 
@@ -96,6 +96,7 @@ function getOutline({ bounds, isEdge }: Component, pixelsPerPoint: number): Rect
 interface Shapes {
   /** Buttons, fields, cards and bars: fills and outlines shaped like a rounded rectangle. */
   roundedRects: Rect[];
+  /** A disc is listed once for each threshold that finds it. */
   discs: Rect[];
 }
 
@@ -116,5 +117,5 @@ export function findShapes(map: GradientMap, pixelsPerPoint: number): Shapes {
     for (const component of components)
       if (isDisc(component, pixelsPerPoint)) discs.push(getOutline(component, pixelsPerPoint));
   }
-  return { roundedRects, discs: removeDuplicateRects(discs) };
+  return { roundedRects, discs };
 }

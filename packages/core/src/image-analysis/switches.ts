@@ -1,7 +1,7 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getCenter, type Point } from "../geometry/rect";
 import { createRectFromCorners, getBounds } from "../geometry/rect-math";
-import { scaleRect } from "./box-math";
+import { removeDuplicateRects, scaleRect } from "./box-math";
 import type { GradientMap } from "./gradient-map";
 
 /** Low, because the track of a switch that is off is nearly the colour of the page. */
@@ -51,7 +51,7 @@ function findTrackCorner(isEdge: EdgeTest, knobRadius: number): Point | undefine
 
 /** The switches whose knobs are among `discs`, in points. */
 export function findSwitches(map: GradientMap, pixelsPerPoint: number, discs: Rect[]): Rect[] {
-  return discs.flatMap((disc) => {
+  const switches = discs.flatMap((disc) => {
     const knob = scaleRect(disc, pixelsPerPoint);
     const center = getCenter(knob);
     return [-1, 1].flatMap((direction) => {
@@ -64,4 +64,5 @@ export function findSwitches(map: GradientMap, pixelsPerPoint: number, discs: Re
       return scaleRect(getBounds([knob, track]), 1 / pixelsPerPoint);
     });
   });
+  return removeDuplicateRects(switches);
 }
