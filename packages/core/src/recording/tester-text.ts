@@ -41,7 +41,7 @@ export function getFinishLinkLabel(finishUrl: string): string {
 export const CLOSED_STEP: StepContent = {
   icon: "alert",
   title: "This test has ended",
-  description: "It takes no more answers. If you expected it to, ask the person who sent the link.",
+  description: "If you were asked to take it, tell the person who sent the link.",
 };
 
 export const UNKNOWN_LINK_STEP: StepContent = {

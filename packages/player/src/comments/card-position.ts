@@ -30,6 +30,7 @@ export function positionCard(card: HTMLElement, device: HTMLElement, pin?: HTMLE
     return;
   }
   const fitsOnRight = anchor.right + card.offsetWidth + MARGIN < innerWidth;
-  card.style.left = `${fitsOnRight ? anchor.right : anchor.left - card.offsetWidth}px`;
+  const left = fitsOnRight ? anchor.right : anchor.left - card.offsetWidth;
+  card.style.left = `${Math.max(left, MARGIN)}px`;
   card.style.top = `${clamp(anchor.top, area.top + MARGIN, lowestTop - MARGIN)}px`;
 }

@@ -52,6 +52,10 @@
   min-width: 0;
 }
 
+.comment-bar .comment-meta {
+  display: block;
+}
+
 .comment-bar .button {
   font-size: 16px;
 }

@@ -87,7 +87,7 @@ export function createComposer(options: ComposerOptions): HTMLFormElement {
   function setPending(isPending: boolean): void {
     submitButton.disabled = isPending;
     textInput.readOnly = isPending;
-    submitButton.textContent = isPending ? "Sending…" : submitLabel;
+    submitButton.textContent = isPending ? "Posting…" : submitLabel;
   }
 
   function clearDraft(): void {

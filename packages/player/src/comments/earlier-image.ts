@@ -27,14 +27,22 @@ export function showEarlierImage(parent: HTMLElement, linkPath: string, thread: 
     scroller,
   );
   dialog.style.width = `${DIALOG_WIDTHS[image.width > image.height ? "landscape" : "portrait"]}px`;
-  dialog.addEventListener("close", () => dialog.remove());
-  parent.appendChild(dialog).showModal();
-
-  const { width, height } = picture.element.getBoundingClientRect();
-  const loadTiles = (): unknown =>
-    picture.showRange({ y: scroller.scrollTop / height, h: scroller.clientHeight / height });
-  positionPin(pin, { x: image.x * width, y: image.y * height }, width);
-  scroller.scrollTop = image.y * height - scroller.clientHeight / 2;
+  const loadTiles = (): void => {
+    const { height } = picture.element.getBoundingClientRect();
+    void picture.showRange({ y: scroller.scrollTop / height, h: scroller.clientHeight / height });
+  };
+  // Runs once the dialog is open, and again when a rotation changes its width.
+  const resizeObserver = new ResizeObserver(() => {
+    const { width, height } = picture.element.getBoundingClientRect();
+    positionPin(pin, { x: image.x * width, y: image.y * height }, width);
+    scroller.scrollTop = image.y * height - scroller.clientHeight / 2;
+    loadTiles();
+  });
+  resizeObserver.observe(picture.element);
   scroller.addEventListener("scroll", loadTiles);
-  loadTiles();
+  dialog.addEventListener("close", () => {
+    resizeObserver.disconnect();
+    dialog.remove();
+  });
+  parent.appendChild(dialog).showModal();
 }

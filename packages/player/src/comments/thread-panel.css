@@ -24,7 +24,9 @@
   flex: 1;
 }
 
+/* On a phone the list covers the screen that this hint refers to. */
 .thread-panel > p {
+  display: none;
   padding: 12px 16px 16px;
 }
 
@@ -44,6 +46,10 @@
 .thread-list > p {
   padding: 48px 16px 16px;
   text-align: center;
+}
+
+.thread-list > .button {
+  justify-self: center;
 }
 
 .thread-row {
@@ -89,5 +95,9 @@
     border: 1px solid var(--divider);
     border-radius: 12px;
     font-size: 14px;
+  }
+
+  .thread-panel > p {
+    display: block;
   }
 }

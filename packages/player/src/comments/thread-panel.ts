@@ -80,8 +80,11 @@ export function createThreadPanel(actions: PanelActions): ThreadPanel {
   function render(state: PanelState): void {
     const { threads, screens, showsResolved, selectedId } = state;
     const resolvedCount = threads.filter((thread) => thread.isResolved).length;
+    const hasCounts = state.status === "ready" || threads.length > 0;
     filter.render(
-      [`Open ${threads.length - resolvedCount}`, `Resolved ${resolvedCount}`],
+      hasCounts
+        ? [`Open ${threads.length - resolvedCount}`, `Resolved ${resolvedCount}`]
+        : ["Open", "Resolved"],
       showsResolved,
     );
     const threadsByScreenId = groupThreadsByScreen(

@@ -179,6 +179,7 @@ body:has(.message-page) {
   width: 100%;
   border: 1px solid var(--outline);
   border-radius: 6px;
+  background: var(--field);
   object-fit: cover;
   object-position: top;
 }
@@ -209,6 +210,7 @@ body:has(.message-page) {
   padding: 2px 4px;
   color: var(--danger);
   font-size: 12px;
+  overflow-wrap: normal;
 }
 
 .heatmaps {
@@ -226,6 +228,19 @@ body:has(.message-page) {
   overflow: hidden;
   border: 1px solid var(--outline);
   border-radius: 8px;
+}
+
+.heatmap:has(img:not([src]))::after {
+  content: "Couldn't load this image. Reload to try again.";
+  position: absolute;
+  inset: 0;
+  display: grid;
+  place-content: center;
+  padding: 12px;
+  background: var(--field);
+  color: var(--muted);
+  font-size: 12px;
+  text-align: center;
 }
 
 .heatmap > * {

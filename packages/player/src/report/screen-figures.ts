@@ -16,6 +16,13 @@ function getImageUrl({ imageKey }: ReportImage, name: RenditionName): string {
   return `${location.pathname.replace(/\/$/, "")}/media/${imageKey}/${name}`;
 }
 
+/** An image that fails to load loses its `src`, and so the browser's broken-image icon. */
+function createImage(src: string, style: string): HTMLImageElement {
+  const image = createElement("img", { src, alt: "", style });
+  image.addEventListener("error", () => image.removeAttribute("src"));
+  return image;
+}
+
 function getOrientation(aspectRatio: number): string {
   return aspectRatio > 1 ? "landscape" : "portrait";
 }
@@ -33,11 +40,7 @@ export function createFlow(nodes: ReportTask["flow"], aspectRatio: number): HTML
     return createElement(
       "li",
       {},
-      createElement("img", {
-        src,
-        alt: "",
-        style: `aspect-ratio:${aspectRatio};object-fit:${objectFit}`,
-      }),
+      createImage(src, `aspect-ratio:${aspectRatio};object-fit:${objectFit}`),
       createBlock("flow-label", label, createBlock("muted", bypassText)),
       link,
     );
@@ -52,11 +55,7 @@ function createHeatmap({ image, caption, cells }: ReportTask["heatmaps"][number]
   const pixels = new Uint8ClampedArray(renderHeatPixels(cells, image).buffer);
   canvas.getContext("2d")?.putImageData(new ImageData(pixels, HEAT_BITMAP_SIZE), 0, 0);
   const tiles = listTiles(image).map(({ name, y, h }) =>
-    createElement("img", {
-      src: getImageUrl(image, name),
-      alt: "",
-      style: `top:${100 * y}%;height:${100 * h}%`,
-    }),
+    createImage(getImageUrl(image, name), `top:${100 * y}%;height:${100 * h}%`),
   );
   const attributes = {
     class: "heatmap",

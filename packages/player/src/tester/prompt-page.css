@@ -141,6 +141,21 @@
 }
 
 @media (min-width: 560px) and (max-height: 479px) {
+  .prompt-page {
+    gap: 4px;
+    padding-block: 16px max(12px, env(safe-area-inset-bottom));
+  }
+
+  .prompt {
+    gap: 8px;
+    padding-block: 0;
+  }
+
+  .prompt textarea {
+    height: 68px;
+    min-height: 0;
+  }
+
   .choices {
     grid-template-columns: 1fr 1fr;
   }

@@ -158,6 +158,10 @@ button {
   overflow-wrap: anywhere;
 }
 
+.message > p {
+  text-wrap: balance;
+}
+
 .message h1 {
   font-size: 22px;
 }

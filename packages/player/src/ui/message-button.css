@@ -1,3 +1,7 @@
 .message .button {
   margin-top: 16px;
 }
+
+.message .button + .button {
+  margin-top: 0;
+}
