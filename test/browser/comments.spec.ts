@@ -76,6 +76,19 @@ test("a thread's address scrolls to its pin, and the keyboard sends a reply @mou
   await expect(page.getByRole("article").last()).toContainText("Will do");
 });
 
+test("a screen whose comments fail to load offers Retry @touch", async ({ page, admin, press }) => {
+  const { projectId, screenIds } = await createPlayProject(admin, buildLinkedScreens());
+  await postComment(admin, screenIds.Red);
+  await page.route("**/projects/*/comments*", (route) => route.fulfill({ status: 500 }));
+  await page.goto(`${admin.serverUrl}/project/${projectId}/comments/${screenIds.Red}`);
+  await expect(page.getByText("Couldn't load the comments.")).toBeVisible();
+  await page.unrouteAll();
+
+  await press(getButton(page, "Retry"));
+
+  await expect(getButton(page, "Comment 1 by Test Admin")).toBeVisible();
+});
+
 test("a viewer comments from Play", async ({ page, context, server, hasTouch }) => {
   const admin = await createAdmin(server);
   const { projectId, screenIds } = await createPlayProject(admin, buildLinkedScreens());

@@ -82,7 +82,7 @@ test("screens are added after the browser drops IndexedDB @mouse", async ({
   });
   const projectId = await createProject(admin);
   await page.goto(`${admin.serverUrl}/project/${projectId}`);
-  await expect(page.getByRole("button", { name: "Add screens" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Add from files" })).toBeVisible();
   await page.evaluate(() => window.usedDatabases.forEach((database) => database.close()));
 
   await addFromFiles(page, press, [createImageFile("Home.png")]);

@@ -76,7 +76,7 @@ test.describe("in a wide window @mouse", () => {
     await getButton(page, "Reached Help at 0:43").click();
     await getButton(page, "Add note").click();
     await page.getByRole("textbox", { name: "Note" }).fill("Finds it at once");
-    await getButton(page, "Save").click();
+    await page.keyboard.press("Enter");
     await page.getByRole("link", { name: "Checkout" }).click();
     await expect(page.getByText("Participant 1 · Help · Find help")).toBeVisible();
 

@@ -15,7 +15,7 @@ test("the save state counts waiting edits until the connection is back", async (
   await context.setOffline(true);
   await projectsPage.renameItem("Checkout", "Basket");
   await expect(offlineBadge).toBeVisible();
-  await expect(page.getByText("1 change waiting")).toBeVisible();
+  await expect(page.getByRole("button", { name: "1 change waiting" })).toBeVisible();
   await context.setOffline(false);
 
   await expect(page.getByText("All changes saved")).toBeVisible();
@@ -61,7 +61,7 @@ test("closing the tab asks first when an edit could not be stored @mouse", async
     };
   });
   await projectsPage.renameItem("Checkout", "Basket");
-  await expect(page.getByText("1 change not saved")).toBeVisible();
+  await expect(page.getByRole("button", { name: "1 change not saved" })).toBeVisible();
   const dialogEvent = page.waitForEvent("dialog");
 
   await page.close({ runBeforeUnload: true });

@@ -93,6 +93,20 @@ testFromProject(
 );
 
 testFromProject(
+  "a wide Play is dark until its parent link exits @mouse",
+  async ({ page, play, surface }) => {
+    await play(THREE_STEPS);
+    await walkToThird(surface);
+    await expect(page.locator("html")).toHaveClass(/dark/);
+
+    await page.getByRole("link").click();
+
+    await expect(page).toHaveURL(PROJECT_URL);
+    await expect(page.locator("html")).toHaveClass(/light/);
+  },
+);
+
+testFromProject(
   "the browser's Back pops each screen and then leaves Play @touch",
   async ({ page, play, surface }) => {
     await play(THREE_STEPS);

@@ -98,6 +98,18 @@ test("a project moves into a nested folder @touch", async ({ admin, projectsPage
   await pollServerRows(admin, "projects").toMatchObject([{ folderId }]);
 });
 
+test("the header links a folder to its parents @mouse", async ({ page, admin }) => {
+  const orgUrl = `${admin.serverUrl}/org/${admin.orgId}`;
+  const parentId = await createFolder(admin, "Clients");
+  await page.goto(`${orgUrl}/folder/${await createFolder(admin, "Acme", parentId)}`);
+
+  await page.getByRole("link", { name: "Clients" }).click();
+  await expect(page).toHaveURL(`${orgUrl}/folder/${parentId}`);
+  await page.getByRole("link").click();
+
+  await expect(page).toHaveURL(orgUrl);
+});
+
 test("deleting the open folder shows its projects in its parent @mouse", async ({
   page,
   admin,

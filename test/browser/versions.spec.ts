@@ -194,7 +194,7 @@ test("two versions are compared with each other @mouse", async ({ page, admin })
   const { projectId, compareUrl } = await createUpdatedProject(admin);
   await saveVersion(admin, projectId, "Second draft");
   await page.goto(compareUrl);
-  await getButton(page, "With: Now").click();
+  await getButton(page, "Compare with: Now").click();
   await page.getByRole("menu").getByText("Second draft").click();
   await expect(page.getByRole("img", { name: "Home: Second draft" })).toBeVisible();
 });

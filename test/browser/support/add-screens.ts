@@ -14,12 +14,14 @@ export async function chooseFiles(page: Page, files, openPicker: () => Promise<v
   await fileChooser.setFiles(await Promise.all(files));
 }
 
-/** Two actions, on a project's page. */
+/** On a project's page. An empty project shows the command, and any other has it in a menu. */
 export async function addFromFiles(page: Page, press: (locator: Locator) => Promise<void>, files) {
-  await press(page.getByRole("button", { name: "Add screens" }));
-  await chooseFiles(page, files, () =>
-    press(page.getByRole("menuitem", { name: "Add from files" })),
-  );
+  const name = "Add from files";
+  const command = page.getByRole("button", { name }).or(page.getByRole("menuitem", { name }));
+  const menuButton = page.getByRole("button", { name: "Add screens" });
+  await command.or(menuButton).first().waitFor();
+  if (await command.isHidden()) await press(menuButton);
+  await chooseFiles(page, files, () => press(command));
 }
 
 export function getScreenCard(page: Page, name: string) {

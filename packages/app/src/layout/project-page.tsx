@@ -72,18 +72,21 @@ function ProjectFrame({
       onPress={playCommand.run}
     />
   );
-  const compactDock = isCompact && (
+  // A phone spends no space on Play until there is a screen to play.
+  const dockedPlayButton = !playCommand.isDisabled && playButton;
+  const compactDock = isCompact && (dock || dockedPlayButton) && (
     <>
       {dock}
-      {playButton}
+      {dockedPlayButton}
     </>
   );
-  const overridingDock =
-    dockOverride && isLandscape ? (
-      <Row style={styles.headerDock}>{dockOverride}</Row>
-    ) : (
-      dockOverride
-    );
+  // In landscape the dock is in the header, where an overriding one replaces the actions too.
+  const isHeaderOverridden = Boolean(dockOverride) && isLandscape;
+  const overridingDock = isHeaderOverridden ? (
+    <Row style={styles.headerDock}>{dockOverride}</Row>
+  ) : (
+    dockOverride
+  );
   const tabProps = {
     label: "Project pages",
     value: tab,
@@ -99,17 +102,19 @@ function ProjectFrame({
       rightPanel={rightPanel}
       dock={overridingDock || compactDock}
       actions={
-        <>
-          {actions}
-          {shareCommand && <HeaderButton command={shareCommand} />}
-          {hasExportButton && exportCommand && <HeaderButton command={exportCommand} />}
-          <MenuButton
-            title={project.name}
-            label="Project actions"
-            commands={[!hasExportButton && exportCommand, ...menuCommands]}
-          />
-          {!isCompact && playButton}
-        </>
+        !isHeaderOverridden && (
+          <>
+            {actions}
+            {shareCommand && <HeaderButton command={shareCommand} />}
+            {hasExportButton && exportCommand && <HeaderButton command={exportCommand} />}
+            <MenuButton
+              title={project.name}
+              label="Project actions"
+              commands={[!hasExportButton && exportCommand, ...menuCommands]}
+            />
+            {!isCompact && playButton}
+          </>
+        )
       }
     >
       <View style={styles.body(isLandscape)}>

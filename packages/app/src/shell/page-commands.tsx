@@ -11,6 +11,7 @@ import { usePaletteCommand } from "@/features/commands/use-palette-command";
 import { listCommandGroups, useCommands } from "@/layout/command-registry";
 import { PROJECT_TABS } from "@/layout/project-tabs";
 import { HAS_SHORTCUT_KEYS } from "@/platform/shortcut-keys";
+import { HAS_COARSE_POINTER } from "@/platform/pointer";
 import type { Command } from "@/ui/command";
 import { openDialog } from "@/ui/overlays/dialog-host";
 import { ORG_PAGES } from "./org-pages";
@@ -21,6 +22,7 @@ const SHORTCUT_SHEET_COMMAND: Command = {
   label: "Keyboard shortcuts",
   icon: Keyboard,
   shortcuts: ["?"],
+  isKeyboardOnly: HAS_COARSE_POINTER,
   run: () =>
     openDialog<void>((close) => <ShortcutSheet groups={listCommandGroups()} onClose={close} />),
 };

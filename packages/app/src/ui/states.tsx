@@ -115,13 +115,23 @@ export function Notice({
   return (
     <Row role={tone === "danger" ? "alert" : "status"} style={styles.notice(tone)}>
       <Icon icon={icon} tone={tone} size={16} />
-      <Column fill>
+      <Column fill style={styles.noticeMessage}>
         <Text size="label" tone={tone}>
           {message}
         </Text>
       </Column>
       {action}
     </Row>
+  );
+}
+
+/** The error and offline state of one part of a view. `subject` is such as "the notes". */
+export function LoadFailure({ subject, onRetry }: { subject: string; onRetry(): void }): ReactNode {
+  return (
+    <Notice
+      message={`Couldn't load ${subject}.`}
+      action={<Button variant="ghost" label="Retry" onPress={onRetry} />}
+    />
   );
 }
 
@@ -156,8 +166,9 @@ const styles = StyleSheet.create((theme) => ({
   progressFill: { height: 4, borderRadius: 2, backgroundColor: theme.colors.accent },
   notice: (tone: PillTone) => ({
     paddingHorizontal: 12,
-    paddingVertical: 10,
+    paddingVertical: 4,
     borderRadius: RADIUS.card,
     backgroundColor: theme.colors[`${tone}Tint`],
   }),
+  noticeMessage: { paddingVertical: 6 },
 }));

@@ -10,13 +10,11 @@ import { Page } from "@/layout/page";
 import { getOrgLink } from "@/layout/parent-links";
 import { RefreshableColumn } from "@/layout/refreshable-column";
 import { useRefreshControl } from "@/layout/use-refresh-control";
-import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
-import { getErrorMessage } from "@/ui/error-message";
 import { Spinner } from "@/ui/icon";
 import { ScrollColumn } from "@/ui/scroll-column";
 import { Column } from "@/ui/stack";
-import { EmptyState, ErrorState, Notice, Skeleton } from "@/ui/states";
+import { EmptyState, ErrorState, LoadFailure, Skeleton } from "@/ui/states";
 import { LAYOUT } from "@/ui/theme/tokens";
 import { useNow } from "@/ui/use-now";
 import { ActivityRow } from "./activity-row";
@@ -77,7 +75,7 @@ function ActivityFeed({ orgId }: { orgId: string }): ReactNode {
     );
   }
   const footer = error ? (
-    <Notice message={getErrorMessage(error)} action={<Button label="Retry" onPress={refetch} />} />
+    <LoadFailure subject="more activity" onRetry={refetch} />
   ) : (
     hasNextPage && <Spinner />
   );

@@ -1,4 +1,4 @@
-import { describeTarget, listScreenTargets } from "@taptrail/core/api-docs/pins";
+import { describeTarget, listCalls, listScreenTargets } from "@taptrail/core/api-docs/pins";
 import type { ReactNode } from "react";
 import { usePermission, useProjectView } from "@/data/page-scope";
 import { Column, Row } from "@/ui/stack";
@@ -11,9 +11,16 @@ export function ScreenApiPanel({ screenId }: { screenId: string }): ReactNode {
   const view = useProjectView();
   const screen = view.screensById.get(screenId);
   if (!usePermission("api-panel.read") || !screen) return null;
+  const targets = listScreenTargets(view, screenId);
+  const hasCalls = targets.some((target) => listCalls(view, target).length > 0);
   return (
     <Column gap={16}>
-      {listScreenTargets(view, screenId).map((target) => (
+      {!hasCalls && (
+        <Text size="label" tone="muted">
+          Pin the endpoints that this screen calls, so that developers see them in Play.
+        </Text>
+      )}
+      {targets.map((target) => (
         <TargetCalls
           key={target.hotspot?.id ?? screenId}
           target={target}

@@ -12,6 +12,7 @@ import { IconButton } from "@/ui/controls/button";
 import { useIsLandscapePhone } from "@/ui/density";
 import { Sheet } from "@/ui/overlays/sheet";
 import { Row } from "@/ui/stack";
+import { LoadFailure } from "@/ui/states";
 import { Text } from "@/ui/text";
 import { LAYOUT } from "@/ui/theme/tokens";
 import { CommentForm } from "./comment-form";
@@ -19,7 +20,7 @@ import { SpotBanner } from "./spot-crop";
 import { ThreadList } from "./thread-list";
 import { ThreadView } from "./thread-view";
 import type { CommentSelection } from "./use-comment-selection";
-import { useCommentAction } from "./use-threads";
+import { useCommentAction, useThreads } from "./use-threads";
 
 const SHEET_CROP_HEIGHT = 96;
 
@@ -63,6 +64,17 @@ function SelectionView({ selection }: { selection: CommentSelection }): ReactNod
 function getTitle({ thread, newSpot }: CommentSelection): string {
   if (newSpot) return "New comment";
   return thread ? getThreadTitle(thread) : "On this screen";
+}
+
+/** Where there is no panel, a screen whose threads failed to load would seem to have none. */
+export function CommentLoadFailure(): ReactNode {
+  const { isLoaded, error, refetch } = useThreads();
+  if (isLoaded || !error) return null;
+  return (
+    <View style={styles.failure}>
+      <LoadFailure subject="the comments" onRetry={refetch} />
+    </View>
+  );
 }
 
 /** The phone's form of the panel. It may cover the pin, so it shows the spot itself. */
@@ -134,4 +146,5 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.divider,
   },
   content: { padding: 16 },
+  failure: { padding: 8, backgroundColor: theme.colors.page },
 }));

@@ -30,7 +30,7 @@ export function CommentsPage(): ReactNode {
     <ProjectPage tab="comments" actions={!isCompact && addButton} dock={addButton}>
       <ThreadList
         cropWidth={CROP_WIDTHS[isCompact ? "compact" : "wide"]}
-        emptyDescription="Pin one to any spot on a screen, or share a link so that clients can, with no account."
+        emptyDescription="Pin one to any spot on a screen. Clients can comment from a share link, with no account."
         onOpen={openThread}
       />
     </ProjectPage>

@@ -19,7 +19,7 @@ import { useIsCompact } from "@/ui/density";
 import { Column } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { CommentCanvas } from "./comment-canvas";
-import { COMMENT_HINT, CommentPanel, CommentSheet } from "./comment-panel";
+import { COMMENT_HINT, CommentLoadFailure, CommentPanel, CommentSheet } from "./comment-panel";
 import { useCommentSelection } from "./use-comment-selection";
 
 function setThreadParam(thread: string | undefined): void {
@@ -115,6 +115,7 @@ function ScreenComments({ screen, threadId }: { screen: Screen; threadId?: strin
       dock={screenStepper}
       rightPanel={hasPanel && <CommentPanel selection={selection} screenId={screen.id} />}
     >
+      {!hasPanel && <CommentLoadFailure />}
       <CommentCanvas screen={screen} selection={selection} />
       {!hasPanel && <CommentSheet selection={selection} />}
     </Page>

@@ -9,11 +9,9 @@ import { StyleSheet } from "react-native-unistyles";
 import { useIsOnline } from "@/data/account";
 import { useProject } from "@/data/page-scope";
 import { useRefreshControl } from "@/layout/use-refresh-control";
-import { Button } from "@/ui/controls/button";
 import { SegmentedControl } from "@/ui/controls/segmented-control";
-import { getErrorMessage } from "@/ui/error-message";
 import { Column } from "@/ui/stack";
-import { EmptyState, ErrorState, Notice, Skeleton } from "@/ui/states";
+import { EmptyState, ErrorState, LoadFailure, Skeleton } from "@/ui/states";
 import { LAYOUT } from "@/ui/theme/tokens";
 import { useNow } from "@/ui/use-now";
 import { ThreadRow } from "./thread-row";
@@ -25,7 +23,6 @@ interface ThreadListProps {
   cropWidth?: number;
   /** Says how to get a first comment. */
   emptyDescription: string;
-  emptyAction?: ReactNode;
   onOpen(thread: Thread): void;
 }
 
@@ -34,7 +31,6 @@ export function ThreadList({
   screenId,
   cropWidth,
   emptyDescription,
-  emptyAction,
   onOpen,
 }: ThreadListProps): ReactNode {
   const { threads, isLoaded, error, refetch } = useThreads();
@@ -81,12 +77,7 @@ export function ThreadList({
             onChange={setFilter}
           />
         )}
-        {error && isOnline && (
-          <Notice
-            message={getErrorMessage(error)}
-            action={<Button label="Retry" onPress={refetch} />}
-          />
-        )}
+        {error && isOnline && <LoadFailure subject="the latest comments" onRetry={refetch} />}
       </Column>
       {threadsByFilter[filter].length === 0 ? (
         <EmptyState
@@ -95,9 +86,7 @@ export function ThreadList({
           description={
             filter === "open" ? emptyDescription : "Threads that your team resolves are kept here."
           }
-        >
-          {filter === "open" && emptyAction}
-        </EmptyState>
+        />
       ) : (
         <FlashList
           key={filter}

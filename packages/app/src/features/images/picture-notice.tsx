@@ -8,7 +8,7 @@ import { Icon } from "@/ui/icon";
 import { PlainView } from "@/ui/plain-view";
 import { Text } from "@/ui/text";
 
-const MIN_LABELED_WIDTH = 72;
+const MIN_LABELED_SIZE = { width: 72, height: 120 };
 const MIN_LARGE_WIDTH = 240;
 
 const NOTICES = {
@@ -26,13 +26,14 @@ interface PictureNoticeProps {
 /** Covers a picture that has no pixels to show. */
 export function PictureNotice({ kind, frame }: PictureNoticeProps): ReactNode {
   const { icon, label } = NOTICES[kind];
-  const isLarge = frame.width >= MIN_LARGE_WIDTH;
+  const hasLabel = frame.width >= MIN_LABELED_SIZE.width && frame.height >= MIN_LABELED_SIZE.height;
+  const isLarge = hasLabel && frame.width >= MIN_LARGE_WIDTH;
   return (
     <View style={styles.cover}>
       <PlainView style={frame}>
         <View style={styles.content}>
           <Icon icon={icon} tone="muted" size={isLarge ? 28 : 18} />
-          {frame.width >= MIN_LABELED_WIDTH && (
+          {hasLabel && (
             <Text size={isLarge ? "body" : "caption"} tone="muted" selectable={false} isCentered>
               {label}
             </Text>

@@ -31,7 +31,7 @@ export function OrgCard({
     promptText({
       title: "Rename organisation",
       label: "Name",
-      submitLabel: "Save",
+      submitLabel: "Rename",
       initialValue: org.name,
       schema: orgNameSchema,
       async onSubmit(name) {

@@ -14,7 +14,7 @@ import { Button } from "@/ui/controls/button";
 import { confirmAction } from "@/ui/overlays/confirm";
 import { showErrorToast, showToast } from "@/ui/overlays/toast";
 import { Column } from "@/ui/stack";
-import { Notice, ProgressBar, Skeleton } from "@/ui/states";
+import { LoadFailure, Notice, ProgressBar, Skeleton } from "@/ui/states";
 import { Text } from "@/ui/text";
 
 const LOW_SPACE_MESSAGE =
@@ -113,13 +113,7 @@ export function OrgStorageCard(): ReactNode {
         </Card>
       )}
       {isLoading && <Skeleton height={140} />}
-      {!usage && !isLoading && (
-        <Notice
-          tone="warning"
-          message="Couldn't load how much storage is used."
-          action={<Button variant="ghost" label="Retry" onPress={refetch} />}
-        />
-      )}
+      {!usage && !isLoading && <LoadFailure subject="the storage in use" onRetry={refetch} />}
     </LabeledGroup>
   );
 }

@@ -8,7 +8,7 @@ import { useSignOut } from "@/features/settings/use-sign-out";
 import { EntryFrame } from "@/features/sign-in/entry-frame";
 import { Button } from "@/ui/controls/button";
 import { Row } from "@/ui/stack";
-import { ErrorState, Notice, Skeleton } from "@/ui/states";
+import { LoadFailure, Notice, Skeleton } from "@/ui/states";
 import { Text } from "@/ui/text";
 import { OrgChoices } from "./org-choices";
 import { useInvitations } from "./use-invitations";
@@ -79,7 +79,11 @@ export function OrgPickerPage(): ReactNode {
       ) : null}
       {isLoaded && <OrgChoices orgs={orgs} invitations={invitations} />}
       {!isLoaded &&
-        (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton height={128} />)}
+        (error ? (
+          <LoadFailure subject="your organisations" onRetry={refetch} />
+        ) : (
+          <Skeleton height={128} />
+        ))}
     </EntryFrame>
   );
 }

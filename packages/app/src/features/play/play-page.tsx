@@ -24,7 +24,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { usePermission, useProjectSettings, useProjectView } from "@/data/page-scope";
 import { paths } from "@/data/paths";
 import { API_PANEL_TITLE, PlayApiPanel, useHasApiPanel } from "@/features/api-docs/play-api-panel";
-import { CommentPanel, CommentSheet } from "@/features/comments/comment-panel";
+import { CommentLoadFailure, CommentPanel, CommentSheet } from "@/features/comments/comment-panel";
 import { CommentModeBar, PlayPinLayer } from "@/features/comments/play-comments";
 import { useCommentSelection } from "@/features/comments/use-comment-selection";
 import { VersionLoader } from "@/features/versions/version-loader";
@@ -151,11 +151,12 @@ function Player({ view, version, startScreenId }: PlayerProps): ReactNode {
           <PlayStage engine={engine} onExit={exitPlay}>
             {isCommenting && <PlayPinLayer engine={engine} selection={selection} />}
           </PlayStage>
-          <ExitHint />
+          {!isFramed && <ExitHint />}
           {!isFramed && !isCommenting && (
             <PlayMenu engine={engine} title={screen?.name ?? project.name} commands={commands} />
           )}
         </Column>
+        {isCommenting && !isFramed && <CommentLoadFailure />}
         {isCommenting && !isFramed && <CommentModeBar onDone={toggleCommenting} />}
       </Column>
       {isCommenting && !isFramed && <CommentSheet selection={selection} />}
@@ -184,7 +185,7 @@ function PlayerPage(props: PlayerProps): ReactNode {
         title="No screens yet"
         description="There is nothing to play until this project has a screen."
       >
-        <Button label="Go to the project" onPress={() => router.dismissTo(projectHref)} />
+        <Button label="Go to Screens" onPress={() => router.dismissTo(projectHref)} />
       </EmptyState>
     </Page>
   );

@@ -4,12 +4,15 @@ import { usePermission } from "@/data/page-scope";
 import { useAddScreens } from "@/features/add-screens/use-add-screens";
 import { RefreshableColumn } from "@/layout/refreshable-column";
 import { Button } from "@/ui/controls/button";
-import { useDensity } from "@/ui/density";
+import { useDensity, useIsCompact, useIsLandscapePhone } from "@/ui/density";
+import { Column, Row } from "@/ui/stack";
 import { EmptyState } from "@/ui/states";
 
 export function EmptyProject(): ReactNode {
   const canEdit = usePermission("content.write");
   const { isTouch } = useDensity();
+  const isLandscape = useIsLandscapePhone();
+  const ButtonStack = useIsCompact() && !isLandscape ? Column : Row;
   const { listAddCommands } = useAddScreens();
   const mainCommandId = isTouch ? "add-screens-from-gallery" : "add-screens-from-files";
   const instruction = `${isTouch ? "Add" : "Drop, paste or add"} your PNG or JPG exports, up to 20\u00a0MB each. The first becomes the start screen.`;
@@ -20,16 +23,19 @@ export function EmptyProject(): ReactNode {
         title="No screens yet"
         description={canEdit ? instruction : "Screens appear here as soon as an editor adds them."}
       >
-        {canEdit &&
-          listAddCommands().map(({ id, icon, label, run }) => (
-            <Button
-              key={id}
-              variant={id === mainCommandId ? "primary" : "secondary"}
-              icon={icon}
-              label={label}
-              onPress={run}
-            />
-          ))}
+        {canEdit && (
+          <ButtonStack>
+            {listAddCommands().map(({ id, icon, label, run }) => (
+              <Button
+                key={id}
+                variant={id === mainCommandId ? "primary" : "secondary"}
+                icon={icon}
+                label={label}
+                onPress={run}
+              />
+            ))}
+          </ButtonStack>
+        )}
       </EmptyState>
     </RefreshableColumn>
   );

@@ -48,6 +48,7 @@ function ScreensFrame(): ReactNode {
   const screens = useProject((view) => view.screens);
   const sections = useProject((view) => view.sections);
   const hasScreens = screens.length > 0;
+  const isEmpty = !hasScreens && sections.length === 0;
   const { undo, redo } = useHistoryCommands();
   // `Page` already offers Redo to the keyboard and the palette.
   const menuRedo = { ...redo, id: "redo-from-menu", shortcuts: undefined, isKeyboardOnly: true };
@@ -71,7 +72,7 @@ function ScreensFrame(): ReactNode {
     <ProjectPage
       tab="screens"
       commands={[!redo.isDisabled && menuRedo, ...usePageCommands(), sizeCommand]}
-      dock={<AddScreensButton />}
+      dock={canEdit && !isEmpty && <AddScreensButton />}
       dockOverride={docksByMode[mode]}
       actions={
         <>
@@ -86,7 +87,7 @@ function ScreensFrame(): ReactNode {
     >
       <ScreenDropZone>
         {mode !== "reordering" && <SuggestionsCard />}
-        {hasScreens || sections.length > 0 ? screenList : <EmptyProject />}
+        {isEmpty ? <EmptyProject /> : screenList}
       </ScreenDropZone>
       {isChoosingSize && <CardSizeSheet onClose={() => setIsChoosingSize(false)} />}
       {canEdit && <GridCommands />}

@@ -7,6 +7,7 @@ import { useDocument } from "@/data/use-document";
 import { openAccountDialog } from "@/layout/open-account-dialog";
 import { Card, CardRow } from "@/ui/card";
 import { IconButton } from "@/ui/controls/button";
+import { useDensity } from "@/ui/density";
 import { Sheet, SheetActions } from "@/ui/overlays/sheet";
 import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
@@ -27,6 +28,7 @@ function FolderBrowser({
 }: MoveRequest & { onClose(): void }): ReactNode {
   const { document } = useDocument({ kind: "org", id: row.orgId });
   const [openFolderId, setOpenFolderId] = useState(parentId);
+  const { controlHeight } = useDensity();
   if (!document) return null;
 
   const path = listFolderPath(document.tables, openFolderId);
@@ -36,14 +38,15 @@ function FolderBrowser({
   );
   return (
     <>
-      <Row>
-        <IconButton
-          variant="secondary"
-          icon={ArrowLeft}
-          label="Up one level"
-          disabled={folderId === null}
-          onPress={() => setOpenFolderId(path.at(-2)?.id ?? null)}
-        />
+      <Row style={{ minHeight: controlHeight }}>
+        {folderId !== null && (
+          <IconButton
+            variant="secondary"
+            icon={ArrowLeft}
+            label="Up one level"
+            onPress={() => setOpenFolderId(path.at(-2)?.id ?? null)}
+          />
+        )}
         <Text font="medium" numberOfLines={1} aria-live="polite">
           {folderName}
         </Text>

@@ -7,7 +7,7 @@ import { ScrollView, useWindowDimensions, type ScrollViewProps } from "react-nat
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useRefreshControl } from "@/layout/use-refresh-control";
-import { useIsCompact } from "@/ui/density";
+import { useFontScale, useIsCompact } from "@/ui/density";
 import { PlainView } from "@/ui/plain-view";
 import { paceDuringScroll, useIsScrolling, usePacedItem } from "@/ui/scroll-pacing";
 import { Column, Row } from "@/ui/stack";
@@ -35,10 +35,11 @@ interface GridLayout {
 function useGridLayout(): GridLayout {
   const isCompact = useIsCompact();
   const { left, right } = useSafeAreaInsets();
+  const minCardWidth = MIN_CARD_WIDTH * useFontScale();
   const padding = isCompact ? 16 : 24;
   const sidebarWidth = isCompact ? 0 : LAYOUT.sidebarWidth;
   const width = useWindowDimensions().width - sidebarWidth - left - right - 2 * padding;
-  const columnCount = Math.max(Math.floor((width + GAP) / (MIN_CARD_WIDTH + GAP)), 1);
+  const columnCount = Math.max(Math.floor((width + GAP) / (minCardWidth + GAP)), 1);
   return { padding, columnCount, cardWidth: (width + GAP) / columnCount - GAP };
 }
 

@@ -38,7 +38,7 @@ export function useProjectCommands(project: Project, onDeleted?: () => void): Co
   async function deleteProject(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: `Delete ${name}?`,
-      message: `Its share links and test links stop working. You can restore it from Recently deleted for ${LIMITS.restoreDays} days.`,
+      message: `Its share links and tester links stop working. You can restore it from Recently deleted for ${LIMITS.restoreDays} days.`,
       confirmLabel: "Delete",
       isDestructive: true,
     });

@@ -44,7 +44,8 @@ export function FindingRow({ finding, onOpen, onChooseLinkSource }: FindingRowPr
   return (
     <CardRow
       title={screen.name}
-      description={describeFinding(finding)}
+      // The heading of an orphan's group, and its button, say all there is to say.
+      description={finding.kind === "orphan" && canEdit ? undefined : describeFinding(finding)}
       leading={<SmallThumbnail image={screen} />}
       actions={canEdit && actionsByKind[finding.kind]}
       onPress={() => onOpen(getFindingHref(finding))}

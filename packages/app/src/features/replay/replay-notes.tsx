@@ -37,6 +37,7 @@ export function AddNoteButton({ player, sessionId, hasLabel }: AddNoteButtonProp
       label: "Note",
       placeholder: "What happened here?",
       submitLabel: "Save",
+      inputProps: { lineCount: 3 },
       schema: noteTextSchema,
       onSubmit: (text) =>
         backend

@@ -4,7 +4,6 @@ import { sumCounts } from "@taptrail/core/results/visits";
 import { formatCount, formatRelativeTime } from "@taptrail/core/text/format";
 import type { Test } from "@taptrail/protocol/entities/test";
 import type { SessionEvent } from "@taptrail/protocol/sessions";
-import MicOff from "lucide-react-native/icons/mic-off";
 import { useState, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,10 +11,9 @@ import { StyleSheet } from "react-native-unistyles";
 import { usePermission } from "@/data/page-scope";
 import { useNotes } from "@/features/results/excerpts/excerpt-queries";
 import { CardBody, Divider } from "@/ui/card";
-import { Button } from "@/ui/controls/button";
 import { useIsLandscapePhone } from "@/ui/density";
 import { Column, Row } from "@/ui/stack";
-import { Notice } from "@/ui/states";
+import { LoadFailure } from "@/ui/states";
 import { Text } from "@/ui/text";
 import { LAYOUT } from "@/ui/theme/tokens";
 import { ChapterSelect, QuestionCover } from "./chapter-views";
@@ -112,14 +110,7 @@ export function ReplayView({
           <QuestionCover player={player} chapters={chapters} />
         </ReplayStage>
         <Column style={[styles.dock(bottom), isLandscape && styles.sideDock]}>
-          {audio.status === "failed" && (
-            <Notice
-              tone="warning"
-              icon={MicOff}
-              message="Couldn't load the voice. The replay works without it."
-              action={<Button variant="ghost" label="Retry" onPress={audio.retry} />}
-            />
-          )}
+          {audio.status === "failed" && <LoadFailure subject="the voice" onRetry={audio.retry} />}
           {!hasInspector && chapters.length > 1 && facts}
           {!hasInspector && (
             <Row>

@@ -38,8 +38,8 @@ interface TaskRowProps {
 function TaskRow({ study, figures, onPress }: TaskRowProps): ReactNode {
   const { test, task, prototype, results } = study;
   const isLandscape = useIsLandscapePhone();
-  const isSplit = useIsSplitLayout() || isLandscape;
   const isLargeText = useIsLargeText();
+  const isSplit = (useIsSplitLayout() || isLandscape) && !isLargeText;
   const label = getNumberedTaskLabel(task);
   const screen = findScreen(prototype, task.goalScreenIds[0] ?? task.startScreenId);
   const caption =

@@ -100,11 +100,11 @@ export function ScreenPicker({
         ref={pickerRef}
         role={isMultiple ? "group" : "radiogroup"}
         aria-label={label}
-        style={{ height: metrics.height, marginHorizontal: -RING_OUTSET, justifyContent: "center" }}
+        style={{ height: metrics.height, marginHorizontal: -RING_OUTSET }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || null)}
       >
         {matches.length === 0 && (
-          <Text tone="muted" isCentered>
+          <Text tone="muted" isCentered style={{ paddingTop: 24 }}>
             {choices.length === 0 ? "No screens to choose from" : "No screens match"}
           </Text>
         )}

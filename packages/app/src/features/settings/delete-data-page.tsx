@@ -10,7 +10,7 @@ import { Avatar } from "@/ui/avatar";
 import { Card, CardRow, LabeledGroup } from "@/ui/card";
 import { ScrollColumn } from "@/ui/scroll-column";
 import { Column } from "@/ui/stack";
-import { ErrorState, Notice, Skeleton } from "@/ui/states";
+import { LoadFailure, Notice, Skeleton } from "@/ui/states";
 import { Text } from "@/ui/text";
 import { DeletionForm } from "./deletion-form";
 import { SoleAdminOrgCard } from "./sole-admin-org-card";
@@ -28,7 +28,11 @@ function DeletionPreview(): ReactNode {
     gcTime: 0,
   });
   if (!soleAdminOrgs)
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton height={240} />;
+    return error ? (
+      <LoadFailure subject="what would be deleted" onRetry={refetch} />
+    ) : (
+      <Skeleton height={240} />
+    );
 
   const deletedOrgIds = soleAdminOrgs.map((org) => org.id);
   const keptOrgs = orgs.filter((org) => !deletedOrgIds.includes(org.id));

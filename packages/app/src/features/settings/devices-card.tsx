@@ -6,8 +6,8 @@ import type { ReactNode } from "react";
 import { useBackend } from "@/data/account";
 import { Card, CardRow, LabeledGroup } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
-import { getErrorMessage } from "@/ui/error-message";
 import { showErrorToast, showToast } from "@/ui/overlays/toast";
+import { LoadFailure } from "@/ui/states";
 import { useNow } from "@/ui/use-now";
 import { useSignOut } from "./use-sign-out";
 
@@ -67,14 +67,8 @@ export function DevicesCard(): ReactNode {
           .map((device) => (
             <OtherDeviceRow key={device.id} device={device} onChanged={refetch} />
           ))}
-        {error && (
-          <CardRow
-            title="Couldn't load your other devices"
-            description={getErrorMessage(error)}
-            actions={<Button label="Retry" onPress={refetch} />}
-          />
-        )}
       </Card>
+      {error && <LoadFailure subject="your other devices" onRetry={refetch} />}
     </LabeledGroup>
   );
 }

@@ -5,11 +5,10 @@ import {
 } from "@taptrail/protocol/routes/comments";
 import type { ReactNode } from "react";
 import { useBackend } from "@/data/account";
-import { Card, CardBody, CardRow, LabeledGroup } from "@/ui/card";
-import { Button } from "@/ui/controls/button";
+import { Card, CardBody, LabeledGroup } from "@/ui/card";
 import { Switch } from "@/ui/controls/switch";
-import { getErrorMessage } from "@/ui/error-message";
 import { showErrorToast } from "@/ui/overlays/toast";
+import { LoadFailure, Skeleton } from "@/ui/states";
 
 const QUERY_KEY = ["notification-settings"];
 
@@ -29,25 +28,25 @@ export function NotificationsCard(): ReactNode {
   });
   return (
     <LabeledGroup title="Notifications">
-      <Card>
-        {error && !data ? (
-          <CardRow
-            title="Couldn't load your notifications"
-            description={getErrorMessage(error)}
-            actions={<Button label="Retry" onPress={refetch} />}
-          />
+      {!data &&
+        (error ? (
+          <LoadFailure subject="your notifications" onRetry={refetch} />
         ) : (
+          <Skeleton height={72} />
+        ))}
+      {data && (
+        <Card>
           <CardBody>
             <Switch
               label="Comment emails"
               hint="For links that you made and threads that you wrote in."
-              value={data?.commentMail ?? false}
-              disabled={!data || update.isPending}
+              value={data.commentMail}
+              disabled={update.isPending}
               onChange={update.mutate}
             />
           </CardBody>
-        )}
-      </Card>
+        </Card>
+      )}
     </LabeledGroup>
   );
 }

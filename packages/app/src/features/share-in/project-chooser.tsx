@@ -17,7 +17,7 @@ import { Button } from "@/ui/controls/button";
 import { SearchField } from "@/ui/controls/search-field";
 import { Icon } from "@/ui/icon";
 import { ScrollColumn } from "@/ui/scroll-column";
-import { EmptyState, ErrorState, LoadingState, Skeleton } from "@/ui/states";
+import { EmptyState, ErrorState, LoadFailure, LoadingState, Skeleton } from "@/ui/states";
 import { RADIUS } from "@/ui/theme/tokens";
 
 /** Search finds the others. */
@@ -48,8 +48,17 @@ function OrgProjects({
 }: ProjectChooserProps & { org: Org; query: string }): ReactNode {
   const { document, error, refetch } = useDocument({ kind: "org", id: org.id });
   const { newProject } = useCreateCommands(org.id, null, onChoose);
-  if (!document)
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton height={128} />;
+  if (!document) {
+    return (
+      <LabeledGroup title={org.name}>
+        {error ? (
+          <LoadFailure subject="its projects" onRetry={refetch} />
+        ) : (
+          <Skeleton height={128} />
+        )}
+      </LabeledGroup>
+    );
+  }
 
   const { projects } = searchOrgContents(document.tables, query);
   const unlistedCount = projects.length - MAX_LISTED_PROJECT_COUNT;

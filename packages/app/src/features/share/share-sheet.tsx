@@ -121,9 +121,7 @@ function ShareLinks({ links }: { links: ShareLink[] }): ReactNode {
     );
   return (
     <>
-      <Text tone="muted">
-        Anyone with a link can play the prototype in a browser, with no account.
-      </Text>
+      <Text tone="muted">Anyone with a link can play it in a browser, with no account.</Text>
       {(link || links.length === 0) && <StartScreenNotice link={link} />}
       {outcome?.linkIds.join() === linkIds.join() && (
         <Notice tone="success" icon={Check} message={outcome.message} />
@@ -169,7 +167,7 @@ function ShareLinksLoader(): ReactNode {
   const { data: links, error, refetch } = useShareLinks();
   const offlineCause = useOfflineCause();
   if (!links)
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton height={48} />;
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton height={140} />;
   return (
     <>
       {offlineCause !== null && (

@@ -8,7 +8,7 @@ import { useDocumentTitle } from "@/layout/use-document-title";
 import { FormScrollView } from "@/platform/keyboard";
 import { useHardwareBack } from "@/platform/use-hardware-back";
 import { IconButton } from "@/ui/controls/button";
-import { useIsCompact, useIsLandscapePhone } from "@/ui/density";
+import { useIsCompact, useIsLandscapePhone, useIsLargeText } from "@/ui/density";
 import { DotGrid } from "@/ui/dot-grid";
 import { Logo } from "@/ui/logo";
 import { Column, Row } from "@/ui/stack";
@@ -67,6 +67,7 @@ export function EntryFrame({
 }: EntryFrameProps): ReactNode {
   const isCompact = useIsCompact();
   const isLandscape = useIsLandscapePhone();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   useDocumentTitle(title);
   useHardwareBack(onBack);
@@ -105,7 +106,7 @@ export function EntryFrame({
           </Column>
         </FormScrollView>
       </View>
-      {isLandscape && (
+      {isLandscape && !isLargeText && (
         <View style={styles.sideBanner(insets.right)}>
           <DotGrid />
           <Column fill>

@@ -41,7 +41,7 @@ function NoSuggestions({ onClose }: { onClose(): void }): ReactNode {
       title="No links to suggest"
       description="Taptrail looks for tab bars, back arrows and labels that name another screen. Open a screen to link the rest."
     >
-      <Button label="Back to screens" onPress={onClose} />
+      <Button label="Go to Screens" onPress={onClose} />
     </EmptyState>
   );
 }

@@ -9,7 +9,7 @@ import { useIsOnline, useMismatchedProtocol } from "@/data/account";
 import { OrgContext } from "@/data/page-scope";
 import { useIsNarrow } from "@/layout/use-is-narrow";
 import { Touchable } from "@/ui/controls/touchable";
-import { useDensity, useIsCompact } from "@/ui/density";
+import { useDensity, useIsCompact, useIsLargeText } from "@/ui/density";
 import { Icon } from "@/ui/icon";
 import { Pill } from "@/ui/pill";
 import { Column, Row } from "@/ui/stack";
@@ -72,12 +72,17 @@ export function SaveStateRow({ onPress }: { onPress(): void }): ReactNode {
 export function SaveStateCaption(): ReactNode {
   const { kind, label, shortLabel } = useSaveState();
   const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
+  const isOnline = useIsOnline();
+  const isCompact = useIsCompact();
+  // On a phone the whole label fits neither beside the badge nor in large text.
+  const isShort = isNarrow || (isCompact && (isLargeText || !isOnline));
   return (
     <>
       <Row gap={6} style={styles.caption}>
         <OfflineBadge />
         <Text aria-hidden size="caption" tone={APPEARANCES[kind].tone} numberOfLines={1}>
-          {isNarrow ? shortLabel : label}
+          {isShort ? shortLabel : label}
         </Text>
       </Row>
       <Touchable label={label} onPress={openSyncSheet} style={styles.captionTarget} />

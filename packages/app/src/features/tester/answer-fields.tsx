@@ -8,6 +8,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { CheckMark } from "@/ui/controls/check-mark";
 import { TextField } from "@/ui/controls/text-field";
 import { Touchable } from "@/ui/controls/touchable";
+import { useIsLandscapePhone } from "@/ui/density";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { RADIUS } from "@/ui/theme/tokens";
@@ -80,6 +81,7 @@ function ChoiceField({ flow, prompt: { title, choices } }: AnswerFieldProps): Re
 }
 
 export function AnswerFields({ flow, prompt }: AnswerFieldProps): ReactNode {
+  const isLandscape = useIsLandscapePhone();
   const text = useTesterState(flow, (state) => state.answer.text);
   return (
     <>
@@ -90,7 +92,7 @@ export function AnswerFields({ flow, prompt }: AnswerFieldProps): ReactNode {
           label={prompt.textLabel}
           isLabelHidden
           placeholder={prompt.textLabel}
-          lineCount={4}
+          lineCount={isLandscape ? 2 : 4}
           maxLength={STUDY_LIMITS.answerLength}
           value={text}
           onChangeText={(typedText) => flow.changeAnswer({ text: typedText })}

@@ -18,6 +18,7 @@ function promptForTestLink(): void {
     label: "Test link",
     placeholder: "https://…/t/…",
     submitLabel: "Open",
+    inputProps: { inputMode: "url", autoCapitalize: "none", autoCorrect: false },
     schema: z.string(),
     onSubmit: openTestLink,
   });

@@ -27,7 +27,7 @@ import { useIsCompact } from "@/ui/density";
 import { MenuButton } from "@/ui/overlays/menu";
 import { PlainView } from "@/ui/plain-view";
 import { Column } from "@/ui/stack";
-import { EmptyState, Notice } from "@/ui/states";
+import { EmptyState, LoadFailure } from "@/ui/states";
 import { useNow } from "@/ui/use-now";
 import { StatusPill } from "./status-pill";
 import { useTestCommands } from "./use-test-commands";
@@ -91,13 +91,7 @@ function TestList({ tests }: { tests: Test[] }): ReactNode {
   const { data: countsByTestId, error, refetch } = useTestOutcomes();
   return (
     <RefreshableColumn>
-      {error && !countsByTestId && (
-        <Notice
-          tone="warning"
-          message="Couldn't load the participants."
-          action={<Button variant="ghost" label="Retry" onPress={refetch} />}
-        />
-      )}
+      {error && !countsByTestId && <LoadFailure subject="the participants" onRetry={refetch} />}
       <Column gap={12}>
         {groupRounds(tests).map(({ seriesId, rounds }) => (
           <Card key={seriesId}>

@@ -9,10 +9,9 @@ import { PROJECT_TABS } from "@/layout/project-tabs";
 import { Card, LabeledGroup } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
 import { useIsCompact, useIsLandscapePhone } from "@/ui/density";
-import { getErrorMessage } from "@/ui/error-message";
 import { ScrollColumn } from "@/ui/scroll-column";
 import { Column } from "@/ui/stack";
-import { EmptyState, ErrorState, Notice, Skeleton } from "@/ui/states";
+import { EmptyState, ErrorState, LoadFailure, Skeleton } from "@/ui/states";
 import { Text } from "@/ui/text";
 import { useNow } from "@/ui/use-now";
 import { useSaveVersionCommand } from "./use-version-commands";
@@ -54,12 +53,7 @@ function VersionList(): ReactNode {
   }
   return (
     <ScrollColumn>
-      {error && (
-        <Notice
-          message={getErrorMessage(error)}
-          action={<Button label="Retry" onPress={refetch} />}
-        />
-      )}
+      {error && <LoadFailure subject="all versions" onRetry={refetch} />}
       {groupByDay(versions, now).map(([day, dayVersions]) => (
         <LabeledGroup key={day} title={day}>
           <Card>

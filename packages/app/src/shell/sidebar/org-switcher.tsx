@@ -32,6 +32,7 @@ export function OrgSwitcher({ org }: { org: Org | undefined }): ReactNode {
       id: "org-picker",
       label: "All organisations",
       description: "Create one or see your invitations",
+      startsGroup: true,
       run: () => openPage(paths.orgPicker),
     },
   ];

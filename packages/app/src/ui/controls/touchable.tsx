@@ -53,7 +53,7 @@ export function Touchable({
           !props.disabled &&
           (feedback === "tint" ? styles.tintHovered : styles.fadeHovered),
         pressed && (feedback === "tint" ? styles.tintPressed : styles.fadePressed),
-        props.disabled && styles.disabled,
+        props.disabled && (props["aria-busy"] ? styles.busy : styles.disabled),
       ]}
     />
   );
@@ -64,5 +64,6 @@ const styles = StyleSheet.create((theme) => ({
   tintPressed: { backgroundColor: theme.colors.pressed },
   fadeHovered: { opacity: 0.92 },
   fadePressed: { opacity: 0.78 },
+  busy: { opacity: 0.85 },
   disabled: { opacity: 0.45 },
 }));

@@ -32,7 +32,7 @@ function MenuItem({ command, onPress }: { command: Command; onPress(): void }): 
         <Icon icon={command.icon} tone={command.isDestructive ? "danger" : "muted"} />
       )}
       <Column gap={0} style={styles.itemText}>
-        <Text tone={tone} numberOfLines={1}>
+        <Text tone={tone} numberOfLines={isTouch ? 2 : 1}>
           {command.label}
         </Text>
         {command.description ? (
@@ -169,7 +169,7 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: "center",
     gap: isTouch ? 12 : 8,
     paddingHorizontal: 8,
-    paddingVertical: 6,
+    paddingVertical: isTouch ? 8 : 6,
     borderRadius: RADIUS.control,
     _web: { outlineOffset: -2 },
   }),

@@ -3,6 +3,7 @@ import { useForm } from "react-hook-form";
 import type { z } from "zod";
 import { parseInput } from "@taptrail/protocol/parse-input";
 import { FormField } from "../controls/form-field";
+import type { TextFieldProps } from "../controls/text-field";
 import { getErrorMessage } from "../error-message";
 import { Text } from "../text";
 import { openDialog } from "./dialog-host";
@@ -17,6 +18,10 @@ interface TextPrompt {
   isDestructive?: boolean;
   initialValue?: string;
   placeholder?: string;
+  inputProps?: Pick<
+    TextFieldProps,
+    "lineCount" | "inputMode" | "autoCapitalize" | "autoCorrect" | "selectTextOnFocus"
+  >;
   schema: z.ZodType<string, string>;
   /** An error that this throws is shown beside the field, and the sheet stays open. */
   onSubmit(value: string): unknown;
@@ -44,7 +49,9 @@ function PromptForm({ prompt, onClose }: { prompt: TextPrompt; onClose(): void }
         placeholder={prompt.placeholder}
         autoFocus
         selectTextOnFocus
+        {...prompt.inputProps}
         enterKeyHint="done"
+        blurOnSubmit
         onSubmitEditing={() => submitForm()}
       />
       <SheetActions
@@ -62,7 +69,7 @@ function PromptForm({ prompt, onClose }: { prompt: TextPrompt; onClose(): void }
   );
 }
 
-/** Asks for one line of text, such as a name. */
+/** Asks for a short text, such as a name. Enter submits it. */
 export function promptText(prompt: TextPrompt): void {
   void openDialog<void>((close) => (
     <Sheet title={prompt.title} onClose={close}>

@@ -12,7 +12,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { usePermission } from "@/data/page-scope";
 import { useApplyEdits } from "@/data/use-apply-edits";
 import { generateId } from "@/platform/generate-id";
-import type { Command } from "@/ui/command";
+import { groupCommands, type Command } from "@/ui/command";
 import { Button } from "@/ui/controls/button";
 import { Menu } from "@/ui/overlays/menu";
 import { Sheet } from "@/ui/overlays/sheet";
@@ -59,17 +59,19 @@ export function EnvironmentSwitcher(): ReactNode {
   }
 
   const label = selectedEnvironment?.name ?? "No environment";
-  const commands = [
-    ...environments.map(({ id, projectId, name }) => ({
+  const commands = groupCommands(
+    environments.map(({ id, projectId, name }) => ({
       id,
       label: name,
       icon: Globe,
       isChecked: id === selectedEnvironment?.id,
       run: () => selectEnvironment(projectId, id),
     })),
-    canEdit && { id: "create", label: "New environment", icon: Plus, run: createEnvironment },
-    ...(selectedEnvironment ? listEnvironmentCommands(selectedEnvironment) : []),
-  ];
+    [
+      canEdit && { id: "create", label: "New environment", icon: Plus, run: createEnvironment },
+      ...(selectedEnvironment ? listEnvironmentCommands(selectedEnvironment) : []),
+    ],
+  );
   return (
     <>
       <Menu title="Environment" commands={commands}>

@@ -13,7 +13,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { IconButton } from "@/ui/controls/button";
 import { Switch } from "@/ui/controls/switch";
 import { TextField } from "@/ui/controls/text-field";
-import { useIsCompact } from "@/ui/density";
+import { useIsCompact, useIsLandscapePhone } from "@/ui/density";
 import { Column, Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { CODE_FIELD_PROPS } from "./code-field-props";
@@ -63,7 +63,8 @@ function EntryDetails({ entry, label, descriptionError, onChange }: EntryRowProp
 
 export function EntryRow(props: EntryRowProps): ReactNode {
   const { entry, kind, label, focusedCell, keyError, valueError, onChange, onRemove } = props;
-  const isCompact = useIsCompact();
+  const isLandscape = useIsLandscapePhone();
+  const isStacked = useIsCompact() && !isLandscape;
   const [isRevealed, setIsRevealed] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
   const name = entry.key || label.toLowerCase();
@@ -79,10 +80,10 @@ export function EntryRow(props: EntryRowProps): ReactNode {
     />
   );
   return (
-    <Column gap={6} style={isCompact && styles.compactEntry}>
+    <Column gap={6} style={isStacked && styles.stackedEntry}>
       <Row gap={6} style={onRemove ? styles.entry : styles.fixedEntry}>
-        <View style={styles.cells(isCompact)}>
-          <Column style={!isCompact && styles.cell(2)}>
+        <View style={styles.cells(isStacked)}>
+          <Column style={!isStacked && styles.cell(2)}>
             {onRemove ? (
               <TextField
                 {...CODE_FIELD_PROPS}
@@ -100,7 +101,7 @@ export function EntryRow(props: EntryRowProps): ReactNode {
               </Text>
             )}
           </Column>
-          <Column style={!isCompact && styles.cell(3)}>
+          <Column style={!isStacked && styles.cell(3)}>
             <TextField
               {...CODE_FIELD_PROPS}
               label={onRemove ? `${label} value` : label}
@@ -115,7 +116,7 @@ export function EntryRow(props: EntryRowProps): ReactNode {
             />
           </Column>
         </View>
-        <View style={styles.buttons(isCompact)}>
+        <View style={styles.buttons(isStacked)}>
           {kind === "variable" ? (
             <IconButton
               role="switch"
@@ -148,16 +149,16 @@ const styles = StyleSheet.create((theme) => ({
   entry: { alignItems: "flex-start" },
   fixedEntry: { alignItems: "flex-end" },
   fixedName: { marginVertical: "auto" },
-  compactEntry: { paddingBottom: 8 },
-  cells: (isCompact: boolean) => ({
+  stackedEntry: { paddingBottom: 8 },
+  cells: (isStacked: boolean) => ({
     flex: 1,
-    flexDirection: isCompact ? "column" : "row",
-    gap: isCompact ? 4 : 6,
+    flexDirection: isStacked ? "column" : "row",
+    gap: isStacked ? 4 : 6,
   }),
   cell: (flex: number) => ({ flex, minWidth: 0 }),
-  buttons: (isCompact: boolean) => ({
-    flexDirection: isCompact ? "column-reverse" : "row",
-    gap: isCompact ? 4 : 0,
+  buttons: (isStacked: boolean) => ({
+    flexDirection: isStacked ? "column-reverse" : "row",
+    gap: isStacked ? 4 : 0,
   }),
   // Cancels the field's padding and border, so that the field keeps its height.
   reveal: { marginRight: -10, marginVertical: -1 },

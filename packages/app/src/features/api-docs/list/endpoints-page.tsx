@@ -14,6 +14,7 @@ import { useIsCompact } from "@/ui/density";
 import { Column } from "@/ui/stack";
 import { EmptyState } from "@/ui/states";
 import { EnvironmentSwitcher } from "../environments/environment-switcher";
+import { useEnvironments } from "../environments/use-environments";
 import type { FileImport } from "../import/use-import";
 import { EndpointBrowser } from "./endpoint-browser";
 
@@ -39,6 +40,7 @@ export function EndpointsPage({
 }: EndpointsPageProps): ReactNode {
   const canEdit = usePermission("content.write");
   const isCompact = useIsCompact();
+  const hasEnvironments = useEnvironments().environments.length > 0;
   const hasEndpoints = groups.length > 0;
   const createButton = { icon: Plus, label: "New endpoint", onPress: onCreate };
   const importButton = { icon: FileUp, label: "Import", onPress: fileImport.pickFiles };
@@ -83,7 +85,7 @@ export function EndpointsPage({
     >
       {canEdit && <Button {...importButton} />}
       {canEdit && <Button {...createButton} />}
-      <EnvironmentSwitcher />
+      {hasEnvironments && <EnvironmentSwitcher />}
     </EmptyState>
   );
   if (!canEdit) return <ProjectPage tab="api">{content}</ProjectPage>;

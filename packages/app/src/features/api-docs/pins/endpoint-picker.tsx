@@ -3,7 +3,6 @@ import { findCall, type PinTarget } from "@taptrail/core/api-docs/pins";
 import type { Endpoint } from "@taptrail/protocol/entities/endpoint";
 import { router } from "expo-router";
 import Braces from "lucide-react-native/icons/braces";
-import SearchX from "lucide-react-native/icons/search-x";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -14,6 +13,7 @@ import { CheckMark } from "@/ui/controls/check-mark";
 import { SearchField } from "@/ui/controls/search-field";
 import { Sheet, SheetActions } from "@/ui/overlays/sheet";
 import { EmptyState } from "@/ui/states";
+import { Text } from "@/ui/text";
 import { EndpointList } from "../list/endpoint-list";
 import { EndpointRow } from "../list/endpoint-row";
 import { useEndpointGroups } from "../list/use-endpoint-groups";
@@ -67,7 +67,9 @@ function EndpointChecklist({ target, onClose }: EndpointPickerProps): ReactNode 
         {groups.length > 0 ? (
           <EndpointList groups={groups} filterKey={query} renderEndpoint={renderEndpoint} />
         ) : (
-          <EmptyState icon={SearchX} title="No endpoints match" description="Try another search." />
+          <Text tone="muted" isCentered style={{ paddingTop: 16 }}>
+            No endpoints match
+          </Text>
         )}
       </View>
       <SheetActions buttons={[{ label: "Done", variant: "primary", onPress: onClose }]} />

@@ -1,5 +1,5 @@
 import { HAS_COARSE_POINTER } from "@/platform/pointer";
-import type { CommandList } from "@/ui/command";
+import { groupCommands, type CommandList } from "@/ui/command";
 import { useEditor } from "../state/editor-context";
 import { useClipboardCommands } from "./use-clipboard-commands";
 import { useHotspotCommands } from "./use-hotspot-commands";
@@ -27,7 +27,10 @@ export function useScreenMenu(): CommandList {
   const { selectAll } = useSelectionCommands();
   const { comment } = useNavigationCommands();
   if (!canEdit) return [comment];
-  return [add, paste, selectAll, comment, rename, setAsStart, ...replaceCommands, remove].filter(
-    (command) => !command.isDisabled,
-  );
+  const groups = [
+    [add, paste, selectAll, comment],
+    [rename, setAsStart, ...replaceCommands],
+    [remove],
+  ];
+  return groupCommands(...groups.map((group) => group.filter((command) => !command.isDisabled)));
 }

@@ -27,6 +27,7 @@ export function ApplyBarsForm({ screen, onClose }: { screen: Screen; onClose(): 
   const bars = BARS.filter((bar) => isIncluded[bar]);
   const regions = bars.filter((bar) => screen[bar] > 0).map((bar) => getBarRegion(screen, bar));
   const choice = useScreenChoice(screen, regions);
+  const screenCount = choice.chosenScreens.length;
 
   function applyBars(): void {
     const edits = buildBarEdits(screen, pickFields(screen, bars), choice.chosenScreens);
@@ -55,9 +56,9 @@ export function ApplyBarsForm({ screen, onClose }: { screen: Screen; onClose(): 
         buttons={[
           { label: "Cancel", fill: false, onPress: onClose },
           {
-            label: `Apply to ${formatCount(choice.chosenScreens.length, "screen")}`,
+            label: screenCount === 0 ? "Apply" : `Apply to ${formatCount(screenCount, "screen")}`,
             variant: "primary",
-            disabled: bars.length === 0 || choice.chosenScreens.length === 0,
+            disabled: bars.length === 0 || screenCount === 0,
             onPress: applyBars,
           },
         ]}

@@ -87,6 +87,7 @@ export function ShareHotspotsForm({
   };
   const { screenCount, conflicts } = previewSharing(view, request);
   const screenCountText = formatCount(screenCount, "screen");
+  const hasNoEffect = screenCount === 1 && !isAlreadyShared;
   const conflictScreenIds = new Set(conflicts.map(({ screenId }) => screenId));
   const conflictScreens = view.screens.filter(({ id }) => conflictScreenIds.has(id));
 
@@ -142,9 +143,9 @@ export function ShareHotspotsForm({
         buttons={[
           { label: "Cancel", fill: false, onPress: onCancel },
           {
-            label: `Use on ${screenCountText}`,
+            label: hasNoEffect ? "Use" : `Use on ${screenCountText}`,
             variant: "primary",
-            disabled: screenCount === 1 && !isAlreadyShared,
+            disabled: hasNoEffect,
             onPress: shareHotspots,
           },
         ]}

@@ -54,10 +54,13 @@ function BarsForm({
     if (applyEdits(buildBarEdits(reference, heights, screens), { undoMessage })) onClose();
   });
 
+  const hasOtherWidths = screens.some(({ width }) => width !== reference.width);
   return (
     <>
       <Text size="label" tone="muted">
-        {`These stay in place while the rest scrolls. Heights are pixels of ${reference.name} (${reference.width} wide), and are scaled for screens of other widths.`}
+        These stay in place while the rest scrolls.
+        {hasOtherWidths &&
+          ` Heights are pixels of ${reference.name} (${reference.width} wide), and are scaled for screens of other widths.`}
       </Text>
       {BARS.map((bar) => (
         <Row key={bar} gap={16}>

@@ -43,6 +43,7 @@ export function MoveToSectionMenu({
     id: "new-section",
     label: "New section",
     icon: Plus,
+    startsGroup: true,
     run: () =>
       promptNewSection(view.project.id, (createEdit) => moveScreens(createEdit.id, [createEdit])),
   };

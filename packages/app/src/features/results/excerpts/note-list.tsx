@@ -6,10 +6,10 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { paths } from "@/data/paths";
 import { Card, CardBody, LabeledGroup } from "@/ui/card";
+import { LoadFailure } from "@/ui/states";
 import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { useNotes } from "./excerpt-queries";
-import { LoadFailure } from "./load-failure";
 import { NoteRow } from "./note-row";
 
 const PAGE_SIZE = 20;
@@ -35,7 +35,7 @@ export function NoteList(props: NoteListProps): ReactNode {
   const isCompact = useIsCompact();
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const { data, error, refetch } = useNotes(test);
-  if (!data) return error && <LoadFailure subject="notes" onRetry={refetch} />;
+  if (!data) return error && <LoadFailure subject="the notes" onRetry={refetch} />;
   const notes = data.filter((note) => stepIndex === undefined || note.stepIndex === stepIndex);
   if (notes.length === 0) return null;
   return (

@@ -27,6 +27,7 @@ export function NoteRow({ note, caption, ...props }: NoteRowProps): ReactNode {
       title: "Edit note",
       label: "Note",
       submitLabel: "Save",
+      inputProps: { lineCount: 3, selectTextOnFocus: false },
       initialValue: note.text,
       schema: noteTextSchema,
       onSubmit: (text) =>

@@ -9,11 +9,10 @@ import { paths } from "@/data/paths";
 import { CardBody, Divider } from "@/ui/card";
 import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
-import { Skeleton } from "@/ui/states";
+import { LoadFailure, Skeleton } from "@/ui/states";
 import { useResultsChange } from "../use-results-change";
 import { useQuotes } from "./excerpt-queries";
 import { ExcerptRow } from "./excerpt-row";
-import { LoadFailure } from "./load-failure";
 
 function QuoteRow({ test, quote }: { test: Test; quote: Quote }): ReactNode {
   const { sessionId, stepIndex, kind, t } = quote;
@@ -55,7 +54,7 @@ export function QuoteList({ test, result }: { test: Test; result: AnswerResult }
       {(!query.isSuccess || query.hasNextPage) && (
         <CardBody>
           {query.isPending && <Skeleton height={40} />}
-          {query.isError && <LoadFailure subject="answers" onRetry={loadQuotes} />}
+          {query.isError && <LoadFailure subject="the answers" onRetry={loadQuotes} />}
           {query.isSuccess && (
             <Button label="Show more" isPending={query.isFetchingNextPage} onPress={loadQuotes} />
           )}

@@ -4,7 +4,7 @@ import type { Heatmap } from "@taptrail/protocol/results";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/ui/controls/button";
-import { Column } from "@/ui/stack";
+import { Column, Row } from "@/ui/stack";
 import { Skeleton } from "@/ui/states";
 import { Text } from "@/ui/text";
 import type { TaskStudy } from "../study";
@@ -32,18 +32,29 @@ export function HeatmapCaption({
   showsDots,
 }: HeatmapCaptionProps): ReactNode {
   const { data: heatmap, error, refetch } = query;
+  if (error && !heatmap) {
+    return (
+      <Row style={styles.failure}>
+        <Text size="caption" tone="warning">
+          Couldn't load the taps.
+        </Text>
+        <Button label="Retry" onPress={refetch} />
+      </Row>
+    );
+  }
   return (
     <Column gap={2} style={styles.caption}>
       <Text size="caption">{describeVisits(study, screenId)}</Text>
-      {heatmap && <HeatmapLegend heatmap={heatmap} showsDots={showsDots} />}
-      {!heatmap &&
-        (error ? (
-          <Button label="Couldn't load. Retry" onPress={refetch} />
-        ) : (
-          <Skeleton width={120} height={16} />
-        ))}
+      {heatmap ? (
+        <HeatmapLegend heatmap={heatmap} showsDots={showsDots} />
+      ) : (
+        <Skeleton width={120} height={16} />
+      )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ caption: { alignItems: "flex-start" } });
+const styles = StyleSheet.create({
+  caption: { alignItems: "flex-start" },
+  failure: { flexWrap: "wrap" },
+});

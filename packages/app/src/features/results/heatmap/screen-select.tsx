@@ -18,9 +18,9 @@ interface ScreenSelectProps {
 export function ScreenSelect({ study, screen, onChange }: ScreenSelectProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
-  function describeVisitors({ id }: { id: string }): string {
+  function describeVisitors({ id }: { id: string }): string | undefined {
     const result = study.results.screens.find(({ screenId }) => screenId === id);
-    return result ? formatCount(result.visitorCount, "visitor") : "Not seen";
+    return result && formatCount(result.visitorCount, "person", "people");
   }
 
   function pickScreen(screenId: string): void {

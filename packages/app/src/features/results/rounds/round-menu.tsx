@@ -23,6 +23,7 @@ export function RoundMenu({ test, fill }: { test: Test; fill?: boolean }): React
   const compareCommand = {
     id: "compare-rounds",
     label: "Compare rounds",
+    startsGroup: true,
     run: () => router.push(paths.testSection(test.projectId, test.id, "compare")),
   };
   return (

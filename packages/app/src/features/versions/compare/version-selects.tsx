@@ -44,7 +44,7 @@ export function VersionSelects({ base, target }: VersionSelectsProps): ReactNode
       </Text>
       <View style={target ? styles.select : styles.fixed}>
         <Select
-          label="With"
+          label="Compare with"
           options={[NOW_OPTION, ...options.filter(({ value }) => value !== base.id)]}
           value={target?.id ?? NOW_OPTION.value}
           onChange={(to) => router.setParams({ to: to === NOW_OPTION.value ? undefined : to })}
