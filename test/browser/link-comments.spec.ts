@@ -86,20 +86,20 @@ test("a comment on a fixed footer stays in sight above its sheet @touch", async 
   expect((await listThreads(admin, projectId))[0].y).toBeGreaterThan(2340 / 2400);
 });
 
-test("a card stays in view when a rotation hides its pin @touch", async ({
+test("a new comment stays in view when a rotation hides its pin @touch", async ({
   page,
+  surface,
   openLink,
   startCommenting,
-  writeComment,
 }) => {
   await openLink({ Tall: buildTallScreen() });
   await startCommenting();
-  await writeComment([0.5, 0.7]);
+  await surface.tap([0.5, 0.7]);
 
   await page.setViewportSize({ width: 844, height: 390 });
 
-  await expect(page.getByRole("button", { name: "Comment 1" })).toBeHidden();
-  await expect(getThreadCard(page)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole("button", { name: "Your new comment" })).toBeHidden();
+  await expect(page.getByLabel("Add a comment")).toBeInViewport({ ratio: 1 });
 });
 
 test("a comment on an overlay belongs to the overlay's screen @touch", async ({
