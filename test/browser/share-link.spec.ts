@@ -198,6 +198,26 @@ test("a tap that waits for its image cancels the preload of another @touch", asy
   await expect.poll(() => preload.failure()?.errorText).toBe("net::ERR_ABORTED");
 });
 
+test("preloading resumes after a tap has waited for its image @touch", async ({ page, admin }) => {
+  const { projectId } = await createPlayProject(admin, {
+    Start: { hotspots: [{ to: "Slow" }] },
+    Slow: { hotspots: [{ to: "Next" }] },
+    Next: {},
+  });
+  const [, slow, next] = (await fetchProject(admin, projectId)).screens;
+  const heldRoutes = [];
+  await page.route(`**/${slow.imageKey}/*`, (route) => heldRoutes.push(route));
+  await openShareLink({ page, admin, projectId });
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await page.getByRole("button", { name: /Slow/ }).tap();
+  await expect(page.getByRole("progressbar")).toHaveCSS("opacity", "1");
+  const nextResponse = page.waitForResponse(`**/${next.imageKey}/*`);
+
+  await Promise.all(heldRoutes.map((route) => route.continue()));
+
+  expect((await nextResponse).status()).toBe(200);
+});
+
 test("the password page and the player have no serious accessibility violation @mouse", async ({
   page,
   admin,

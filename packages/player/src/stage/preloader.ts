@@ -16,8 +16,7 @@ export function createPreloader(
   getImageUrl: GetImageUrl,
 ): (viewport: Size, isPaused: boolean) => Promise<void> {
   const imagesByUrl = new Map<string, HTMLImageElement>();
-  let neededUrls: string[] = [];
-  let isRunning = false;
+  let callCount = 0;
 
   function listFirstUrls(screen: PrototypeScreen, viewport: Size): string[] {
     return Object.values(getVisibleRanges(layOutScreen(screen, viewport), 0))
@@ -26,10 +25,9 @@ export function createPreloader(
       .map((tile) => getImageUrl(screen.imageKey, tile.name));
   }
 
-  const findMissingUrl = (): string | undefined => neededUrls.find((url) => !imagesByUrl.has(url));
-
   return async (viewport, isPaused) => {
-    neededUrls = listScreensToPreload(engine.getPrototype(), engine.getHistory())
+    const callNumber = ++callCount;
+    const neededUrls = listScreensToPreload(engine.getPrototype(), engine.getHistory())
       .flatMap((screen) => listFirstUrls(screen, viewport))
       .filter((url) => !isPaused || imagesByUrl.get(url)?.complete);
     for (const [url, image] of imagesByUrl) {
@@ -38,13 +36,14 @@ export function createPreloader(
       image.src = "";
       imagesByUrl.delete(url);
     }
-    if (isRunning) return;
-    isRunning = true;
-    for (let url = findMissingUrl(); url !== undefined; url = findMissingUrl()) {
-      const image = createElement("img", { fetchpriority: "low", src: url });
+    // Each call replaces the earlier loop, because Chromium never settles a cancelled `decode`.
+    for (const url of neededUrls) {
+      if (callNumber !== callCount) return;
+      if (imagesByUrl.get(url)?.complete) continue;
+      const image =
+        imagesByUrl.get(url) ?? createElement("img", { fetchpriority: "low", src: url });
       imagesByUrl.set(url, image);
       await Promise.allSettled([image.decode()]);
     }
-    isRunning = false;
   };
 }
