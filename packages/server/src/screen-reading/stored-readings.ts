@@ -5,6 +5,7 @@ import type { ScreenReadings } from "@taptrail/protocol/screen-reading";
 import { and, eq, isNotNull, sql } from "drizzle-orm";
 import { screens } from "../content/tables";
 import type { Executor } from "../database/connection";
+import { memoizeQuery } from "../database/queries";
 import { images } from "../media/tables";
 import { imageReadings } from "./tables";
 
@@ -22,6 +23,20 @@ export function countPendingScreens(executor: Executor, projectId: string): Prom
   );
 }
 
+const getReadingsQuery = memoizeQuery((executor) =>
+  executor
+    .select({ imageKey: imageReadings.imageKey, reading: imageReadings.reading })
+    .from(imageReadings)
+    .innerJoin(images, eq(images.key, imageReadings.imageKey))
+    .where(
+      and(
+        eq(images.orgId, sql.placeholder("orgId")),
+        sql`${images.key} = any(${sql.placeholder("keys")}::text[])`,
+      ),
+    )
+    .prepare("select_readings"),
+);
+
 /** A screen can name any key, so only the images of `orgId` count. */
 export async function findReadings(
   executor: Executor,
@@ -29,12 +44,7 @@ export async function findReadings(
   imageKeys: readonly string[],
 ): Promise<ScreenReadings> {
   if (imageKeys.length === 0) return new Map();
-  const keys = sql.param([...new Set(imageKeys)]);
-  const rows = await executor
-    .select({ imageKey: imageReadings.imageKey, reading: imageReadings.reading })
-    .from(imageReadings)
-    .innerJoin(images, eq(images.key, imageReadings.imageKey))
-    .where(and(eq(images.orgId, orgId), sql`${images.key} = any(${keys}::text[])`));
+  const rows = await getReadingsQuery(executor).execute({ orgId, keys: [...new Set(imageKeys)] });
   return new Map(rows.map(({ imageKey, reading }) => [imageKey, reading]));
 }
 

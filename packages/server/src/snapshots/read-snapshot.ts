@@ -1,9 +1,10 @@
 import type { ProjectView } from "@taptrail/core/documents/project-view";
 import { createSnapshotView, SNAPSHOT_ENTITIES } from "@taptrail/core/versions/snapshot";
 import { ENTITIES } from "@taptrail/protocol/entities/registry";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { projects } from "../content/tables";
 import type { Executor } from "../database/connection";
+import { memoizeQuery } from "../database/queries";
 import { images } from "../media/tables";
 import { readLabelChanges } from "../screen-reading/stored-readings";
 import { isRowInSnapshot, snapshotRows, snapshots } from "./tables";
@@ -28,9 +29,8 @@ async function addMissingLabels(executor: Executor, view: ProjectView): Promise<
   });
 }
 
-/** Reads a snapshot as a project, with no role check. A field added since then has its default. */
-export async function findSnapshot(executor: Executor, id: string): Promise<ProjectView | null> {
-  const entries = await executor
+const getSnapshotRowsQuery = memoizeQuery((executor) =>
+  executor
     .select({
       entity: snapshotRows.entity,
       row: snapshotRows.row,
@@ -41,8 +41,14 @@ export async function findSnapshot(executor: Executor, id: string): Promise<Proj
     .innerJoin(projects, eq(projects.id, snapshots.projectId))
     .innerJoin(snapshotRows, isRowInSnapshot)
     .leftJoin(images, and(eq(images.key, snapshotRows.imageKey), eq(images.orgId, projects.orgId)))
-    .where(eq(snapshots.id, id))
-    .orderBy(snapshotRows.sequence);
+    .where(eq(snapshots.id, sql.placeholder("id")))
+    .orderBy(snapshotRows.sequence)
+    .prepare("select_snapshot_rows"),
+);
+
+/** Reads a snapshot as a project, with no role check. A field added since then has its default. */
+export async function findSnapshot(executor: Executor, id: string): Promise<ProjectView | null> {
+  const entries = await getSnapshotRowsQuery(executor).execute({ id });
   const projectId = entries.find((entry) => entry.entity === "project")?.row.id;
   if (!projectId) return null;
 

@@ -3,10 +3,11 @@ import { createPrototype, type Prototype } from "@taptrail/core/play/prototype";
 import { createTestPrototype } from "@taptrail/core/recording/publishing";
 import type { Test } from "@taptrail/protocol/entities/test";
 import { ApiError } from "@taptrail/protocol/errors";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import { createSingleFlight } from "../concurrency/single-flight";
 import type { Executor, Transaction } from "../database/connection";
+import { memoizeQuery } from "../database/queries";
 import { findSnapshot } from "../snapshots/read-snapshot";
 import { saveSnapshot } from "../snapshots/save-snapshot";
 import { publications } from "./tables";
@@ -38,14 +39,19 @@ export async function freezePrototype(
   });
 }
 
+const getPublicationQuery = memoizeQuery((executor) =>
+  executor
+    .select()
+    .from(publications)
+    .where(eq(publications.testId, sql.placeholder("testId")))
+    .prepare("select_publication"),
+);
+
 export async function findFrozenPrototype(
   executor: Executor,
   test: Test,
 ): Promise<Prototype | null> {
-  const [publication] = await executor
-    .select()
-    .from(publications)
-    .where(eq(publications.testId, test.id));
+  const [publication] = await getPublicationQuery(executor).execute({ testId: test.id });
   const snapshot = publication && (await findSnapshot(executor, publication.snapshotId));
   if (!snapshot) return null;
   const wholePrototype = createPrototype(snapshot);
