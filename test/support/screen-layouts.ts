@@ -29,6 +29,18 @@ export const createRow =
     ${drawBox({ x: 20, y: top + 47, w: width - 20, h: 1 }, "#d0d0d5")}`,
   });
 
+/** Text without a box. `w` is the width of `label`. */
+export const createLink =
+  (name, { label = name, w }) =>
+  (top) => ({
+    name,
+    height: 48,
+    rect: { x: 20, y: top + 12, w, h: 24 },
+    shapes: drawText(label, 20, top + 30, TEXT_STYLE),
+  });
+
+export const createGap = (height) => () => ({ height, shapes: "" });
+
 export const createSwitch =
   (name, { isOn = true, color = "#34c759" } = {}) =>
   (top, width) => {

@@ -107,6 +107,11 @@ export function hasBorders(image: GrayImage, rect: Rect, axis: Axis): boolean {
   );
 }
 
+/** A letter's stem or a neighbour's divider passes for a border, so all four sides need one. */
+export function isClosedBox(image: GrayImage, rect: Rect): boolean {
+  return hasBorders(image, rect, "x") && hasBorders(image, rect, "y");
+}
+
 interface MovedControl {
   rect: Rect;
   offset: Point;
@@ -145,8 +150,7 @@ function fitSpan(
 /** Moves `rect` by `offset`, and resizes it where its control became wider, narrower or taller. */
 export function fitRectToBorders(pair: ImagePair, rect: Rect, offset: Point): Rect {
   const movedRect = translateRect(rect, offset);
-  // A letter's stem or a neighbour's divider passes for a border, so only a closed box is resized.
-  if (!hasBorders(pair.source, rect, "x") || !hasBorders(pair.source, rect, "y")) return movedRect;
+  if (!isClosedBox(pair.source, rect)) return movedRect;
   const interior = inflateRect(rect, -Math.min(rect.w, rect.h) * CONTENT_INSET);
   const content = sampleEvenly(
     listKeypointsIn(pair.source, interior),

@@ -1,5 +1,6 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { containsPoint, type Point } from "../geometry/rect";
+import { getBounds } from "../geometry/rect-math";
 import { findCorners } from "./corners";
 import { smoothImage, type GrayImage } from "./gray-image";
 
@@ -74,6 +75,10 @@ export function listKeypointsIn(map: FeatureMap, rect: Rect): Keypoint[] {
   return map.keypoints
     .slice(findKeypointIndex(map, rect.y), findKeypointIndex(map, rect.y + rect.h + 1))
     .filter((keypoint) => containsPoint(rect, keypoint));
+}
+
+export function getKeypointBounds(keypoints: Keypoint[]): Rect {
+  return getBounds(keypoints.map(({ x, y }) => ({ x, y, w: 0, h: 0 })));
 }
 
 /** Up to `count` keypoints on each side of the line `y`. */

@@ -4,6 +4,8 @@ import { renderImage } from "../../../../test/support/images";
 import {
   createBanner,
   createButton,
+  createGap,
+  createLink,
   createRow,
   createSwitch,
   isOnControl,
@@ -91,6 +93,56 @@ describe.each([
       "Option 1": "flagged",
     });
   });
+});
+
+describe("equal buttons with nothing beside them", () => {
+  const createButtons = (names, gapHeights) =>
+    names.flatMap((name, index) => [
+      createGap(gapHeights[index]),
+      createButton(name, { label: "View" }),
+    ]);
+  const firstLayout = { blocks: createButtons(["A", "B", "C"], [60, 60, 60]) };
+
+  test("keep their order when the gaps between them change", async () => {
+    const blocks = createButtons(["A", "B", "C"], [20, 95, 35]);
+    expect(await findProblems(firstLayout, { blocks })).toEqual({});
+  });
+
+  test("are not matched by order when their count changes", async () => {
+    const blocks = createButtons(["New", "A", "B", "C"], [20, 35, 15, 45]);
+    expect(await findProblems(firstLayout, { blocks })).toEqual({
+      A: "flagged",
+      B: "flagged",
+      C: "flagged",
+    });
+  });
+});
+
+test("a larger button is followed among buttons that share most of its label", async () => {
+  const createButtons = (zoom) => [
+    createButton("Show a message now", { w: 260 }),
+    createButton("Show a message later", { w: 260, zoom }),
+  ];
+  expect(await findProblems({ blocks: createButtons(1) }, { blocks: createButtons(1.25) })).toEqual(
+    {},
+  );
+});
+
+test.each([
+  ["before", { label: "Your Orders", w: 88 }],
+  ["after", { label: "Orders today", w: 96 }],
+])("a link widens over a new word %s its label", async (_side, options) => {
+  const firstLayout = { blocks: [createLink("Orders", { w: 51 }), ...ROWS] };
+  const blocks = [createBanner(), createLink("Orders", options), ...ROWS];
+  expect(await findProblems(firstLayout, { blocks })).toEqual({});
+});
+
+test("a field is followed after its placeholder is removed", async () => {
+  const createField = (label) =>
+    createButton("Field", { label, w: 350, fill: "#fff", color: "#666" });
+  const firstLayout = { blocks: [BUTTON, createField("Type your email address here"), ...ROWS] };
+  const blocks = [BUTTON, createBanner(), createField(""), ...ROWS];
+  expect(await findProblems(firstLayout, { blocks })).toEqual({});
 });
 
 test("a switch whose row was replaced by another is not found", async () => {

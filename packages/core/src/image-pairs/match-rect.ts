@@ -19,22 +19,19 @@ const MAX_CONTENT_OFFSET_COUNT = 16;
 const MAX_CONTEXT_OFFSET_COUNT = 4;
 /** A content score from which a match without twins needs no support from its context. */
 export const STRONG_SCORE = 0.7;
-const MIN_SCORE = 0.3;
-/** The two states of a switch or a checkbox share little more than a part of their outline. */
-const MIN_STATE_CHANGE_SCORE = 0.1;
-const MAX_TOGGLE_WIDTH = 72;
-const MIN_CONTEXT_SCORE = 0.12;
-/** The context score at which a position identifies a control whose look has changed. */
-const STRONG_CONTEXT_SCORE = 0.6;
+export const MIN_SCORE = 0.3;
+export const MIN_CONTEXT_SCORE = 0.12;
 /** Candidates whose content scores differ by less are twins, and their contexts decide. */
-const TWIN_SCORE_MARGIN = 0.18;
+export const TWIN_SCORE_MARGIN = 0.18;
 /** How much the scores of equal content differ between subpixel positions. */
 const SCORE_NOISE = 0.05;
 const MIN_SUPPORT_RATIO = 1.5;
+/** Half the weight of a whole context. */
+const CLEAR_SUPPORT_MARGIN = 0.5;
 const MIN_SAME_NEIGHBOR_FRACTION = 0.8;
 const SAME_POSITION_OVERLAP = 0.7;
 
-interface RectMatch {
+export interface RectMatch {
   offset: Point;
   score: number;
 }
@@ -52,24 +49,24 @@ interface Ranking {
   contextScore: number;
 }
 
-function isSamePosition(rect: Rect, first: Point, second: Point): boolean {
+export function isSamePosition(rect: Rect, first: Point, second: Point): boolean {
   const overlap = getIntersectionOverUnion(translateRect(rect, first), translateRect(rect, second));
   return overlap >= SAME_POSITION_OVERLAP;
 }
 
-function selectUniqueMatch(rect: Rect, matches: RectMatch[]): RectMatch | null {
+export function selectUniqueMatch(rect: Rect, matches: RectMatch[]): RectMatch | null {
   const [first] = matches;
   return first && matches.every(({ offset }) => isSamePosition(rect, offset, first.offset))
     ? first
     : null;
 }
 
-function voteWithContext(pair: ImagePair, context: RegionContext): Point[] {
+export function voteWithContext(pair: ImagePair, context: RegionContext): Point[] {
   return voteForOffsets(pair, context.nearestKeypoints, MAX_CONTEXT_OFFSET_COUNT);
 }
 
 /** Best first, without the offsets that lead out of the target. */
-function scoreOffsets(
+export function scoreOffsets(
   pair: ImagePair,
   rect: Rect,
   offsets: Point[],
@@ -145,6 +142,16 @@ export function isOccupied(pair: ImagePair, rect: Rect, targetRect: Rect): boole
   );
 }
 
+/** True when the context of `rect` clearly prefers another position to the one at `offset`. */
+export function isContradicted(pair: ImagePair, rect: Rect, offset: Point): boolean {
+  const ranking = rankCandidates(pair, rect, offset);
+  if (!ranking) return false;
+  const { best, twins } = ranking;
+  return twins
+    .filter((twin) => isSamePosition(rect, twin.offset, offset))
+    .some((twin) => getSupport(best, twin) - getSupport(twin, best) >= CLEAR_SUPPORT_MARGIN);
+}
+
 /** A changed label shifts sideways within its control, so the context may share only `offset.y`. */
 function getContextScore(pair: ImagePair, context: RegionContext, offset: Point): number {
   const offsets = [offset, { x: 0, y: offset.y }];
@@ -156,14 +163,14 @@ function isBlankArea(map: FeatureMap, rect: Rect): boolean {
   return map.keypoints.length > 0 && listKeypointsIn(map, rect).length === 0;
 }
 
-/** True when the target shows the content of `rect` anywhere. */
-export function hasStrongCandidate(pair: ImagePair, rect: Rect): boolean {
+/** The positions at which the target shows the content of `rect`, best first. */
+export function listStrongMatches(pair: ImagePair, rect: Rect): RectMatch[] {
   const offsets = voteForOffsets(
     pair,
     listKeypointsIn(pair.source, rect),
     MAX_CONTENT_OFFSET_COUNT,
   );
-  return scoreOffsets(pair, rect, offsets).some(({ score }) => score >= STRONG_SCORE);
+  return scoreOffsets(pair, rect, offsets, STRONG_SCORE);
 }
 
 /** Among twins, finds the one that nothing else explains, in a row whose controls were reordered. */
@@ -193,14 +200,4 @@ export function matchByContent(pair: ImagePair, rect: Rect): RectMatch | null {
     getContextScore(pair, context, best.offset) >= MIN_CONTEXT_SCORE;
   if (isDecisive(ranking) && isSupported && isMutualMatch(pair, rect, best.offset)) return best;
   return isBlank ? null : matchInReorderedRow(pair, rect, ranking);
-}
-
-/** Finds a control that changed more than its twins differ, such as a toggled switch. */
-export function matchByContext(pair: ImagePair, rect: Rect): RectMatch | null {
-  const context = collectContext(pair.source, rect);
-  const matches = scoreOffsets(pair, rect, voteWithContext(pair, context), MIN_STATE_CHANGE_SCORE)
-    .filter(({ offset }) => scoreContext(pair, context, offset) >= STRONG_CONTEXT_SCORE)
-    .filter((match) => match.score >= MIN_SCORE || rect.w <= MAX_TOGGLE_WIDTH)
-    .filter(({ offset }) => !isOccupied(pair, rect, translateRect(rect, offset)));
-  return selectUniqueMatch(rect, matches);
 }

@@ -1,11 +1,11 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
-import { containsPoint, getCenter } from "../geometry/rect";
+import { containsPoint, getCenter, type Point } from "../geometry/rect";
 import { getArea, translateRect } from "../geometry/rect-math";
 import { inflateRect, scaleRect } from "../image-analysis/box-math";
-import { fitRectToBorders } from "./borders";
-import { scoreContent } from "./content-score";
+import { fitRectToBorders, isClosedBox } from "./borders";
+import { scoreDeformedContent } from "./content-score";
 import { negateOffset, type ImagePair } from "./correlation";
-import { computeFeatureMap, listKeypointsIn } from "./feature-map";
+import { computeFeatureMap, getKeypointBounds, listKeypointsIn } from "./feature-map";
 import { resampleArea } from "./gray-image";
 import { isOccupied, STRONG_SCORE } from "./match-rect";
 import { voteForOffsets } from "./offset-votes";
@@ -28,6 +28,20 @@ interface ResizedMatch {
   scale: number;
 }
 
+/** Where no border shows the new size, only the content is scaled and the padding stays. */
+function fitScaledRect(pair: ImagePair, rect: Rect, offset: Point, scale: number): Rect {
+  const fittedRect = fitRectToBorders(pair, rect, offset);
+  if (isClosedBox(pair.target, fittedRect)) return fittedRect;
+  const content = getKeypointBounds(listKeypointsIn(pair.source, rect));
+  const paddedRect = {
+    x: content.x - (content.x - rect.x) / scale,
+    y: content.y - (content.y - rect.y) / scale,
+    w: content.w + (rect.w - content.w) / scale,
+    h: content.h + (rect.h - content.h) / scale,
+  };
+  return translateRect(paddedRect, offset);
+}
+
 function listMatchesAtScale(pair: ImagePair, rect: Rect, scale: number): ResizedMatch[] {
   const area = inflateRect(rect, CROP_MARGIN);
   const source = computeFeatureMap(resampleArea(pair.source.original, area, scale));
@@ -38,8 +52,8 @@ function listMatchesAtScale(pair: ImagePair, rect: Rect, scale: number): Resized
     listKeypointsIn(source, croppedRect),
     MATCH_COUNT_PER_SCALE,
   ).map((offset) => ({
-    rect: fitRectToBorders(croppedPair, croppedRect, offset),
-    score: scoreContent(croppedPair, croppedRect, offset),
+    rect: fitScaledRect(croppedPair, croppedRect, offset, scale),
+    score: scoreDeformedContent(croppedPair, croppedRect, offset),
     scale,
   }));
 }
@@ -72,6 +86,8 @@ export function matchResized(pair: ImagePair, rect: Rect): Rect | null {
   const matches = listResizedMatches(pair, rect);
   const [best] = matches;
   if (!best) return null;
+  // A field's label, at another size and without the field, is a heading or a caption.
+  if (isClosedBox(pair.source, rect) && !isClosedBox(pair.target, best.rect)) return null;
   const isUnique = matches
     .filter(({ score }) => score > best.score - AMBIGUITY_MARGIN)
     .every((match) => containsPoint(best.rect, getCenter(match.rect)));
