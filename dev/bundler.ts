@@ -1,6 +1,7 @@
 import { spawn } from "node:child_process";
 import { setTimeout as delay } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
+import { buildSync } from "esbuild";
 import type { RequestHandler } from "express";
 import { createProxyMiddleware, type RequestHandler as ProxyHandler } from "http-proxy-middleware";
 import { findFreePort } from "./listen";
@@ -26,6 +27,12 @@ async function waitForBundle(url: string): Promise<void> {
     const body = await response.text();
     if (!response.ok) throw new Error(`Metro answered ${response.status} for ${path}: ${body}`);
   }
+}
+
+/** The web build bundles the same entry point, without Metro. */
+function bundlePdfWorker(): string | undefined {
+  const entryPoints = ["packages/app/src/features/export/pdf-writer/pdf-worker.web.ts"];
+  return buildSync({ entryPoints, bundle: true, write: false }).outputFiles[0]?.text;
 }
 
 /** Runs Metro on a private port, so that the app and the API share one origin. */
@@ -58,6 +65,7 @@ export async function startBundler(): Promise<Bundler> {
     handleUpgrade: proxy.upgrade,
     serveWebApp(request, response, next) {
       if (request.method !== "GET" && request.path !== "/symbolicate") return next();
+      if (request.path === "/pdf-worker.js") return response.type("js").send(bundlePdfWorker());
       // Fast Refresh evaluates updated modules, which the production policy forbids.
       response.removeHeader("Content-Security-Policy");
       return proxy(request, response, next);

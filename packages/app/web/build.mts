@@ -1,4 +1,4 @@
-// Runs after `expo export`: minifies the output, adds the service worker and precompresses it all.
+// Runs after `expo export`: minifies the output, adds the workers and precompresses it all.
 import { hash } from "node:crypto";
 import { readdir, readFile, writeFile } from "node:fs/promises";
 import { join, relative, sep } from "node:path";
@@ -49,6 +49,16 @@ async function trimFontWeights(filePath: string): Promise<void> {
   await writeFile(filePath, font);
 }
 
+/** Metro builds a worker only with lazy bundles, which the development server turns off. */
+async function bundlePdfWorker(): Promise<void> {
+  await build({
+    entryPoints: [join(import.meta.dirname, "../src/features/export/pdf-writer/pdf-worker.web.ts")],
+    outfile: join(OUTPUT_DIRECTORY, "pdf-worker.js"),
+    bundle: true,
+    target: SCRIPT_TARGET,
+  });
+}
+
 async function bundleServiceWorker(precacheEntries: PrecacheEntry[]): Promise<void> {
   await build({
     entryPoints: [join(import.meta.dirname, "service-worker.ts")],
@@ -79,6 +89,7 @@ async function compressFile(filePath: string): Promise<void> {
   await writeFile(`${filePath}.gz`, gzipContents);
 }
 
+await bundlePdfWorker();
 await rewritePage(OUTPUT_DIRECTORY);
 const filePaths = await listOutputFiles();
 await Promise.all(filePaths.filter((path) => path.endsWith(".js")).map(minifyScript));

@@ -5,8 +5,8 @@ import { join } from "node:path";
 const SCRIPT_DIRECTORY_URL = "/_expo/static/js/web";
 const SCRIPT_NAME_PATTERN = /^(.+)-[\da-f]{32}\.js$/;
 
-/** The page loads the first two itself. The last runs only in a worker. */
-const UNLISTED_CHUNK_NAMES = ["__expo-metro-runtime", "index", "pdf-worker"];
+/** The page loads these itself. */
+const UNLISTED_CHUNK_NAMES = ["__expo-metro-runtime", "index"];
 
 const SERVICE_WORKER_TAG = '<meta name="service-worker" content="/service-worker.js">';
 
@@ -26,10 +26,10 @@ async function renderChunkList(outputDirectory: string): Promise<string> {
   return tags.join("");
 }
 
-/** Gives startup.js a content hash, so that no start revalidates it. Returns its new URL. */
-async function moveStartupScript(outputDirectory: string): Promise<string> {
-  const filePath = join(outputDirectory, "startup.js");
-  const url = `${SCRIPT_DIRECTORY_URL}/startup-${hash("md5", await readFile(filePath))}.js`;
+/** Gives `name`.js a content hash, so that no start revalidates it. Returns its new URL. */
+async function moveScript(outputDirectory: string, name: string): Promise<string> {
+  const filePath = join(outputDirectory, `${name}.js`);
+  const url = `${SCRIPT_DIRECTORY_URL}/${name}-${hash("md5", await readFile(filePath))}.js`;
   await rename(filePath, join(outputDirectory, url));
   return url;
 }
@@ -47,6 +47,7 @@ export async function rewritePage(outputDirectory: string): Promise<void> {
     "</head>",
     `${await renderChunkList(outputDirectory)}${SERVICE_WORKER_TAG}</head>`,
   );
-  html = replaceRequired(html, "/startup.js", await moveStartupScript(outputDirectory));
+  for (const name of ["startup", "pdf-worker"])
+    html = replaceRequired(html, `/${name}.js`, await moveScript(outputDirectory, name));
   await writeFile(pagePath, html);
 }

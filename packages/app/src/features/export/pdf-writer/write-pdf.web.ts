@@ -18,6 +18,13 @@ const CONCURRENT_PAGE_COUNT = 3;
 const CANVAS_BLOCKED_MESSAGE =
   "This browser blocks access to canvas data, which the PDF's images need. Allow it for this site, or use another browser.";
 
+/** `web/build.mts` bundles the worker, and `web/rewrite-page.ts` gives its URL a content hash. */
+function getWorkerUrl(): string {
+  const meta = document.querySelector<HTMLMetaElement>("meta[name=pdf-worker]");
+  if (!meta) throw new Error("index.html has no meta element named pdf-worker");
+  return meta.content;
+}
+
 async function fetchFont(assetModule: number): Promise<ArrayBuffer> {
   return (await fetch(Asset.fromModule(assetModule).uri)).arrayBuffer();
 }
@@ -58,7 +65,7 @@ async function writePages(createWriter: Remote<CreatePdfWriter>, job: ExportJob)
 /** Encodes the images here, and runs pdf-lib in a worker so that the page stays responsive. */
 export async function writePdf(job: ExportJob): Promise<Blob> {
   if (!canReadCanvas()) throw new ApiError("unavailable", CANVAS_BLOCKED_MESSAGE);
-  const worker = new Worker(new URL("./pdf-worker.web", window.location.href));
+  const worker = new Worker(getWorkerUrl());
   // Comlink never settles a call to a worker whose script failed to load.
   const loadFailure = new Promise<never>((_resolve, reject) =>
     worker.addEventListener("error", (cause) => reject(new UnreachableError({ cause }))),
