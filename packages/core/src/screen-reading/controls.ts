@@ -19,7 +19,8 @@ const ICON_CORNER = { width: 64, height: 130 };
 const LOGO_CORNER = { width: 260, height: 72 };
 const LOGO = { maxLeft: 56, minWidth: 56, maxGap: 20 };
 const SIDEBAR = { maxLabelLeft: 90, maxWidth: 290, padding: 8 };
-const DISCLOSURE_MARK = { maxSize: 13, minGap: 12 };
+const DISCLOSURE_MARK = { maxSize: 13, maxThinSize: 16, maxThinWidth: 10, minGap: 12 };
+const CAPTION = { maxGap: 10, maxWidth: 130 };
 const MAX_CONTROL_HEIGHT = 96;
 const CARD_PICTURE = { maxSize: 300, maxGap: 24, maxIndent: 16 };
 
@@ -57,6 +58,11 @@ export function widenToSidebar(box: Rect, sidebarWidth: number): Rect {
   return { x: SIDEBAR.padding, y: box.y, w: sidebarWidth - 2 * SIDEBAR.padding, h: box.h };
 }
 
+function hasChevronSize({ w, h }: Rect): boolean {
+  const isThin = Math.min(w, h) <= DISCLOSURE_MARK.maxThinWidth;
+  return Math.max(w, h) <= (isThin ? DISCLOSURE_MARK.maxThinSize : DISCLOSURE_MARK.maxSize);
+}
+
 /** True for a sidebar row that ends in a small chevron. It unfolds a menu, and opens no screen. */
 export function hasDisclosureMark(
   label: Rect,
@@ -74,7 +80,19 @@ export function hasDisclosureMark(
     .filter((glyph, _index, row) =>
       row.every((other) => other === glyph || getGap(glyph, other).x > 3),
     )
-    .some((glyph) => Math.max(glyph.w, glyph.h) <= DISCLOSURE_MARK.maxSize);
+    .some(hasChevronSize);
+}
+
+/** `arrow` and the letters that directly follow it, in any script. Empty if they are too many for a button. */
+function findCaption(arrow: Rect, glyphs: readonly Rect[]): Rect[] {
+  const letters = glyphs.filter(
+    (glyph) => glyph.x > arrow.x && getGap(glyph, arrow).y < 0 && glyph.h < TOUCH_TARGET_SIZE,
+  );
+  const [button] = clusterRects(
+    [arrow, ...letters],
+    (first, second) => getGap(first, second).x < CAPTION.maxGap,
+  );
+  return button && button.w <= CAPTION.maxWidth ? button.members : [];
 }
 
 /** A back arrow in the top left corner, or a close button in either top corner. `glyphs` are in pixels. */
@@ -95,9 +113,21 @@ export function findCornerIcon(
     if (kind === null || (kind === "back" && !isLeft)) return [];
     // On iOS the previous screen's name directly follows the arrow, and is part of the button.
     const captions = phrases.filter(
-      (phrase) => getGap(phrase, rect).y < 0 && getGap(phrase, rect).x < 10,
+      (phrase) => getGap(phrase, rect).y < 0 && getGap(phrase, rect).x < CAPTION.maxGap,
     );
-    return [{ ...getBounds([growToSize(rect, TOUCH_TARGET_SIZE), ...captions]), kind }];
+    const unrecognizedCaption =
+      kind === "back" && captions.length === 0
+        ? findCaption(
+            rect,
+            glyphs.map((other) => scaleRect(other, 1 / pixelsPerPoint)),
+          )
+        : [];
+    return [
+      {
+        ...getBounds([growToSize(rect, TOUCH_TARGET_SIZE), ...captions, ...unrecognizedCaption]),
+        kind,
+      },
+    ];
   });
   // A second one is a carousel's arrow or a field's clear button.
   return sortInReadingOrder(icons)[0];

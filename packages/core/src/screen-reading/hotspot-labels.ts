@@ -18,10 +18,29 @@ const IMAGE_FIELDS = ["imageKey", "isAnalyzing"] as const;
 const TRAILING_MARK_PATTERN = /\s*[,;:~]$/;
 const ICON_LABELS = { back: "Back", close: "Close", logo: "Logo" };
 
+/** The words of `phrase` that lie in `rect`. Their positions are estimated from their lengths. */
+function slicePhrase(phrase: Phrase, rect: Rect): Phrase[] {
+  const words = [...phrase.text.matchAll(/\S+/g)].filter(({ 0: word, index }) => {
+    const x = phrase.x + (phrase.w * (index + word.length / 2)) / phrase.text.length;
+    return containsPoint(rect, { x, y: getCenter(phrase).y });
+  });
+  const text = words.map(([word]) => word).join(" ");
+  return text === "" ? [] : [{ ...phrase, ...getOverlap(phrase, rect), text }];
+}
+
+/** The phrases that `rect` covers or, for a link inside one line of text, its words. */
 export function listPhrasesIn({ phrases }: ScreenReading, rect: Rect): Phrase[] {
-  return phrases.filter(
+  const coveredPhrases = phrases.filter(
     (phrase) => getArea(getOverlap(phrase, rect)) >= MIN_COVERED_FRACTION * getArea(phrase),
   );
+  if (coveredPhrases.length > 0) return coveredPhrases;
+  const [line, ...otherLines] = phrases.filter((phrase) => {
+    const overlap = getOverlap(phrase, rect);
+    return (
+      overlap.w >= MIN_COVERED_FRACTION * rect.w && overlap.h >= MIN_COVERED_FRACTION * phrase.h
+    );
+  });
+  return line && otherLines.length === 0 ? slicePhrase(line, rect) : [];
 }
 
 /** The first of the largest phrases in `rect`, or the name of the icon there. */

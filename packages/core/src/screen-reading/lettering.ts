@@ -65,6 +65,10 @@ function isOnPicture(phrase: Rect, surroundings: Surroundings): boolean {
   return marginTops.every((y) => isTextured({ ...phrase, y, h: MARGIN.height }));
 }
 
+function hasSameColor(glyph: Glyph, other: Glyph = glyph): boolean {
+  return getColorDistance(glyph.color, other.color) <= MAX_INK_DISTANCE;
+}
+
 export function measureLettering(phrase: TextRun, surroundings: Surroundings): Lettering {
   const rowGlyphs = surroundings.glyphs
     .filter((glyph) => getOverlap(glyph, phrase).h > glyph.h / 2 && glyph.h > phrase.h / 6)
@@ -73,8 +77,9 @@ export function measureLettering(phrase: TextRun, surroundings: Surroundings): L
   // The box of a recognised word can include an adjacent icon, but its first letter cannot.
   const size = Math.min(getTextSize(phrase), letters[0]?.h ?? Infinity);
   const isLetterSized = ({ h }: Glyph): boolean => h > 0.6 * size && h < 1.4 * size;
-  const hasInkColor = ({ color }: Glyph): boolean =>
-    getColorDistance(color, letters[0]?.color ?? color) <= MAX_INK_DISTANCE;
+  const recoloredLetters = letters.filter(
+    (letter) => isLetterSized(letter) && !hasSameColor(letter, letters[0]),
+  );
   return {
     size,
     isPartial: rowGlyphs.some(
@@ -82,9 +87,12 @@ export function measureLettering(phrase: TextRun, surroundings: Surroundings): L
         !letters.includes(glyph) &&
         getGap(glyph, phrase).x < MAX_LETTER_GAP * size &&
         isLetterSized(glyph) &&
-        hasInkColor(glyph),
+        hasSameColor(glyph, letters[0]),
     ),
     isOnPicture: isOnPicture(phrase, surroundings),
-    hasTwoColors: letters.some((letter) => isLetterSized(letter) && !hasInkColor(letter)),
+    // A gradient has more than two.
+    hasTwoColors:
+      recoloredLetters.length > 0 &&
+      recoloredLetters.every((letter) => hasSameColor(letter, recoloredLetters[0])),
   };
 }

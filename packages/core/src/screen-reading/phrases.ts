@@ -61,7 +61,7 @@ function correctCapitalI(line: readonly RecognizedWord[]): RecognizedWord[] {
       word.text === "|" &&
       next &&
       getGap(word, next).x < word.h / 2 &&
-      /^(\p{Ll}{2}|AM$)/u.test(next.text);
+      /^([\p{Ll}']{2,}|AM)$/u.test(next.text);
     return { ...word, text: isPronoun ? "I" : word.text.replace(/^(U|[A-Z]{2,})l$/, "$1I") };
   });
 }

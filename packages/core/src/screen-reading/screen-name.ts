@@ -1,7 +1,7 @@
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { ScreenReading } from "@taptrail/protocol/screen-reading";
 import { getScreenName } from "../images/file-names";
-import { compareColors, findTypicalAppearance } from "../suggestions/selected-item";
+import { findEmphasizedItem } from "../suggestions/selected-item";
 import { findLabel } from "./hotspot-labels";
 
 /** What cameras, screenshot tools and design tools put before a number or a date. */
@@ -18,18 +18,11 @@ export function isGenericName(name: string): boolean {
   return /\d|untitled|image|screen ?shot/i.test(name);
 }
 
-/** The label of the one tab that has colours of its own. */
-function findSelectedTabLabel(reading: ScreenReading): string | null {
-  const typical = findTypicalAppearance(reading.tabs);
-  const emphasizedTabs = reading.tabs.filter((tab) => typical && compareColors(tab, typical) >= 1);
-  const [selectedTab] = emphasizedTabs;
-  return selectedTab && emphasizedTabs.length === 1 ? findLabel(reading, selectedTab) : null;
-}
-
 /** On a tab's first screen, a title of one word that is not the tab's label is usually the product's name. */
 function findOwnName(reading: ScreenReading): string | null {
-  const { title, icons } = reading;
-  const tabLabel = icons.length === 0 ? findSelectedTabLabel(reading) : null;
+  const { title, icons, tabs } = reading;
+  const selectedTab = findEmphasizedItem(tabs);
+  const tabLabel = selectedTab && icons.length === 0 ? findLabel(reading, selectedTab) : null;
   return tabLabel !== null && !title?.includes(" ") ? tabLabel : title;
 }
 

@@ -65,6 +65,13 @@ test.each(["Blog,", "Blog~", "Blog ~"])("the phrase %j gives the label Blog", (t
   expect(findLabel(reading, { x: 0, y: 0, w: 1, h: 1 })).toBe("Blog");
 });
 
+test("a link inside a line of text is labelled with its own words", () => {
+  const phrases = [{ ...buildPhrase("Already have an account? Sign in"), x: 0.1, w: 0.8 }];
+  expect(findLabel({ ...EMPTY_READING, phrases }, { x: 0.71, y: 0.49, w: 0.2, h: 0.04 })).toBe(
+    "Sign in",
+  );
+});
+
 test("a tab bar is found between a device's rounded corners", () => {
   const icons = [55, 185, 315].map((x) => ({ x, y: 770, w: 20, h: 20 }));
   const label = { x: 150, y: 794, w: 90, h: 15 };

@@ -28,7 +28,7 @@ type Heading = TextRun & Lettering;
 
 /** True for one word that has a capital inside it, or two colours, as the name in a logo often does. */
 function isWordmark({ text, hasTwoColors }: Heading): boolean {
-  return !text.includes(" ") && (hasTwoColors || /\p{Ll}\p{Lu}/u.test(text));
+  return !text.includes(" ") && (hasTwoColors || /\p{Ll}\p{Lu}\p{L}{2}/u.test(text));
 }
 
 function appendSecondLine(title: TextRun, labels: readonly TextRun[]): TextRun {

@@ -4,7 +4,9 @@ import type { ScreenReadings } from "@taptrail/protocol/screen-reading";
 import { groupBy } from "../collections/group-by";
 import { pickRect } from "../geometry/rect-math";
 import { isOneViewportHigh, resolveViewport } from "../play/viewport";
-import { hasVerb, listLabelLinks, type LabelLink } from "./label-links";
+import { listLabelLinks, type LabelLink } from "./label-links";
+import { hasVerb } from "./label-match";
+import { demoteSiblingLinks } from "./sibling-links";
 import { findLogos, omitLogoPhrases } from "./logos";
 import { areOverlapping, isPhoneScreen } from "./positions";
 import { mergeRepeatedLinks } from "./repeated-links";
@@ -20,15 +22,22 @@ function createIconLink(screen: Screen, rect: Rect, kind: LabelLink["kind"]): La
   return { ...pickRect(rect), ...fields, screen, key: kind, kind };
 }
 
-/** Never confident, because many logos are no link. */
-function listLogoLinks(logos: ReadonlyMap<Screen, Rect>, target: Screen | undefined): LabelLink[] {
+/** In a top bar the logo is the way home. Above a sidebar, which has its own, it is often no link. */
+function listLogoLinks(
+  logos: ReadonlyMap<Screen, Rect>,
+  target: Screen | undefined,
+  labelLinks: readonly LabelLink[],
+): LabelLink[] {
   if (!target) return [];
+  const sidebarScreens = new Set(
+    labelLinks.flatMap(({ kind, screen }) => (kind === "sidebar" ? screen : [])),
+  );
   return [...logos]
     .filter(([screen]) => screen !== target)
     .map(([screen, rect]) => ({
       ...createIconLink(screen, rect, "logo"),
       target,
-      isConfident: false,
+      isConfident: !sidebarScreens.has(screen),
     }));
 }
 
@@ -102,7 +111,10 @@ export function findCandidates(screens: readonly Screen[], readings: ScreenReadi
     ];
   }
 
-  const links = addMissingSidebarRows(readScreens).flatMap(listScreenLinks);
-  const logoLinks = listLogoLinks(logos, findHomeScreen(findTargets));
+  const links = demoteSiblingLinks(
+    addMissingSidebarRows(readScreens).flatMap(listScreenLinks),
+    readings,
+  );
+  const logoLinks = listLogoLinks(logos, findHomeScreen(findTargets), links);
   return [...bars, ...mergeRepeatedLinks([...logoLinks, ...links]), suggestHeaders(readScreens)];
 }

@@ -1,117 +1,43 @@
+import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
-import type { Phrase, ScreenReadings } from "@taptrail/protocol/screen-reading";
+import type { Phrase } from "@taptrail/protocol/screen-reading";
 import { clampRect, containsPoint, getCenter } from "../geometry/rect";
-import { isInSameRow, pickRect } from "../geometry/rect-math";
+import { pickRect } from "../geometry/rect-math";
 import { inflateRect } from "../image-analysis/box-math";
-import { getPosition, isPhoneScreen, isSamePosition } from "./positions";
-import { isInSidebar } from "./sidebars";
+import { decideByMatch, type Decision, type MatchContext } from "./label-match";
+import { getPosition, hasSameIndent, isInSidebar, isPhoneScreen } from "./positions";
 import { createLabelKey, type ReadScreen, type SuggestedLink, type Suggestion } from "./suggestion";
-import { EXACT_SCORE, PARTIAL_SCORE, type TargetIndex, type TargetMatch } from "./target-index";
+import { EXACT_SCORE, SAME_STEMS_SCORE } from "./target-index";
 
 const NEXT_PATTERN =
   /^(continue|next|get started|start( now)?$|proceed|submit|confirm|pay|place order|finish|let'?s go|skip|log ?in|sign (in|up)|register|create account)\b/i;
-/** A verb that only introduces the name of a screen, as in "Explore recipes". */
-const ACTION_PATTERN =
-  /^(meet|explore|browse|discover|visit|read|manage|(continue|proceed|return) to) /i;
-const VERB_PATTERN = /\b(view|see|show|open|go to|back to|sign ?(in|up)|log ?in)\b/i;
-const FIELD_PATTERN =
-  /^(e-?mail( address)?|(first |last |full |user ?)?name|password|phone|address|message)$/i;
-const VALUE_PATTERN = /^([£$€¥]\d|\d+[.,]\d\d|free$)/i;
 /** Longer than an acronym such as "FAQ". */
-const CAPITALS_PATTERN = /^[A-Z &-]{5,}$/;
-const COUNT_PATTERN = /^\d{1,2}[ .,]/;
-/** In heights of its label. */
-const MIN_CARD_HEIGHT = 8;
+const CAPITALS_PATTERN = /^[A-Z &-]{4,}$/;
+/** How many other links a label must line up with, by how well it matches. */
+const MIN_LIST_LINK_COUNTS = { exact: 1, partial: 2 };
 const BACK_PATTERN = /^(go )?back$/i;
 const CLOSE_PATTERN = /^(close|cancel|dismiss|not now|no,? thanks)$/i;
 /** In fractions of the image's width. */
 const TOP_BAR_HEIGHT = { phone: 0.3, wide: 0.05 };
-/** Separates alternatives, as in "Chips / Tags", and a question from its action. */
-const CLAUSE_SEPARATOR = /[?!.:] | [/|·–—-] /;
-
+const MIN_BAR_BUTTON_OFFSET = 0.25;
 export interface LabelLink extends SuggestedLink, Pick<Suggestion, "kind" | "isConfident"> {
   score: number;
 }
 
-export interface LabelContext {
-  findTargets: TargetIndex;
-  readings: ScreenReadings;
-  /** By label. */
-  sidebarTargets: ReadonlyMap<string, Screen>;
+export interface LabelContext extends MatchContext {
+  /** By label. Null for an item whose target is unknown. */
+  sidebarTargets: ReadonlyMap<string, Screen | null>;
   nextScreens: ReadonlyMap<Screen, Screen | undefined>;
 }
 
-type Decision = Pick<LabelLink, "kind" | "isConfident" | "score" | "target">;
+interface LinkedPhrase {
+  phrase: Phrase;
+  box: Rect;
+  decision: Decision;
+}
 
 export function isNextLabel(label: string): boolean {
   return NEXT_PATTERN.test(label);
-}
-
-export function hasVerb(label: string): boolean {
-  return ACTION_PATTERN.test(label) || VERB_PATTERN.test(label);
-}
-
-/** The matches of `label` and of each of its clauses, best first. */
-export function matchLabel(label: string, findTargets: TargetIndex): TargetMatch[] {
-  const clauses = label.split(CLAUSE_SEPARATOR);
-  if (clauses.length === 1) return findTargets(label);
-  return [label, ...clauses]
-    .flatMap(findTargets)
-    .sort((first, second) => second.score - first.score);
-}
-
-/** False for what is more likely data: a count, a repeated caption, or the name of a value or a field. */
-function isLikelyControl({ screen, reading }: ReadScreen, phrase: Phrase): boolean {
-  const others = reading.phrases.filter((other) => other !== phrase && !isInSidebar(screen, other));
-  const isRepeated = others.some(({ text }) => text === phrase.text);
-  const isCard = (phrase.control?.h ?? 0) > MIN_CARD_HEIGHT * phrase.h;
-  const hasValue = others.some(
-    (other) => other.x > phrase.x && isInSameRow(other, phrase) && VALUE_PATTERN.test(other.text),
-  );
-  const isFieldName =
-    FIELD_PATTERN.test(phrase.text) && others.some(({ text }) => FIELD_PATTERN.test(text));
-  return !isRepeated && !isFieldName && !COUNT_PATTERN.test(phrase.text) && (isCard || !hasValue);
-}
-
-/** True when `phrase` is a title that `target` has at the same position, such as the product's name. */
-function isSharedTitle(
-  source: Screen,
-  phrase: Phrase,
-  target: Screen,
-  readings: ScreenReadings,
-): boolean {
-  if (isInSidebar(source, phrase)) return false;
-  const reading = readings.get(target.imageKey);
-  const title = reading?.phrases.find(({ text }) => text === reading.title && text === phrase.text);
-  return !!title && isSamePosition(getPosition(source, phrase), getPosition(target, title));
-}
-
-function decideByMatch(source: ReadScreen, phrase: Phrase, context: LabelContext): Decision | null {
-  const matches = matchLabel(phrase.text, context.findTargets);
-  const [best] = matches;
-  if (!best || best.score < PARTIAL_SCORE) return null;
-  const rivals = matches.filter(
-    (match) => match.screen !== best.screen && match.score >= best.score - 0.05,
-  );
-  if ([best, ...rivals].some(({ screen }) => screen === source.screen)) return null;
-  if (isSharedTitle(source.screen, phrase, best.screen, context.readings)) return null;
-  const isExact = best.score >= EXACT_SCORE;
-  // "About this plant" and "Remove plant" only overlap, and name different things.
-  if (!isExact && (rivals.length > 0 || !(best.isComplete || best.containsLabel))) return null;
-  const isCallToAction = best.isComplete && ACTION_PATTERN.test(phrase.text);
-  // On the screen "Sign in with email", "Sign in" submits the form.
-  const namesOwnScreen = matches.some(
-    ({ screen, score }) => screen === source.screen && score >= PARTIAL_SCORE,
-  );
-  const isConvincing =
-    (isInSidebar(source.screen, phrase) && isExact) ||
-    ((isExact || isCallToAction) && !namesOwnScreen && isLikelyControl(source, phrase));
-  return {
-    kind: best.source,
-    target: best.screen,
-    score: best.score,
-    isConfident: isConvincing && !best.differsInNumber,
-  };
 }
 
 /** True for a label that ends in a colon, and for one in capitals among a sidebar's ordinary items. */
@@ -127,7 +53,8 @@ function decideLink(source: ReadScreen, phrase: Phrase, context: LabelContext): 
   const { text } = phrase;
   if (BACK_PATTERN.test(text) || CLOSE_PATTERN.test(text)) {
     const barHeight = TOP_BAR_HEIGHT[isPhoneScreen(screen) ? "phone" : "wide"];
-    const isConfident = (phrase.y * screen.height) / screen.width < barHeight;
+    const { x, y } = getPosition(screen, phrase);
+    const isConfident = y < barHeight && Math.abs(x - 0.5) > MIN_BAR_BUTTON_OFFSET;
     return {
       kind: BACK_PATTERN.test(text) ? "back" : "close",
       target: null,
@@ -137,14 +64,32 @@ function decideLink(source: ReadScreen, phrase: Phrase, context: LabelContext): 
   }
   if (isHeading(source, phrase)) return null;
   const match = decideByMatch(source, phrase, context);
-  if (match?.isConfident) return match;
-  const sidebarTarget = isInSidebar(screen, phrase) && context.sidebarTargets.get(text);
-  if (sidebarTarget && sidebarTarget !== screen)
-    return { kind: "sidebar", target: sidebarTarget, score: PARTIAL_SCORE, isConfident: true };
+  const sidebarTarget = isInSidebar(screen, phrase) ? context.sidebarTargets.get(text) : undefined;
+  if (sidebarTarget === screen || (sidebarTarget && text === reading.title)) return null;
+  if (sidebarTarget) return { kind: "sidebar", target: sidebarTarget, score: 1, isConfident: true };
+  if (sidebarTarget === null)
+    return match && { ...match, isConfident: false, mayBeListItem: false };
   const isTitle = reading.phrases.find((other) => other.text === reading.title) === phrase;
   const nextScreen = context.nextScreens.get(screen);
   if (match || isTitle || !nextScreen || !isNextLabel(text)) return match;
   return { kind: "next", target: nextScreen, score: 0, isConfident: false };
+}
+
+/** True when `entry` lines up with other links, and is alone in leading to its target. */
+function isInLinkList(entry: LinkedPhrase, entries: readonly LinkedPhrase[]): boolean {
+  const others = entries.filter((other) => other !== entry);
+  const alignedEntries = others.filter(
+    ({ phrase, decision }) =>
+      decision.mayBeListItem &&
+      decision.score >= SAME_STEMS_SCORE &&
+      hasSameIndent(phrase, entry.phrase),
+  );
+  const isBestForTarget = others.every(
+    ({ decision }) =>
+      decision.target !== entry.decision.target || decision.score < entry.decision.score,
+  );
+  const minCount = MIN_LIST_LINK_COUNTS[entry.decision.score >= EXACT_SCORE ? "exact" : "partial"];
+  return alignedEntries.length >= minCount && isBestForTarget;
 }
 
 /** The links that the text of one screen suggests. */
@@ -153,7 +98,10 @@ export function listLabelLinks(source: ReadScreen, context: LabelContext): Label
     const decision = phrase.control && decideLink(source, phrase, context);
     return phrase.control && decision ? { phrase, box: phrase.control, decision } : [];
   });
-  const candidates = linkedPhrases.map(({ phrase, box, decision }): LabelLink => {
+  const candidates = linkedPhrases.map((entry): LabelLink => {
+    const { phrase, box } = entry;
+    const { mayBeListItem, ...decision } = entry.decision;
+    if (mayBeListItem && isInLinkList(entry, linkedPhrases)) decision.isConfident = true;
     // Text links on adjacent lines look like one element.
     const isBoxShared = linkedPhrases.some(
       (other) =>

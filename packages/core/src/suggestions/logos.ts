@@ -1,7 +1,8 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import { groupBy } from "../collections/group-by";
-import { containsPoint, getCenter } from "../geometry/rect";
+import { clampRect, containsPoint, getCenter } from "../geometry/rect";
+import { inflateRect } from "../image-analysis/box-math";
 import { getPosition, isPhoneScreen } from "./positions";
 import type { ReadScreen } from "./suggestion";
 import { EXACT_SCORE, type TargetIndex } from "./target-index";
@@ -9,12 +10,38 @@ import { EXACT_SCORE, type TargetIndex } from "./target-index";
 /** In fractions of the image's width. A centred page puts its logo well inside the corner. */
 const LOGO_CORNER = { maxLeft: 0.15, maxCenterY: 0.05, maxWidth: 0.25 };
 
-/** The mark in a wide screen's top left corner. Its `identity` is equal on screens with the same mark. */
-function findCornerMark(
-  { screen, reading }: ReadScreen,
-  findTargets: TargetIndex,
-): { screen: Screen; rect: Rect; identity: string | number } | null {
-  if (isPhoneScreen(screen)) return null;
+/** A native app's bar is lower, under the status bar, and its name is no link. */
+const PHONE_BAR = { maxLeft: 0.2, maxCenterY: 0.13 };
+/** A bar's button or field, a clock, a phone number or an email address. */
+const BAR_TEXT_PATTERN = /^(search|menu|back|cancel|close|edit|skip|done|carrier)\b|^[+(]?\d|@/i;
+
+interface Mark {
+  screen: Screen;
+  rect: Rect;
+  /** Equal on screens with the same mark. */
+  identity: string | number;
+}
+
+function canBeLogo(text: string, findTargets: TargetIndex): boolean {
+  if (BAR_TEXT_PATTERN.test(text)) return false;
+  // The first item of a navigation bar, or a page's heading.
+  return !findTargets(text).some(({ source, score }) => source === "name" && score >= EXACT_SCORE);
+}
+
+/** The name in the top bar of a website on a phone. */
+function findPhoneMark({ screen, reading }: ReadScreen, findTargets: TargetIndex): Mark | null {
+  if (reading.icons.length > 0 || reading.tabs.length > 0) return null;
+  const [phrase, ...others] = reading.phrases.filter(
+    (candidate) => getPosition(screen, candidate).y < PHONE_BAR.maxCenterY,
+  );
+  if (!phrase?.control || others.length > 0 || phrase.x > PHONE_BAR.maxLeft) return null;
+  if (!canBeLogo(phrase.text, findTargets)) return null;
+  const rect = clampRect(inflateRect(phrase, 0.03, phrase.h / 2));
+  return { screen, rect, identity: phrase.text };
+}
+
+/** The mark in a wide screen's top left corner. */
+function findCornerMark({ screen, reading }: ReadScreen, findTargets: TargetIndex): Mark | null {
   const icon = reading.icons.find(({ kind }) => kind === "logo");
   const phrase = reading.phrases.find((candidate) =>
     icon
@@ -22,11 +49,7 @@ function findCornerMark(
       : candidate.x < LOGO_CORNER.maxLeft &&
         getPosition(screen, candidate).y < LOGO_CORNER.maxCenterY,
   );
-  // The first item of a navigation bar, or a page's heading.
-  const namesScreen = findTargets(phrase?.text ?? "").some(
-    ({ source, score }) => source === "name" && score >= EXACT_SCORE,
-  );
-  if (namesScreen) return null;
+  if (!canBeLogo(phrase?.text ?? "", findTargets)) return null;
   if (icon) return { screen, rect: icon, identity: icon.w };
   if (!phrase?.control) return null;
   const rect = phrase.control.w <= LOGO_CORNER.maxWidth ? phrase.control : phrase;
@@ -38,7 +61,10 @@ export function findLogos(
   screens: readonly ReadScreen[],
   findTargets: TargetIndex,
 ): Map<Screen, Rect> {
-  const marks = screens.flatMap((screen) => findCornerMark(screen, findTargets) ?? []);
+  const marks = screens.flatMap(
+    (source) =>
+      (isPhoneScreen(source.screen) ? findPhoneMark : findCornerMark)(source, findTargets) ?? [],
+  );
   const repeatedMarks = [...groupBy(marks, ({ identity }) => identity).values()].filter(
     (copies) => copies.length > 1,
   );

@@ -5,7 +5,9 @@ import type { ProjectView } from "../documents/project-view";
 import { transferRect } from "../geometry/anchor";
 import { getIntersectionOverUnion } from "../image-analysis/box-math";
 import { findLabel, listPhrasesIn } from "../screen-reading/hotspot-labels";
-import { isNextLabel, matchLabel } from "./label-links";
+import { isNextLabel } from "./label-links";
+import { matchLabel } from "./label-match";
+import { isPhoneScreen } from "./positions";
 import { findHomeScreen, getTargetIndex } from "./target-index";
 
 const WEIGHTS = {
@@ -21,7 +23,7 @@ const LIKELY_TARGET_COUNT = 3;
 const RECENT_TARGET_COUNT = 1;
 const SIGN_IN_PATTERN = /^(log ?in|sign (in|up)|register|done)\b/i;
 /** Where a logo is, in fractions of the image's width. */
-const LOGO_CORNER = { right: 0.25, bottom: 0.08 };
+const LOGO_CORNERS = { phone: { right: 0.7, bottom: 0.2 }, wide: { right: 0.25, bottom: 0.1 } };
 
 type Control = Rect & Pick<Hotspot, "id" | "screenId">;
 
@@ -30,9 +32,10 @@ function getRecency({ version }: Hotspot): number {
   return version || Number.MAX_SAFE_INTEGER;
 }
 
-function leadsHome(control: Control, label: string, { width, height }: Screen): boolean {
-  const bottom = ((control.y + control.h) * height) / width;
-  const isLogo = control.x + control.w <= LOGO_CORNER.right && bottom <= LOGO_CORNER.bottom;
+function leadsHome(control: Control, label: string, screen: Screen): boolean {
+  const corner = LOGO_CORNERS[isPhoneScreen(screen) ? "phone" : "wide"];
+  const bottom = ((control.y + control.h) * screen.height) / screen.width;
+  const isLogo = control.x + control.w <= corner.right && bottom <= corner.bottom;
   return isLogo || SIGN_IN_PATTERN.test(label);
 }
 

@@ -12,6 +12,10 @@ export function compareColors(first: Appearance, second: Appearance): number {
   );
 }
 
+export function haveSameBackground(first: Appearance, second: Appearance): boolean {
+  return getColorDistance(first.background, second.background) < NOTICEABLE.backgroundDistance;
+}
+
 /** 1 or more when `item` is noticeably bolder than `baseline`, or has other colours. */
 function measureEmphasis(item: Appearance, baseline: Appearance): number {
   const inkGain = item.inkArea / Math.max(baseline.inkArea, 1) - 1;
@@ -27,6 +31,15 @@ export function findTypicalAppearance(items: readonly Appearance[]): Appearance 
     samples.reduce((sum, other) => sum + compareColors(item, other), 0),
   );
   return samples[distances.indexOf(Math.min(...distances))];
+}
+
+/** The one of `items` that has colours of its own, if there is just one. */
+export function findEmphasizedItem<Item extends Appearance>(
+  items: readonly Item[],
+): Item | undefined {
+  const typical = findTypicalAppearance(items);
+  const emphasizedItems = items.filter((item) => typical && compareColors(item, typical) >= 1);
+  return emphasizedItems.length === 1 ? emphasizedItems[0] : undefined;
 }
 
 /** For each screen's copy of one bar, the index of its selected item, or -1. */

@@ -1,85 +1,95 @@
-import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
-import { isInSameRow } from "../geometry/rect-math";
+import type { Phrase } from "@taptrail/protocol/screen-reading";
 import { groupBy } from "../collections/group-by";
-import { isPhoneScreen } from "./positions";
-import { compareColors, findTypicalAppearance } from "./selected-item";
+import { getPosition, getPositionStep } from "./positions";
+import { findEmphasizedItem } from "./selected-item";
+import { findUnfoldingLabels, listSidebarRows } from "./sidebar-rows";
 import type { ReadScreen } from "./suggestion";
-import { EXACT_SCORE, PARTIAL_SCORE, type TargetIndex } from "./target-index";
+import { EXACT_SCORE, findPartialMatch, type TargetIndex, type TargetMatch } from "./target-index";
 
 /** In fractions of the image's width. */
-const MAX_ITEM_CENTER = 0.15;
 const MAX_ROW_INSET = 0.01;
 const MIN_SCREEN_COUNT = 3;
 
-export function isInSidebar(screen: Screen, { x, w }: Rect): boolean {
-  return x + w / 2 < MAX_ITEM_CENTER && !isPhoneScreen(screen);
+interface SidebarItem extends NonNullable<Phrase["control"]> {
+  label: string;
+  screen: Screen;
 }
 
-/** By label, the one screen on which that item of a sidebar is drawn as selected. */
-function findSelectedItems(screens: readonly ReadScreen[]): Map<string, Screen> {
-  const items = screens.flatMap(({ screen, reading }) =>
-    reading.phrases.flatMap((phrase) =>
-      phrase.control && isInSidebar(screen, phrase)
-        ? { ...phrase.control, label: phrase.text, screen }
-        : [],
-    ),
+function isRepeatedAtOnePosition(items: readonly SidebarItem[]): boolean {
+  const itemsByPosition = groupBy(items, (item) =>
+    getPositionStep(getPosition(item.screen, item).y),
   );
-  const selectedItems = [...groupBy(items, ({ label }) => label).values()].flatMap((copies) => {
-    const baseline = findTypicalAppearance(copies);
-    if (!baseline || copies.length < MIN_SCREEN_COUNT) return [];
-    const emphasizedCopies = copies.filter((copy) => compareColors(copy, baseline) >= 1);
-    return emphasizedCopies.length === 1 ? emphasizedCopies : [];
-  });
+  return [...itemsByPosition.values()].some((copies) => copies.length >= MIN_SCREEN_COUNT);
+}
+
+/** By label, the copies of each row that is mostly a control, and starts at the edge or is repeated. */
+function groupItems(screens: readonly ReadScreen[]): Map<string, SidebarItem[]> {
+  const rows = screens.flatMap((source) =>
+    listSidebarRows(source).map(({ text, control }) => ({ text, control, screen: source.screen })),
+  );
+  const itemsByLabel = new Map<string, SidebarItem[]>();
+  for (const [label, copies] of groupBy(rows, ({ text }) => text)) {
+    const items = copies.flatMap(({ control, screen }) =>
+      control ? { ...control, label, screen } : [],
+    );
+    const isRow = isRepeatedAtOnePosition(items) || items.some(({ x }) => x < MAX_ROW_INSET);
+    if (isRow && items.length > copies.length / 2) itemsByLabel.set(label, items);
+  }
+  return itemsByLabel;
+}
+
+/** By label, the one screen on which that item is drawn as selected. */
+function findSelectedScreens(itemsByLabel: Map<string, SidebarItem[]>): Map<string, Screen> {
+  const selectedItems = [...itemsByLabel.values()].flatMap((copies) =>
+    copies.length >= MIN_SCREEN_COUNT ? (findEmphasizedItem(copies) ?? []) : [],
+  );
   // With two on one screen, the upper one is the heading of the other's group.
-  const soleItems = [...groupBy(selectedItems, ({ screen }) => screen).values()].filter((group) =>
-    group.every((item) => isInSameRow(item, group[0])),
+  const soleItems = [...groupBy(selectedItems, ({ screen }) => screen).values()].filter(
+    (group) => group.length === 1,
   );
   return new Map(soleItems.map(([{ label, screen }]) => [label, screen]));
 }
 
-/** The labels of rows that start at the screen's edge, less those that mostly unfold a menu. */
-function listRowLabels(screens: readonly ReadScreen[]): string[] {
-  const phrases = screens.flatMap(({ screen, reading }) =>
-    reading.phrases.filter((phrase) => isInSidebar(screen, phrase)),
-  );
-  return [...groupBy(phrases, ({ text }) => text)].flatMap(([label, copies]) => {
-    const controls = copies.flatMap(({ control }) => control ?? []);
-    const isRow = controls.some(({ x }) => x < MAX_ROW_INSET);
-    return isRow && controls.length > copies.length / 2 ? label : [];
-  });
-}
-
-/** The one screen that `label` shortens or extends, as "Blank" does "Blank layout". */
-function findPartialTarget(label: string, findTargets: TargetIndex): Screen | undefined {
-  const matches = findTargets(label).filter(
-    ({ score, isComplete, containsLabel }) =>
-      containsLabel || (isComplete && score >= PARTIAL_SCORE),
-  );
-  const [match] = matches;
-  return matches.length === 1 && !match?.differsInNumber ? match?.screen : undefined;
-}
-
 /**
- * By label, the targets of the sidebar items that name no screen exactly: the screen on which the item
- * is selected, or else one that it names in part and that no other item leads to.
+ * By label, the target of each sidebar item. One item leads to each screen, so the kinds of evidence
+ * take turns from the strongest, and each may assign only the screens that are left.
  */
 export function findSidebarTargets(
   screens: readonly ReadScreen[],
   findTargets: TargetIndex,
-): Map<string, Screen> {
-  const targetsByLabel = findSelectedItems(screens);
-  const labels = listRowLabels(screens);
-  const exactMatches = labels.flatMap(findTargets).filter(({ score }) => score >= EXACT_SCORE);
-  const linkedScreens = new Set([
-    ...targetsByLabel.values(),
-    ...exactMatches.map(({ screen }) => screen),
-  ]);
-  const labelsByTarget = groupBy(
-    labels.filter((label) => !targetsByLabel.has(label)),
-    (label) => findPartialTarget(label, findTargets),
+): Map<string, Screen | null> {
+  const itemsByLabel = groupItems(screens);
+  const targetsByLabel = new Map<string, Screen | null>(
+    [...itemsByLabel.keys()].map((label) => [label, null]),
   );
-  for (const [target, [label, rivalLabel]] of labelsByTarget)
-    if (target && !rivalLabel && !linkedScreens.has(target)) targetsByLabel.set(label, target);
+
+  function findExactTarget(label: string, source: TargetMatch["source"]): Screen | undefined {
+    return findTargets(label).find((match) => match.source === source && match.score >= EXACT_SCORE)
+      ?.screen;
+  }
+
+  /** Labels that no screen shows together are one label, recognised in several ways. */
+  function isOneItem(labels: string[]): boolean {
+    const items = labels.flatMap((label) => itemsByLabel.get(label) ?? []);
+    return new Set(items.map(({ screen }) => screen)).size === items.length;
+  }
+
+  function assignTargets(findTarget: (label: string) => Screen | undefined): void {
+    const assignedScreens = new Set(targetsByLabel.values());
+    const openLabels = [...itemsByLabel.keys()].filter((label) => !targetsByLabel.get(label));
+    for (const [target, labels] of groupBy(openLabels, findTarget)) {
+      if (!target || assignedScreens.has(target) || !isOneItem(labels)) continue;
+      for (const label of labels) targetsByLabel.set(label, target);
+    }
+  }
+
+  for (const label of itemsByLabel.keys())
+    targetsByLabel.set(label, findExactTarget(label, "name") ?? null);
+  for (const label of findUnfoldingLabels(screens)) itemsByLabel.delete(label);
+  const selectedScreens = findSelectedScreens(itemsByLabel);
+  assignTargets((label) => selectedScreens.get(label));
+  assignTargets((label) => findExactTarget(label, "title"));
+  assignTargets((label) => findPartialMatch(findTargets(label))?.screen);
   return targetsByLabel;
 }

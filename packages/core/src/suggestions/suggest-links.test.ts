@@ -6,6 +6,7 @@ import { rankTargets } from "./rank-targets";
 import { suggestLinks, suggestScreenLinks } from "./suggest-links";
 import { buildAcceptEdits, buildDismissEdits } from "./suggestion-edits";
 
+const ACCENT = [0, 90, 220];
 const DESKTOP = { width: 1440, height: 900 };
 
 function listSuggestions(project) {
@@ -34,6 +35,8 @@ describe("labels", () => {
     ["View basket", "Cart"],
     ["Already have an account? Log in", "login"],
     ["Explore recipes", "Recipes"],
+    ["I already have an account", "Sign in"],
+    ["Forgot password?", "auth-forgot-password-basic"],
   ])("%s goes to the screen named %s", (label, name) => {
     const project = createReadProject({
       Start: { phrases: [buildPhrase(label)] },
@@ -76,6 +79,74 @@ describe("labels", () => {
     expect(listLinks(createReadProject({ Start: { phrases }, Password: {} }), false)).toEqual([
       "Start > Password",
     ]);
+  });
+
+  const buildParagraphs = () =>
+    ["Easy to grow", "Likes shade", "Water weekly"].map((text, index) =>
+      buildPhrase(text, { x: 0.1, y: 0.7 + index / 20 }),
+    );
+
+  test.each([
+    ["the end of a sentence", [buildPhrase("Orders.")]],
+    ["a breadcrumb", [buildPhrase("Shop / Account / Orders")]],
+    ["a figure's caption", [buildPhrase("Orders"), buildPhrase("1,204", { y: 0.53, h: 0.04 })]],
+    ["a large heading", [buildPhrase("Orders", { h: 0.04 }), buildPhrase("None yet", { y: 0.6 })]],
+    ["plain text", [buildPhrase("Orders"), ...buildParagraphs()]],
+    [
+      "a tab within the screen",
+      [
+        buildPhrase("Details", { x: 0.1, color: ACCENT }),
+        buildPhrase("Orders"),
+        buildPhrase("Notes", { x: 0.5 }),
+      ],
+    ],
+  ])("%s is less sure", (_name, phrases) => {
+    expect(listLinks(createReadProject({ Start: { phrases }, Orders: {} }), false)).toEqual([
+      "Start > Orders",
+    ]);
+  });
+
+  test("a coloured label among plain text is confident", () => {
+    const phrases = [buildPhrase("Orders", { color: ACCENT }), ...buildParagraphs()];
+    expect(listLinks(createReadProject({ Start: { phrases }, Orders: {} }))).toEqual([
+      "Start > Orders",
+    ]);
+  });
+
+  test("View leads to a screen that the source's own name includes", () => {
+    const project = createReadProject({
+      "Added to basket": { phrases: [buildPhrase("View basket")] },
+      Basket: {},
+    });
+    expect(listLinks(project)).toEqual(["Added to basket > Basket"]);
+  });
+
+  const buildList = (labels) =>
+    labels.map((label, index) => buildPhrase(label, { y: 0.3 + index / 10 }));
+
+  test("an inexact label is confident in a list of other links", () => {
+    const project = createReadProject({
+      Menu: { phrases: buildList(["Orders", "Help", "Saved addresses"]) },
+      Orders: {},
+      Help: {},
+      Addresses: {},
+    });
+    expect(listLinks(project)).toContain("Menu > Addresses");
+  });
+
+  test("on one page of a list, the name of another is less sure", () => {
+    const project = createReadProject({
+      Settings: { phrases: buildList(["Privacy", "Sound", "Display", "Storage", "Help"]) },
+      Privacy: {
+        phrases: [buildPhrase("Sound")],
+        icons: [{ kind: "back", x: 0, y: 0, w: 0.1, h: 0.05 }],
+      },
+      Sound: {},
+      Display: {},
+      Storage: {},
+      Help: {},
+    });
+    expect(listLinks(project, false)).toEqual(["Privacy > Sound"]);
   });
 
   test("a label that shares only some of its words with a name gives nothing", () => {
@@ -127,6 +198,27 @@ describe("bars", () => {
 
   test("a toolbar with no selected item gives nothing", () => {
     expect(listSuggestions(createTabbedProject({}))).toEqual([]);
+  });
+
+  const buildLabeledTabs = (selectedIndex, labels) => ({
+    tabs: buildTabs(selectedIndex),
+    phrases: labels.map((label, index) => buildPhrase(label, { x: 0.1 + index / 3, y: 0.93 })),
+  });
+
+  test("a tab bar that only one screen has is less sure", () => {
+    const project = createReadProject({
+      Start: buildLabeledTabs(0, ["Inbox", "Diary", "More"]),
+      Diary: {},
+    });
+    expect(listLinks(project, false)).toEqual(["Start > Diary"]);
+  });
+
+  test("two bars with one label in common are not one bar", () => {
+    const project = createReadProject({
+      P: buildLabeledTabs(0, ["Inbox", "Diary", "More"]),
+      Q: buildLabeledTabs(1, ["Songs", "Albums", "More"]),
+    });
+    expect(listSuggestions(project)).toEqual([]);
   });
 
   test("an accepted tab bar is one shared hotspot per tab, with no transition", () => {
@@ -242,10 +334,21 @@ describe("navigation at the top", () => {
     expect(listLinks(project)).toContain("First > Help");
   });
 
-  test("a name that desktop screens repeat in their corner leads home, as less sure", () => {
+  test.each([
+    ["desktop", DESKTOP],
+    ["phone", {}],
+  ])("a name that %s screens repeat in their corner leads home", (_name, screenFields) => {
     const reading = { phrases: [buildPhrase("Frond", { x: 0.08, y: 0.02 })] };
-    const project = createReadProject({ Shop: reading, Home: reading, Help: reading }, DESKTOP);
-    expect(listLinks(project, false)).toEqual(["Shop > Home", "Help > Home"]);
+    const project = createReadProject(
+      { Shop: reading, Home: reading, Help: reading },
+      screenFields,
+    );
+    expect(listLinks(project)).toEqual(["Shop > Home", "Help > Home"]);
+  });
+
+  test("a phone's clock is no logo", () => {
+    const reading = { phrases: [buildPhrase("9:41", { x: 0.08, y: 0.02 })] };
+    expect(listSuggestions(createReadProject({ Shop: reading, Home: reading }))).toEqual([]);
   });
 });
 
@@ -268,6 +371,47 @@ describe("a sidebar", () => {
       DESKTOP,
     );
     expect(listLinks(project)).toEqual(["Start > Team"]);
+  });
+
+  test("gets its last rows too, if most screens have them", () => {
+    const phrases = buildRows("Inbox", "Help", "Team", "Billing");
+    const project = createReadProject(
+      { Start: { phrases: phrases.slice(0, 2) }, Team: { phrases }, Billing: { phrases } },
+      DESKTOP,
+    );
+    expect(listLinks(project)).toEqual(expect.arrayContaining(["Start > Team", "Start > Billing"]));
+  });
+
+  test("has no link on a row that unfolds a menu on another screen", () => {
+    const project = createReadProject(
+      {
+        Start: { phrases: buildRows("Inbox", "Reports", "Help") },
+        "reports-2024": { phrases: buildRows("Inbox", "Reports", "Monthly", "Yearly", "Help") },
+      },
+      DESKTOP,
+    );
+    expect(listLinks(project)).toEqual([]);
+  });
+
+  test("has no link on a row's badge", () => {
+    const phrases = [...buildRows("Inbox"), buildPhrase("New", { x: 0.009, y: 0.3 })];
+    expect(listLinks(createReadProject({ Start: { phrases }, "new-order": {} }, DESKTOP))).toEqual(
+      [],
+    );
+  });
+
+  test("leads to a screen from one row only", () => {
+    const project = createReadProject(
+      { Start: { phrases: buildRows("Ada Byron", "Profile") }, Profile: { title: "Ada Byron" } },
+      DESKTOP,
+    );
+    expect(listLinks(project)).toEqual(["Start > Profile"]);
+  });
+
+  test("makes the logo above it less sure", () => {
+    const reading = { phrases: [buildPhrase("Frond", { x: 0.02, y: 0.02 }), ...buildRows("Help")] };
+    const project = createReadProject({ Shop: reading, Home: reading, Help: {} }, DESKTOP);
+    expect(listLinks(project, false)).toEqual(["Shop > Home"]);
   });
 
   test("has no link on a row that is a menu's heading on another screen", () => {

@@ -19,17 +19,25 @@ function hasSameBar(first: TabbedScreen, second: TabbedScreen): boolean {
   if (tabCount !== second.reading.tabs.length) return false;
   const getBottomOffset = ({ width, height }: Screen, bottom: number): number =>
     ((1 - bottom) * height) / width;
-  const equalTabs = first.reading.tabs.filter((tab, index) => {
+  const pairs = first.reading.tabs.map((tab, index) => {
     const other = second.reading.tabs[index] ?? tab;
     const offset =
       getBottomOffset(first.screen, tab.y + tab.h) -
       getBottomOffset(second.screen, other.y + other.h);
-    if (Math.max(Math.abs(offset), Math.abs(tab.x - other.x)) > POSITION_TOLERANCE) return false;
     const [label, otherLabel] = [first.labels[index], second.labels[index]];
-    if (label && otherLabel) return label === otherLabel;
-    return Math.abs(tab.inkArea - other.inkArea) <= INK_TOLERANCE * tab.inkArea;
+    const hasOtherLabel = !!label && !!otherLabel && label !== otherLabel;
+    const hasSameInk = Math.abs(tab.inkArea - other.inkArea) <= INK_TOLERANCE * tab.inkArea;
+    const isAligned = Math.max(Math.abs(offset), Math.abs(tab.x - other.x)) <= POSITION_TOLERANCE;
+    return {
+      hasOtherLabel,
+      isEqual: isAligned && (label && otherLabel ? !hasOtherLabel : hasSameInk),
+    };
   });
-  return equalTabs.length >= tabCount - 2;
+  // One label may have been misread.
+  return (
+    pairs.filter(({ isEqual }) => isEqual).length >= tabCount - 2 &&
+    pairs.filter(({ hasOtherLabel }) => hasOtherLabel).length <= 1
+  );
 }
 
 function groupByBar(screens: readonly ReadScreen[]): [TabbedScreen, ...TabbedScreen[]][] {
@@ -93,7 +101,8 @@ export function suggestTabBars(
     .map((group): Suggestion => ({
       id: `tab-bar/${group[0].screen.id}`,
       kind: "tab-bar",
-      isConfident: true,
+      // The screens that a real tab bar opens have it too.
+      isConfident: group.length > 1,
       links: listTabLinks(group, findTargets),
       bars: group.map(({ screen, reading }) => ({
         screen,

@@ -12,6 +12,8 @@ export const PARTIAL_SCORE = 0.6;
 /** A designer chose the name, while the title may be shared by several states of one screen. */
 const TITLE_WEIGHT = 0.97;
 const NUMBER_WEIGHT = 0.9;
+/** A label and a name or title differ at most in number. */
+export const SAME_STEMS_SCORE = EXACT_SCORE * NUMBER_WEIGHT;
 /** A term that more screens have tells them apart no better, and would make matching quadratic. */
 const MAX_SCREENS_PER_TERM = 40;
 /** A site's first page, which its navigation calls Home or Dashboard. */
@@ -26,6 +28,8 @@ export interface TargetMatch {
   isComplete: boolean;
   /** True when the name or title has every term of the label. */
   containsLabel: boolean;
+  /** True when the screen's name has every term of the label, and others too. */
+  isPartOfName: boolean;
   /** True for "Order" against "Orders", which are often two screens. */
   differsInNumber: boolean;
 }
@@ -75,7 +79,16 @@ function matchAlias(label: ParsedText, alias: Alias): TargetMatch {
   const weight = (source === "title" ? TITLE_WEIGHT : 1) * (differsInNumber ? NUMBER_WEIGHT : 1);
   const isComplete = isSameWord || commonTerms.length === terms.length;
   const containsLabel = isSameWord || commonTerms.length === label.terms.length;
-  return { screen, source, score: similarity * weight, isComplete, containsLabel, differsInNumber };
+  const isPartOfName = source === "name" && containsLabel && !isComplete;
+  return {
+    screen,
+    source,
+    score: similarity * weight,
+    isComplete,
+    containsLabel,
+    isPartOfName,
+    differsInNumber,
+  };
 }
 
 function createTargetIndex(screens: readonly Screen[], readings: ScreenReadings): TargetIndex {
@@ -91,7 +104,10 @@ function createTargetIndex(screens: readonly Screen[], readings: ScreenReadings)
       .flatMap((key) => entriesByKey.get(key)?.slice(0, MAX_SCREENS_PER_TERM) ?? [])
       .map(({ alias }) => matchAlias(parsedLabel, alias))
       .sort((first, second) => second.score - first.score);
-    return [...groupBy(matches, ({ screen }) => screen.id).values()].map(([best]) => best);
+    return [...groupBy(matches, ({ screen }) => screen.id).values()].map((screenMatches) => ({
+      ...screenMatches[0],
+      isPartOfName: screenMatches.some((match) => match.isPartOfName),
+    }));
   }
 
   return (label) => {
@@ -108,4 +124,14 @@ export const getTargetIndex = memoizeByIdentity((screens: readonly Screen[]) =>
 /** The screen that is named or titled as an app's home. */
 export function findHomeScreen(findTargets: TargetIndex): Screen | undefined {
   return ["home", "dashboard"].flatMap(findTargets).find(({ isComplete }) => isComplete)?.screen;
+}
+
+/** Of the `matches` of a label, the only one that it shortens or extends, as "Blank" does "Blank layout". */
+export function findPartialMatch(matches: readonly TargetMatch[]): TargetMatch | undefined {
+  const partialMatches = matches.filter(
+    ({ score, isComplete, isPartOfName, differsInNumber }) =>
+      isPartOfName || (isComplete && !differsInNumber && score >= PARTIAL_SCORE),
+  );
+  const [match] = partialMatches;
+  return partialMatches.every(({ screen }) => screen === match?.screen) ? match : undefined;
 }

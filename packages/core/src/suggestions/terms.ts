@@ -2,9 +2,9 @@ import { foldText } from "../text/search";
 
 /** Wordings that name the same screen, each with the one term that stands for them. */
 const SYNONYMS: [RegExp, string][] = [
-  [/\b(sign|log) ?(in|on)\b/g, "login"],
+  [/\b((sign|log) ?(in|on)|(i |you )?already (have an? |a )(account|member(ship)?))\b/g, "login"],
   [
-    /\b(sign ?up|registration|create (an |a new |your )?account|don t have an account)\b/g,
+    /\b(sign ?up|registration|create (an |a |your )?(new |free )?account|don t have an account)\b/g,
     "register",
   ],
   [/\bcheck out\b/g, "checkout"],
@@ -17,7 +17,9 @@ const SYNONYMS: [RegExp, string][] = [
 ];
 
 const STOP_WORDS = new Set(
-  "a an the my your our to go back see view show open all page screen and of".split(" "),
+  "a an the my your our to go back see view show open all page screen and of now instead here".split(
+    " ",
+  ),
 );
 
 export function removePlural(word: string): string {
