@@ -14,7 +14,7 @@ const DENSITIES = {
     arrowClearance: 14,
   },
   10: {
-    minCaptionWidth: 68,
+    minCaptionWidth: 70,
     captionPadding: 1,
     captionHeight: 35,
     laneWidth: 4,

@@ -63,10 +63,10 @@ function decideLink(source: ReadScreen, phrase: Phrase, context: LabelContext): 
     };
   }
   if (isHeading(source, phrase)) return null;
-  const match = decideByMatch(source, phrase, context);
   const sidebarTarget = isInSidebar(screen, phrase) ? context.sidebarTargets.get(text) : undefined;
   if (sidebarTarget === screen || (sidebarTarget && text === reading.title)) return null;
   if (sidebarTarget) return { kind: "sidebar", target: sidebarTarget, score: 1, isConfident: true };
+  const match = decideByMatch(source, phrase, context);
   if (sidebarTarget === null)
     return match && { ...match, isConfident: false, mayBeListItem: false };
   const isTitle = reading.phrases.find((other) => other.text === reading.title) === phrase;
