@@ -9,6 +9,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { FramedThumbnail, RING_OUTSET } from "@/features/screen-picker/framed-thumbnail";
 import { Touchable } from "@/ui/controls/touchable";
+import { useIsLargeText } from "@/ui/density";
 import { Icon } from "@/ui/icon";
 import { Pill } from "@/ui/pill";
 import { PlainView } from "@/ui/plain-view";
@@ -37,6 +38,8 @@ function NodeCaption({
   spacing,
   isStart,
 }: Pick<MapNodeProps, "node" | "scale" | "spacing" | "isStart">): ReactNode {
+  // Large text would break a word across two lines.
+  const isLargeText = useIsLargeText();
   const captionStyle = getCaptionStyle(scale, spacing);
   if (!captionStyle) return null;
   const { fontSize, lineHeight, lineCount } = captionStyle;
@@ -65,7 +68,7 @@ function NodeCaption({
         font="medium"
         tone={node.isOrphan ? "warning" : "text"}
         isCentered
-        numberOfLines={lineCount}
+        numberOfLines={isLargeText ? 1 : lineCount}
         style={styles.caption(fontSize, lineHeight)}
       >
         {node.screen.name}

@@ -17,8 +17,8 @@ import { useEnlargement } from "./use-enlargement";
 /** Such a name is set smaller to fit one line, since a second line would break it in mid-word. */
 const SINGLE_WORD_PATTERN = /^\p{Lu}?\p{Ll}+$/u;
 const NAME_FONT_SIZES = { min: 9, max: 12 };
-/** The mean advance of a letter of Inter, in font sizes. */
-const LETTER_WIDTH = 0.56;
+/** The mean advance of Inter's letters in a word of wide ones, in font sizes. */
+const LETTER_WIDTH = 0.62;
 
 export type PickableScreen = ScreenImage & Pick<Screen, "id" | "name">;
 
