@@ -2,7 +2,6 @@ import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { ProjectView } from "../documents/project-view";
 import { listOutgoingLinks } from "../flow/links";
 import { formatCount } from "../text/format";
-import { findDefaultStartScreen } from "./start-screen";
 
 /** The name of one screen, or the count of several. */
 export function describeScreens(screens: readonly Screen[]): string {
@@ -29,8 +28,7 @@ export function listDeletionEffects(view: ProjectView, screens: readonly Screen[
       .map(([noun, count]) => formatCount(count, noun));
     effects.push(`This will unlink ${counts.join(" and ")} on ${sources}.`);
   }
-  const nextStartScreen = findDefaultStartScreen(remainingScreens);
-  if (deletedIds.has(view.project.startScreenId) && nextStartScreen)
-    effects.push(`${nextStartScreen.name} will become the start screen.`);
+  if (deletedIds.has(view.project.startScreenId) && remainingScreens[0])
+    effects.push(`${remainingScreens[0].name} will become the start screen.`);
   return effects;
 }

@@ -21,6 +21,15 @@ export const projectRules: EntityRules<"project"> = {
   },
 };
 
+/** The first screen by order takes over from a deleted one. Only a first import passes over overlays. */
+function findNewStartScreenId(
+  batch: EditBatch,
+  previousStartScreenId: string | null,
+): string | null {
+  const { screens } = arrangeScreens(batch.tables);
+  return (previousStartScreenId ? screens[0] : findDefaultStartScreen(screens))?.id ?? null;
+}
+
 /** A deleted start screen is the start again once restored, unless a user has chosen another. */
 function resolveStartScreen(
   batch: EditBatch,
@@ -38,8 +47,7 @@ function resolveStartScreen(
   const liveId = isChosen ? project.startScreenId : candidateIds.find(isLive);
   const earlierIds = liveId ? candidateIds.slice(0, candidateIds.indexOf(liveId)) : candidateIds;
   return {
-    startScreenId:
-      liveId ?? findDefaultStartScreen(arrangeScreens(batch.tables).screens)?.id ?? null,
+    startScreenId: liveId ?? findNewStartScreenId(batch, previousStartScreenId),
     deletedStartScreenIds: earlierIds
       .filter((id) => !isLive(id))
       .slice(0, MAX_DELETED_START_SCREEN_COUNT),
