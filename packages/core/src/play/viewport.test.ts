@@ -57,3 +57,21 @@ test.each([
   const toSize = ([width, height]) => ({ width, height });
   expect(fillArea(toSize(viewport), toSize(area)).width).toBe(expectedWidth);
 });
+
+test("cropped dialogs and sheets before a phone's screen do not suggest a desktop", () => {
+  const overlays = [280, 300, 400, 500, 560].map((height) => ({ width: 780, height }));
+
+  expect(resolveViewport(null, [...overlays, { width: 780, height: 1600 }])).toEqual({
+    kind: "phone",
+    width: 390,
+    height: 800,
+  });
+});
+
+test("desktop screens outvote a wider export of a phone's screen", () => {
+  const desktopScreen = { width: 1280, height: 720 };
+
+  expect(
+    resolveViewport(null, [desktopScreen, desktopScreen, { width: 1290, height: 2796 }]).kind,
+  ).toBe("desktop");
+});

@@ -13,6 +13,7 @@ interface Device extends Size {
 }
 
 const SAMPLE_SCREEN_COUNT = 5;
+const MAX_SCANNED_SCREEN_COUNT = 20;
 /** A keyboard can make an upright phone's area wider than it is high. */
 const MAX_PORTRAIT_PHONE_WIDTH = 480;
 
@@ -49,6 +50,17 @@ function guessScreenKind(screen: Size): ViewportKind {
   return width > height || width > MAX_PHONE_WIDTH_PX ? "desktop" : "phone";
 }
 
+/** A dialog or sheet that is cropped from a phone's screen has the shape of a desktop screen. */
+function omitPhoneOverlays(screens: readonly Size[]): Size[] {
+  const phoneWidthPx = screens.find(hasPhoneShape)?.width ?? 0;
+  const isOverlay = (screen: Size): boolean =>
+    screen.width <= phoneWidthPx &&
+    !DESKTOP_WIDTHS.includes(screen.width) &&
+    !TABLET_WIDTHS.includes(screen.width) &&
+    guessScreenKind(screen) === "desktop";
+  return screens.filter((screen) => !isOverlay(screen));
+}
+
 /** The kind that most of the first `screens` suggest. */
 function guessViewportKind(screens: readonly Size[]): ViewportKind {
   const guesses = screens.map(guessScreenKind);
@@ -65,7 +77,10 @@ export function resolveViewport(
   chosenKind: ViewportKind | null,
   screens: readonly Size[],
 ): Viewport {
-  const firstScreens = screens.slice(0, SAMPLE_SCREEN_COUNT);
+  const firstScreens = omitPhoneOverlays(screens.slice(0, MAX_SCANNED_SCREEN_COUNT)).slice(
+    0,
+    SAMPLE_SCREEN_COUNT,
+  );
   const kind = chosenKind ?? guessViewportKind(firstScreens);
   const device = DEVICES[kind];
   const upright = firstScreens.find((screen) => hasDeviceRatio(screen, device));

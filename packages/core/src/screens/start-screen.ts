@@ -26,8 +26,6 @@ function isCroppedOverlay(image: Size, baseWidthPx: number, viewport: Viewport):
 export function findDefaultStartScreen(screens: readonly Screen[]): Screen | undefined {
   const mainWidthPx = findMainWidthPx(screens);
   const mainScreens = screens.filter(({ width }) => width === mainWidthPx);
-  // A sheet is as wide as its screen, and would pass for a desktop screen.
-  const phoneScreens = mainScreens.filter(hasPhoneShape);
-  const viewport = resolveViewport(null, phoneScreens.length > 0 ? phoneScreens : mainScreens);
+  const viewport = resolveViewport(null, mainScreens);
   return screens.find((screen) => !isCroppedOverlay(screen, mainWidthPx, viewport)) ?? screens[0];
 }
