@@ -1,6 +1,7 @@
 import { getCaptionStyle } from "@taptrail/core/flow/caption-style";
 import type { FlowNode } from "@taptrail/core/flow/node-layout";
 import type { Spacing } from "@taptrail/core/flow/spacing";
+import { fitName } from "@taptrail/core/text/fit-name";
 import { formatSeconds } from "@taptrail/core/text/format";
 import Flag from "lucide-react-native/icons/flag";
 import Timer from "lucide-react-native/icons/timer";
@@ -42,8 +43,13 @@ function NodeCaption({
   const isLargeText = useIsLargeText();
   const captionStyle = getCaptionStyle(scale, spacing);
   if (!captionStyle) return null;
-  const { fontSize, lineHeight, lineCount } = captionStyle;
-  const { captionOverhang } = spacing;
+  const { captionOverhang, captionPadding } = spacing;
+  const width = (node.w + 2 * captionOverhang) * scale;
+  const { fontSize, lineCount } = fitName(
+    node.screen.name,
+    width - 2 * captionPadding,
+    captionStyle,
+  );
   const { timerMs } = node.screen;
   const hasPills = scale >= MIN_PILL_SCALE;
   return (
@@ -51,10 +57,10 @@ function NodeCaption({
       aria-hidden
       style={{
         position: "absolute",
-        bottom: node.h * scale + fontSize / 2,
+        bottom: node.h * scale + captionStyle.fontSize / 2,
         left: -captionOverhang * scale,
-        width: (node.w + 2 * captionOverhang) * scale,
-        paddingHorizontal: spacing.captionPadding,
+        width,
+        paddingHorizontal: captionPadding,
         minHeight: hasPills ? 20 : 0,
         flexDirection: "row",
         alignItems: "center",
@@ -69,7 +75,7 @@ function NodeCaption({
         tone={node.isOrphan ? "warning" : "text"}
         isCentered
         numberOfLines={isLargeText ? 1 : lineCount}
-        style={styles.caption(fontSize, lineHeight)}
+        style={styles.caption(fontSize, captionStyle.lineHeight)}
       >
         {node.screen.name}
       </Text>

@@ -1,4 +1,5 @@
-import { clamp, type Size } from "@taptrail/core/geometry/rect";
+import type { Size } from "@taptrail/core/geometry/rect";
+import { fitName } from "@taptrail/core/text/fit-name";
 import type { Screen, ScreenImage } from "@taptrail/protocol/entities/screen";
 import { memo, type ReactNode, type RefObject } from "react";
 import { View } from "react-native";
@@ -14,11 +15,7 @@ import { FramedThumbnail, RING_OUTSET } from "./framed-thumbnail";
 import { NAME_LINE_COUNT } from "./measure-picker";
 import { useEnlargement } from "./use-enlargement";
 
-/** Such a name is set smaller to fit one line, since a second line would break it in mid-word. */
-const SINGLE_WORD_PATTERN = /^\p{Lu}?\p{Ll}+$/u;
-const NAME_FONT_SIZES = { min: 9, max: 12 };
-/** The mean advance of Inter's letters in a word of wide ones, in font sizes. */
-const LETTER_WIDTH = 0.62;
+const NAME_STYLE = { fontSize: 12, lineCount: NAME_LINE_COUNT };
 
 export type PickableScreen = ScreenImage & Pick<Screen, "id" | "name">;
 
@@ -30,11 +27,6 @@ interface PickerTileProps extends Size {
   isMultiple: boolean;
   pickerRef: RefObject<View | null>;
   onPick(screenId: string): void;
-}
-
-function fitFontSize(word: string, width: number): number {
-  const fontSize = Math.floor(width / (LETTER_WIDTH * word.length));
-  return clamp(fontSize, NAME_FONT_SIZES.min, NAME_FONT_SIZES.max);
 }
 
 export const PickerTile = memo(function PickerTile({
@@ -49,10 +41,7 @@ export const PickerTile = memo(function PickerTile({
   const { anchor, handlers } = useEnlargement(pickerRef);
   const fontScale = useFontScale();
   const width = thumbnailSize.width + 2 * RING_OUTSET;
-  const isSingleWord = SINGLE_WORD_PATTERN.test(screen.name);
-  const nameFontSize = isSingleWord
-    ? fitFontSize(screen.name, width / fontScale)
-    : NAME_FONT_SIZES.max;
+  const { fontSize, lineCount } = fitName(screen.name, width / fontScale, NAME_STYLE);
   return (
     <PlainView style={{ width }}>
       <Touchable
@@ -77,8 +66,8 @@ export const PickerTile = memo(function PickerTile({
             size="caption"
             tone={isSelected ? "text" : "muted"}
             isCentered
-            numberOfLines={isSingleWord ? 1 : NAME_LINE_COUNT}
-            style={styles.name(nameFontSize)}
+            numberOfLines={lineCount}
+            style={styles.name(fontSize)}
           >
             {screen.name}
           </Text>
