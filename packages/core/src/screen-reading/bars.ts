@@ -77,9 +77,10 @@ export function findTabs(glyphs: readonly Rect[], page: Size): Rect[] {
   ]);
   for (const members of candidates) {
     const { y, h } = getBounds(members);
-    const items = clusterRects(members, (first, second) => getGap(first, second).x < 8).sort(
-      (first, second) => first.x - second.x,
-    );
+    const items = clusterRects(members, (first, second) => getGap(first, second).x < 8)
+      // Leaves out a badge's count, which is beside the top of its icon.
+      .filter((item) => item.y + item.h > y + h / 2)
+      .sort((first, second) => first.x - second.x);
     const pitch = h <= MAX_TAB_HEIGHT ? measurePitch(items, page) : null;
     if (pitch === null) continue;
     const left = getCenter(items[0] ?? getBounds(items)).x - pitch / 2;

@@ -79,6 +79,12 @@ test("a tab bar is found between a device's rounded corners", () => {
   expect(findTabs([...icons, label, ...corners], { width: 390, height: 844 })).toHaveLength(3);
 });
 
+test("a tab bar is found with a badge beside one icon", () => {
+  const icons = [55, 185, 315].map((x) => ({ x, y: 790, w: 22, h: 22 }));
+  const badgeCount = { x: 88, y: 786, w: 6, h: 9 };
+  expect(findTabs([...icons, badgeCount], { width: 390, height: 844 })).toHaveLength(3);
+});
+
 describe("names", () => {
   test.each([
     "IMG_2041",

@@ -2,7 +2,7 @@ import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import type { Screen } from "@taptrail/protocol/entities/screen";
 import type { Phrase } from "@taptrail/protocol/screen-reading";
 import { clampRect, containsPoint, getCenter } from "../geometry/rect";
-import { pickRect } from "../geometry/rect-math";
+import { isInSameRow, pickRect } from "../geometry/rect-math";
 import { inflateRect } from "../image-analysis/box-math";
 import { decideByMatch, type Decision, type MatchContext } from "./label-match";
 import { getPosition, hasSameIndent, isInSidebar, isPhoneScreen } from "./positions";
@@ -19,6 +19,7 @@ const BACK_PATTERN = /^(go )?back$/i;
 const CLOSE_PATTERN = /^(close|cancel|dismiss|not now|no,? thanks)$/i;
 /** In fractions of the image's width. */
 const TOP_BAR_HEIGHT = { phone: 0.3, wide: 0.05 };
+const GRID_COLUMN_TOLERANCE = 0.01;
 const MIN_BAR_BUTTON_OFFSET = 0.25;
 export interface LabelLink extends SuggestedLink, Pick<Suggestion, "kind" | "isConfident"> {
   score: number;
@@ -75,14 +76,24 @@ function decideLink(source: ReadScreen, phrase: Phrase, context: LabelContext): 
   return { kind: "next", target: nextScreen, score: 0, isConfident: false };
 }
 
+/** True for two labels of a phone's grid of icons. On a wide screen, a row of labels holds menus too. */
+function isInSameGrid(screen: Screen, first: Rect, second: Rect): boolean {
+  const isInSameColumn = Math.abs(getCenter(first).x - getCenter(second).x) < GRID_COLUMN_TOLERANCE;
+  return isPhoneScreen(screen) && (isInSameColumn || isInSameRow(first, second));
+}
+
 /** True when `entry` lines up with other links, and is alone in leading to its target. */
-function isInLinkList(entry: LinkedPhrase, entries: readonly LinkedPhrase[]): boolean {
+function isInLinkList(
+  screen: Screen,
+  entry: LinkedPhrase,
+  entries: readonly LinkedPhrase[],
+): boolean {
   const others = entries.filter((other) => other !== entry);
   const alignedEntries = others.filter(
     ({ phrase, decision }) =>
       decision.mayBeListItem &&
       decision.score >= SAME_STEMS_SCORE &&
-      hasSameIndent(phrase, entry.phrase),
+      (hasSameIndent(phrase, entry.phrase) || isInSameGrid(screen, phrase, entry.phrase)),
   );
   const isBestForTarget = others.every(
     ({ decision }) =>
@@ -101,7 +112,8 @@ export function listLabelLinks(source: ReadScreen, context: LabelContext): Label
   const candidates = linkedPhrases.map((entry): LabelLink => {
     const { phrase, box } = entry;
     const { mayBeListItem, ...decision } = entry.decision;
-    if (mayBeListItem && isInLinkList(entry, linkedPhrases)) decision.isConfident = true;
+    if (mayBeListItem && isInLinkList(source.screen, entry, linkedPhrases))
+      decision.isConfident = true;
     // Text links on adjacent lines look like one element.
     const isBoxShared = linkedPhrases.some(
       (other) =>

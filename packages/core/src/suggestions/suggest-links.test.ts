@@ -134,6 +134,14 @@ describe("labels", () => {
     expect(listLinks(project)).toContain("Menu > Addresses");
   });
 
+  test("a singular label is confident in a grid of other links", () => {
+    const phrases = ["Orders", "Help", "Voucher"].map((label, index) =>
+      buildPhrase(label, { x: 0.1 + index / 3 }),
+    );
+    const project = createReadProject({ Menu: { phrases }, Orders: {}, Help: {}, Vouchers: {} });
+    expect(listLinks(project)).toContain("Menu > Vouchers");
+  });
+
   test("on one page of a list, the name of another is less sure", () => {
     const project = createReadProject({
       Settings: { phrases: buildList(["Privacy", "Sound", "Display", "Storage", "Help"]) },
