@@ -10,8 +10,9 @@ import { useState, type ReactNode } from "react";
 import { useClient } from "@/data/account";
 import { useProjectScope } from "@/data/page-scope";
 import { TextField } from "@/ui/controls/text-field";
+import { useIsLandscapePhone } from "@/ui/density";
 import { getErrorMessage } from "@/ui/error-message";
-import { SheetActions } from "@/ui/overlays/sheet";
+import { FormActions, SheetActions } from "@/ui/overlays/sheet";
 import { Column } from "@/ui/stack";
 import { Notice } from "@/ui/states";
 
@@ -80,6 +81,8 @@ export function CommentForm({
     onCancel?.();
   }
 
+  // In landscape a fixed footer would leave no room for the thread.
+  const Actions = useIsLandscapePhone() ? FormActions : SheetActions;
   return (
     <Column>
       <TextField
@@ -95,7 +98,7 @@ export function CommentForm({
           isSubmitShortcut(nativeEvent) && !isPending && submitText()
         }
       />
-      <SheetActions
+      <Actions
         notice={
           <Notice
             message={audience.notice}

@@ -71,8 +71,10 @@ export function CommentLoadFailure(): ReactNode {
   const { isLoaded, error, refetch } = useThreads();
   if (isLoaded || !error) return null;
   return (
-    <View style={styles.failure}>
-      <LoadFailure subject="the comments" onRetry={refetch} />
+    <View style={styles.failureBar}>
+      <View style={styles.failure}>
+        <LoadFailure subject="the comments" onRetry={refetch} />
+      </View>
     </View>
   );
 }
@@ -146,5 +148,6 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.divider,
   },
   content: { padding: 16 },
-  failure: { padding: 8, backgroundColor: theme.colors.page },
+  failureBar: { alignItems: "center", padding: 8, backgroundColor: theme.colors.page },
+  failure: { width: "100%", maxWidth: LAYOUT.landscapeSheetWidth },
 }));

@@ -64,6 +64,8 @@ const styles = StyleSheet.create((theme) => ({
     paddingBottom: Math.max(bottom, 6),
     paddingLeft: Math.max(left, 16),
     paddingRight: Math.max(right, 12),
-    backgroundColor: theme.colors.page,
+    borderTopWidth: 1,
+    borderColor: theme.colors.divider,
+    backgroundColor: theme.colors.card,
   }),
 }));

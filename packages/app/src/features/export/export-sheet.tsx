@@ -53,6 +53,22 @@ function ExportForm({ onClose }: { onClose(): void }): ReactNode {
   const blocker = format === "zip" && !isRunning ? zipBlocker : null;
   const uploadingCount = screens.filter((screen) => screen.placeholder === null).length;
 
+  const status = (
+    <>
+      {blocker && <Notice tone="warning" message={blocker} />}
+      {state.status === "failed" && !blocker && (
+        <Notice tone="danger" message={getErrorMessage(state.error)} />
+      )}
+      {isRunning && (
+        <Column>
+          <Text size="small" tone="muted" isTabular>
+            Exporting {formatCount(screens.length, "screen")}… {Math.floor(state.fraction * 100)}%
+          </Text>
+          <ProgressBar label="Export progress" fraction={state.fraction} />
+        </Column>
+      )}
+    </>
+  );
   return (
     <>
       <Column role="radiogroup" aria-label="Format">
@@ -72,19 +88,8 @@ function ExportForm({ onClose }: { onClose(): void }): ReactNode {
           message={`${formatCount(uploadingCount, "screen is", "screens are")} still uploading and will have no image.`}
         />
       )}
-      {blocker && <Notice tone="warning" message={blocker} />}
-      {state.status === "failed" && !blocker && (
-        <Notice tone="danger" message={getErrorMessage(state.error)} />
-      )}
-      {isRunning && (
-        <Column>
-          <Text size="small" tone="muted" isTabular>
-            Exporting {formatCount(screens.length, "screen")}… {Math.floor(state.fraction * 100)}%
-          </Text>
-          <ProgressBar label="Export progress" fraction={state.fraction} />
-        </Column>
-      )}
       <SheetActions
+        notice={status}
         buttons={[
           { label: "Cancel", onPress: isRunning ? cancelExport : onClose },
           {

@@ -51,9 +51,14 @@ function ScaleField({ flow, prompt: { title, scale } }: AnswerFieldProps): React
 
 function ChoiceField({ flow, prompt: { title, choices } }: AnswerFieldProps): ReactNode {
   const chosenIndexes = useTesterState(flow, (state) => state.answer.choiceIndexes);
+  const isLandscape = useIsLandscapePhone();
   const isMultiple = choices?.isMultiple === true;
   return (
-    <Column role={isMultiple ? "group" : "radiogroup"} aria-label={title}>
+    <Column
+      role={isMultiple ? "group" : "radiogroup"}
+      aria-label={title}
+      style={isLandscape && styles.choiceGrid}
+    >
       {choices?.labels.map((label, index) => {
         const isChosen = chosenIndexes.includes(index);
         return (
@@ -65,7 +70,12 @@ function ChoiceField({ flow, prompt: { title, choices } }: AnswerFieldProps): Re
             onPress={() =>
               flow.changeAnswer({ choiceIndexes: pressChoice(chosenIndexes, index, isMultiple) })
             }
-            style={[styles.option, styles.choice, isChosen && styles.chosenChoice]}
+            style={[
+              styles.option,
+              styles.choice,
+              isLandscape && styles.gridChoice,
+              isChosen && styles.chosenChoice,
+            ]}
           >
             {isMultiple ? (
               <CheckMark isChecked={isChosen} />
@@ -115,6 +125,8 @@ const styles = StyleSheet.create((theme) => ({
   chosenRating: { borderColor: theme.colors.accent, backgroundColor: theme.colors.accent },
   scaleLabels: { justifyContent: "space-between", alignItems: "flex-start", marginBottom: 8 },
   choice: { gap: 12, paddingHorizontal: 14, paddingVertical: 10 },
+  choiceGrid: { flexDirection: "row", flexWrap: "wrap" },
+  gridChoice: { flexGrow: 1, flexBasis: "40%" },
   chosenChoice: { borderColor: theme.colors.accent, backgroundColor: theme.colors.selected },
   radioMark: (isChosen: boolean) => ({
     width: 20,

@@ -7,7 +7,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Card, CardBody } from "@/ui/card";
-import { IconButton } from "@/ui/controls/button";
+import { CanFillContext, IconButton } from "@/ui/controls/button";
 import { useFontScale, useIsLandscapePhone } from "@/ui/density";
 import { Icon, Spinner } from "@/ui/icon";
 import { Logo } from "@/ui/logo";
@@ -25,8 +25,9 @@ const ICONS: Record<StepIcon, ReactNode> = {
 
 interface StepScreenProps {
   content: StepContent;
-  onClose(): void;
-  /** The step's buttons. */
+  /** Undefined in a preview, whose banner takes the place of the header. */
+  onClose?(): void;
+  /** The step's buttons, each with `fill`. */
   children?: ReactNode;
 }
 
@@ -39,13 +40,15 @@ export function StepScreen({ content, onClose, children }: StepScreenProps): Rea
   const showsIcon = !(isLandscape && notes);
   return (
     <Column role="main" gap={0} fill>
-      <Row style={styles.header}>
-        <Logo size={22} />
-        <Column fill>
-          <Text font="medium">Taptrail</Text>
-        </Column>
-        <IconButton icon={X} label="Close" onPress={onClose} />
-      </Row>
+      {onClose && (
+        <Row style={styles.header}>
+          <Logo size={22} />
+          <Column fill>
+            <Text font="medium">Taptrail</Text>
+          </Column>
+          <IconButton icon={X} label="Close" onPress={onClose} />
+        </Row>
+      )}
       <ScrollColumn>
         <Column
           gap={isLandscape ? 12 : 24}
@@ -84,7 +87,9 @@ export function StepScreen({ content, onClose, children }: StepScreenProps): Rea
               ))}
             </Column>
           )}
-          <Column>{children}</Column>
+          <View style={styles.actions(isLandscape)}>
+            <CanFillContext value={isLandscape}>{children}</CanFillContext>
+          </View>
         </Column>
       </ScrollColumn>
     </Column>
@@ -95,6 +100,8 @@ const styles = StyleSheet.create((theme) => ({
   header: { minHeight: 56, paddingLeft: 16, paddingRight: 8 },
   content: { width: "100%", maxWidth: 400, margin: "auto", paddingBottom: 48 },
   landscapeContent: { maxWidth: LAYOUT.landscapeSheetWidth, paddingBottom: 0 },
+  // Side by side in landscape, so that declining voice is never below the fold.
+  actions: (isLandscape: boolean) => ({ flexDirection: isLandscape ? "row" : "column", gap: 8 }),
   iconWell: {
     alignSelf: "center",
     alignItems: "center",

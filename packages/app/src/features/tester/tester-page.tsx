@@ -117,7 +117,7 @@ function LinkedTest({ link }: { link: TestLink }): ReactNode {
         description: getErrorMessage(error),
       }}
     >
-      <Button variant="primary" label="Try again" onPress={refetch} />
+      <Button fill variant="primary" label="Try again" onPress={refetch} />
     </MessageScreen>
   );
 }

@@ -70,13 +70,15 @@ function ActionButton({ action, flow }: { action: StepAction; flow: TesterFlow }
     const timer = setTimeout(() => setIsDisabled(false), delayMs);
     return () => clearTimeout(timer);
   }, [delayMs]);
-  return <Button label={label} variant={variant} disabled={isDisabled} onPress={flow[command]} />;
+  return (
+    <Button fill label={label} variant={variant} disabled={isDisabled} onPress={flow[command]} />
+  );
 }
 
 function FinishButton({ label, finishUrl }: { label: string; finishUrl: string }): ReactNode {
   const openFinishUrl = (): Promise<void> =>
     openUrl(finishUrl).catch(() => showErrorToast("No app on this device can open that link"));
-  return <Button variant="primary" label={label} onPress={openFinishUrl} />;
+  return <Button fill variant="primary" label={label} onPress={openFinishUrl} />;
 }
 
 function CurrentStep({ flow, test, preview, onClose }: TesterScreensProps): ReactNode {
@@ -86,14 +88,14 @@ function CurrentStep({ flow, test, preview, onClose }: TesterScreensProps): Reac
   const content = (isThanks && preview?.thanks) || describeStep(state, test);
   return (
     content && (
-      <StepScreen content={content} onClose={onClose}>
+      <StepScreen content={content} onClose={preview ? undefined : onClose}>
         {content.actions?.map((action) => (
           <ActionButton key={action.command} action={action} flow={flow} />
         ))}
         {isThanks && finishUrl && test.finishUrl ? (
           <FinishButton label={getFinishLinkLabel(test.finishUrl)} finishUrl={finishUrl} />
         ) : null}
-        {isThanks && <Button label="Done" onPress={onClose} />}
+        {isThanks && <Button fill label="Done" onPress={onClose} />}
       </StepScreen>
     )
   );

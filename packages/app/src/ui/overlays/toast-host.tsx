@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
 import { Button, IconButton } from "../controls/button";
+import { useIsLandscapePhone } from "../density";
 import { Icon } from "../icon";
 import { Text } from "../text";
 import { RADIUS } from "../theme/tokens";
@@ -14,8 +15,8 @@ import { TopLayer } from "./top-layer";
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
-/** Clears a page's docked actions. */
-const BOTTOM_OFFSET = 84;
+/** Clears a page's docked actions, which a phone on its side has in its header. */
+const BOTTOM_OFFSETS = { regular: 84, landscape: 12 };
 
 function ToastView({ toast }: { toast: Toast }): ReactNode {
   const { id, kind, message, actions } = toast;
@@ -57,7 +58,7 @@ function ToastView({ toast }: { toast: Toast }): ReactNode {
 export function ToastHost(): ReactNode {
   const { toasts, openPanelCount, pinnedTop } = useStore(toastStore);
   const insets = useSafeAreaInsets();
-  const bottom = insets.bottom + BOTTOM_OFFSET;
+  const bottom = insets.bottom + BOTTOM_OFFSETS[useIsLandscapePhone() ? "landscape" : "regular"];
   const pagePosition = pinnedTop === null ? { bottom } : { top: pinnedTop + 8 };
   if (toasts.length === 0) return null;
   return (
