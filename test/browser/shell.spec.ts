@@ -1,4 +1,5 @@
 import { createAdmin } from "../support/accounts";
+import { createPlayProject } from "../support/play-project";
 import { createProject, sendEdits } from "../support/content";
 import { buildScreen } from "../support/edits";
 import { findAccessibilityViolations } from "./support/accessibility";
@@ -36,6 +37,16 @@ test("a swipe closes the drawer @touch", async ({ page, admin, press, projectsPa
   await dragPointer(page, { x: 250, y: 500 }, { x: 30, y: 500 });
 
   await expect(page.getByRole("dialog")).toBeHidden();
+});
+
+test("the editor's header links to its project @mouse", async ({ page, admin }) => {
+  const { projectId, screenIds } = await createPlayProject(admin, { Home: {} });
+  const projectUrl = `${admin.serverUrl}/project/${projectId}`;
+  await page.goto(`${projectUrl}/screen/${screenIds.Home}`);
+
+  await page.getByRole("link").click();
+
+  await expect(page).toHaveURL(projectUrl);
 });
 
 test("pages deep in the history unmount, and Back mounts them again @mouse", async ({

@@ -6,7 +6,7 @@ import { openSyncClient, type SyncClient } from "@taptrail/client/sync-client";
 import { openUploads, type Uploads } from "@taptrail/client/uploads/open-uploads";
 import { AppState } from "react-native";
 import { generateId } from "@/platform/generate-id";
-import { showErrorToast } from "@/ui/overlays/toast";
+import { dismissStatusToasts, showErrorToast } from "@/ui/overlays/toast";
 import type { Services } from "./services";
 
 export interface AccountIdentity extends StorageOwner {
@@ -27,6 +27,12 @@ export interface Account extends AccountIdentity {
 
 function getStorageName({ serverUrl, userId }: StorageOwner): string {
   return `taptrail-${serverUrl.replace(/\W+/g, "_")}-${userId}`;
+}
+
+/** A toast such as "Added 2 screens" would contradict `message`. */
+function announceUploadFailure(message: string): void {
+  dismissStatusToasts();
+  showErrorToast(message);
 }
 
 export async function openAccountStorage(
@@ -63,7 +69,7 @@ export async function openAccount(
   });
   const imageCache = new ImageCache(client, files, services.createDownloader(identity));
   const [uploads, commentOutbox] = await Promise.all([
-    openUploads({ client, files, imageCache, onFailure: showErrorToast }),
+    openUploads({ client, files, imageCache, onFailure: announceUploadFailure }),
     openCommentOutbox(client, generateId),
   ]);
 

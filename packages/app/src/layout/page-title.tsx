@@ -41,7 +41,7 @@ interface PageTitleProps {
 
 export function PageTitle({ title, parents, onOpenParent }: PageTitleProps): ReactNode {
   return (
-    <Row style={styles.row}>
+    <Row style={[styles.row, parents.length > 0 && styles.raisedRow]}>
       {parents.map((parent) => (
         <Fragment key={parent.href}>
           <ParentItem {...parent} onOpen={onOpenParent} />
@@ -61,6 +61,8 @@ export function PageTitle({ title, parents, onOpenParent }: PageTitleProps): Rea
 
 const styles = StyleSheet.create({
   row: { minHeight: ROW_HEIGHT },
+  // Lifts the links above the save state's press target, which fills the header's title block.
+  raisedRow: { zIndex: 1 },
   parent: (minHeight: number) => ({
     justifyContent: "center",
     borderRadius: RADIUS.control,

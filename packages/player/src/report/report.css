@@ -175,7 +175,7 @@ body:has(.message-page) {
   }
 }
 
-.flow img {
+.flow :is(img, .missing-image) {
   width: 100%;
   border: 1px solid var(--outline);
   border-radius: 6px;
@@ -230,13 +230,11 @@ body:has(.message-page) {
   border-radius: 8px;
 }
 
-.heatmap:has(img:not([src]))::after {
+.heatmap:has(.missing-image)::after {
   content: "Couldn't load this image. Reload to try again.";
   position: absolute;
   inset: 0;
-  display: grid;
-  place-content: center;
-  padding: 12px;
+  padding: 48px 12px;
   background: var(--field);
   color: var(--muted);
   font-size: 12px;

@@ -16,10 +16,12 @@ function getImageUrl({ imageKey }: ReportImage, name: RenditionName): string {
   return `${location.pathname.replace(/\/$/, "")}/media/${imageKey}/${name}`;
 }
 
-/** An image that fails to load loses its `src`, and so the browser's broken-image icon. */
+/** An image that fails to load becomes a plain block, without the browser's broken-image icon. */
 function createImage(src: string, style: string): HTMLImageElement {
   const image = createElement("img", { src, alt: "", style });
-  image.addEventListener("error", () => image.removeAttribute("src"));
+  image.addEventListener("error", () =>
+    image.replaceWith(createElement("div", { class: "missing-image", style })),
+  );
   return image;
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useStore } from "zustand";
-import { useAccount } from "@/data/account";
+import { useAccount, useIsOnline } from "@/data/account";
 import { usePermission } from "@/data/page-scope";
 import { Button } from "@/ui/controls/button";
 import { Menu } from "@/ui/overlays/menu";
@@ -40,7 +40,10 @@ function describeProgress(sentFraction: number | undefined): string {
 function UploadProgress({ screen }: { screen: Screen }): ReactNode {
   const { uploads } = useAccount();
   const attempt = useStore(uploads.attempts, (attempts) => attempts.get(screen.imageKey));
-  if (attempt && attempt.phase !== "sending") {
+  const isOnline = useIsOnline();
+  const sentFraction = attempt?.phase === "sending" ? attempt.fraction : undefined;
+  // Offline, an upload only waits, and resumes by itself.
+  if (isOnline && attempt && attempt.phase !== "sending") {
     return (
       <View style={styles.panel}>
         <Text size="caption" tone="warning" isCentered>
@@ -53,9 +56,9 @@ function UploadProgress({ screen }: { screen: Screen }): ReactNode {
   return (
     <View pointerEvents="none" style={styles.panel}>
       <Text size="caption" tone="muted">
-        {describeProgress(attempt?.fraction)}
+        {describeProgress(sentFraction)}
       </Text>
-      <ProgressBar label={`Uploading ${screen.name}`} fraction={attempt?.fraction ?? 0} />
+      <ProgressBar label={`Uploading ${screen.name}`} fraction={sentFraction ?? 0} />
     </View>
   );
 }

@@ -1,1 +1,1 @@
-export { ApiDocsPage, EndpointReference } from "./reference-views";
+export { EndpointReference } from "./reference-views";

@@ -4,9 +4,11 @@ import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { useProjectSettings } from "@/data/page-scope";
 import { paths } from "@/data/paths";
+import { useTestCommands } from "@/features/tests/use-test-commands";
 import { Page } from "@/layout/page";
 import { listTabLinks } from "@/layout/parent-links";
 import { RefreshableColumn } from "@/layout/refreshable-column";
+import { Button } from "@/ui/controls/button";
 import { useIsCompact } from "@/ui/density";
 import { ScrollColumn } from "@/ui/scroll-column";
 import { EmptyState, ErrorState, Skeleton } from "@/ui/states";
@@ -21,13 +23,15 @@ import { useSection } from "./use-section";
 import { useStudy } from "./use-study";
 
 function NoSessions({ test }: { test: Test }): ReactNode {
+  const { runAgain } = useTestCommands(test);
   if (test.status === "closed") {
     return (
       <EmptyState
         icon={Users}
         title="Nobody took this test"
-        description="It's closed. Run again makes a new draft on the current screens."
+        description="It's closed. A new round starts as a draft on the current screens."
       >
+        {runAgain && <Button variant="primary" label={runAgain.label} onPress={runAgain.run} />}
         <StudyButtons test={test} isEmpty />
       </EmptyState>
     );

@@ -6,9 +6,13 @@ export function getLinkName({ name }: ShareLink): string {
   return name ?? "Unnamed link";
 }
 
+export function isExpired(expiresAt: string | null, now: number): boolean {
+  return expiresAt !== null && Date.parse(expiresAt) <= now;
+}
+
 export function describeExpiry(expiresAt: string, now: number): string {
   const date = new Date(expiresAt).toLocaleDateString("en-GB", { day: "numeric", month: "short" });
-  return `${Date.parse(expiresAt) > now ? "Expires" : "Expired"} on ${date}`;
+  return `${isExpired(expiresAt, now) ? "Expired" : "Expires"} on ${date}`;
 }
 
 /** "2 sections · Held at a version · Expires on 16 Jan". */

@@ -1,8 +1,10 @@
 import { createShareLinkRoute, type ShareLink } from "@taptrail/protocol/routes/sharing";
+import type { LucideIcon } from "lucide-react-native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import Check from "lucide-react-native/icons/check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Link from "lucide-react-native/icons/link";
+import Link2Off from "lucide-react-native/icons/link-2-off";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
@@ -18,7 +20,7 @@ import { Sheet, SheetActions } from "@/ui/overlays/sheet";
 import { ErrorState, Notice, Skeleton } from "@/ui/states";
 import { Text } from "@/ui/text";
 import { useNow } from "@/ui/use-now";
-import { describeCreator, describeOptions, getLinkName } from "./describe-link";
+import { describeCreator, describeOptions, getLinkName, isExpired } from "./describe-link";
 import { LinkOptionsForm } from "./link-options-form";
 import { LinkSettings } from "./link-settings";
 import { StartScreenNotice } from "./start-screen-notice";
@@ -76,6 +78,11 @@ function LinkActions({ hasLinks, isDisabled, backButton, onCreated }: LinkAction
   );
 }
 
+function getLinkIcon({ expiresAt, hasPassword }: ShareLink, now: number): LucideIcon {
+  if (isExpired(expiresAt, now)) return Link2Off;
+  return hasPassword ? LockKeyhole : Link;
+}
+
 function LinkList({ links, onOpen }: { links: ShareLink[]; onOpen(id: string): void }): ReactNode {
   const { data: members } = useMembers(useOrg().id);
   const now = useNow();
@@ -84,7 +91,7 @@ function LinkList({ links, onOpen }: { links: ShareLink[]; onOpen(id: string): v
       {links.map((link) => (
         <CardRow
           key={link.id}
-          icon={link.hasPassword ? LockKeyhole : Link}
+          icon={getLinkIcon(link, now)}
           title={getLinkName(link)}
           description={`${describeOptions(link, now)}\n${describeCreator(link, members, now)}`}
           onPress={() => onOpen(link.id)}

@@ -49,6 +49,7 @@ function ArtworkPanel(): ReactNode {
 interface EntryFrameProps {
   title: string;
   description?: string;
+  descriptionRole?: "alert";
   /** Shows the artwork in the phone layout too. */
   hasBanner?: boolean;
   onBack?(): void;
@@ -60,6 +61,7 @@ interface EntryFrameProps {
 export function EntryFrame({
   title,
   description,
+  descriptionRole,
   hasBanner,
   onBack,
   footer,
@@ -67,13 +69,16 @@ export function EntryFrame({
 }: EntryFrameProps): ReactNode {
   const isCompact = useIsCompact();
   const isLandscape = useIsLandscapePhone();
-  const isLargeText = useIsLargeText();
+  const hasSideBanner = !useIsLargeText() && isLandscape;
   const insets = useSafeAreaInsets();
   useDocumentTitle(title);
   useHardwareBack(onBack);
   return (
     <View style={styles.frame}>
-      <View role="main" style={styles.main(isCompact, insets.top, insets.left)}>
+      <View
+        role="main"
+        style={styles.main(isCompact, insets.top, insets.left, hasSideBanner ? 0 : insets.right)}
+      >
         <FormScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
           <Column gap={isLandscape ? 8 : 24} style={styles.content(isCompact, insets.bottom)}>
             <Row style={styles.brand}>
@@ -96,7 +101,11 @@ export function EntryFrame({
                 <Text role="heading" size="display" font="medium">
                   {title}
                 </Text>
-                {description ? <Text tone="muted">{description}</Text> : null}
+                {description ? (
+                  <Text role={descriptionRole} tone="muted">
+                    {description}
+                  </Text>
+                ) : null}
               </Column>
               {children}
             </Column>
@@ -106,7 +115,7 @@ export function EntryFrame({
           </Column>
         </FormScrollView>
       </View>
-      {isLandscape && !isLargeText && (
+      {hasSideBanner && (
         <View style={styles.sideBanner(insets.right)}>
           <DotGrid />
           <Column fill>
@@ -121,11 +130,12 @@ export function EntryFrame({
 
 const styles = StyleSheet.create((theme) => ({
   frame: { flex: 1, flexDirection: "row", backgroundColor: theme.colors.page },
-  main: (isCompact: boolean, paddingTop: number, paddingLeft: number) => ({
+  main: (isCompact: boolean, paddingTop: number, paddingLeft: number, paddingRight: number) => ({
     flex: 2,
     minWidth: isCompact ? 0 : FORM_WIDTH + 64,
     paddingTop,
     paddingLeft,
+    paddingRight,
   }),
   content: (isCompact: boolean, bottomInset: number) => ({
     flexGrow: 1,

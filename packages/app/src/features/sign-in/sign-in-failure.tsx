@@ -8,7 +8,12 @@ import { EntryFrame } from "./entry-frame";
 /** `error` is an error or a user-facing message. */
 export function SignInFailure({ error }: { error: unknown }): ReactNode {
   return (
-    <EntryFrame title="Couldn't sign you in" description={getErrorMessage(error)} hasBanner>
+    <EntryFrame
+      title="Couldn't sign you in"
+      description={getErrorMessage(error)}
+      descriptionRole="alert"
+      hasBanner
+    >
       <Button
         variant="primary"
         label="Back to sign in"

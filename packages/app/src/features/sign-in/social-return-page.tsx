@@ -7,6 +7,7 @@ import { useAuthStore } from "@/data/auth-store";
 import { paths } from "@/data/paths";
 import { useServices } from "@/data/services";
 import { Spinner } from "@/ui/icon";
+import { Row } from "@/ui/stack";
 import { CodeForm } from "./code-form";
 import { DEVICE_NAME } from "./device-name";
 import { EntryFrame } from "./entry-frame";
@@ -36,8 +37,10 @@ function AttemptCompletion({ attemptToken, providerLabel }: SocialAttempt): Reac
   if (error) return <SignInFailure error={error} />;
   if (!sentCode) {
     return (
-      <EntryFrame title="Signing you in" description={`Checking with ${providerLabel}…`}>
-        <Spinner />
+      <EntryFrame title="Signing you in" description={`Checking with ${providerLabel}…`} hasBanner>
+        <Row>
+          <Spinner />
+        </Row>
       </EntryFrame>
     );
   }

@@ -6,7 +6,7 @@ import { importProjectPages } from "./use-page-group.web";
 export const ShareSheet = createDeferredComponent(
   async () => (await importProjectPages()).ShareSheet,
   (state, { onClose }) => (
-    <Sheet title="Share" onClose={onClose}>
+    <Sheet title="Share prototype" width={520} onClose={onClose}>
       <PendingState {...state} />
     </Sheet>
   ),

@@ -1,4 +1,4 @@
-import { ApiDocsPage } from "@/features/api-docs/deferred-views";
+import { ApiDocsPage } from "@/features/api-docs/deferred-docs-page";
 import { CommentsPage } from "@/features/comments/comments-page";
 import { FlowMapPage } from "@/features/flow-map/flow-map-page";
 import { PlayPage } from "@/features/play/play-page";

@@ -1,6 +1,7 @@
 import { ApiError, isRefusal } from "@taptrail/protocol/errors";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useMemo, type ReactNode } from "react";
+import type { ButtonProps } from "@/ui/controls/button";
 import { getErrorMessage } from "@/ui/error-message";
 import { Icon, Spinner } from "@/ui/icon";
 import { Sheet, SheetActions } from "@/ui/overlays/sheet";
@@ -57,6 +58,16 @@ export function ImportSheet({ fileImport }: { fileImport: FileImport }): ReactNo
     retriableFiles.length > 0
       ? { label: "Retry", onPress: () => importFiles(retriableFiles) }
       : { label: "Choose another", onPress: pickFiles };
+  const cancelButton = { label: "Cancel", onPress: clearJobs };
+  const doneButton: ButtonProps = {
+    label: "Done",
+    variant: hasPendingUpdates ? "secondary" : "primary",
+    onPress: clearJobs,
+  };
+  const buttons: (ButtonProps | false)[] =
+    failedJobs.length === jobs.length
+      ? [cancelButton, { ...recoveryButton, variant: "primary" }]
+      : [failedJobs.length > 0 && recoveryButton, isRunning ? cancelButton : doneButton];
   return (
     <Sheet title="Import" width={560} onClose={clearJobs}>
       <Column gap={24}>
@@ -69,16 +80,7 @@ export function ImportSheet({ fileImport }: { fileImport: FileImport }): ReactNo
           </Column>
         ))}
       </Column>
-      <SheetActions
-        buttons={[
-          failedJobs.length > 0 && recoveryButton,
-          {
-            label: isRunning ? "Cancel" : "Done",
-            variant: isRunning || hasPendingUpdates ? "secondary" : "primary",
-            onPress: clearJobs,
-          },
-        ]}
-      />
+      <SheetActions buttons={buttons} />
     </Sheet>
   );
 }

@@ -8,7 +8,6 @@ import {
 import type { ReactNode } from "react";
 import { useBackend } from "@/data/account";
 import { Button } from "@/ui/controls/button";
-import { getErrorMessage } from "@/ui/error-message";
 import { Row } from "@/ui/stack";
 import { Text } from "@/ui/text";
 import { Mark } from "./marks";
@@ -46,8 +45,8 @@ export function ChangedRegionsView(props: SideBySideProps): ReactNode {
   return (
     <>
       <Row role="status">
-        <Text size="label" tone={error ? "danger" : "muted"} isCentered>
-          {missingPairText ?? (error ? getErrorMessage(error) : describeRegions(data))}
+        <Text size="label" tone={error ? "warning" : "muted"} isCentered>
+          {missingPairText ?? (error ? "Couldn't load the changes." : describeRegions(data))}
         </Text>
         {error && <Button label="Retry" onPress={refetch} />}
       </Row>
