@@ -7,6 +7,7 @@ import { useOrgs } from "@/data/use-orgs";
 import { useSignOut } from "@/features/settings/use-sign-out";
 import { EntryFrame } from "@/features/sign-in/entry-frame";
 import { Button } from "@/ui/controls/button";
+import { getErrorMessage } from "@/ui/error-message";
 import { Row } from "@/ui/stack";
 import { LoadFailure, Notice, Skeleton } from "@/ui/states";
 import { Text } from "@/ui/text";
@@ -69,7 +70,10 @@ export function OrgPickerPage(): ReactNode {
   return (
     <EntryFrame
       title={isFirstOrg ? "Create your organisation" : "Choose an organisation"}
-      description="It holds a team's projects and members."
+      // This page has no Offline badge, so its description gives the cause of a failure.
+      description={
+        error && !isLoaded ? getErrorMessage(error) : "It holds a team's projects and members."
+      }
       hasBanner={isFirstOrg}
       onBack={router.canGoBack() ? router.back : undefined}
       footer={<AccountFooter />}
