@@ -46,7 +46,9 @@ function ConnectionNotice(): ReactNode {
       <Notice
         tone="warning"
         message={`${describeProtocolMismatch(serverProtocol)} Your changes are kept on this device until then.`}
-        action={CAN_UPDATE_APP && <Button label="Reload" onPress={reloadAppAsync} />}
+        action={
+          CAN_UPDATE_APP && <Button variant="ghost" label="Reload" onPress={reloadAppAsync} />
+        }
       />
     );
   return sendError ? <Notice tone="warning" message={getErrorMessage(sendError)} /> : null;

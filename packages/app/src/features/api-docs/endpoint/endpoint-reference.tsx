@@ -108,6 +108,7 @@ function SnippetsTab({ endpoint }: { endpoint: Endpoint }): ReactNode {
           message="Copy includes the secret values."
           action={
             <Button
+              variant="ghost"
               label={isRevealed ? "Hide" : "Show"}
               onPress={() => setIsRevealed(!isRevealed)}
             />

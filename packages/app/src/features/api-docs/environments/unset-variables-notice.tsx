@@ -52,7 +52,7 @@ export function UnsetVariablesNotice({ endpoint }: { endpoint: Endpoint }): Reac
           tone="warning"
           icon={Braces}
           message={describeUnsetVariables(names, selectedEnvironment?.name)}
-          action={canEdit && <Button label="Define" onPress={defineVariables} />}
+          action={canEdit && <Button variant="ghost" label="Define" onPress={defineVariables} />}
         />
       )}
       {hiddenNames.length > 0 && (

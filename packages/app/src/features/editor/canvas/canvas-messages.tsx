@@ -74,6 +74,7 @@ function NeedsCheckBanner(): ReactNode {
         message={`${formatCount(count, "hotspot")} to check`}
         action={
           <Button
+            variant="ghost"
             label={selectedIndex >= 0 && count > 1 ? "Show next" : "Show"}
             disabled={selectedIndex >= 0 && count === 1}
             onPress={() => store.selectHotspots([nextHotspot.id])}
@@ -97,7 +98,13 @@ export function CanvasBanner(): ReactNode {
           tone="accent"
           icon={ListChecks}
           message={`${formatCount(selection.length, "hotspot")} selected`}
-          action={<Button label="Continue" onPress={() => store.setState({ tool: "draw" })} />}
+          action={
+            <Button
+              variant="ghost"
+              label="Continue"
+              onPress={() => store.setState({ tool: "draw" })}
+            />
+          }
         />
       ) : (
         <Notice
@@ -106,6 +113,7 @@ export function CanvasBanner(): ReactNode {
           message="The image changed size. Check its hotspots."
           action={
             <Button
+              variant="ghost"
               label="Done"
               aria-label="Done checking"
               onPress={() => updateScreen({ isResized: false })}

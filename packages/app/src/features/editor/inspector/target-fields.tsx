@@ -28,7 +28,7 @@ const TARGET_HINTS: Partial<Record<TargetType, string>> = {
   input: "People can type here. Their text stays on their device.",
 };
 
-const GRID_MAX_HEIGHT = 380;
+const GRID_MAX_HEIGHT = 386;
 
 /** Where the selection leads. The old link stays until a new screen or URL has been given. */
 export function TargetFields(): ReactNode {
