@@ -58,8 +58,12 @@ function isSharedTitle(
 ): boolean {
   if (isInSidebar(source, phrase)) return false;
   const reading = readings.get(target.imageKey);
-  const title = reading?.phrases.find(({ text }) => text === reading.title && text === phrase.text);
-  return !!title && isSamePosition(getPosition(source, phrase), getPosition(target, title));
+  // With two, one is the title and the other its item in a menu.
+  const [title, menuItem] =
+    reading?.phrases.filter(({ text }) => text === reading.title && text === phrase.text) ?? [];
+  return (
+    !!title && !menuItem && isSamePosition(getPosition(source, phrase), getPosition(target, title))
+  );
 }
 
 /** True when `target` has `phrase` too, and not as its title. In a menu, that may be the heading above it. */

@@ -173,6 +173,15 @@ describe("labels", () => {
     expect(listSuggestions(project)).toEqual([]);
   });
 
+  test("a menu's item leads to a screen that has the same menu, and that label as its title", () => {
+    const menuItem = buildPhrase("Orders", { y: 0.1 });
+    const project = createReadProject({
+      Start: { phrases: [menuItem] },
+      Orders: { title: "Orders", phrases: [menuItem, buildPhrase("Orders", { h: 0.04 })] },
+    });
+    expect(listLinks(project)).toEqual(["Start > Orders"]);
+  });
+
   test("two different controls with one label are two suggestions", () => {
     const project = createReadProject({
       Menu: { phrases: [buildPhrase("Help", { x: 0.1 })] },
@@ -219,6 +228,15 @@ describe("bars", () => {
       Diary: {},
     });
     expect(listLinks(project, false)).toEqual(["Start > Diary"]);
+  });
+
+  test("a tab does not open a screen that has a back arrow", () => {
+    const icons = [{ kind: "back", x: 0, y: 0, w: 0.1, h: 0.05 }];
+    const project = createReadProject({
+      P: { tabs: buildTabs(0) },
+      Q: { tabs: buildTabs(1), icons },
+    });
+    expect(listLinks(project)).not.toContain("P > Q");
   });
 
   test("two bars with one label in common are not one bar", () => {

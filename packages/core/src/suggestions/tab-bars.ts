@@ -3,7 +3,7 @@ import { transferRect } from "../geometry/anchor";
 import { findLabel } from "../screen-reading/hotspot-labels";
 import { findSelectedIndexes } from "./selected-item";
 import type { ReadScreen, SuggestedLink, Suggestion } from "./suggestion";
-import { EXACT_SCORE, type TargetIndex } from "./target-index";
+import { EXACT_SCORE, SAME_STEMS_SCORE, type TargetIndex, type TargetMatch } from "./target-index";
 
 /** In fractions of the image's width. */
 const POSITION_TOLERANCE = 0.03;
@@ -52,19 +52,28 @@ function groupByBar(screens: readonly ReadScreen[]): [TabbedScreen, ...TabbedScr
   return groups;
 }
 
-/** Of the screens on which a tab is selected, the one that it names, or else the first top-level one. */
+/**
+ * The screen that a tab names, preferably one on which it is selected, or else the first such screen
+ * with no back arrow. One that has an arrow is further in, or only seems to have the tab selected
+ * because of a badge or of what shows through the bar.
+ */
 function findTabTarget(
   label: string | null,
   selectedOn: ReadScreen[],
   findTargets: TargetIndex,
 ): Screen | undefined {
   const matches = findTargets(label ?? "");
-  const namedScreen = matches.find((match) =>
-    selectedOn.some(({ screen }) => screen === match.screen),
-  );
-  const topLevelScreen = selectedOn.find(({ reading }) => reading.icons.length === 0);
-  const exactMatch = matches.find(({ score }) => score >= EXACT_SCORE);
-  return (namedScreen ?? exactMatch ?? topLevelScreen ?? selectedOn[0])?.screen;
+  const topLevelScreens = selectedOn.filter(({ reading }) => reading.icons.length === 0);
+  const findMatchAmong = (screens: ReadScreen[], minScore: number): TargetMatch | undefined =>
+    matches.find(
+      (match) => match.score >= minScore && screens.some(({ screen }) => screen === match.screen),
+    );
+  const target =
+    findMatchAmong(selectedOn, SAME_STEMS_SCORE) ??
+    findMatchAmong(topLevelScreens, 0) ??
+    matches.find(({ score }) => score >= EXACT_SCORE) ??
+    topLevelScreens[0];
+  return target?.screen;
 }
 
 function listTabLinks(
