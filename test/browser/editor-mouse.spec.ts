@@ -42,6 +42,24 @@ test.describe("with a mouse and a keyboard @mouse", () => {
     await expect.poll(fetchBoxes).toEqual([matchDetectedBox(CARD_BOX)]);
   });
 
+  test("the box that a click would fit shows under the pointer", async ({ page, admin }) => {
+    await openNewProject(page, admin, { Home: { image: CARD_IMAGE } });
+    const [x, y, w] = BUTTON_BOX;
+    const [pointer, edge] = await toWindowPoints(page, [140, 390], [x + w / 2, y]);
+    const captureEdge = () =>
+      page.screenshot({ clip: { x: edge.x - 4, y: edge.y - 4, width: 8, height: 8 } });
+    await page.waitForLoadState("networkidle");
+    const plainEdge = await captureEdge();
+
+    await expect(async () => {
+      await page.mouse.move(pointer.x, pointer.y, { steps: 2 });
+      expect(await captureEdge()).not.toEqual(plainEdge);
+    }).toPass();
+
+    await page.mouse.move(0, 0);
+    await expect.poll(captureEdge).toEqual(plainEdge);
+  });
+
   test("Narrow reverses Widen", async ({ page, admin }) => {
     const { projectId, screenIds } = await openNewProject(page, admin, {
       Home: { image: CARD_IMAGE },
