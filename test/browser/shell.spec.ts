@@ -105,7 +105,7 @@ test("a page whose code fails to load offers Retry @mouse", async ({
   await page.route("**/__common-*.js", (route) => route.abort());
   await projectsPage.open(admin);
   await projectsPage.getButton("Checkout").click();
-  await expect(page.getByText("You're offline")).toBeVisible();
+  await expect(page.getByText("Couldn't load this")).toBeVisible();
   await page.unrouteAll();
 
   await page.getByRole("button", { name: "Retry" }).click();

@@ -1,4 +1,4 @@
-import { UnreachableError } from "@taptrail/client/transport/backend";
+import { GatewayError, UnreachableError } from "@taptrail/client/transport/backend";
 import { useCallback, useEffect } from "react";
 import { createStore, useStore, type StoreApi } from "zustand";
 
@@ -23,7 +23,10 @@ export function createDeferredModule<Module>(
       if (!state.getState().module) state.setState({ module }, true);
       return module;
     } catch (cause) {
-      const error = new UnreachableError({ cause });
+      // A failed script has no status, so only the browser's own state says that it is offline.
+      const error = navigator.onLine
+        ? new GatewayError({ cause })
+        : new UnreachableError({ cause });
       state.setState({ error });
       throw error;
     }

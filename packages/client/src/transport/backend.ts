@@ -36,7 +36,7 @@ export class UnreachableError extends Error {
   }
 }
 
-/** A proxy answered in place of the server, so the device's own connection works. */
+/** The device's own connection works, as when a proxy answered in place of the server. */
 export class GatewayError extends UnreachableError {
   override readonly message = "The server isn't answering. Try again in a moment.";
 }
