@@ -3,7 +3,7 @@ import { getCenter } from "../geometry/rect";
 import { getGap, listGaps } from "./box-math";
 import { findCheckbox } from "./checkboxes";
 import {
-  isIconButton,
+  isButtonWithIcon,
   isNavigationBar,
   isPanel,
   isToolbar,
@@ -111,7 +111,7 @@ export function selectActionLabels(control: Control, page: Rect): Label[] {
   if (control.w <= 2 * FINGER_SIZE) return [];
   const texts = labels.filter((label) => isText(label) || isShortTitle(label, control));
   if (isPanel(control, texts, page) || isNavigationBar(control, texts, page)) return labels;
-  if (labels.length < 2 || isIconButton(control, page)) return selectLinks(control, texts);
+  if (labels.length < 2 || isButtonWithIcon(control, page)) return selectLinks(control, texts);
   if (isToolbar(control, texts)) return labels;
   // A phone's rows indent their text further from a leading icon.
   const minTextGap = control.w > MAX_PHONE_WIDTH ? ICON_TEXT_GAP : 2 * ICON_TEXT_GAP;

@@ -59,7 +59,7 @@ export function isPanel(control: Control, texts: Rect[], page: Rect): boolean {
 }
 
 /** A wide button with a centred label and an icon at its start. */
-export function isIconButton(control: Control, page: Rect): boolean {
+export function isButtonWithIcon(control: Control, page: Rect): boolean {
   const [icon, text, otherLabel] = [...control.labels].sort((first, second) => first.x - second.x);
   if (!icon || !text || otherLabel || isText(icon) || control.w > page.w - 2) return false;
   const offset = getCenter(text).x - getCenter(control).x;

@@ -1,10 +1,10 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getArea } from "../geometry/rect-math";
-import { getIntersectionOverUnion, inflateRect, scaleRect } from "./box-math";
+import { getIntersectionOverUnion } from "./box-math";
 import { findComponents, type Component } from "./components";
 import type { GradientMap, RgbImage } from "./gradient-map";
 import { measureInk, type Ink } from "./ink";
-import { isRoundedRect } from "./surfaces";
+import { getOutline, isRoundedRect } from "./surfaces";
 
 export const GLYPH_THRESHOLD = 50;
 /** Finds pale icons and captions. Only small marks count at this threshold, because shadows reach it too. */
@@ -84,7 +84,7 @@ export function findGlyphBoxes(
     .filter(({ bounds }) => !isInCorner(bounds, map))
     .map((component) => ({
       component,
-      rect: scaleRect(inflateRect(component.bounds, -1), 1 / pixelsPerPoint),
+      rect: getOutline(component, pixelsPerPoint),
     }))
     .filter(({ rect }) => isGlyph(rect) && !isSurface(rect))
     .sort((first, second) => getArea(second.rect) - getArea(first.rect))

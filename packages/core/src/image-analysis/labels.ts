@@ -39,7 +39,7 @@ function areInSameLine(first: Rect, second: Rect): boolean {
   const gap = getGap(first, second);
   if (gap.x > 4 && (isBlock(first) || isBlock(second))) return false;
   if (gap.y < 0) return gap.x <= Math.max(0.5 * Math.max(first.h, second.h), MAX_WORD_GAP);
-  // The dots and strokes of one icon.
+  // The lines of a menu icon, or the dots and strokes of another.
   if (isStroke(first) && isStroke(second)) return gap.x < 0 && gap.y <= MAX_STROKE_GAP;
   return gap.x < 0 && gap.y <= (Math.max(first.h, second.h) <= 6 ? 6 : 1.5);
 }

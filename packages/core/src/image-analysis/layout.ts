@@ -58,10 +58,9 @@ function isRepeated(surface: Rect, surfaces: Rect[]): boolean {
 
 /** Android's status bar, with marks at both ends, has another colour than the top bar below it. */
 function isBelowStatusBar(surface: Rect, labels: Rect[]): boolean {
+  if (surface.y > MAX_STATUS_BAR_HEIGHT) return false;
   const marks = labels.filter(({ y }) => y < surface.y);
-  return (
-    surface.y <= MAX_STATUS_BAR_HEIGHT && marks.length > 1 && getBounds(marks).w > 0.8 * surface.w
-  );
+  return marks.length > 1 && getBounds(marks).w > 0.8 * surface.w;
 }
 
 /** A full-width surface is a bar or a section background, unless it is a button with one label. */

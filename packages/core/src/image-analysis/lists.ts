@@ -1,4 +1,5 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
+import { findMedian } from "../collections/median";
 import { getCenter } from "../geometry/rect";
 import { clusterRects, getGap, type Cluster } from "./box-math";
 import type { Column } from "./columns";
@@ -50,7 +51,7 @@ export function findRepeatedPitch(
     .map((pitch) => pitches.filter((other) => Math.abs(other - pitch) <= PITCH_TOLERANCE * pitch))
     .sort((first, second) => second.length - first.length);
   if (repeats.length < MIN_ROW_COUNT - 1) return null;
-  return repeats[Math.floor(repeats.length / 2)] ?? null;
+  return findMedian(repeats) ?? null;
 }
 
 /** A line of text with its icons, and at most a badge or a value. */

@@ -17,9 +17,10 @@ interface Setting extends Rect {
 /** A title with a subtitle below it or a switch beside it. */
 function findSetting(band: Cluster, labels: Label[], switches: Rect[]): Setting | undefined {
   const ownLabels = labels.filter((label) => band.members.includes(label));
-  const [title] = ownLabels.filter(isText).sort((first, second) => first.y - second.y);
+  const texts = ownLabels.filter(isText).sort((first, second) => first.y - second.y);
+  const [title] = texts;
   if (!title || band.h > MAX_CONTENT_HEIGHT) return undefined;
-  const isOneColumn = ownLabels.filter(isText).every((text) => getGap(text, title).x < 0);
+  const isOneColumn = texts.every((text) => getGap(text, title).x < 0);
   const hasSubtitle = ownLabels.some((label) => label !== title && isSubtitle(title, label));
   const hasSwitch = switches.some((outline) => getGap(outline, band).y < 0 && outline.x > title.x);
   return isOneColumn && (hasSubtitle || hasSwitch) ? { ...band, title } : undefined;

@@ -88,7 +88,7 @@ function isDisc({ bounds, runs, isEdge }: Component, pixelsPerPoint: number): bo
 }
 
 /** The gradient spreads a boundary one pixel to each side. */
-function getOutline({ bounds, isEdge }: Component, pixelsPerPoint: number): Rect {
+export function getOutline({ bounds, isEdge }: Component, pixelsPerPoint: number): Rect {
   return scaleRect(inflateRect(bounds, isEdge ? -1 : 1), 1 / pixelsPerPoint);
 }
 

@@ -2,7 +2,7 @@ import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getCenter } from "../geometry/rect";
 import { getBounds } from "../geometry/rect-math";
 import { clusterRects, getGap, growToSize, inflateRect, isInside, type Cluster } from "./box-math";
-import { MAX_BAR_HEIGHT, MAX_CONTROL_HEIGHT } from "./control-sizes";
+import { MAX_BAR_HEIGHT, MAX_CONTROL_HEIGHT, MAX_LINE_HEIGHT } from "./control-sizes";
 import { isText } from "./label-shapes";
 
 const MIN_TAB_HEIGHT = 48;
@@ -13,7 +13,6 @@ const MIN_TAB_GAPS = [10, 16];
 const MIN_BAR_WIDTH = 100;
 /** The largest gap between a tab's icon and its caption. */
 const CAPTION_GAP = 20;
-const MAX_LINE_HEIGHT = 22;
 const MAX_BOUNDARY_GAP = 30;
 const CENTER_TOLERANCE = 3;
 /** A badge moves the centre of a tab's icon by up to this. */
@@ -38,7 +37,7 @@ function findCellWidth(centers: number[], container: Rect): number | undefined {
   const middleX = getCenter(container).x;
   const middleIndex = (centers.length - 1) / 2;
   const fullWidth = container.w / centers.length;
-  function isFitting(cellWidth: number): boolean {
+  function matchesCenters(cellWidth: number): boolean {
     const offsets = listOffsets(centers, cellWidth, middleX);
     const exactCount = offsets.filter((offset) => Math.abs(offset) <= CENTER_TOLERANCE).length;
     // Any other width was taken from one of the centres, which then fits for that reason.
@@ -56,7 +55,7 @@ function findCellWidth(centers: number[], container: Rect): number | undefined {
     );
   }
   const impliedWidths = centers.map((center, index) => (center - middleX) / (index - middleIndex));
-  return [fullWidth, ...impliedWidths].find(isFitting);
+  return [fullWidth, ...impliedWidths].find(matchesCenters);
 }
 
 /** Equal cells around the items of `band`, which are `minGap` apart and spread across `container`. */

@@ -2,14 +2,13 @@ import type { Rect } from "@taptrail/protocol/entities/hotspot";
 import { getCenter } from "../geometry/rect";
 import { getBounds } from "../geometry/rect-math";
 import { growToSize, inflateRect, listGaps, getGap, type Cluster } from "./box-math";
-import { FINGER_SIZE, MAX_CONTROL_HEIGHT, MAX_PHONE_WIDTH } from "./control-sizes";
+import { FINGER_SIZE, MAX_CONTROL_HEIGHT, MAX_LINE_HEIGHT, MAX_PHONE_WIDTH } from "./control-sizes";
 import { groupLabels } from "./label-boxes";
 import { isText, isToolbarIcon } from "./label-shapes";
 import type { Label } from "./labels";
 import { listBands } from "./lists";
 
 const GAP = { min: 14, max: 90 };
-const MAX_LINE_HEIGHT = 22;
 /** Wider than a space. */
 const MIN_ICON_GAP = 6;
 const MAX_PADDING = 40;
@@ -17,7 +16,7 @@ const SPACING_TOLERANCE = 4;
 /** A centred pair leaves at least this on each side. A title and its value stand at the ends. */
 const MIN_PAIR_MARGIN = 50;
 
-function areEqual(values: number[]): boolean {
+function areNearlyEqual(values: number[]): boolean {
   return Math.max(...values) - Math.min(...values) <= SPACING_TOLERANCE;
 }
 
@@ -44,7 +43,7 @@ function areEvenlySpaced(items: Cluster<Label>[], container: Rect): boolean {
     return offset <= SPACING_TOLERANCE && pair.x - container.x >= MIN_PAIR_MARGIN;
   }
   const centers = items.map((item) => ({ ...getCenter(item), w: 0, h: 0 }));
-  return areEqual(gaps) || areEqual(listGaps(centers));
+  return areNearlyEqual(gaps) || areNearlyEqual(listGaps(centers));
 }
 
 /** On a phone, the tabs and links in one line that do not divide `container` into equal cells. */

@@ -22,7 +22,7 @@ function createIconLink(screen: Screen, rect: Rect, kind: LabelLink["kind"]): La
   return { ...pickRect(rect), ...fields, screen, key: kind, kind };
 }
 
-/** In a top bar the logo is the way home. Above a sidebar, which has its own, it is often no link. */
+/** A logo in a top bar links to the home screen. Above a sidebar, which has that link, it often does not. */
 function listLogoLinks(
   logos: ReadonlyMap<Screen, Rect>,
   target: Screen | undefined,

@@ -1,4 +1,5 @@
 import type { Color, Phrase } from "@taptrail/protocol/screen-reading";
+import { findMedian } from "../collections/median";
 import { isInSameRow } from "../geometry/rect-math";
 import { getGap } from "../image-analysis/box-math";
 import { getTextSize } from "../screen-reading/lettering";
@@ -38,8 +39,7 @@ function isFigureCaption(phrase: Phrase, others: readonly Phrase[]): boolean {
 }
 
 function isLargeHeading(phrase: Phrase, others: readonly Phrase[]): boolean {
-  const sizes = others.map(getTextSize).sort((first, second) => first - second);
-  return getTextSize(phrase) > MIN_HEADING_SIZE * (sizes[Math.floor(sizes.length / 2)] ?? Infinity);
+  return getTextSize(phrase) > MIN_HEADING_SIZE * (findMedian(others.map(getTextSize)) ?? Infinity);
 }
 
 /** True in a row of tabs. One that led to other screens would be on them too, and count as a bar. */

@@ -115,9 +115,9 @@ export function decideByMatch(
     matches.some(({ screen, score }) => screen === source.screen && score >= PARTIAL_SCORE);
   const isControl = !namesOwnScreen && !isBreadcrumb(text) && isLikelyControl(source, phrase);
   const isMenuItem = isRepeatedOn(best.screen, phrase, context.readings);
-  const looksTappable = isMenuItem || !isPlainText(source, phrase);
+  const hasControlAppearance = isMenuItem || !isPlainText(source, phrase);
   const needsList =
-    !isCallToAction && !hasVerb(text) && (isDoubtfulTitle(best, text) || !looksTappable);
+    !isCallToAction && !hasVerb(text) && (isDoubtfulTitle(best, text) || !hasControlAppearance);
   return {
     kind: best.source,
     target: best.screen,

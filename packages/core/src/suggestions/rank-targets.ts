@@ -32,7 +32,7 @@ function getRecency({ version }: Hotspot): number {
   return version || Number.MAX_SAFE_INTEGER;
 }
 
-function leadsHome(control: Control, label: string, screen: Screen): boolean {
+function isHomeLink(control: Control, label: string, screen: Screen): boolean {
   const corner = LOGO_CORNERS[isPhoneScreen(screen) ? "phone" : "wide"];
   const bottom = ((control.y + control.h) * screen.height) / screen.width;
   const isLogo = control.x + control.w <= corner.right && bottom <= corner.bottom;
@@ -74,7 +74,7 @@ export function rankTargets(
     links.filter(isSameControl).map(({ targetId }) => targetId),
     WEIGHTS.sameControl,
   );
-  if (leadsHome(control, label ?? "", source))
+  if (isHomeLink(control, label ?? "", source))
     addScore([findHomeScreen(findTargets)?.id ?? view.project.startScreenId], WEIGHTS.home);
 
   const sourceIndex = screens.indexOf(source);

@@ -1,5 +1,6 @@
 import type { Phrase } from "@taptrail/protocol/screen-reading";
 import { groupBy } from "../collections/group-by";
+import { findMedian } from "../collections/median";
 import { groupIntoRows } from "../geometry/rect-math";
 import { getPosition, isInSidebar } from "./positions";
 import type { ReadScreen } from "./suggestion";
@@ -31,8 +32,8 @@ export function findUnfoldingLabels(screens: readonly ReadScreen[]): Set<string>
       const lower = rows[index + 1];
       return lower ? { upper: upper.label, lower: lower.label, distance: lower.y - upper.y } : [];
     });
-    const distances = pairs.map(({ distance }) => distance).sort((first, second) => first - second);
-    const maxDistance = MAX_ADJACENT_DISTANCE * (distances[Math.floor(distances.length / 2)] ?? 0);
+    const distances = pairs.map(({ distance }) => distance);
+    const maxDistance = MAX_ADJACENT_DISTANCE * (findMedian(distances) ?? 0);
     for (const pair of pairs)
       if (pair.distance <= maxDistance) foldedPairs.set(`${pair.upper}\n${pair.lower}`, pair);
   }

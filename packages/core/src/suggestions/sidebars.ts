@@ -53,7 +53,7 @@ function findSelectedScreens(itemsByLabel: Map<string, SidebarItem[]>): Map<stri
 
 /**
  * By label, the target of each sidebar item. One item leads to each screen, so the kinds of evidence
- * take turns from the strongest, and each may assign only the screens that are left.
+ * apply from the strongest, and each may assign only the screens that are left.
  */
 export function findSidebarTargets(
   screens: readonly ReadScreen[],

@@ -1,3 +1,5 @@
+import { clamp } from "../geometry/rect";
+
 const SINGLE_WORD_PATTERN = /^\p{Lu}?\p{Ll}+$/u;
 const MIN_FONT_SIZE = 9;
 /** The advances of Inter's letters, in font sizes. */
@@ -18,5 +20,5 @@ export function fitName(name: string, width: number, style: NameStyle): NameStyl
   if (!SINGLE_WORD_PATTERN.test(name)) return style;
   const wordWidth = [...name].reduce((sum, letter) => sum + estimateLetterWidth(letter), 0);
   const fittedSize = Math.floor(width / wordWidth);
-  return { fontSize: Math.min(Math.max(fittedSize, MIN_FONT_SIZE), style.fontSize), lineCount: 1 };
+  return { fontSize: clamp(fittedSize, MIN_FONT_SIZE, style.fontSize), lineCount: 1 };
 }

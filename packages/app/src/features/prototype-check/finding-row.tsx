@@ -44,7 +44,7 @@ export function FindingRow({ finding, onOpen, onChooseLinkSource }: FindingRowPr
   return (
     <CardRow
       title={screen.name}
-      // The heading of an orphan's group, and its button, say all there is to say.
+      // An orphan needs no description beside its group heading and its button.
       description={finding.kind === "orphan" && canEdit ? undefined : describeFinding(finding)}
       leading={<SmallThumbnail image={screen} />}
       actions={canEdit && actionsByKind[finding.kind]}

@@ -1,4 +1,5 @@
 import type { Rect } from "@taptrail/protocol/entities/hotspot";
+import { findMedian } from "../../collections/median";
 import { clamp, getCenter } from "../../geometry/rect";
 import { getBounds, getOverlap, pickRect } from "../../geometry/rect-math";
 import { getColorDistance } from "../../image-analysis/color-distance";
@@ -69,8 +70,7 @@ function raiseContrast(color: Color, background: Color): Color {
 
 /** The height of a typical letter, which neither an icon nor a full stop affects. */
 function getMedianHeight(glyphs: Rect[]): number {
-  const heights = glyphs.map(({ h }) => h).sort((first, second) => first - second);
-  return heights[Math.floor(heights.length / 2)] ?? 0;
+  return findMedian(glyphs.map(({ h }) => h)) ?? 0;
 }
 
 /** The glyphs and icons of the lowest line, from left to right. A label above it is left alone. */
